@@ -1,0 +1,95 @@
+import dayjs from "dayjs";
+import utc from "dayjs/plugin/utc.js";
+
+dayjs.extend(utc);
+
+/** A `YYYY-MM-DD` string. Two of them compare correctly with `<` and `>`. */
+export type CalendarDate = string;
+
+/** The current instant and the distributor's IANA time zone. */
+export interface Clock {
+  readonly now: Date;
+  readonly timeZone: string;
+}
+
+const DATE_FORMAT = "YYYY-MM-DD";
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  let formatter = formattersByTimeZone.get(timeZone);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat("en-US", {
+      timeZone,
+      hour12: false,
+      year: "numeric",
+      month: "2-digit",
+      day: "2-digit",
+      hour: "2-digit",
+      minute: "2-digit",
+    });
+    formattersByTimeZone.set(timeZone, formatter);
+  }
+  return formatter;
+}
+
+/**
+ * Returns the wall-clock time in `timeZone` at `instant`, to the minute, as a UTC-mode value.
+ * dayjs's timezone plugin is avoided: it parses a locale string, which Hermes cannot do.
+ */
+export function getWallClock(instant: Date | string, timeZone: string): dayjs.Dayjs {
+  const parts = getFormatter(timeZone).formatToParts(new Date(instant));
+  const readPart = (type: Intl.DateTimeFormatPartTypes) =>
+    Number(parts.find((part) => part.type === type)?.value);
+  // With `hour12: false`, some engines format midnight as hour 24.
+  const hour = readPart("hour") % 24;
+  return dayjs.utc(
+    Date.UTC(readPart("year"), readPart("month") - 1, readPart("day"), hour, readPart("minute")),
+  );
+}
+
+export function getCalendarDate(instant: Date | string, timeZone: string): CalendarDate {
+  return getWallClock(instant, timeZone).format(DATE_FORMAT);
+}
+
+export function getToday(clock: Clock): CalendarDate {
+  return getCalendarDate(clock.now, clock.timeZone);
+}
+
+/** Returns the first instant of `date` in `timeZone`, also on the day of a clock change. */
+export function getStartOfDay(date: CalendarDate, timeZone: string): Date {
+  const utcMidnightMs = dayjs.utc(date).valueOf();
+  const candidatesMs = [utcMidnightMs - DAY_MS, utcMidnightMs + DAY_MS]
+    .map((sampleMs) => getWallClock(new Date(sampleMs), timeZone).valueOf() - sampleMs)
+    .map((offsetMs) => utcMidnightMs - offsetMs)
+    .filter((candidateMs) => getCalendarDate(new Date(candidateMs), timeZone) >= date);
+  return new Date(Math.min(...candidatesMs));
+}
+
+export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return dayjs.utc(date).add(dayCount, "day").format(DATE_FORMAT);
+}
+
+export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
+  return dayjs.utc(to).diff(dayjs.utc(from), "day");
+}
+
+export const WEEKDAYS = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"] as const;
+export type Weekday = (typeof WEEKDAYS)[number];
+
+/** Returns the index of `date` in `WEEKDAYS`: 0 for Monday. */
+export function getWeekdayIndex(date: CalendarDate): number {
+  return (dayjs.utc(date).day() + 6) % 7;
+}
+
+/** Returns the first and last date of a `YYYY-MM` month. */
+export function getMonthRange(month: string): { from: CalendarDate; to: CalendarDate } {
+  const from = `${month}-01`;
+  return { from, to: dayjs.utc(from).endOf("month").format(DATE_FORMAT) };
+}
+
+/** Returns the `YYYY-MM` month that is `monthOffset` months from the month of `date`. */
+export function getMonth(date: CalendarDate, monthOffset = 0): string {
+  return dayjs.utc(date).add(monthOffset, "month").format("YYYY-MM");
+}

@@ -1,0 +1,7 @@
+export * from "./calendar.ts";
+export * from "./errors.ts";
+export * from "./fields.ts";
+export * from "./limits.ts";
+export * from "./money.ts";
+export * from "./pagination.ts";
+export * from "./text.ts";

@@ -1,0 +1,15 @@
+export const LIMITS = {
+  requestBodyBytes: 256 * 1024,
+  messageLength: 4000,
+  addressLength: 200,
+  lineNoteLength: 200,
+  searchLength: 100,
+  emailLength: 254,
+  copyCount: 99_999,
+  rowsPerSave: 2000,
+  orderLineQuantity: 999,
+  orderLineCount: 100,
+  defaultPageSize: 50,
+  pageSize: 200,
+  requestsPerMinute: 1200,
+} as const;

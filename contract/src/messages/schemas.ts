@@ -1,0 +1,22 @@
+import { z } from "zod";
+import { idSchema, instantSchema, messageTextSchema } from "../common/fields.ts";
+import { pageQuerySchema } from "../common/pagination.ts";
+
+export const threadKeySchema = z.object({
+  thread_type: z.enum(["order_complaint", "subscriber_complaint"]),
+  thread_id: idSchema,
+});
+export type ThreadKey = z.infer<typeof threadKeySchema>;
+
+export const messageQuerySchema = pageQuerySchema.extend(threadKeySchema.shape);
+export type MessageQuery = z.infer<typeof messageQuerySchema>;
+
+export const messageInputSchema = threadKeySchema.extend({ body: messageTextSchema });
+export type MessageInput = z.infer<typeof messageInputSchema>;
+
+export const messageSchema = messageInputSchema.extend({
+  id: idSchema,
+  author: z.enum(["vendor", "distributor", "subscriber"]),
+  sent_at: instantSchema,
+});
+export type Message = z.infer<typeof messageSchema>;

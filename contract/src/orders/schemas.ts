@@ -1,0 +1,89 @@
+import { z } from "zod";
+import { idSchema, instantSchema, moneySchema, textSchema } from "../common/fields.ts";
+import { LIMITS } from "../common/limits.ts";
+import { pageQuerySchema } from "../common/pagination.ts";
+import { productSchema } from "../products/schemas.ts";
+
+export type OrderErrorCode =
+  | "quantity_1_to_999"
+  | "max_100_lines"
+  | "no_lines"
+  | "not_orderable"
+  | "edition_not_future"
+  | "edition_not_past"
+  | "order_not_draft"
+  | "order_not_cancellable";
+
+export const orderTypeSchema = z.enum(["store", "replacement", "future"]);
+export type OrderType = z.infer<typeof orderTypeSchema>;
+
+export const orderStateSchema = z.enum([
+  "draft",
+  "submitted",
+  "accepted",
+  "dispatched",
+  "delivered",
+  "cancelled",
+]);
+export type OrderState = z.infer<typeof orderStateSchema>;
+
+export const orderLineInputSchema = z.object({
+  product_id: idSchema,
+  qty: z
+    .int("whole_number")
+    .min(1, "quantity_1_to_999")
+    .max(LIMITS.orderLineQuantity, "quantity_1_to_999"),
+  note: textSchema.max(LIMITS.lineNoteLength, "max_200_characters").nullish(),
+});
+export type OrderLineInput = z.infer<typeof orderLineInputSchema>;
+
+export const orderInputSchema = z.object({
+  pos_id: idSchema,
+  type: orderTypeSchema,
+  lines: z.array(orderLineInputSchema).min(1, "no_lines"),
+  submit: z.boolean().default(false),
+});
+export type OrderInput = z.infer<typeof orderInputSchema>;
+
+export const orderQuerySchema = pageQuerySchema.extend({
+  type: orderTypeSchema.optional(),
+  state: orderStateSchema.optional(),
+});
+export type OrderQuery = z.infer<typeof orderQuerySchema>;
+
+export const orderSummarySchema = z.object({
+  id: idSchema,
+  number: z.int(),
+  vendor_id: idSchema,
+  pos_id: idSchema,
+  type: orderTypeSchema,
+  state: orderStateSchema,
+  origin: z.enum(["vendor", "allocation"]),
+  created_at: instantSchema,
+  submitted_at: instantSchema.nullable(),
+  delivered_at: instantSchema.nullable(),
+  line_count: z.int(),
+  /** Copies ordered, over all lines. */
+  item_count: z.int(),
+});
+export type OrderSummary = z.infer<typeof orderSummarySchema>;
+
+export const orderLineSchema = z.object({
+  id: idSchema,
+  order_id: idSchema,
+  product_id: idSchema,
+  qty: z.int(),
+  delivered_qty: z.int().nullable(),
+  note: z.string().nullable(),
+  product: productSchema,
+});
+export type OrderLine = z.infer<typeof orderLineSchema>;
+
+export const orderSchema = orderSummarySchema.extend({
+  lines: z.array(orderLineSchema),
+  events: z.array(z.object({ state: orderStateSchema, at: instantSchema })),
+  /** Copies ordered, at cover price. */
+  cover_value: moneySchema,
+  open_complaint_id: idSchema.nullable(),
+});
+export type Order = z.infer<typeof orderSchema>;

@@ -1,0 +1,32 @@
+import { z } from "zod";
+import { dateSchema, idSchema, moneySchema, textSchema } from "../common/fields.ts";
+import { LIMITS } from "../common/limits.ts";
+import { pageQuerySchema } from "../common/pagination.ts";
+
+export type ProductErrorCode = "invalid_barcode";
+
+export const productKindSchema = z.enum(["current", "replacement", "future"]);
+export type ProductKind = z.infer<typeof productKindSchema>;
+
+/** One edition. The editions of a publication share a `title`. */
+export const productSchema = z.object({
+  id: idSchema,
+  distributor_id: idSchema,
+  barcode: z.string(),
+  title: z.string(),
+  description: z.string(),
+  edition: z.int(),
+  edition_date: dateSchema,
+  price: moneySchema,
+  cover_url: z.string().nullable(),
+  kind: productKindSchema,
+  orderable: z.boolean(),
+});
+export type Product = z.infer<typeof productSchema>;
+
+export const productQuerySchema = pageQuerySchema.extend({
+  q: textSchema.max(LIMITS.searchLength, "max_100_characters").optional(),
+  barcode: textSchema.max(LIMITS.searchLength, "invalid_barcode").optional(),
+  kind: productKindSchema.optional(),
+});
+export type ProductQuery = z.infer<typeof productQuerySchema>;

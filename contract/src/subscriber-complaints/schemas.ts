@@ -1,0 +1,40 @@
+import { z } from "zod";
+import { dateSchema, idSchema, instantSchema } from "../common/fields.ts";
+import { createPageSchema, pageQuerySchema } from "../common/pagination.ts";
+import { messageSchema } from "../messages/schemas.ts";
+import { productSchema } from "../products/schemas.ts";
+import { subscriberSchema } from "../route-stops/schemas.ts";
+
+export const subscriberComplaintStateSchema = z.enum(["new", "answered", "resolved"]);
+export type SubscriberComplaintState = z.infer<typeof subscriberComplaintStateSchema>;
+
+export const subscriberComplaintSchema = z.object({
+  id: idSchema,
+  subscriber_id: idSchema,
+  vendor_id: idSchema,
+  product_id: idSchema,
+  issue_date: dateSchema,
+  state: subscriberComplaintStateSchema,
+  created_at: instantSchema,
+  /** Grows with every change, so that a late response never replaces a newer one. */
+  version: z.int(),
+  subscriber: subscriberSchema,
+  product: productSchema,
+  last_message: messageSchema.nullable(),
+});
+export type SubscriberComplaint = z.infer<typeof subscriberComplaintSchema>;
+
+export const subscriberComplaintQuerySchema = pageQuerySchema.extend({
+  since: z
+    .string()
+    .regex(/^\d{1,16}$/, "invalid_cursor")
+    .optional(),
+});
+export type SubscriberComplaintQuery = z.infer<typeof subscriberComplaintQuerySchema>;
+
+export const subscriberComplaintPageSchema = createPageSchema(subscriberComplaintSchema).extend({
+  since: z.string(),
+  /** Over all of the vendor's complaints. Absent from a poll that found no change. */
+  counts: z.object({ new: z.int(), answered: z.int() }).optional(),
+});
+export type SubscriberComplaintPage = z.infer<typeof subscriberComplaintPageSchema>;
