@@ -1,1 +1,3 @@
+export * from "./amount-format.ts";
+export * from "./balance.ts";
 export * from "./schemas.ts";
