@@ -1,1 +1,2 @@
+export * from "./banners.ts";
 export * from "./schemas.ts";

@@ -1,1 +1,3 @@
+export * from "./dialing.ts";
+export * from "./evidence.ts";
 export * from "./schemas.ts";

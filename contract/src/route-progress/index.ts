@@ -1,0 +1,2 @@
+export * from "./packing-list.ts";
+export * from "./progress.ts";

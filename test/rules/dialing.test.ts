@@ -1,0 +1,17 @@
+import { getDialableNumber } from "@dawnstand/contract";
+import { describe, expect, it } from "vitest";
+
+describe("getDialableNumber", () => {
+  it.each([
+    ["(418) 555-0100", "4185550100"],
+    ["\u202D+1 555 0100 123\u202C", "+15550100123"],
+    ["Tel. 418 555 0100 ext. 12", "4185550100"],
+    ["+44 (0)20 7946 0000", "+442079460000"],
+  ])("dials %s as %s", (phone, expected) => {
+    expect(getDialableNumber(phone)).toBe(expected);
+  });
+
+  it.each([null, "", "   ", "n/a", "-"])("treats %j as a missing number", (phone) => {
+    expect(getDialableNumber(phone)).toBeNull();
+  });
+});

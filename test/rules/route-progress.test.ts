@@ -1,0 +1,66 @@
+import { buildPackingList, findNextStopIndex, getRouteProgress } from "@dawnstand/contract";
+import { describe, expect, it } from "vitest";
+
+const courier = { id: "courier", title: "Morning Courier" };
+const garden = { id: "garden", title: "Garden Life" };
+
+function createStop({ deliveredAt = null, productIds = [courier.id] } = {}) {
+  return {
+    product_ids: productIds,
+    delivered: deliveredAt !== null,
+    delivered_at: deliveredAt && `2027-01-07T${deliveredAt}:00Z`,
+  };
+}
+
+describe("getRouteProgress", () => {
+  it("counts delivered stops and the copies of the others", () => {
+    const stops = [
+      createStop({ deliveredAt: "05:00" }),
+      createStop({ productIds: [courier.id, courier.id, garden.id] }),
+    ];
+
+    expect(getRouteProgress(stops)).toEqual({
+      stopCount: 2,
+      deliveredCount: 1,
+      remainingCopyCount: 3,
+    });
+  });
+});
+
+describe("findNextStopIndex", () => {
+  it.each([
+    ["is the first stop before any delivery", [null, null], 0],
+    ["passes over a skipped stop", ["05:00", null, "05:02", null], 3],
+    ["follows the latest delivery after a detour", ["05:10", null, "05:00", null], 1],
+    ["returns to a skipped stop at the end", ["05:00", null, "05:02"], 1],
+    ["follows the later stop when delivery times are equal", ["05:00", null, "05:00", null], 3],
+    ["is -1 when every stop is delivered", ["05:00", "05:01"], -1],
+    ["is -1 for an empty route", [], -1],
+  ])("%s", (_title, deliveryTimes, expectedIndex) => {
+    const stops = deliveryTimes.map((deliveredAt) => createStop({ deliveredAt }));
+
+    expect(findNextStopIndex(stops)).toBe(expectedIndex);
+  });
+});
+
+describe("buildPackingList", () => {
+  it("counts a product listed twice on a stop as two copies", () => {
+    const stops = [createStop({ productIds: [courier.id, courier.id] })];
+
+    expect(buildPackingList(stops, [courier])).toEqual([
+      { product: courier, totalCopyCount: 2, remainingCopyCount: 2 },
+    ]);
+  });
+
+  it("lists the product with the most undelivered copies first", () => {
+    const stops = [
+      createStop({ deliveredAt: "05:00", productIds: [garden.id, garden.id] }),
+      createStop({ productIds: [courier.id] }),
+    ];
+
+    expect(buildPackingList(stops, [garden, courier])).toEqual([
+      { product: courier, totalCopyCount: 1, remainingCopyCount: 1 },
+      { product: garden, totalCopyCount: 2, remainingCopyCount: 0 },
+    ]);
+  });
+});
