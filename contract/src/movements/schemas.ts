@@ -1,10 +1,11 @@
 import { z } from "zod";
+import { LANGUAGES } from "../auth/schemas.ts";
 import { dateSchema, idSchema, moneySchema, monthSchema } from "../common/fields.ts";
 import { createPageSchema, pageQuerySchema } from "../common/pagination.ts";
 
 export type MovementErrorCode = "range_reversed" | "receipt_unavailable";
 
-export const movementSchema = z.object({
+export const movementRecordSchema = z.object({
   id: idSchema,
   vendor_id: idSchema,
   date: dateSchema,
@@ -14,8 +15,10 @@ export const movementSchema = z.object({
   receipt_path: z.string().nullable(),
   order_id: idSchema.nullable(),
   return_id: idSchema.nullable(),
-  running_balance: moneySchema,
 });
+export type MovementRecord = z.infer<typeof movementRecordSchema>;
+
+export const movementSchema = movementRecordSchema.extend({ running_balance: moneySchema });
 export type Movement = z.infer<typeof movementSchema>;
 
 export const movementQuerySchema = pageQuerySchema
@@ -26,5 +29,13 @@ export type MovementQuery = z.infer<typeof movementQuerySchema>;
 export const movementPageSchema = createPageSchema(movementSchema).extend({ balance: moneySchema });
 export type MovementPage = z.infer<typeof movementPageSchema>;
 
-export const monthlySummaryQuerySchema = z.object({ month: monthSchema });
+const LOCALE_PATTERN = new RegExp(`^(${LANGUAGES.join("|")})(-([A-Z]{2}|\\d{3}))?$`);
+
+export const documentQuerySchema = z.object({
+  /** A language with an optional region, such as `es-AR`. The default is the vendor's language. */
+  locale: z.string().regex(LOCALE_PATTERN).optional(),
+});
+export type DocumentQuery = z.infer<typeof documentQuerySchema>;
+
+export const monthlySummaryQuerySchema = documentQuerySchema.extend({ month: monthSchema });
 export type MonthlySummaryQuery = z.infer<typeof monthlySummaryQuerySchema>;

@@ -1,29 +1,65 @@
 import { z } from "zod";
-import { copyCountSchema, dateSchema, idSchema, instantSchema } from "../common/fields.ts";
+import {
+  copyCountSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  moneySchema,
+} from "../common/fields.ts";
 import { LIMITS } from "../common/limits.ts";
+import { movementRecordSchema } from "../movements/schemas.ts";
+import { productSchema } from "../products/schemas.ts";
 
 export type ReturnErrorCode =
   | "over_delivered_copies"
+  | "not_on_form"
   | "deadline_passed"
   | "return_locked"
   | "return_already_exists"
+  | "return_not_submitted"
   | "no_copies";
 
-export const returnStateSchema = z.enum(["draft", "submitted", "checked", "credited"]);
+export const RETURN_STATES = ["draft", "submitted", "checked", "credited"] as const;
+export const returnStateSchema = z.enum(RETURN_STATES);
 export type ReturnState = z.infer<typeof returnStateSchema>;
-
-export const returnFormSchema = z.object({
-  id: idSchema,
-  distributor_id: idSchema,
-  period_start: dateSchema,
-  period_end: dateSchema,
-  product_ids: z.array(idSchema),
-  deadline: instantSchema,
-});
-export type ReturnForm = z.infer<typeof returnFormSchema>;
 
 export const returnLineSchema = z.object({ product_id: idSchema, qty: copyCountSchema });
 export type ReturnLine = z.infer<typeof returnLineSchema>;
+
+export const returnPeriodSchema = z.object({
+  period_start: dateSchema,
+  period_end: dateSchema,
+  deadline: instantSchema,
+});
+export type ReturnPeriod = z.infer<typeof returnPeriodSchema>;
+
+export const returnFormSchema = returnPeriodSchema.extend({
+  id: idSchema,
+  distributor_id: idSchema,
+  product_ids: z.array(idSchema),
+  /** The vendor's return on this form, draft or later. */
+  return_id: idSchema.nullable(),
+  return_state: returnStateSchema.nullable(),
+  /** The vendor's unsold copies of the form's products, and their value at cover price. */
+  unsold_count: z.int(),
+  unsold_value: moneySchema,
+});
+export type ReturnForm = z.infer<typeof returnFormSchema>;
+
+export const returnFormItemSchema = z.object({
+  product: productSchema,
+  /** Copies delivered to the vendor, less those on submitted, checked or credited returns. */
+  cap: z.int(),
+  unsold: z.int(),
+});
+export type ReturnFormItem = z.infer<typeof returnFormItemSchema>;
+
+export const returnFormDetailSchema = returnFormSchema.extend({
+  /** The form's products, in the distributor's order. */
+  items: z.array(returnFormItemSchema),
+  return_lines: z.array(returnLineSchema),
+});
+export type ReturnFormDetail = z.infer<typeof returnFormDetailSchema>;
 
 export const returnInputSchema = z.object({
   form_id: idSchema,
@@ -32,13 +68,25 @@ export const returnInputSchema = z.object({
 });
 export type ReturnInput = z.infer<typeof returnInputSchema>;
 
-export const vendorReturnSchema = z.object({
+export const returnUpdateSchema = returnInputSchema.partial({ form_id: true });
+export type ReturnUpdate = z.infer<typeof returnUpdateSchema>;
+
+export const returnSummarySchema = z.object({
   id: idSchema,
   form_id: idSchema,
   vendor_id: idSchema,
   lines: z.array(returnLineSchema),
   state: returnStateSchema,
   submitted_at: instantSchema.nullable(),
+  form: returnPeriodSchema,
+  /** The account movements that name this return, oldest first. */
+  credits: z.array(movementRecordSchema),
+});
+export type ReturnSummary = z.infer<typeof returnSummarySchema>;
+
+export const vendorReturnSchema = returnSummarySchema.extend({
+  /** The products that `lines` names. */
+  products: z.array(productSchema),
   events: z.array(z.object({ state: returnStateSchema, at: instantSchema })),
 });
 export type VendorReturn = z.infer<typeof vendorReturnSchema>;

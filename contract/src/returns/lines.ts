@@ -1,0 +1,60 @@
+import { type Money, multiplyAmount, sumAmounts } from "../common/money.ts";
+import type { Product } from "../products/schemas.ts";
+import type { ReturnLine } from "./schemas.ts";
+
+export interface ProductQuantity {
+  product: Product;
+  qty: number;
+}
+
+export interface ReturnTotals {
+  copyCount: number;
+  editionCount: number;
+  coverValue: Money;
+}
+
+export function sumQuantitiesByProduct(lines: readonly ReturnLine[]): Map<string, number> {
+  const quantities = new Map<string, number>();
+  for (const { product_id, qty } of lines) {
+    quantities.set(product_id, (quantities.get(product_id) ?? 0) + qty);
+  }
+  return quantities;
+}
+
+/** Returns the lines as they are stored: one for each product, and none of zero copies. */
+export function normalizeReturnLines(lines: readonly ReturnLine[]): ReturnLine[] {
+  return [...sumQuantitiesByProduct(lines)]
+    .filter(([, qty]) => qty > 0)
+    .map(([product_id, qty]) => ({ product_id, qty }));
+}
+
+export function joinReturnLines(
+  lines: readonly ReturnLine[],
+  products: readonly Product[],
+): ProductQuantity[] {
+  const productsById = new Map(products.map((product) => [product.id, product]));
+  return lines.flatMap(({ product_id, qty }) => {
+    const product = productsById.get(product_id);
+    return product ? [{ product, qty }] : [];
+  });
+}
+
+export function countReturnCopies(lines: readonly { qty: number }[]): number {
+  return lines.reduce((total, { qty }) => total + qty, 0);
+}
+
+export function getReturnTotals(lines: readonly ProductQuantity[]): ReturnTotals {
+  const filledLines = lines.filter(({ qty }) => qty > 0);
+  return {
+    copyCount: countReturnCopies(filledLines),
+    editionCount: filledLines.length,
+    coverValue: sumAmounts(
+      filledLines.map(({ product, qty }) => multiplyAmount(product.price, qty)),
+    ),
+  };
+}
+
+/** Returns the short code by which a bundle's packing slip and the app name the same return. */
+export function getReturnReference(returnId: string): string {
+  return returnId.slice(0, 8).toUpperCase();
+}
