@@ -1,0 +1,60 @@
+import type { ComponentType } from "react";
+import type { PinMapProps, RouteMapProps } from "./maps";
+import type { PasskeyAuthenticator } from "./passkeys";
+import type { DatePickerProps, TimePickerProps } from "./pickers";
+import type { PushGateway } from "./push-gateway";
+
+export interface TokenVault {
+  readToken(): Promise<string | null>;
+  saveToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+/** The subset of AsyncStorage that the app uses. A failed write rejects. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+export interface PdfDocument {
+  /** Includes the `.pdf` extension and no directory. */
+  fileName: string;
+  /** The title of the share sheet. */
+  title: string;
+  bytes: ArrayBuffer;
+}
+
+export interface FileSharer {
+  /** Saves `document` and opens the share sheet. Dismissing the sheet is not an error. */
+  sharePdf(document: PdfDocument): Promise<void>;
+  /** Deletes every saved document, so that none outlives the session. */
+  deleteSavedFiles(): Promise<void>;
+}
+
+export interface SystemLinks {
+  /** `phoneNumber` holds digits and an optional leading `+`. Rejects when there is no dialer. */
+  openDialer(phoneNumber: string): Promise<void>;
+  openAppSettings(): Promise<void>;
+}
+
+/** What an entry hands to the app. */
+export interface Services {
+  /** The base URL of the API, with no trailing slash. */
+  apiUrl: string;
+  /** Names this phone in the lists of sessions and passkeys. */
+  deviceName: string | undefined;
+  createUuid: () => string;
+  tokenVault: TokenVault;
+  storage: KeyValueStorage;
+  files: FileSharer;
+  links: SystemLinks;
+  passkeys: PasskeyAuthenticator;
+  PinMap: ComponentType<PinMapProps>;
+  RouteMap: ComponentType<RouteMapProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+  TimePicker: ComponentType<TimePickerProps>;
+  /** Absent in the release, which has no push provider. */
+  pushGateway?: PushGateway;
+}
