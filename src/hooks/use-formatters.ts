@@ -1,0 +1,10 @@
+import { createContext, useContext } from "react";
+import type { Formatters } from "@/src/i18n/formatters";
+
+export const FormattersContext = createContext<Formatters | null>(null);
+
+export function useFormatters(): Formatters {
+  const formatters = useContext(FormattersContext);
+  if (!formatters) throw new Error("useFormatters requires a LocalizationProvider ancestor");
+  return formatters;
+}

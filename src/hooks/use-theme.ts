@@ -1,0 +1,22 @@
+import { createContext, useContext } from "react";
+import { StyleSheet } from "react-native";
+import { dayTheme, nightTheme, type Theme } from "@/src/theme";
+
+export const ThemeContext = createContext(dayTheme);
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+/** Builds one stylesheet per theme and returns a hook that selects the active one. */
+export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const stylesByScheme = {
+    light: StyleSheet.create(buildStyles(dayTheme)),
+    dark: StyleSheet.create(buildStyles(nightTheme)),
+  };
+  return function useStyles() {
+    return stylesByScheme[useTheme().scheme];
+  };
+}

@@ -1,0 +1,5 @@
+import type { dailyLogs as english } from "../en/daily-logs";
+
+export const dailyLogs: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { news as english } from "../en/news";
+
+export const news: typeof english = {
+  errors: {},
+};

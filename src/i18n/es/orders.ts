@@ -1,0 +1,5 @@
+import type { orders as english } from "../en/orders";
+
+export const orders: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { outbox as english } from "../en/outbox";
+
+export const outbox: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { pointsOfSale as english } from "../en/points-of-sale";
+
+export const pointsOfSale: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { sales as english } from "../en/sales";
+
+export const sales: typeof english = {
+  errors: {},
+};

@@ -1,0 +1,5 @@
+import type { stock as english } from "../en/stock";
+
+export const stock: typeof english = {
+  errors: {},
+};
