@@ -1,0 +1,138 @@
+import type { Table, TableColumn, TableRow } from "./pdf-layout.ts";
+import {
+  COLORS,
+  drawRule,
+  normalizeText,
+  PAGE,
+  reserveHeight,
+  setTextStyle,
+  TEXT_STYLES,
+  type TextStyle,
+} from "./pdf-style.ts";
+
+const CELL_PADDING = { x: 6, y: 4 };
+const HEADING_HEIGHT = 20;
+const MIN_COLUMN_WIDTHS = { text: 130, label: 0, number: 46 };
+/** A taller row starts on the current page and flows onto the next. */
+const MAX_UNBROKEN_ROW_HEIGHT = 200;
+
+interface PositionedColumn extends TableColumn {
+  x: number;
+  width: number;
+}
+
+interface TableGeometry {
+  columns: PositionedColumn[];
+  /** Below 1 when the figures at full size would leave too little width for the text column. */
+  fontScale: number;
+}
+
+function getRowStyle(row: TableRow): TextStyle {
+  return row.isEmphasized ? "emphasis" : "body";
+}
+
+function measureText(document: PDFKit.PDFDocument, text: string, style: TextStyle): number {
+  const { font, size } = TEXT_STYLES[style];
+  return document.font(font, size).widthOfString(text);
+}
+
+/** Sizes each column to its widest cell, so that no figure is ever wrapped or cut. */
+function measureTable(document: PDFKit.PDFDocument, table: Table): TableGeometry {
+  const measuredColumns = table.columns.map((column, index) => {
+    if (column.type === "text") return { ...column, width: 0 };
+    let width = measureText(document, column.heading, "heading");
+    for (const row of table.rows) {
+      width = Math.max(width, measureText(document, row.cells[index] ?? "", getRowStyle(row)));
+    }
+    return { ...column, width: Math.max(width, MIN_COLUMN_WIDTHS[column.type]) };
+  });
+  const availableWidth = PAGE.contentWidth - 2 * CELL_PADDING.x * table.columns.length;
+  const measuredWidth = measuredColumns.reduce((sum, { width }) => sum + width, 0);
+  const fontScale = Math.min(1, (availableWidth - MIN_COLUMN_WIDTHS.text) / measuredWidth);
+  const textWidth = availableWidth - measuredWidth * fontScale;
+
+  let nextX = PAGE.margins.left + CELL_PADDING.x;
+  const columns = measuredColumns.map((column) => {
+    const x = nextX;
+    const width = column.type === "text" ? textWidth : column.width * fontScale;
+    nextX += width + 2 * CELL_PADDING.x;
+    return { ...column, x, width };
+  });
+  return { columns, fontScale };
+}
+
+function drawSingleLineCell(
+  document: PDFKit.PDFDocument,
+  column: PositionedColumn,
+  text: string,
+  y: number,
+): void {
+  const indent = column.type === "number" ? column.width - document.widthOfString(text) : 0;
+  document.text(text, column.x + indent, y, { lineBreak: false });
+}
+
+function drawHeadings(document: PDFKit.PDFDocument, geometry: TableGeometry, top: number): void {
+  setTextStyle(document, "heading", geometry.fontScale);
+  for (const column of geometry.columns) {
+    drawSingleLineCell(document, column, column.heading, top + CELL_PADDING.y);
+  }
+  document.y = top + HEADING_HEIGHT;
+  drawRule(document, { y: document.y, color: COLORS.text });
+}
+
+function measureRow(document: PDFKit.PDFDocument, columns: PositionedColumn[], cells: string[]) {
+  const cellHeights = columns.map(({ type, width }, index) =>
+    type === "text"
+      ? document.heightOfString(cells[index] ?? "", { width })
+      : document.currentLineHeight(),
+  );
+  return Math.max(...cellHeights) + 2 * CELL_PADDING.y;
+}
+
+function getLastPageIndex(document: PDFKit.PDFDocument): number {
+  return document.bufferedPageRange().count - 1;
+}
+
+function drawRow(document: PDFKit.PDFDocument, geometry: TableGeometry, row: TableRow): void {
+  const cells = row.cells.map(normalizeText);
+  setTextStyle(document, getRowStyle(row), geometry.fontScale);
+  const height = measureRow(document, geometry.columns, cells);
+  reserveHeight(document, Math.min(height, MAX_UNBROKEN_ROW_HEIGHT));
+
+  const pageIndex = getLastPageIndex(document);
+  const top = document.y;
+  let bottom = top + height;
+  if (row.isEmphasized) {
+    document.rect(PAGE.margins.left, top, PAGE.contentWidth, height).fill(COLORS.shade);
+  }
+  // A new page and the shading both replace the fill colour.
+  document.fillColor(COLORS.text);
+  for (const [index, column] of geometry.columns.entries()) {
+    const text = cells[index] ?? "";
+    if (column.type === "text") {
+      document.text(text, column.x, top + CELL_PADDING.y, { width: column.width });
+      if (getLastPageIndex(document) > pageIndex) bottom = document.y + CELL_PADDING.y;
+      document.switchToPage(pageIndex);
+    } else {
+      drawSingleLineCell(document, column, text, top + CELL_PADDING.y);
+    }
+  }
+  document.switchToPage(getLastPageIndex(document));
+  document.y = bottom;
+  drawRule(document, { y: bottom });
+}
+
+/** Draws `table` from the current position, with its headings on every page that it spans. */
+export function drawTable(document: PDFKit.PDFDocument, table: Table): void {
+  const geometry = measureTable(document, table);
+  const firstPageIndex = getLastPageIndex(document);
+  drawHeadings(document, geometry, document.y);
+  for (const row of table.rows) drawRow(document, geometry, row);
+
+  const bottom = document.y;
+  for (let pageIndex = firstPageIndex + 1; pageIndex <= getLastPageIndex(document); pageIndex++) {
+    document.switchToPage(pageIndex);
+    drawHeadings(document, geometry, PAGE.margins.top - HEADING_HEIGHT);
+  }
+  document.y = bottom;
+}
