@@ -1,0 +1,125 @@
+import type { MigrationInterface, QueryRunner } from "typeorm";
+
+export class CreateSubscriberComplaints1700000000005 implements MigrationInterface {
+  async up(queryRunner: QueryRunner): Promise<void> {
+    await queryRunner.query(`
+      CREATE TABLE subscriber_complaints (
+        id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+        subscriber_id uuid NOT NULL,
+        vendor_id uuid NOT NULL,
+        product_id uuid NOT NULL REFERENCES products,
+        issue_date date NOT NULL CONSTRAINT issue_date_is_finite CHECK (isfinite(issue_date)),
+        state text NOT NULL DEFAULT 'new'
+          CONSTRAINT state_is_known CHECK (state IN ('new', 'answered', 'resolved')),
+        created_at timestamptz(3) NOT NULL DEFAULT now(),
+        CONSTRAINT subscriber_belongs_to_vendor
+          FOREIGN KEY (vendor_id, subscriber_id) REFERENCES subscribers (vendor_id, id)
+      );
+      CREATE INDEX subscriber_complaints_by_creation
+        ON subscriber_complaints (vendor_id, created_at, id);
+
+      CREATE FUNCTION check_complaint_product() RETURNS trigger LANGUAGE plpgsql AS $$
+      BEGIN
+        PERFORM assert_products_in_catalog(
+          ARRAY[NEW.product_id], (SELECT distributor_id FROM vendors WHERE id = NEW.vendor_id));
+        RETURN NULL;
+      END $$;
+
+      CREATE TRIGGER check_complaint_product AFTER INSERT OR UPDATE OF vendor_id, product_id
+        ON subscriber_complaints FOR EACH ROW EXECUTE FUNCTION check_complaint_product();
+
+      CREATE TABLE messages (
+        id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+        thread_type text NOT NULL CONSTRAINT thread_type_is_known
+          CHECK (thread_type IN ('order_complaint', 'subscriber_complaint')),
+        thread_id uuid NOT NULL,
+        author text NOT NULL
+          CONSTRAINT author_is_known CHECK (author IN ('vendor', 'distributor', 'subscriber')),
+        body text NOT NULL,
+        sent_at timestamptz(3) NOT NULL DEFAULT now(),
+        seq bigint GENERATED ALWAYS AS IDENTITY
+      );
+      CREATE INDEX messages_by_thread ON messages (thread_id, sent_at, seq);
+
+      -- thread_id points into one of two tables, which a foreign key cannot express.
+      CREATE FUNCTION check_message_thread() RETURNS trigger LANGUAGE plpgsql AS $$
+      BEGIN
+        IF NEW.thread_type = 'order_complaint' THEN
+          PERFORM FROM order_complaints WHERE id = NEW.thread_id;
+        ELSE
+          PERFORM FROM subscriber_complaints WHERE id = NEW.thread_id;
+        END IF;
+        IF NOT FOUND THEN
+          RAISE foreign_key_violation USING MESSAGE = format(
+            'thread_id %s is not the id of any %s', NEW.thread_id, NEW.thread_type);
+        END IF;
+        RETURN NULL;
+      END $$;
+
+      CREATE TRIGGER check_message_thread AFTER INSERT OR UPDATE OF thread_type, thread_id
+        ON messages FOR EACH ROW EXECUTE FUNCTION check_message_thread();
+
+      CREATE FUNCTION update_complaint_state() RETURNS trigger
+      LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+      BEGIN
+        IF NEW.author = 'subscriber' THEN
+          UPDATE subscriber_complaints SET state = 'new' WHERE id = NEW.thread_id AND state <> 'new';
+        ELSIF NEW.author = 'vendor' THEN
+          UPDATE subscriber_complaints SET state = 'answered' WHERE id = NEW.thread_id AND state = 'new';
+        END IF;
+        RETURN NULL;
+      END $$;
+
+      CREATE TRIGGER update_complaint_state AFTER INSERT ON messages FOR EACH ROW
+        WHEN (NEW.thread_type = 'subscriber_complaint') EXECUTE FUNCTION update_complaint_state();
+
+      -- A vendor's counter is the "since" marker. Both tables are written only at commit and under
+      -- one lock, so versions follow commit order and an open transaction blocks no other writer.
+      CREATE TABLE complaint_counters (
+        vendor_id uuid PRIMARY KEY REFERENCES vendors ON DELETE CASCADE,
+        version bigint NOT NULL
+      );
+      CREATE TABLE complaint_versions (
+        complaint_id uuid PRIMARY KEY REFERENCES subscriber_complaints ON DELETE CASCADE,
+        vendor_id uuid NOT NULL,
+        version bigint NOT NULL
+      );
+      CREATE INDEX complaint_versions_by_vendor ON complaint_versions (vendor_id, version);
+
+      -- The trigger argument names the column that holds the complaint's id.
+      CREATE FUNCTION stamp_complaint_version() RETURNS trigger
+      LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+      DECLARE
+        changed_id uuid := to_jsonb(NEW) ->> TG_ARGV[0];
+      BEGIN
+        PERFORM pg_advisory_xact_lock(hashtext('complaint_counters'));
+        WITH counter AS (
+          INSERT INTO complaint_counters (vendor_id, version)
+          SELECT vendor_id, 1 FROM subscriber_complaints WHERE id = changed_id
+          ON CONFLICT (vendor_id) DO UPDATE SET version = complaint_counters.version + 1
+          RETURNING vendor_id, version
+        )
+        INSERT INTO complaint_versions (complaint_id, vendor_id, version)
+        SELECT changed_id, vendor_id, version FROM counter
+        ON CONFLICT (complaint_id)
+          DO UPDATE SET vendor_id = excluded.vendor_id, version = excluded.version;
+        RETURN NULL;
+      END $$;
+
+      CREATE CONSTRAINT TRIGGER stamp_complaint_version AFTER INSERT OR UPDATE ON subscriber_complaints
+        DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION stamp_complaint_version('id');
+
+      CREATE CONSTRAINT TRIGGER stamp_complaint_version AFTER INSERT OR UPDATE ON messages
+        DEFERRABLE INITIALLY DEFERRED FOR EACH ROW WHEN (NEW.thread_type = 'subscriber_complaint')
+        EXECUTE FUNCTION stamp_complaint_version('thread_id');
+    `);
+  }
+
+  async down(queryRunner: QueryRunner): Promise<void> {
+    await queryRunner.query(`
+      DROP TABLE complaint_versions, complaint_counters, messages, subscriber_complaints;
+      DROP FUNCTION stamp_complaint_version, update_complaint_state, check_message_thread,
+        check_complaint_product;
+    `);
+  }
+}
