@@ -1,0 +1,9 @@
+import { randomUUID } from "node:crypto";
+import { createDatabase, dropDatabase, getDatabaseUrl } from "../../dev/postgres.ts";
+
+/** Creates a database with a unique name: empty, or a copy of the database named `template`. */
+export async function createTestDatabase(template?: string) {
+  const name = `dawnstand_test_${randomUUID().replaceAll("-", "")}`;
+  await createDatabase(name, template);
+  return { name, url: getDatabaseUrl(name), drop: () => dropDatabase(name) };
+}
