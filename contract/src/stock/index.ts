@@ -1,1 +1,2 @@
+export * from "./live-stock.ts";
 export * from "./schemas.ts";

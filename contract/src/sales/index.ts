@@ -1,0 +1,3 @@
+export * from "./schemas.ts";
+export * from "./sell-through.ts";
+export * from "./series.ts";

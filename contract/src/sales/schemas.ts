@@ -1,0 +1,71 @@
+import { z } from "zod";
+import { dateSchema, idSchema, instantSchema, moneySchema } from "../common/fields.ts";
+import { dailyLogKeySchema } from "../daily-logs/schemas.ts";
+import { productSchema } from "../products/schemas.ts";
+
+export const SALES_DAY_COUNTS = [7, 30, 90] as const;
+export type SalesDayCount = (typeof SALES_DAY_COUNTS)[number];
+
+/** The range is the last `days` days, today included. Without `pos_id` it covers the whole vendor. */
+export const salesQuerySchema = z.object({
+  days: z.coerce.number().pipe(z.literal(SALES_DAY_COUNTS)).default(7),
+  pos_id: idSchema.optional(),
+});
+export type SalesQuery = z.infer<typeof salesQuerySchema>;
+
+export const salesTotalsSchema = z.object({
+  counter_sold: z.int(),
+  counter_total: moneySchema,
+  subscription_delivered: z.int(),
+  /** Subscribers' copies at cover price. */
+  subscription_total: moneySchema,
+});
+export type SalesTotals = z.infer<typeof salesTotalsSchema>;
+
+/** The totals of one daily log. */
+export const salesDaySchema = salesTotalsSchema.extend(dailyLogKeySchema.shape);
+export type SalesDay = z.infer<typeof salesDaySchema>;
+
+/** One publication, summed over its editions dated in the range and before today. */
+export const sellThroughItemSchema = z.object({
+  title: z.string(),
+  cover_url: z.string().nullable(),
+  received: z.int(),
+  /** Counter and subscription copies, at most `received` for each edition. */
+  sold: z.int(),
+});
+export type SellThroughItem = z.infer<typeof sellThroughItemSchema>;
+
+export const sellThroughSchema = z.object({
+  best: z.array(sellThroughItemSchema),
+  worst: z.array(sellThroughItemSchema),
+});
+export type SellThrough = z.infer<typeof sellThroughSchema>;
+
+/** A delivery that came short, is unclaimed and can still be complained about. */
+export const deliveryShortageSchema = z.object({
+  order_id: idSchema,
+  order_number: z.int(),
+  delivered_at: instantSchema,
+  missing_count: z.int(),
+});
+export type DeliveryShortage = z.infer<typeof deliveryShortageSchema>;
+
+/** An edition of which a day's route needs more copies than the vendor has received. */
+export const routeShortfallSchema = z.object({
+  date: dateSchema,
+  product: productSchema,
+  needed: z.int(),
+  received: z.int(),
+  /** The latest undelivered order, if the undelivered orders together cover the shortfall. */
+  covering_order_id: idSchema.nullable(),
+});
+export type RouteShortfall = z.infer<typeof routeShortfallSchema>;
+
+export const vendorTasksSchema = z.object({
+  shortages: z.array(deliveryShortageSchema),
+  route_shortfalls: z.array(routeShortfallSchema),
+  has_order: z.boolean(),
+  has_daily_log: z.boolean(),
+});
+export type VendorTasks = z.infer<typeof vendorTasksSchema>;

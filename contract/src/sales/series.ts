@@ -1,0 +1,48 @@
+import { addDays, type CalendarDate } from "../common/calendar.ts";
+import { multiplyAmount, sumAmounts } from "../common/money.ts";
+import type { DailyLogRow } from "../daily-logs/schemas.ts";
+import type { SalesDay, SalesTotals } from "./schemas.ts";
+
+export type SalesPoint = SalesTotals & { date: CalendarDate };
+
+type PricedFigures = Pick<DailyLogRow, "counter_sold" | "subscription_delivered" | "price">;
+
+export function sumSalesTotals(parts: readonly SalesTotals[]): SalesTotals {
+  return {
+    counter_sold: parts.reduce((sum, part) => sum + part.counter_sold, 0),
+    counter_total: sumAmounts(parts.map((part) => part.counter_total)),
+    subscription_delivered: parts.reduce((sum, part) => sum + part.subscription_delivered, 0),
+    subscription_total: sumAmounts(parts.map((part) => part.subscription_total)),
+  };
+}
+
+export function sumLogRows(rows: readonly PricedFigures[]): SalesTotals {
+  return sumSalesTotals(
+    rows.map((row) => ({
+      counter_sold: row.counter_sold,
+      counter_total: multiplyAmount(row.price, row.counter_sold),
+      subscription_delivered: row.subscription_delivered,
+      subscription_total: multiplyAmount(row.price, row.subscription_delivered),
+    })),
+  );
+}
+
+/**
+ * Returns one point for each of the `dayCount` days that end on `lastDate`, oldest first.
+ * An entry of `liveDays` replaces the entry of `fetchedDays` for the same point of sale and date.
+ */
+export function buildSalesSeries(
+  fetchedDays: readonly SalesDay[],
+  liveDays: readonly SalesDay[],
+  lastDate: CalendarDate,
+  dayCount: number,
+): SalesPoint[] {
+  const isReplaced = (day: SalesDay) =>
+    liveDays.some((liveDay) => liveDay.pos_id === day.pos_id && liveDay.date === day.date);
+  const days = [...fetchedDays.filter((day) => !isReplaced(day)), ...liveDays];
+
+  return Array.from({ length: dayCount }, (_, index) => {
+    const date = addDays(lastDate, index + 1 - dayCount);
+    return { date, ...sumSalesTotals(days.filter((day) => day.date === date)) };
+  });
+}
