@@ -1,1 +1,4 @@
+export * from "./delivery.ts";
+export * from "./lines.ts";
 export * from "./schemas.ts";
+export * from "./transitions.ts";

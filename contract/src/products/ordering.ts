@@ -1,0 +1,18 @@
+import type { CalendarDate } from "../common/calendar.ts";
+import type { Product } from "./schemas.ts";
+
+function compareDescending(a: string, b: string): number {
+  if (a === b) return 0;
+  return a > b ? -1 : 1;
+}
+
+/** Equal dates order by id, as in the server's keyset pagination. */
+export function compareNewestFirst(a: Product, b: Product): number {
+  return compareDescending(a.edition_date, b.edition_date) || compareDescending(a.id, b.id);
+}
+
+/** Orders released editions from the latest to the oldest, then future ones from the nearest. */
+export function compareLatestReleasedFirst(a: Product, b: Product, today: CalendarDate): number {
+  const areBothReleased = a.edition_date <= today && b.edition_date <= today;
+  return areBothReleased ? compareNewestFirst(a, b) : compareNewestFirst(b, a);
+}
