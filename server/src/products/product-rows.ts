@@ -1,0 +1,53 @@
+import {
+  type CalendarDate,
+  type Clock,
+  getDisplayedKind,
+  getToday,
+  type Product,
+  productSchema,
+} from "@dawnstand/contract";
+import type { EntityManager } from "typeorm";
+import type { ProductEntity } from "../database/entities/product.entity.ts";
+
+/** The part of a `VendorScope` that decides which products exist and how they are shown. */
+type CatalogScope = Clock & { readonly distributorId: string };
+
+export type ProductRow = Pick<ProductEntity, keyof Product>;
+
+/** The select list of a `ProductRow`, for a query that names the table `products`. */
+export const PRODUCT_COLUMNS = Object.keys(productSchema.shape)
+  .map((column) => `products.${column}`)
+  .join(", ");
+
+/** Builds the wire product. Any other column of `row` is dropped. */
+export function mapProductRow(row: ProductRow, today: CalendarDate): Product {
+  return {
+    id: row.id,
+    distributor_id: row.distributor_id,
+    barcode: row.barcode,
+    title: row.title,
+    description: row.description,
+    edition: row.edition,
+    edition_date: row.edition_date,
+    price: row.price,
+    cover_url: row.cover_url,
+    kind: getDisplayedKind(row, today),
+    orderable: row.orderable,
+  };
+}
+
+/** Loads products in one query. An unknown id, or another distributor's, has no entry. */
+export async function loadProductsById(
+  manager: EntityManager,
+  scope: CatalogScope,
+  productIds: Iterable<string>,
+): Promise<Map<string, Product>> {
+  const distinctIds = [...new Set(productIds)];
+  if (distinctIds.length === 0) return new Map();
+  const rows = await manager.query<ProductRow[]>(
+    `SELECT ${PRODUCT_COLUMNS} FROM products WHERE id = ANY($1) AND distributor_id = $2`,
+    [distinctIds, scope.distributorId],
+  );
+  const today = getToday(scope);
+  return new Map(rows.map((row) => [row.id, mapProductRow(row, today)]));
+}
