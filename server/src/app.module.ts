@@ -1,0 +1,57 @@
+import { Module, type DynamicModule } from "@nestjs/common";
+import { ScheduleModule } from "@nestjs/schedule";
+import { AuthModule } from "./auth/auth.module.ts";
+import { DailyLogsModule } from "./daily-logs/daily-logs.module.ts";
+import { DatabaseModule } from "./database/database.module.ts";
+import { HealthModule } from "./health/health.module.ts";
+import { MessagesModule } from "./messages/messages.module.ts";
+import { MovementsModule } from "./movements/movements.module.ts";
+import { NewsModule } from "./news/news.module.ts";
+import { OrderComplaintsModule } from "./order-complaints/order-complaints.module.ts";
+import { OrdersModule } from "./orders/orders.module.ts";
+import { PointsOfSaleModule } from "./points-of-sale/points-of-sale.module.ts";
+import { ProductsModule } from "./products/products.module.ts";
+import { ProfileModule } from "./profile/profile.module.ts";
+import { ReturnsModule } from "./returns/returns.module.ts";
+import { RouteStopsModule } from "./route-stops/route-stops.module.ts";
+import { SalesModule } from "./sales/sales.module.ts";
+import { SessionsModule } from "./sessions/sessions.module.ts";
+import { Settings } from "./settings.ts";
+import { StockModule } from "./stock/stock.module.ts";
+import { SubscriberComplaintsModule } from "./subscriber-complaints/subscriber-complaints.module.ts";
+import { SuggestionsModule } from "./suggestions/suggestions.module.ts";
+
+@Module({
+  imports: [
+    ScheduleModule.forRoot(),
+    DatabaseModule,
+    HealthModule,
+    AuthModule,
+    SessionsModule,
+    ProfileModule,
+    DailyLogsModule,
+    MessagesModule,
+    MovementsModule,
+    NewsModule,
+    OrderComplaintsModule,
+    OrdersModule,
+    PointsOfSaleModule,
+    ProductsModule,
+    ReturnsModule,
+    RouteStopsModule,
+    SalesModule,
+    StockModule,
+    SubscriberComplaintsModule,
+    SuggestionsModule,
+  ],
+})
+export class AppModule {
+  static forRoot(settings: Settings): DynamicModule {
+    return {
+      module: AppModule,
+      global: true,
+      providers: [{ provide: Settings, useValue: settings }],
+      exports: [Settings],
+    };
+  }
+}

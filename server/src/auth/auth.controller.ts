@@ -1,0 +1,49 @@
+import {
+  codeRequestSchema,
+  codeVerificationSchema,
+  tokenGrantSchema,
+  type CodeRequest,
+  type CodeVerification,
+  type TokenGrant,
+} from "@dawnstand/contract";
+import { Body, Controller, Delete, HttpStatus, Post } from "@nestjs/common";
+import { ClientAddress } from "../http/client-address.ts";
+import { RespondsWith, RespondsWithNoContent } from "../http/index.ts";
+import type { Identity } from "../sessions/identity-loader.ts";
+import { SessionsService } from "../sessions/sessions.service.ts";
+import { AllowAnonymous, AllowAnyToken, CurrentIdentity } from "./access.ts";
+import { SignInCodesService } from "./sign-in-codes.service.ts";
+
+@Controller("auth")
+export class AuthController {
+  constructor(
+    private readonly codes: SignInCodesService,
+    private readonly sessions: SessionsService,
+  ) {}
+
+  @Post("code")
+  @AllowAnonymous()
+  @RespondsWithNoContent(HttpStatus.ACCEPTED)
+  sendCode(
+    @Body({ schema: codeRequestSchema }) body: CodeRequest,
+    @ClientAddress() clientAddress: string,
+  ): Promise<void> {
+    return this.codes.sendCode(body, clientAddress);
+  }
+
+  @Post("verify")
+  @AllowAnonymous()
+  @RespondsWith(tokenGrantSchema)
+  verifyCode(
+    @Body({ schema: codeVerificationSchema }) body: CodeVerification,
+  ): Promise<TokenGrant> {
+    return this.codes.verifyCode(body);
+  }
+
+  @Delete("session")
+  @AllowAnyToken()
+  @RespondsWithNoContent()
+  signOut(@CurrentIdentity() identity: Identity): Promise<void> {
+    return this.sessions.signOut(identity.sessionId);
+  }
+}

@@ -1,0 +1,56 @@
+import { HttpStatus, Injectable, type CanActivate, type ExecutionContext } from "@nestjs/common";
+import { Reflector } from "@nestjs/core";
+import type { FastifyRequest } from "fastify";
+import { HttpError, UnauthorizedError } from "../http/errors.ts";
+import { readIdempotency } from "../http/idempotency.ts";
+import { resolveLanguage } from "../http/language.ts";
+import type { VendorScope } from "../http/vendor-scope.ts";
+import { IdentityLoader, type Identity } from "../sessions/identity-loader.ts";
+import { AccessLevel } from "./access.ts";
+import { RequestLimiter } from "./request-limiter.ts";
+
+const BEARER_PATTERN = /^Bearer +(\S+)$/i;
+
+function createScope({ sessionId, email, vendor }: Identity, request: FastifyRequest): VendorScope {
+  if (!vendor?.active) {
+    const message = "The token's e-mail address belongs to no active vendor.";
+    throw new HttpError(HttpStatus.FORBIDDEN, "not_a_vendor", message);
+  }
+  return {
+    vendorId: vendor.id,
+    distributorId: vendor.distributorId,
+    timeZone: vendor.timeZone,
+    currency: vendor.currency,
+    language: resolveLanguage(vendor.language, request.headers["accept-language"]),
+    complaintVersion: vendor.complaintVersion,
+    now: new Date(),
+    sessionId,
+    email,
+    idempotency: readIdempotency(request),
+  };
+}
+
+/** Guards every route, and denies by default. */
+@Injectable()
+export class AuthGuard implements CanActivate {
+  constructor(
+    private readonly reflector: Reflector,
+    private readonly identityLoader: IdentityLoader,
+    private readonly requestLimiter: RequestLimiter,
+  ) {}
+
+  async canActivate(context: ExecutionContext): Promise<boolean> {
+    const accessLevel = this.reflector.get(AccessLevel, context.getHandler());
+    if (accessLevel === "anonymous") return true;
+
+    const request = context.getArgByIndex<FastifyRequest>(0);
+    const token = BEARER_PATTERN.exec(request.headers.authorization ?? "")?.[1];
+    const identity = token ? await this.identityLoader.loadIdentity(token) : undefined;
+    if (!identity) throw new UnauthorizedError();
+
+    await this.requestLimiter.countRequest(identity.sessionId);
+    if (accessLevel === "any-token") request.identity = identity;
+    else request.scope = createScope(identity, request);
+    return true;
+  }
+}

@@ -1,0 +1,47 @@
+import { readdir } from "node:fs/promises";
+import { extname, join } from "node:path";
+import { pathToFileURL } from "node:url";
+import pg from "pg";
+import type { DataSourceOptions } from "typeorm";
+
+/**
+ * Returns the classes that the modules of a sibling directory export. TypeORM's own glob loader
+ * uses Node's `import`, which cannot load the TypeScript sources under a test runner.
+ */
+async function importClasses(directoryName: string) {
+  const directory = join(import.meta.dirname, directoryName);
+  const urls = (await readdir(directory))
+    .filter((fileName) => extname(fileName) === extname(import.meta.filename))
+    .map((fileName) => pathToFileURL(join(directory, fileName)).href);
+  const modules = await Promise.all<Record<string, unknown>>(urls.map((url) => import(url)));
+  const exportedValues = new Set(modules.flatMap((module) => Object.values(module)));
+  return [...exportedValues].filter((value) => typeof value === "function");
+}
+
+function createTypeParsers(): pg.CustomTypesConfig {
+  const parsers = new pg.TypeOverrides();
+  // By default pg turns a `date` into midnight in the process's time zone.
+  parsers.setTypeParser(pg.types.builtins.DATE, (text) => text);
+  return parsers;
+}
+
+export async function createDataSourceOptions(
+  databaseUrl: string,
+  poolConfig: pg.PoolConfig = {},
+): Promise<DataSourceOptions> {
+  return {
+    type: "postgres",
+    driver: pg,
+    applicationName: "dawnstand",
+    installExtensions: false,
+    entities: await importClasses("entities"),
+    migrations: await importClasses("migrations"),
+    extra: {
+      connectionString: databaseUrl,
+      types: createTypeParsers(),
+      // JIT compilation takes longer than any of the server's queries.
+      options: "-c jit=off -c DateStyle=ISO",
+      ...poolConfig,
+    } satisfies pg.PoolConfig,
+  };
+}

@@ -1,0 +1,65 @@
+import { HttpStatus, Injectable } from "@nestjs/common";
+import { EntityManager } from "typeorm";
+import { HttpError } from "../http/errors.ts";
+import type { Idempotency } from "../http/idempotency.ts";
+import type { VendorScope } from "../http/vendor-scope.ts";
+import { prepareStatement } from "./prepared-statement.ts";
+
+// On a conflict with an uncommitted row, this waits for that transaction's commit or rollback.
+const claimKey = prepareStatement(`
+  INSERT INTO idempotency_keys (vendor_id, key, request_hash) VALUES ($1, $2, $3)
+  ON CONFLICT DO NOTHING
+  RETURNING key`);
+
+const storeResponse = prepareStatement(
+  "UPDATE idempotency_keys SET response = $3 WHERE vendor_id = $1 AND key = $2",
+);
+
+class KeyReusedError extends HttpError {
+  constructor(saved: unknown) {
+    const message = "The Idempotency-Key belongs to another request, whose record is in `saved`.";
+    super(HttpStatus.UNPROCESSABLE_ENTITY, "idempotency_key_reused", message);
+    this.body.saved = saved;
+  }
+}
+
+async function replayResponse<Response>(
+  manager: EntityManager,
+  vendorId: string,
+  idempotency: Idempotency,
+): Promise<Response> {
+  const [stored] = await manager.query<[{ request_hash: string; response: Response }]>(
+    "SELECT request_hash, response FROM idempotency_keys WHERE vendor_id = $1 AND key = $2",
+    [vendorId, idempotency.key],
+  );
+  if (stored.request_hash !== idempotency.requestHash) throw new KeyReusedError(stored.response);
+  return stored.response;
+}
+
+@Injectable()
+export class WriteTransactions {
+  constructor(private readonly manager: EntityManager) {}
+
+  /**
+   * Runs `write` in one transaction with the request's idempotency key; call it once per request.
+   * `write` returns the response body, which a repeat of the request receives without running it.
+   * When `write` throws, the key is rolled back with everything else.
+   */
+  run<Response>(
+    scope: VendorScope,
+    write: (manager: EntityManager) => Promise<Response>,
+  ): Promise<Response> {
+    const { vendorId, idempotency } = scope;
+    if (!idempotency) return this.manager.transaction(write);
+
+    return this.manager.transaction(async (manager) => {
+      const { key, requestHash } = idempotency;
+      const claimedRows = await claimKey(manager, [vendorId, key, requestHash]);
+      if (claimedRows.length === 0) return replayResponse<Response>(manager, vendorId, idempotency);
+
+      const response = await write(manager);
+      await storeResponse(manager, [vendorId, key, JSON.stringify(response)]);
+      return response;
+    });
+  }
+}

@@ -1,0 +1,49 @@
+import { LIMITS } from "@dawnstand/contract";
+import { FastifyAdapter } from "@nestjs/platform-fastify";
+import type { FastifyInstance, FastifyReply } from "fastify";
+import type { Settings } from "../settings.ts";
+import { sendError } from "./error.filter.ts";
+import { NotFoundError } from "./errors.ts";
+import { createLoggerOptions, logResponse } from "./logging.ts";
+
+const REQUEST_TIMEOUT_MS = 30_000;
+
+/** Parses every body as JSON. HTTP clients label an empty POST with various content types. */
+function registerBodyParser(fastify: FastifyInstance): void {
+  const parseJson = fastify.getDefaultJsonParser("error", "error");
+  fastify.removeAllContentTypeParsers();
+  fastify.addContentTypeParser<string>("*", { parseAs: "string" }, (request, body, done) => {
+    if (body === "") done(null, undefined);
+    else void parseJson(request, body, done);
+  });
+}
+
+/** Trusts only the directly connected proxy: a client can forge the earlier forwarded addresses. */
+function isNearestHop(_address: string, hopIndex: number): boolean {
+  return hopIndex === 0;
+}
+
+export function createFastifyAdapter(settings: Settings): FastifyAdapter {
+  const adapter = new FastifyAdapter({
+    bodyLimit: LIMITS.requestBodyBytes,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.trustProxy === true ? isNearestHop : settings.trustProxy,
+    logger: createLoggerOptions(settings.logLevel),
+    disableRequestLogging: true,
+    // The router reports here a path that is malformed or too long.
+    frameworkErrors: (_error: Error, _request: unknown, reply: FastifyReply) =>
+      sendError(reply, new NotFoundError()),
+    skipMiddie: true,
+  });
+  const fastify = adapter.getInstance<FastifyInstance>();
+  registerBodyParser(fastify);
+  fastify.addHook("onRequest", (_request, reply, done) => {
+    reply.header("cache-control", "no-store");
+    done();
+  });
+  fastify.addHook("onResponse", (request, reply, done) => {
+    logResponse(request, reply);
+    done();
+  });
+  return adapter;
+}

@@ -1,0 +1,39 @@
+import type { LoggerService } from "@nestjs/common";
+import type { FastifyBaseLogger, FastifyReply, FastifyRequest, LogLevel } from "fastify";
+
+/** Omits an error's other properties: a failed query carries its parameters and row values. */
+function serializeError(error: Error & { code?: string }) {
+  return { type: error.name, code: error.code, message: error.message, stack: error.stack ?? "" };
+}
+
+export function createLoggerOptions(level: string) {
+  return { level, serializers: { err: serializeError } };
+}
+
+/** Logs the route's pattern, never the URL, headers or body. */
+export function logResponse(request: FastifyRequest, reply: FastifyReply): void {
+  // Every open app polls every 3 seconds, so successful reads would flood the info level.
+  const level = request.method === "GET" && reply.statusCode < 400 ? "debug" : "info";
+  request.log[level](
+    {
+      method: request.method,
+      route: request.routeOptions.url,
+      status: reply.statusCode,
+      durationMs: Math.round(reply.elapsedTime),
+      vendorId: request.scope?.vendorId,
+    },
+    "request completed",
+  );
+}
+
+/** Sends the output of Nest's `Logger` to Fastify's JSON logger. */
+export function createNestLogger(logger: FastifyBaseLogger): LoggerService {
+  const createWriter = (level: LogLevel) => (message: unknown) => logger[level](message);
+  return {
+    // At this level Nest lists every module and route that it loads.
+    log: createWriter("debug"),
+    warn: createWriter("warn"),
+    error: createWriter("error"),
+    fatal: createWriter("fatal"),
+  };
+}

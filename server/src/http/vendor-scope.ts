@@ -1,0 +1,33 @@
+import type { Clock, Language } from "@dawnstand/contract";
+import { createParamDecorator, type ExecutionContext } from "@nestjs/common";
+import type { FastifyRequest } from "fastify";
+import { UnauthorizedError } from "./errors.ts";
+import type { Idempotency } from "./idempotency.ts";
+
+/** The read-only context of a request by an active vendor. */
+export interface VendorScope extends Clock {
+  readonly vendorId: string;
+  readonly distributorId: string;
+  readonly currency: string;
+  readonly language: Language;
+  /** The vendor's row in `complaint_counters` when the request began; 0 without a row. */
+  readonly complaintVersion: number;
+  readonly sessionId: string;
+  /** The normalized address that signed in. */
+  readonly email: string;
+  /** Null for a read, and for a write without an `Idempotency-Key` header. */
+  readonly idempotency: Idempotency | null;
+}
+
+declare module "fastify" {
+  interface FastifyRequest {
+    scope?: VendorScope;
+  }
+}
+
+/** Injects the request's `VendorScope` into a controller method. */
+export const Scope = createParamDecorator((_data: unknown, context: ExecutionContext) => {
+  const { scope } = context.switchToHttp().getRequest<FastifyRequest>();
+  if (!scope) throw new UnauthorizedError();
+  return scope;
+});

@@ -1,0 +1,6 @@
+import { Module } from "@nestjs/common";
+import { Mailer } from "./mailer.ts";
+import { SmtpMailer } from "./smtp-mailer.ts";
+
+@Module({ providers: [{ provide: Mailer, useClass: SmtpMailer }], exports: [Mailer] })
+export class MailModule {}

@@ -1,0 +1,102 @@
+import type { Language } from "@dawnstand/contract";
+import { Injectable } from "@nestjs/common";
+import DataLoader from "dataloader";
+import { EntityManager } from "typeorm";
+import { prepareStatement } from "../database/index.ts";
+import { hashToken, TOKEN_EXPIRY_CUTOFF_SQL } from "./tokens.ts";
+
+/** The holder of a valid token. */
+export interface Identity {
+  sessionId: string;
+  email: string;
+  vendor: {
+    id: string;
+    active: boolean;
+    distributorId: string;
+    timeZone: string;
+    currency: string;
+    language: Language | null;
+    complaintVersion: number;
+  } | null;
+}
+
+interface IdentityRow {
+  token_hash: string;
+  session_id: string;
+  email: string;
+  needs_renewal: boolean;
+  /** When this is null, so are the columns after it. */
+  vendor_id: string | null;
+  active: boolean;
+  distributor_id: string;
+  time_zone: string;
+  currency: string;
+  language: Language | null;
+  complaint_version: string | null;
+}
+
+const MAX_BATCH_SIZE = 256;
+
+// The subquery hides the array's length from the planner, which then reuses one generic plan.
+const selectIdentities = prepareStatement<IdentityRow>(`
+  SELECT s.token_hash, s.id AS session_id, s.email,
+    s.last_used_at < now() - interval '5 minutes' AS needs_renewal,
+    v.id AS vendor_id, v.active, v.distributor_id, d.time_zone, d.currency,
+    (SELECT language FROM vendor_preferences WHERE vendor_id = v.id),
+    (SELECT version FROM complaint_counters WHERE vendor_id = v.id) AS complaint_version
+  FROM sessions s
+  LEFT JOIN vendors v
+    ON normalize_email(v.auth_subject) = s.email AND (s.vendor_id IS NULL OR s.vendor_id = v.id)
+  LEFT JOIN distributors d ON d.id = v.distributor_id
+  WHERE s.token_hash = ANY ((SELECT $1::text[])::text[])
+    AND s.last_used_at > ${TOKEN_EXPIRY_CUTOFF_SQL}`);
+
+// A locked session is being renewed or deleted already, and waiting for it could deadlock.
+const renewSessions = prepareStatement(`
+  UPDATE sessions SET last_used_at = now()
+  WHERE id IN (SELECT id FROM sessions WHERE id = ANY ($1::uuid[]) FOR UPDATE SKIP LOCKED)`);
+
+function mapIdentity(row: IdentityRow): Identity {
+  return {
+    sessionId: row.session_id,
+    email: row.email,
+    vendor: row.vendor_id
+      ? {
+          id: row.vendor_id,
+          active: row.active,
+          distributorId: row.distributor_id,
+          timeZone: row.time_zone,
+          currency: row.currency,
+          language: row.language,
+          complaintVersion: Number(row.complaint_version ?? 0),
+        }
+      : null,
+  };
+}
+
+/**
+ * Resolves the tokens of all requests that arrive in one turn of the event loop with one statement.
+ * Nothing is cached, so a sign-out or deactivation applies to the next request.
+ */
+@Injectable()
+export class IdentityLoader {
+  private readonly loader = new DataLoader(
+    (tokenHashes: readonly string[]) => this.loadBatch(tokenHashes),
+    { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: setImmediate },
+  );
+
+  constructor(private readonly manager: EntityManager) {}
+
+  loadIdentity(token: string): Promise<Identity | undefined> {
+    return this.loader.load(hashToken(token));
+  }
+
+  private async loadBatch(tokenHashes: readonly string[]): Promise<(Identity | undefined)[]> {
+    const rows = await selectIdentities(this.manager, [tokenHashes]);
+    const idsToRenew = rows.filter((row) => row.needs_renewal).map((row) => row.session_id);
+    if (idsToRenew.length > 0) await renewSessions(this.manager, [idsToRenew]);
+
+    const identitiesByHash = new Map(rows.map((row) => [row.token_hash, mapIdentity(row)]));
+    return tokenHashes.map((tokenHash) => identitiesByHash.get(tokenHash));
+  }
+}

@@ -1,0 +1,31 @@
+import "reflect-metadata";
+import helmet from "@fastify/helmet";
+import { NestFactory } from "@nestjs/core";
+import type { NestFastifyApplication } from "@nestjs/platform-fastify";
+import { AppModule } from "./app.module.ts";
+import { ErrorFilter } from "./http/error.filter.ts";
+import { createFastifyAdapter } from "./http/fastify-adapter.ts";
+import { createNestLogger } from "./http/logging.ts";
+import { publishOpenApiDocument } from "./http/openapi.ts";
+import { createValidationPipe } from "./http/validation.ts";
+import type { Settings } from "./settings.ts";
+
+export async function startServer(settings: Settings): Promise<NestFastifyApplication> {
+  const adapter = createFastifyAdapter(settings);
+  const app = await NestFactory.create<NestFastifyApplication>(
+    AppModule.forRoot(settings),
+    adapter,
+    { logger: createNestLogger(adapter.getInstance().log), bodyParser: false, abortOnError: false },
+  );
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
+  });
+  app.useGlobalPipes(createValidationPipe());
+  app.useGlobalFilters(new ErrorFilter());
+  publishOpenApiDocument(app);
+  await app.listen(settings.port, settings.host);
+  return app;
+}

@@ -1,0 +1,43 @@
+interface RequestOptions {
+  idempotencyKey?: string;
+  headers?: Record<string, string>;
+  /** Sent as it is, in place of a JSON-encoded body. */
+  rawBody?: string;
+}
+
+async function readBody(response: Response) {
+  const bytes = Buffer.from(await response.arrayBuffer());
+  if (bytes.length === 0) return undefined;
+  const isJson = response.headers.get("content-type")?.startsWith("application/json");
+  return isJson ? JSON.parse(bytes.toString()) : bytes;
+}
+
+/** Each method resolves to `{ status, headers, body }`, whatever the status. */
+export function createHttpClient(baseUrl: string, token?: string) {
+  async function request(method: string, path: string, body?, options: RequestOptions = {}) {
+    const payload = options.rawBody ?? JSON.stringify(body);
+    const response = await fetch(baseUrl + path, {
+      method,
+      body: payload,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(payload !== undefined && { "content-type": "application/json" }),
+        ...(options.idempotencyKey && { "idempotency-key": options.idempotencyKey }),
+        ...options.headers,
+      },
+    });
+    return { status: response.status, headers: response.headers, body: await readBody(response) };
+  }
+
+  return {
+    token,
+    request,
+    get: (path: string, options?: RequestOptions) => request("GET", path, undefined, options),
+    post: (path: string, body?, options?: RequestOptions) => request("POST", path, body, options),
+    put: (path: string, body?, options?: RequestOptions) => request("PUT", path, body, options),
+    delete: (path: string, options?: RequestOptions) => request("DELETE", path, undefined, options),
+  };
+}
+
+export type HttpClient = ReturnType<typeof createHttpClient>;
+export type HttpResponse = Awaited<ReturnType<HttpClient["request"]>>;

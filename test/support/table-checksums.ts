@@ -1,0 +1,19 @@
+// A refused request may count toward a limit or consume a challenge.
+const IGNORED_TABLES = ["request_counts", "sign_in_codes", "passkey_challenges"];
+
+/** Returns a checksum of the rows of every table, by table name. */
+export async function getTableChecksums(backOffice) {
+  const tables = await backOffice.query(
+    "SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> ALL ($1)",
+    [IGNORED_TABLES],
+  );
+  // Any request may renew its session's `last_used_at`.
+  const selects = tables.map(
+    ({ tablename }) =>
+      `SELECT '${tablename}' AS name,
+         sum(hashtextextended((to_jsonb(t) - 'last_used_at')::text, 0)) AS checksum
+       FROM "${tablename}" t`,
+  );
+  const rows = await backOffice.query(selects.join(" UNION ALL "));
+  return Object.fromEntries(rows.map((row) => [row.name, row.checksum]));
+}
