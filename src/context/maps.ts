@@ -5,7 +5,10 @@ export interface Coordinates {
 
 /** A map that fills its parent. A tap on the map or a drag of the pin moves the pin. */
 export interface PinMapProps {
-  /** Null until the vendor sets it. The camera follows a change that the map did not report. */
+  /**
+   * Null until the vendor sets it; the map then shows a faded pin at its center, ready to drag.
+   * The camera follows a change that the map did not report.
+   */
   pin: Coordinates | null;
   /** Where the camera starts while `pin` is null. With neither, the map shows the world. */
   initialCenter: Coordinates | null;

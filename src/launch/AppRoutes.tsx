@@ -1,0 +1,8 @@
+import { ExpoRoot } from "expo-router";
+
+const routeModules = require.context("../../app");
+
+/** In a file of its own, so that Fast Refresh picks up a new route without relaunching. */
+export function AppRoutes() {
+  return <ExpoRoot context={routeModules} />;
+}

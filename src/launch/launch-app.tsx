@@ -1,0 +1,25 @@
+import { registerRootComponent } from "expo";
+import { Provider } from "react-redux";
+import type { Services } from "@/src/context/services";
+import { ServicesContext } from "@/src/context/ServicesContext";
+import { createAppStore } from "@/src/store/create-app-store";
+import type { AppStore } from "@/src/store/types";
+import { watchDeviceState } from "@/src/store/watch-device-state";
+import { AppRoutes } from "./AppRoutes";
+
+/** Starts the app with the services that an entry hands in, and returns its store. */
+export function launchApp(services: Services): AppStore {
+  const store = createAppStore(services);
+  watchDeviceState(store.dispatch, services.apiUrl);
+
+  registerRootComponent(function App() {
+    return (
+      <ServicesContext value={services}>
+        <Provider store={store}>
+          <AppRoutes />
+        </Provider>
+      </ServicesContext>
+    );
+  });
+  return store;
+}
