@@ -1,0 +1,34 @@
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { useEffect, useEffectEvent } from "react";
+import type { PickerDialogProps } from "./dialog-props";
+
+/**
+ * Opens the system dialog once. The library's component reopens it whenever a callback changes,
+ * which discards the vendor's selection.
+ */
+export function AndroidPickerDialog(props: PickerDialogProps) {
+  const { mode, initialInstant, minimumDate, maximumDate, timeZoneName } = props;
+  const onConfirm = useEffectEvent(props.onConfirm);
+  const onCancel = useEffectEvent(props.onCancel);
+
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value: initialInstant,
+      minimumDate,
+      maximumDate,
+      timeZoneName,
+      is24Hour: true,
+      onValueChange: (_event, instant) => onConfirm(instant),
+      onDismiss: () => onCancel(),
+      onError: () => onCancel(),
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
+}

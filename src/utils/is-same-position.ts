@@ -1,0 +1,5 @@
+import type { Coordinates } from "@/src/context/maps";
+
+export function isSamePosition(first: Coordinates | null, second: Coordinates | null): boolean {
+  return first?.lat === second?.lat && first?.lng === second?.lng;
+}
