@@ -1,0 +1,19 @@
+import type { FileSharer } from "@/src/context/services";
+
+const objectUrls: string[] = [];
+
+/** A download stands in for the share sheet. */
+export const files: FileSharer = {
+  sharePdf({ fileName, bytes }) {
+    const link = document.createElement("a");
+    link.href = URL.createObjectURL(new Blob([bytes], { type: "application/pdf" }));
+    link.download = fileName;
+    link.click();
+    objectUrls.push(link.href);
+    return Promise.resolve();
+  },
+  deleteSavedFiles() {
+    objectUrls.splice(0).forEach((url) => URL.revokeObjectURL(url));
+    return Promise.resolve();
+  },
+};

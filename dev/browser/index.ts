@@ -1,0 +1,29 @@
+import "@expo/metro-runtime";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createUuid } from "@/src/device/uuid";
+import { launchApp } from "@/src/launch/launch-app";
+import { loadBarcodeDecoder } from "./barcode-decoder";
+import { files } from "./files";
+import { HtmlDatePicker, HtmlTimePicker } from "./HtmlPickers";
+import { links } from "./links";
+import { GridPinMap } from "./maps/GridPinMap";
+import { GridRouteMap } from "./maps/GridRouteMap";
+import { passkeys } from "./passkeys";
+import { tokenVault } from "./token-vault";
+
+void loadBarcodeDecoder();
+
+launchApp({
+  apiUrl: `${location.origin}/api`,
+  deviceName: "Browser",
+  createUuid,
+  tokenVault,
+  storage: AsyncStorage,
+  files,
+  links,
+  passkeys,
+  PinMap: GridPinMap,
+  RouteMap: GridRouteMap,
+  DatePicker: HtmlDatePicker,
+  TimePicker: HtmlTimePicker,
+});
