@@ -7,6 +7,8 @@ export default defineConfig({
   test: {
     include: ["test/{rules,server,app}/**/*.test.ts"],
     globalSetup: "test/support/global-setup.ts",
+    // Worker threads of the server load their TypeScript outside Vitest.
+    execArgv: ["--conditions=source", "--import", "./test/support/register-worker-typescript.js"],
     // Each worker holds about ten PostgreSQL connections.
     maxWorkers: 2,
     testTimeout: 60_000,

@@ -1,1 +1,2 @@
+export * from "./passkey-schemas.ts";
 export * from "./schemas.ts";

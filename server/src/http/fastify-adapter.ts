@@ -1,6 +1,6 @@
 import { LIMITS } from "@dawnstand/contract";
 import { FastifyAdapter } from "@nestjs/platform-fastify";
-import type { FastifyInstance, FastifyReply } from "fastify";
+import { LogController, type FastifyInstance, type FastifyReply } from "fastify";
 import type { Settings } from "../settings.ts";
 import { sendError } from "./error.filter.ts";
 import { NotFoundError } from "./errors.ts";
@@ -29,7 +29,7 @@ export function createFastifyAdapter(settings: Settings): FastifyAdapter {
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustProxy === true ? isNearestHop : settings.trustProxy,
     logger: createLoggerOptions(settings.logLevel),
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     // The router reports here a path that is malformed or too long.
     frameworkErrors: (_error: Error, _request: unknown, reply: FastifyReply) =>
       sendError(reply, new NotFoundError()),
