@@ -55,7 +55,6 @@ const metrics = {
     coverHeight: 52,
     largeCoverWidth: 56,
     largeCoverHeight: 72,
-    minButtonWidth: 136,
     textArea: 112,
     chart: 160,
     miniChart: 68,

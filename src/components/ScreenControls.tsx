@@ -1,0 +1,19 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+
+type Props = { children: ReactNode; testID?: string };
+
+/** The fixed strip of filters and search between a screen's header and its list. */
+export function ScreenControls({ children, testID }: Props) {
+  const styles = useStyles();
+  return (
+    <View style={styles.controls} testID={testID}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ space }) => ({
+  controls: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+}));

@@ -1,0 +1,53 @@
+import { createContext, useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
+
+/** Lets a scrolling body keep the focused field above the footer. */
+export const FooterHeightContext = createContext(0);
+
+type Props = ScreenHeaderProps & { footer?: ReactNode; children?: ReactNode; testID?: string };
+
+/** The body and the footer shrink above the keyboard. The tab bar covers the bottom inset. */
+export function ScreenFrame({ footer, children, testID, ...headerProps }: Props) {
+  const { top, left, right } = useSafeAreaInsets();
+  const styles = useStyles();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+      testID={testID}
+    >
+      <ScreenHeader {...headerProps} />
+      <FooterHeightContext value={footer ? footerHeight : 0}>
+        <View style={styles.body}>{children}</View>
+      </FooterHeightContext>
+      {footer ? (
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={styles.footer}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ color, corner, shadow, space }) => ({
+  screen: { flex: 1, backgroundColor: color.paper },
+  body: { flex: 1 },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopLeftRadius: corner.lg,
+    borderTopRightRadius: corner.lg,
+    backgroundColor: color.sheet,
+    boxShadow: shadow.raised,
+  },
+}));

@@ -1,0 +1,75 @@
+import { useCallback, useEffect, useState, type ReactNode } from "react";
+import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useAnnouncement } from "@/src/hooks/use-announcement";
+import { useSlideIn } from "@/src/hooks/use-slide-in";
+import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
+import { ToastContext, type ToastOptions } from "@/src/hooks/use-toast";
+import type { Tone } from "@/src/theme";
+import { playHaptic, type HapticKind } from "@/src/utils/play-haptic";
+import { Notice } from "./Notice";
+
+const DURATION_MS = 3500;
+const PRESSABLE_DURATION_MS = 8000;
+const HAPTICS_BY_TONE: Record<Tone, HapticKind> = {
+  amber: "warning",
+  blue: "light",
+  green: "success",
+  red: "error",
+  grey: "light",
+};
+
+type Props = { children: ReactNode };
+
+/** Shows one toast at a time, over the header, where neither a footer nor the keyboard is. */
+export function ToastProvider({ children }: Props) {
+  const { space } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const slideIn = useSlideIn(-space.xl);
+  const [toast, setToast] = useState<(ToastOptions & { tone: Tone }) | null>(null);
+  // A red Notice announces itself.
+  useAnnouncement(toast?.tone === "red" ? null : toast?.message);
+
+  const showToast = useCallback(({ tone = "green", ...options }: ToastOptions) => {
+    playHaptic(HAPTICS_BY_TONE[tone]);
+    setToast({ ...options, tone });
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return;
+    const durationMs = toast.onPress ? PRESSABLE_DURATION_MS : DURATION_MS;
+    const timer = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function handlePress() {
+    setToast(null);
+    toast?.onPress?.();
+  }
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && (
+        <Animated.View
+          style={[styles.toast, { top: insets.top }, !toast.onPress && styles.inert, slideIn]}
+        >
+          <Notice
+            tone={toast.tone}
+            text={toast.message}
+            onPress={toast.onPress && handlePress}
+            style={styles.notice}
+            testID="toast"
+          />
+        </Animated.View>
+      )}
+    </ToastContext>
+  );
+}
+
+const useStyles = createThemedStyles(({ shadow, size, space }) => ({
+  toast: { position: "absolute", left: space.md, right: space.md, marginTop: space.sm },
+  inert: { pointerEvents: "none" },
+  notice: { minHeight: size.toggle, boxShadow: shadow.raised },
+}));

@@ -1,0 +1,21 @@
+import { Text, type TextProps, type TextStyle } from "react-native";
+import { useTheme } from "@/src/hooks/use-theme";
+import { getForegroundColor, type ForegroundColor, type TextVariant } from "@/src/theme";
+
+type Props = TextProps & {
+  variant?: TextVariant;
+  color?: ForegroundColor;
+  align?: TextStyle["textAlign"];
+};
+
+export function Typography({ variant = "body", color, align, style, ...textProps }: Props) {
+  const theme = useTheme();
+  const defaultColor = variant === "caption" || variant === "overline" ? "softInk" : "ink";
+  const colorValue = getForegroundColor(theme, color ?? defaultColor);
+  return (
+    <Text
+      {...textProps}
+      style={[theme.text[variant], { color: colorValue, textAlign: align }, style]}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
+import { useCallback, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ConfirmSheet } from "@/src/components/ConfirmSheet";
+
+/**
+ * Asks before the screen is removed while `isDirty`. Render `leaveSheet`, and call `allowLeave`
+ * before navigating away after a save, since `isDirty` only changes on the next render.
+ */
+export function useLeaveGuard(isDirty: boolean) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLeaveAllowed = useRef(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isDirty, ({ data }) => {
+    if (isLeaveAllowed.current) navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
+
+  const allowLeave = useCallback(() => {
+    isLeaveAllowed.current = true;
+  }, []);
+
+  function discardChanges() {
+    setBlockedAction(null);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  const leaveSheet = (
+    <ConfirmSheet
+      isOpen={blockedAction !== null}
+      title={t("common.leave.title")}
+      message={t("common.leave.message")}
+      confirmLabel={t("common.leave.confirm")}
+      cancelLabel={t("common.leave.cancel")}
+      isDestructive
+      onConfirm={discardChanges}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+
+  return { leaveSheet, allowLeave };
+}
