@@ -16,8 +16,6 @@ export const subscriberComplaintSchema = z.object({
   issue_date: dateSchema,
   state: subscriberComplaintStateSchema,
   created_at: instantSchema,
-  /** Grows with every change, so that a late response never replaces a newer one. */
-  version: z.int(),
   subscriber: subscriberSchema,
   product: productSchema,
   last_message: messageSchema.nullable(),

@@ -1,3 +1,13 @@
 export const messages = {
+  title: "Messages",
+  authors: { vendor: "You", distributor: "Distributor", subscriber: "Subscriber" },
+  empty: "No messages yet",
+  loadFailed: "Some messages may be missing",
+  showEarlier: "Show earlier messages",
+  placeholder: "Write a reply",
+  send: "Send reply",
+  sent: "Reply sent",
+  needsConnection: "Replies need a connection. Your text is kept.",
+  earlierVersionSent: "Your earlier text had already gone. Send this one too if you need to.",
   errors: {},
 };

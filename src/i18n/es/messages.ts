@@ -1,5 +1,15 @@
 import type { messages as english } from "../en/messages";
 
 export const messages: typeof english = {
+  title: "Mensajes",
+  authors: { vendor: "Tú", distributor: "Distribuidora", subscriber: "Abonado" },
+  empty: "Aún no hay mensajes",
+  loadFailed: "Pueden faltar mensajes",
+  showEarlier: "Ver mensajes anteriores",
+  placeholder: "Escribe una respuesta",
+  send: "Enviar respuesta",
+  sent: "Respuesta enviada",
+  needsConnection: "Para responder necesitas conexión. Tu texto se guarda.",
+  earlierVersionSent: "Tu texto anterior ya se había enviado. Envía también este si hace falta.",
   errors: {},
 };

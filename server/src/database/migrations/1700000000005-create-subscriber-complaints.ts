@@ -18,6 +18,12 @@ export class CreateSubscriberComplaints1700000000005 implements MigrationInterfa
       CREATE INDEX subscriber_complaints_by_creation
         ON subscriber_complaints (vendor_id, created_at, id);
 
+      -- The list's first sort key: 2 for new, 1 for answered, 0 for resolved.
+      CREATE FUNCTION get_complaint_priority(state text) RETURNS integer LANGUAGE sql IMMUTABLE
+        AS $$ SELECT CASE state WHEN 'new' THEN 2 WHEN 'answered' THEN 1 ELSE 0 END $$;
+      CREATE INDEX subscriber_complaints_by_priority
+        ON subscriber_complaints (vendor_id, get_complaint_priority(state), created_at, id);
+
       CREATE FUNCTION check_complaint_product() RETURNS trigger LANGUAGE plpgsql AS $$
       BEGIN
         PERFORM assert_products_in_catalog(
@@ -82,9 +88,16 @@ export class CreateSubscriberComplaints1700000000005 implements MigrationInterfa
       CREATE TABLE complaint_versions (
         complaint_id uuid PRIMARY KEY REFERENCES subscriber_complaints ON DELETE CASCADE,
         vendor_id uuid NOT NULL,
-        version bigint NOT NULL
+        version bigint NOT NULL,
+        -- The latest start time among the transactions that changed the complaint.
+        changed_at timestamptz NOT NULL DEFAULT now()
       );
       CREATE INDEX complaint_versions_by_vendor ON complaint_versions (vendor_id, version);
+
+      -- A version is at least the clock in microseconds. After a restore from an older backup, the
+      -- next version therefore exceeds every marker that was issued before the restore.
+      CREATE FUNCTION get_next_complaint_version(version bigint) RETURNS bigint LANGUAGE sql
+        AS $$ SELECT greatest(version + 1, (extract(epoch FROM clock_timestamp()) * 1e6)::bigint) $$;
 
       -- The trigger argument names the column that holds the complaint's id.
       CREATE FUNCTION stamp_complaint_version() RETURNS trigger
@@ -95,14 +108,18 @@ export class CreateSubscriberComplaints1700000000005 implements MigrationInterfa
         PERFORM pg_advisory_xact_lock(hashtext('complaint_counters'));
         WITH counter AS (
           INSERT INTO complaint_counters (vendor_id, version)
-          SELECT vendor_id, 1 FROM subscriber_complaints WHERE id = changed_id
-          ON CONFLICT (vendor_id) DO UPDATE SET version = complaint_counters.version + 1
+          SELECT vendor_id, get_next_complaint_version(0)
+          FROM subscriber_complaints WHERE id = changed_id
+          ON CONFLICT (vendor_id)
+            DO UPDATE SET version = get_next_complaint_version(complaint_counters.version)
           RETURNING vendor_id, version
         )
         INSERT INTO complaint_versions (complaint_id, vendor_id, version)
         SELECT changed_id, vendor_id, version FROM counter
-        ON CONFLICT (complaint_id)
-          DO UPDATE SET vendor_id = excluded.vendor_id, version = excluded.version;
+        ON CONFLICT (complaint_id) DO UPDATE SET
+          vendor_id = excluded.vendor_id,
+          version = excluded.version,
+          changed_at = greatest(complaint_versions.changed_at, excluded.changed_at);
         RETURN NULL;
       END $$;
 
@@ -112,14 +129,48 @@ export class CreateSubscriberComplaints1700000000005 implements MigrationInterfa
       CREATE CONSTRAINT TRIGGER stamp_complaint_version AFTER INSERT OR UPDATE ON messages
         DEFERRABLE INITIALLY DEFERRED FOR EACH ROW WHEN (NEW.thread_type = 'subscriber_complaint')
         EXECUTE FUNCTION stamp_complaint_version('thread_id');
+
+      -- A deleted or reassigned complaint leaves no row to report. The new marker alone makes the
+      -- former vendor's app reload its list.
+      CREATE FUNCTION stamp_complaint_removal() RETURNS trigger
+      LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+      BEGIN
+        PERFORM pg_advisory_xact_lock(hashtext('complaint_counters'));
+        UPDATE complaint_counters SET version = get_next_complaint_version(version)
+        WHERE vendor_id = OLD.vendor_id;
+        RETURN NULL;
+      END $$;
+
+      CREATE CONSTRAINT TRIGGER stamp_complaint_removal
+        AFTER DELETE OR UPDATE OF vendor_id ON subscriber_complaints
+        DEFERRABLE INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION stamp_complaint_removal();
+
+      -- A vendor who answered or resolved while a subscriber's message was uncommitted has not read
+      -- it. A locked row is skipped: its writer commits later, and waiting for it would deadlock.
+      CREATE FUNCTION reopen_complaint_at_commit() RETURNS trigger
+      LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+      BEGIN
+        PERFORM pg_advisory_xact_lock(hashtext('complaint_counters'));
+        UPDATE subscriber_complaints SET state = 'new' WHERE id = (
+          SELECT id FROM subscriber_complaints JOIN complaint_versions ON complaint_id = id
+          WHERE id = NEW.thread_id AND state <> 'new' AND changed_at > now()
+          FOR NO KEY UPDATE OF subscriber_complaints SKIP LOCKED);
+        RETURN NULL;
+      END $$;
+
+      CREATE CONSTRAINT TRIGGER reopen_complaint_at_commit AFTER INSERT ON messages
+        DEFERRABLE INITIALLY DEFERRED FOR EACH ROW
+        WHEN (NEW.thread_type = 'subscriber_complaint' AND NEW.author = 'subscriber')
+        EXECUTE FUNCTION reopen_complaint_at_commit();
     `);
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
     await queryRunner.query(`
       DROP TABLE complaint_versions, complaint_counters, messages, subscriber_complaints;
-      DROP FUNCTION stamp_complaint_version, update_complaint_state, check_message_thread,
-        check_complaint_product;
+      DROP FUNCTION reopen_complaint_at_commit, stamp_complaint_removal, stamp_complaint_version,
+        get_next_complaint_version, update_complaint_state, check_message_thread,
+        check_complaint_product, get_complaint_priority;
     `);
   }
 }
