@@ -78,12 +78,14 @@ export async function insertRows<Row extends object>(
   client: SqlClient,
   table: string,
   rows: readonly Row[],
+  { skipExisting = false } = {},
 ): Promise<(Row & { id: string })[]> {
   if (!rows[0]) return [];
   const columns = Object.keys(rows[0]).map(pg.escapeIdentifier).join(", ");
   const result = await client.query<Row & { id: string }>(
     `INSERT INTO ${table} (${columns})
-     SELECT ${columns} FROM jsonb_populate_recordset(NULL::${table}, $1) RETURNING *`,
+     SELECT ${columns} FROM jsonb_populate_recordset(NULL::${table}, $1)
+     ${skipExisting ? "ON CONFLICT DO NOTHING" : ""} RETURNING *`,
     [JSON.stringify(rows)],
   );
   return result.rows;

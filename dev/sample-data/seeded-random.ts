@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import { v5 as uuidV5 } from "uuid";
 
 type SeedPart = string | number;
 
@@ -15,4 +16,8 @@ export function pickSeeded<Item>(items: readonly Item[], ...seed: SeedPart[]): I
   const item = items[getSeededInteger(0, items.length - 1, ...seed)];
   if (item === undefined) throw new RangeError(`items is empty for seed ${seed.join("|")}`);
   return item;
+}
+
+export function getSeededId(...seed: SeedPart[]): string {
+  return uuidV5(seed.join("|"), uuidV5.URL);
 }

@@ -1,0 +1,125 @@
+import { addDays, type CalendarDate } from "@dawnstand/contract";
+import { fakerEN_GB, fakerES } from "@faker-js/faker";
+import type { SampleKiosk, SampleVendor } from "./accounts.ts";
+import type { Edition } from "./editions.ts";
+import { listDates, type LoadContext } from "./load-context.ts";
+import { getSeededFraction, getSeededId, getSeededInteger, pickSeeded } from "./seeded-random.ts";
+
+const STREETS = [
+  "Mill Road",
+  "Chapel Row",
+  "Orchard Way",
+  "Ropemakers Walk",
+  "Beacon Hill",
+  "Linden Street",
+  "Harbour Lane",
+  "Saltings Close",
+];
+const DOOR_NOTES = [
+  "Gate code 4471",
+  "Under the mat if it rains",
+  "Dog in the yard: use the side door",
+  "Leave with the concierge",
+  "Do not ring before 7",
+];
+const FIRST_TITLES = [
+  "Morning Courier",
+  "Morning Courier",
+  "Morning Courier",
+  "El Faro del Día",
+  "Harbour Gazette",
+];
+const SECOND_TITLES = [
+  "Sports Daily",
+  "Sports Daily",
+  "The Ledger Post",
+  "Puzzle Week",
+  "Garden Life",
+];
+const STOPS_PER_STREET = 6;
+
+export type SampleSubscriber = ReturnType<typeof listSubscribers>[number];
+
+/** Returns the subscribers in route order, on parallel streets that start at `kiosk`. */
+export function listSubscribers(vendor: SampleVendor, kiosk: SampleKiosk) {
+  return Array.from({ length: vendor.subscriberCount }, (_, index) => {
+    const id = getSeededId(vendor.id, "subscriber", index);
+    const faker = index % 2 === 0 ? fakerES : fakerEN_GB;
+    faker.seed(getSeededInteger(0, 1_000_000, id));
+    const streetIndex = Math.floor(index / STOPS_PER_STREET);
+    const stepIndex = index % STOPS_PER_STREET;
+    const doorIndex = streetIndex % 2 === 0 ? stepIndex : STOPS_PER_STREET - 1 - stepIndex;
+    const hasCoordinates = index % 23 !== 22;
+    const titles = [pickSeeded(FIRST_TITLES, id, "first")];
+    if (getSeededFraction(id, "second") < 0.4) titles.push(pickSeeded(SECOND_TITLES, id));
+    const row = {
+      id,
+      vendor_id: vendor.id,
+      name: `${faker.person.firstName()} ${faker.person.lastName().split(" ")[0]}`,
+      phone: index % 7 === 4 ? null : `(202) 555-01${20 + index}`,
+      address: `${doorIndex * 6 + getSeededInteger(1, 5, id, "door")} ${STREETS[streetIndex]}`,
+      lat: hasCoordinates
+        ? kiosk.lat + 0.0012 * (streetIndex + 1 + getSeededFraction(id) / 3)
+        : null,
+      lng: hasCoordinates ? kiosk.lng - 0.0018 * doorIndex : null,
+      note: index % 5 === 1 ? pickSeeded(DOOR_NOTES, id, "note") : null,
+    };
+    return { row, titles };
+  });
+}
+
+/** Returns the subscribers already served on `date`. Today's round is under way. */
+export function listServedSubscribers(
+  subscribers: SampleSubscriber[],
+  date: CalendarDate,
+  today: CalendarDate,
+): SampleSubscriber[] {
+  if (date > today) return [];
+  return date < today ? subscribers : subscribers.slice(0, Math.round(subscribers.length * 0.65));
+}
+
+export function countSubscriptions(subscribers: SampleSubscriber[], edition: Edition): number {
+  return subscribers.filter(({ titles }) => titles.includes(edition.publication.title)).length;
+}
+
+export async function loadRoutes(
+  context: LoadContext,
+  kiosk: SampleKiosk,
+  subscribers: SampleSubscriber[],
+  editions: Edition[],
+): Promise<void> {
+  const { client, today } = context;
+  await context.insertNewRows(
+    "subscribers",
+    subscribers.map(({ row }) => row),
+  );
+  const stops = listDates(context.firstDate, addDays(today, 1)).flatMap((date) => {
+    const released = editions.filter((edition) => edition.date === date);
+    const served = listServedSubscribers(subscribers, date, today);
+    return subscribers.map((subscriber, index) => {
+      const productIds = released
+        .filter((edition) => subscriber.titles.includes(edition.publication.title))
+        .map((edition) => edition.id);
+      const delivered = served.includes(subscriber);
+      return {
+        id: getSeededId(subscriber.row.id, "stop", date),
+        vendor_id: subscriber.row.vendor_id,
+        subscriber_id: subscriber.row.id,
+        date,
+        seq: index + 1,
+        product_ids: productIds,
+        delivered,
+        delivered_at: delivered ? context.getPastInstant(date, 4.75 + index / 35) : null,
+        counted_pos_id: delivered ? kiosk.id : null,
+        counted_product_ids: delivered ? productIds : [],
+      };
+    });
+  });
+  // An earlier load left its "tomorrow" undelivered. Unless that day has a log, it is redone.
+  await client.query(
+    `DELETE FROM route_stops WHERE id = ANY ($1)
+       AND date NOT IN (SELECT date FROM daily_logs WHERE vendor_id = route_stops.vendor_id)`,
+    [stops.map((stop) => stop.id)],
+  );
+  await context.insertNewRows("route_stops", stops);
+}
