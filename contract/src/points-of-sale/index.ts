@@ -1,1 +1,2 @@
+export * from "./hours.ts";
 export * from "./schemas.ts";

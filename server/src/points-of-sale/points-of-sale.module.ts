@@ -1,4 +1,6 @@
 import { Module } from "@nestjs/common";
+import { PointsOfSaleController } from "./points-of-sale.controller.ts";
+import { PointsOfSaleService } from "./points-of-sale.service.ts";
 
-@Module({})
+@Module({ controllers: [PointsOfSaleController], providers: [PointsOfSaleService] })
 export class PointsOfSaleModule {}
