@@ -1,0 +1,83 @@
+import { execFile, spawn } from "node:child_process";
+import { once } from "node:events";
+import { promisify } from "node:util";
+import { expect } from "@playwright/test";
+import { findFreePort } from "../../../dev/free-port.ts";
+import { startGateway } from "../../../dev/gateway.ts";
+import { findSignInCode, startMailCatcher } from "../../../dev/mail-catcher.ts";
+import { connectBackOffice } from "../../support/back-office.ts";
+import { createHttpClient } from "../../support/http-client.ts";
+import { ROOT_DIRECTORY } from "../../support/run-tool.ts";
+import { createTestDatabase } from "../../support/test-database.ts";
+import { EXPORT_DIRECTORY } from "./global-setup.ts";
+
+const SERVER_START_TIMEOUT_MS = 120_000;
+
+/** Starts the built server with a database, a mail catcher and a gateway of its own. */
+export async function startBackend() {
+  const database = await createTestDatabase();
+  const mailCatcher = await startMailCatcher();
+  const apiPort = await findFreePort();
+  const apiUrl = `http://127.0.0.1:${apiPort}`;
+  const app = { exportDirectory: EXPORT_DIRECTORY };
+  const gateway = await startGateway({ port: 0, apiUrl, app });
+  const backOffice = connectBackOffice(database.url);
+  const anonymousClient = createHttpClient(apiUrl);
+
+  const processOptions = {
+    cwd: ROOT_DIRECTORY,
+    env: {
+      ...process.env,
+      DATABASE_URL: database.url,
+      SMTP_URL: mailCatcher.url,
+      MAIL_FROM: "Dawnstand <no-reply@dawnstand.example>",
+      PUBLIC_URL: gateway.url,
+      HOST: "127.0.0.1",
+      PORT: String(apiPort),
+      LOG_LEVEL: "error",
+      DATABASE_POOL_SIZE: "3",
+      DATABASE_TIMEOUT_MS: "30000",
+      SMTP_TIMEOUT_MS: "30000",
+    },
+  };
+  let serverProcess;
+
+  async function stop() {
+    await gateway.stop();
+    if (serverProcess?.kill()) await once(serverProcess, "exit");
+    await Promise.all([backOffice.close(), mailCatcher.stop()]);
+    await database.drop();
+  }
+
+  async function readSignInCode(email: string) {
+    return findSignInCode(await mailCatcher.takeMail(email.trim().toLowerCase()));
+  }
+
+  /** Signs in over HTTP, as a second phone would, and returns an API client. */
+  async function signIn({ auth_subject: email }, deviceName = "Browser") {
+    await anonymousClient.post("/auth/code", { email });
+    const input = { email, code: await readSignInCode(email), device_name: deviceName };
+    const response = await anonymousClient.post("/auth/verify", input);
+    expect(response.status).toBe(200);
+    return createHttpClient(apiUrl, response.body.token);
+  }
+
+  try {
+    await promisify(execFile)(process.execPath, ["server/dist/migrate.js"], processOptions);
+    serverProcess = spawn(process.execPath, ["server/dist/main.js"], {
+      ...processOptions,
+      stdio: "inherit",
+    });
+    await expect(async () => {
+      if (serverProcess.exitCode === null) await anonymousClient.get("/health");
+    }).toPass({ timeout: SERVER_START_TIMEOUT_MS, intervals: [200] });
+    expect(serverProcess.exitCode, "exit code of the server").toBeNull();
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+
+  return { appUrl: gateway.url, backOffice, mailCatcher, readSignInCode, signIn, stop };
+}
+
+export type Backend = Awaited<ReturnType<typeof startBackend>>;

@@ -1,0 +1,30 @@
+import { execFile } from "node:child_process";
+import { join } from "node:path";
+import { promisify } from "node:util";
+
+export const ROOT_DIRECTORY = join(import.meta.dirname, "../..");
+
+const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
+
+/**
+ * Runs a program from node_modules/.bin and returns its standard output.
+ * `directory` is relative to the repository root.
+ */
+export async function runTool(name: string, args: string[], { directory = ".", env = {} } = {}) {
+  try {
+    const { stdout } = await promisify(execFile)(
+      join(ROOT_DIRECTORY, "node_modules/.bin", name),
+      args,
+      {
+        cwd: join(ROOT_DIRECTORY, directory),
+        env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env },
+        maxBuffer: MAX_OUTPUT_BYTES,
+      },
+    );
+    return stdout;
+  } catch (error) {
+    // The message holds the standard error only.
+    error.message += error.stdout;
+    throw error;
+  }
+}
