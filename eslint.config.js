@@ -46,6 +46,11 @@ export default defineConfig(
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   {
+    // Playwright reads a fixture's dependencies from its first parameter's object pattern.
+    files: ["test/e2e/**"],
+    rules: { "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     files: ["{app,src,dev/browser,dev/phone}/**/*.{ts,tsx}"],
     extends: [reactHooks.configs.flat.recommended],
   },

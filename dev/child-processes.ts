@@ -1,0 +1,42 @@
+import { spawn, type ChildProcess } from "node:child_process";
+import { once } from "node:events";
+import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
+
+export const PROJECT_ROOT = path.resolve(import.meta.dirname, "..");
+
+const START_TIMEOUT_MS = 180_000;
+const RETRY_INTERVAL_MS = 100;
+
+/** Runs Node with `args` in the project root. The child never outlives this process's exit. */
+export function spawnNode(args: string[], env: NodeJS.ProcessEnv): ChildProcess {
+  const child = spawn(process.execPath, args, {
+    cwd: PROJECT_ROOT,
+    env: { ...process.env, ...env },
+    stdio: ["ignore", "inherit", "inherit"],
+  });
+  const killChild = () => child.kill();
+  process.once("exit", killChild);
+  child.once("exit", () => process.off("exit", killChild));
+  return child;
+}
+
+export async function runNode(args: string[], env: NodeJS.ProcessEnv): Promise<void> {
+  const child = spawnNode(args, env);
+  await once(child, "exit");
+  if (child.exitCode !== 0)
+    throw new Error(`node ${args.join(" ")} exited with code ${child.exitCode}`);
+}
+
+/** Resolves once `url`, which `child` serves, answers with a success status. */
+export async function waitUntilServing(child: ChildProcess, url: string): Promise<void> {
+  const deadline = Date.now() + START_TIMEOUT_MS;
+  while (Date.now() < deadline) {
+    if (child.exitCode !== null)
+      throw new Error(`The process for ${url} exited with code ${child.exitCode}`);
+    const response = await fetch(url).catch(() => null);
+    if (response?.ok) return;
+    await sleep(RETRY_INTERVAL_MS);
+  }
+  throw new Error(`${url} did not answer within ${START_TIMEOUT_MS} ms`);
+}
