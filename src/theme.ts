@@ -45,6 +45,7 @@ const metrics = {
     largeDisc: 88,
     smallIcon: 16,
     icon: 20,
+    tabIcon: 24,
     largeIcon: 28,
     heroIcon: 40,
     badge: 18,

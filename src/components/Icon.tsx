@@ -8,6 +8,7 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 const SIZE_TOKENS = {
   small: "smallIcon",
   medium: "icon",
+  tab: "tabIcon",
   large: "largeIcon",
   hero: "heroIcon",
 } as const;

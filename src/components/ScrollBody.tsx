@@ -1,11 +1,8 @@
-import { useContext, type ReactNode, type Ref } from "react";
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from "react-native-keyboard-controller";
+import type { ReactNode, Ref } from "react";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useRefreshControl } from "@/src/hooks/use-refresh-control";
-import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
-import { FooterHeightContext } from "./ScreenFrame";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import { FieldAwareScrollView } from "./FieldAwareScrollView";
 
 type Props = {
   children: ReactNode;
@@ -17,16 +14,13 @@ type Props = {
 };
 
 export function ScrollBody({ onRefresh, ...scrollViewProps }: Props) {
-  const { space } = useTheme();
   const styles = useStyles();
-  const footerHeight = useContext(FooterHeightContext);
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
-    <KeyboardAwareScrollView
+    <FieldAwareScrollView
       {...scrollViewProps}
       tabIndex={0}
-      bottomOffset={footerHeight + space.xxxl}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}

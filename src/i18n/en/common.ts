@@ -13,6 +13,7 @@ export const common = {
   remove: "Remove",
   retry: "Retry",
   save: "Save",
+  showMore: "Show more",
   submit: "Submit",
   today: "Today",
   tomorrow: "Tomorrow",
@@ -54,7 +55,7 @@ export const common = {
     atMost: "At most {{max, number}}",
   },
   timeline: { pending: "not yet" },
-  loadFailure: { title: "This didn’t load", more: "The rest didn’t load" },
+  loadFailure: { title: "This didn’t load" },
   saveFailure: "Not saved. {{reason}}",
   leave: {
     title: "Leave without saving?",
@@ -74,8 +75,8 @@ export const common = {
   },
   errors: {
     unknown: "Something went wrong. Try again.",
-    network_error: "Can’t reach the distributor. Check your signal and try again.",
-    timeout: "The distributor took too long to answer. Try again.",
+    no_connection: "Can’t reach the distributor. Check your signal and try again.",
+    storage_failed: "This phone’s storage is full or failing. Free some space and try again.",
     invalid_input: "Check the marked fields.",
     unauthorized: "You were signed out. Sign in again to carry on.",
     not_a_vendor: "Not a registered vendor",

@@ -1,6 +1,7 @@
 export { account } from "./account";
 export { common } from "./common";
 export { dailyLogs } from "./daily-logs";
+export { maps } from "./maps";
 export { messages } from "./messages";
 export { news } from "./news";
 export { orderComplaints } from "./order-complaints";

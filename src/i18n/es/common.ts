@@ -15,6 +15,7 @@ export const common: typeof english = {
   remove: "Quitar",
   retry: "Reintentar",
   save: "Guardar",
+  showMore: "Ver más",
   submit: "Enviar",
   today: "Hoy",
   tomorrow: "Mañana",
@@ -56,7 +57,7 @@ export const common: typeof english = {
     atMost: "Como máximo {{max, number}}",
   },
   timeline: { pending: "pendiente" },
-  loadFailure: { title: "No se pudo cargar", more: "No se pudo cargar el resto" },
+  loadFailure: { title: "No se pudo cargar" },
   saveFailure: "No se guardó. {{reason}}",
   leave: {
     title: "¿Salir sin guardar?",
@@ -76,8 +77,9 @@ export const common: typeof english = {
   },
   errors: {
     unknown: "Algo ha fallado. Inténtalo de nuevo.",
-    network_error: "No hay conexión con la distribuidora. Revisa la señal e inténtalo de nuevo.",
-    timeout: "La distribuidora tardó demasiado en responder. Inténtalo de nuevo.",
+    no_connection: "No hay conexión con la distribuidora. Revisa la señal e inténtalo de nuevo.",
+    storage_failed:
+      "El almacenamiento del teléfono está lleno o falla. Libera espacio e inténtalo de nuevo.",
     invalid_input: "Revisa los campos marcados.",
     unauthorized: "Se cerró tu sesión. Vuelve a entrar para continuar.",
     not_a_vendor: "No eres un vendedor registrado",

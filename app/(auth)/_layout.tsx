@@ -1,0 +1,8 @@
+import { Stack } from "expo-router";
+import { useStackOptions } from "@/src/hooks/use-stack-options";
+
+export const unstable_settings = { anchor: "sign-in" };
+
+export default function AuthLayout() {
+  return <Stack screenOptions={useStackOptions()} />;
+}

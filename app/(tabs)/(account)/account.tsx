@@ -1,0 +1,7 @@
+import { useTranslation } from "react-i18next";
+import { ScreenFrame } from "@/src/components/ScreenFrame";
+
+export default function AccountScreen() {
+  const { t } = useTranslation();
+  return <ScreenFrame title={t("common.tabs.account")} isTabRoot />;
+}

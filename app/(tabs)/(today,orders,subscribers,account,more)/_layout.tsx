@@ -1,0 +1,15 @@
+import { Stack } from "expo-router";
+import { useStackOptions } from "@/src/hooks/use-stack-options";
+
+// A tab's anchor lies under any screen that a link opens, so Back always has a destination.
+export const unstable_settings = {
+  today: { anchor: "index" },
+  orders: { anchor: "orders" },
+  subscribers: { anchor: "subscribers" },
+  account: { anchor: "account" },
+  more: { anchor: "more" },
+};
+
+export default function TabStackLayout() {
+  return <Stack screenOptions={useStackOptions()} />;
+}

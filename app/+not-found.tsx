@@ -1,0 +1,20 @@
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { EmptyView } from "@/src/components/EmptyView";
+import { StandaloneScreen } from "@/src/components/shell/StandaloneScreen";
+
+export default function NotFoundScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <StandaloneScreen>
+      <EmptyView
+        icon="compass-outline"
+        title={t("common.notFound.title")}
+        message={t("common.notFound.message")}
+        action={{ label: t("common.notFound.action"), onPress: () => router.replace("/") }}
+        testID="not-found"
+      />
+    </StandaloneScreen>
+  );
+}

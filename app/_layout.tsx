@@ -1,0 +1,51 @@
+import { Stack } from "expo-router";
+import * as SplashScreen from "expo-splash-screen";
+import { useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { AppearanceProvider } from "@/src/components/shell/AppearanceProvider";
+import { LocalizationProvider } from "@/src/components/shell/LocalizationProvider";
+import { ToastProvider } from "@/src/components/ToastProvider";
+import { useAppFonts } from "@/src/hooks/use-app-fonts";
+import { useStackOptions } from "@/src/hooks/use-stack-options";
+import { useAppSelector } from "@/src/store/hooks";
+import { selectSessionStatus } from "@/src/store/session";
+
+export { CrashScreen as ErrorBoundary } from "@/src/components/shell/CrashScreen";
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout() {
+  const areFontsReady = useAppFonts();
+  const sessionStatus = useAppSelector(selectSessionStatus);
+  const stackOptions = useStackOptions();
+  const isReady = areFontsReady && sessionStatus !== "restoring";
+  const isSignedIn = sessionStatus === "signed_in";
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <AppearanceProvider>
+          <LocalizationProvider>
+            <ToastProvider>
+              <Stack screenOptions={stackOptions}>
+                <Stack.Protected guard={isSignedIn}>
+                  <Stack.Screen name="(tabs)" />
+                </Stack.Protected>
+                <Stack.Protected guard={!isSignedIn}>
+                  <Stack.Screen name="(auth)" />
+                </Stack.Protected>
+              </Stack>
+            </ToastProvider>
+          </LocalizationProvider>
+        </AppearanceProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+import type { StyleProp, ViewStyle } from "react-native";
+import { useServerInstant, useToday } from "@/src/hooks/use-clock";
+import { useIsOnline } from "@/src/hooks/use-connectivity";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { useOutboxCounts } from "@/src/hooks/use-outbox";
+import { Notice } from "./Notice";
+
+type Props = {
+  /** When the data was fetched, by the phone's clock: a query's `fulfilledTimeStamp`. */
+  updatedAt?: number;
+  hasRefreshFailed?: boolean;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+};
+
+export function OfflinePill(props: Props) {
+  const { updatedAt, hasRefreshFailed, style, testID = "offline-pill" } = props;
+  const { t } = useTranslation();
+  const { formatDate, formatDateTime, formatInstantDate, formatTime } = useFormatters();
+  const isOnline = useIsOnline();
+  const today = useToday();
+  const updateInstant = useServerInstant(updatedAt);
+  const { waitingCount } = useOutboxCounts();
+  if (isOnline && !hasRefreshFailed) return null;
+
+  function describeUpdate(instant: Date): string {
+    const isToday = formatInstantDate(instant) === formatDate(today);
+    const time = isToday ? formatTime(instant) : formatDateTime(instant);
+    return t("common.offline.lastUpdated", { time });
+  }
+
+  const parts = [updateInstant ? describeUpdate(updateInstant) : t("common.offline.title")];
+  if (waitingCount > 0) parts.push(t("common.offline.toSend", { count: waitingCount }));
+
+  return (
+    <Notice
+      tone="grey"
+      icon="cloud-offline-outline"
+      text={parts.join(" · ")}
+      style={style}
+      testID={testID}
+    />
+  );
+}

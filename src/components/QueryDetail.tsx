@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { parseFailure } from "@/src/api/request-failure";
+import type { QueryState } from "./query-state";
+import { QueryFallback } from "./QueryFallback";
+import { QueryOfflinePill } from "./QueryOfflinePill";
+import { ScrollBody } from "./ScrollBody";
+
+type Props<Data> = {
+  query: QueryState<Data>;
+  children: (data: Data) => ReactNode;
+  /** When false, the content fills the screen's body with no padding. */
+  isScrollable?: boolean;
+  testID?: string;
+};
+
+export function QueryDetail<Data>({ query, children, isScrollable = true, testID }: Props<Data>) {
+  const data = query.currentData;
+  // A 404 means that the cached record was deleted, not that the phone is offline.
+  const isDeleted = Boolean(query.error) && parseFailure(query.error).code === "not_found";
+
+  if (data === undefined || isDeleted) {
+    return (
+      <ScrollBody>
+        <QueryFallback query={query} shape="detail" />
+      </ScrollBody>
+    );
+  }
+  return (
+    <>
+      <QueryOfflinePill query={query} />
+      {isScrollable ? (
+        <ScrollBody onRefresh={query.refetch} testID={testID}>
+          {children(data)}
+        </ScrollBody>
+      ) : (
+        children(data)
+      )}
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+/** The part of an RTK Query hook's result that the containers read. */
+export interface QueryState<Data = unknown> {
+  /** Unlike `data`, it never holds the result of a previous argument. */
+  currentData?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  fulfilledTimeStamp?: number;
+  refetch: () => unknown;
+}
+
+export interface PagedQueryState extends QueryState {
+  hasNextPage?: boolean;
+  fetchNextPage?: () => unknown;
+}

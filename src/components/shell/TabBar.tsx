@@ -1,0 +1,74 @@
+import type { BottomTabBarProps } from "expo-router/js-tabs";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { CountBadge } from "@/src/components/CountBadge";
+import { Icon } from "@/src/components/Icon";
+import { Touchable } from "@/src/components/Touchable";
+import { Typography } from "@/src/components/Typography";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import { TABS } from "./tabs";
+
+type TabRoute = BottomTabBarProps["state"]["routes"][number];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const newCount = 0;
+
+  function selectTab(route: TabRoute, isSelected: boolean) {
+    // The selected tab's stack handles tabPress by popping to its first screen.
+    const event = navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
+    if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ name, icon }, index) => {
+        const route = state.routes[index];
+        const isSelected = index === state.index;
+        const color = isSelected ? "accent" : "softInk";
+        const label = t(`common.tabs.${name}`);
+        const count = name === "subscribers" ? newCount : 0;
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={isSelected}
+            aria-label={count > 0 ? t("common.tabs.subscribersWithNew", { count }) : label}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
+            haptic="selection"
+            onPress={() => route && selectTab(route, isSelected)}
+            style={styles.tab}
+            testID={`tab-${name}`}
+          >
+            <View>
+              <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size="tab" />
+              <CountBadge count={count} style={styles.badge} testID={`tab-${name}-badge`} />
+            </View>
+            <Typography variant="micro" color={color} numberOfLines={1} allowFontScaling={false}>
+              {label}
+            </Typography>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ color, size, space }) => ({
+  bar: {
+    flexDirection: "row",
+    borderTopWidth: size.border,
+    borderTopColor: color.well,
+    backgroundColor: color.sheet,
+  },
+  tab: {
+    flex: 1,
+    height: size.tabBar,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.xxs,
+  },
+  badge: { top: -space.xs, right: -space.md },
+}));
