@@ -1,0 +1,29 @@
+import { errorBodySchema } from "@dawnstand/contract";
+import { z } from "zod";
+
+/** Codes that the app produces itself, in addition to the API's. */
+export type ClientErrorCode = "no_connection" | "storage_failed";
+
+const requestFailureSchema = errorBodySchema.omit({ message: true }).extend({
+  /** The HTTP status, or 0 when there was no response from the API. */
+  status: z.int(),
+});
+export type RequestFailure = z.infer<typeof requestFailureSchema>;
+
+export function createClientFailure(code: ClientErrorCode | "internal_error"): RequestFailure {
+  return { status: 0, code, errors: {} };
+}
+
+/** Narrows the `error` of a query or mutation, which can also be a serialized exception. */
+export function parseFailure(error: unknown): RequestFailure {
+  return requestFailureSchema.safeParse(error).data ?? createClientFailure("internal_error");
+}
+
+export function isSessionFailure({ status }: RequestFailure): boolean {
+  return status === 401 || status === 403;
+}
+
+/** True when the same request may succeed later. */
+export function isTransientFailure({ status }: RequestFailure): boolean {
+  return status === 0 || status === 408 || status === 429 || status >= 500;
+}

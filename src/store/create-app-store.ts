@@ -1,0 +1,41 @@
+import { configureStore } from "@reduxjs/toolkit";
+import { api } from "@/src/api/base-api";
+import { createHttpClient } from "@/src/api/http-client";
+import { createListeners, startListeners } from "./listeners";
+import { Persistor } from "./persistence/persistor";
+import { createQueryRetention } from "./persistence/query-retention";
+import { rootReducer } from "./root-reducer";
+import { restoreSession } from "./session-thunks";
+import type { StoreAccess, StoreServices, ThunkDependencies } from "./types";
+
+/** Creates the store and starts restoring the stored session. Imports nothing of React Native. */
+export function createAppStore(services: StoreServices) {
+  const getStore = (): StoreAccess => store;
+  const persistor = new Persistor(services, getStore);
+  const dependencies: ThunkDependencies = {
+    services,
+    httpClient: createHttpClient(services.apiUrl),
+    persistor,
+  };
+  const listeners = createListeners(dependencies);
+
+  const store = configureStore({
+    reducer: rootReducer,
+    // The state holds the session token.
+    devTools: false,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // Both checks walk the whole query cache on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(createQueryRetention(persistor), api.middleware),
+  });
+
+  startListeners(listeners.startListening, store.dispatch);
+  store.subscribe(() => persistor.scheduleSave());
+  void store.dispatch(restoreSession());
+  return store;
+}

@@ -1,0 +1,75 @@
+import { createListenerMiddleware } from "@reduxjs/toolkit";
+import { setupListeners } from "@reduxjs/toolkit/query/react";
+import { api } from "@/src/api/base-api";
+import { sendRequest } from "@/src/api/send-request";
+import { selectIsForeground, selectIsOnline } from "./connectivity";
+import { selectVendor, sessionEnded } from "./session";
+import { refreshVendor } from "./session-thunks";
+import type { AppDispatch, RootState, ThunkDependencies } from "./types";
+
+const HEALTH_PROBE_INTERVAL_MS = 3000;
+
+export function createListeners(dependencies: ThunkDependencies) {
+  return createListenerMiddleware<RootState, AppDispatch, ThunkDependencies>({
+    extra: dependencies,
+  });
+}
+
+type StartListening = ReturnType<typeof createListeners>["startListening"];
+
+function matchChange(select: (state: RootState) => unknown) {
+  return (_action: unknown, state: RootState, previousState: RootState) =>
+    select(state) !== select(previousState);
+}
+
+const selectIsActive = (state: RootState) => selectIsOnline(state) && selectIsForeground(state);
+const selectNeedsProbe = (state: RootState) => !selectIsOnline(state) && selectIsForeground(state);
+
+/** Tells RTK Query of reconnection and foreground, on which it refetches what is on screen. */
+function forwardConnectivity(startListening: StartListening, dispatch: AppDispatch): void {
+  setupListeners(dispatch, (_dispatch, { onFocus, onFocusLost, onOnline, onOffline }) =>
+    startListening({
+      predicate: matchChange((state) => state.connectivity),
+      effect: (_action, { getState, getOriginalState }) => {
+        const { isOnline, isForeground } = getState().connectivity;
+        const previous = getOriginalState().connectivity;
+        if (isOnline !== previous.isOnline) dispatch(isOnline ? onOnline() : onOffline());
+        else dispatch(isForeground ? onFocus() : onFocusLost());
+      },
+    }),
+  );
+}
+
+export function startListeners(startListening: StartListening, dispatch: AppDispatch): void {
+  forwardConnectivity(startListening, dispatch);
+
+  startListening({
+    predicate: matchChange(selectIsActive),
+    effect: async (_action, { getState, extra }) => {
+      if (selectIsActive(getState())) await dispatch(refreshVendor());
+      else await extra.persistor.flush();
+    },
+  });
+
+  // netinfo reports nothing when the connection stays up and only the server stops answering.
+  startListening({
+    predicate: matchChange(selectNeedsProbe),
+    effect: async (_action, { cancelActiveListeners, delay, getState }) => {
+      cancelActiveListeners();
+      while (selectNeedsProbe(getState())) {
+        await delay(HEALTH_PROBE_INTERVAL_MS);
+        await dispatch(sendRequest({ url: "/health" }));
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: sessionEnded,
+    effect: async ({ payload: reason }, { getOriginalState, extra }) => {
+      // Typed input survives a 401 or 403, which the vendor did not ask for.
+      const signedOutVendor = reason === null ? selectVendor(getOriginalState()) : null;
+      dispatch(api.util.resetApiState());
+      await extra.persistor.deleteSession(signedOutVendor?.id);
+    },
+  });
+}

@@ -1,0 +1,107 @@
+import type { VendorProfile } from "@dawnstand/contract";
+import type { ApiResult } from "@/src/api/http-client";
+import { createClientFailure, type RequestFailure } from "@/src/api/request-failure";
+import { sendRequest } from "@/src/api/send-request";
+import { synchronizeClock } from "./clock";
+import {
+  selectSessionStatus,
+  selectToken,
+  sessionEnded,
+  sessionNotRestored,
+  sessionStarted,
+  vendorRefreshed,
+} from "./session";
+import { storageFailed } from "./storage-status";
+import type { AppThunk } from "./types";
+
+const NOT_A_VENDOR: RequestFailure = { status: 403, code: "not_a_vendor", errors: {} };
+
+function isUnregistered({ data, error }: ApiResult<VendorProfile>): boolean {
+  return error ? error.status === 403 || error.status === 404 : !data.active;
+}
+
+/** Asks the server to delete the session. If that fails, the token expires unused. */
+function revokeToken(token: string): AppThunk<Promise<unknown>> {
+  return (_dispatch, _getState, { httpClient }) =>
+    httpClient({ url: "/auth/session", method: "DELETE" }, token);
+}
+
+function startSession(token: string, vendor: VendorProfile): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { persistor }) => {
+    await persistor.loadVendorData(vendor.id);
+    dispatch(sessionStarted({ token, vendor }));
+  };
+}
+
+/** Opens the stored session. The network is needed only when the stored profile is corrupt. */
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { persistor, services }) => {
+    try {
+      await persistor.loadDeviceData();
+      const token = await services.tokenVault.readToken();
+      const vendor = await persistor.loadVendorProfile();
+      if (token === null) {
+        // Completes a deletion that was interrupted.
+        dispatch(sessionEnded(null));
+      } else if (vendor) {
+        await dispatch(startSession(token, vendor));
+        void dispatch(refreshVendor());
+      } else {
+        await dispatch(signIn(token));
+      }
+    } catch {
+      dispatch(storageFailed("read"));
+    }
+    if (selectSessionStatus(getState()) === "restoring") dispatch(sessionNotRestored());
+  };
+}
+
+/** Resolves to null once signed in. After a transient failure, `token` can be tried again. */
+export function signIn(token: string): AppThunk<Promise<RequestFailure | null>> {
+  return async (dispatch, _getState, { httpClient, persistor }) => {
+    const requestedAtMs = Date.now();
+    const result = await httpClient<VendorProfile>({ url: "/me" }, token);
+    if (isUnregistered(result)) {
+      void dispatch(revokeToken(token));
+      dispatch(sessionEnded("not_a_vendor"));
+      return NOT_A_VENDOR;
+    }
+    if (result.error) return result.error;
+
+    dispatch(synchronizeClock(result.data.now, requestedAtMs));
+    try {
+      await persistor.saveSession(token, result.data);
+      await dispatch(startSession(token, result.data));
+      return null;
+    } catch {
+      return createClientFailure("storage_failed");
+    }
+  };
+}
+
+/** Reloads the vendor's profile and the server's time. */
+export function refreshVendor(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const token = selectToken(getState());
+    if (token === null) return;
+    const requestedAtMs = Date.now();
+    const result = await dispatch(sendRequest<VendorProfile>({ url: "/me" }));
+    if (token !== selectToken(getState())) return;
+
+    if (isUnregistered(result)) {
+      dispatch(sessionEnded("not_a_vendor"));
+    } else if (result.data) {
+      dispatch(synchronizeClock(result.data.now, requestedAtMs));
+      dispatch(vendorRefreshed(result.data));
+    }
+  };
+}
+
+/** Ends the session at once, also offline. Unsent writes stay stored under the vendor's key. */
+export function signOut(): AppThunk {
+  return (dispatch, getState) => {
+    const token = selectToken(getState());
+    dispatch(sessionEnded(null));
+    if (token !== null) void dispatch(revokeToken(token));
+  };
+}

@@ -1,0 +1,68 @@
+import { vendorProfileSchema, type VendorProfile } from "@dawnstand/contract";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import type { StoredFormat } from "./persistence/versioned-value";
+
+export type SignOutReason = "not_a_vendor" | "session_expired";
+
+interface SessionState {
+  status: "restoring" | "signed_out" | "signed_in";
+  token: string | null;
+  /** Outlives the session in memory, because signed-in screens render once more as they unmount. */
+  vendor: VendorProfile | null;
+  /** Null after the vendor's own sign-out. */
+  signOutReason: SignOutReason | null;
+}
+
+const initialState: SessionState = {
+  status: "restoring",
+  token: null,
+  vendor: null,
+  signOutReason: null,
+};
+
+export const VENDOR_FORMAT: StoredFormat<VendorProfile> = {
+  version: 1,
+  schema: vendorProfileSchema,
+};
+
+export const sessionSlice = createSlice({
+  name: "session",
+  initialState,
+  reducers: {
+    sessionStarted: (
+      _state,
+      action: PayloadAction<{ token: string; vendor: VendorProfile }>,
+    ): SessionState => ({ status: "signed_in", signOutReason: null, ...action.payload }),
+    sessionEnded(state, action: PayloadAction<SignOutReason | null>) {
+      state.status = "signed_out";
+      state.token = null;
+      state.signOutReason = action.payload;
+    },
+    /** Unlike `sessionEnded`, this deletes nothing: the next launch may be able to restore. */
+    sessionNotRestored(state) {
+      state.status = "signed_out";
+    },
+    vendorRefreshed(state, action: PayloadAction<VendorProfile>) {
+      state.vendor = action.payload;
+    },
+    signOutReasonCleared(state) {
+      state.signOutReason = null;
+    },
+  },
+  selectors: {
+    selectSessionStatus: (state) => state.status,
+    selectSignOutReason: (state) => state.signOutReason,
+    selectToken: (state) => state.token,
+    selectVendor: (state) => (state.status === "signed_in" ? state.vendor : null),
+  },
+});
+
+export const {
+  sessionStarted,
+  sessionEnded,
+  sessionNotRestored,
+  vendorRefreshed,
+  signOutReasonCleared,
+} = sessionSlice.actions;
+export const { selectSessionStatus, selectSignOutReason, selectToken, selectVendor } =
+  sessionSlice.selectors;

@@ -1,0 +1,45 @@
+import { languageSchema } from "@dawnstand/contract";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { z } from "zod";
+import { definePersistence } from "./persistence/slice-persistence";
+
+const settingsSchema = z.object({
+  /** Null follows the phone's language. */
+  language: languageSchema.nullable(),
+  theme: z.enum(["system", "day", "night"]),
+  pushEnabled: z.boolean(),
+  passkeyOffered: z.boolean(),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+const initialState: Settings = {
+  language: null,
+  theme: "system",
+  pushEnabled: true,
+  passkeyOffered: false,
+};
+
+export const settingsPersistence = definePersistence({
+  name: "settings",
+  scope: "device",
+  version: 1,
+  schema: settingsSchema,
+});
+
+export const settingsSlice = createSlice({
+  name: "settings",
+  initialState,
+  reducers: {
+    settingsChanged: (state, action: PayloadAction<Partial<Settings>>) => ({
+      ...state,
+      ...action.payload,
+    }),
+  },
+  extraReducers: (builder) => {
+    builder.addCase(settingsPersistence.restored, (_state, action) => action.payload);
+  },
+  selectors: { selectSettings: (state) => state },
+});
+
+export const { settingsChanged } = settingsSlice.actions;
+export const { selectSettings } = settingsSlice.selectors;

@@ -1,0 +1,35 @@
+import type { ThunkAction, ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
+import type { HttpClient } from "@/src/api/http-client";
+import type { FileSharer, Services } from "@/src/context/services";
+import type { createAppStore } from "./create-app-store";
+import type { Persistor } from "./persistence/persistor";
+import type { rootReducer } from "./root-reducer";
+
+export interface StoreServices extends Pick<
+  Services,
+  "apiUrl" | "createUuid" | "tokenVault" | "storage"
+> {
+  files: Pick<FileSharer, "deleteSavedFiles">;
+}
+
+/** The third argument of every thunk. */
+export interface ThunkDependencies {
+  services: StoreServices;
+  httpClient: HttpClient;
+  persistor: Persistor;
+}
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  ThunkDependencies,
+  UnknownAction
+>;
+export type AppStore = ReturnType<typeof createAppStore>;
+
+export interface StoreAccess {
+  dispatch: AppDispatch;
+  getState: () => RootState;
+}
