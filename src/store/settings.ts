@@ -8,7 +8,7 @@ const settingsSchema = z.object({
   language: languageSchema.nullable(),
   theme: z.enum(["system", "day", "night"]),
   pushEnabled: z.boolean(),
-  passkeyOffered: z.boolean(),
+  isPasskeyOfferPending: z.boolean(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -16,7 +16,7 @@ const initialState: Settings = {
   language: null,
   theme: "system",
   pushEnabled: true,
-  passkeyOffered: false,
+  isPasskeyOfferPending: false,
 };
 
 export const settingsPersistence = definePersistence({
