@@ -1,0 +1,70 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { RoundButton } from "@/src/components/RoundButton";
+import { Typography } from "@/src/components/Typography";
+import type { ScanOptions } from "@/src/hooks/use-scan-handler";
+import { createThemedStyles, ThemeContext } from "@/src/hooks/use-theme";
+import { nightTheme } from "@/src/theme";
+import { ScannerView } from "./ScannerView";
+
+type Props = ScanOptions & {
+  visible: boolean;
+  title?: string;
+  /** Shown under the camera, such as the result of the last scan. */
+  children?: ReactNode;
+};
+
+/** A full-screen barcode scanner, always in the night theme. */
+export function ScannerModal({ visible, title, children, ...scanOptions }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!visible) return null;
+
+  const { onClose } = scanOptions;
+  const heading = title ?? t("scanner.title");
+  return (
+    <Modal
+      aria-label={heading}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      <ThemeContext value={nightTheme}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+        >
+          <View style={styles.content}>
+            <View style={styles.header}>
+              <Typography role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
+                {heading}
+              </Typography>
+              <RoundButton
+                icon="close"
+                label={t("common.close")}
+                onPress={onClose}
+                testID="scanner-close"
+              />
+            </View>
+            <View style={styles.fill}>
+              <ScannerView {...scanOptions} />
+            </View>
+            {children}
+          </View>
+        </View>
+      </ThemeContext>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ space }) => ({
+  screen: { flex: 1, backgroundColor: nightTheme.color.paper },
+  content: { flex: 1, gap: space.md, padding: space.lg },
+  header: { flexDirection: "row", alignItems: "center", gap: space.md },
+  fill: { flex: 1 },
+}));

@@ -1,0 +1,34 @@
+import { useCallback, useEffect, useRef, useState } from "react";
+import { createScanFilter } from "@/src/utils/create-scan-filter";
+import { playHaptic } from "@/src/utils/play-haptic";
+
+export interface ScanOptions {
+  /** Keeps scanning after the first barcode. */
+  continuous?: boolean;
+  /** Receives the digits as read. Returns false for a barcode that matches nothing. */
+  onScan: (barcode: string) => boolean | void;
+  onClose: () => void;
+}
+
+/** Returns a stable handler that turns the camera's stream of readings into single scans. */
+export function useScanHandler(options: ScanOptions): (barcode: string) => void {
+  const [isNewScan] = useState(createScanFilter);
+  const isFinished = useRef(false);
+  const latestOptions = useRef(options);
+  useEffect(() => {
+    latestOptions.current = options;
+  });
+
+  return useCallback(
+    (barcode) => {
+      if (isFinished.current || !isNewScan(barcode, performance.now())) return;
+      const { continuous, onScan, onClose } = latestOptions.current;
+      playHaptic(onScan(barcode) === false ? "error" : "success");
+      if (continuous) return;
+      // More readings may arrive before the camera unmounts.
+      isFinished.current = true;
+      onClose();
+    },
+    [isNewScan],
+  );
+}
