@@ -1,4 +1,11 @@
 import { Module } from "@nestjs/common";
+import { AssortmentService } from "./assortment.service.ts";
+import { StockController } from "./stock.controller.ts";
+import { StockService } from "./stock.service.ts";
 
-@Module({})
+@Module({
+  controllers: [StockController],
+  providers: [StockService, AssortmentService],
+  exports: [StockService],
+})
 export class StockModule {}

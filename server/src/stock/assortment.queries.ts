@@ -1,0 +1,100 @@
+import type { AssortmentItem } from "@dawnstand/contract";
+import { prepareStatement } from "../database/index.ts";
+import { PRODUCT_COLUMNS, type ProductRow } from "../products/product-rows.ts";
+import { STOCK_SNAPSHOT } from "./stock.queries.ts";
+
+/** An edition received or logged within this many days is listed even if a later one exists. */
+const RECENT_DAY_COUNT = 7;
+/** Long enough to keep the latest delivery of a quarterly. */
+const DELIVERY_DAY_COUNT = 100;
+const BEST_SELLER_DAY_COUNT = 14;
+/** The gap between a weekday paper's Friday and Monday editions. */
+const DAILY_GAP_DAY_COUNT = 3;
+const CARRIED_LIMIT = 600;
+const OTHER_LIMIT = 200;
+/** Bounds the catalog scan when the back office never retires a current edition. */
+const CATALOG_SCAN_LIMIT = 2000;
+
+const IS_CURRENT = "(kind = 'current' OR (kind = 'future' AND edition_date <= $4))";
+const EDITION_RANK = `row_number() OVER (
+  PARTITION BY title ORDER BY edition_date > $4, abs(edition_date - $4), edition DESC)`;
+
+export type AssortmentRow = ProductRow & Omit<AssortmentItem, "product">;
+
+/** $1 to $3 are those of `STOCK_SNAPSHOT`, $4 is the date and $5 its first instant. */
+export const selectAssortment = prepareStatement<AssortmentRow>(`
+  WITH routed AS (
+    SELECT DISTINCT unnest(product_ids) AS id FROM route_stops WHERE vendor_id = $1 AND date = $4
+  ),
+  received AS (
+    SELECT products.id, ${EDITION_RANK} AS edition_rank, delivered_at
+    FROM orders
+    JOIN order_lines ON order_lines.order_id = orders.id AND coalesce(delivered_qty, qty) > 0
+    JOIN products ON products.id = order_lines.product_id
+    WHERE vendor_id = $1 AND pos_id = $2 AND state = 'delivered'
+      AND delivered_at BETWEEN $5::timestamptz - interval '${DELIVERY_DAY_COUNT} days'
+        AND $5::timestamptz + interval '${RECENT_DAY_COUNT} days'
+  ),
+  logged AS (
+    SELECT products.id, distributor_id, title, date, counter_sold,
+      date >= $4 - ${RECENT_DAY_COUNT} AS is_recent
+    FROM daily_logs JOIN products ON products.id = daily_logs.product_id
+    WHERE pos_id = $2 AND date BETWEEN $4 - ${BEST_SELLER_DAY_COUNT} AND $4
+      AND counter_sold + subscription_delivered > 0
+  ),
+  title_sales AS (
+    SELECT title, sum(counter_sold)::integer AS sold FROM logged WHERE date < $4 GROUP BY title
+  ),
+  carried_ids AS (
+    SELECT id FROM routed
+    UNION SELECT id FROM received
+      WHERE edition_rank = 1 OR delivered_at >= $5::timestamptz - interval '${RECENT_DAY_COUNT} days'
+    UNION SELECT id FROM logged WHERE is_recent
+    -- A publication's new edition is on the stand before any delivery of it is recorded.
+    UNION SELECT latest.id
+      FROM (SELECT DISTINCT distributor_id, title FROM logged WHERE is_recent) AS publication,
+      LATERAL (
+        SELECT id, kind, edition_date FROM products
+        WHERE distributor_id = publication.distributor_id AND title = publication.title
+          AND edition_date <= $4
+        ORDER BY edition_date DESC LIMIT 1
+      ) AS latest
+      WHERE ${IS_CURRENT}
+  ),
+  carried AS (
+    SELECT id, row_number() OVER (
+      ORDER BY edition_rank > 1 AND id NOT IN (SELECT id FROM routed),
+        coalesce(sold, 0) DESC, title, edition_rank) AS position
+    FROM (
+      SELECT id, title, ${EDITION_RANK} AS edition_rank FROM carried_ids JOIN products USING (id)
+    ) AS ranked
+    LEFT JOIN title_sales USING (title)
+    ORDER BY position LIMIT ${CARRIED_LIMIT}
+  ),
+  current_editions AS (
+    SELECT id, title, edition, edition_date FROM products
+    WHERE distributor_id = (SELECT distributor_id FROM vendors WHERE id = $1) AND ${IS_CURRENT}
+    ORDER BY edition_date DESC LIMIT ${CATALOG_SCAN_LIMIT}
+  ),
+  others AS (
+    SELECT id, row_number() OVER (ORDER BY edition_rank, title) AS position
+    FROM (SELECT id, title, ${EDITION_RANK} AS edition_rank FROM current_editions) AS ranked
+    WHERE id NOT IN (SELECT id FROM carried_ids)
+    ORDER BY position LIMIT ${OTHER_LIMIT}
+  )
+  SELECT ${PRODUCT_COLUMNS}, is_carried, coalesce(title_sales.sold, 0) AS recent_sold,
+    (${STOCK_SNAPSHOT}) AS stock,
+    EXISTS (
+      SELECT FROM products AS neighbor
+      WHERE neighbor.distributor_id = products.distributor_id AND neighbor.title = products.title
+        AND neighbor.edition_date <> products.edition_date
+        AND neighbor.edition_date BETWEEN products.edition_date - ${DAILY_GAP_DAY_COUNT}
+          AND products.edition_date + ${DAILY_GAP_DAY_COUNT}
+    ) AS is_daily
+  FROM (
+    SELECT id, position, true AS is_carried FROM carried
+    UNION ALL SELECT id, position, false FROM others
+  ) AS listed
+  JOIN products USING (id)
+  LEFT JOIN title_sales USING (title)
+  ORDER BY is_carried DESC, position`);

@@ -1,0 +1,44 @@
+import {
+  type AssortmentItem,
+  type DailyLogKey,
+  getStartOfDay,
+  getToday,
+  type Page,
+} from "@dawnstand/contract";
+import { Injectable } from "@nestjs/common";
+import { EntityManager } from "typeorm";
+import type { VendorScope } from "../http/index.ts";
+import { assertOwnPointOfSale } from "../points-of-sale/assert-own-point-of-sale.ts";
+import { mapProductRow } from "../products/product-rows.ts";
+import { selectAssortment } from "./assortment.queries.ts";
+import { getFirstRecentLogDate } from "./stock.service.ts";
+
+@Injectable()
+export class AssortmentService {
+  constructor(private readonly manager: EntityManager) {}
+
+  /**
+   * Lists what the point of sale carries (the latest edition of each publication, best sellers
+   * first, then its earlier editions), followed by the catalog's other current editions.
+   */
+  async listAssortment(scope: VendorScope, key: DailyLogKey): Promise<Page<AssortmentItem>> {
+    await assertOwnPointOfSale(this.manager, scope, key.pos_id);
+    const rows = await selectAssortment(this.manager, [
+      scope.vendorId,
+      key.pos_id,
+      getFirstRecentLogDate(scope),
+      key.date,
+      getStartOfDay(key.date, scope.timeZone),
+    ]);
+
+    const today = getToday(scope);
+    const items = rows.map((row) => ({
+      product: mapProductRow(row, today),
+      is_carried: row.is_carried,
+      is_daily: row.is_daily,
+      recent_sold: row.recent_sold,
+      stock: row.stock,
+    }));
+    return { items, next: null };
+  }
+}

@@ -1,0 +1,51 @@
+import type { CalendarDate, StockLevel, StockSnapshot } from "@dawnstand/contract";
+import { prepareStatement } from "../database/index.ts";
+import { PRODUCT_COLUMNS, type ProductRow } from "../products/product-rows.ts";
+
+export const selectStockLevels = prepareStatement<StockLevel>(
+  "SELECT * FROM get_stock_levels($1, $2, $3)",
+);
+
+/**
+ * A subquery that yields the `StockSnapshot` of the outer query's `products.id` as `stock`, and no
+ * row for an edition without history. $1 is the vendor, $2 the point of sale or null, and $3 the
+ * first date of `recent_logs`.
+ */
+export const STOCK_SNAPSHOT = `
+  SELECT to_jsonb(level) || jsonb_build_object('recent_logs', (
+    SELECT coalesce(jsonb_agg(log), '[]') FROM (
+      SELECT pos_id, date, counter_sold, subscription_delivered FROM daily_logs
+      WHERE vendor_id = $1 AND product_id = level.product_id
+      -- Keeps the date filter out of this scan, which must use the product index.
+      OFFSET 0
+    ) AS log WHERE date >= $3
+  )) AS stock
+  FROM get_stock_levels($1, $2, ARRAY[products.id]) AS level
+  WHERE received + sold + delivered > 0 OR ($2 IS NULL AND returned > 0)`;
+
+export type StockRow = ProductRow & {
+  stock: StockSnapshot;
+  sort_date: CalendarDate;
+  sort_title: string;
+};
+
+/** $4 to $6 are the cursor and $7 the row limit. */
+function buildStockPageQuery(editionFilter: string): string {
+  return `
+    SELECT ${PRODUCT_COLUMNS}, stock, sort_date, sort_title
+    FROM vendor_editions AS edition
+    JOIN products ON products.id = edition.product_id,
+    LATERAL (${STOCK_SNAPSHOT}) AS snapshot
+    WHERE edition.vendor_id = $1 AND ${editionFilter}
+      AND sort_date <= $4 AND (sort_date < $4 OR (sort_title, edition.product_id) > ($5, $6))
+      AND edition.id <= ALL (
+        SELECT id FROM vendor_editions WHERE vendor_id = $1 AND product_id = edition.product_id)
+    ORDER BY sort_date DESC, sort_title, edition.product_id
+    LIMIT $7`;
+}
+
+export const selectStockPage = prepareStatement<StockRow>(buildStockPageQuery("true"));
+
+export const selectStockPageOfProducts = prepareStatement<StockRow>(
+  buildStockPageQuery("edition.product_id = ANY($8)"),
+);

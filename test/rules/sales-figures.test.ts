@@ -1,0 +1,64 @@
+import { buildSalesSeries, rankSellThrough, sumLogRows } from "@dawnstand/contract";
+import { describe, expect, test } from "vitest";
+
+const createDay = (posId, date, soldCount) => ({
+  pos_id: posId,
+  date,
+  ...sumLogRows([{ counter_sold: soldCount, subscription_delivered: 0, price: "0.10" }]),
+});
+
+describe("buildSalesSeries", () => {
+  test("days without a log are zero", () => {
+    const series = buildSalesSeries([createDay("station", "2026-12-31", 3)], [], "2027-01-01", 3);
+
+    expect(series.map((point) => [point.date, point.counter_total])).toEqual([
+      ["2026-12-30", "0.00"],
+      ["2026-12-31", "0.30"],
+      ["2027-01-01", "0.00"],
+    ]);
+  });
+
+  test("a live log replaces only its own point of sale's day", () => {
+    const fetchedDays = [
+      createDay("station", "2027-01-07", 3),
+      createDay("harbour", "2027-01-07", 1),
+    ];
+    const liveDays = [createDay("station", "2027-01-07", 5)];
+
+    expect(buildSalesSeries(fetchedDays, liveDays, "2027-01-07", 1)).toMatchObject([
+      { counter_sold: 6, counter_total: "0.60" },
+    ]);
+  });
+});
+
+describe("rankSellThrough", () => {
+  function rankSoldCounts(soldCounts) {
+    const items = soldCounts.map((sold) => ({
+      title: "Title",
+      cover_url: null,
+      received: 20,
+      sold,
+    }));
+    const { best, worst } = rankSellThrough(items);
+    return { best: best.map((item) => item.sold), worst: worst.map((item) => item.sold) };
+  }
+
+  test("each list holds five publications, the most extreme first", () => {
+    expect(rankSoldCounts([6, 1, 12, 3, 9, 4, 11, 2, 8, 5, 10, 7])).toEqual({
+      best: [12, 11, 10, 9, 8],
+      worst: [1, 2, 3, 4, 5],
+    });
+  });
+
+  test("a short list is split without repeats", () => {
+    expect(rankSoldCounts([4, 18, 10])).toEqual({ best: [18, 10], worst: [4] });
+  });
+
+  test("a sell-out is never among the worst", () => {
+    expect(rankSoldCounts([20, 20])).toEqual({ best: [20, 20], worst: [] });
+  });
+
+  test("a publication with no sale is never among the best", () => {
+    expect(rankSoldCounts([0])).toEqual({ best: [], worst: [0] });
+  });
+});
