@@ -1,0 +1,21 @@
+import type { Page, SalesDay, SalesQuery, SellThrough, VendorTasks } from "@dawnstand/contract";
+import { api } from "./base-api";
+
+const salesApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getSalesDays: build.query<Page<SalesDay>, SalesQuery>({
+      query: (params) => ({ url: "/sales", params }),
+      providesTags: ["Sales"],
+    }),
+    getSellThrough: build.query<SellThrough, SalesQuery>({
+      query: (params) => ({ url: "/sales/sell-through", params }),
+      providesTags: ["Sales"],
+    }),
+    getTasks: build.query<VendorTasks, void>({
+      query: () => ({ url: "/tasks" }),
+      providesTags: ["Tasks", "Order"],
+    }),
+  }),
+});
+
+export const { useGetSalesDaysQuery, useGetSellThroughQuery, useGetTasksQuery } = salesApi;
