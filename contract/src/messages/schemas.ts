@@ -14,8 +14,9 @@ export type MessageQuery = z.infer<typeof messageQuerySchema>;
 export const messageInputSchema = threadKeySchema.extend({ body: messageTextSchema });
 export type MessageInput = z.infer<typeof messageInputSchema>;
 
-export const messageSchema = messageInputSchema.extend({
+export const messageSchema = threadKeySchema.extend({
   id: idSchema,
+  body: z.string(),
   author: z.enum(["vendor", "distributor", "subscriber"]),
   sent_at: instantSchema,
 });

@@ -30,9 +30,12 @@ export const subscriberComplaintQuerySchema = pageQuerySchema.extend({
 });
 export type SubscriberComplaintQuery = z.infer<typeof subscriberComplaintQuerySchema>;
 
+export const openComplaintCountsSchema = z.object({ new: z.int(), answered: z.int() });
+export type OpenComplaintCounts = z.infer<typeof openComplaintCountsSchema>;
+
 export const subscriberComplaintPageSchema = createPageSchema(subscriberComplaintSchema).extend({
   since: z.string(),
   /** Over all of the vendor's complaints. Absent from a poll that found no change. */
-  counts: z.object({ new: z.int(), answered: z.int() }).optional(),
+  counts: openComplaintCountsSchema.optional(),
 });
 export type SubscriberComplaintPage = z.infer<typeof subscriberComplaintPageSchema>;

@@ -1,4 +1,6 @@
 import { Module } from "@nestjs/common";
+import { MessagesController } from "./messages.controller.ts";
+import { MessagesService } from "./messages.service.ts";
 
-@Module({})
+@Module({ controllers: [MessagesController], providers: [MessagesService] })
 export class MessagesModule {}

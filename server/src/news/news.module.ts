@@ -1,4 +1,6 @@
 import { Module } from "@nestjs/common";
+import { NewsController } from "./news.controller.ts";
+import { NewsService } from "./news.service.ts";
 
-@Module({})
+@Module({ controllers: [NewsController], providers: [NewsService] })
 export class NewsModule {}

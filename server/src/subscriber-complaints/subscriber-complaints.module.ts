@@ -1,4 +1,6 @@
 import { Module } from "@nestjs/common";
+import { SubscriberComplaintsController } from "./subscriber-complaints.controller.ts";
+import { SubscriberComplaintsService } from "./subscriber-complaints.service.ts";
 
-@Module({})
+@Module({ controllers: [SubscriberComplaintsController], providers: [SubscriberComplaintsService] })
 export class SubscriberComplaintsModule {}

@@ -1,0 +1,73 @@
+import {
+  instantSchema,
+  type Message,
+  type MessageInput,
+  type MessageQuery,
+  type Page,
+  type ThreadKey,
+} from "@dawnstand/contract";
+import { Injectable } from "@nestjs/common";
+import { EntityManager } from "typeorm";
+import { z } from "zod";
+import { MessageEntity } from "../database/entities/message.entity.ts";
+import { prepareStatement, WriteTransactions } from "../database/index.ts";
+import { createPage, decodeCursor, NotFoundError, type VendorScope } from "../http/index.ts";
+import { mapMessageRow, type MessageRow } from "./message-rows.ts";
+
+const sortKeySchema = z.tuple([instantSchema, z.int()]);
+
+const selectThreadByType = {
+  order_complaint: prepareStatement(`
+    SELECT FROM order_complaints JOIN orders ON orders.id = order_complaints.order_id
+    WHERE order_complaints.id = $1 AND orders.vendor_id = $2`),
+  subscriber_complaint: prepareStatement(
+    "SELECT FROM subscriber_complaints WHERE id = $1 AND vendor_id = $2",
+  ),
+};
+
+async function assertOwnsThread(manager: EntityManager, scope: VendorScope, thread: ThreadKey) {
+  const selectThread = selectThreadByType[thread.thread_type];
+  const rows = await selectThread(manager, [thread.thread_id, scope.vendorId]);
+  if (rows.length === 0) throw new NotFoundError();
+}
+
+@Injectable()
+export class MessagesService {
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly writes: WriteTransactions,
+  ) {}
+
+  /** The first page holds the newest messages. Each page is in chronological order. */
+  async listMessages(scope: VendorScope, query: MessageQuery): Promise<Page<Message>> {
+    const { after, limit, ...thread } = query;
+    await assertOwnsThread(this.manager, scope, thread);
+
+    const builder = this.manager.createQueryBuilder(MessageEntity, "message").where(thread);
+    const sortKey = decodeCursor(after, sortKeySchema);
+    if (sortKey) {
+      const [sentAt, seq] = sortKey;
+      builder.andWhere("(sent_at, seq) < (:sentAt, :seq)", { sentAt: new Date(sentAt), seq });
+    }
+    const rows = await builder
+      .orderBy({ sent_at: "DESC", seq: "DESC" })
+      .limit(limit + 1)
+      .getMany();
+    const page = createPage(rows, limit, (row) => [row.sent_at, Number(row.seq)], mapMessageRow);
+    return { items: page.items.toReversed(), next: page.next };
+  }
+
+  createMessage(scope: VendorScope, input: MessageInput): Promise<Message> {
+    return this.writes.run(scope, async (manager) => {
+      await assertOwnsThread(manager, scope, input);
+      // The database stamps sent_at, as it does for the back office, so one clock orders a thread.
+      // A trigger moves a new subscriber complaint to answered.
+      const [row] = await manager.query<[MessageRow]>(
+        `INSERT INTO messages (thread_type, thread_id, author, body)
+         VALUES ($1, $2, 'vendor', $3) RETURNING *`,
+        [input.thread_type, input.thread_id, input.body],
+      );
+      return mapMessageRow(row);
+    });
+  }
+}
