@@ -43,6 +43,7 @@ const metrics = {
     tabBar: 64,
     disc: 36,
     largeDisc: 88,
+    logo: 112,
     smallIcon: 16,
     icon: 20,
     tabIcon: 24,

@@ -17,6 +17,8 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
 type Props = {
   tone: Tone;
   text: string;
+  /** A second, lighter line. */
+  detail?: string;
   icon?: IconName;
   /** A button beside the text. Ignored when `onPress` makes the whole notice a button. */
   action?: { label: string; onPress: () => void };
@@ -36,9 +38,16 @@ export function Notice(props: Props) {
   const content = (
     <>
       <Icon name={icon} color={tone} />
-      <Typography variant="label" color={tone} style={styles.text} testID={testID}>
-        {text}
-      </Typography>
+      <View style={styles.texts}>
+        <Typography variant="label" color={tone} testID={testID}>
+          {text}
+        </Typography>
+        {props.detail ? (
+          <Typography variant="caption" color={tone}>
+            {props.detail}
+          </Typography>
+        ) : null}
+      </View>
     </>
   );
 
@@ -76,7 +85,7 @@ const useStyles = createThemedStyles(({ corner, size, space }) => ({
     paddingHorizontal: space.md,
     borderRadius: corner.md,
   },
-  text: { flex: 1, paddingVertical: space.sm },
+  texts: { flex: 1, paddingVertical: space.sm },
   target: { minWidth: size.touch, minHeight: size.touch },
   action: { maxWidth: "40%", justifyContent: "center" },
   actionLabel: { textDecorationLine: "underline" },

@@ -1,5 +1,71 @@
 import type { settings as english } from "../en/settings";
 
 export const settings: typeof english = {
-  errors: {},
+  more: {
+    standGroup: "Tu quiosco",
+    distributorGroup: "Tu distribuidora",
+    phoneGroup: "Este teléfono",
+    pointsOfSale: { title: "Puntos de venta", subtitle: "Contacto, horario y ubicación" },
+    stock: { title: "Existencias", subtitle: "Lo que queda de cada edición" },
+    sales: { title: "Cifras de ventas", subtitle: "Recaudación y más vendidos" },
+    suggestions: { title: "Pedidos sugeridos", subtitle: "Cantidades según tus ventas" },
+    returns: { title: "Devoluciones", subtitle: "Devuelve los ejemplares sin vender" },
+    orderComplaints: { title: "Reclamaciones de pedidos", subtitle: "Faltantes, daños o errores" },
+    news: { title: "Noticias", subtitle: "Productos y repartos" },
+    notSent: { title: "Sin enviar", subtitle: "Cifras que siguen en este teléfono" },
+    settings: { title: "Ajustes", subtitle: "Idioma, notificaciones y sesión" },
+  },
+  title: "Ajustes",
+  followPhone: "Automático",
+  language: { title: "Idioma", en: "English", es: "Español" },
+  theme: { title: "Tema", day: "Día", night: "Noche" },
+  notifications: {
+    title: "Notificaciones",
+    email: "Avisos por correo",
+    emailDetail: "Si la reclamación de un abonado sigue nueva tras dos minutos",
+    push: "Notificaciones push",
+    pushDetail: "En cuanto un abonado reclama",
+  },
+  signInGroup: "Acceso",
+  lastUsed: "Último uso: {{date}}",
+  passkeys: {
+    title: "Llaves de acceso",
+    unnamed: "Llave de acceso",
+    addedOn: "Añadida el {{date}}",
+    emptyTitle: "Aún no hay llaves de acceso",
+    add: "Añadir una llave de acceso",
+    added: "Llave de acceso añadida",
+    unsupported: "Este teléfono no admite llaves de acceso",
+    removeNamed: "Quitar la llave de acceso: {{name}}",
+    removeTitle: "¿Quitar esta llave de acceso?",
+    removeMessage:
+      "«{{name}}» ya no servirá para entrar. Los códigos por correo siguen funcionando.",
+    removed: "Llave de acceso quitada",
+  },
+  phones: {
+    title: "Teléfonos con sesión",
+    intro: "¿Perdiste un teléfono? Cierra aquí su sesión y perderá el acceso al instante.",
+    unnamed: "Teléfono sin nombre",
+    current: "Este teléfono",
+    signedInOn: "Entró el {{date}}",
+    signOutNamed: "Cerrar sesión: {{name}}",
+    signOutTitle: "¿Cerrar la sesión de ese teléfono?",
+    signOutMessage:
+      "«{{name}}» perderá el acceso al instante. Si lo perdiste, quita también su llave de acceso.",
+    signedOut: "Sesión cerrada en ese teléfono",
+  },
+  signOut: {
+    action: "Cerrar sesión",
+    title: "¿Cerrar sesión?",
+    message: "Necesitarás conexión para volver a entrar.",
+    anyway: "Cerrar sesión de todos modos",
+    unsent_one:
+      "Hay {{count, number}} cambio sin enviar. Se queda en este teléfono hasta que vuelvas a entrar, y su día podría cerrarse antes.",
+    unsent_other:
+      "Hay {{count, number}} cambios sin enviar. Se quedan en este teléfono hasta que vuelvas a entrar, y su día podría cerrarse antes.",
+  },
+  errors: {
+    passkey_not_created:
+      "No se añadió la llave de acceso. Puede que este teléfono ya tenga una o que no tenga bloqueo de pantalla.",
+  },
 };

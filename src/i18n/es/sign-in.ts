@@ -1,5 +1,35 @@
 import type { signIn as english } from "../en/sign-in";
 
 export const signIn: typeof english = {
-  errors: {},
+  tagline: "Tu quiosco, tu reparto y tu cuenta, en una mano.",
+  email: "Correo electrónico",
+  emailHint: "La dirección que tiene tu distribuidora",
+  sendCode: "Enviarme un código",
+  usePasskey: "Entrar con llave de acceso",
+  notAVendorHelp: "Pide a tu distribuidora que registre esta dirección o prueba con otra.",
+  code: {
+    title: "Revisa tu correo",
+    sentTo: "Enviamos un código de seis dígitos a",
+    label: "Código de seis dígitos",
+    hint: "Sirve una sola vez y dura 10 minutos.",
+    submit: "Entrar",
+    resend: "Enviar otro código",
+    resendIn: "Enviar otro código en {{seconds}} s",
+    resent: "Te hemos enviado otro código",
+  },
+  passkeyOffer: {
+    title: "La próxima vez, sin código",
+    message: "Añade una llave de acceso y entra con tu huella, tu cara o el bloqueo de pantalla.",
+    decline: "Ahora no",
+  },
+  errors: {
+    code_six_digits: "Escribe los seis dígitos",
+    wrong_code: "El código es incorrecto o ha caducado. Revísalo o pide otro.",
+    too_many_codes: "Has pedido demasiados códigos. Inténtalo dentro de una hora.",
+    too_many_attempts:
+      "Demasiados códigos incorrectos. Usa una llave de acceso o inténtalo mañana.",
+    passkey_rejected: "No se aceptó esa llave de acceso. Siempre puedes usar un código por correo.",
+    passkey_unavailable:
+      "Este teléfono no pudo usar una llave de acceso. Siempre puedes usar un código por correo.",
+  },
 };

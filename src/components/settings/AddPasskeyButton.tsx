@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import { ErrorCodeNotice } from "@/src/components/ErrorCodeNotice";
+import { PillButton } from "@/src/components/PillButton";
+import { useServices } from "@/src/context/ServicesContext";
+import { useIsOnline } from "@/src/hooks/use-connectivity";
+import { usePasskeyEnrolment } from "@/src/hooks/use-passkey-enrolment";
+
+type Props = { onEnrolled?: () => void };
+
+export function AddPasskeyButton({ onEnrolled }: Props) {
+  const { t } = useTranslation();
+  const { passkeys } = useServices();
+  const isOnline = useIsOnline();
+  const enrolment = usePasskeyEnrolment(onEnrolled);
+
+  function getDisabledReason() {
+    if (!passkeys.isSupported()) return t("settings.passkeys.unsupported");
+    return isOnline ? null : t("common.needsConnection");
+  }
+
+  return (
+    <>
+      <ErrorCodeNotice code={enrolment.errorCode} testID="passkey-error" />
+      <PillButton
+        label={t("settings.passkeys.add")}
+        icon="finger-print"
+        isBusy={enrolment.isRunning}
+        disabledReason={getDisabledReason()}
+        onPress={enrolment.start}
+        testID="passkey-add"
+      />
+    </>
+  );
+}

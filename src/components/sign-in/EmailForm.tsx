@@ -1,0 +1,50 @@
+import { codeRequestSchema } from "@dawnstand/contract";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useRouter } from "expo-router";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { ErrorCodeNotice } from "@/src/components/ErrorCodeNotice";
+import { FormTextField } from "@/src/components/FormTextField";
+import { PillButton } from "@/src/components/PillButton";
+import { useCodeRequest } from "@/src/hooks/use-code-request";
+
+const emailFormSchema = codeRequestSchema.pick({ email: true });
+
+export function EmailForm() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const codeRequest = useCodeRequest((email) =>
+    router.push({ pathname: "/enter-code", params: { email } }),
+  );
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(emailFormSchema),
+    defaultValues: { email: "" },
+  });
+  const submitForm = () => void handleSubmit(({ email }) => codeRequest.start(email))();
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="email"
+        label={t("signIn.email")}
+        hint={t("signIn.emailHint")}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={submitForm}
+        testID="sign-in-email"
+      />
+      <ErrorCodeNotice code={codeRequest.errorCode} testID="sign-in-request-error" />
+      <PillButton
+        label={t("signIn.sendCode")}
+        icon="mail-outline"
+        isBusy={codeRequest.isRunning}
+        onPress={submitForm}
+        testID="sign-in-send-code"
+      />
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import { authApi } from "@/src/api/auth";
+import { useAppDispatch } from "@/src/store/hooks";
+import { signOutReasonCleared } from "@/src/store/session";
+import { useAsyncAction } from "./use-async-action";
+import { useLocale } from "./use-locale";
+
+export function useCodeRequest(onSent: (email: string) => void) {
+  const dispatch = useAppDispatch();
+  const { language } = useLocale();
+  const [requestCode] = authApi.useRequestCodeMutation();
+
+  return useAsyncAction(async (email: string) => {
+    dispatch(signOutReasonCleared());
+    await requestCode({ email, language }).unwrap();
+    onSent(email);
+    return null;
+  });
+}

@@ -1,0 +1,27 @@
+import { authApi } from "@/src/api/auth";
+import type { PasskeyAssertion } from "@/src/context/passkeys";
+import { useServices } from "@/src/context/ServicesContext";
+import { useAppDispatch } from "@/src/store/hooks";
+import { signIn } from "@/src/store/session-thunks";
+import { useAsyncAction } from "./use-async-action";
+
+export function usePasskeySignIn() {
+  const dispatch = useAppDispatch();
+  const { deviceName, passkeys } = useServices();
+  const [createChallenge] = authApi.useCreateSignInChallengeMutation();
+  const [verifyPasskey] = authApi.useVerifyPasskeyMutation();
+
+  return useAsyncAction(async () => {
+    const options = await createChallenge().unwrap();
+    let credential: PasskeyAssertion | null;
+    try {
+      credential = await passkeys.getAssertion(options);
+    } catch {
+      return "passkey_unavailable";
+    }
+    if (!credential) return null;
+    const { token } = await verifyPasskey({ credential, device_name: deviceName }).unwrap();
+    const failure = await dispatch(signIn(token));
+    return failure?.code ?? null;
+  });
+}
