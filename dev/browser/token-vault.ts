@@ -1,6 +1,6 @@
 import type { TokenVault } from "@/src/context/services";
 
-export const TOKEN_STORAGE_KEY = "browser-token-vault";
+const TOKEN_STORAGE_KEY = "browser-token-vault";
 
 export const tokenVault: TokenVault = {
   readToken: () => Promise.resolve(localStorage.getItem(TOKEN_STORAGE_KEY)),

@@ -1,8 +1,7 @@
 import { execFile } from "node:child_process";
 import { join } from "node:path";
 import { promisify } from "node:util";
-
-export const ROOT_DIRECTORY = join(import.meta.dirname, "../..");
+import { PROJECT_ROOT } from "../../dev/child-processes.ts";
 
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 
@@ -13,10 +12,10 @@ const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 export async function runTool(name: string, args: string[], { directory = ".", env = {} } = {}) {
   try {
     const { stdout } = await promisify(execFile)(
-      join(ROOT_DIRECTORY, "node_modules/.bin", name),
+      join(PROJECT_ROOT, "node_modules/.bin", name),
       args,
       {
-        cwd: join(ROOT_DIRECTORY, directory),
+        cwd: join(PROJECT_ROOT, directory),
         env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env },
         maxBuffer: MAX_OUTPUT_BYTES,
       },

@@ -1,6 +1,8 @@
 import { expect, type Page } from "@playwright/test";
-import { TOKEN_STORAGE_KEY } from "../../../dev/browser/token-vault.ts";
 import type { Backend } from "./backend.ts";
+
+/** Where dev/browser/token-vault.ts keeps the token. */
+const TOKEN_STORAGE_KEY = "browser-token-vault";
 
 /** The steps that many tests share. */
 export function createAppDriver(page: Page, backend: Backend) {

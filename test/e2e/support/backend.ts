@@ -1,17 +1,13 @@
-import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
-import { promisify } from "node:util";
 import { expect } from "@playwright/test";
+import { runNode, spawnNode, waitUntilServing } from "../../../dev/child-processes.ts";
 import { findFreePort } from "../../../dev/free-port.ts";
 import { startGateway } from "../../../dev/gateway.ts";
 import { findSignInCode, startMailCatcher } from "../../../dev/mail-catcher.ts";
 import { connectBackOffice } from "../../support/back-office.ts";
 import { createHttpClient } from "../../support/http-client.ts";
-import { ROOT_DIRECTORY } from "../../support/run-tool.ts";
 import { createTestDatabase } from "../../support/test-database.ts";
 import { EXPORT_DIRECTORY } from "./global-setup.ts";
-
-const SERVER_START_TIMEOUT_MS = 120_000;
 
 /** Starts the built server with a database, a mail catcher and a gateway of its own. */
 export async function startBackend() {
@@ -24,21 +20,17 @@ export async function startBackend() {
   const backOffice = connectBackOffice(database.url);
   const anonymousClient = createHttpClient(apiUrl);
 
-  const processOptions = {
-    cwd: ROOT_DIRECTORY,
-    env: {
-      ...process.env,
-      DATABASE_URL: database.url,
-      SMTP_URL: mailCatcher.url,
-      MAIL_FROM: "Dawnstand <no-reply@dawnstand.example>",
-      PUBLIC_URL: gateway.url,
-      HOST: "127.0.0.1",
-      PORT: String(apiPort),
-      LOG_LEVEL: "error",
-      DATABASE_POOL_SIZE: "3",
-      DATABASE_TIMEOUT_MS: "30000",
-      SMTP_TIMEOUT_MS: "30000",
-    },
+  const settings = {
+    DATABASE_URL: database.url,
+    SMTP_URL: mailCatcher.url,
+    MAIL_FROM: "Dawnstand <no-reply@dawnstand.example>",
+    PUBLIC_URL: gateway.url,
+    HOST: "127.0.0.1",
+    PORT: String(apiPort),
+    LOG_LEVEL: "error",
+    DATABASE_POOL_SIZE: "3",
+    DATABASE_TIMEOUT_MS: "30000",
+    SMTP_TIMEOUT_MS: "30000",
   };
   let serverProcess;
 
@@ -63,15 +55,9 @@ export async function startBackend() {
   }
 
   try {
-    await promisify(execFile)(process.execPath, ["server/dist/migrate.js"], processOptions);
-    serverProcess = spawn(process.execPath, ["server/dist/main.js"], {
-      ...processOptions,
-      stdio: "inherit",
-    });
-    await expect(async () => {
-      if (serverProcess.exitCode === null) await anonymousClient.get("/health");
-    }).toPass({ timeout: SERVER_START_TIMEOUT_MS, intervals: [200] });
-    expect(serverProcess.exitCode, "exit code of the server").toBeNull();
+    await runNode(["server/dist/migrate.js"], settings);
+    serverProcess = spawnNode(["server/dist/main.js"], settings);
+    await waitUntilServing(serverProcess, `${apiUrl}/health`);
   } catch (error) {
     await stop();
     throw error;

@@ -1,7 +1,8 @@
 import { join } from "node:path";
-import { ROOT_DIRECTORY, runTool } from "../../support/run-tool.ts";
+import { PROJECT_ROOT } from "../../../dev/child-processes.ts";
+import { runTool } from "../../support/run-tool.ts";
 
-export const EXPORT_DIRECTORY = join(ROOT_DIRECTORY, "dev/browser/dist");
+export const EXPORT_DIRECTORY = join(PROJECT_ROOT, "dev/browser/dist");
 
 async function buildServer() {
   // `npm run typecheck` checks the types.
