@@ -1,0 +1,52 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { BottomSheet } from "@/src/components/BottomSheet";
+import { ChoiceRow } from "@/src/components/ChoiceRow";
+import { PillButton } from "@/src/components/PillButton";
+import { RowGroup } from "@/src/components/RowGroup";
+import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
+
+type Props = {
+  isOpen: boolean;
+  onClose: () => void;
+  /** With `onSelect`, replaces the app's own selection. */
+  selectedId?: string;
+  onSelect?: (id: string) => void;
+};
+
+export function PointOfSalePicker(props: Props) {
+  const { t } = useTranslation();
+  const { pointOfSale, pointsOfSale, selectPointOfSale } = useSelectedPointOfSale();
+  const { isOpen, onClose, selectedId = pointOfSale?.id, onSelect = selectPointOfSale } = props;
+  const title = t("pointsOfSale.picker.title");
+
+  return (
+    <BottomSheet isOpen={isOpen} title={title} onClose={onClose} testID="pos-picker">
+      <RowGroup role="radiogroup" aria-label={title}>
+        {pointsOfSale.map(({ id, name, address }) => (
+          <ChoiceRow
+            key={id}
+            icon="storefront-outline"
+            title={name}
+            subtitle={address}
+            isSelected={id === selectedId}
+            onPress={() => {
+              onSelect(id);
+              onClose();
+            }}
+            testID="pos-picker-option"
+          />
+        ))}
+      </RowGroup>
+      <PillButton
+        label={t("pointsOfSale.picker.manage")}
+        variant="text"
+        onPress={() => {
+          onClose();
+          router.push("/points-of-sale");
+        }}
+        testID="pos-picker-manage"
+      />
+    </BottomSheet>
+  );
+}

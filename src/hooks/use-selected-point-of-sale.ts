@@ -1,0 +1,31 @@
+import type { PointOfSale } from "@dawnstand/contract";
+import { useCallback, useEffect } from "react";
+import { useGetPointsOfSaleQuery } from "@/src/api/points-of-sale";
+import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
+import { pointOfSaleSelected, selectSelectedPosId } from "@/src/store/selection";
+
+const NO_POINTS_OF_SALE: PointOfSale[] = [];
+
+/** Most screens mount this hook and the list rarely changes, so a recent one is not refetched. */
+const MAX_AGE_SECONDS = 60;
+
+/** `pointOfSale` is undefined while the list is not loaded, and when it is empty. */
+export function useSelectedPointOfSale() {
+  const dispatch = useAppDispatch();
+  const selectedId = useAppSelector(selectSelectedPosId);
+  const query = useGetPointsOfSaleQuery(undefined, { refetchOnMountOrArgChange: MAX_AGE_SECONDS });
+  const pointsOfSale = query.data ?? NO_POINTS_OF_SALE;
+  const pointOfSale = pointsOfSale.find(({ id }) => id === selectedId) ?? pointsOfSale[0];
+
+  const selectPointOfSale = useCallback(
+    (id: string) => void dispatch(pointOfSaleSelected(id)),
+    [dispatch],
+  );
+
+  // Storing the default keeps sales on it when another point of sale comes to sort first.
+  useEffect(() => {
+    if (!selectedId && pointOfSale) selectPointOfSale(pointOfSale.id);
+  }, [selectedId, pointOfSale, selectPointOfSale]);
+
+  return { pointOfSale, pointsOfSale, selectPointOfSale, query };
+}
