@@ -42,8 +42,9 @@ export class CreateMonthlyMovementTotals1700000000501 implements MigrationInterf
         HAVING sum(net) <> 0;
       END $$;
 
+      -- jit: a plan cached during a bulk load would be compiled again for each later single row.
       CREATE FUNCTION update_monthly_totals() RETURNS trigger
-      LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+      LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp SET jit = off AS $$
       BEGIN
         IF TG_OP = 'TRUNCATE' THEN
           DELETE FROM monthly_movement_totals;

@@ -1,0 +1,77 @@
+import {
+  type DocumentQuery,
+  getMonthRange,
+  type Money,
+  type MonthlySummaryQuery,
+} from "@dawnstand/contract";
+import { Injectable } from "@nestjs/common";
+import { EntityManager } from "typeorm";
+import { AccountMovementEntity } from "../database/entities/account-movement.entity.ts";
+import { OrderEntity } from "../database/entities/order.entity.ts";
+import type { VendorScope } from "../http/index.ts";
+import type { MonthlySummary, SummaryMovement } from "../pdf/documents/monthly-summary.ts";
+import type { Receipt } from "../pdf/documents/receipt.ts";
+import { PdfService } from "../pdf/pdf.service.ts";
+import { Settings } from "../settings.ts";
+import { mapMovementRow } from "./movement-rows.ts";
+import { readStoredReceipt } from "./stored-receipts.ts";
+
+interface MonthRow {
+  opening_balance: Money;
+  movements: SummaryMovement[];
+}
+
+// One statement, so that the opening balance and the movements come from the same snapshot.
+const SELECT_MONTH = `
+  SELECT (
+    SELECT coalesce(sum(net), 0.00) FROM monthly_movement_totals WHERE vendor_id = $1 AND month < $2
+  ) AS opening_balance, to_json(ARRAY(
+    SELECT json_build_object(
+      'entry_number', seq::text, 'date', date, 'concept', concept,
+      'debit', debit::text, 'credit', credit::text)
+    FROM account_movements
+    WHERE vendor_id = $1 AND date BETWEEN $2 AND $3
+    ORDER BY date, seq
+  )) AS movements`;
+
+@Injectable()
+export class AccountDocumentsService {
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly pdf: PdfService,
+    private readonly settings: Settings,
+  ) {}
+
+  async getReceipt(scope: VendorScope, id: string, query: DocumentQuery): Promise<Uint8Array> {
+    const movement = await this.manager.findOneByOrFail(AccountMovementEntity, {
+      id,
+      vendor_id: scope.vendorId,
+    });
+    if (movement.receipt_path?.trim()) {
+      return readStoredReceipt(this.settings.receiptsDirectory, movement.receipt_path);
+    }
+
+    const order = movement.order_id
+      ? await this.manager.findOneBy(OrderEntity, { id: movement.order_id })
+      : null;
+    const receipt: Receipt = {
+      kind: "receipt",
+      movement: mapMovementRow(movement),
+      entryNumber: movement.seq,
+      orderNumber: order?.number ?? null,
+    };
+    return this.pdf.renderDocument(scope, receipt, query);
+  }
+
+  async getMonthlySummary(scope: VendorScope, query: MonthlySummaryQuery): Promise<Uint8Array> {
+    const { from, to } = getMonthRange(query.month);
+    const [row] = await this.manager.query<[MonthRow]>(SELECT_MONTH, [scope.vendorId, from, to]);
+    const summary: MonthlySummary = {
+      kind: "monthly-summary",
+      month: query.month,
+      openingBalance: row.opening_balance,
+      movements: row.movements,
+    };
+    return this.pdf.renderDocument(scope, summary, query);
+  }
+}

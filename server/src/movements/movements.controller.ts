@@ -1,0 +1,54 @@
+import {
+  type DocumentQuery,
+  documentQuerySchema,
+  type IdParams,
+  idParamsSchema,
+  type MonthlySummaryQuery,
+  monthlySummaryQuerySchema,
+  type MovementPage,
+  movementPageSchema,
+  type MovementQuery,
+  movementQuerySchema,
+} from "@dawnstand/contract";
+import { Controller, Get, Param, Query, type StreamableFile } from "@nestjs/common";
+import { RespondsWith, RespondsWithPdf, Scope, type VendorScope } from "../http/index.ts";
+import { createPdfResponse } from "../pdf/pdf-response.ts";
+import { AccountDocumentsService } from "./account-documents.service.ts";
+import { MovementsService } from "./movements.service.ts";
+
+@Controller("movements")
+export class MovementsController {
+  constructor(
+    private readonly movements: MovementsService,
+    private readonly documents: AccountDocumentsService,
+  ) {}
+
+  @Get()
+  @RespondsWith(movementPageSchema)
+  listMovements(
+    @Scope() scope: VendorScope,
+    @Query({ schema: movementQuerySchema }) query: MovementQuery,
+  ): Promise<MovementPage> {
+    return this.movements.listMovements(scope, query);
+  }
+
+  @Get("summary")
+  @RespondsWithPdf()
+  async getMonthlySummary(
+    @Scope() scope: VendorScope,
+    @Query({ schema: monthlySummaryQuerySchema }) query: MonthlySummaryQuery,
+  ): Promise<StreamableFile> {
+    const bytes = await this.documents.getMonthlySummary(scope, query);
+    return createPdfResponse(bytes, `summary-${query.month}`);
+  }
+
+  @Get(":id/receipt")
+  @RespondsWithPdf()
+  async getReceipt(
+    @Scope() scope: VendorScope,
+    @Param({ schema: idParamsSchema }) { id }: IdParams,
+    @Query({ schema: documentQuerySchema }) query: DocumentQuery,
+  ): Promise<StreamableFile> {
+    return createPdfResponse(await this.documents.getReceipt(scope, id, query), `receipt-${id}`);
+  }
+}

@@ -1,0 +1,47 @@
+import {
+  type DocumentQuery,
+  getCalendarDate,
+  type Page,
+  type PageQuery,
+  type ReturnSummary,
+  type VendorReturn,
+} from "@dawnstand/contract";
+import { Injectable } from "@nestjs/common";
+import { EntityManager } from "typeorm";
+import { ReturnEntity } from "../database/entities/return.entity.ts";
+import { RuleError, type VendorScope } from "../http/index.ts";
+import { PdfService } from "../pdf/pdf.service.ts";
+import { fetchNewestFirst } from "../sessions/fetch-newest-first.ts";
+import { loadReturn, loadReturnSummaries } from "./return-rows.ts";
+
+@Injectable()
+export class ReturnsService {
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly pdf: PdfService,
+  ) {}
+
+  async listReturns(scope: VendorScope, pageQuery: PageQuery): Promise<Page<ReturnSummary>> {
+    const query = this.manager
+      .createQueryBuilder(ReturnEntity, "vendor_return")
+      .where({ vendor_id: scope.vendorId });
+    const page = await fetchNewestFirst(query, pageQuery, (row) => row);
+    return { ...page, items: await loadReturnSummaries(this.manager, page.items) };
+  }
+
+  getReturn(scope: VendorScope, id: string): Promise<VendorReturn> {
+    return loadReturn(this.manager, scope, id);
+  }
+
+  async getPackingSlip(scope: VendorScope, id: string, query: DocumentQuery): Promise<Uint8Array> {
+    const vendorReturn = await this.getReturn(scope, id);
+    // A draft's slip would send a bundle that the distributor does not expect.
+    if (vendorReturn.submitted_at === null) throw new RuleError("return_not_submitted");
+    const submittedOn = getCalendarDate(vendorReturn.submitted_at, scope.timeZone);
+    return this.pdf.renderDocument(
+      scope,
+      { kind: "packing-slip", vendorReturn, submittedOn },
+      query,
+    );
+  }
+}
