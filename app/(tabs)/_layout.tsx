@@ -1,6 +1,8 @@
 import { Tabs } from "expo-router/js-tabs";
+import { LanguageSync } from "@/src/components/settings/LanguageSync";
 import { TabBar } from "@/src/components/shell/TabBar";
 import { TABS } from "@/src/components/shell/tabs";
+import { PasskeyOffer } from "@/src/components/sign-in/PasskeyOffer";
 
 export default function TabsLayout() {
   return (
@@ -10,6 +12,8 @@ export default function TabsLayout() {
           <Tabs.Screen key={tab.name} name={`(${tab.name})`} />
         ))}
       </Tabs>
+      <LanguageSync />
+      <PasskeyOffer />
     </>
   );
 }

@@ -14,7 +14,8 @@ import { QueryOfflinePill } from "./QueryOfflinePill";
 type Props<Item> = Omit<FlashListProps<Item>, "data" | "onRefresh"> & {
   query: PagedQueryState;
   items: readonly Item[];
-  empty: EmptyViewProps;
+  /** Null for a list that is never empty. */
+  empty: EmptyViewProps | null;
   header?: ReactNode;
   footer?: ReactNode;
   /** Scrolls a row's focused text field clear of the keyboard. */
@@ -49,7 +50,9 @@ export function QueryList<Item>(props: Props<Item>) {
         keyExtractor={getItemKey}
         ItemSeparatorComponent={RowSeparator}
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-        ListEmptyComponent={hasData ? <EmptyView {...empty} /> : <QueryFallback query={query} />}
+        ListEmptyComponent={
+          hasData ? empty && <EmptyView {...empty} /> : <QueryFallback query={query} />
+        }
         ListFooterComponent={
           <View style={styles.footer}>
             {query.hasNextPage && <NextPageControl query={query} onPress={fetchNextPage} />}

@@ -1,7 +1,7 @@
 import { Children, isValidElement, type ReactNode } from "react";
 import { View, type Role } from "react-native";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { Typography } from "./Typography";
+import { GroupTitle } from "./GroupTitle";
 
 type Props = {
   title?: string;
@@ -16,11 +16,7 @@ export function RowGroup({ title, role, "aria-label": label = title, children, t
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <View style={styles.group} testID={testID}>
-      {title ? (
-        <Typography role="heading" variant="overline" style={styles.title}>
-          {title}
-        </Typography>
-      ) : null}
+      {title ? <GroupTitle title={title} /> : null}
       <View role={role} aria-label={role && label} style={styles.rows}>
         {rows.map((row, index) => (
           <View key={row.key} style={index > 0 && styles.divided}>
@@ -34,7 +30,6 @@ export function RowGroup({ title, role, "aria-label": label = title, children, t
 
 const useStyles = createThemedStyles(({ color, corner, shadow, size, space }) => ({
   group: { gap: space.sm },
-  title: { marginTop: space.xs, marginHorizontal: space.xs },
   rows: { borderRadius: corner.md, backgroundColor: color.sheet, boxShadow: shadow.card },
   divided: { borderTopWidth: size.border, borderTopColor: color.well },
 }));

@@ -1,24 +1,26 @@
 import type { VendorPreferences } from "@dawnstand/contract";
 import { preferencesApi } from "@/src/api/preferences";
-import { useServices } from "@/src/context/ServicesContext";
-import { useAppDispatch } from "@/src/store/hooks";
-import { refreshVendor } from "@/src/store/session-thunks";
-import { useAsyncAction } from "./use-async-action";
+import { useAppStore } from "@/src/store/hooks";
+import { selectVendor, vendorRefreshed } from "@/src/store/session";
 import { useLocale } from "./use-locale";
+import { useOnlineWrite } from "./use-online-write";
 import { useVendor } from "./use-vendor";
 
-/** Saves `changes` to the vendor's preferences, together with the app's current language. */
+/** `submit` saves `changes` to the vendor's preferences, together with the app's language. */
 export function useSavePreferences() {
-  const dispatch = useAppDispatch();
-  const { createUuid } = useServices();
-  const { preferences } = useVendor();
+  const store = useAppStore();
+  const { id: vendorId, preferences } = useVendor();
   const { language } = useLocale();
   const [updatePreferences] = preferencesApi.useUpdatePreferencesMutation();
+  const write = useOnlineWrite(updatePreferences);
 
-  return useAsyncAction(async (changes: Partial<VendorPreferences>) => {
-    const input = { ...preferences, language, ...changes };
-    await updatePreferences({ input, idempotencyKey: createUuid() }).unwrap();
-    await dispatch(refreshVendor());
-    return null;
-  });
+  async function submitChanges(changes: Partial<VendorPreferences>) {
+    const outcome = await write.submit({ ...preferences, language, ...changes });
+    const vendor = selectVendor(store.getState());
+    if ("record" in outcome && vendor?.id === vendorId) {
+      store.dispatch(vendorRefreshed({ ...vendor, preferences: outcome.record }));
+    }
+  }
+
+  return { ...write, submit: submitChanges };
 }

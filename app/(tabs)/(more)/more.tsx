@@ -1,7 +1,44 @@
+import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { MenuRow } from "@/src/components/MenuRow";
+import { RowGroup } from "@/src/components/RowGroup";
 import { ScreenFrame } from "@/src/components/ScreenFrame";
+import { ScrollBody } from "@/src/components/ScrollBody";
+import { MORE_GROUPS } from "@/src/components/settings/more-links";
+import { VendorPanel } from "@/src/components/settings/VendorPanel";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { useOutboxCounts } from "@/src/hooks/use-outbox";
 
 export default function MoreScreen() {
   const { t } = useTranslation();
-  return <ScreenFrame title={t("common.tabs.more")} isTabRoot />;
+  const router = useRouter();
+  const { formatCount } = useFormatters();
+  const { refusedCount } = useOutboxCounts();
+
+  return (
+    <ScreenFrame title={t("common.tabs.more")} isTabRoot>
+      <ScrollBody>
+        <VendorPanel />
+        {MORE_GROUPS.map((group) => (
+          <RowGroup key={group.key} title={t(`settings.more.${group.key}`)}>
+            {group.links.map(({ key, href, icon }) => {
+              const hasRefusedWrites = key === "notSent" && refusedCount > 0;
+              return (
+                <MenuRow
+                  key={key}
+                  title={t(`settings.more.${key}.title`)}
+                  subtitle={t(`settings.more.${key}.subtitle`)}
+                  icon={icon}
+                  tone={hasRefusedWrites ? "red" : undefined}
+                  value={hasRefusedWrites ? formatCount(refusedCount) : undefined}
+                  onPress={() => router.navigate(href)}
+                  testID={`more-${href.slice(1)}`}
+                />
+              );
+            })}
+          </RowGroup>
+        ))}
+      </ScrollBody>
+    </ScreenFrame>
+  );
 }

@@ -1,0 +1,37 @@
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { MenuRow } from "@/src/components/MenuRow";
+import { RowGroup } from "@/src/components/RowGroup";
+import { ScreenFrame } from "@/src/components/ScreenFrame";
+import { ScrollBody } from "@/src/components/ScrollBody";
+import { DisplaySettings } from "@/src/components/settings/DisplaySettings";
+import { NotificationSettings } from "@/src/components/settings/NotificationSettings";
+import { SignOutButton } from "@/src/components/settings/SignOutButton";
+
+export default function SettingsScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <ScreenFrame title={t("settings.title")}>
+      <ScrollBody>
+        <DisplaySettings />
+        <NotificationSettings />
+        <RowGroup title={t("settings.signInGroup")}>
+          <MenuRow
+            title={t("settings.passkeys.title")}
+            icon="finger-print"
+            onPress={() => router.navigate("/settings/passkeys")}
+            testID="settings-passkeys"
+          />
+          <MenuRow
+            title={t("settings.phones.title")}
+            icon="phone-portrait-outline"
+            onPress={() => router.navigate("/settings/phones")}
+            testID="settings-phones"
+          />
+        </RowGroup>
+        <SignOutButton />
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Passkey } from "@dawnstand/contract";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { passkeysApi } from "@/src/api/passkeys";
+import { QueryList } from "@/src/components/QueryList";
+import { RoundButton } from "@/src/components/RoundButton";
+import { ScreenFrame } from "@/src/components/ScreenFrame";
+import { AddPasskeyButton } from "@/src/components/settings/AddPasskeyButton";
+import { CredentialRow } from "@/src/components/settings/CredentialRow";
+import { RevokeSheet } from "@/src/components/settings/RevokeSheet";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { usePageItems } from "@/src/hooks/use-page-items";
+
+export default function PasskeysScreen() {
+  const { t } = useTranslation();
+  const { formatInstantDate } = useFormatters();
+  const query = passkeysApi.useGetPasskeysInfiniteQuery();
+  const passkeys = usePageItems(query.currentData);
+  const [deletePasskey] = passkeysApi.useDeletePasskeyMutation();
+  const [passkeyToRemove, setPasskeyToRemove] = useState<Passkey | null>(null);
+  const getName = (passkey: Passkey) => passkey.device_name || t("settings.passkeys.unnamed");
+
+  return (
+    <ScreenFrame title={t("settings.passkeys.title")} footer={<AddPasskeyButton />}>
+      <QueryList
+        query={query}
+        items={passkeys}
+        empty={{
+          icon: "finger-print",
+          title: t("settings.passkeys.emptyTitle"),
+          message: t("signIn.passkeyOffer.message"),
+        }}
+        renderItem={({ item }) => (
+          <CredentialRow
+            icon="key-outline"
+            name={getName(item)}
+            creationText={t("settings.passkeys.addedOn", {
+              date: formatInstantDate(item.created_at),
+            })}
+            lastUsedAt={item.last_used_at}
+            trailing={
+              <RoundButton
+                icon="trash-outline"
+                variant="well"
+                label={t("settings.passkeys.removeNamed", { name: getName(item) })}
+                onPress={() => setPasskeyToRemove(item)}
+                testID="passkey-remove"
+              />
+            }
+            testID="passkey-row"
+          />
+        )}
+      />
+      {passkeyToRemove && (
+        <RevokeSheet
+          credentialId={passkeyToRemove.id}
+          deleteCredential={deletePasskey}
+          title={t("settings.passkeys.removeTitle")}
+          message={t("settings.passkeys.removeMessage", { name: getName(passkeyToRemove) })}
+          confirmLabel={t("common.remove")}
+          successMessage={t("settings.passkeys.removed")}
+          onClose={() => setPasskeyToRemove(null)}
+        />
+      )}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,69 @@
+import type { Session } from "@dawnstand/contract";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { sessionsApi } from "@/src/api/sessions";
+import { QueryList } from "@/src/components/QueryList";
+import { RoundButton } from "@/src/components/RoundButton";
+import { ScreenFrame } from "@/src/components/ScreenFrame";
+import { CredentialRow } from "@/src/components/settings/CredentialRow";
+import { RevokeSheet } from "@/src/components/settings/RevokeSheet";
+import { ToneTag } from "@/src/components/ToneTag";
+import { Typography } from "@/src/components/Typography";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { usePageItems } from "@/src/hooks/use-page-items";
+
+export default function PhonesScreen() {
+  const { t } = useTranslation();
+  const { formatInstantDate } = useFormatters();
+  const query = sessionsApi.useGetSessionsInfiniteQuery();
+  const sessions = usePageItems(query.currentData);
+  const [deleteSession] = sessionsApi.useDeleteSessionMutation();
+  const [sessionToEnd, setSessionToEnd] = useState<Session | null>(null);
+  const getName = (session: Session) => session.device_name || t("settings.phones.unnamed");
+
+  function renderAction(session: Session) {
+    if (session.current) return <ToneTag tone="green" label={t("settings.phones.current")} />;
+    return (
+      <RoundButton
+        icon="log-out-outline"
+        variant="well"
+        label={t("settings.phones.signOutNamed", { name: getName(session) })}
+        onPress={() => setSessionToEnd(session)}
+      />
+    );
+  }
+
+  return (
+    <ScreenFrame title={t("settings.phones.title")}>
+      <QueryList
+        query={query}
+        items={sessions}
+        header={<Typography color="softInk">{t("settings.phones.intro")}</Typography>}
+        empty={null}
+        renderItem={({ item }) => (
+          <CredentialRow
+            icon="phone-portrait-outline"
+            name={getName(item)}
+            creationText={t("settings.phones.signedInOn", {
+              date: formatInstantDate(item.created_at),
+            })}
+            lastUsedAt={item.last_used_at}
+            trailing={renderAction(item)}
+            testID="session-row"
+          />
+        )}
+      />
+      {sessionToEnd && (
+        <RevokeSheet
+          credentialId={sessionToEnd.id}
+          deleteCredential={deleteSession}
+          title={t("settings.phones.signOutTitle")}
+          message={t("settings.phones.signOutMessage", { name: getName(sessionToEnd) })}
+          confirmLabel={t("settings.signOut.action")}
+          successMessage={t("settings.phones.signedOut")}
+          onClose={() => setSessionToEnd(null)}
+        />
+      )}
+    </ScreenFrame>
+  );
+}

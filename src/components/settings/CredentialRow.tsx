@@ -1,0 +1,28 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { IconName } from "@/src/components/Icon";
+import { MenuRow } from "@/src/components/MenuRow";
+import { RowGroup } from "@/src/components/RowGroup";
+import { useFormatters } from "@/src/hooks/use-formatters";
+
+type Props = {
+  icon: IconName;
+  name: string;
+  creationText: string;
+  lastUsedAt: string | null;
+  trailing: ReactNode;
+  testID: string;
+};
+
+/** A passkey or a session. */
+export function CredentialRow({ name, creationText, lastUsedAt, ...rowProps }: Props) {
+  const { t } = useTranslation();
+  const { formatInstantDate } = useFormatters();
+  const lines = [creationText];
+  if (lastUsedAt) lines.push(t("settings.lastUsed", { date: formatInstantDate(lastUsedAt) }));
+  return (
+    <RowGroup>
+      <MenuRow {...rowProps} title={name} subtitle={lines.join("\n")} />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ConfirmSheet } from "@/src/components/ConfirmSheet";
+import { Notice } from "@/src/components/Notice";
+import { PillButton } from "@/src/components/PillButton";
+import { useOutboxCounts } from "@/src/hooks/use-outbox";
+import { useAppDispatch } from "@/src/store/hooks";
+import { signOut } from "@/src/store/session-thunks";
+
+export function SignOutButton() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { waitingCount, refusedCount } = useOutboxCounts();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const unsentCount = waitingCount + refusedCount;
+
+  return (
+    <>
+      <PillButton
+        label={t("settings.signOut.action")}
+        icon="log-out-outline"
+        variant="outline"
+        onPress={() => setIsConfirming(true)}
+        testID="settings-sign-out"
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title={t("settings.signOut.title")}
+        message={t("settings.signOut.message")}
+        confirmLabel={unsentCount > 0 ? t("settings.signOut.anyway") : t("settings.signOut.action")}
+        isDestructive={unsentCount > 0}
+        onConfirm={() => dispatch(signOut())}
+        onCancel={() => setIsConfirming(false)}
+      >
+        {unsentCount > 0 && (
+          <Notice
+            tone="amber"
+            text={t("settings.signOut.unsent", { count: unsentCount })}
+            testID="sign-out-warning"
+          />
+        )}
+      </ConfirmSheet>
+    </>
+  );
+}
