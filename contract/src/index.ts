@@ -14,4 +14,5 @@ export * from "./route-stops/index.ts";
 export * from "./sales/index.ts";
 export * from "./stock/index.ts";
 export * from "./subscriber-complaints/index.ts";
+export * from "./suggestions/index.ts";
 export * from "./error-codes.ts";

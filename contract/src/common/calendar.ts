@@ -72,7 +72,7 @@ export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
 }
 
 export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
-  return dayjs.utc(to).diff(dayjs.utc(from), "day");
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
 export const WEEKDAYS = ["mon", "tue", "wed", "thu", "fri", "sat", "sun"] as const;
@@ -80,7 +80,7 @@ export type Weekday = (typeof WEEKDAYS)[number];
 
 /** Returns the index of `date` in `WEEKDAYS`: 0 for Monday. */
 export function getWeekdayIndex(date: CalendarDate): number {
-  return (dayjs.utc(date).day() + 6) % 7;
+  return (new Date(date).getUTCDay() + 6) % 7;
 }
 
 /** Returns the first and last date of a `YYYY-MM` month. */

@@ -1,0 +1,103 @@
+import {
+  addDays,
+  countDaysBetween,
+  getWeekdayIndex,
+  type CalendarDate,
+} from "../common/calendar.ts";
+import type { DemandForecast } from "./schemas.ts";
+
+/** What one point of sale did with an edition that is no longer on sale. */
+export interface EditionOutcome {
+  edition_date: CalendarDate;
+  received: number;
+  sold: number;
+  delivered: number;
+}
+
+const MIN_COMPARED_EDITIONS = 3;
+const MAX_COMPARED_EDITIONS = 8;
+/** The past editions that a forecast can use: eight of each weekday for a daily. */
+export const FORECAST_HISTORY_LENGTH = MAX_COMPARED_EDITIONS * 7;
+
+/** An edition's weight relative to the next one. */
+const RECENCY_WEIGHT = 0.8;
+const TREND_WINDOW_DAYS = 21;
+/** The share of a daily's recent rise or fall that is expected to last. */
+const TREND_PERSISTENCE = 0.5;
+// In standard deviations, taken as the square root of the mean, as for Poisson demand.
+const UNSEEN_DEMAND_DEVIATIONS = 0.6;
+const SAFETY_STOCK_DEVIATIONS = 0.5;
+
+function calculateMean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+function calculateRecencyWeightedMean(newestFirst: readonly number[]): number {
+  const weights = newestFirst.map((_, age) => RECENCY_WEIGHT ** age);
+  const weightedValues = newestFirst.map((value, age) => value * RECENCY_WEIGHT ** age);
+  return calculateMean(weightedValues) / calculateMean(weights);
+}
+
+function isSoldOut({ received, sold, delivered }: EditionOutcome): boolean {
+  return received > delivered && sold + delivered >= received;
+}
+
+/** A sell-out hides the buyers who came after the last copy. */
+function estimateCounterDemand(outcome: EditionOutcome): number {
+  return (
+    outcome.sold + (isSoldOut(outcome) ? UNSEEN_DEMAND_DEVIATIONS * Math.sqrt(outcome.sold) : 0)
+  );
+}
+
+/** True when most editions follow the previous one within three days. */
+function isDaily(newestFirst: readonly EditionOutcome[]): boolean {
+  const shortIntervals = newestFirst.filter((outcome, index) => {
+    const previous = newestFirst[index + 1];
+    return previous && countDaysBetween(previous.edition_date, outcome.edition_date) <= 3;
+  });
+  return shortIntervals.length * 2 >= newestFirst.length;
+}
+
+/** The other weekdays show a daily's trend sooner than its one edition a week does. */
+function calculateTrendFactor(
+  outcomes: readonly EditionOutcome[],
+  latestDate: CalendarDate,
+): number {
+  const windowStart = addDays(latestDate, -TREND_WINDOW_DAYS);
+  const recentOutcomes = outcomes.filter((outcome) => outcome.edition_date > windowStart);
+  const overallDemand = calculateMean(outcomes.map(estimateCounterDemand));
+  if (overallDemand === 0) return 1;
+  const recentDemand = calculateMean(recentOutcomes.map(estimateCounterDemand));
+  return 1 + TREND_PERSISTENCE * (recentDemand / overallDemand - 1);
+}
+
+/**
+ * Forecasts the copies needed of a publication's edition dated `editionDate`.
+ * `history` is newest first. Returns null when too few editions can be compared.
+ */
+export function forecastDemand(
+  history: readonly EditionOutcome[],
+  editionDate: CalendarDate,
+): DemandForecast | null {
+  const [latest] = history;
+  if (!latest) return null;
+  const isWeekdayBased = isDaily(history);
+  const weekdayIndex = getWeekdayIndex(editionDate);
+  const compared = history
+    .filter((outcome) => !isWeekdayBased || getWeekdayIndex(outcome.edition_date) === weekdayIndex)
+    .slice(0, MAX_COMPARED_EDITIONS);
+  if (compared.length < MIN_COMPARED_EDITIONS) return null;
+
+  const trendFactor = isWeekdayBased ? calculateTrendFactor(history, latest.edition_date) : 1;
+  const meanDemand =
+    calculateRecencyWeightedMean(compared.map(estimateCounterDemand)) * trendFactor;
+  return {
+    // The larger of the last two, so that one half-recorded round does not leave subscribers short.
+    subscriber_copies: Math.max(...compared.slice(0, 2).map((outcome) => outcome.delivered)),
+    counter_copies: Math.round(meanDemand + SAFETY_STOCK_DEVIATIONS * Math.sqrt(meanDemand)),
+    basis: isWeekdayBased ? "same_weekday" : "latest_editions",
+    edition_count: compared.length,
+    average_sold: Math.round(calculateMean(compared.map((outcome) => outcome.sold))),
+    sell_out_count: compared.filter(isSoldOut).length,
+  };
+}
