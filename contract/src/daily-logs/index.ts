@@ -1,1 +1,3 @@
+export * from "./cutoff.ts";
+export * from "./figures.ts";
 export * from "./schemas.ts";

@@ -24,7 +24,13 @@ export const dailyLogRowInputSchema = z.object({
 export type DailyLogRowInput = z.infer<typeof dailyLogRowInputSchema>;
 
 export const dailyLogInputSchema = dailyLogKeySchema.extend({
-  rows: z.array(dailyLogRowInputSchema).max(LIMITS.rowsPerSave, "max_2000_rows"),
+  rows: z
+    .array(dailyLogRowInputSchema)
+    .max(LIMITS.rowsPerSave, "max_2000_rows")
+    .refine(
+      (rows) => new Set(rows.map((row) => row.product_id)).size === rows.length,
+      "duplicate_product",
+    ),
 });
 export type DailyLogInput = z.infer<typeof dailyLogInputSchema>;
 

@@ -15,6 +15,16 @@ export const subscriberSchema = z.object({
 });
 export type Subscriber = z.infer<typeof subscriberSchema>;
 
+/** The fields of a stop that the delivered toggle writes. */
+export const stopDeliverySchema = z.object({
+  delivered: z.boolean(),
+  delivered_at: instantSchema.nullable(),
+  /** What marking the stop added to a daily log, and so what unmarking subtracts. */
+  counted_pos_id: idSchema.nullable(),
+  counted_product_ids: z.array(idSchema),
+});
+export type StopDelivery = z.infer<typeof stopDeliverySchema>;
+
 export const routeStopSchema = z.object({
   id: idSchema,
   vendor_id: idSchema,
@@ -23,11 +33,7 @@ export const routeStopSchema = z.object({
   subscriber_id: idSchema,
   /** A product listed twice is two copies. */
   product_ids: z.array(idSchema),
-  delivered: z.boolean(),
-  delivered_at: instantSchema.nullable(),
-  /** What marking the stop added to a daily log, and so what unmarking subtracts. */
-  counted_pos_id: idSchema.nullable(),
-  counted_product_ids: z.array(idSchema),
+  ...stopDeliverySchema.shape,
   subscriber: subscriberSchema,
   /** The `issue_date` of the subscriber's latest complaint of the last 7 days. */
   recent_complaint_date: dateSchema.nullable(),
@@ -52,7 +58,7 @@ export const deliveryInputSchema = z.object({
 export type DeliveryInput = z.infer<typeof deliveryInputSchema>;
 
 export const savedDeliverySchema = routeStopSchema.extend({
-  /** The daily-log rows of the stop's products, after the write. */
+  /** The daily-log rows of the stop's products at every point of sale, after the write. */
   daily_logs: z.array(dailyLogRowSchema),
 });
 export type SavedDelivery = z.infer<typeof savedDeliverySchema>;

@@ -1,4 +1,6 @@
 import { Module } from "@nestjs/common";
+import { RouteStopsController } from "./route-stops.controller.ts";
+import { RouteStopsService } from "./route-stops.service.ts";
 
-@Module({})
+@Module({ controllers: [RouteStopsController], providers: [RouteStopsService] })
 export class RouteStopsModule {}
