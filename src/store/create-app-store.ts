@@ -1,12 +1,19 @@
-import { configureStore } from "@reduxjs/toolkit";
+import { configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
 import { api } from "@/src/api/base-api";
 import { createHttpClient } from "@/src/api/http-client";
-import { createListeners, startListeners } from "./listeners";
+import { createSerialQueue } from "@/src/utils/create-serial-queue";
+import { startListeners } from "./listeners";
 import { Persistor } from "./persistence/persistor";
 import { createQueryRetention } from "./persistence/query-retention";
 import { rootReducer } from "./root-reducer";
 import { restoreSession } from "./session-thunks";
-import type { StoreAccess, StoreServices, ThunkDependencies } from "./types";
+import type {
+  AppDispatch,
+  RootState,
+  StoreAccess,
+  StoreServices,
+  ThunkDependencies,
+} from "./types";
 
 /** Creates the store and starts restoring the stored session. Imports nothing of React Native. */
 export function createAppStore(services: StoreServices) {
@@ -16,8 +23,11 @@ export function createAppStore(services: StoreServices) {
     services,
     httpClient: createHttpClient(services.apiUrl),
     persistor,
+    outboxQueue: createSerialQueue(),
   };
-  const listeners = createListeners(dependencies);
+  const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkDependencies>({
+    extra: dependencies,
+  });
 
   const store = configureStore({
     reducer: rootReducer,

@@ -1,21 +1,14 @@
-import { createListenerMiddleware } from "@reduxjs/toolkit";
 import { setupListeners } from "@reduxjs/toolkit/query/react";
 import { api } from "@/src/api/base-api";
 import { sendRequest } from "@/src/api/send-request";
 import { selectIsForeground, selectIsOnline } from "./connectivity";
+import { startDrainer } from "./outbox/drainer";
+import { startPruning } from "./outbox/pruning";
 import { selectVendor, sessionEnded } from "./session";
 import { refreshVendor } from "./session-thunks";
-import type { AppDispatch, RootState, ThunkDependencies } from "./types";
+import type { AppDispatch, RootState, StartListening } from "./types";
 
 const HEALTH_PROBE_INTERVAL_MS = 3000;
-
-export function createListeners(dependencies: ThunkDependencies) {
-  return createListenerMiddleware<RootState, AppDispatch, ThunkDependencies>({
-    extra: dependencies,
-  });
-}
-
-type StartListening = ReturnType<typeof createListeners>["startListening"];
 
 function matchChange(select: (state: RootState) => unknown) {
   return (_action: unknown, state: RootState, previousState: RootState) =>
@@ -42,6 +35,8 @@ function forwardConnectivity(startListening: StartListening, dispatch: AppDispat
 
 export function startListeners(startListening: StartListening, dispatch: AppDispatch): void {
   forwardConnectivity(startListening, dispatch);
+  startDrainer(startListening);
+  startPruning(startListening);
 
   startListening({
     predicate: matchChange(selectIsActive),

@@ -5,6 +5,7 @@ import { clockPersistence, clockSlice } from "./clock";
 import { connectivitySlice } from "./connectivity";
 import { draftsPersistence, draftsSlice } from "./drafts";
 import { liveComplaintsPersistence, liveComplaintsSlice } from "./live-complaints";
+import { outboxSlice } from "./outbox/slice";
 import { selectionPersistence, selectionSlice } from "./selection";
 import { sessionSlice } from "./session";
 import { settingsPersistence, settingsSlice } from "./settings";
@@ -30,6 +31,7 @@ const combinedReducer = combineSlices(
   connectivitySlice,
   draftsSlice,
   liveComplaintsSlice,
+  outboxSlice,
   selectionSlice,
   sessionSlice,
   settingsSlice,

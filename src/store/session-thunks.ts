@@ -3,6 +3,7 @@ import type { ApiResult } from "@/src/api/http-client";
 import { createClientFailure, type RequestFailure } from "@/src/api/request-failure";
 import { sendRequest } from "@/src/api/send-request";
 import { synchronizeClock } from "./clock";
+import { loadOutbox } from "./outbox/entry-storage";
 import {
   selectSessionStatus,
   selectToken,
@@ -29,6 +30,7 @@ function revokeToken(token: string): AppThunk<Promise<unknown>> {
 function startSession(token: string, vendor: VendorProfile): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { persistor }) => {
     await persistor.loadVendorData(vendor.id);
+    await dispatch(loadOutbox(vendor.id));
     dispatch(sessionStarted({ token, vendor }));
   };
 }

@@ -1,6 +1,12 @@
-import type { ThunkAction, ThunkDispatch, UnknownAction } from "@reduxjs/toolkit";
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from "@reduxjs/toolkit";
 import type { HttpClient } from "@/src/api/http-client";
 import type { FileSharer, Services } from "@/src/context/services";
+import type { SerialQueue } from "@/src/utils/create-serial-queue";
 import type { createAppStore } from "./create-app-store";
 import type { Persistor } from "./persistence/persistor";
 import type { rootReducer } from "./root-reducer";
@@ -17,6 +23,7 @@ export interface ThunkDependencies {
   services: StoreServices;
   httpClient: HttpClient;
   persistor: Persistor;
+  outboxQueue: SerialQueue;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -27,6 +34,7 @@ export type AppThunk<Result = void> = ThunkAction<
   ThunkDependencies,
   UnknownAction
 >;
+export type StartListening = TypedStartListening<RootState, AppDispatch, ThunkDependencies>;
 export type AppStore = ReturnType<typeof createAppStore>;
 
 export interface StoreAccess {

@@ -58,7 +58,7 @@ export class Persistor {
   }
 
   /** Deletes the token and all cached data, and the typed input of `inputVendorId` if given. */
-  deleteSession(inputVendorId?: string): Promise<void> {
+  deleteSession(inputVendorId?: string): Promise<boolean> {
     const { files, storage, tokenVault } = this.services;
     return this.enqueueReported(async () => {
       this.queryCache = null;
@@ -83,8 +83,8 @@ export class Persistor {
     });
   }
 
-  /** Saves everything now, fetch times included. */
-  flush(): Promise<void> {
+  /** Saves everything now, fetch times included. Resolves to false on a storage failure. */
+  flush(): Promise<boolean> {
     return this.enqueueReported(async () => {
       await this.saveChanges();
       await this.queryCache?.saveFetchTimes();
@@ -105,8 +105,8 @@ export class Persistor {
     return this.queryCache?.isEvicted(cacheKey) ?? true;
   }
 
-  /** Reports the first failure of a series. */
-  private async enqueueReported(task: () => Promise<void>): Promise<void> {
+  /** Resolves to false when `task` fails. Only the first failure of a series is reported. */
+  private async enqueueReported(task: () => Promise<void>): Promise<boolean> {
     try {
       await this.enqueue(task);
       this.isFailing = false;
@@ -114,6 +114,7 @@ export class Persistor {
       if (!this.isFailing) this.getStore().dispatch(storageFailed("write"));
       this.isFailing = true;
     }
+    return !this.isFailing;
   }
 
   private async loadSlices(slices: typeof PERSISTED_SLICES, vendorId: string | undefined) {

@@ -1,0 +1,96 @@
+import { addListener, createAction, isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
+import { api } from "@/src/api/base-api";
+import type { RequestFailure } from "@/src/api/request-failure";
+import { selectIsForeground, selectIsOnline } from "../connectivity";
+import { selectToken, sessionEnded, sessionStarted } from "../session";
+import type { AppThunk, RootState, StartListening } from "../types";
+import { storeEntry } from "./entry-storage";
+import { sendEntry } from "./send-entry";
+import { entryAnswered, entryQueued, selectNextEntry } from "./slice";
+
+const FIRST_BACKOFF_MS = 1000;
+const MAX_BACKOFF_MS = 30_000;
+/** Sent entries are deleted only after a read, so a long series of writes triggers one. */
+const SENT_COUNT_PER_REFRESH = 50;
+
+const retryRequested = createAction("outbox/retryRequested");
+export const attemptFailed = createAction<RequestFailure>("outbox/attemptFailed");
+
+/** The jitter keeps a fleet of phones from returning to a restarted server in step. */
+export function getBackoffMs(failureCount: number): number {
+  const ceilingMs = Math.min(MAX_BACKOFF_MS, FIRST_BACKOFF_MS * 2 ** (failureCount - 1));
+  return (ceilingMs * (1 + Math.random())) / 2;
+}
+
+function endsBackoff(action: UnknownAction, state: RootState, previousState: RootState): boolean {
+  return (
+    retryRequested.match(action) ||
+    sessionEnded.match(action) ||
+    (selectIsOnline(state) && !selectIsOnline(previousState)) ||
+    (selectIsForeground(state) && !selectIsForeground(previousState))
+  );
+}
+
+/** For as long as a session lasts, sends its vendor's waiting entries, one at a time and in order. */
+export function startDrainer(startListening: StartListening): void {
+  startListening({
+    actionCreator: sessionStarted,
+    effect: async ({ payload: { token, vendor } }, listener) => {
+      const { condition, dispatch, getState } = listener;
+      listener.cancelActiveListeners();
+      const isSessionOpen = () => selectToken(getState()) === token;
+      let failureCount = 0;
+      let sentCount = 0;
+      // A repeated request gets the first one's response, which another phone may have outdated.
+      let mayHaveReplayed = selectNextEntry(getState()) !== undefined;
+
+      while (isSessionOpen()) {
+        const entry = selectNextEntry(getState());
+        if (!entry) {
+          if (mayHaveReplayed || sentCount >= SENT_COUNT_PER_REFRESH) {
+            dispatch(api.util.invalidateTags(["DailyLog", "Route"]));
+            mayHaveReplayed = false;
+            sentCount = 0;
+          }
+          await condition(entryQueued.match);
+          continue;
+        }
+
+        const wasOnline = selectIsOnline(getState());
+        const { data: outcome, error } = await dispatch(sendEntry(entry));
+        if (!isSessionOpen()) return;
+        if (error) {
+          const hasReconnected = !wasOnline && selectIsOnline(getState());
+          failureCount = hasReconnected ? 1 : failureCount + 1;
+          mayHaveReplayed = true;
+          dispatch(attemptFailed(error));
+          await condition(endsBackoff, getBackoffMs(failureCount));
+          continue;
+        }
+
+        // If this write fails, the next launch repeats the request, which changes nothing.
+        await dispatch(storeEntry(vendor.id, { ...entry, outcome }));
+        dispatch(entryAnswered({ ...entry, outcome }));
+        failureCount = 0;
+        sentCount += 1;
+      }
+    },
+  });
+}
+
+/** Ends the back-off. Resolves to null once the next entry is answered, or to the failure. */
+export function waitForNextAttempt(): AppThunk<Promise<RequestFailure | null>> {
+  return (dispatch) =>
+    new Promise((resolve) => {
+      dispatch(
+        addListener({
+          matcher: isAnyOf(entryAnswered, attemptFailed, sessionEnded),
+          effect: (action, { unsubscribe }) => {
+            unsubscribe();
+            resolve(attemptFailed.match(action) ? action.payload : null);
+          },
+        }),
+      );
+      dispatch(retryRequested());
+    });
+}

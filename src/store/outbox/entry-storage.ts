@@ -1,0 +1,53 @@
+import { getKeyPrefix, listKeys, removeKeys } from "../persistence/storage-keys";
+import { deserializeValue, serializeValue } from "../persistence/versioned-value";
+import type { AppThunk } from "../types";
+import { OUTBOX_ENTRY_FORMAT, type OutboxEntry } from "./entry";
+import { outboxRestored, type OutboxState } from "./slice";
+
+// Each entry has a storage key of its own, so every change to it is one small atomic write.
+
+const getEntryKey = (vendorId: string, id: string) => getKeyPrefix("outbox", vendorId) + id;
+
+export function loadOutbox(vendorId: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services: { storage } }) => {
+    const prefix = getKeyPrefix("outbox", vendorId);
+    const outbox: OutboxState = { entries: [], unreadableIds: [] };
+    const keys = await listKeys(storage, prefix);
+    await Promise.all(
+      keys.map(async (key) => {
+        const text = await storage.getItem(key).catch(() => null);
+        const entry = deserializeValue(OUTBOX_ENTRY_FORMAT, text);
+        if (entry) outbox.entries.push(entry);
+        else outbox.unreadableIds.push(key.slice(prefix.length));
+      }),
+    );
+    outbox.entries.sort((a, b) => a.sequence - b.sequence);
+    dispatch(outboxRestored(outbox));
+  };
+}
+
+/** Resolves to false when storage refuses the entry. */
+export function storeEntry(vendorId: string, entry: OutboxEntry): AppThunk<Promise<boolean>> {
+  return async (_dispatch, _getState, { persistor }) => {
+    try {
+      const text = serializeValue(OUTBOX_ENTRY_FORMAT, entry);
+      await persistor.writeWithEviction(getEntryKey(vendorId, entry.id), text);
+      return true;
+    } catch {
+      return false;
+    }
+  };
+}
+
+/** Resolves to false when storage refuses the deletion. */
+export function deleteStoredEntries(vendorId: string, ids: string[]): AppThunk<Promise<boolean>> {
+  return async (_dispatch, _getState, { services }) => {
+    try {
+      const keys = ids.map((id) => getEntryKey(vendorId, id));
+      await removeKeys(services.storage, keys);
+      return true;
+    } catch {
+      return false;
+    }
+  };
+}

@@ -1,0 +1,55 @@
+import { addDays, getToday } from "@dawnstand/contract";
+import { isAnyOf } from "@reduxjs/toolkit";
+import { dailyLogsApi } from "@/src/api/daily-logs";
+import { routeStopsApi } from "@/src/api/route-stops";
+import { readClock } from "../clock";
+import { selectVendor, sessionEnded } from "../session";
+import type { RootState, StartListening } from "../types";
+import type { OutboxEntry } from "./entry";
+import { deleteStoredEntries } from "./entry-storage";
+import { entriesRemoved, selectSentEntries } from "./slice";
+
+/** Bounds the life of a sent entry whose day is never read again. */
+const RETENTION_DAY_COUNT = 7;
+
+const { getDailyLog } = dailyLogsApi.endpoints;
+const { getRoute } = routeStopsApi.endpoints;
+
+function isIncludedInReads(state: RootState, { id, write, outcome }: OutboxEntry): boolean {
+  if (outcome.status !== "sent") return false;
+  const { date } = write;
+  const queries = [
+    ...outcome.rows.map(({ pos_id }) => getDailyLog.select({ pos_id, date })(state)),
+    ...(outcome.delivery ? [getRoute.select(date)(state)] : []),
+  ];
+  return queries.every((query) => query.data?.includedEntryIds.includes(id));
+}
+
+function findRedundantIds(state: RootState): string[] {
+  const oldestDate = addDays(getToday(readClock(state)), -RETENTION_DAY_COUNT);
+  return selectSentEntries(state)
+    .filter((entry) => entry.write.date < oldestDate || isIncludedInReads(state, entry))
+    .map((entry) => entry.id);
+}
+
+/** Deletes sent entries once the stored cache holds their records, and when the session ends. */
+export function startPruning(startListening: StartListening): void {
+  startListening({
+    matcher: isAnyOf(getDailyLog.matchFulfilled, getRoute.matchFulfilled),
+    effect: async (_action, { dispatch, getState, extra }) => {
+      const vendor = selectVendor(getState());
+      const ids = findRedundantIds(getState());
+      if (!vendor || ids.length === 0 || !(await extra.persistor.flush())) return;
+      if (await dispatch(deleteStoredEntries(vendor.id, ids))) dispatch(entriesRemoved(ids));
+    },
+  });
+
+  startListening({
+    actionCreator: sessionEnded,
+    effect: async (_action, { dispatch, getOriginalState }) => {
+      const vendor = selectVendor(getOriginalState());
+      const ids = selectSentEntries(getOriginalState()).map((entry) => entry.id);
+      if (vendor) await dispatch(deleteStoredEntries(vendor.id, ids));
+    },
+  });
+}

@@ -1,0 +1,56 @@
+import type { CalendarDate, DeliveryRoute, Product, RouteStop } from "@dawnstand/contract";
+import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
+import { routeStopsApi } from "@/src/api/route-stops";
+import { shareStructure } from "@/src/utils/share-structure";
+import type { RootState } from "../types";
+import type { DeliveryWrite, EntryOutcome, OutboxEntry, SyncStatus } from "./entry";
+import { selectEntries } from "./slice";
+import type { Snapshot } from "./snapshots";
+import { predictDelivery } from "./write-inputs";
+
+export interface LiveStop extends RouteStop {
+  /** Null for an undelivered stop with no write in the outbox. */
+  syncStatus: SyncStatus | null;
+}
+
+export interface LiveRoute {
+  stops: LiveStop[];
+  products: Product[];
+}
+
+// Memoised, so that a toggle on a long route allocates nothing for the other stops.
+const createLiveStop = weakMapMemoize((stop: RouteStop): LiveStop => ({
+  ...stop,
+  syncStatus: stop.delivered ? "sent" : null,
+}));
+
+function getDelivery(stop: RouteStop, write: DeliveryWrite, outcome: EntryOutcome) {
+  if (outcome.status === "sent") return outcome.delivery;
+  return outcome.status === "waiting" ? predictDelivery(write, stop)?.delivery : null;
+}
+
+function overlayEntries(snapshot: Snapshot<DeliveryRoute>, entries: OutboxEntry[]): LiveRoute {
+  const includedIds = new Set(snapshot.includedEntryIds);
+  const stopsById = new Map(snapshot.items.map((stop) => [stop.id, createLiveStop(stop)]));
+  for (const { id, write, outcome } of entries) {
+    if (write.kind !== "delivery" || includedIds.has(id)) continue;
+    const stop = stopsById.get(write.stop.id);
+    if (!stop) continue;
+    const delivery = getDelivery(stop, write, outcome);
+    stopsById.set(stop.id, { ...stop, ...delivery, syncStatus: outcome.status });
+  }
+  return { stops: [...stopsById.values()], products: snapshot.products };
+}
+
+const getRouteSelector = weakMapMemoize((date: CalendarDate) => {
+  const selectQuery = routeStopsApi.endpoints.getRoute.select(date);
+  return createSelector(
+    [(state: RootState) => selectQuery(state).data, selectEntries],
+    shareStructure((snapshot, entries) => snapshot && overlayEntries(snapshot, entries)),
+  );
+});
+
+/** Returns a day's route with the outbox laid over it. An unchanged stop keeps its identity. */
+export function selectRoute(state: RootState, date: CalendarDate): LiveRoute | undefined {
+  return getRouteSelector(date)(state);
+}

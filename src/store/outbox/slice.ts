@@ -1,0 +1,58 @@
+import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import type { OutboxEntry, SyncStatus } from "./entry";
+
+export interface OutboxState {
+  /** In ascending `sequence`. */
+  entries: OutboxEntry[];
+  /** Entries that are in storage but could not be parsed. */
+  unreadableIds: string[];
+}
+
+const initialState: OutboxState = { entries: [], unreadableIds: [] };
+
+function filterByStatus(entries: OutboxEntry[], status: SyncStatus): OutboxEntry[] {
+  return entries.filter((entry) => entry.outcome.status === status);
+}
+
+export const outboxSlice = createSlice({
+  name: "outbox",
+  initialState,
+  reducers: {
+    outboxRestored: (_state, action: PayloadAction<OutboxState>) => action.payload,
+    /** Appends a new entry, or moves a resent one to the end. */
+    entryQueued(state, { payload }: PayloadAction<OutboxEntry>) {
+      state.entries = [...state.entries.filter(({ id }) => id !== payload.id), payload];
+    },
+    entryAnswered(state, { payload }: PayloadAction<OutboxEntry>) {
+      state.entries = state.entries.map((entry) => (entry.id === payload.id ? payload : entry));
+    },
+    entriesRemoved(state, { payload: ids }: PayloadAction<string[]>) {
+      const removedIds = new Set(ids);
+      state.entries = state.entries.filter(({ id }) => !removedIds.has(id));
+      state.unreadableIds = state.unreadableIds.filter((id) => !removedIds.has(id));
+    },
+  },
+  selectors: {
+    selectEntries: (state) => state.entries,
+    selectUnreadableIds: (state) => state.unreadableIds,
+    selectNextEntry: (state) => state.entries.find((entry) => entry.outcome.status === "waiting"),
+    selectRefusedEntries: createSelector([(state: OutboxState) => state.entries], (entries) =>
+      filterByStatus(entries, "not_sent"),
+    ),
+    selectWaitingCount: (state) => filterByStatus(state.entries, "waiting").length,
+    selectRefusedCount: (state) =>
+      filterByStatus(state.entries, "not_sent").length + state.unreadableIds.length,
+    selectSentEntries: (state) => filterByStatus(state.entries, "sent"),
+  },
+});
+
+export const { outboxRestored, entryQueued, entryAnswered, entriesRemoved } = outboxSlice.actions;
+export const {
+  selectEntries,
+  selectUnreadableIds,
+  selectNextEntry,
+  selectRefusedEntries,
+  selectWaitingCount,
+  selectRefusedCount,
+  selectSentEntries,
+} = outboxSlice.selectors;

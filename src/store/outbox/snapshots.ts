@@ -1,0 +1,57 @@
+import type { CalendarDate, DailyLog, DailyLogKey, DeliveryRoute } from "@dawnstand/contract";
+import type { ApiResult } from "@/src/api/http-client";
+import { sendRequest } from "@/src/api/send-request";
+import type { AppThunk } from "../types";
+import { waitForNextAttempt } from "./drainer";
+import type { OutboxWrite } from "./entry";
+import { selectNextEntry, selectSentEntries } from "./slice";
+import { predictLogChanges } from "./write-inputs";
+
+/**
+ * A response, with the outbox entries that had been sent before it was requested. Every other
+ * entry is laid over it, so a slow read cannot undo a write that overtook it.
+ */
+export type Snapshot<Data> = Data & { includedEntryIds: string[] };
+
+type SnapshotThunk<Data> = AppThunk<Promise<ApiResult<Snapshot<Data>>>>;
+
+function readSnapshot<Data extends object>(
+  url: string,
+  params: { date: CalendarDate },
+): SnapshotThunk<Data> {
+  return async (dispatch, getState) => {
+    const includedEntryIds = selectSentEntries(getState())
+      .filter((entry) => entry.write.date === params.date)
+      .map((entry) => entry.id);
+    const result = await dispatch(sendRequest<Data>({ url, params }));
+    return result.error ? result : { data: { ...result.data, includedEntryIds } };
+  };
+}
+
+export function readRoute(date: CalendarDate): SnapshotThunk<DeliveryRoute> {
+  return readSnapshot("/route-stops", { date });
+}
+
+function addsToLog(write: OutboxWrite, key: DailyLogKey): boolean {
+  return (
+    write.date === key.date &&
+    predictLogChanges(write).some(
+      (change) => change.pos_id === key.pos_id && change.operation === "add",
+    )
+  );
+}
+
+/**
+ * The server may have applied the next waiting entry without its response having arrived. Laying
+ * an increment over a log that includes it would count it twice, so the log is accepted only once
+ * that entry is answered.
+ */
+export function readDailyLog(key: DailyLogKey): SnapshotThunk<DailyLog> {
+  return async (dispatch, getState) => {
+    const result = await dispatch(readSnapshot<DailyLog>("/daily-logs", key));
+    const nextEntry = selectNextEntry(getState());
+    if (result.error || !nextEntry || !addsToLog(nextEntry.write, key)) return result;
+    const error = await dispatch(waitForNextAttempt());
+    return error ? { error } : result;
+  };
+}

@@ -1,0 +1,109 @@
+import type { RouteStop } from "@dawnstand/contract";
+import { readClock } from "../clock";
+import { selectVendor } from "../session";
+import { storageFailed } from "../storage-status";
+import type { AppThunk, RootState } from "../types";
+import {
+  outboxEntrySchema,
+  type OutboxEntry,
+  type OutboxWrite,
+  type SaleWrite,
+  type SaveWrite,
+} from "./entry";
+import { deleteStoredEntries, storeEntry } from "./entry-storage";
+import { selectRoute } from "./route-overlay";
+import {
+  entriesRemoved,
+  entryQueued,
+  selectEntries,
+  selectRefusedEntries,
+  selectUnreadableIds,
+} from "./slice";
+
+/** Resolves to true once the change is in storage. A storage failure is reported to the vendor. */
+type OutboxThunk = AppThunk<Promise<boolean>>;
+
+export type SaveRequest = Omit<SaveWrite, "kind">;
+export type SaleRequest = Omit<SaleWrite, "kind">;
+export interface DeliveryRequest {
+  stop: RouteStop;
+  delivered: boolean;
+  posId: string;
+}
+
+/** Runs `change` after every earlier change, so that entries are stored in the order of the taps. */
+function changeOutbox(change: (vendorId: string) => OutboxThunk): OutboxThunk {
+  return (dispatch, getState, { outboxQueue }) => {
+    const vendorId = selectVendor(getState())?.id;
+    return outboxQueue(async () => {
+      if (!vendorId || vendorId !== selectVendor(getState())?.id) return false;
+      const isStored = await dispatch(change(vendorId));
+      if (!isStored) dispatch(storageFailed("outbox"));
+      return isStored;
+    });
+  };
+}
+
+function appendEntry(
+  vendorId: string,
+  fields: Pick<OutboxEntry, "id" | "createdAt" | "write">,
+): OutboxThunk {
+  return async (dispatch, getState) => {
+    const sequence = (selectEntries(getState()).at(-1)?.sequence ?? 0) + 1;
+    // Parsing drops the fields that are not part of the stored format.
+    const entry = outboxEntrySchema.parse({ ...fields, sequence, outcome: { status: "waiting" } });
+    const isStored = await dispatch(storeEntry(vendorId, entry));
+    if (isStored && vendorId === selectVendor(getState())?.id) dispatch(entryQueued(entry));
+    return isStored;
+  };
+}
+
+function queueWrite(
+  createWrite: (state: RootState, createdAt: string) => OutboxWrite,
+): OutboxThunk {
+  return changeOutbox((vendorId) => (dispatch, getState, { services }) => {
+    const createdAt = readClock(getState()).now.toISOString();
+    const write = createWrite(getState(), createdAt);
+    return dispatch(appendEntry(vendorId, { id: services.createUuid(), createdAt, write }));
+  });
+}
+
+export function saveDailyLog(request: SaveRequest): OutboxThunk {
+  return queueWrite(() => ({ kind: "save", ...request }));
+}
+
+export function recordSale(request: SaleRequest): OutboxThunk {
+  return queueWrite(() => ({ kind: "sale", ...request }));
+}
+
+export function setDelivered({ stop: tappedStop, delivered, posId }: DeliveryRequest): OutboxThunk {
+  return queueWrite((state, tappedAt) => {
+    const route = selectRoute(state, tappedStop.date);
+    // The row may have been tapped again before it showed the previous tap.
+    const stop = route?.stops.find(({ id }) => id === tappedStop.id) ?? tappedStop;
+    const productIds = [...stop.product_ids, ...stop.counted_product_ids];
+    const products = route?.products.filter(({ id }) => productIds.includes(id)) ?? [];
+    return { kind: "delivery", posId, date: stop.date, delivered, tappedAt, stop, products };
+  });
+}
+
+/** Moves a refused entry to the end of the queue. A refusal leaves its idempotency key unused. */
+export function resendEntry(id: string): OutboxThunk {
+  return changeOutbox((vendorId) => async (dispatch, getState) => {
+    const entry = selectRefusedEntries(getState()).find((refused) => refused.id === id);
+    return entry ? dispatch(appendEntry(vendorId, entry)) : true;
+  });
+}
+
+/** Deletes those of `ids` that are refused or unreadable. A waiting entry is never deleted. */
+export function discardEntries(ids: string[]): OutboxThunk {
+  return changeOutbox((vendorId) => async (dispatch, getState) => {
+    const refusedIds = selectRefusedEntries(getState()).map((entry) => entry.id);
+    const discardedIds = [...refusedIds, ...selectUnreadableIds(getState())].filter((id) =>
+      ids.includes(id),
+    );
+    const isDeleted = await dispatch(deleteStoredEntries(vendorId, discardedIds));
+    if (isDeleted) dispatch(entriesRemoved(discardedIds));
+    return isDeleted;
+  });
+}
