@@ -1,6 +1,8 @@
 import { Module, type DynamicModule } from "@nestjs/common";
 import { ScheduleModule } from "@nestjs/schedule";
 import { AuthModule } from "./auth/auth.module.ts";
+import { CleanupModule } from "./cleanup/cleanup.module.ts";
+import { ComplaintRemindersModule } from "./complaint-reminders/complaint-reminders.module.ts";
 import { DailyLogsModule } from "./daily-logs/daily-logs.module.ts";
 import { DatabaseModule } from "./database/database.module.ts";
 import { HealthModule } from "./health/health.module.ts";
@@ -9,6 +11,7 @@ import { MovementsModule } from "./movements/movements.module.ts";
 import { NewsModule } from "./news/news.module.ts";
 import { OrderComplaintsModule } from "./order-complaints/order-complaints.module.ts";
 import { OrdersModule } from "./orders/orders.module.ts";
+import { PasskeysModule } from "./passkeys/passkeys.module.ts";
 import { PointsOfSaleModule } from "./points-of-sale/points-of-sale.module.ts";
 import { ProductsModule } from "./products/products.module.ts";
 import { ProfileModule } from "./profile/profile.module.ts";
@@ -28,7 +31,10 @@ import { SuggestionsModule } from "./suggestions/suggestions.module.ts";
     HealthModule,
     AuthModule,
     SessionsModule,
+    PasskeysModule,
     ProfileModule,
+    CleanupModule,
+    ComplaintRemindersModule,
     DailyLogsModule,
     MessagesModule,
     MovementsModule,

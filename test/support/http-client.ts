@@ -41,3 +41,24 @@ export function createHttpClient(baseUrl: string, token?: string) {
 
 export type HttpClient = ReturnType<typeof createHttpClient>;
 export type HttpResponse = Awaited<ReturnType<HttpClient["request"]>>;
+
+export function countByStatus(responses: HttpResponse[]) {
+  const counts: Record<number, number> = {};
+  for (const { status } of responses) counts[status] = (counts[status] ?? 0) + 1;
+  return counts;
+}
+
+const MAX_PARALLEL_REQUESTS = 100;
+
+export async function sendInParallel(
+  requestCount: number,
+  sendRequest: (index: number) => Promise<HttpResponse>,
+) {
+  const responses: HttpResponse[] = [];
+  while (responses.length < requestCount) {
+    const length = Math.min(requestCount - responses.length, MAX_PARALLEL_REQUESTS);
+    const batch = Array.from({ length }, (_, offset) => sendRequest(responses.length + offset));
+    responses.push(...(await Promise.all(batch)));
+  }
+  return responses;
+}

@@ -1,5 +1,10 @@
-// A refused request may count toward a limit or consume a challenge.
-const IGNORED_TABLES = ["request_counts", "sign_in_codes", "passkey_challenges"];
+// A refused request may count toward a limit or consume a challenge, and a timer drains reminders.
+const IGNORED_TABLES = [
+  "request_counts",
+  "sign_in_codes",
+  "passkey_challenges",
+  "complaint_reminders",
+];
 
 /** Returns a checksum of the rows of every table, by table name. */
 export async function getTableChecksums(backOffice) {

@@ -1,5 +1,5 @@
 import { afterAll, expect, inject } from "vitest";
-import { findSignInCode, startMailCatcher } from "../../dev/mail-catcher.ts";
+import { findSignInCode, startMailCatcher, type MailCatcher } from "../../dev/mail-catcher.ts";
 import { Settings, type Environment } from "../../server/src/settings.ts";
 import { startServer } from "../../server/src/start-server.ts";
 import { connectBackOffice } from "./back-office.ts";
@@ -14,10 +14,14 @@ export function createMigratedDatabase() {
 /**
  * Starts the real server in this process, with a mail catcher and a database of its own.
  * `overrides` are settings. With `DATABASE_URL` among them, it uses that database and keeps it.
+ * Pass `existingMailCatcher` when `SMTP_URL` leads to one through a proxy.
  */
-export async function startTestServer(overrides: Environment = {}) {
+export async function startTestServer(
+  overrides: Environment = {},
+  existingMailCatcher?: MailCatcher,
+) {
   const ownDatabase = overrides.DATABASE_URL ? undefined : await createMigratedDatabase();
-  const mailCatcher = await startMailCatcher();
+  const mailCatcher = existingMailCatcher ?? (await startMailCatcher());
   const environment = {
     DATABASE_URL: ownDatabase?.url,
     SMTP_URL: mailCatcher.url,
@@ -100,8 +104,8 @@ export async function startTestServer(overrides: Environment = {}) {
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** Starts a server that stops after the file's last test. Await it at the top level of the file. */
-export async function setUpTestServer(overrides: Environment = {}) {
-  const server = await startTestServer(overrides);
+export async function setUpTestServer(...parameters: Parameters<typeof startTestServer>) {
+  const server = await startTestServer(...parameters);
   afterAll(server.stop);
   return server;
 }

@@ -31,8 +31,11 @@ export const passkeyRequestOptionsSchema = z.object({
 });
 export type PasskeyRequestOptions = z.infer<typeof passkeyRequestOptionsSchema>;
 
+// WebAuthn allows 1,023 bytes, which are 1,364 base64url characters.
+const MAX_CREDENTIAL_ID_LENGTH = 1364;
+
 const credentialSchema = z.object({
-  id: base64UrlSchema,
+  id: base64UrlSchema.max(MAX_CREDENTIAL_ID_LENGTH),
   rawId: base64UrlSchema,
   type: credentialTypeSchema,
 });

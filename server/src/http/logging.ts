@@ -3,7 +3,14 @@ import type { FastifyBaseLogger, FastifyReply, FastifyRequest, LogLevel } from "
 
 /** Omits an error's other properties: a failed query carries its parameters and row values. */
 function serializeError(error: Error & { code?: string }) {
-  return { type: error.name, code: error.code, message: error.message, stack: error.stack ?? "" };
+  const { name, code, message, stack = "", cause } = error;
+  return {
+    type: name,
+    code,
+    message,
+    stack,
+    cause: cause instanceof Error ? cause.message : undefined,
+  };
 }
 
 export function createLoggerOptions(level: string) {

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
-import { TEST_TIME_ZONE } from "../support/back-office.ts";
-import { setUpTestServer } from "../support/test-server.ts";
+import { TEST_TIME_ZONE } from "../../support/back-office.ts";
+import { setUpTestServer } from "../../support/test-server.ts";
 
 const server = await setUpTestServer();
 

@@ -1,0 +1,48 @@
+import { Injectable } from "@nestjs/common";
+import { Interval } from "@nestjs/schedule";
+import { EntityManager } from "typeorm";
+import { BackgroundJob } from "../background-job.ts";
+import { Mailer } from "../mail/mailer.ts";
+import { composeReminderMail } from "./reminder-mail.ts";
+import {
+  deleteObsoleteReminders,
+  deleteReminders,
+  leaseNextReminders,
+  scheduleRetry,
+} from "./reminder-queue.ts";
+
+const INTERVAL_MS = 5000;
+
+/** E-mails the vendors who asked for it about complaints that have stayed new for two minutes. */
+@Injectable()
+export class ComplaintRemindersJob extends BackgroundJob {
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly mailer: Mailer,
+  ) {
+    super();
+  }
+
+  @Interval(INTERVAL_MS)
+  sendDueReminders(): Promise<void> {
+    return this.runBatches();
+  }
+
+  /** Sends one e-mail with all due reminders of one vendor. */
+  protected async processBatch(): Promise<boolean> {
+    await deleteObsoleteReminders(this.manager, []);
+    const reminders = await leaseNextReminders(this.manager, []);
+    if (!reminders[0]) return false;
+
+    const { email, language } = reminders[0];
+    const ids = reminders.map((reminder) => reminder.id);
+    try {
+      await this.mailer.sendMail(email, composeReminderMail(language, reminders));
+    } catch (error) {
+      await scheduleRetry(this.manager, [ids]);
+      throw error;
+    }
+    await deleteReminders(this.manager, [ids]);
+    return true;
+  }
+}

@@ -1,0 +1,33 @@
+import {
+  passkeyRequestOptionsSchema,
+  passkeyVerificationSchema,
+  tokenGrantSchema,
+  type PasskeyRequestOptions,
+  type PasskeyVerification,
+  type TokenGrant,
+} from "@dawnstand/contract";
+import { Body, Controller, Post } from "@nestjs/common";
+import { AllowAnonymous } from "../auth/access.ts";
+import { RespondsWith } from "../http/index.ts";
+import { PasskeySignInService } from "./passkey-sign-in.service.ts";
+
+@Controller("auth/passkey")
+export class PasskeySignInController {
+  constructor(private readonly passkeySignIn: PasskeySignInService) {}
+
+  @Post("options")
+  @AllowAnonymous()
+  @RespondsWith(passkeyRequestOptionsSchema)
+  startSignIn(): Promise<PasskeyRequestOptions> {
+    return this.passkeySignIn.startSignIn();
+  }
+
+  @Post("verify")
+  @AllowAnonymous()
+  @RespondsWith(tokenGrantSchema)
+  finishSignIn(
+    @Body({ schema: passkeyVerificationSchema }) body: PasskeyVerification,
+  ): Promise<TokenGrant> {
+    return this.passkeySignIn.finishSignIn(body);
+  }
+}

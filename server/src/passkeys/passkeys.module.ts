@@ -1,0 +1,15 @@
+import { Module } from "@nestjs/common";
+import { SessionsModule } from "../sessions/sessions.module.ts";
+import { AppAssociationController } from "./app-association.controller.ts";
+import { PasskeySignInController } from "./passkey-sign-in.controller.ts";
+import { PasskeySignInService } from "./passkey-sign-in.service.ts";
+import { PasskeysController } from "./passkeys.controller.ts";
+import { PasskeysService } from "./passkeys.service.ts";
+import { RelyingParty } from "./relying-party.ts";
+
+@Module({
+  imports: [SessionsModule],
+  controllers: [PasskeysController, PasskeySignInController, AppAssociationController],
+  providers: [PasskeysService, PasskeySignInService, RelyingParty],
+})
+export class PasskeysModule {}

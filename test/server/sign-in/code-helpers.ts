@@ -1,0 +1,21 @@
+import { randomUUID } from "node:crypto";
+
+export function createEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+/** Sends `attemptCount` codes in parallel, all different from `rightCode`. */
+export function sendWrongCodes(client, email, rightCode, attemptCount) {
+  return Promise.all(
+    Array.from({ length: attemptCount }, (_, index) => {
+      const code = String((Number(rightCode) + index + 1) % 1_000_000).padStart(6, "0");
+      return client.post("/auth/verify", { email, code });
+    }),
+  );
+}
+
+export function backdateCodes(backOffice, interval) {
+  return backOffice.query("UPDATE sign_in_codes SET created_at = created_at - $1::interval", [
+    interval,
+  ]);
+}

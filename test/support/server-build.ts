@@ -1,0 +1,78 @@
+import { execFile, spawn, type ChildProcess } from "node:child_process";
+import { once } from "node:events";
+import { cp, mkdir, mkdtemp, rm, symlink } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { basename, join } from "node:path";
+import { promisify } from "node:util";
+import { afterAll, onTestFinished, vi } from "vitest";
+import type { Environment } from "../../server/src/settings.ts";
+
+const REPOSITORY_DIRECTORY = join(import.meta.dirname, "../..");
+const SHIPPED_PATHS = ["tsconfig.node.json", "contract", "server"];
+const START_TIMEOUT_MS = 50_000;
+
+/** Compiles a copy of the server's sources that has neither dev/ nor test/. */
+async function buildServer(temporaryDirectory: string) {
+  const buildDirectory = join(temporaryDirectory, "dawnstand");
+  for (const path of SHIPPED_PATHS) {
+    await cp(join(REPOSITORY_DIRECTORY, path), join(buildDirectory, path), {
+      recursive: true,
+      filter: (source) => basename(source) !== "dist",
+    });
+  }
+  // The copied contract resolves first; every other package comes from the repository's install.
+  const installedModules = join(REPOSITORY_DIRECTORY, "node_modules");
+  await symlink(installedModules, join(temporaryDirectory, "node_modules"));
+  await mkdir(join(buildDirectory, "node_modules/@dawnstand"), { recursive: true });
+  await symlink("../../contract", join(buildDirectory, "node_modules/@dawnstand/contract"));
+
+  const compilerPath = join(installedModules, "typescript/bin/tsc");
+  for (const workspace of ["contract", "server"]) {
+    const project = join(buildDirectory, workspace, "tsconfig.build.json");
+    await promisify(execFile)(process.execPath, [compilerPath, "-p", project, "--noCheck"]);
+  }
+  return buildDirectory;
+}
+
+function captureOutput(child: ChildProcess) {
+  let output = "";
+  child.stdout.on("data", (chunk) => (output += chunk));
+  child.stderr.on("data", (chunk) => (output += chunk));
+  return () => output;
+}
+
+/** Builds the production server for one test file. Await it at the top level of the file. */
+export async function setUpServerBuild() {
+  const temporaryDirectory = await mkdtemp(join(tmpdir(), "dawnstand-build-"));
+  afterAll(() => rm(temporaryDirectory, { recursive: true }));
+  const buildDirectory = await buildServer(temporaryDirectory);
+
+  /** Runs a built entry point. The process is killed when the current test finishes. */
+  function spawnEntry(entry: "main" | "migrate", env: Environment) {
+    const child = spawn(process.execPath, [`server/dist/${entry}.js`], {
+      cwd: buildDirectory,
+      env,
+    });
+    const getOutput = captureOutput(child);
+    const exit = once(child, "close").then(([exitCode]) => ({ exitCode, output: getOutput() }));
+    onTestFinished(async () => {
+      child.kill("SIGKILL");
+      await exit;
+    });
+    return { child, exit, getOutput };
+  }
+
+  async function startProcess(environment: Environment) {
+    const server = spawnEntry("main", { ...environment, LOG_LEVEL: "debug" });
+    const url = await vi.waitUntil(
+      () => {
+        if (server.child.exitCode !== null) throw new Error(server.getOutput());
+        return /Server listening at (http[^"]+)"/.exec(server.getOutput())?.[1];
+      },
+      { timeout: START_TIMEOUT_MS },
+    );
+    return { ...server, url };
+  }
+
+  return { spawnEntry, startProcess };
+}
