@@ -4,7 +4,7 @@ export const pointsOfSale = {
   newTitle: "New point of sale",
   editTitle: "Edit point of sale",
   selected: "Selected",
-  saved: "{{name}} saved",
+  saved: "Point of sale saved",
   empty: {
     title: "No points of sale yet – add one",
     message: "Your orders and sales belong to a kiosk, stand or shop.",
@@ -20,9 +20,9 @@ export const pointsOfSale = {
     title: "Place on the map",
     useLocation: "Use my location",
     hint: "Tap the map, or hold the pin and drag it.",
-    position: "Pin at {{lat}}, {{lng}}",
-    locationOff: "Location off – drag the pin",
-    locationNotFound: "Can’t find your location – drag the pin",
+    position: "Pin at {{latitude}}, {{longitude}}. Hold it and drag to move it.",
+    location: {
+ off: "Location off – drag the pin", not_found: "Can’t find your location – drag the pin" },
     required: "Place the pin on the map",
   },
   hours: {
@@ -30,8 +30,6 @@ export const pointsOfSale = {
     sameEveryDay: "Same every day",
     everyDay: "Every day",
     closed: "Closed",
-    opens: "Opens",
-    closes: "Closes",
     openOn: "Open on {{day}}",
     openingTime: "{{days}}: opening time",
     closingTime: "{{days}}: closing time",

@@ -6,7 +6,7 @@ export const pointsOfSale: typeof english = {
   newTitle: "Nuevo punto de venta",
   editTitle: "Editar punto de venta",
   selected: "En uso",
-  saved: "Se ha guardado {{name}}",
+  saved: "Punto de venta guardado",
   empty: {
     title: "Aún no hay puntos de venta: añade uno",
     message: "Tus pedidos y tus ventas pertenecen a un quiosco, un puesto o una tienda.",
@@ -22,9 +22,9 @@ export const pointsOfSale: typeof english = {
     title: "Lugar en el mapa",
     useLocation: "Usar mi ubicación",
     hint: "Toca el mapa, o mantén pulsado el marcador y arrástralo.",
-    position: "Marcador en {{lat}}, {{lng}}",
-    locationOff: "Ubicación desactivada: arrastra el marcador",
-    locationNotFound: "No se encuentra tu ubicación: arrastra el marcador",
+    position: "Marcador en {{latitude}}, {{longitude}}. Mantenlo pulsado para moverlo.",
+    location: {
+ off: "Ubicación desactivada: arrastra el marcador", not_found: "No se encuentra tu ubicación: arrastra el marcador" },
     required: "Coloca el marcador en el mapa",
   },
   hours: {
@@ -32,8 +32,6 @@ export const pointsOfSale: typeof english = {
     sameEveryDay: "Igual todos los días",
     everyDay: "Todos los días",
     closed: "Cerrado",
-    opens: "Abre",
-    closes: "Cierra",
     openOn: "Abierto el {{day}}",
     openingTime: "{{days}}: hora de apertura",
     closingTime: "{{days}}: hora de cierre",

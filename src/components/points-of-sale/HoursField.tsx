@@ -1,0 +1,82 @@
+import {
+  createWeeklyHours,
+  hasSameHoursEveryDay,
+  WEEKDAYS,
+  type DayHours,
+  type Weekday,
+  type WeeklyHours,
+} from "@dawnstand/contract";
+import { useState } from "react";
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { RowGroup } from "@/src/components/RowGroup";
+import { SwitchRow } from "@/src/components/SwitchRow";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { DEFAULT_DAY_HOURS, type PointOfSaleFormApi } from "@/src/hooks/use-point-of-sale-form";
+import { HoursRow } from "./HoursRow";
+
+type Props = { form: PointOfSaleFormApi };
+
+export function HoursField({ form }: Props) {
+  const { t } = useTranslation();
+  const { formatWeekday } = useFormatters();
+  const { field, formState } = useController({ control: form.control, name: "hours" });
+  // Keeps the seven rows open even when their hours happen to be equal.
+  const [isEditingByDay, setIsEditingByDay] = useState(false);
+
+  const weeklyHours: WeeklyHours = { ...createWeeklyHours(null), ...field.value };
+  const isSameEveryDay = !isEditingByDay && hasSameHoursEveryDay(weeklyHours);
+  const firstOpenHours = WEEKDAYS.map((day) => weeklyHours[day]).find(Boolean) ?? DEFAULT_DAY_HOURS;
+
+  function getErrorCode(day: Weekday) {
+    const dayErrors = formState.errors.hours?.[day];
+    return (dayErrors?.open ?? dayErrors?.close)?.message;
+  }
+
+  function setWeeklyHours(hours: WeeklyHours) {
+    field.onChange(hours);
+    void form.trigger("hours");
+  }
+
+  function setDayHours(day: Weekday, hours: DayHours | null) {
+    setIsEditingByDay(true);
+    setWeeklyHours({ ...weeklyHours, [day]: hours });
+  }
+
+  function setSameEveryDay(isSame: boolean) {
+    setIsEditingByDay(!isSame);
+    if (isSame) setWeeklyHours(createWeeklyHours(firstOpenHours));
+  }
+
+  return (
+    <RowGroup>
+      <SwitchRow
+        title={t("pointsOfSale.hours.sameEveryDay")}
+        value={isSameEveryDay}
+        onValueChange={setSameEveryDay}
+        testID="hours-same-every-day"
+      />
+      {isSameEveryDay ? (
+        <HoursRow
+          label={t("pointsOfSale.hours.everyDay")}
+          hours={firstOpenHours}
+          errorCode={getErrorCode("mon")}
+          onChange={(hours) => setWeeklyHours(createWeeklyHours(hours))}
+          testID="hours-every-day"
+        />
+      ) : (
+        WEEKDAYS.map((day) => (
+          <HoursRow
+            key={day}
+            label={formatWeekday(day)}
+            hours={weeklyHours[day]}
+            errorCode={getErrorCode(day)}
+            onChange={(hours) => setDayHours(day, hours)}
+            onToggle={() => setDayHours(day, weeklyHours[day] ? null : firstOpenHours)}
+            testID={`hours-${day}`}
+          />
+        ))
+      )}
+    </RowGroup>
+  );
+}

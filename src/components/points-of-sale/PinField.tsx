@@ -1,0 +1,94 @@
+import { useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { FieldError } from "@/src/components/FieldError";
+import { Notice } from "@/src/components/Notice";
+import { PillButton } from "@/src/components/PillButton";
+import { Typography } from "@/src/components/Typography";
+import type { Coordinates } from "@/src/context/maps";
+import { useServices } from "@/src/context/ServicesContext";
+import { useAnnouncement } from "@/src/hooks/use-announcement";
+import { usePhoneLocation } from "@/src/hooks/use-phone-location";
+import type { PointOfSaleFormApi } from "@/src/hooks/use-point-of-sale-form";
+import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import { translateErrorCode } from "@/src/i18n/translate-error-code";
+
+/** About one metre. */
+const DISPLAYED_DECIMALS = 5;
+
+type Props = { form: PointOfSaleFormApi };
+
+export function PinField({ form: { control } }: Props) {
+  const { t } = useTranslation();
+  const { PinMap, links } = useServices();
+  const styles = useStyles();
+  const { pointOfSale: nearbyPointOfSale } = useSelectedPointOfSale();
+  const latitude = useController({ control, name: "lat" });
+  const longitude = useController({ control, name: "lng" });
+  const { status, requestLocation } = usePhoneLocation(setPin);
+
+  const isPinSet = latitude.field.value !== undefined && longitude.field.value !== undefined;
+  const pin = isPinSet ? { lat: latitude.field.value, lng: longitude.field.value } : null;
+  const errorCode = (latitude.fieldState.error ?? longitude.fieldState.error)?.message;
+  const errorMessage =
+    errorCode && (pin ? translateErrorCode(t, errorCode) : t("pointsOfSale.pin.required"));
+  const locationFailure =
+    status === "off" || status === "not_found" ? t(`pointsOfSale.pin.location.${status}`) : null;
+  useAnnouncement(locationFailure);
+
+  function setPin({ lat, lng }: Coordinates) {
+    latitude.field.onChange(lat);
+    longitude.field.onChange(lng);
+  }
+
+  const settingsAction = {
+    label: t("common.openSettings"),
+    onPress: () => void links.openAppSettings(),
+  };
+
+  return (
+    <>
+      <View style={[styles.map, errorMessage ? styles.invalid : null]}>
+        <PinMap pin={pin} initialCenter={nearbyPointOfSale ?? null} onPinChange={setPin} />
+      </View>
+      <FieldError message={errorMessage} testID="pos-pin-error" />
+      <Typography variant="caption" testID="pos-pin-caption">
+        {pin
+          ? t("pointsOfSale.pin.position", {
+              latitude: pin.lat.toFixed(DISPLAYED_DECIMALS),
+              longitude: pin.lng.toFixed(DISPLAYED_DECIMALS),
+            })
+          : t("pointsOfSale.pin.hint")}
+      </Typography>
+      {locationFailure && (
+        <Notice
+          tone="amber"
+          icon="location-outline"
+          text={locationFailure}
+          action={status === "off" ? settingsAction : undefined}
+          testID="pos-location-notice"
+        />
+      )}
+      <PillButton
+        label={t("pointsOfSale.pin.useLocation")}
+        icon="locate-outline"
+        variant="outline"
+        isBusy={status === "locating"}
+        onPress={() => void requestLocation()}
+        testID="pos-use-location"
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ color, corner, size, tone }) => ({
+  map: {
+    height: size.map,
+    overflow: "hidden",
+    borderRadius: corner.md,
+    borderWidth: size.thickBorder,
+    borderColor: color.well,
+  },
+  invalid: { borderColor: tone.red.text },
+}));

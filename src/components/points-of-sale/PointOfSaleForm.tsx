@@ -1,0 +1,102 @@
+import type { PointOfSale, PointOfSaleInput } from "@dawnstand/contract";
+import { router } from "expo-router";
+import { useRef } from "react";
+import type { FieldErrors } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Keyboard, View } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { PillButton } from "@/src/components/PillButton";
+import type { QueryState } from "@/src/components/query-state";
+import { QueryOfflinePill } from "@/src/components/QueryOfflinePill";
+import { SaveFailureNotice } from "@/src/components/SaveFailureNotice";
+import { ScreenFrame } from "@/src/components/ScreenFrame";
+import { ScrollBody } from "@/src/components/ScrollBody";
+import { SectionHeading } from "@/src/components/SectionHeading";
+import { useLeaveGuard } from "@/src/hooks/use-leave-guard";
+import { usePointOfSaleForm, type PointOfSaleValues } from "@/src/hooks/use-point-of-sale-form";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import { useToast } from "@/src/hooks/use-toast";
+import { playHaptic } from "@/src/utils/play-haptic";
+import { ContactFields } from "./ContactFields";
+import { HoursField } from "./HoursField";
+import { PinField } from "./PinField";
+
+type Props = {
+  title: string;
+  /** The record to edit, and the query that loaded it. Both are absent for a new one. */
+  pointOfSale?: PointOfSale;
+  query?: QueryState;
+};
+
+export function PointOfSaleForm({ title, pointOfSale, query }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const showToast = useToast();
+  const { form, write, saveFields } = usePointOfSaleForm(pointOfSale);
+  const { leaveSheet, allowLeave } = useLeaveGuard(form.formState.isDirty);
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  const sectionOffsets = useRef({ pin: 0, hours: 0 });
+
+  async function saveAndLeave(fields: PointOfSaleInput) {
+    const saved = await saveFields(fields);
+    if (!saved) return;
+    showToast({ message: t("pointsOfSale.saved") });
+    allowLeave();
+    if (router.canGoBack()) router.back();
+    else router.replace("/points-of-sale");
+  }
+
+  function revealFirstError(errors: FieldErrors<PointOfSaleValues>) {
+    playHaptic("error");
+    // react-hook-form focuses an invalid text field, which scrolls it into view.
+    if (errors.name || errors.address || errors.phone || errors.email) return;
+    Keyboard.dismiss();
+    const section = errors.lat || errors.lng ? "pin" : "hours";
+    scrollView.current?.scrollTo({ y: sectionOffsets.current[section], animated: false });
+  }
+
+  function submitForm() {
+    void form.handleSubmit(saveAndLeave, revealFirstError)();
+  }
+
+  const footer = (
+    <>
+      <SaveFailureNotice error={write.failure} onRetry={submitForm} />
+      <PillButton
+        label={t("common.save")}
+        isBusy={write.isSaving}
+        disabledReason={write.isOffline ? t("common.needsConnection") : null}
+        onPress={submitForm}
+        testID="pos-save"
+      />
+    </>
+  );
+
+  return (
+    <ScreenFrame title={title} footer={footer}>
+      {query && <QueryOfflinePill query={query} />}
+      <ScrollBody ref={scrollView}>
+        <ContactFields form={form} />
+        <View
+          onLayout={(event) => (sectionOffsets.current.pin = event.nativeEvent.layout.y)}
+          style={styles.section}
+        >
+          <SectionHeading title={t("pointsOfSale.pin.title")} />
+          <PinField form={form} />
+        </View>
+        <View
+          onLayout={(event) => (sectionOffsets.current.hours = event.nativeEvent.layout.y)}
+          style={styles.section}
+        >
+          <SectionHeading title={t("pointsOfSale.hours.title")} />
+          <HoursField form={form} />
+        </View>
+      </ScrollBody>
+      {leaveSheet}
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createThemedStyles(({ space }) => ({
+  section: { gap: space.sm, marginTop: space.xs },
+}));

@@ -1,0 +1,45 @@
+import * as Location from "expo-location";
+import { useState } from "react";
+import type { Coordinates } from "@/src/context/maps";
+
+/** expo-location has no timeout of its own, and a phone indoors may never get a fix. */
+const LOCATION_TIMEOUT_MS = 20_000;
+
+/** `off`: the permission is denied, or location services are disabled. */
+export type LocationFailure = "off" | "not_found";
+
+function readPosition(): Promise<Location.LocationObject | null> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(null), LOCATION_TIMEOUT_MS);
+    void Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })
+      .then(resolve, () => resolve(null))
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+async function findLocation(): Promise<Coordinates | LocationFailure> {
+  const { granted } = await Location.requestForegroundPermissionsAsync();
+  if (!granted) return "off";
+  // Services are checked last, since Android offers to enable them during the read.
+  const position = await readPosition();
+  if (position) return { lat: position.coords.latitude, lng: position.coords.longitude };
+  return (await Location.hasServicesEnabledAsync()) ? "not_found" : "off";
+}
+
+/** `requestLocation` shows the permission prompt first, and then calls `onFound`. */
+export function usePhoneLocation(onFound: (coordinates: Coordinates) => void) {
+  const [status, setStatus] = useState<"idle" | "locating" | LocationFailure>("idle");
+
+  async function requestLocation() {
+    setStatus("locating");
+    const result = await findLocation().catch((): LocationFailure => "not_found");
+    if (typeof result === "string") {
+      setStatus(result);
+    } else {
+      setStatus("idle");
+      onFound(result);
+    }
+  }
+
+  return { status, requestLocation };
+}
