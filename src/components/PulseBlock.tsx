@@ -2,12 +2,12 @@ import type { DimensionValue } from "react-native";
 import Animated, { useReducedMotion, type CSSAnimationProperties } from "react-native-reanimated";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 
-const PULSE_ANIMATION: CSSAnimationProperties = {
+const PULSE_ANIMATION = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.4 } },
   animationDuration: "800ms",
   animationDirection: "alternate",
   animationIterationCount: "infinite",
-};
+} satisfies CSSAnimationProperties;
 
 type Props = { height: number; width?: DimensionValue; testID?: string };
 

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { useReducedMotion, type CSSAnimationProperties } from "react-native-reanimated";
 
 /** Returns the style that slides a view in from `offsetY` on mount, or null with reduced motion. */
-export function useSlideIn(offsetY: number): CSSAnimationProperties | null {
+export function useSlideIn(offsetY: number) {
   const isMotionReduced = useReducedMotion();
   return useMemo(() => {
     if (isMotionReduced) return null;
@@ -13,6 +13,6 @@ export function useSlideIn(offsetY: number): CSSAnimationProperties | null {
       },
       animationDuration: "180ms",
       animationTimingFunction: "ease-out",
-    };
+    } satisfies CSSAnimationProperties;
   }, [isMotionReduced, offsetY]);
 }
