@@ -20,6 +20,8 @@ type Props<Item> = Omit<FlashListProps<Item>, "data" | "onRefresh"> & {
   footer?: ReactNode;
   /** Scrolls a row's focused text field clear of the keyboard. */
   hasFields?: boolean;
+  /** False when the screen places the offline pill itself. */
+  hasOfflinePill?: boolean;
   /** Replaces `query.refetch` as the pull-to-refresh action. */
   onRefresh?: () => unknown;
   ref?: Ref<FlashListRef<Item>>;
@@ -33,7 +35,17 @@ function getItemKey(item: unknown, index: number): string {
 }
 
 export function QueryList<Item>(props: Props<Item>) {
-  const { query, items, empty, header, footer, hasFields, onRefresh, ...listProps } = props;
+  const {
+    query,
+    items,
+    empty,
+    header,
+    footer,
+    hasFields,
+    hasOfflinePill = true,
+    onRefresh,
+    ...listProps
+  } = props;
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
   const hasData = query.currentData !== undefined || items.length > 0;
@@ -44,7 +56,7 @@ export function QueryList<Item>(props: Props<Item>) {
 
   return (
     <>
-      {hasData && <QueryOfflinePill query={query} />}
+      {hasData && hasOfflinePill && <QueryOfflinePill query={query} />}
       <FlashList
         data={items}
         keyExtractor={getItemKey}
