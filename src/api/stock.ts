@@ -1,9 +1,15 @@
-import { LIMITS, type Page, type StockItem } from "@dawnstand/contract";
+import {
+  createEmptyStock,
+  LIMITS,
+  type Page,
+  type StockItem,
+  type StockSnapshot,
+} from "@dawnstand/contract";
 import { api, PAGED } from "./base-api";
 
 const stockApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getStock: build.infiniteQuery<Page<StockItem>, { posId: string | null }, string | null>({
+    getStock: build.infiniteQuery<Page<StockItem>, { posId?: string }, string | null>({
       infiniteQueryOptions: PAGED,
       query: ({ queryArg, pageParam }) => ({
         url: "/stock",
@@ -11,11 +17,15 @@ const stockApi = api.injectEndpoints({
       }),
       providesTags: ["Stock"],
     }),
-    getProductStock: build.query<Page<StockItem>, { posId: string; productIds: string[] }>({
+    getProductStock: build.query<StockSnapshot[], { posId: string; productIds: string[] }>({
       query: ({ posId, productIds }) => ({
         url: "/stock",
         params: { pos_id: posId, product_ids: productIds.join(","), limit: LIMITS.pageSize },
       }),
+      transformResponse: ({ items }: Page<StockItem>, _meta, { productIds }) =>
+        productIds.map(
+          (id) => items.find((item) => item.product_id === id) ?? createEmptyStock(id),
+        ),
       providesTags: ["Stock"],
     }),
   }),

@@ -1,5 +1,28 @@
-import type { stock as english } from "../en/stock";
-
-export const stock: typeof english = {
+export const stock = {
+  title: "Existencias",
+  left_one: "Queda {{count, number}}",
+  left_other: "Quedan {{count, number}}",
+  noneLeft: "No quedan",
+  mismatch_one: "Descuadre: {{count, number}} de más",
+  mismatch_other: "Descuadre: {{count, number}} de más",
+  mismatchHint: "Han salido más ejemplares de los que llegaron. Revisa la entrega y tus cifras.",
+  scope: "Punto de venta",
+  search: "Buscar un título",
+  figures: {
+    received: "Recibidos",
+    sold: "Vendidos",
+    delivered: "Repartidos",
+    returned: "Devueltos",
+  },
+  sharedReturns: "Las devoluciones cuentan para todos tus puntos de venta en conjunto.",
+  empty: {
+    title: "Aún no hay existencias",
+    message: "Cada número aparece aquí cuando lo recibes o registras una venta.",
+    action: "Pedir ejemplares",
+  },
+  noMatch: {
+    title: "No tienes ese título",
+    message: "Revisa cómo está escrito o prueba con menos palabras.",
+  },
   errors: {},
 };
