@@ -1,0 +1,78 @@
+import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ConfirmSheet } from "@/src/components/ConfirmSheet";
+import { EmptyView } from "@/src/components/EmptyView";
+import { OutboxSummary } from "@/src/components/outbox/OutboxSummary";
+import { RefusedEntryCard } from "@/src/components/outbox/RefusedEntryCard";
+import { ScreenFrame } from "@/src/components/ScreenFrame";
+import { useOutboxCounts } from "@/src/hooks/use-outbox";
+import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
+import { selectRefusedEntries } from "@/src/store/outbox/slice";
+import { discardEntries, resendEntry } from "@/src/store/outbox/writes";
+
+export default function NotSentScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const entries = useAppSelector(selectRefusedEntries);
+  const { waitingCount, refusedCount } = useOutboxCounts();
+  const { pointsOfSale } = useSelectedPointOfSale();
+  const [idsToDiscard, setIdsToDiscard] = useState<string[]>([]);
+  const resend = useCallback((id: string) => void dispatch(resendEntry(id)), [dispatch]);
+
+  function confirmDiscard() {
+    void dispatch(discardEntries(idsToDiscard));
+    setIdsToDiscard([]);
+  }
+
+  const emptyView = (
+    <EmptyView
+      icon="cloud-done-outline"
+      title={t("outbox.empty.title")}
+      message={t("outbox.empty.message")}
+      action={{ label: t("outbox.empty.action"), onPress: () => router.dismissTo("/") }}
+    />
+  );
+
+  return (
+    <ScreenFrame title={t("outbox.title")}>
+      <FlashList
+        data={entries}
+        keyExtractor={(entry) => entry.id}
+        renderItem={({ item: entry }) => (
+          <View style={styles.item}>
+            <RefusedEntryCard
+              entry={entry}
+              pointOfSaleName={pointsOfSale.find(({ id }) => id === entry.write.posId)?.name}
+              onResend={resend}
+              onDiscard={setIdsToDiscard}
+            />
+          </View>
+        )}
+        ListHeaderComponent={<OutboxSummary onResend={resend} onDiscard={setIdsToDiscard} />}
+        ListEmptyComponent={waitingCount + refusedCount === 0 ? emptyView : null}
+        contentContainerStyle={styles.content}
+      />
+      <ConfirmSheet
+        isOpen={idsToDiscard.length > 0}
+        title={t("outbox.discard.title", { count: idsToDiscard.length })}
+        message={t("outbox.discard.message")}
+        confirmLabel={t("outbox.discard.action")}
+        cancelLabel={t("outbox.discard.keep")}
+        isDestructive
+        onConfirm={confirmDiscard}
+        onCancel={() => setIdsToDiscard([])}
+      />
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createThemedStyles(({ space }) => ({
+  content: { paddingHorizontal: space.lg, paddingTop: space.xs },
+  item: { marginBottom: space.md },
+}));

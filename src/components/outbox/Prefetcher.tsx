@@ -1,0 +1,57 @@
+import { addDays, type CalendarDate, type DailyLogKey } from "@dawnstand/contract";
+import { Fragment } from "react";
+import { assortmentApi } from "@/src/api/assortment";
+import { dailyLogsApi } from "@/src/api/daily-logs";
+import { routeStopsApi } from "@/src/api/route-stops";
+import { useToday } from "@/src/hooks/use-clock";
+import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
+
+// A vendor unlocks the phone and regains a signal at every stop, so recent data is not refetched.
+const MAX_AGE_SECONDS = 5 * 60;
+const SUBSCRIPTION_OPTIONS = {
+  refetchOnFocus: MAX_AGE_SECONDS,
+  refetchOnReconnect: MAX_AGE_SECONDS,
+  pollingInterval: MAX_AGE_SECONDS * 1000,
+  skipPollingIfUnfocused: true,
+};
+
+/** Keeps what today's and tomorrow's rounds need in the cache, so that both can start offline. */
+export function Prefetcher() {
+  const today = useToday();
+  const { pointOfSale, pointsOfSale } = useSelectedPointOfSale();
+  const roundDates = [today, addDays(today, 1)];
+  const logDates = [addDays(today, -1), ...roundDates];
+
+  // The key resubscribes, and so refetches, everything when the date changes.
+  return (
+    <Fragment key={today}>
+      {roundDates.map((date) => (
+        <Fragment key={date}>
+          <RouteSubscription date={date} />
+          {pointOfSale && <AssortmentSubscription pos_id={pointOfSale.id} date={date} />}
+        </Fragment>
+      ))}
+      {pointsOfSale.flatMap(({ id }) =>
+        logDates.map((date) => <LogSubscription key={`${id}/${date}`} pos_id={id} date={date} />),
+      )}
+    </Fragment>
+  );
+}
+
+function RouteSubscription({ date }: { date: CalendarDate }) {
+  routeStopsApi.endpoints.getRoute.useQuerySubscription(date, SUBSCRIPTION_OPTIONS);
+  return null;
+}
+
+function AssortmentSubscription({ pos_id, date }: DailyLogKey) {
+  assortmentApi.endpoints.getAssortment.useQuerySubscription(
+    { pos_id, date },
+    SUBSCRIPTION_OPTIONS,
+  );
+  return null;
+}
+
+function LogSubscription({ pos_id, date }: DailyLogKey) {
+  dailyLogsApi.endpoints.getDailyLog.useQuerySubscription({ pos_id, date }, SUBSCRIPTION_OPTIONS);
+  return null;
+}

@@ -1,0 +1,80 @@
+import type { Product } from "@dawnstand/contract";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import type { DeliveryWrite, OutboxWrite } from "@/src/store/outbox/entry";
+import { IconDisc } from "../IconDisc";
+import { ProductLine } from "../ProductLine";
+import { Typography } from "../Typography";
+
+type Props = { write: OutboxWrite };
+
+/** Shows every figure of a write, so that the vendor can pass them on to the distributor. */
+export function WriteFigures({ write }: Props) {
+  const { t } = useTranslation();
+  switch (write.kind) {
+    case "delivery":
+      return <DeliveryFigures write={write} />;
+    case "sale": {
+      const key = write.qty < 0 ? "outbox.figures.saleUndone" : "outbox.figures.sold";
+      return (
+        <ProductFigures
+          product={write.product}
+          figures={[t(key, { count: Math.abs(write.qty) })]}
+        />
+      );
+    }
+    case "save":
+      return write.rows.map(
+        ({ product, counter_sold: sold, subscription_delivered: delivered }) => (
+          <ProductFigures
+            key={product.id}
+            product={product}
+            figures={[
+              sold !== undefined && t("outbox.figures.counter", { count: sold }),
+              delivered !== undefined && t("outbox.figures.subscription", { count: delivered }),
+            ]}
+          />
+        ),
+      );
+  }
+}
+
+function ProductFigures({ product, figures }: { product: Product; figures: (string | false)[] }) {
+  return (
+    <ProductLine product={product}>
+      <Typography variant="strong" color="accent" testID="not-sent-figures">
+        {figures.filter(Boolean).join(" · ")}
+      </Typography>
+    </ProductLine>
+  );
+}
+
+function DeliveryFigures({ write }: { write: DeliveryWrite }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { stop, products, delivered } = write;
+  const titles = products.flatMap(({ id, title }) => {
+    const copyCount = stop.product_ids.filter((productId) => productId === id).length;
+    return copyCount > 0 ? `${copyCount} × ${title}` : [];
+  });
+
+  return (
+    <View style={styles.row}>
+      <IconDisc icon="bicycle-outline" />
+      <View style={styles.texts}>
+        <Typography variant="strong">{stop.subscriber.address}</Typography>
+        <Typography variant="caption">{stop.subscriber.name}</Typography>
+        <Typography variant="caption">{titles.join(", ")}</Typography>
+        <Typography variant="strong" color="accent" testID="not-sent-figures">
+          {t(delivered ? "outbox.figures.marked" : "outbox.figures.unmarked")}
+        </Typography>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ space }) => ({
+  row: { flexDirection: "row", alignItems: "center", gap: space.md },
+  texts: { flex: 1, gap: space.xxs },
+}));
