@@ -39,7 +39,7 @@ function getValues({ name, phone, email, address, lat, lng, hours }: PointOfSale
 
 /** Edits `pointOfSale`, or a new one when it is undefined. */
 export function usePointOfSaleForm(pointOfSale: PointOfSale | undefined) {
-  const form: PointOfSaleFormApi = useForm({
+  const form = useForm<PointOfSaleValues, unknown, PointOfSaleInput>({
     resolver: zodResolver(pointOfSaleInputSchema),
     defaultValues: NEW_VALUES,
     // A refresh of a stale cached record updates only the fields that the vendor has not edited.

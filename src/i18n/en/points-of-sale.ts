@@ -22,7 +22,9 @@ export const pointsOfSale = {
     hint: "Tap the map, or hold the pin and drag it.",
     position: "Pin at {{latitude}}, {{longitude}}. Hold it and drag to move it.",
     location: {
- off: "Location off – drag the pin", not_found: "Can’t find your location – drag the pin" },
+      off: "Location off – drag the pin",
+      not_found: "Can’t find your location – drag the pin",
+    },
     required: "Place the pin on the map",
   },
   hours: {

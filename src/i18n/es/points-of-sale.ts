@@ -24,7 +24,9 @@ export const pointsOfSale: typeof english = {
     hint: "Toca el mapa, o mantén pulsado el marcador y arrástralo.",
     position: "Marcador en {{latitude}}, {{longitude}}. Mantenlo pulsado para moverlo.",
     location: {
- off: "Ubicación desactivada: arrastra el marcador", not_found: "No se encuentra tu ubicación: arrastra el marcador" },
+      off: "Ubicación desactivada: arrastra el marcador",
+      not_found: "No se encuentra tu ubicación: arrastra el marcador",
+    },
     required: "Coloca el marcador en el mapa",
   },
   hours: {

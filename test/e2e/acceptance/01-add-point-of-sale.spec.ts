@@ -13,10 +13,12 @@ test("Acceptance check 1: a new vendor adds a point of sale, which appears in th
   const vendor = await backOffice.addVendor();
   await page.goto("/");
   await app.signInByEmail(vendor.auth_subject);
-  await page.getByRole("button", { name: "Not now" }).click();
+  await page.getByTestId("passkey-offer-decline").click();
   await page.getByTestId("tab-more").click();
   await page.getByRole("button", { name: "Points of sale" }).click();
-  await expect(page.getByRole("heading", { name: "No points of sale yet – add one" })).toBeVisible();
+  await expect(
+    page.getByRole("heading", { name: "No points of sale yet – add one" }),
+  ).toBeVisible();
 
   await page.getByRole("button", { name: "Add a point of sale" }).click();
   await fillContactFields(page, "Harbour Kiosk");
