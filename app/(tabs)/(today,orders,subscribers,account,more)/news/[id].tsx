@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { NewsArticle } from "@/src/components/news/NewsArticle";
+import { QueryDetail } from "@/src/components/QueryDetail";
+import { ScreenFrame } from "@/src/components/ScreenFrame";
+import { useNewsItem } from "@/src/hooks/use-news-item";
+
+export default function NewsItemScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useNewsItem(id);
+
+  return (
+    <ScreenFrame title={t("news.title")}>
+      <QueryDetail query={query}>{(item) => <NewsArticle item={item} />}</QueryDetail>
+    </ScreenFrame>
+  );
+}

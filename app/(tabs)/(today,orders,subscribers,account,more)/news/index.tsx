@@ -1,0 +1,47 @@
+import type { NewsTopic } from "@dawnstand/contract";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { newsApi } from "@/src/api/news";
+import { NewsRow } from "@/src/components/news/NewsRow";
+import { QueryList } from "@/src/components/QueryList";
+import { ScreenControls } from "@/src/components/ScreenControls";
+import { ScreenFrame } from "@/src/components/ScreenFrame";
+import { SegmentPills } from "@/src/components/SegmentPills";
+import { usePageItems } from "@/src/hooks/use-page-items";
+
+export default function NewsScreen() {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<NewsTopic | "all">("all");
+  const query = newsApi.useGetNewsInfiniteQuery(filter === "all" ? {} : { topic: filter });
+  const items = usePageItems(query.currentData);
+
+  return (
+    <ScreenFrame title={t("news.title")} testID="news-screen">
+      <ScreenControls>
+        <SegmentPills
+          label={t("news.topicFilter")}
+          options={[
+            { value: "all", label: t("common.all") },
+            { value: "product", label: t("news.topics.product") },
+            { value: "delivery", label: t("news.topics.delivery") },
+          ]}
+          value={filter}
+          onChange={setFilter}
+          testID="news-topic"
+        />
+      </ScreenControls>
+      <QueryList
+        key={filter}
+        query={query}
+        items={items}
+        renderItem={({ item }) => <NewsRow item={item} hasExcerpt />}
+        empty={{
+          icon: "newspaper-outline",
+          title: t("news.empty.title"),
+          message: t("news.empty.message"),
+          action: { label: t("news.empty.action"), onPress: () => void query.refetch() },
+        }}
+      />
+    </ScreenFrame>
+  );
+}
