@@ -6,7 +6,6 @@ export const messages = {
   showEarlier: "Show earlier messages",
   placeholder: "Write a reply",
   send: "Send reply",
-  sent: "Reply sent",
   needsConnection: "Replies need a connection. Your text is kept.",
   earlierVersionSent: "Your earlier text had already gone. Send this one too if you need to.",
   errors: {},

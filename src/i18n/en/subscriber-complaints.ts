@@ -2,6 +2,9 @@ export const subscriberComplaints = {
   title: "Complaint",
   section: "Complaints",
   sectionWithCount: "Complaints · {{count, number}}",
+  newCount_zero: "Nothing new",
+  newCount_one: "{{count, number}} waiting for your reply",
+  newCount_other: "{{count, number}} waiting for your reply",
   states: { new: "New", answered: "Answered", resolved: "Resolved" },
   empty: {
     title: "No complaints",
@@ -15,6 +18,7 @@ export const subscriberComplaints = {
   noPhoneNumber: "No phone number",
   dialerFailed: "This phone can’t place calls. The number is {{number}}.",
   resolve: "Resolve",
+  needsConnection: "Needs a connection",
   resolved: "Complaint resolved",
   alert: {
     single: "New complaint from {{name}}: {{title}}",

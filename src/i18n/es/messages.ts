@@ -8,7 +8,6 @@ export const messages: typeof english = {
   showEarlier: "Ver mensajes anteriores",
   placeholder: "Escribe una respuesta",
   send: "Enviar respuesta",
-  sent: "Respuesta enviada",
   needsConnection: "Para responder necesitas conexión. Tu texto se guarda.",
   earlierVersionSent: "Tu texto anterior ya se había enviado. Envía también este si hace falta.",
   errors: {},

@@ -4,6 +4,9 @@ export const subscriberComplaints: typeof english = {
   title: "Reclamación",
   section: "Reclamaciones",
   sectionWithCount: "Reclamaciones · {{count, number}}",
+  newCount_zero: "Nada nuevo",
+  newCount_one: "{{count, number}} espera tu respuesta",
+  newCount_other: "{{count, number}} esperan tu respuesta",
   states: { new: "Nueva", answered: "Respondida", resolved: "Resuelta" },
   empty: {
     title: "No hay reclamaciones",
@@ -14,9 +17,10 @@ export const subscriberComplaints: typeof english = {
   preview: "{{author}}: {{body}}",
   call: "Llamar",
   callSubscriber: "Llamar a {{name}}",
-  noPhoneNumber: "Sin número de teléfono",
+  noPhoneNumber: "Sin teléfono",
   dialerFailed: "Este teléfono no puede llamar. El número es {{number}}.",
   resolve: "Resolver",
+  needsConnection: "Necesita conexión",
   resolved: "Reclamación resuelta",
   alert: {
     single: "Nueva reclamación de {{name}}: {{title}}",

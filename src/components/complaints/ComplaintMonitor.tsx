@@ -1,0 +1,54 @@
+import type { SubscriberComplaint } from "@dawnstand/contract";
+import { router, usePathname } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+import { useTranslation } from "react-i18next";
+import { subscriberComplaintsApi } from "@/src/api/subscriber-complaints";
+import { useForegroundPolling } from "@/src/hooks/use-foreground-polling";
+import { usePushGateway } from "@/src/hooks/use-push-gateway";
+import { useToast } from "@/src/hooks/use-toast";
+import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
+import { selectLatestArrivals } from "@/src/store/live-complaints";
+import { pollComplaints } from "@/src/store/poll-complaints";
+
+/** Keeps subscriber complaints current on every signed-in screen, and announces new ones. */
+export function ComplaintMonitor() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const pathname = usePathname();
+  const showToast = useToast();
+  const latestArrivals = useAppSelector(selectLatestArrivals);
+  const isOnScreen = (complaintId: string) => pathname === `/complaint/${complaintId}`;
+
+  // The badge reads its counts from the list, which therefore needs a subscriber on every screen.
+  subscriberComplaintsApi.endpoints.getSubscriberComplaints.useInfiniteQuerySubscription();
+  useForegroundPolling((signal) => dispatch(pollComplaints(signal)));
+
+  usePushGateway(({ complaintId, opened }) => {
+    if (opened && !isOnScreen(complaintId)) router.push(`/complaint/${complaintId}`);
+  });
+
+  const announceArrivals = useEffectEvent((arrivals: SubscriberComplaint[]) => {
+    const [complaint, ...others] = arrivals.filter(({ id }) => !isOnScreen(id));
+    if (!complaint) return;
+    if (others.length > 0) {
+      showToast({
+        tone: "amber",
+        message: t("subscriberComplaints.alert.multiple", { count: others.length + 1 }),
+        onPress: () => router.navigate("/subscribers?section=complaints"),
+      });
+      return;
+    }
+    const { id, product, subscriber } = complaint;
+    showToast({
+      tone: "amber",
+      message: t("subscriberComplaints.alert.single", {
+        name: subscriber.name,
+        title: product.title,
+      }),
+      onPress: () => router.navigate(`/complaint/${id}`),
+    });
+  });
+  useEffect(() => announceArrivals(latestArrivals), [latestArrivals]);
+
+  return null;
+}

@@ -1,0 +1,64 @@
+import type { SubscriberComplaint } from "@dawnstand/contract";
+import { router } from "expo-router";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { CoverTile } from "@/src/components/CoverTile";
+import { Panel } from "@/src/components/Panel";
+import { Typography } from "@/src/components/Typography";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import { ComplaintStateTag } from "./ComplaintStateTag";
+
+type Props = { complaint: SubscriberComplaint; now: Date };
+
+export const ComplaintRow = memo(function ComplaintRow({ complaint, now }: Props) {
+  const { t } = useTranslation();
+  const { formatDate, formatTimeAgo } = useFormatters();
+  const styles = useStyles();
+  const { id, product, state, subscriber, last_message: lastMessage } = complaint;
+
+  function getPreview(): string {
+    if (!lastMessage) return subscriber.address;
+    const { author, body } = lastMessage;
+    if (author === "subscriber") return body;
+    return t("subscriberComplaints.preview", { author: t(`messages.authors.${author}`), body });
+  }
+
+  return (
+    <Panel
+      isCompact
+      onPress={() => router.navigate(`/complaint/${id}`)}
+      style={styles.row}
+      testID="complaint-row"
+    >
+      <CoverTile title={product.title} coverUrl={product.cover_url} />
+      <View style={styles.texts}>
+        <View style={styles.line}>
+          <Typography variant="strong" numberOfLines={1} style={styles.flexible}>
+            {subscriber.name}
+          </Typography>
+          <ComplaintStateTag state={state} />
+        </View>
+        <View style={styles.line}>
+          <Typography variant="caption" numberOfLines={1} style={styles.flexible}>
+            {`${formatDate(complaint.issue_date)} · ${product.title}`}
+          </Typography>
+          <Typography variant="caption">
+            {formatTimeAgo(lastMessage?.sent_at ?? complaint.created_at, now)}
+          </Typography>
+        </View>
+        <Typography variant={state === "new" ? "label" : "caption"} numberOfLines={2}>
+          {getPreview()}
+        </Typography>
+      </View>
+    </Panel>
+  );
+});
+
+const useStyles = createThemedStyles(({ space }) => ({
+  row: { flexDirection: "row", alignItems: "center", gap: space.md },
+  texts: { flex: 1, gap: space.xxs },
+  line: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  flexible: { flex: 1 },
+}));

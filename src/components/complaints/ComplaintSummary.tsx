@@ -1,0 +1,43 @@
+import type { SubscriberComplaint } from "@dawnstand/contract";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { CoverTile } from "@/src/components/CoverTile";
+import { Panel } from "@/src/components/Panel";
+import { Typography } from "@/src/components/Typography";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import { capitalizeText } from "@/src/i18n/formatters";
+import { ComplaintActions } from "./ComplaintActions";
+import { RouteEvidenceNotice } from "./RouteEvidenceNotice";
+
+type Props = { complaint: SubscriberComplaint };
+
+export function ComplaintSummary({ complaint }: Props) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const styles = useStyles();
+  const { product, subscriber } = complaint;
+
+  return (
+    <Panel testID="complaint-summary">
+      <View style={styles.row}>
+        <CoverTile title={product.title} coverUrl={product.cover_url} />
+        <View style={styles.texts}>
+          <Typography variant="strong">
+            {t("subscriberComplaints.notReceived", { title: product.title })}
+          </Typography>
+          <Typography variant="caption" selectable>
+            {`${capitalizeText(formatDate(complaint.issue_date, "long"))} · ${subscriber.address}`}
+          </Typography>
+        </View>
+      </View>
+      <RouteEvidenceNotice complaint={complaint} />
+      <ComplaintActions complaint={complaint} />
+    </Panel>
+  );
+}
+
+const useStyles = createThemedStyles(({ space }) => ({
+  row: { flexDirection: "row", alignItems: "center", gap: space.md },
+  texts: { flex: 1, gap: space.xxs },
+}));

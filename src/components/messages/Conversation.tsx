@@ -1,0 +1,69 @@
+import type { ThreadKey } from "@dawnstand/contract";
+import { useIsFocused } from "expo-router";
+import { useMemo, type ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { pollThread } from "@/src/api/messages";
+import { useForegroundPolling } from "@/src/hooks/use-foreground-polling";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import type { KnownMessages } from "@/src/hooks/use-thread-messages";
+import { useAppDispatch } from "@/src/store/hooks";
+import { MessageList } from "./MessageList";
+import { QuickReplyRow, type QuickReply } from "./QuickReplyRow";
+import { ReplyComposer } from "./ReplyComposer";
+
+type Props = KnownMessages & {
+  threadType: ThreadKey["thread_type"];
+  threadId: string;
+  /** Pinned above the messages, and hidden while the keyboard is open. */
+  summary?: ReactNode;
+  quickReplies?: readonly QuickReply[];
+};
+
+/** A complaint's live thread with its reply box. It fills the body of a `ScreenFrame`. */
+export function Conversation({
+  threadType,
+  threadId,
+  summary,
+  quickReplies,
+  ...knownMessages
+}: Props) {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const styles = useStyles();
+  const thread = useMemo(
+    () => ({ thread_type: threadType, thread_id: threadId }),
+    [threadId, threadType],
+  );
+
+  // ComplaintMonitor already reports the messages of subscriber complaints.
+  const needsPolling = isFocused && threadType === "order_complaint";
+  useForegroundPolling((signal) => dispatch(pollThread(thread, signal)), needsPolling);
+
+  return (
+    <View key={threadId} style={styles.container}>
+      {summary ? (
+        <ScrollView
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          style={[styles.summary, isKeyboardVisible && styles.hidden]}
+          contentContainerStyle={styles.summaryContent}
+        >
+          {summary}
+        </ScrollView>
+      ) : null}
+      <MessageList thread={thread} {...knownMessages} />
+      {quickReplies && <QuickReplyRow threadId={threadId} replies={quickReplies} />}
+      <ReplyComposer thread={thread} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ space }) => ({
+  container: { flex: 1 },
+  // With large text or a small screen, the summary scrolls instead of displacing the messages.
+  summary: { flexGrow: 0, flexShrink: 1 },
+  summaryContent: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm },
+  hidden: { display: "none" },
+}));

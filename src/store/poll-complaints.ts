@@ -1,0 +1,35 @@
+import type { SubscriberComplaintPage } from "@dawnstand/contract";
+import { api } from "@/src/api/base-api";
+import { sendRequest } from "@/src/api/send-request";
+import { updateCachedComplaints } from "@/src/api/subscriber-complaints";
+import { complaintChangesReceived, selectComplaintMarker } from "./live-complaints";
+import { selectToken } from "./session";
+import type { AppThunk } from "./types";
+
+/**
+ * Applies the changes since the last poll.
+ * It bypasses RTK Query, so that a poll without changes dispatches no action.
+ */
+export function pollComplaints(signal?: AbortSignal): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const token = selectToken(getState());
+    const since = selectComplaintMarker(getState());
+    // Without a marker, the request only obtains one from the plain list.
+    const params = since === null ? { limit: 1 } : { since };
+    const { data } = await dispatch(
+      sendRequest<SubscriberComplaintPage>({ url: "/subscriber-complaints", params, signal }),
+    );
+    if (!data || data.since === since || token !== selectToken(getState())) return;
+
+    const changes = since === null ? [] : data.items;
+    const arrivals = changes.filter((complaint) => complaint.state === "new");
+    dispatch(updateCachedComplaints(changes, data.counts));
+    dispatch(complaintChangesReceived({ since: data.since, latestArrivals: arrivals }));
+
+    // The refetch restores the server's order and supersedes a list request that began earlier.
+    const threadTags = changes.map(({ id }) => ({ type: "Message", id }) as const);
+    dispatch(api.util.invalidateTags(["SubscriberComplaint", ...threadTags]));
+    // A stop is flagged when its subscriber has complained.
+    if (arrivals.length > 0) dispatch(api.util.invalidateTags(["Route"]));
+  };
+}
