@@ -1,7 +1,66 @@
+import { router, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { ComplaintList } from "@/src/components/complaints/ComplaintList";
+import { RouteBanners } from "@/src/components/route/RouteBanners";
+import { RouteHeaderButtons } from "@/src/components/route/RouteHeaderButtons";
+import { RouteProgressSummary } from "@/src/components/route/RouteProgressSummary";
+import { StopList } from "@/src/components/route/StopList";
+import { TodaysRoute } from "@/src/components/route/TodaysRoute";
+import { ScreenControls } from "@/src/components/ScreenControls";
 import { ScreenFrame } from "@/src/components/ScreenFrame";
+import { SegmentPills } from "@/src/components/SegmentPills";
+import { useComplaintCounts } from "@/src/hooks/use-complaint-counts";
+import { useRouteSubtitle } from "@/src/hooks/use-route-subtitle";
+
+type Section = "route" | "complaints";
+
+const showSection = (section: Section) => router.setParams({ section });
 
 export default function SubscribersScreen() {
   const { t } = useTranslation();
-  return <ScreenFrame title={t("common.tabs.subscribers")} isTabRoot />;
+  const isRoute = useLocalSearchParams<{ section?: Section }>().section !== "complaints";
+  const { newCount, openCount } = useComplaintCounts();
+  const routeSubtitle = useRouteSubtitle();
+  const complaintsLabel =
+    openCount > 0
+      ? t("subscriberComplaints.sectionWithCount", { count: openCount })
+      : t("subscriberComplaints.section");
+
+  return (
+    <ScreenFrame
+      title={t("common.tabs.subscribers")}
+      subtitle={isRoute ? routeSubtitle : t("subscriberComplaints.newCount", { count: newCount })}
+      isTabRoot
+      actions={isRoute && <RouteHeaderButtons />}
+      testID="subscribers-screen"
+    >
+      <ScreenControls>
+        <SegmentPills
+          label={t("route.sections")}
+          options={[
+            { value: "route", label: t("route.section") },
+            { value: "complaints", label: complaintsLabel },
+          ]}
+          value={isRoute ? "route" : "complaints"}
+          onChange={showSection}
+          testID="subscribers-section"
+        />
+      </ScreenControls>
+      {isRoute ? (
+        <>
+          <RouteBanners />
+          <TodaysRoute>
+            {({ route, query }) => (
+              <>
+                <RouteProgressSummary stops={route.stops} />
+                <StopList route={route} query={query} />
+              </>
+            )}
+          </TodaysRoute>
+        </>
+      ) : (
+        <ComplaintList onShowRoute={() => showSection("route")} />
+      )}
+    </ScreenFrame>
+  );
 }

@@ -10,7 +10,6 @@ export const route = {
   copiesInBag_one: "{{count, number}} copy in the bag",
   copiesInBag_other: "{{count, number}} copies in the bag",
   finished: "Round finished",
-  nextStop: "Next stop",
   goToNextStop: "Next stop · {{seq}}",
   stop: {
     toggle: "Delivered: {{address}}, {{name}}",
@@ -22,6 +21,7 @@ export const route = {
     not_sent: "Not sent",
   },
   countsToward: "Counts toward {{name}}",
+  noPointOfSale: "No point of sale yet",
   needsPointOfSale: "Add a point of sale to mark deliveries",
   map: {
     title: "Route map",
@@ -29,7 +29,6 @@ export const route = {
     unmapped_other: "{{count, number}} stops have no location and are only in the list",
     emptyTitle: "No stops to show on the map",
   },
-  backToList: "Back to the list",
   packingList: {
     title: "Packing list",
     remaining: "Still to deliver",

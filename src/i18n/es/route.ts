@@ -12,8 +12,7 @@ export const route: typeof english = {
   copiesInBag_one: "{{count, number}} en la bolsa",
   copiesInBag_other: "{{count, number}} en la bolsa",
   finished: "Reparto terminado",
-  nextStop: "Siguiente parada",
-  goToNextStop: "Siguiente parada · {{seq}}",
+  goToNextStop: "Siguiente · {{seq}}",
   stop: {
     toggle: "Entregado: {{address}}, {{name}}",
     missed: "Faltó el {{day}}",
@@ -24,6 +23,7 @@ export const route: typeof english = {
     not_sent: "Sin enviar",
   },
   countsToward: "Cuenta para {{name}}",
+  noPointOfSale: "Aún sin punto de venta",
   needsPointOfSale: "Añade un punto de venta para marcar entregas",
   map: {
     title: "Mapa de la ruta",
@@ -31,7 +31,6 @@ export const route: typeof english = {
     unmapped_other: "{{count, number}} paradas no tienen ubicación y solo salen en la lista",
     emptyTitle: "No hay paradas que mostrar en el mapa",
   },
-  backToList: "Volver a la lista",
   packingList: {
     title: "Lista de carga",
     remaining: "Por entregar",

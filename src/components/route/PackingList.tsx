@@ -1,0 +1,83 @@
+import { buildPackingList, getRouteProgress, type PackingListLine } from "@dawnstand/contract";
+import { FlashList } from "@shopify/flash-list";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Panel } from "@/src/components/Panel";
+import { ProductLine } from "@/src/components/ProductLine";
+import { QueryOfflinePill } from "@/src/components/QueryOfflinePill";
+import { Typography } from "@/src/components/Typography";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { useRefreshControl } from "@/src/hooks/use-refresh-control";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import type { RouteViewProps } from "./TodaysRoute";
+
+export function PackingList({ route: { stops, products }, query }: RouteViewProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const refreshControl = useRefreshControl(query.refetch);
+  const { stopCount, deliveredCount, remainingCopyCount } = getRouteProgress(stops);
+  const remainingStopCount = stopCount - deliveredCount;
+
+  return (
+    <>
+      <QueryOfflinePill query={query} />
+      <FlashList
+        data={buildPackingList(stops, products)}
+        keyExtractor={(line) => line.product.id}
+        renderItem={({ item }) => <PackingRow line={item} />}
+        ListHeaderComponent={
+          <Panel variant="accent" style={styles.total}>
+            <Typography variant="overline" color="onAccent">
+              {t("route.packingList.remaining")}
+            </Typography>
+            <Typography variant="display" color="onAccent" testID="packing-total">
+              {t("common.copyCount", { count: remainingCopyCount })}
+            </Typography>
+            <Typography variant="caption" color="onAccent">
+              {remainingStopCount > 0
+                ? t("route.packingList.stopCount", { count: remainingStopCount })
+                : t("route.finished")}
+            </Typography>
+          </Panel>
+        }
+        refreshControl={refreshControl}
+        tabIndex={0}
+        contentContainerStyle={styles.content}
+      />
+    </>
+  );
+}
+
+function PackingRow({ line }: { line: PackingListLine }) {
+  const { t } = useTranslation();
+  const { formatCount } = useFormatters();
+  const styles = useStyles();
+  return (
+    <Panel isCompact style={styles.row} testID="packing-row">
+      <ProductLine
+        product={line.product}
+        trailing={
+          <View accessible style={styles.counts}>
+            <Typography
+              variant="title"
+              color={line.remainingCopyCount > 0 ? "ink" : "green"}
+              testID="packing-remaining"
+            >
+              {formatCount(line.remainingCopyCount)}
+            </Typography>
+            <Typography variant="caption">
+              {t("route.packingList.ofTotal", { count: line.totalCopyCount })}
+            </Typography>
+          </View>
+        }
+      />
+    </Panel>
+  );
+}
+
+const useStyles = createThemedStyles(({ space }) => ({
+  content: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  total: { gap: 0, marginBottom: space.md },
+  row: { marginBottom: space.sm },
+  counts: { alignItems: "flex-end" },
+}));

@@ -1,0 +1,79 @@
+import { findNextStopIndex, type RouteStop } from "@dawnstand/contract";
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { EmptyView } from "@/src/components/EmptyView";
+import { QueryOfflinePill } from "@/src/components/QueryOfflinePill";
+import { Typography } from "@/src/components/Typography";
+import type { RouteMapStop } from "@/src/context/maps";
+import { useServices } from "@/src/context/ServicesContext";
+import { useDeliveryHandler } from "@/src/hooks/use-delivery-handler";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import { NextStopButton } from "./NextStopButton";
+import { StopCard } from "./StopCard";
+import type { RouteViewProps } from "./TodaysRoute";
+
+/** Stops without coordinates are left out. */
+function createMapStops(stops: readonly RouteStop[], nextStopId?: string): RouteMapStop[] {
+  return stops.flatMap(({ id, seq, delivered, subscriber: { lat, lng } }) => {
+    if (lat === null || lng === null) return [];
+    const undeliveredState = id === nextStopId ? "next" : "pending";
+    return { id, lat, lng, label: String(seq), state: delivered ? "delivered" : undeliveredState };
+  });
+}
+
+export function RouteMapView({ route: { stops, products }, query }: RouteViewProps) {
+  const { t } = useTranslation();
+  const { RouteMap } = useServices();
+  const styles = useStyles();
+  const setDelivered = useDeliveryHandler();
+  const nextStop = stops[findNextStopIndex(stops)];
+  const nextStopId = nextStop?.id;
+  // The selection does not follow the next stop, so a second tap never marks another door.
+  const [selectedId, setSelectedId] = useState(nextStopId);
+  const selectedStop = stops.find((stop) => stop.id === selectedId);
+  const mapStops = useMemo(() => createMapStops(stops, nextStopId), [stops, nextStopId]);
+  const unmappedCount = stops.length - mapStops.length;
+  const unmappedText = t("route.map.unmapped", { count: unmappedCount });
+
+  if (mapStops.length === 0) {
+    return (
+      <EmptyView icon="map-outline" title={t("route.map.emptyTitle")} message={unmappedText} />
+    );
+  }
+  return (
+    <>
+      <QueryOfflinePill query={query} />
+      <View style={styles.body}>
+        {unmappedCount > 0 && (
+          <Typography variant="caption" testID="route-unmapped">
+            {unmappedText}
+          </Typography>
+        )}
+        <View style={styles.map}>
+          <RouteMap stops={mapStops} selectedId={selectedId} onStopPress={setSelectedId} />
+          {nextStop && nextStop !== selectedStop && (
+            <View style={styles.overlay}>
+              <NextStopButton seq={nextStop.seq} onPress={() => setSelectedId(nextStop.id)} />
+            </View>
+          )}
+        </View>
+        {selectedStop && (
+          <StopCard
+            stop={selectedStop}
+            products={products}
+            isNext={selectedStop === nextStop}
+            onDeliveryChange={setDelivered}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ corner, space }) => ({
+  body: { flex: 1, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
+  map: { flex: 1, overflow: "hidden", borderRadius: corner.lg },
+  // Clear of the map's logo and attribution.
+  overlay: { position: "absolute", left: 0, right: 0, bottom: space.xl, pointerEvents: "box-none" },
+}));

@@ -1,0 +1,97 @@
+import type { Product } from "@dawnstand/contract";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Icon } from "@/src/components/Icon";
+import { Panel } from "@/src/components/Panel";
+import { Touchable } from "@/src/components/Touchable";
+import { Typography } from "@/src/components/Typography";
+import type { DeliveryHandler } from "@/src/hooks/use-delivery-handler";
+import { useSubscriberCall } from "@/src/hooks/use-subscriber-call";
+import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
+import type { LiveStop } from "@/src/store/outbox/route-overlay";
+import { DeliveryToggle } from "./DeliveryToggle";
+import { StopDetails } from "./StopDetails";
+
+type ContentProps = {
+  stop: LiveStop;
+  products: readonly Product[];
+  onDeliveryChange: DeliveryHandler;
+};
+type Props = ContentProps & { isNext: boolean };
+
+/** The outline is outside the memoised content, so moving it redraws no stop. */
+export function StopCard({ isNext, ...contentProps }: Props) {
+  const styles = useStyles();
+  return (
+    <Panel isCompact style={styles.card} testID="stop-row">
+      <StopContent {...contentProps} />
+      {isNext && <View style={styles.outline} testID="stop-next" />}
+    </Panel>
+  );
+}
+
+const StopContent = memo(function StopContent({ stop, products, onDeliveryChange }: ContentProps) {
+  const { t } = useTranslation();
+  const { maxFixedFontScale } = useTheme();
+  const styles = useStyles();
+  const { canCall, startCall } = useSubscriberCall(stop.subscriber);
+
+  return (
+    <>
+      {/* The call button is on the side opposite the toggle, so a missed tap never dials. */}
+      <View style={styles.leading}>
+        <View style={styles.sequence}>
+          <Typography
+            variant="label"
+            color={stop.delivered ? "softInk" : "accent"}
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFixedFontScale}
+          >
+            {stop.seq}
+          </Typography>
+        </View>
+        <Touchable
+          aria-label={t("subscriberComplaints.callSubscriber", { name: stop.subscriber.name })}
+          disabled={!canCall}
+          onPress={startCall}
+          style={[styles.call, !canCall && styles.disabled]}
+          testID="stop-call"
+        >
+          <Icon name="call-outline" color="softInk" />
+        </Touchable>
+      </View>
+      <StopDetails stop={stop} products={products} />
+      <DeliveryToggle stop={stop} onChange={onDeliveryChange} />
+    </>
+  );
+});
+
+const useStyles = createThemedStyles(({ color, corner, opacity, size, space }) => ({
+  card: { flexDirection: "row", gap: 0, padding: 0, marginBottom: space.sm },
+  outline: {
+    position: "absolute",
+    inset: 0,
+    pointerEvents: "none",
+    borderRadius: corner.md,
+    borderWidth: size.thickBorder,
+    borderColor: color.accent,
+  },
+  leading: {
+    width: size.toggle,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingTop: space.sm,
+  },
+  sequence: {
+    minWidth: size.disc,
+    height: size.disc,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: space.xs,
+    borderRadius: corner.pill,
+    backgroundColor: color.well,
+  },
+  call: { width: size.touch, height: size.touch, alignItems: "center", justifyContent: "center" },
+  disabled: { opacity: opacity.disabled },
+}));

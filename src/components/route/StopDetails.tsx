@@ -1,0 +1,75 @@
+import {
+  countCopiesByProduct,
+  countDaysBetween,
+  type CalendarDate,
+  type Product,
+  type RouteStop,
+} from "@dawnstand/contract";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Icon } from "@/src/components/Icon";
+import { ToneTag } from "@/src/components/ToneTag";
+import { Typography } from "@/src/components/Typography";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+
+const DAYS_PER_WEEK = 7;
+
+type Props = { stop: RouteStop; products: readonly Product[] };
+
+export function StopDetails({ stop, products }: Props) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const styles = useStyles();
+  const { delivered, subscriber, recent_complaint_date: complaintDate } = stop;
+  const textColor = delivered ? "softInk" : "ink";
+
+  const productLabels = [...countCopiesByProduct([stop])].map(([productId, count]) => {
+    const title = products.find((product) => product.id === productId)?.title ?? "";
+    return count === 1 ? title : t("route.stop.productCopies", { count, title });
+  });
+
+  function describeMissedDay(date: CalendarDate): string {
+    const ageInDays = countDaysBetween(date, stop.date);
+    if (ageInDays === 0) return t("route.stop.missedToday");
+    // A weekday alone identifies a date only within the past week.
+    const style = ageInDays > 0 && ageInDays < DAYS_PER_WEEK ? "weekday" : "short";
+    return t("route.stop.missed", { day: formatDate(date, style) });
+  }
+
+  return (
+    <View accessible style={styles.details}>
+      <Typography variant="strong" color={textColor}>
+        {subscriber.address}
+      </Typography>
+      <View style={styles.nameLine}>
+        <Typography variant="caption" numberOfLines={1} style={styles.name}>
+          {subscriber.name}
+        </Typography>
+        {complaintDate && (
+          <ToneTag tone="red" label={describeMissedDay(complaintDate)} testID="stop-flag" />
+        )}
+      </View>
+      <Typography variant="caption" color={textColor}>
+        {productLabels.join(", ")}
+      </Typography>
+      {subscriber.note ? (
+        <View style={styles.noteLine}>
+          <Icon name="key-outline" size="small" color={delivered ? "softInk" : "amber"} />
+          <Typography variant="label" color={delivered ? "softInk" : "amber"} style={styles.note}>
+            {subscriber.note}
+          </Typography>
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ space }) => ({
+  details: { flex: 1, justifyContent: "center", paddingVertical: space.sm },
+  nameLine: { flexDirection: "row", alignItems: "center", gap: space.xs },
+  // As tall as the flag, so that a complaint arriving mid-round does not move the rows below.
+  name: { flexShrink: 1, paddingVertical: space.xxs },
+  noteLine: { flexDirection: "row", gap: space.xs, marginTop: space.xs },
+  note: { flex: 1 },
+}));

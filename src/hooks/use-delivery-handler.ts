@@ -1,0 +1,32 @@
+import type { RouteStop } from "@dawnstand/contract";
+import { router } from "expo-router";
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { useOutboxWrites } from "./use-outbox";
+import { useSelectedPointOfSale } from "./use-selected-point-of-sale";
+import { useToast } from "./use-toast";
+
+export type DeliveryHandler = (stop: RouteStop, delivered: boolean) => void;
+
+/** Returns a stable handler that counts a stop toward the selected point of sale. */
+export function useDeliveryHandler(): DeliveryHandler {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { setDelivered } = useOutboxWrites();
+  const posId = useSelectedPointOfSale().pointOfSale?.id;
+
+  return useCallback(
+    (stop, delivered) => {
+      if (posId) {
+        void setDelivered({ stop, delivered, posId });
+        return;
+      }
+      showToast({
+        tone: "amber",
+        message: t("route.needsPointOfSale"),
+        onPress: () => router.navigate("/points-of-sale"),
+      });
+    },
+    [posId, setDelivered, showToast, t],
+  );
+}
