@@ -65,6 +65,12 @@ export const orderSummarySchema = z.object({
   line_count: z.int(),
   /** Copies ordered, over all lines. */
   item_count: z.int(),
+  /** Copies that a delivered order lacks; 0 in every other state. */
+  short_count: z.int(),
+  /** Lines that carry a note. */
+  note_count: z.int(),
+  /** The titles on the first three lines. */
+  first_titles: z.array(z.string()),
 });
 export type OrderSummary = z.infer<typeof orderSummarySchema>;
 

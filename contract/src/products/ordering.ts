@@ -14,5 +14,6 @@ export function compareNewestFirst(a: Product, b: Product): number {
 /** Orders released editions from the latest to the oldest, then future ones from the nearest. */
 export function compareLatestReleasedFirst(a: Product, b: Product, today: CalendarDate): number {
   const areBothReleased = a.edition_date <= today && b.edition_date <= today;
-  return areBothReleased ? compareNewestFirst(a, b) : compareNewestFirst(b, a);
+  if (areBothReleased || a.edition_date === b.edition_date) return compareNewestFirst(a, b);
+  return a.edition_date < b.edition_date ? -1 : 1;
 }

@@ -1,4 +1,6 @@
 import { Module } from "@nestjs/common";
+import { OrderComplaintsController } from "./order-complaints.controller.ts";
+import { OrderComplaintsService } from "./order-complaints.service.ts";
 
-@Module({})
+@Module({ controllers: [OrderComplaintsController], providers: [OrderComplaintsService] })
 export class OrderComplaintsModule {}

@@ -1,4 +1,6 @@
 import { Module } from "@nestjs/common";
+import { OrdersController } from "./orders.controller.ts";
+import { OrdersService } from "./orders.service.ts";
 
-@Module({})
+@Module({ controllers: [OrdersController], providers: [OrdersService] })
 export class OrdersModule {}

@@ -1,4 +1,6 @@
 import { Module } from "@nestjs/common";
+import { ProductsController } from "./products.controller.ts";
+import { ProductsService } from "./products.service.ts";
 
-@Module({})
+@Module({ controllers: [ProductsController], providers: [ProductsService] })
 export class ProductsModule {}

@@ -38,6 +38,8 @@ export class CreateOrders1700000000003 implements MigrationInterface {
           FOREIGN KEY (vendor_id, pos_id) REFERENCES points_of_sale (vendor_id, id)
       );
       CREATE INDEX orders_by_creation ON orders (vendor_id, created_at, number);
+      CREATE INDEX orders_by_state ON orders (vendor_id, state, created_at, number);
+      CREATE INDEX orders_by_type ON orders (vendor_id, type, created_at, number);
       CREATE INDEX orders_by_delivery ON orders (vendor_id, delivered_at) WHERE state = 'delivered';
 
       CREATE TRIGGER check_state_moves_forward BEFORE UPDATE OF state ON orders
@@ -89,6 +91,7 @@ export class CreateOrders1700000000003 implements MigrationInterface {
         seq bigint GENERATED ALWAYS AS IDENTITY
       );
       CREATE INDEX order_lines_by_order ON order_lines (order_id, product_id);
+      CREATE INDEX order_lines_by_seq ON order_lines (order_id, seq);
 
       CREATE FUNCTION check_order_line_product() RETURNS trigger LANGUAGE plpgsql AS $$
       BEGIN
@@ -110,11 +113,23 @@ export class CreateOrders1700000000003 implements MigrationInterface {
         text text NOT NULL,
         state text NOT NULL DEFAULT 'open'
           CONSTRAINT state_is_known CHECK (state IN ('open', 'in_review', 'resolved', 'rejected')),
-        created_at timestamptz(3) NOT NULL DEFAULT now()
+        created_at timestamptz(3) NOT NULL DEFAULT now(),
+        -- Copied from the order by a trigger, so that a vendor's list is one index range.
+        vendor_id uuid
       );
       CREATE INDEX order_complaints_by_order ON order_complaints (order_id);
+      CREATE INDEX order_complaints_by_creation ON order_complaints (vendor_id, created_at, id);
       CREATE UNIQUE INDEX one_open_complaint_per_order ON order_complaints (order_id)
         WHERE state IN ('open', 'in_review');
+
+      CREATE FUNCTION stamp_order_complaint_vendor() RETURNS trigger LANGUAGE plpgsql AS $$
+      BEGIN
+        NEW.vendor_id := (SELECT vendor_id FROM orders WHERE id = NEW.order_id);
+        RETURN NEW;
+      END $$;
+
+      CREATE TRIGGER stamp_order_complaint_vendor BEFORE INSERT OR UPDATE OF order_id, vendor_id
+        ON order_complaints FOR EACH ROW EXECUTE FUNCTION stamp_order_complaint_vendor();
 
       CREATE TRIGGER check_state_moves_forward BEFORE UPDATE OF state ON order_complaints
         FOR EACH ROW WHEN (OLD.state <> NEW.state)
@@ -126,7 +141,7 @@ export class CreateOrders1700000000003 implements MigrationInterface {
     await queryRunner.query(`
       DROP TABLE order_complaints, order_lines, order_events, orders;
       DROP FUNCTION check_order_line_product, record_order_event, stamp_order_times,
-        generate_order_number;
+        generate_order_number, stamp_order_complaint_vendor;
       DROP SEQUENCE order_numbers;
     `);
   }

@@ -1,0 +1,119 @@
+import { randomUUID } from "node:crypto";
+import {
+  checkOrderAction,
+  type MergedOrderLine,
+  type Order,
+  type OrderAction,
+  type OrderInput,
+  type OrderQuery,
+  type OrderSummary,
+  type Page,
+} from "@dawnstand/contract";
+import { Injectable } from "@nestjs/common";
+import { EntityManager } from "typeorm";
+import { OrderLineEntity } from "../database/entities/order-line.entity.ts";
+import { OrderEntity } from "../database/entities/order.entity.ts";
+import { WriteTransactions } from "../database/index.ts";
+import { enforceRule, type VendorScope } from "../http/index.ts";
+import { readOrder, readOrderPage } from "./order-queries.ts";
+import { validateOrder } from "./validate-order.ts";
+
+/**
+ * Locks the order and checks that its state allows `action`. If the back office is changing the
+ * state, this waits for its commit and checks the new state.
+ */
+async function lockOrder(
+  manager: EntityManager,
+  scope: VendorScope,
+  id: string,
+  action: OrderAction,
+): Promise<OrderEntity> {
+  const order = await manager.findOneOrFail(OrderEntity, {
+    where: { id, vendor_id: scope.vendorId },
+    lock: { mode: "for_no_key_update" },
+  });
+  enforceRule(checkOrderAction(order.state, action), "state");
+  return order;
+}
+
+async function insertLines(
+  manager: EntityManager,
+  orderId: string,
+  lines: MergedOrderLine[],
+): Promise<void> {
+  await manager.insert(
+    OrderLineEntity,
+    lines.map(({ product_id, qty, note }) => ({ order_id: orderId, product_id, qty, note })),
+  );
+}
+
+function mapOrderInput(input: OrderInput): Pick<OrderEntity, "pos_id" | "type" | "state"> {
+  return { pos_id: input.pos_id, type: input.type, state: input.submit ? "submitted" : "draft" };
+}
+
+@Injectable()
+export class OrdersService {
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly writes: WriteTransactions,
+  ) {}
+
+  listOrders(scope: VendorScope, query: OrderQuery): Promise<Page<OrderSummary>> {
+    return readOrderPage(this.manager, scope, query);
+  }
+
+  getOrder(scope: VendorScope, id: string): Promise<Order> {
+    // One snapshot, so that the state, the lines and the events agree.
+    return this.manager.transaction("REPEATABLE READ", (manager) => readOrder(manager, scope, id));
+  }
+
+  createOrder(scope: VendorScope, input: OrderInput): Promise<Order> {
+    return this.writes.run(scope, async (manager) => {
+      const lines = await validateOrder(manager, scope, input);
+      const id = randomUUID();
+      await manager.insert(OrderEntity, { id, vendor_id: scope.vendorId, ...mapOrderInput(input) });
+      await insertLines(manager, id, lines);
+      return readOrder(manager, scope, id);
+    });
+  }
+
+  updateOrder(scope: VendorScope, id: string, input: OrderInput): Promise<Order> {
+    return this.writes.run(scope, async (manager) => {
+      await lockOrder(manager, scope, id, "edit");
+      const lines = await validateOrder(manager, scope, input);
+      await manager.delete(OrderLineEntity, { order_id: id });
+      await manager.update(OrderEntity, id, mapOrderInput(input));
+      await insertLines(manager, id, lines);
+      return readOrder(manager, scope, id);
+    });
+  }
+
+  deleteOrder(scope: VendorScope, id: string): Promise<void> {
+    return this.writes.run(scope, async (manager) => {
+      await lockOrder(manager, scope, id, "delete");
+      await manager.delete(OrderEntity, id);
+    });
+  }
+
+  submitOrder(scope: VendorScope, id: string): Promise<Order> {
+    return this.writes.run(scope, async (manager) => {
+      const { pos_id, type } = await lockOrder(manager, scope, id, "submit");
+      const lines = await manager.find(OrderLineEntity, {
+        where: { order_id: id },
+        order: { seq: "ASC" },
+      });
+      // The date and the catalog may have changed since the draft was saved.
+      await validateOrder(manager, scope, { pos_id, type, lines });
+      await manager.update(OrderEntity, id, { state: "submitted" });
+      return readOrder(manager, scope, id);
+    });
+  }
+
+  cancelOrder(scope: VendorScope, id: string): Promise<Order> {
+    return this.writes.run(scope, async (manager) => {
+      await lockOrder(manager, scope, id, "cancel");
+      await manager.update(OrderEntity, id, { state: "cancelled" });
+      return readOrder(manager, scope, id);
+    });
+  }
+}

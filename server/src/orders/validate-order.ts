@@ -1,0 +1,46 @@
+import {
+  checkOrderLine,
+  checkOrderLineCount,
+  type FieldErrors,
+  type MergedOrderLine,
+  mergeOrderLines,
+  type OrderInput,
+  orderLineInputSchema,
+} from "@dawnstand/contract";
+import type { EntityManager } from "typeorm";
+import { PointOfSaleEntity } from "../database/entities/point-of-sale.entity.ts";
+import { enforceRule, NotFoundError, RuleError, type VendorScope } from "../http/index.ts";
+import { loadProductsById } from "../products/product-rows.ts";
+
+/**
+ * Applies every order rule against the current catalog and returns the merged lines.
+ * The 422 reports each invalid line under its index in `order.lines`.
+ */
+export async function validateOrder(
+  manager: EntityManager,
+  scope: VendorScope,
+  order: Omit<OrderInput, "submit">,
+): Promise<MergedOrderLine[]> {
+  await manager.findOneByOrFail(PointOfSaleEntity, { id: order.pos_id, vendor_id: scope.vendorId });
+
+  const lines = mergeOrderLines(order.lines);
+  enforceRule(checkOrderLineCount(lines.length), "lines");
+
+  const productIds = lines.map((line) => line.product_id);
+  const productsById = await loadProductsById(manager, scope, productIds);
+  const errors: FieldErrors = {};
+  for (const line of lines) {
+    const product = productsById.get(line.product_id);
+    if (!product) throw new NotFoundError();
+
+    const linePath = `lines.${line.inputIndex}`;
+    const productError = checkOrderLine(product, order.type, scope);
+    if (productError) errors[`${linePath}.product_id`] = productError;
+    // Merging can take a quantity or a note past its limit.
+    for (const issue of orderLineInputSchema.safeParse(line).error?.issues ?? []) {
+      errors[`${linePath}.${issue.path.join(".")}`] = issue.message;
+    }
+  }
+  if (Object.keys(errors).length > 0) throw new RuleError("invalid_input", errors);
+  return lines;
+}
