@@ -1,0 +1,163 @@
+import { getDisplayedKind, normalizeSearchText, searchProducts } from "@dawnstand/contract";
+import { describe, expect, test } from "vitest";
+import { getTestDate } from "../support/back-office.ts";
+import { readAllPages } from "../support/read-all-pages.ts";
+import { setUpTestServer } from "../support/test-server.ts";
+
+const server = await setUpTestServer();
+const { backOffice } = server;
+
+async function createCatalog(rows) {
+  const { vendor, client } = await server.signInNewVendor();
+  const products = [];
+  for (const row of rows) {
+    products.push(await backOffice.addProduct(vendor, { description: "", ...row }));
+  }
+  const searchTitles = async (q, parameters = {}) =>
+    (await readAllPages(client, "/products", { q, ...parameters })).map(({ title }) => title);
+  return { client, products, searchTitles };
+}
+
+describe("text matching", async () => {
+  const { searchTitles } = await createCatalog([
+    { title: "La Nación" },
+    { title: "Livre d'or" },
+    { title: "L’Équipe" },
+    { title: "Dziennik Łódzki" },
+    { title: "100% Football" },
+    { title: "1000 Puzzles" },
+    { title: "Top_Ten" },
+    { title: "Top Ten" },
+    { title: "AC\\DC Special" },
+    { title: "Garden Life", description: "Roses and pruning" },
+    { title: "War Diaries", description: "The years 1939-1945" },
+  ]);
+
+  test.each([
+    ["nacion", ["La Nación"]],
+    ["NACIÓN", ["La Nación"]],
+    ["d’or", ["Livre d'or"]],
+    ["l'equipe", ["L’Équipe"]],
+    ["lodzki", ["Dziennik Łódzki"]],
+    ["100%", ["100% Football"]],
+    ["%", ["100% Football"]],
+    ["top_ten", ["Top_Ten"]],
+    ["\\", ["AC\\DC Special"]],
+    ["life  garden", ["Garden Life"]],
+    ["roses garden", ["Garden Life"]],
+    ["zz", ["1000 Puzzles"]],
+    ["1939-1945", ["War Diaries"]],
+    ["garden football", []],
+  ])("%s finds %j", async (query, expectedTitles) => {
+    expect(await searchTitles(query)).toEqual(expectedTitles);
+  });
+});
+
+test("a product has exactly the published columns", async () => {
+  const { client, products } = await createCatalog([{ title: "Garden Life", price: "2.50" }]);
+  expect((await client.get("/products")).body).toEqual({
+    items: [
+      {
+        id: products[0].id,
+        distributor_id: products[0].distributor_id,
+        barcode: "9771234567003",
+        title: "Garden Life",
+        description: "",
+        edition: 1,
+        edition_date: getTestDate(),
+        price: "2.50",
+        cover_url: null,
+        kind: "current",
+        orderable: true,
+      },
+    ],
+    next: null,
+  });
+});
+
+test("title matches come first, then the newest, across pages", async () => {
+  const { searchTitles } = await createCatalog([
+    { title: "Old Home", description: "garden", edition_date: getTestDate(-2) },
+    { title: "Old Garden", edition_date: getTestDate(-9) },
+    { title: "New Home", description: "garden", edition_date: getTestDate() },
+    { title: "New Garden", edition_date: getTestDate(-5) },
+  ]);
+  expect(await searchTitles("garden", { limit: 1 })).toEqual([
+    "New Garden",
+    "Old Garden",
+    "New Home",
+    "Old Home",
+  ]);
+});
+
+test("the kind filter treats a future edition whose date has come as current", async () => {
+  const { searchTitles } = await createCatalog([
+    { title: "Released", kind: "future", edition_date: getTestDate() },
+    { title: "Upcoming", kind: "future", edition_date: getTestDate(1) },
+  ]);
+  expect(await searchTitles("", { kind: "current" })).toEqual(["Released"]);
+  expect(await searchTitles("", { kind: "future" })).toEqual(["Upcoming"]);
+});
+
+test("search follows a title that the back office changes", async () => {
+  const { products, searchTitles } = await createCatalog([{ title: "Garden Life" }]);
+  await backOffice.update("products", products[0].id, { title: "Balcony Life" });
+  expect(await searchTitles("garden")).toEqual([]);
+  expect(await searchTitles("balcony")).toEqual(["Balcony Life"]);
+});
+
+test("another distributor's edition of the same title is not found", async () => {
+  await createCatalog([{ title: "Garden Life" }]);
+  const { searchTitles } = await createCatalog([{ title: "Garden Life" }]);
+  expect(await searchTitles("garden")).toHaveLength(1);
+});
+
+test("a query over 100 characters is refused", async () => {
+  const { client } = await createCatalog([]);
+  await server.expectRefusal(() => client.get(`/products?q=${"a".repeat(101)}`), {
+    errors: { q: "max_100_characters" },
+  });
+});
+
+test("the database normalizes text as the contract does", async () => {
+  const text = "ÁÉÑÜ çãő ŁÓDŹ Straße ÆŒØ İı Привет Й ‘’ʼ´` ﬁ №5 a\u00a0b\u00adc\u200bd 100%_";
+  const [row] = await backOffice.query("SELECT normalize_search_text($1) AS text", [text]);
+  expect(row.text).toBe(normalizeSearchText(text));
+});
+
+// The server changes its strategy with the number of matching titles, descriptions and editions.
+describe("on a large catalog, the server agrees with searchProducts", async () => {
+  const { vendor, client } = await server.signInNewVendor();
+  const products = await backOffice.insertMany(
+    "products",
+    Array.from({ length: 2400 }, (_, index) => ({
+      distributor_id: vendor.distributor_id,
+      title: index < 2000 ? `Daily Courier ${index % 10}` : `Courier Monthly ${index % 100}`,
+      description: index % 3 === 0 ? `Monthly crossword ${index}` : "Sports section",
+      edition: index,
+      edition_date: getTestDate(5 - (index % 97)),
+      price: "1.00",
+      kind: index % 7 === 0 ? "replacement" : "future",
+    })),
+  );
+
+  test.each([
+    { q: "daily" },
+    { q: "courier" },
+    { q: "monthly" },
+    { q: "crossword" },
+    { q: "sports" },
+    { q: "courier 17" },
+    { q: "ly" },
+    { q: "crossword", kind: "future" },
+    { q: "daily", kind: "replacement" },
+  ])("for %j", async (parameters) => {
+    const today = getTestDate();
+    const expectedIds = searchProducts(products, parameters.q, today, (product) => product)
+      .filter((product) => !parameters.kind || getDisplayedKind(product, today) === parameters.kind)
+      .map(({ id }) => id);
+    const items = await readAllPages(client, "/products", { ...parameters, limit: 200 });
+    expect(expectedIds).not.toHaveLength(0);
+    expect(items.map(({ id }) => id)).toEqual(expectedIds);
+  });
+});
