@@ -3,6 +3,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SyncAlerts } from "@/src/components/outbox/SyncAlerts";
 import { AppearanceProvider } from "@/src/components/shell/AppearanceProvider";
 import { LocalizationProvider } from "@/src/components/shell/LocalizationProvider";
 import { ToastProvider } from "@/src/components/ToastProvider";
@@ -42,6 +43,7 @@ export default function RootLayout() {
                   <Stack.Screen name="(auth)" />
                 </Stack.Protected>
               </Stack>
+              <SyncAlerts />
             </ToastProvider>
           </LocalizationProvider>
         </AppearanceProvider>

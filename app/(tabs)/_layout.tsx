@@ -1,4 +1,6 @@
 import { Tabs } from "expo-router/js-tabs";
+import { ComplaintMonitor } from "@/src/components/complaints/ComplaintMonitor";
+import { Prefetcher } from "@/src/components/outbox/Prefetcher";
 import { LanguageSync } from "@/src/components/settings/LanguageSync";
 import { TabBar } from "@/src/components/shell/TabBar";
 import { TABS } from "@/src/components/shell/tabs";
@@ -12,6 +14,8 @@ export default function TabsLayout() {
           <Tabs.Screen key={tab.name} name={`(${tab.name})`} />
         ))}
       </Tabs>
+      <ComplaintMonitor />
+      <Prefetcher />
       <LanguageSync />
       <PasskeyOffer />
     </>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { parseFailure } from "@/src/api/request-failure";
-import type { QueryState } from "./query-state";
+import { useRefetchOnReturn } from "@/src/hooks/use-refetch-on-return";
+import { refetchQuery, type QueryState } from "./query-state";
 import { QueryFallback } from "./QueryFallback";
 import { QueryOfflinePill } from "./QueryOfflinePill";
 import { ScrollBody } from "./ScrollBody";
@@ -14,6 +15,7 @@ type Props<Data> = {
 };
 
 export function QueryDetail<Data>({ query, children, isScrollable = true, testID }: Props<Data>) {
+  useRefetchOnReturn(() => refetchQuery(query));
   const data = query.currentData;
   // A 404 means that the cached record was deleted, not that the phone is offline.
   const isDeleted = Boolean(query.error) && parseFailure(query.error).code === "not_found";

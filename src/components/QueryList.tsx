@@ -2,12 +2,13 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import type { ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useRefetchOnReturn } from "@/src/hooks/use-refetch-on-return";
 import { useRefreshControl } from "@/src/hooks/use-refresh-control";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { EmptyView, type EmptyViewProps } from "./EmptyView";
 import { FieldAwareScrollView } from "./FieldAwareScrollView";
 import { PillButton } from "./PillButton";
-import type { PagedQueryState } from "./query-state";
+import { refetchQuery, type PagedQueryState } from "./query-state";
 import { QueryFallback } from "./QueryFallback";
 import { QueryOfflinePill } from "./QueryOfflinePill";
 
@@ -20,9 +21,7 @@ type Props<Item> = Omit<FlashListProps<Item>, "data" | "onRefresh"> & {
   footer?: ReactNode;
   /** Scrolls a row's focused text field clear of the keyboard. */
   hasFields?: boolean;
-  /** False when the screen places the offline pill itself. */
-  hasOfflinePill?: boolean;
-  /** Replaces `query.refetch` as the pull-to-refresh action. */
+  /** Replaces `query.refetch`, on a pull and on a return to the screen. */
   onRefresh?: () => unknown;
   ref?: Ref<FlashListRef<Item>>;
 };
@@ -42,12 +41,14 @@ export function QueryList<Item>(props: Props<Item>) {
     header,
     footer,
     hasFields,
-    hasOfflinePill = true,
+
     onRefresh,
     ...listProps
   } = props;
   const styles = useStyles();
-  const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
+  const refreshList = onRefresh ?? (() => refetchQuery(query));
+  const refreshControl = useRefreshControl(refreshList);
+  useRefetchOnReturn(refreshList);
   const hasData = query.currentData !== undefined || items.length > 0;
 
   function fetchNextPage() {
@@ -56,7 +57,7 @@ export function QueryList<Item>(props: Props<Item>) {
 
   return (
     <>
-      {hasData && hasOfflinePill && <QueryOfflinePill query={query} />}
+      {hasData && <QueryOfflinePill query={query} />}
       <FlashList
         data={items}
         keyExtractor={getItemKey}

@@ -4,6 +4,7 @@ export interface QueryState<Data = unknown> {
   currentData?: Data;
   error?: unknown;
   isFetching: boolean;
+  isUninitialized?: boolean;
   fulfilledTimeStamp?: number;
   refetch: () => unknown;
 }
@@ -11,4 +12,9 @@ export interface QueryState<Data = unknown> {
 export interface PagedQueryState extends QueryState {
   hasNextPage?: boolean;
   fetchNextPage?: () => unknown;
+}
+
+/** RTK Query's `refetch` throws for a skipped query. */
+export function refetchQuery(query: QueryState): unknown {
+  return query.isUninitialized ? undefined : query.refetch();
 }

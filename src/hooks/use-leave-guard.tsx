@@ -8,7 +8,7 @@ import { ConfirmSheet } from "@/src/components/ConfirmSheet";
  * Asks before the screen is removed while `isDirty`. Render `leaveSheet`, and call `allowLeave`
  * before navigating away after a save, since `isDirty` only changes on the next render.
  */
-export function useLeaveGuard(isDirty: boolean) {
+export function useLeaveGuard(isDirty: boolean, onDiscard?: () => void) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLeaveAllowed = useRef(false);
@@ -25,6 +25,7 @@ export function useLeaveGuard(isDirty: boolean) {
 
   function discardChanges() {
     setBlockedAction(null);
+    onDiscard?.();
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 

@@ -115,6 +115,8 @@ export function createFormatters(options: FormatterOptions) {
     formatCount: (count: number) => countFormat.format(count),
     formatPercent: (ratio: number) => percentFormat.format(ratio),
     formatDate,
+    formatDateRange: (from: CalendarDate, to: CalendarDate) =>
+      `${formatDate(from)} – ${formatDate(to)}`,
     formatMonth: (month: string) =>
       capitalizeText(dayjs(`${month}-01`).locale(language).format(MONTH_PATTERNS[language])),
     formatWeekday,

@@ -5,6 +5,7 @@ import { CountBadge } from "@/src/components/CountBadge";
 import { Icon } from "@/src/components/Icon";
 import { Touchable } from "@/src/components/Touchable";
 import { Typography } from "@/src/components/Typography";
+import { useComplaintCounts } from "@/src/hooks/use-complaint-counts";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { TABS } from "./tabs";
 
@@ -13,7 +14,7 @@ type TabRoute = BottomTabBarProps["state"]["routes"][number];
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const newCount = 0;
+  const { newCount } = useComplaintCounts();
 
   function selectTab(route: TabRoute, isSelected: boolean) {
     // The selected tab's stack handles tabPress by popping to its first screen.
