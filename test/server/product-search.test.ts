@@ -112,6 +112,16 @@ test("another distributor's edition of the same title is not found", async () =>
   expect(await searchTitles("garden")).toHaveLength(1);
 });
 
+test("ids selects only the vendor's own products", async () => {
+  const other = await createCatalog([{ title: "Other" }]);
+  const { products, searchTitles } = await createCatalog([
+    { title: "Listed" },
+    { title: "Unlisted" },
+  ]);
+  const ids = [products[0].id, other.products[0].id].join(",");
+  expect(await searchTitles("", { ids })).toEqual(["Listed"]);
+});
+
 test("a query over 100 characters is refused", async () => {
   const { client } = await createCatalog([]);
   await server.expectRefusal(() => client.get(`/products?q=${"a".repeat(101)}`), {

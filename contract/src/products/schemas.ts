@@ -24,9 +24,17 @@ export const productSchema = z.object({
 });
 export type Product = z.infer<typeof productSchema>;
 
+/** A query parameter of comma-separated product ids. */
+export const productIdListSchema = z
+  .string()
+  .transform((list) => list.split(","))
+  .pipe(z.array(idSchema).max(LIMITS.pageSize, "page_size_1_to_200"));
+
 export const productQuerySchema = pageQuerySchema.extend({
   q: textSchema.max(LIMITS.searchLength, "max_100_characters").optional(),
   barcode: textSchema.max(LIMITS.searchLength, "invalid_barcode").optional(),
   kind: productKindSchema.optional(),
+  /** Selects these products in one page and overrides every other parameter. */
+  ids: productIdListSchema.optional(),
 });
 export type ProductQuery = z.infer<typeof productQuerySchema>;

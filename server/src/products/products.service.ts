@@ -3,14 +3,20 @@ import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { RuleError, type VendorScope } from "../http/index.ts";
 import { searchByBarcode } from "./barcode-search.ts";
+import { loadProductsById } from "./product-rows.ts";
 import { searchByText } from "./text-search.ts";
 
 @Injectable()
 export class ProductsService {
   constructor(private readonly manager: EntityManager) {}
 
-  /** `query.barcode` takes precedence over `query.q`. With neither, lists the whole catalog. */
+  /** Uses the first of `ids`, `barcode` and `q` that is set. With none, lists the whole catalog. */
   async searchProducts(scope: VendorScope, query: ProductQuery): Promise<Page<Product>> {
+    if (query.ids) {
+      const productsById = await loadProductsById(this.manager, scope, query.ids);
+      return { items: [...productsById.values()], next: null };
+    }
+
     if (query.barcode) {
       const barcode = parseBarcode(query.barcode);
       if (!barcode) throw new RuleError("invalid_input", { barcode: "invalid_barcode" });

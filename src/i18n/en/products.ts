@@ -1,3 +1,26 @@
 export const products = {
-  errors: {},
+  title: "Find products",
+  placeholder: "Title, topic or barcode",
+  scan: "Scan a barcode",
+  recentSearches: "Recent searches",
+  clearRecent: "Clear",
+  onSaleNow: "On sale now",
+  kindFilter: "Kind of edition",
+  kinds: { current: "Current", replacement: "Replacement", future: "Future edition" },
+  editionName: "{{title}}, No. {{edition, number}}",
+  add: "Add to cart: {{name}}",
+  inCart: "{{count, number}} in cart",
+  sharedBarcode: "These editions share the code. The latest is first.",
+  noMatch: {
+    title: "Nothing found",
+    message: "Try fewer or shorter words, or scan the barcode.",
+    kindMessage: "There is no match among the editions of this kind.",
+    showAllKinds: "Show all kinds",
+  },
+  unknownBarcode: {
+    title: "No product for this code",
+    message: "{{barcode}} is not in the distributor’s catalog. Try searching by title.",
+    action: "Scan again",
+  },
+  errors: { invalid_barcode: "This isn’t an EAN-13 or UPC barcode" },
 };

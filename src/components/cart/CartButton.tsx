@@ -1,0 +1,20 @@
+import { useTranslation } from "react-i18next";
+import { RoundButton } from "@/src/components/RoundButton";
+import { useOpenScreen } from "@/src/hooks/use-open-screen";
+import { selectCartLineCount } from "@/src/store/cart";
+import { useAppSelector } from "@/src/store/hooks";
+
+export function CartButton() {
+  const { t } = useTranslation();
+  const lineCount = useAppSelector(selectCartLineCount);
+  const openCart = useOpenScreen("cart");
+  return (
+    <RoundButton
+      icon="cart-outline"
+      label={t("orders.cart.title")}
+      badgeCount={lineCount}
+      onPress={openCart}
+      testID="cart-button"
+    />
+  );
+}
