@@ -21,9 +21,19 @@ export type MovementRecord = z.infer<typeof movementRecordSchema>;
 export const movementSchema = movementRecordSchema.extend({ running_balance: moneySchema });
 export type Movement = z.infer<typeof movementSchema>;
 
+export function checkDateRange({
+  from,
+  to,
+}: {
+  from?: string;
+  to?: string;
+}): "range_reversed" | null {
+  return from && to && from > to ? "range_reversed" : null;
+}
+
 export const movementQuerySchema = pageQuerySchema
   .extend({ from: dateSchema.optional(), to: dateSchema.optional() })
-  .refine(({ from, to }) => !from || !to || from <= to, { path: ["to"], error: "range_reversed" });
+  .refine((range) => !checkDateRange(range), { path: ["to"], error: "range_reversed" });
 export type MovementQuery = z.infer<typeof movementQuerySchema>;
 
 export const movementPageSchema = createPageSchema(movementSchema).extend({ balance: moneySchema });

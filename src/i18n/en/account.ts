@@ -1,3 +1,51 @@
 export const account = {
-  errors: {},
+  currentBalance: "Current balance",
+  status: { owed: "You owe", in_favour: "In your favour", settled: "Nothing owed" },
+  range: {
+    label: "Date range",
+    thisMonth: "This month",
+    lastMonth: "Last month",
+    custom: "Dates",
+    from: "From",
+    to: "To",
+    apply: "Show movements",
+  },
+  movement: {
+    title: "Movement",
+    date: "Date",
+    debit: "Debit",
+    credit: "Credit",
+    debitAndCredit: "Debit and credit",
+    balance: "Balance {{amount}}",
+    balanceAfter: "Balance after it",
+    viewOrder: "View the order",
+    viewReturn: "View the return",
+  },
+  receipt: {
+    title: "Receipt",
+    download: "Download receipt",
+    downloadFor: "Download receipt: {{concept}}",
+    fileName: "receipt",
+  },
+  summary: {
+    title: "Monthly summary",
+    hint: "A PDF with the opening balance, every movement and the closing balance.",
+    currentMonth: "So far",
+    earlierMonths: "Earlier months",
+    fileName: "summary",
+  },
+  empty: {
+    title: "No movements yet",
+    message: "The distributor’s charges, your payments and credits for returns appear here.",
+  },
+  emptyRange: {
+    title: "No movements in these dates",
+    message: "The balance above covers all dates.",
+    action: "Show all movements",
+  },
+  errors: {
+    range_reversed: "The end date can’t be before the start date",
+    receipt_unavailable: "The distributor’s file for this receipt is missing. Ask them for a copy.",
+    share_failed: "The PDF couldn’t be opened. Check the phone’s free space and try again.",
+  },
 };

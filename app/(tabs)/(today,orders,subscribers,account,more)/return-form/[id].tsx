@@ -1,0 +1,30 @@
+import { checkReturnEditable } from "@dawnstand/contract";
+import { Redirect, useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useGetReturnFormQuery } from "@/src/api/return-forms";
+import { QueryFallback } from "@/src/components/QueryFallback";
+import { ReturnEditor } from "@/src/components/returns/ReturnEditor";
+import { ScreenFrame } from "@/src/components/ScreenFrame";
+import { ScrollBody } from "@/src/components/ScrollBody";
+
+export default function ReturnFormScreen() {
+  const { t } = useTranslation();
+  const { id, prefill } = useLocalSearchParams<{ id: string; prefill?: string }>();
+  const query = useGetReturnFormQuery(id);
+  const form = query.currentData;
+
+  if (!form) {
+    return (
+      <ScreenFrame title={t("returns.form.title")}>
+        <ScrollBody>
+          <QueryFallback query={query} />
+        </ScrollBody>
+      </ScreenFrame>
+    );
+  }
+  // Reached after this phone's submit, and after another phone's.
+  if (checkReturnEditable(form.return_state) === "return_locked") {
+    return <Redirect href={`/return/${form.return_id}`} />;
+  }
+  return <ReturnEditor form={form} query={query} shouldPrefill={prefill === "1"} />;
+}

@@ -1,0 +1,59 @@
+import type { Page, ReturnInput, ReturnSummary, VendorReturn } from "@dawnstand/contract";
+import { api, type Keyed, PAGED } from "./base-api";
+import { returnFormsApi } from "./return-forms";
+
+/** Below the default, because each return carries up to 2,000 lines. */
+const PAGE_SIZE = 15;
+
+const returnQueries = api.injectEndpoints({
+  endpoints: (build) => ({
+    getReturns: build.infiniteQuery<Page<ReturnSummary>, void, string | null>({
+      infiniteQueryOptions: PAGED,
+      query: ({ pageParam }) => ({
+        url: "/returns",
+        params: { after: pageParam, limit: PAGE_SIZE },
+      }),
+      providesTags: ["Return"],
+    }),
+    getReturn: build.query<VendorReturn, string>({
+      query: (id) => ({ url: `/returns/${id}` }),
+      providesTags: ["Return"],
+    }),
+  }),
+});
+
+export const { useGetReturnQuery, useGetReturnsInfiniteQuery } = returnQueries;
+
+/** A null `id` creates the return. */
+type ReturnSave = ReturnInput & { id: string | null };
+
+export const { useSaveReturnMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    saveReturn: build.mutation<VendorReturn, Keyed<ReturnSave>>({
+      query: ({ input: { id, ...body }, idempotencyKey }) =>
+        id === null
+          ? { url: "/returns", method: "POST", body, idempotencyKey }
+          : { url: `/returns/${id}`, method: "PUT", body, idempotencyKey },
+      // These also apply to a refusal, so a changed cap or deadline reaches the form.
+      invalidatesTags: ["Return", "ReturnForm", "Stock", "Tasks"],
+      // The saved return is cached at once: the connection may drop before the refetch.
+      async onQueryStarted(_request, { dispatch, queryFulfilled }) {
+        const result = await queryFulfilled.catch(() => null);
+        if (!result) return;
+        const saved = result.data;
+        dispatch(
+          returnQueries.util.upsertQueryEntries([
+            { endpointName: "getReturn", arg: saved.id, value: saved },
+          ]),
+        );
+        dispatch(
+          returnFormsApi.util.updateQueryData("getReturnForm", saved.form_id, (form) => {
+            form.return_id = saved.id;
+            form.return_state = saved.state;
+            form.return_lines = saved.lines;
+          }),
+        );
+      },
+    }),
+  }),
+});

@@ -1,0 +1,28 @@
+import type { VendorReturn } from "@dawnstand/contract";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { createPackingSlipRequest } from "@/src/api/pdf-requests";
+import { PdfButton } from "@/src/components/PdfButton";
+import { PillButton } from "@/src/components/PillButton";
+
+type Props = { vendorReturn: VendorReturn };
+
+export function ReturnAction({ vendorReturn: { id, form_id, state } }: Props) {
+  const { t } = useTranslation();
+  if (state === "draft") {
+    return (
+      <PillButton
+        label={t("returns.detail.edit")}
+        onPress={() => router.replace(`/return-form/${form_id}`)}
+        testID="return-edit"
+      />
+    );
+  }
+  return (
+    <PdfButton
+      label={t("returns.packingSlip.title")}
+      request={createPackingSlipRequest(t, id)}
+      testID="return-packing-slip"
+    />
+  );
+}

@@ -1,0 +1,117 @@
+import {
+  checkReturnQuantity,
+  checkReturnSubmission,
+  getReturnTotals,
+  type ReturnFormDetail,
+} from "@dawnstand/contract";
+import { useState } from "react";
+import { useFormState, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { ButtonRow } from "@/src/components/ButtonRow";
+import { Notice } from "@/src/components/Notice";
+import { PillButton } from "@/src/components/PillButton";
+import { SaveFailureNotice } from "@/src/components/SaveFailureNotice";
+import { Typography } from "@/src/components/Typography";
+import { useClock } from "@/src/hooks/use-clock";
+import type { ReturnFields } from "@/src/hooks/use-return-fields";
+import { useReturnSave } from "@/src/hooks/use-return-save";
+import { translateErrorCode } from "@/src/i18n/translate-error-code";
+import { getEnteredItems } from "@/src/utils/return-entry";
+import { ReturnConfirmSheet } from "./ReturnConfirmSheet";
+import { ReturnTotalsLine } from "./ReturnTotalsLine";
+
+type Props = {
+  form: ReturnFormDetail;
+  fields: ReturnFields;
+  onShowInvalid: (productIds: string[]) => void;
+};
+
+export function ReturnEditorFooter({ form, fields: { control }, onShowInvalid }: Props) {
+  const { t } = useTranslation();
+  const clock = useClock();
+  const { errors } = useFormState({ control });
+  const enteredItems = getEnteredItems(form.items, useWatch({ control, name: "quantities" }));
+  const { saveReturn, lastAction, isSaving, isOffline, failure } = useReturnSave(
+    form,
+    enteredItems,
+  );
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const totals = getReturnTotals(enteredItems);
+  const overCapIds = enteredItems
+    .filter(({ qty, cap }) => checkReturnQuantity(qty, cap))
+    .map(({ product }) => product.id);
+  const invalidIds = [...new Set([...overCapIds, ...Object.keys(errors.quantities ?? {})])];
+  const refusalCode = checkReturnSubmission({ deadline: form.deadline, ...totals }, clock);
+  const refusal = refusalCode && translateErrorCode(t, refusalCode);
+  const isClosed = refusalCode === "deadline_passed";
+  const disabledReason = isOffline && !isClosed ? t("returns.form.offline") : refusal;
+  const canSaveDraft = !isOffline && !isClosed && invalidIds.length === 0;
+  const canSubmit = canSaveDraft && refusalCode === null;
+
+  function saveDraft() {
+    void saveReturn("draft");
+  }
+
+  function requestConfirmation() {
+    Keyboard.dismiss();
+    setIsConfirming(true);
+  }
+
+  function submitReturn() {
+    setIsConfirming(false);
+    void saveReturn("submit");
+  }
+
+  function getRetryAction() {
+    if (lastAction === "draft") return canSaveDraft ? saveDraft : undefined;
+    return canSubmit ? requestConfirmation : undefined;
+  }
+
+  return (
+    <>
+      <SaveFailureNotice error={failure} onRetry={getRetryAction()} />
+      {invalidIds.length > 0 ? (
+        <Notice
+          tone="red"
+          text={t("returns.form.invalidCount", { count: invalidIds.length })}
+          onPress={() => onShowInvalid(invalidIds)}
+          testID="return-invalid"
+        />
+      ) : (
+        <ReturnTotalsLine totals={totals} testID="return-totals" />
+      )}
+      <ButtonRow>
+        <PillButton
+          label={t("returns.form.saveDraft")}
+          variant="outline"
+          disabled={!canSaveDraft}
+          isBusy={isSaving && lastAction === "draft"}
+          onPress={saveDraft}
+          testID="return-save-draft"
+        />
+        <PillButton
+          label={t("common.submit")}
+          disabled={!canSubmit}
+          isBusy={isSaving && lastAction === "submit"}
+          onPress={requestConfirmation}
+          testID="return-submit"
+        />
+      </ButtonRow>
+      {disabledReason && (
+        <Typography variant="caption" align="center" testID="return-submit-reason">
+          {disabledReason}
+        </Typography>
+      )}
+      {isConfirming && (
+        <ReturnConfirmSheet
+          enteredItems={enteredItems}
+          disabledReason={disabledReason}
+          onConfirm={submitReturn}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

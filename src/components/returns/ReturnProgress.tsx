@@ -1,0 +1,73 @@
+import {
+  getReturnTotals,
+  type MovementRecord,
+  type ProductQuantity,
+  RETURN_STATES,
+  type VendorReturn,
+} from "@dawnstand/contract";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { MovementRow } from "@/src/components/account/MovementRow";
+import { MovementSheet } from "@/src/components/account/MovementSheet";
+import { Notice } from "@/src/components/Notice";
+import { Panel } from "@/src/components/Panel";
+import { SectionHeading } from "@/src/components/SectionHeading";
+import { StepTimeline } from "@/src/components/StepTimeline";
+import { Typography } from "@/src/components/Typography";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { ReturnTotalsLine } from "./ReturnTotalsLine";
+
+const STEPS = [
+  { state: "submitted", icon: "paper-plane-outline" },
+  { state: "checked", icon: "checkmark-done-outline" },
+  { state: "credited", icon: "wallet-outline" },
+] as const;
+
+type Props = { vendorReturn: VendorReturn; lines: ProductQuantity[] };
+
+export function ReturnProgress({ vendorReturn, lines }: Props) {
+  const { form, events, credits } = vendorReturn;
+  const { t } = useTranslation();
+  const { formatDateRange, formatInstantDate } = useFormatters();
+  const [openCredit, setOpenCredit] = useState<MovementRecord | null>(null);
+
+  // The back office may skip a state, which then counts as reached but has no date.
+  const steps = STEPS.map(({ state, icon }) => {
+    const event = events.find((candidate) => candidate.state === state);
+    return {
+      key: state,
+      icon,
+      label: t(`returns.state.${state}`),
+      caption: event && formatInstantDate(event.at),
+      isReached: RETURN_STATES.indexOf(state) <= RETURN_STATES.indexOf(vendorReturn.state),
+    };
+  });
+
+  return (
+    <>
+      <Panel>
+        <Typography variant="overline">
+          {formatDateRange(form.period_start, form.period_end)}
+        </Typography>
+        <ReturnTotalsLine totals={getReturnTotals(lines)} testID="return-summary" />
+        <StepTimeline steps={steps} testID="return-timeline" />
+      </Panel>
+      {credits.length === 0 ? (
+        <Notice tone="blue" text={t(`returns.detail.nextStep.${vendorReturn.state}`)} />
+      ) : (
+        <SectionHeading title={t("returns.detail.credit")} />
+      )}
+      {credits.map((credit) => (
+        <MovementRow key={credit.id} movement={credit} onPress={setOpenCredit} />
+      ))}
+      <SectionHeading title={t("returns.detail.lines")} />
+      {openCredit && (
+        <MovementSheet
+          movement={openCredit}
+          hasReturnLink={false}
+          onClose={() => setOpenCredit(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReturnFormItem } from "@dawnstand/contract";
+import { memo } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { QuantityStepper } from "@/src/components/QuantityStepper";
+import type { ReturnFields } from "@/src/hooks/use-return-fields";
+import { ReturnItemPanel } from "./ReturnItemPanel";
+
+type Props = { item: ReturnFormItem; fields: ReturnFields };
+
+export const ReturnQuantityRow = memo(function ReturnQuantityRow({ item, fields }: Props) {
+  const { t } = useTranslation();
+  const { id, title, edition } = item.product;
+  const quantity = useWatch({ control: fields.control, name: `quantities.${id}` }) ?? 0;
+
+  // The cap is not the stepper's `max`: a quantity above it must stay, with its error, until fixed.
+  return (
+    <ReturnItemPanel item={item} quantity={quantity} testID="return-item">
+      <QuantityStepper
+        label={t("returns.form.quantity", { title, edition: t("common.edition", { edition }) })}
+        value={quantity}
+        recyclingKey={id}
+        onChange={(value) => fields.setQuantity(id, value)}
+        onValidityChange={(isValid) => fields.setTextValidity(id, isValid)}
+        testID="return-quantity"
+      />
+    </ReturnItemPanel>
+  );
+});

@@ -1,0 +1,84 @@
+import type { ReturnFormItem } from "@dawnstand/contract";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { ChipRow } from "@/src/components/ChipRow";
+import { Notice } from "@/src/components/Notice";
+import { PillButton } from "@/src/components/PillButton";
+import { ScannerModal } from "@/src/components/scanner/ScannerModal";
+import { Typography } from "@/src/components/Typography";
+import { useAnnouncement } from "@/src/hooks/use-announcement";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import type { ReturnFields } from "@/src/hooks/use-return-fields";
+import { useReturnScan } from "@/src/hooks/use-return-scan";
+import { ReturnItemPanel } from "./ReturnItemPanel";
+
+type Props = {
+  items: ReturnFormItem[];
+  fields: ReturnFields;
+  onClose: (scannedProductIds: string[]) => void;
+};
+
+export function ReturnScanner({ items, fields, onClose }: Props) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const scan = useReturnScan(items, fields);
+  const { lastCopy } = scan;
+
+  return (
+    <ScannerModal
+      visible
+      continuous
+      title={t("returns.scan.title")}
+      onScan={scan.countCopy}
+      onClose={() => onClose(scan.scannedProductIds)}
+    >
+      {scan.isCodeUnknown && (
+        <Notice
+          tone="red"
+          text={t("returns.scan.unknownCode")}
+          detail={t("returns.scan.notOnForm")}
+        />
+      )}
+      {lastCopy && !scan.isCodeUnknown && (
+        <>
+          <ScannedItemPanel item={lastCopy.item} fields={fields} />
+          {lastCopy.editions.length > 1 && (
+            <>
+              <Typography variant="caption">{t("returns.scan.editionHint")}</Typography>
+              <ChipRow
+                label={t("returns.scan.edition")}
+                options={lastCopy.editions.map(({ product }) => ({
+                  value: product.id,
+                  label: formatDate(product.edition_date, "compact"),
+                }))}
+                value={lastCopy.item.product.id}
+                onChange={scan.changeEdition}
+                testID="return-scan-edition"
+              />
+            </>
+          )}
+          <PillButton
+            label={t("returns.scan.undo")}
+            variant="outline"
+            icon="arrow-undo-outline"
+            isCompact
+            onPress={scan.undoLastCopy}
+            testID="return-scan-undo"
+          />
+        </>
+      )}
+    </ScannerModal>
+  );
+}
+
+function ScannedItemPanel({ item, fields }: { item: ReturnFormItem; fields: ReturnFields }) {
+  const { t } = useTranslation();
+  const quantity =
+    useWatch({ control: fields.control, name: `quantities.${item.product.id}` }) ?? 0;
+  useAnnouncement(t("common.labelWithCount", { label: item.product.title, count: quantity }));
+  return (
+    <ReturnItemPanel item={item} quantity={quantity} testID="return-scanned">
+      <Typography variant="title">{t("common.copyCount", { count: quantity })}</Typography>
+    </ReturnItemPanel>
+  );
+}

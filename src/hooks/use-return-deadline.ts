@@ -1,0 +1,29 @@
+import { checkReturnDeadline } from "@dawnstand/contract";
+import dayjs from "dayjs";
+import { useTranslation } from "react-i18next";
+import type { Tone } from "@/src/theme";
+import { useClock } from "./use-clock";
+import { useFormatters } from "./use-formatters";
+
+interface DeadlineStatus {
+  tone: Tone;
+  description: string;
+  /** Null once the deadline has passed. */
+  timeLeft: string | null;
+}
+
+export function useReturnDeadline(deadline: string): DeadlineStatus {
+  const { t } = useTranslation();
+  const { formatDateTime, formatTimeLeft } = useFormatters();
+  const clock = useClock();
+  const values = { deadline: formatDateTime(deadline) };
+
+  if (checkReturnDeadline(deadline, clock)) {
+    return { tone: "red", description: t("returns.closedOn", values), timeLeft: null };
+  }
+  return {
+    tone: dayjs(deadline).diff(clock.now, "day") < 1 ? "amber" : "blue",
+    description: t("returns.submitBy", values),
+    timeLeft: formatTimeLeft(deadline, clock.now),
+  };
+}

@@ -1,0 +1,39 @@
+import { type ReturnFormItem, searchProducts } from "@dawnstand/contract";
+import { useDeferredValue, useMemo, useState } from "react";
+import { useToday } from "./use-clock";
+
+/** The ids are fixed when the subset is chosen, so that a row does not vanish while it is edited. */
+interface ItemSubset {
+  kind: "entered" | "invalid" | "scanned";
+  productIds: ReadonlySet<string>;
+}
+
+export type ReturnItemFilter = ReturnType<typeof useReturnItemFilter>;
+
+/** Selects the rows of a return form. Products with copies to return come first. */
+export function useReturnItemFilter(items: readonly ReturnFormItem[]) {
+  const today = useToday();
+  const [searchText, setSearchText] = useState("");
+  const [subset, setSubset] = useState<ItemSubset | null>(null);
+  const deferredSearchText = useDeferredValue(searchText);
+
+  const visibleItems = useMemo(() => {
+    const candidates = subset
+      ? items.filter((item) => subset.productIds.has(item.product.id))
+      : items;
+    const matches = searchProducts(candidates, deferredSearchText, today, (item) => item.product);
+    return [...matches.filter(({ cap }) => cap > 0), ...matches.filter(({ cap }) => cap === 0)];
+  }, [deferredSearchText, items, subset, today]);
+
+  function showSubset(kind: ItemSubset["kind"], productIds: string[]) {
+    setSearchText("");
+    setSubset({ kind, productIds: new Set(productIds) });
+  }
+
+  function showAll() {
+    setSearchText("");
+    setSubset(null);
+  }
+
+  return { visibleItems, searchText, setSearchText, subset, showSubset, showAll };
+}

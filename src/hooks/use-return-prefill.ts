@@ -1,0 +1,21 @@
+import type { ReturnFormDetail } from "@dawnstand/contract";
+import { useCallback, useLayoutEffect, useState } from "react";
+import { returnDraft } from "@/src/store/return-drafts";
+import { useDraftActions, useDraftSelector } from "./use-draft";
+
+/** `shouldPrefill` is ignored for a saved draft, whose zeros the vendor may have chosen. */
+export function useReturnPrefill(form: ReturnFormDetail, shouldPrefill: boolean) {
+  const { setDraft } = useDraftActions(returnDraft, form.id);
+  const isPrefilled = useDraftSelector(returnDraft, form.id, (entry) => entry.isPrefilled);
+  const setIsPrefilled = useCallback(
+    (value: boolean) => setDraft((entry) => ({ ...entry, isPrefilled: value })),
+    [setDraft],
+  );
+
+  const [prefillsOnOpen] = useState(shouldPrefill && form.return_lines.length === 0);
+  useLayoutEffect(() => {
+    if (prefillsOnOpen) setIsPrefilled(true);
+  }, [prefillsOnOpen, setIsPrefilled]);
+
+  return { isPrefilled, setIsPrefilled };
+}

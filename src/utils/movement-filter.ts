@@ -1,0 +1,25 @@
+import { type CalendarDate, getMonth, getMonthRange } from "@dawnstand/contract";
+
+export interface DateRange {
+  from: CalendarDate;
+  to: CalendarDate;
+}
+
+export type MovementFilter =
+  { kind: "all" | "this-month" | "last-month" } | { kind: "custom"; range: DateRange };
+
+export const ALL_MOVEMENTS: MovementFilter = { kind: "all" };
+
+/** Returns null when `filter` does not restrict the dates. */
+export function getFilterRange(filter: MovementFilter, today: CalendarDate): DateRange | null {
+  switch (filter.kind) {
+    case "all":
+      return null;
+    case "this-month":
+      return getMonthRange(getMonth(today));
+    case "last-month":
+      return getMonthRange(getMonth(today, -1));
+    case "custom":
+      return filter.range;
+  }
+}

@@ -1,0 +1,34 @@
+import { describe, expect, it } from "vitest";
+import { getFormQuantities, removeSavedEdits } from "@/src/utils/return-entry";
+
+const items = [{ product: { id: "daily" }, cap: 10, unsold: 4 }];
+const savedLines = [{ product_id: "daily", qty: 2 }];
+
+describe("getFormQuantities", () => {
+  it.each([
+    ["is zero by default", [], { isPrefilled: false, edits: {} }, 0],
+    ["is the unsold count when prefilled", [], { isPrefilled: true, edits: {} }, 4],
+    [
+      "prefers the saved draft to the unsold count",
+      savedLines,
+      { isPrefilled: true, edits: {} },
+      2,
+    ],
+    ["prefers an edit of zero to both", savedLines, { isPrefilled: true, edits: { daily: 0 } }, 0],
+    ["omits a product removed from the form", [], { isPrefilled: false, edits: { weekly: 3 } }, 0],
+  ])("%s", (_description, lines, entry, expected) => {
+    expect(getFormQuantities({ items, return_lines: lines }, entry)).toEqual({ daily: expected });
+  });
+});
+
+describe("removeSavedEdits", () => {
+  it("removes what the server saved", () => {
+    const entry = { isPrefilled: true, edits: { daily: 2, weekly: 0 } };
+    expect(removeSavedEdits(entry, savedLines)).toEqual({ isPrefilled: false, edits: {} });
+  });
+
+  it("keeps an edit made while the save was in flight", () => {
+    const entry = { isPrefilled: false, edits: { daily: 3 } };
+    expect(removeSavedEdits(entry, savedLines)).toEqual(entry);
+  });
+});
