@@ -5,7 +5,7 @@ function findOpenOrderComplaint({ client, vendorId }: BackOfficeContext) {
   return queryFirstRow<{ id: string; number: number }>(
     client,
     `SELECT complaint.id, number FROM order_complaints complaint JOIN orders ON orders.id = order_id
-     WHERE vendor_id = $1 AND complaint.state IN ('open', 'in_review')
+     WHERE orders.vendor_id = $1 AND complaint.state IN ('open', 'in_review')
      ORDER BY complaint.created_at DESC`,
     [vendorId],
     "The vendor has no open order complaint",

@@ -71,19 +71,24 @@ function createVendorOrder(
   };
 }
 
-function listOrders(context: LoadContext, trades: KioskTrade[]): SampleOrder[] {
-  const { firstDate, today } = context;
+/** The vendor orders on Tuesdays, and on each of the last six days so that every state shows. */
+async function listOrders(context: LoadContext, trades: KioskTrade[]): Promise<SampleOrder[]> {
+  const { client, firstDate, today } = context;
+  const { rows: loadedOrders } = await client.query<{ id: string }>("SELECT id FROM orders");
+  const loadedIds = new Set(loadedOrders.map((order) => order.id));
   const isOrderDate = (date: CalendarDate) =>
     date >= addDays(today, -5) || (getWeekdayIndex(date) === 1 && date > addDays(firstDate, 7));
-  return listDates(firstDate, today).flatMap((date) => [
-    ...trades.map((trade) => createAllocation(context, trade, date)),
-    ...(trades[0] && isOrderDate(date) ? [createVendorOrder(context, trades[0], date)] : []),
-  ]);
+  return listDates(firstDate, today).flatMap((date) => {
+    const allocations = trades.map((trade) => createAllocation(context, trade, date));
+    const vendorOrder = trades[0] && createVendorOrder(context, trades[0], date);
+    const isOrdered = vendorOrder && (isOrderDate(date) || loadedIds.has(vendorOrder.id));
+    return isOrdered ? [...allocations, vendorOrder] : allocations;
+  });
 }
 
 export async function loadOrders(context: LoadContext, trades: KioskTrade[]): Promise<void> {
   const { client } = context;
-  const orders = listOrders(context, trades);
+  const orders = await listOrders(context, trades);
   const orderRows = orders.map(({ id, trade, origin, events }) => ({
     id,
     origin,
