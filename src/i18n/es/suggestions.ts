@@ -1,5 +1,36 @@
 import type { suggestions as english } from "../en/suggestions";
 
 export const suggestions: typeof english = {
-  errors: {},
+  title: "Pedidos sugeridos",
+  explanation: "Lo que piden tus ventas, menos los pedidos y las asignaciones que ya figuran.",
+  rangeLabel: "Números que se muestran",
+  ranges: { tomorrow: "Mañana", week: "7 días", all: "Todos" },
+  periods: {
+    mon: "lunes",
+    tue: "martes",
+    wed: "miércoles",
+    thu: "jueves",
+    fri: "viernes",
+    sat: "sábados",
+    sun: "domingos",
+    edition: "números",
+  },
+  forSubscribers: "{{copies, number}} para abonados",
+  averageSold: "Venta media de {{average, number}} en los últimos {{editions}} {{periods}}",
+  soldOut_one: "Se agotó una vez",
+  soldOut_other: "Se agotó {{count}} veces",
+  alreadyOrdered: "{{copies, number}} ya en camino",
+  add: "Añadir {{qty}} de {{title}} al carrito",
+  inCart: "{{qty}} de {{title}} en el carrito",
+  fillCart_one: "Añadir {{count, number}} ejemplar",
+  fillCart_other: "Añadir {{count, number}} ejemplares",
+  cartInUse: "El carrito tiene un pedido de otro punto de venta. Envíalo o guárdalo antes.",
+  orderAgain: "Repetir pedido",
+  noNextEdition: "Aún no hay un número nuevo de {{titles}}",
+  empty: {
+    title: "Nada que sugerir",
+    message:
+      "Un título aparece aquí cuando registras tres de sus números, o tres semanas de un diario, salvo que ya haya bastantes ejemplares en camino.",
+    action: "Buscar productos",
+  },
 };

@@ -1,0 +1,95 @@
+import { countDaysBetween, countOrderedCopies, type Suggestion } from "@dawnstand/contract";
+import { skipToken } from "@reduxjs/toolkit/query";
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useGetSuggestionsQuery } from "@/src/api/suggestions";
+import { CartButton } from "@/src/components/cart/CartButton";
+import { PillButton } from "@/src/components/PillButton";
+import { getNoPointOfSaleProps } from "@/src/components/points-of-sale/NoPointOfSale";
+import { QueryList } from "@/src/components/QueryList";
+import { ScreenControls } from "@/src/components/ScreenControls";
+import { ScreenFrame } from "@/src/components/ScreenFrame";
+import { SegmentPills } from "@/src/components/SegmentPills";
+import { SuggestionRow } from "@/src/components/suggestions/SuggestionRow";
+import { Typography } from "@/src/components/Typography";
+import { useToday } from "@/src/hooks/use-clock";
+import { useFillCart } from "@/src/hooks/use-fill-cart";
+import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
+
+const RANGES = ["tomorrow", "week", "all"] as const;
+const RANGE_DAY_COUNTS = { tomorrow: 1, week: 7, all: Infinity };
+type Range = (typeof RANGES)[number];
+
+export default function SuggestionsScreen() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const fillCart = useFillCart();
+  const { pointOfSale, query: pointsOfSaleQuery } = useSelectedPointOfSale();
+  const query = useGetSuggestionsQuery(pointOfSale ? { pos_id: pointOfSale.id } : skipToken);
+  const [selectedRange, setSelectedRange] = useState<Range>();
+
+  const listSuggestions = (range: Range): Suggestion[] =>
+    (query.currentData?.items ?? []).filter(
+      ({ product }) => countDaysBetween(today, product.edition_date) <= RANGE_DAY_COUNTS[range],
+    );
+  const ranges = RANGES.filter((range) => listSuggestions(range).length > 0);
+  const range = ranges.find((candidate) => candidate === selectedRange) ?? ranges[0];
+  const suggestions = range ? listSuggestions(range) : [];
+
+  function fillCartWithAll() {
+    if (pointOfSale && fillCart(pointOfSale.id, suggestions)) router.push("/cart");
+  }
+
+  return (
+    <ScreenFrame
+      title={t("suggestions.title")}
+      subtitle={pointOfSale?.name}
+      actions={<CartButton />}
+      footer={
+        range && (
+          <PillButton
+            icon="cart-outline"
+            label={t("suggestions.fillCart", { count: countOrderedCopies(suggestions) })}
+            onPress={fillCartWithAll}
+            testID="suggestions-fill-cart"
+          />
+        )
+      }
+    >
+      {range && ranges.length > 1 && (
+        <ScreenControls>
+          <SegmentPills
+            label={t("suggestions.rangeLabel")}
+            options={ranges.map((value) => ({ value, label: t(`suggestions.ranges.${value}`) }))}
+            value={range}
+            onChange={setSelectedRange}
+            testID="suggestions-range"
+          />
+        </ScreenControls>
+      )}
+      <QueryList
+        query={pointOfSale ? query : pointsOfSaleQuery}
+        items={suggestions}
+        keyExtractor={({ product }) => product.id}
+        renderItem={({ item }) =>
+          pointOfSale ? <SuggestionRow suggestion={item} posId={pointOfSale.id} /> : null
+        }
+        header={range && <Typography variant="caption">{t("suggestions.explanation")}</Typography>}
+        empty={
+          pointOfSale
+            ? {
+                icon: "bulb-outline",
+                title: t("suggestions.empty.title"),
+                message: t("suggestions.empty.message"),
+                action: {
+                  label: t("suggestions.empty.action"),
+                  onPress: () => router.push("/search"),
+                },
+              }
+            : getNoPointOfSaleProps(t)
+        }
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,17 @@
+import type { Page, RepeatOrder, Suggestion, SuggestionQuery } from "@dawnstand/contract";
+import { api } from "./base-api";
+
+const suggestionsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getSuggestions: build.query<Page<Suggestion>, SuggestionQuery>({
+      query: (params) => ({ url: "/suggestions", params }),
+      // A submitted or cancelled order changes what is still to order.
+      providesTags: ["Order"],
+    }),
+    getRepeatOrder: build.query<RepeatOrder, string>({
+      query: (orderId) => ({ url: `/orders/${orderId}/next-editions` }),
+    }),
+  }),
+});
+
+export const { useGetSuggestionsQuery, useLazyGetRepeatOrderQuery } = suggestionsApi;

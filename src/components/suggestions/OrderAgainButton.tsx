@@ -1,0 +1,41 @@
+import type { Order } from "@dawnstand/contract";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { parseFailure } from "@/src/api/request-failure";
+import { useLazyGetRepeatOrderQuery } from "@/src/api/suggestions";
+import { PillButton } from "@/src/components/PillButton";
+import { useIsOnline } from "@/src/hooks/use-connectivity";
+import { useFillCart } from "@/src/hooks/use-fill-cart";
+import { useToast } from "@/src/hooks/use-toast";
+import { translateErrorCode } from "@/src/i18n/translate-error-code";
+
+type Props = { order: Pick<Order, "id" | "pos_id"> };
+
+export function OrderAgainButton({ order }: Props) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const fillCart = useFillCart();
+  const isOnline = useIsOnline();
+  const [fetchRepeatOrder, { isFetching }] = useLazyGetRepeatOrderQuery();
+
+  async function repeatOrder() {
+    const { data, error } = await fetchRepeatOrder(order.id);
+    if (error || !data)
+      return showToast({ tone: "red", message: translateErrorCode(t, parseFailure(error).code) });
+
+    const titles = data.unavailable_titles.join(", ");
+    if (titles) showToast({ tone: "amber", message: t("suggestions.noNextEdition", { titles }) });
+    if (data.items.length > 0 && fillCart(order.pos_id, data.items)) router.push("/cart");
+  }
+
+  return (
+    <PillButton
+      variant="outline"
+      label={t("suggestions.orderAgain")}
+      isBusy={isFetching}
+      disabledReason={isOnline ? null : t("common.needsConnection")}
+      onPress={() => void repeatOrder()}
+      testID="order-again"
+    />
+  );
+}

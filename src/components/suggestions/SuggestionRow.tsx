@@ -1,0 +1,66 @@
+import { getWeekdayIndex, WEEKDAYS, type Suggestion } from "@dawnstand/contract";
+import type { TFunction } from "i18next";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { Panel } from "@/src/components/Panel";
+import { PillButton } from "@/src/components/PillButton";
+import { ProductLine } from "@/src/components/ProductLine";
+import { Typography } from "@/src/components/Typography";
+import { useFillCart } from "@/src/hooks/use-fill-cart";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { selectCartQuantity } from "@/src/store/cart";
+import { useAppSelector } from "@/src/store/hooks";
+
+type Props = { suggestion: Suggestion; posId: string };
+
+function describeReason(t: TFunction, { product, forecast, already_ordered }: Suggestion): string {
+  const weekday = WEEKDAYS[getWeekdayIndex(product.edition_date)];
+  const period = forecast.basis === "same_weekday" && weekday ? weekday : "edition";
+  const periods = t(`suggestions.periods.${period}`);
+  return [
+    forecast.subscriber_copies > 0 &&
+      t("suggestions.forSubscribers", { copies: forecast.subscriber_copies }),
+    t("suggestions.averageSold", {
+      average: forecast.average_sold,
+      editions: forecast.edition_count,
+      periods,
+    }),
+    forecast.sell_out_count > 0 && t("suggestions.soldOut", { count: forecast.sell_out_count }),
+    already_ordered > 0 && t("suggestions.alreadyOrdered", { copies: already_ordered }),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+export const SuggestionRow = memo(function SuggestionRow({ suggestion, posId }: Props) {
+  const { product, qty } = suggestion;
+  const { t } = useTranslation();
+  const { formatCount, formatDate } = useFormatters();
+  const fillCart = useFillCart();
+  const isInCart = useAppSelector((state) => selectCartQuantity(state, product.id) === qty);
+
+  return (
+    <Panel isCompact testID="suggestion-row">
+      <ProductLine
+        product={product}
+        trailing={
+          <PillButton
+            isCompact
+            variant={isInCart ? "primary" : "outline"}
+            icon={isInCart ? "checkmark" : "add"}
+            label={formatCount(qty)}
+            aria-label={t(isInCart ? "suggestions.inCart" : "suggestions.add", {
+              qty,
+              title: product.title,
+            })}
+            onPress={() => fillCart(posId, [suggestion])}
+            testID="suggestion-add"
+          />
+        }
+      >
+        <Typography variant="label">{formatDate(product.edition_date, "compact")}</Typography>
+      </ProductLine>
+      <Typography variant="caption">{describeReason(t, suggestion)}</Typography>
+    </Panel>
+  );
+});
