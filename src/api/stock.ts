@@ -17,7 +17,7 @@ const stockApi = api.injectEndpoints({
       }),
       providesTags: ["Stock"],
     }),
-    getProductStock: build.query<StockSnapshot[], { posId: string; productIds: string[] }>({
+    getProductStock: build.query<StockSnapshot[], { posId?: string; productIds: string[] }>({
       query: ({ posId, productIds }) => ({
         url: "/stock",
         params: { pos_id: posId, product_ids: productIds.join(","), limit: LIMITS.pageSize },

@@ -1,9 +1,8 @@
 import { z } from "zod";
 import { idSchema } from "../common/fields.ts";
-import { LIMITS } from "../common/limits.ts";
 import { pageQuerySchema } from "../common/pagination.ts";
 import { dailyLogKeySchema } from "../daily-logs/schemas.ts";
-import { productSchema } from "../products/schemas.ts";
+import { productIdListSchema, productSchema } from "../products/schemas.ts";
 
 export const stockLevelSchema = z.object({
   product_id: idSchema,
@@ -31,12 +30,7 @@ export type StockItem = z.infer<typeof stockItemSchema>;
 
 export const stockQuerySchema = pageQuerySchema.extend({
   pos_id: idSchema.optional(),
-  /** Comma-separated. */
-  product_ids: z
-    .string()
-    .transform((list) => list.split(","))
-    .pipe(z.array(idSchema).max(LIMITS.pageSize, "page_size_1_to_200"))
-    .optional(),
+  product_ids: productIdListSchema.optional(),
 });
 export type StockQuery = z.infer<typeof stockQuerySchema>;
 

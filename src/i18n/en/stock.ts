@@ -5,7 +5,7 @@ export const stock = {
   noneLeft: "None left",
   mismatch_one: "Mismatch: {{count, number}} over stock",
   mismatch_other: "Mismatch: {{count, number}} over stock",
-  mismatchHint: "More copies went out than arrived. Check the delivery and your figures.",
+  mismatchHint: "Check the delivery and your figures.",
   scope: "Point of sale",
   search: "Find a title",
   figures: {
@@ -21,5 +21,15 @@ export const stock = {
     action: "Order copies",
   },
   noMatch: { title: "No such title in stock", message: "Check the spelling or try fewer words." },
+  count: {
+    open: "Count what is left of {{title}}",
+    label: "How many copies are left?",
+    hint: "Include the copies that you still have to deliver to subscribers.",
+    tooMany_one: "At most {{count, number}} copy can be left",
+    tooMany_other: "At most {{count, number}} copies can be left",
+    submit: "Work out the sales",
+    submitSold_one: "Record {{count, number}} sold",
+    submitSold_other: "Record {{count, number}} sold",
+  },
   errors: {},
 };

@@ -1,11 +1,13 @@
-export const stock = {
+import type { stock as english } from "../en/stock";
+
+export const stock: typeof english = {
   title: "Existencias",
   left_one: "Queda {{count, number}}",
   left_other: "Quedan {{count, number}}",
   noneLeft: "No quedan",
   mismatch_one: "Descuadre: {{count, number}} de más",
   mismatch_other: "Descuadre: {{count, number}} de más",
-  mismatchHint: "Han salido más ejemplares de los que llegaron. Revisa la entrega y tus cifras.",
+  mismatchHint: "Revisa la entrega y tus cifras.",
   scope: "Punto de venta",
   search: "Buscar un título",
   figures: {
@@ -23,6 +25,16 @@ export const stock = {
   noMatch: {
     title: "No tienes ese título",
     message: "Revisa cómo está escrito o prueba con menos palabras.",
+  },
+  count: {
+    open: "Contar lo que queda de {{title}}",
+    label: "¿Cuántos ejemplares quedan?",
+    hint: "Incluye los que aún tienes que repartir a los abonados.",
+    tooMany_one: "Como mucho puede quedar {{count, number}} ejemplar",
+    tooMany_other: "Como mucho pueden quedar {{count, number}} ejemplares",
+    submit: "Calcular las ventas",
+    submitSold_one: "Registrar {{count, number}} vendido",
+    submitSold_other: "Registrar {{count, number}} vendidos",
   },
   errors: {},
 };

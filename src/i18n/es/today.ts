@@ -1,5 +1,43 @@
 import type { today as english } from "../en/today";
 
 export const today: typeof english = {
+  changePointOfSale: "{{name}}, cambiar de punto de venta",
+  salesToday: "Ventas de hoy",
+  weekChart: "Cifras de ventas. Últimos 7 días: {{amount}}",
+  openComplaints_one: "Reclamación abierta",
+  openComplaints_other: "Reclamaciones abiertas",
+  stopsDelivered: "Paradas entregadas",
+  noRoute: "Hoy no hay ruta",
+  news: "Noticias",
+  allNews: "Ver todas",
+  firstSteps: {
+    title: "Prepara tu quiosco",
+    progress: "{{done, number}} de {{total, number}} pasos",
+    pointOfSale: { title: "Añade un punto de venta", hint: "Aún no tienes ninguno" },
+    order: {
+      title: "Pide tus primeros ejemplares",
+      hint: "Busca en el catálogo o escanea una portada",
+    },
+    dailyLog: { title: "Registra las ventas de un día", hint: "También funciona sin cobertura" },
+  },
+  tasks: {
+    title: "Pendiente para hoy",
+    showAll: "Ver los {{count, number}}",
+    notSent_one: "{{count, number}} cambio no se envió",
+    notSent_other: "{{count, number}} cambios no se enviaron",
+    notSentHint: "Mira el motivo y vuelve a enviar",
+    unsavedLog: "Cifras escritas sin guardar",
+    return_one: "Devuelve {{count, number}} ejemplar sin vender",
+    return_other: "Devuelve {{count, number}} ejemplares sin vender",
+    returnValue: "{{amount}} a precio de portada",
+    shortage_one: "Falta {{count, number}} en el pedido {{number}}",
+    shortage_other: "Faltan {{count, number}} en el pedido {{number}}",
+    shortageHint: "Reclamación lista para enviar",
+    lastDay: "Último día",
+    shortfall_one: "La ruta necesita {{needed, number}} y llegó {{count, number}}",
+    shortfall_other: "La ruta necesita {{needed, number}} y llegaron {{count, number}}",
+    orderMissing: "Pedir {{count, number}}",
+    onOrder: "Ya pedido",
+  },
   errors: {},
 };

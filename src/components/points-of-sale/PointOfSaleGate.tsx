@@ -1,0 +1,23 @@
+import type { PointOfSale } from "@dawnstand/contract";
+import { Fragment, type ReactNode } from "react";
+import { QueryDetail } from "@/src/components/QueryDetail";
+import { ScreenFrame } from "@/src/components/ScreenFrame";
+import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
+import { NoPointOfSale } from "./NoPointOfSale";
+
+type Props = {
+  /** The screen's title while there is no point of sale. */
+  title: string;
+  children: (pointOfSale: PointOfSale) => ReactNode;
+};
+
+/** Renders a screen that needs the selected point of sale, and resets it when that changes. */
+export function PointOfSaleGate({ title, children }: Props) {
+  const { pointOfSale, query } = useSelectedPointOfSale();
+  if (pointOfSale) return <Fragment key={pointOfSale.id}>{children(pointOfSale)}</Fragment>;
+  return (
+    <ScreenFrame title={title}>
+      <QueryDetail query={query}>{() => <NoPointOfSale />}</QueryDetail>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,99 @@
+import type { DailyLogKey, Product } from "@dawnstand/contract";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Notice } from "@/src/components/Notice";
+import { QueryList } from "@/src/components/QueryList";
+import { SectionHeading } from "@/src/components/SectionHeading";
+import { useCatalogMatches } from "@/src/hooks/use-catalog-matches";
+import { useDailyLog } from "@/src/hooks/use-daily-log";
+import { useLogProducts } from "@/src/hooks/use-log-products";
+import { useStockLookup } from "@/src/hooks/use-stock-lookup";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import { describeEmptyAssortment } from "@/src/utils/describe-empty-assortment";
+import { LogRowCard } from "./LogRowCard";
+
+type Props = {
+  logKey: DailyLogKey;
+  isReadOnly: boolean;
+  searchText: string;
+  onValidityChange: (isValid: boolean) => void;
+  /** The controls. They scroll with the rows, which leaves room for the keyboard. */
+  children: ReactNode;
+};
+
+export function LogList({ logKey, isReadOnly, searchText, onValidityChange, children }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { log, query: logQuery } = useDailyLog(logKey.pos_id, logKey.date);
+  const assortment = useLogProducts(logKey, isReadOnly);
+  const { products, isSearching, paging } = useCatalogMatches(
+    assortment.products,
+    searchText,
+    logKey.date,
+  );
+  const getLevel = useStockLookup(
+    isReadOnly ? undefined : logKey.pos_id,
+    logKey.date,
+    products.map((product) => product.id),
+  );
+  const listQuery = isReadOnly ? logQuery : assortment.query;
+
+  // A scan changes the search text while the list may be scrolled down.
+  const listRef = useRef<FlashListRef<Product>>(null);
+  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [searchText]);
+
+  function renderRow({ item: product }: { item: Product }) {
+    const level = getLevel(product.id);
+    return (
+      <View style={styles.cell}>
+        {!searchText && product.id === assortment.firstOtherId && (
+          <SectionHeading title={t("dailyLogs.recordDay.otherEditions")} />
+        )}
+        <LogRowCard
+          logKey={logKey}
+          product={product}
+          row={log.rows.get(product.id)}
+          receivedCount={level?.received ?? 0}
+          onHandCount={level?.on_hand}
+          isDaily={assortment.itemsById.get(product.id)?.is_daily ?? false}
+          isReadOnly={isReadOnly}
+          onValidityChange={onValidityChange}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <QueryList
+      ref={listRef}
+      query={{ ...listQuery, ...paging }}
+      items={products}
+      renderItem={renderRow}
+      hasFields
+      onRefresh={() => Promise.all([listQuery.refetch(), logQuery.refetch()])}
+      header={
+        <>
+          {children}
+          {!isReadOnly && !log.isLoaded && logQuery.isError && products.length > 0 && (
+            <Notice tone="amber" text={t("dailyLogs.recordDay.localFiguresOnly")} />
+          )}
+        </>
+      }
+      empty={
+        isReadOnly && !searchText
+          ? {
+              icon: "calendar-outline",
+              title: t("dailyLogs.noLog.title"),
+              message: t("dailyLogs.noLog.message"),
+            }
+          : describeEmptyAssortment(t, searchText, isSearching)
+      }
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ space }) => ({
+  cell: { gap: space.sm },
+}));

@@ -1,0 +1,59 @@
+import type { CalendarDate, DailyLogErrorCode, DailyLogKey } from "@dawnstand/contract";
+import { useTranslation } from "react-i18next";
+import { Notice } from "@/src/components/Notice";
+import { useToday } from "@/src/hooks/use-clock";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { translateErrorCode } from "@/src/i18n/translate-error-code";
+import { useAppDispatch } from "@/src/store/hooks";
+import { discardLogEdits } from "@/src/store/log-drafts";
+
+type Props = {
+  logKey: DailyLogKey;
+  /** Why the log is read-only. */
+  dateError: DailyLogErrorCode | null;
+  unsavedDates: CalendarDate[];
+  onDateChange: (date: CalendarDate) => void;
+};
+
+export function LogNotices({ logKey, dateError, unsavedDates, onDateChange }: Props) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const dispatch = useAppDispatch();
+  const today = useToday();
+  const otherUnsavedDate = unsavedDates.find((date) => date !== logKey.date);
+
+  return (
+    <>
+      {dateError && (
+        <Notice
+          tone="grey"
+          icon="lock-closed-outline"
+          text={translateErrorCode(t, dateError)}
+          testID="record-locked"
+        />
+      )}
+      {dateError && unsavedDates.includes(logKey.date) && (
+        <Notice
+          tone="red"
+          text={t("dailyLogs.recordDay.unsavedAtCutoff")}
+          action={{
+            label: t("dailyLogs.recordDay.discard"),
+            onPress: () => dispatch(discardLogEdits(logKey)),
+          }}
+          testID="record-unsaved-at-cutoff"
+        />
+      )}
+      {!dateError && logKey.date < today && (
+        <Notice tone="blue" icon="time-outline" text={t("dailyLogs.recordDay.editableUntil")} />
+      )}
+      {otherUnsavedDate && (
+        <Notice
+          tone="amber"
+          text={t("dailyLogs.recordDay.unsavedOn", { date: formatDate(otherUnsavedDate, "long") })}
+          onPress={() => onDateChange(otherUnsavedDate)}
+          testID="record-unsaved-elsewhere"
+        />
+      )}
+    </>
+  );
+}

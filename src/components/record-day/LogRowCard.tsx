@@ -1,0 +1,115 @@
+import type { DailyLogKey, LogFigures, Product } from "@dawnstand/contract";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Panel } from "@/src/components/Panel";
+import { ProductLine } from "@/src/components/ProductLine";
+import { QuantityStepper } from "@/src/components/QuantityStepper";
+import { ToneTag } from "@/src/components/ToneTag";
+import { Typography } from "@/src/components/Typography";
+import { SyncStatusTag } from "@/src/components/outbox/SyncStatusTag";
+import { StockCountButton } from "@/src/components/stock/StockCountButton";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
+import { editLogFigure, selectLogEdits } from "@/src/store/log-drafts";
+import type { LogRow } from "@/src/store/outbox/log-overlay";
+import { describeCopiesLeft } from "@/src/utils/describe-copies-left";
+
+const FIELDS = [
+  { name: "counter_sold", scheme: "counter" },
+  { name: "subscription_delivered", scheme: "subscription" },
+] as const;
+
+const NO_FIGURES: LogFigures = { counter_sold: 0, subscription_delivered: 0 };
+
+const countCopies = (figures: LogFigures) => figures.counter_sold + figures.subscription_delivered;
+
+type Props = {
+  logKey: DailyLogKey;
+  product: Product;
+  row: LogRow | undefined;
+  receivedCount: number;
+  /** The stock without this row's unsaved figures, or undefined when it is unknown. */
+  onHandCount: number | undefined;
+  isDaily: boolean;
+  isReadOnly: boolean;
+  onValidityChange: (isValid: boolean) => void;
+};
+
+export const LogRowCard = memo(function LogRowCard(props: Props) {
+  const { logKey, product, row, receivedCount, onHandCount, isDaily, isReadOnly } = props;
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const edit = useAppSelector((state) =>
+    selectLogEdits(state, logKey).find((candidate) => candidate.product.id === product.id),
+  );
+
+  const savedFigures = row ?? NO_FIGURES;
+  const figures = { ...savedFigures, ...edit };
+  const copiesLeft =
+    onHandCount === undefined ? 0 : onHandCount + countCopies(savedFigures) - countCopies(figures);
+  const status = edit ? "unsaved" : row?.syncStatus;
+  const details = [
+    isDaily && product.edition_date !== logKey.date && formatDate(product.edition_date),
+    receivedCount > 0 && copiesLeft >= 0 && describeCopiesLeft(t, copiesLeft),
+  ];
+  const setFigure = (name: keyof LogFigures, value: number) =>
+    dispatch(editLogFigure(logKey, product, name, value));
+
+  return (
+    <Panel isCompact testID="record-row">
+      <ProductLine
+        product={{ ...product, price: row?.price ?? product.price }}
+        detail={details.filter(Boolean).join(" · ")}
+        trailing={
+          isDaily &&
+          receivedCount > 0 && (
+            <StockCountButton
+              title={product.title}
+              availableCount={copiesLeft + figures.counter_sold}
+              onCount={(soldCount) => setFigure("counter_sold", soldCount)}
+            />
+          )
+        }
+      />
+      <View style={styles.fields}>
+        {FIELDS.map(({ name, scheme }) => (
+          <View key={name} style={styles.field}>
+            <Typography aria-hidden variant="overline">
+              {t(`sales.${scheme}`)}
+            </Typography>
+            <QuantityStepper
+              label={t(`dailyLogs.recordDay.${scheme}Label`, { title: product.title })}
+              value={figures[name]}
+              onChange={(value) => setFigure(name, value)}
+              onValidityChange={props.onValidityChange}
+              recyclingKey={`${logKey.date}/${product.id}`}
+              disabled={isReadOnly}
+              testID={`record-${scheme}`}
+            />
+          </View>
+        ))}
+      </View>
+      <View style={styles.tags}>
+        {copiesLeft < 0 && <ToneTag tone="amber" label={describeCopiesLeft(t, copiesLeft)} />}
+        {status && <SyncStatusTag status={status} testID="record-status" />}
+      </View>
+    </Panel>
+  );
+});
+
+const useStyles = createThemedStyles(({ space }) => ({
+  fields: { flexDirection: "row", gap: space.md },
+  field: { flex: 1, gap: space.xxs },
+  // The tags straddle the top edge, so that one appearing never moves a stepper under the thumb.
+  tags: {
+    position: "absolute",
+    top: -space.xs,
+    right: space.md,
+    flexDirection: "row",
+    gap: space.xs,
+  },
+}));
