@@ -1,0 +1,64 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Notice } from "@/src/components/Notice";
+import { PillButton } from "@/src/components/PillButton";
+import { Typography } from "@/src/components/Typography";
+import { SyncStatusTag } from "@/src/components/outbox/SyncStatusTag";
+import { CounterTotal } from "@/src/components/record-day/CounterTotal";
+import { useAnnouncement } from "@/src/hooks/use-announcement";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import type { Till } from "@/src/hooks/use-till";
+import type { LiveLog } from "@/src/store/outbox/log-overlay";
+
+const FAILURE_KEYS = {
+  unknown_code: "dailyLogs.unknownCode.title",
+  storage_failed: "errorCodes.storage_failed",
+} as const;
+
+type Props = { till: Till; log: LiveLog };
+
+export function TillSummary({ till, log }: Props) {
+  const { lastSale, failure } = till;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const row = lastSale && log.rows.get(lastSale.product.id);
+  const lastSaleText =
+    lastSale &&
+    t(lastSale.qty > 0 ? "dailyLogs.till.added" : "dailyLogs.till.removed", {
+      quantity: Math.abs(lastSale.qty),
+      title: lastSale.product.title,
+    });
+  useAnnouncement(row && `${lastSaleText}, ${t("sales.soldCount", { count: row.counter_sold })}`);
+
+  return (
+    <>
+      {failure && <Notice tone="red" text={t(FAILURE_KEYS[failure])} testID="till-failure" />}
+      <View style={styles.lastSale}>
+        <Typography
+          variant={lastSale ? "label" : "caption"}
+          numberOfLines={1}
+          style={styles.text}
+          testID="till-last-sale"
+        >
+          {lastSaleText ?? t("dailyLogs.till.hint")}
+        </Typography>
+        {row && <SyncStatusTag status={row.syncStatus} testID="till-status" />}
+      </View>
+      <CounterTotal total={log.salesTotal} testID="till-total">
+        <PillButton
+          label={t("dailyLogs.till.undo")}
+          icon="arrow-undo-outline"
+          variant="outline"
+          disabled={!lastSale}
+          onPress={() => void till.undoLastSale()}
+          testID="till-undo"
+        />
+      </CounterTotal>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ size, space }) => ({
+  lastSale: { minHeight: size.icon, flexDirection: "row", alignItems: "center", gap: space.sm },
+  text: { flex: 1 },
+}));
