@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import { ChipRow } from "@/src/components/ChipRow";
+import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
+
+const ALL = "all";
+
+type Props = {
+  /** Undefined stands for all of the vendor's points of sale. */
+  posId: string | undefined;
+  onChange: (posId: string | undefined) => void;
+};
+
+/** Renders nothing for a vendor with a single point of sale. */
+export function PointOfSaleFilter({ posId, onChange }: Props) {
+  const { t } = useTranslation();
+  const { pointsOfSale } = useSelectedPointOfSale();
+  if (pointsOfSale.length < 2) return null;
+
+  return (
+    <ChipRow
+      label={t("stock.scope")}
+      options={[
+        { value: ALL, label: t("common.all") },
+        ...pointsOfSale.map(({ id, name }) => ({ value: id, label: name })),
+      ]}
+      value={posId ?? ALL}
+      onChange={(value) => onChange(value === ALL ? undefined : value)}
+      testID="point-of-sale-filter"
+    />
+  );
+}

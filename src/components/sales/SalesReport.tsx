@@ -1,0 +1,46 @@
+import { sumSalesTotals, type SalesDayCount } from "@dawnstand/contract";
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useGetSellThroughQuery } from "@/src/api/sales";
+import { EmptyView } from "@/src/components/EmptyView";
+import { QueryDetail } from "@/src/components/QueryDetail";
+import { useSalesSeries } from "@/src/hooks/use-sales-series";
+import { SchemeComparison } from "./SchemeComparison";
+import { SellThroughRanking } from "./SellThroughRanking";
+import { TakingsChart } from "./TakingsChart";
+
+type Props = { posId: string | undefined; dayCount: SalesDayCount };
+
+export function SalesReport({ posId, dayCount }: Props) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { series, query } = useSalesSeries(posId, dayCount);
+  const sellThroughQuery = useGetSellThroughQuery({ days: dayCount, pos_id: posId });
+  const totals = sumSalesTotals(series);
+  const refetch = () => Promise.all([query.refetch(), sellThroughQuery.refetch()]);
+
+  function renderReport() {
+    if (totals.counter_sold + totals.subscription_delivered === 0) {
+      return (
+        <EmptyView
+          icon="bar-chart-outline"
+          title={t("sales.empty.title")}
+          message={t("sales.empty.message")}
+          action={{
+            label: t("dailyLogs.recordDay.title"),
+            onPress: () => router.push("/record-day"),
+          }}
+        />
+      );
+    }
+    return (
+      <>
+        <TakingsChart key={dayCount} series={series} />
+        <SchemeComparison totals={totals} />
+        <SellThroughRanking query={sellThroughQuery} />
+      </>
+    );
+  }
+
+  return <QueryDetail query={{ ...query, refetch }}>{renderReport}</QueryDetail>;
+}

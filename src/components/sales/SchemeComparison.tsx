@@ -1,0 +1,59 @@
+import type { SalesTotals } from "@dawnstand/contract";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Panel } from "@/src/components/Panel";
+import { ProgressBar } from "@/src/components/ProgressBar";
+import { Typography } from "@/src/components/Typography";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+
+type Props = { totals: SalesTotals };
+
+export function SchemeComparison({ totals }: Props) {
+  const { t } = useTranslation();
+  const { formatAmount, formatPercent } = useFormatters();
+  const styles = useStyles();
+  const copyCount = totals.counter_sold + totals.subscription_delivered;
+  const schemes = [
+    { name: "counter", count: totals.counter_sold, amount: totals.counter_total },
+    {
+      name: "subscription",
+      count: totals.subscription_delivered,
+      amount: totals.subscription_total,
+    },
+  ] as const;
+
+  return (
+    <Panel>
+      <Typography role="heading" variant="overline">
+        {t("sales.schemes.title")}
+      </Typography>
+      <ProgressBar
+        value={totals.counter_sold}
+        max={copyCount}
+        label={t("sales.schemes.counterShare")}
+      />
+      {schemes.map(({ name, count, amount }) => (
+        <View key={name} style={styles.row} testID={`sales-${name}`}>
+          <View style={[styles.swatch, styles[name]]} />
+          <View style={styles.texts}>
+            <Typography variant="strong">{t(`sales.${name}`)}</Typography>
+            <Typography variant="caption">
+              {`${t("common.copyCount", { count })} · ${formatPercent(count / copyCount)}`}
+            </Typography>
+          </View>
+          <Typography variant="strong">{formatAmount(amount)}</Typography>
+        </View>
+      ))}
+      <Typography variant="caption">{t("sales.schemes.note")}</Typography>
+    </Panel>
+  );
+}
+
+const useStyles = createThemedStyles(({ color, corner, space }) => ({
+  row: { flexDirection: "row", alignItems: "center", gap: space.md },
+  texts: { flex: 1 },
+  swatch: { width: space.lg, height: space.lg, borderRadius: corner.pill },
+  counter: { backgroundColor: color.accent },
+  subscription: { backgroundColor: color.well },
+}));

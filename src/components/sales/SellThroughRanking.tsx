@@ -1,0 +1,66 @@
+import { getSellThroughRate, type SellThrough, type SellThroughItem } from "@dawnstand/contract";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { CoverTile } from "@/src/components/CoverTile";
+import { QueryFallback } from "@/src/components/QueryFallback";
+import { RowGroup } from "@/src/components/RowGroup";
+import { ToneTag } from "@/src/components/ToneTag";
+import { Typography } from "@/src/components/Typography";
+import type { QueryState } from "@/src/components/query-state";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import type { Tone } from "@/src/theme";
+
+const GROUPS = [
+  { name: "best", tone: "green" },
+  { name: "worst", tone: "amber" },
+] as const;
+
+type Props = { query: QueryState<SellThrough> };
+
+export function SellThroughRanking({ query }: Props) {
+  const { t } = useTranslation();
+  const ranking = query.currentData;
+  if (!ranking) return <QueryFallback query={query} />;
+
+  const groups = GROUPS.filter(({ name }) => ranking[name].length > 0);
+  return (
+    <>
+      {groups.map(({ name, tone }) => (
+        <RowGroup key={name} title={t(`sales.sellThrough.${name}`)} testID={`sales-${name}`}>
+          {ranking[name].map((item) => (
+            <SellThroughRow key={item.title} item={item} tone={tone} />
+          ))}
+        </RowGroup>
+      ))}
+      <Typography variant="caption" align="center">
+        {t(groups.length > 0 ? "sales.sellThrough.note" : "sales.sellThrough.empty")}
+      </Typography>
+    </>
+  );
+}
+
+function SellThroughRow({ item, tone }: { item: SellThroughItem; tone: Tone }) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <CoverTile title={item.title} coverUrl={item.cover_url} />
+      <View style={styles.texts}>
+        <Typography variant="strong" numberOfLines={2}>
+          {item.title}
+        </Typography>
+        <Typography variant="caption">
+          {t("sales.sellThrough.soldOfReceived", { sold: item.sold, count: item.received })}
+        </Typography>
+      </View>
+      <ToneTag tone={tone} label={formatPercent(getSellThroughRate(item))} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ space }) => ({
+  row: { flexDirection: "row", alignItems: "center", gap: space.md, padding: space.md },
+  texts: { flex: 1 },
+}));

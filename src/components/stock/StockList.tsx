@@ -1,0 +1,51 @@
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { QueryList } from "@/src/components/QueryList";
+import { Typography } from "@/src/components/Typography";
+import { useLiveStock } from "@/src/hooks/use-live-stock";
+import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
+import { useStockItems } from "@/src/hooks/use-stock-items";
+import { describeEmptyAssortment } from "@/src/utils/describe-empty-assortment";
+import { StockRow } from "./StockRow";
+
+type Props = { posId: string | undefined; searchText: string };
+
+export function StockList({ posId, searchText }: Props) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { pointsOfSale } = useSelectedPointOfSale();
+  const { items, query, isSearching } = useStockItems(posId, searchText);
+  const getLiveLevel = useLiveStock(posId);
+  const isOneOfSeveral = posId !== undefined && pointsOfSale.length > 1;
+
+  function describeEmptyList() {
+    if (isSearching) return describeEmptyAssortment(t, searchText, isSearching);
+    if (searchText.trim()) {
+      return {
+        icon: "search-outline",
+        title: t("stock.noMatch.title"),
+        message: t("stock.noMatch.message"),
+      } as const;
+    }
+    return {
+      icon: "layers-outline",
+      title: t("stock.empty.title"),
+      message: t("stock.empty.message"),
+      action: { label: t("stock.empty.action"), onPress: () => router.push("/search") },
+    } as const;
+  }
+
+  return (
+    <QueryList
+      query={query}
+      items={items}
+      keyExtractor={(item) => item.product_id}
+      renderItem={({ item }) => <StockRow {...getLiveLevel(item)} product={item.product} />}
+      header={
+        isOneOfSeveral &&
+        items.length > 0 && <Typography variant="caption">{t("stock.sharedReturns")}</Typography>
+      }
+      empty={describeEmptyList()}
+    />
+  );
+}

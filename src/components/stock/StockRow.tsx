@@ -1,0 +1,60 @@
+import type { Product, StockLevel } from "@dawnstand/contract";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Notice } from "@/src/components/Notice";
+import { Panel } from "@/src/components/Panel";
+import { ProductLine } from "@/src/components/ProductLine";
+import { ToneTag } from "@/src/components/ToneTag";
+import { Typography } from "@/src/components/Typography";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import { describeCopiesLeft } from "@/src/utils/describe-copies-left";
+
+const FIGURE_NAMES = ["received", "sold", "delivered", "returned"] as const;
+
+// The level's fields are separate props, so that `memo` compares them by value.
+type Props = StockLevel & { product: Product };
+
+export const StockRow = memo(function StockRow({ product, ...level }: Props) {
+  const { t } = useTranslation();
+  const { formatCount, formatDate } = useFormatters();
+  const styles = useStyles();
+  const copiesLeft = describeCopiesLeft(t, level.on_hand);
+  const isMismatch = level.on_hand < 0;
+
+  return (
+    <Panel isCompact testID="stock-row">
+      <ProductLine
+        product={product}
+        detail={formatDate(product.edition_date)}
+        trailing={
+          !isMismatch && <ToneTag tone={level.on_hand > 0 ? "green" : "grey"} label={copiesLeft} />
+        }
+      />
+      <View style={styles.figures}>
+        {FIGURE_NAMES.map((name) => (
+          <View key={name} accessible style={styles.figure}>
+            <Typography variant="strong" testID={`stock-${name}`}>
+              {formatCount(level[name])}
+            </Typography>
+            <Typography variant="caption">{t(`stock.figures.${name}`)}</Typography>
+          </View>
+        ))}
+      </View>
+      {isMismatch && <Notice tone="amber" text={`${copiesLeft}. ${t("stock.mismatchHint")}`} />}
+    </Panel>
+  );
+});
+
+const useStyles = createThemedStyles(({ color, size, space }) => ({
+  figures: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: space.xs,
+    paddingTop: space.sm,
+    borderTopWidth: size.border,
+    borderTopColor: color.well,
+  },
+  figure: { flexGrow: 1, minWidth: "22%", alignItems: "center" },
+}));

@@ -1,0 +1,21 @@
+import { buildSalesSeries, sumLogRows, type SalesDayCount } from "@dawnstand/contract";
+import { useMemo } from "react";
+import { useGetSalesDaysQuery } from "@/src/api/sales";
+import { useToday } from "./use-clock";
+import { useOpenLogs } from "./use-open-logs";
+
+/** Returns daily totals up to today, pending writes included. Without `posId`, the whole vendor's. */
+export function useSalesSeries(posId: string | undefined, dayCount: SalesDayCount) {
+  const today = useToday();
+  const query = useGetSalesDaysQuery({ days: dayCount, pos_id: posId });
+  const openLogs = useOpenLogs(posId);
+
+  const series = useMemo(() => {
+    const liveDays = openLogs
+      .filter((log) => (!posId || log.pos_id === posId) && (log.isLoaded || log.rows.size > 0))
+      .map(({ pos_id, date, rows }) => ({ pos_id, date, ...sumLogRows([...rows.values()]) }));
+    return buildSalesSeries(query.currentData?.items ?? [], liveDays, today, dayCount);
+  }, [openLogs, posId, query.currentData, today, dayCount]);
+
+  return { series, query };
+}
