@@ -1,7 +1,33 @@
+import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { RoundButton } from "@/src/components/RoundButton";
 import { ScreenFrame } from "@/src/components/ScreenFrame";
+import { CartButton } from "@/src/components/cart/CartButton";
+import { TodayContent } from "@/src/components/today/TodayContent";
+import { TodayTitle } from "@/src/components/today/TodayTitle";
 
 export default function TodayScreen() {
   const { t } = useTranslation();
-  return <ScreenFrame title={t("common.tabs.today")} isTabRoot />;
+  const router = useRouter();
+  return (
+    <ScreenFrame
+      title={t("common.tabs.today")}
+      titleContent={<TodayTitle />}
+      isTabRoot
+      actions={
+        <>
+          <RoundButton
+            icon="barcode-outline"
+            label={t("dailyLogs.scan")}
+            onPress={() => router.push("/search?scan=1")}
+            testID="today-scan"
+          />
+          <CartButton />
+        </>
+      }
+      testID="today-screen"
+    >
+      <TodayContent />
+    </ScreenFrame>
+  );
 }

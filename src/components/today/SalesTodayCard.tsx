@@ -1,0 +1,92 @@
+import { sumSalesTotals } from "@dawnstand/contract";
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Panel } from "@/src/components/Panel";
+import { PillButton } from "@/src/components/PillButton";
+import { PulseBlock } from "@/src/components/PulseBlock";
+import { Touchable } from "@/src/components/Touchable";
+import { Typography } from "@/src/components/Typography";
+import { TakingsBars } from "@/src/components/sales/TakingsBars";
+import { useToday } from "@/src/hooks/use-clock";
+import { useDailyLog } from "@/src/hooks/use-daily-log";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { useSalesSeries } from "@/src/hooks/use-sales-series";
+import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
+import { describeSalesCounts } from "@/src/utils/describe-sales-counts";
+
+const CHART_DAY_COUNT = 7;
+
+type Props = { posId: string };
+
+export function SalesTodayCard({ posId }: Props) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const { size } = useTheme();
+  const router = useRouter();
+  const styles = useStyles();
+  const today = useToday();
+  const { log, query: logQuery } = useDailyLog(posId, today);
+  const { series, query } = useSalesSeries(posId, CHART_DAY_COUNT);
+  const totals = sumSalesTotals(series.filter((point) => point.date === today));
+  const weekTotal = sumSalesTotals(series).counter_total;
+  const isLoading = logQuery.isFetching && !log.isLoaded && !query.currentData;
+
+  return (
+    <Panel>
+      <View style={styles.summary}>
+        <View style={styles.figures}>
+          <Typography role="heading" variant="overline">
+            {t("today.salesToday")}
+          </Typography>
+          {isLoading ? (
+            <PulseBlock height={size.control} />
+          ) : (
+            <>
+              <Typography variant="display" testID="today-sales-total">
+                {formatAmount(totals.counter_total)}
+              </Typography>
+              <Typography variant="caption" testID="today-sales-counts">
+                {describeSalesCounts(t, totals)}
+              </Typography>
+            </>
+          )}
+        </View>
+        <Touchable
+          aria-label={t("today.weekChart", { amount: formatAmount(weekTotal) })}
+          onPress={() => router.push("/sales")}
+          style={styles.chart}
+          testID="today-chart"
+        >
+          <TakingsBars series={series} selectedDate={today} height={size.miniChart} />
+        </Touchable>
+      </View>
+      <View style={styles.actions}>
+        <PillButton
+          label={t("dailyLogs.recordDay.title")}
+          icon="create-outline"
+          onPress={() => router.push("/record-day")}
+          style={styles.mainAction}
+          testID="today-record-day"
+        />
+        <PillButton
+          label={t("dailyLogs.till.title")}
+          icon="cash-outline"
+          variant="outline"
+          onPress={() => router.push("/till")}
+          style={styles.action}
+          testID="today-till"
+        />
+      </View>
+    </Panel>
+  );
+}
+
+const useStyles = createThemedStyles(({ space }) => ({
+  summary: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", gap: space.sm },
+  figures: { flexGrow: 3, maxWidth: "100%" },
+  chart: { flexGrow: 1, flexBasis: "34%" },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  mainAction: { flexGrow: 8 },
+  action: { flexGrow: 1 },
+}));

@@ -1,0 +1,74 @@
+import { getRouteProgress } from "@dawnstand/contract";
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import type { IconName } from "@/src/components/Icon";
+import { IconDisc } from "@/src/components/IconDisc";
+import { Panel } from "@/src/components/Panel";
+import { Typography } from "@/src/components/Typography";
+import { useToday } from "@/src/hooks/use-clock";
+import { useComplaintCounts } from "@/src/hooks/use-complaint-counts";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { useRoute } from "@/src/hooks/use-route";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+
+const NO_FIGURE = "–";
+
+export function SubscriberTiles() {
+  const { t } = useTranslation();
+  const { formatCount } = useFormatters();
+  const router = useRouter();
+  const styles = useStyles();
+  const { openCount } = useComplaintCounts();
+  const { route } = useRoute(useToday());
+  const { stopCount, deliveredCount } = getRouteProgress(route?.stops ?? []);
+
+  return (
+    <View style={styles.row}>
+      <FigureTile
+        icon="chatbubbles-outline"
+        figure={formatCount(openCount)}
+        label={t("today.openComplaints", { count: openCount })}
+        onPress={() => router.navigate("/subscribers?section=complaints")}
+        testID="today-complaints"
+      />
+      <FigureTile
+        icon="bicycle-outline"
+        figure={
+          stopCount > 0 ? `${formatCount(deliveredCount)} / ${formatCount(stopCount)}` : NO_FIGURE
+        }
+        label={t(route && stopCount === 0 ? "today.noRoute" : "today.stopsDelivered")}
+        onPress={() => router.navigate("/subscribers?section=route")}
+        testID="today-stops"
+      />
+    </View>
+  );
+}
+
+type TileProps = {
+  icon: IconName;
+  figure: string;
+  label: string;
+  onPress: () => void;
+  testID: string;
+};
+
+function FigureTile({ icon, figure, label, onPress, testID }: TileProps) {
+  const styles = useStyles();
+  return (
+    <Panel onPress={onPress} style={styles.tile}>
+      <IconDisc icon={icon} />
+      <View>
+        <Typography variant="title" testID={testID}>
+          {figure}
+        </Typography>
+        <Typography variant="overline">{label}</Typography>
+      </View>
+    </Panel>
+  );
+}
+
+const useStyles = createThemedStyles(({ space }) => ({
+  row: { flexDirection: "row", gap: space.md },
+  tile: { flex: 1, gap: space.xs, paddingRight: space.sm },
+}));

@@ -1,0 +1,127 @@
+import {
+  countComplaintDaysLeft,
+  type Clock,
+  type DailyLogKey,
+  type DeliveryShortage,
+  type ReturnForm,
+  type RouteShortfall,
+} from "@dawnstand/contract";
+import { useRouter } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
+import { cartLinesSet, selectCartLines } from "@/src/store/cart";
+import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
+import { TaskCard } from "./TaskCard";
+
+export function NotSentTask({ count }: { count: number }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <TaskCard
+      icon="cloud-upload-outline"
+      iconTone="red"
+      title={t("today.tasks.notSent", { count })}
+      subtitle={t("today.tasks.notSentHint")}
+      onPress={() => router.push("/not-sent")}
+      testID="task-not-sent"
+    />
+  );
+}
+
+export function UnsavedLogTask({ logKey }: { logKey: DailyLogKey }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const router = useRouter();
+  const { pointsOfSale, selectPointOfSale } = useSelectedPointOfSale();
+  const pointOfSale = pointsOfSale.find(({ id }) => id === logKey.pos_id);
+
+  function openLog() {
+    selectPointOfSale(logKey.pos_id);
+    router.push({ pathname: "/record-day", params: { date: logKey.date } });
+  }
+
+  if (!pointOfSale) return null;
+  return (
+    <TaskCard
+      icon="create-outline"
+      iconTone="amber"
+      title={t("today.tasks.unsavedLog")}
+      subtitle={`${pointOfSale.name} · ${formatDate(logKey.date, "compact")}`}
+      onPress={openLog}
+      testID="task-unsaved-log"
+    />
+  );
+}
+
+/** Opens the order that covers the shortfall, else the cart with the missing copies. */
+export function RouteTask({ shortfall }: { shortfall: RouteShortfall }) {
+  const { product, needed, received, covering_order_id: orderId } = shortfall;
+  const { t } = useTranslation();
+  const router = useRouter();
+  const dispatch = useAppDispatch();
+  const cartLine = useAppSelector(selectCartLines).find((line) => line.product.id === product.id);
+  const missingCount = needed - received;
+  const content = {
+    icon: "bicycle-outline",
+    title: product.title,
+    subtitle: t("today.tasks.shortfall", { needed, count: received }),
+    testID: "task-route",
+  } as const;
+
+  function orderMissingCopies() {
+    dispatch(
+      cartLinesSet([{ ...cartLine, product, qty: Math.max(missingCount, cartLine?.qty ?? 0) }]),
+    );
+    router.push("/cart");
+  }
+
+  if (orderId) {
+    const tag = { tone: "blue", label: t("today.tasks.onOrder") } as const;
+    return <TaskCard {...content} tag={tag} onPress={() => router.push(`/order/${orderId}`)} />;
+  }
+  if (!product.orderable)
+    return <TaskCard {...content} onPress={() => router.push("/packing-list")} />;
+
+  const label = t("today.tasks.orderMissing", { count: missingCount });
+  return <TaskCard {...content} tag={{ tone: "red", label }} onPress={orderMissingCopies} />;
+}
+
+export function ReturnTask({ form, clock }: { form: ReturnForm; clock: Clock }) {
+  const { t } = useTranslation();
+  const { formatAmount, formatTimeLeft } = useFormatters();
+  const router = useRouter();
+  return (
+    <TaskCard
+      icon="return-up-back-outline"
+      title={t("today.tasks.return", { count: form.unsold_count })}
+      subtitle={t("today.tasks.returnValue", { amount: formatAmount(form.unsold_value) })}
+      tag={{ tone: "amber", label: formatTimeLeft(form.deadline, clock.now) }}
+      onPress={() => router.push(`/return-form/${form.id}?prefill=1`)}
+      testID="task-return"
+    />
+  );
+}
+
+export function ShortageTask({ shortage, clock }: { shortage: DeliveryShortage; clock: Clock }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const dayCount = countComplaintDaysLeft(shortage.delivered_at, clock);
+  return (
+    <TaskCard
+      icon="alert-circle-outline"
+      title={t("today.tasks.shortage", {
+        number: shortage.order_number,
+        count: shortage.missing_count,
+      })}
+      subtitle={t("today.tasks.shortageHint")}
+      tag={
+        dayCount === 0
+          ? { tone: "amber", label: t("today.tasks.lastDay") }
+          : { tone: "blue", label: t("common.time.days", { count: dayCount }) }
+      }
+      onPress={() => router.push(`/order-complaints/new?order_id=${shortage.order_id}&shortage=1`)}
+      testID="task-shortage"
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import type { Clock } from "@dawnstand/contract";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useClock } from "@/src/hooks/use-clock";
+import { useTodayTasks } from "@/src/hooks/use-today-tasks";
+import type { TodayTask } from "@/src/utils/list-today-tasks";
+import { NotSentTask, ReturnTask, RouteTask, ShortageTask, UnsavedLogTask } from "./TaskCards";
+import { TodaySection } from "./TodaySection";
+
+const COLLAPSED_TASK_COUNT = 5;
+
+function renderTask(task: TodayTask, clock: Clock) {
+  switch (task.kind) {
+    case "not-sent":
+      return <NotSentTask key={task.id} count={task.count} />;
+    case "unsaved-log":
+      return <UnsavedLogTask key={task.id} logKey={task.logKey} />;
+    case "route":
+      return <RouteTask key={task.id} shortfall={task.shortfall} />;
+    case "return":
+      return <ReturnTask key={task.id} form={task.form} clock={clock} />;
+    case "shortage":
+      return <ShortageTask key={task.id} shortage={task.shortage} clock={clock} />;
+  }
+}
+
+export function TaskList() {
+  const { t } = useTranslation();
+  const clock = useClock();
+  const tasks = useTodayTasks(clock);
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (tasks.length === 0) return null;
+
+  // The first task of each kind always shows, so that many shortfalls cannot hide a deadline.
+  const visibleTasks = tasks.filter(
+    (task, index) =>
+      isExpanded ||
+      index < COLLAPSED_TASK_COUNT ||
+      task === tasks.find(({ kind }) => kind === task.kind),
+  );
+  const expandAction = {
+    label: t("today.tasks.showAll", { count: tasks.length }),
+    onPress: () => setIsExpanded(true),
+  };
+
+  return (
+    <TodaySection
+      title={t("today.tasks.title")}
+      action={visibleTasks.length < tasks.length ? expandAction : undefined}
+      testID="today-tasks"
+    >
+      {visibleTasks.map((task) => renderTask(task, clock))}
+    </TodaySection>
+  );
+}

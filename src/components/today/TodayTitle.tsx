@@ -1,0 +1,64 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Icon } from "@/src/components/Icon";
+import { Touchable } from "@/src/components/Touchable";
+import { Typography } from "@/src/components/Typography";
+import { PointOfSalePicker } from "@/src/components/points-of-sale/PointOfSalePicker";
+import { useToday } from "@/src/hooks/use-clock";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import { capitalizeText } from "@/src/i18n/formatters";
+
+export function TodayTitle() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const styles = useStyles();
+  const today = useToday();
+  const { pointOfSale } = useSelectedPointOfSale();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const date = (
+    <Typography variant="caption" testID="today-date">
+      {capitalizeText(formatDate(today, "long"))}
+    </Typography>
+  );
+
+  if (!pointOfSale) {
+    return (
+      <>
+        {date}
+        <Typography role="heading" variant="title" testID="screen-title">
+          {t("common.tabs.today")}
+        </Typography>
+      </>
+    );
+  }
+  return (
+    <>
+      <Touchable
+        aria-label={t("today.changePointOfSale", { name: pointOfSale.name })}
+        onPress={() => setIsPickerOpen(true)}
+      >
+        {date}
+        <View style={styles.row}>
+          <Typography
+            variant="title"
+            numberOfLines={1}
+            style={styles.name}
+            testID="today-point-of-sale"
+          >
+            {pointOfSale.name}
+          </Typography>
+          <Icon name="chevron-down" />
+        </View>
+      </Touchable>
+      <PointOfSalePicker isOpen={isPickerOpen} onClose={() => setIsPickerOpen(false)} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ space }) => ({
+  row: { flexDirection: "row", alignItems: "center", gap: space.xs },
+  name: { flexShrink: 1 },
+}));

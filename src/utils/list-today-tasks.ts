@@ -1,0 +1,81 @@
+import {
+  addDays,
+  checkReturnDeadline,
+  checkReturnEditable,
+  countComplaintDaysLeft,
+  getComplaintLastDay,
+  getStartOfDay,
+  getToday,
+  type Clock,
+  type DailyLogKey,
+  type DeliveryShortage,
+  type ReturnForm,
+  type RouteShortfall,
+  type RouteStop,
+} from "@dawnstand/contract";
+
+export type TodayTask = { id: string } & (
+  | { kind: "not-sent"; count: number }
+  | { kind: "unsaved-log"; logKey: DailyLogKey }
+  | { kind: "route"; shortfall: RouteShortfall }
+  | { kind: "return"; form: ReturnForm }
+  | { kind: "shortage"; shortage: DeliveryShortage }
+);
+
+export interface TaskSources {
+  refusedCount: number;
+  unsavedLogs: readonly DailyLogKey[];
+  returnForms: readonly ReturnForm[];
+  shortages: readonly DeliveryShortage[];
+  routeShortfalls: readonly RouteShortfall[];
+  /** Undefined while today's route is not loaded. */
+  stops: readonly RouteStop[] | undefined;
+}
+
+function listDeadlineTasks({ returnForms, shortages }: TaskSources, clock: Clock): TodayTask[] {
+  const tasks: (TodayTask & { deadline: Date })[] = [];
+  for (const form of returnForms) {
+    const refusal =
+      checkReturnEditable(form.return_state) ?? checkReturnDeadline(form.deadline, clock);
+    if (refusal || form.unsold_count === 0) continue;
+    tasks.push({ kind: "return", id: form.id, form, deadline: new Date(form.deadline) });
+  }
+  for (const shortage of shortages) {
+    if (countComplaintDaysLeft(shortage.delivered_at, clock) < 0) continue;
+    const lastDay = getComplaintLastDay(shortage.delivered_at, clock.timeZone);
+    const deadline = getStartOfDay(addDays(lastDay, 1), clock.timeZone);
+    tasks.push({ kind: "shortage", id: shortage.order_id, shortage, deadline });
+  }
+  return tasks.sort((left, right) => left.deadline.getTime() - right.deadline.getTime());
+}
+
+/** A shortfall stops mattering once every stop with that edition is delivered. */
+function listOpenShortfalls({ routeShortfalls, stops }: TaskSources, clock: Clock) {
+  const today = getToday(clock);
+  const isStillNeeded = (productId: string) =>
+    stops?.some((stop) => !stop.delivered && stop.product_ids.includes(productId)) ?? true;
+  return routeShortfalls.filter(({ date, product }) => date === today && isStillNeeded(product.id));
+}
+
+function createRouteTask(shortfall: RouteShortfall): TodayTask {
+  return { kind: "route", id: shortfall.product.id, shortfall };
+}
+
+/** Returns the tasks, most urgent first. The sources may be cached, so expired ones are dropped. */
+export function listTodayTasks(sources: TaskSources, clock: Clock): TodayTask[] {
+  const unsentTasks: TodayTask[] = [];
+  if (sources.refusedCount > 0) {
+    unsentTasks.push({ kind: "not-sent", id: "not-sent", count: sources.refusedCount });
+  }
+  for (const logKey of sources.unsavedLogs) {
+    unsentTasks.push({ kind: "unsaved-log", id: `${logKey.pos_id}/${logKey.date}`, logKey });
+  }
+
+  const shortfalls = listOpenShortfalls(sources, clock);
+  return [
+    ...unsentTasks,
+    ...shortfalls.filter((shortfall) => !shortfall.covering_order_id).map(createRouteTask),
+    ...listDeadlineTasks(sources, clock),
+    ...shortfalls.filter((shortfall) => shortfall.covering_order_id).map(createRouteTask),
+  ];
+}

@@ -1,0 +1,54 @@
+import { expect, test } from "./support/fixtures.ts";
+import { addStockedStand, getRecordRow } from "./support/stand.ts";
+
+const getCounterInput = (page) =>
+  getRecordRow(page, "Garden Life").getByTestId("record-counter-input");
+
+test.beforeEach(async ({ page, app, backOffice }) => {
+  const { vendor } = await addStockedStand(backOffice);
+  await app.signIn(vendor);
+  await page.getByTestId("today-record-day").click();
+  await getCounterInput(page).fill("3");
+});
+
+test("leaving asks first, and staying keeps the figures", async ({ page }) => {
+  await page.getByTestId("screen-back").click();
+  await page.getByTestId("confirm-cancel").click();
+
+  await expect(getCounterInput(page)).toHaveValue("3");
+});
+
+test("discarding on leaving clears the figures", async ({ page }) => {
+  await page.getByTestId("screen-back").click();
+  await page.getByTestId("confirm-accept").click();
+  await page.getByTestId("today-record-day").click();
+
+  await expect(getCounterInput(page)).toHaveValue("0");
+});
+
+test("another day leads back to the unsaved figures", async ({ page }) => {
+  await page.getByTestId("record-date-yesterday").click();
+  await expect(getCounterInput(page)).toHaveValue("0");
+  await page.getByTestId("record-unsaved-elsewhere").click();
+
+  await expect(getCounterInput(page)).toHaveValue("3");
+});
+
+test("after a restart, Today leads back to the unsaved figures", async ({ page, app }) => {
+  await page.waitForFunction(() =>
+    Object.values(localStorage).some((value) => value.includes('"edits"')),
+  );
+  await app.restart();
+  await page.getByTestId("task-unsaved-log").click();
+
+  await expect(getCounterInput(page)).toHaveValue("3");
+});
+
+test("the till saves the figures before it adds to them", async ({ page }) => {
+  await page.getByTestId("record-till").click();
+  await page.getByTestId("confirm-accept").click();
+  const tile = page.getByTestId("till-sell").filter({ hasText: "Garden Life" });
+  await tile.click();
+
+  await expect(tile).toContainText("4 sold");
+});
