@@ -14,7 +14,7 @@ type Props = { complaint: SubscriberComplaint; now: Date };
 
 export const ComplaintRow = memo(function ComplaintRow({ complaint, now }: Props) {
   const { t } = useTranslation();
-  const { formatDate, formatTimeAgo } = useFormatters();
+  const { formatTimeAgo } = useFormatters();
   const styles = useStyles();
   const { id, product, state, subscriber, last_message: lastMessage } = complaint;
 
@@ -42,7 +42,7 @@ export const ComplaintRow = memo(function ComplaintRow({ complaint, now }: Props
         </View>
         <View style={styles.line}>
           <Typography variant="caption" numberOfLines={1} style={styles.flexible}>
-            {`${formatDate(complaint.issue_date)} · ${product.title}`}
+            {product.title}
           </Typography>
           <Typography variant="caption">
             {formatTimeAgo(lastMessage?.sent_at ?? complaint.created_at, now)}

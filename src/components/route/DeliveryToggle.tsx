@@ -60,7 +60,7 @@ const useStyles = createThemedStyles(({ color, corner, size, space, tone }) => (
     justifyContent: "center",
     gap: space.xxs,
     paddingTop: space.lg,
-    paddingBottom: space.xxs,
+    paddingBottom: space.xs,
   },
   circle: {
     width: size.toggle,

@@ -7,6 +7,7 @@ import { Touchable } from "@/src/components/Touchable";
 import { Typography } from "@/src/components/Typography";
 import { useClock } from "@/src/hooks/use-clock";
 import { usePageItems } from "@/src/hooks/use-page-items";
+import { useRefetchOnReturn } from "@/src/hooks/use-refetch-on-return";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 
 /** One row that scrolls sideways, so that several banners take no more height from the stops. */
@@ -15,7 +16,8 @@ export function RouteBanners() {
   const { space } = useTheme();
   const styles = useStyles();
   const windowWidth = useWindowDimensions().width;
-  const { currentData } = newsApi.useGetNewsInfiniteQuery({ topic: "delivery" });
+  const { currentData, refetch } = newsApi.useGetNewsInfiniteQuery({ topic: "delivery" });
+  useRefetchOnReturn(refetch);
   const banners = usePageItems(currentData).filter((item) => isRouteBanner(item, clock));
   if (banners.length === 0) return null;
 

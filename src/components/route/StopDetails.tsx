@@ -42,14 +42,9 @@ export function StopDetails({ stop, products }: Props) {
       <Typography variant="strong" color={textColor}>
         {subscriber.address}
       </Typography>
-      <View style={styles.nameLine}>
-        <Typography variant="caption" numberOfLines={1} style={styles.name}>
-          {subscriber.name}
-        </Typography>
-        {complaintDate && (
-          <ToneTag tone="red" label={describeMissedDay(complaintDate)} testID="stop-flag" />
-        )}
-      </View>
+      <Typography variant="caption" numberOfLines={2}>
+        {subscriber.name}
+      </Typography>
       <Typography variant="caption" color={textColor}>
         {productLabels.join(", ")}
       </Typography>
@@ -61,15 +56,19 @@ export function StopDetails({ stop, products }: Props) {
           </Typography>
         </View>
       ) : null}
+      {complaintDate && (
+        <View style={styles.flag}>
+          <ToneTag tone="red" label={describeMissedDay(complaintDate)} testID="stop-flag" />
+        </View>
+      )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ space }) => ({
-  details: { flex: 1, justifyContent: "center", paddingVertical: space.sm },
-  nameLine: { flexDirection: "row", alignItems: "center", gap: space.xs },
-  // As tall as the flag, so that a complaint arriving mid-round does not move the rows below.
-  name: { flexShrink: 1, paddingVertical: space.xxs },
-  noteLine: { flexDirection: "row", gap: space.xs, marginTop: space.xs },
+  details: { flex: 1, justifyContent: "center", gap: space.xxs, paddingVertical: space.md },
+  // On the card's top edge, so that a complaint arriving mid-round does not move the rows below.
+  flag: { position: "absolute", left: 0, bottom: "100%", transform: [{ translateY: space.md }] },
+  noteLine: { flexDirection: "row", gap: space.xs },
   note: { flex: 1 },
 }));

@@ -2,7 +2,7 @@ import { findNextStopIndex } from "@dawnstand/contract";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useCallback, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
-import { QueryOfflinePill } from "@/src/components/QueryOfflinePill";
+import { OfflinePill } from "@/src/components/OfflinePill";
 import { useDeliveryHandler, type DeliveryHandler } from "@/src/hooks/use-delivery-handler";
 import { useNextStopScroll } from "@/src/hooks/use-next-stop-scroll";
 import { useRefreshControl } from "@/src/hooks/use-refresh-control";
@@ -67,20 +67,25 @@ export function StopList({ route: { stops, products }, query }: RouteViewProps) 
           <NextStopButton seq={nextStop.seq} onPress={scrollToNextStop} />
         )}
         <View
-          style={styles.pill}
+          style={styles.pillBackdrop}
           onLayout={(event) => setPillHeight(event.nativeEvent.layout.height)}
         >
-          <QueryOfflinePill query={query} />
+          <OfflinePill
+            updatedAt={query.fulfilledTimeStamp}
+            hasRefreshFailed={Boolean(query.error)}
+            style={styles.pill}
+          />
         </View>
       </View>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ size, space }) => ({
+const useStyles = createThemedStyles(({ color, size, space }) => ({
   container: { flex: 1 },
   // The bottom padding lets the last stop scroll clear of the overlay.
-  content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: size.toggle },
+  content: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: size.toggle },
   overlay: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "box-none" },
-  pill: { pointerEvents: "none" },
+  pillBackdrop: { backgroundColor: color.paper },
+  pill: { marginHorizontal: space.lg, marginVertical: space.xs },
 }));

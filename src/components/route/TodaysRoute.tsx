@@ -4,6 +4,7 @@ import { EmptyView } from "@/src/components/EmptyView";
 import type { QueryState } from "@/src/components/query-state";
 import { QueryDetail } from "@/src/components/QueryDetail";
 import { useToday } from "@/src/hooks/use-clock";
+import { useRefetchOnReturn } from "@/src/hooks/use-refetch-on-return";
 import { useRoute } from "@/src/hooks/use-route";
 import type { LiveRoute } from "@/src/store/outbox/route-overlay";
 
@@ -16,6 +17,7 @@ export function TodaysRoute({ children }: Props) {
   const { t } = useTranslation();
   const today = useToday();
   const { route, query } = useRoute(today);
+  useRefetchOnReturn(query.refetch);
 
   if (route && route.stops.length > 0) {
     // The key resets the scroll position and the selection at midnight.
