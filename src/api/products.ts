@@ -1,4 +1,5 @@
 import type { Page, Product, ProductQuery } from "@dawnstand/contract";
+import { cartProductsRefreshed } from "@/src/store/cart";
 import { api, PAGED } from "./base-api";
 
 export type ProductFilter = Pick<ProductQuery, "q" | "barcode" | "kind">;
@@ -12,11 +13,16 @@ export const productsApi = api.injectEndpoints({
         params: { ...queryArg, after: pageParam },
       }),
     }),
-    getProductsById: build.query<Page<Product>, string[]>({
+    getCartProducts: build.query<Page<Product>, string[]>({
       query: (ids) => ({ url: "/products", params: { ids: ids.join(",") } }),
       providesTags: ["Product"],
+      // Only a new response updates the cart: a cached one can be older than the cart's own copies.
+      async onQueryStarted(_ids, { dispatch, queryFulfilled }) {
+        const result = await queryFulfilled.catch(() => null);
+        if (result) dispatch(cartProductsRefreshed(result.data.items));
+      },
     }),
   }),
 });
 
-export const { useGetProductsByIdQuery, useSearchProductsInfiniteQuery } = productsApi;
+export const { useGetCartProductsQuery, useSearchProductsInfiniteQuery } = productsApi;

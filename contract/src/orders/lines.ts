@@ -1,4 +1,4 @@
-import { type Clock, getToday } from "../common/calendar.ts";
+import type { CalendarDate } from "../common/calendar.ts";
 import { LIMITS } from "../common/limits.ts";
 import { type Money, multiplyAmount, sumAmounts } from "../common/money.ts";
 import type { Product } from "../products/schemas.ts";
@@ -10,11 +10,11 @@ type OrderedProduct = Pick<Product, "orderable" | "edition_date">;
 export function checkOrderLine(
   product: OrderedProduct,
   type: OrderType,
-  clock: Clock,
+  today: CalendarDate,
 ): OrderErrorCode | null {
   if (!product.orderable) return "not_orderable";
-  if (type === "future" && product.edition_date <= getToday(clock)) return "edition_not_future";
-  if (type === "replacement" && product.edition_date >= getToday(clock)) return "edition_not_past";
+  if (type === "future" && product.edition_date <= today) return "edition_not_future";
+  if (type === "replacement" && product.edition_date >= today) return "edition_not_past";
   return null;
 }
 
@@ -29,10 +29,9 @@ export function checkOrderLineCount(lineCount: number): OrderErrorCode | null {
  */
 export function suggestOrderType(
   products: readonly Pick<Product, "kind" | "edition_date">[],
-  clock: Clock,
+  today: CalendarDate,
 ): OrderType {
   if (products.length === 0) return "store";
-  const today = getToday(clock);
   if (products.every(({ edition_date }) => edition_date > today)) return "future";
   if (products.every(({ kind, edition_date }) => kind === "replacement" && edition_date < today)) {
     return "replacement";

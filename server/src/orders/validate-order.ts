@@ -2,6 +2,7 @@ import {
   checkOrderLine,
   checkOrderLineCount,
   type FieldErrors,
+  getToday,
   type MergedOrderLine,
   mergeOrderLines,
   type OrderInput,
@@ -28,13 +29,14 @@ export async function validateOrder(
 
   const productIds = lines.map((line) => line.product_id);
   const productsById = await loadProductsById(manager, scope, productIds);
+  const today = getToday(scope);
   const errors: FieldErrors = {};
   for (const line of lines) {
     const product = productsById.get(line.product_id);
     if (!product) throw new NotFoundError();
 
     const linePath = `lines.${line.inputIndex}`;
-    const productError = checkOrderLine(product, order.type, scope);
+    const productError = checkOrderLine(product, order.type, today);
     if (productError) errors[`${linePath}.product_id`] = productError;
     // Merging can take a quantity or a note past its limit.
     for (const issue of orderLineInputSchema.safeParse(line).error?.issues ?? []) {

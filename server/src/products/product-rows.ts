@@ -36,7 +36,7 @@ export function mapProductRow(row: ProductRow, today: CalendarDate): Product {
   };
 }
 
-/** Loads products in one query. An unknown id, or another distributor's, has no entry. */
+/** Loads products in the order of `productIds`. An id outside the vendor's catalog has no entry. */
 export async function loadProductsById(
   manager: EntityManager,
   scope: CatalogScope,
@@ -45,7 +45,9 @@ export async function loadProductsById(
   const distinctIds = [...new Set(productIds)];
   if (distinctIds.length === 0) return new Map();
   const rows = await manager.query<ProductRow[]>(
-    `SELECT ${PRODUCT_COLUMNS} FROM products WHERE id = ANY($1) AND distributor_id = $2`,
+    `SELECT ${PRODUCT_COLUMNS}
+     FROM unnest($1::uuid[]) WITH ORDINALITY AS requested (id, index) JOIN products USING (id)
+     WHERE distributor_id = $2 ORDER BY requested.index`,
     [distinctIds, scope.distributorId],
   );
   const today = getToday(scope);

@@ -1,0 +1,75 @@
+import { useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { CartDestination } from "@/src/components/cart/CartDestination";
+import { CartFooter } from "@/src/components/cart/CartFooter";
+import { CartLineRow } from "@/src/components/cart/CartLineRow";
+import { CartTypeSelector } from "@/src/components/cart/CartTypeSelector";
+import { ClearCartButton } from "@/src/components/cart/ClearCartButton";
+import { EmptyCart } from "@/src/components/cart/EmptyCart";
+import { RoundButton } from "@/src/components/RoundButton";
+import { RowList } from "@/src/components/RowList";
+import { ScreenFrame } from "@/src/components/ScreenFrame";
+import { useCartOrder } from "@/src/hooks/use-cart-order";
+import { useOpenScreen } from "@/src/hooks/use-open-screen";
+
+export default function CartScreen() {
+  const { t } = useTranslation();
+  const cart = useCartOrder();
+  const openSearch = useOpenScreen("search");
+  const [invalidQuantityCount, setInvalidQuantityCount] = useState(0);
+  const countInvalidQuantities = useCallback(
+    (isValid: boolean) => setInvalidQuantityCount((count) => count + (isValid ? -1 : 1)),
+    [],
+  );
+
+  if (cart.lines.length === 0) {
+    return (
+      <ScreenFrame title={t("orders.cart.title")} testID="cart-screen">
+        <EmptyCart />
+      </ScreenFrame>
+    );
+  }
+  return (
+    <ScreenFrame
+      title={t("orders.cart.title")}
+      subtitle={
+        cart.draft
+          ? t("orders.cart.editingDraft", { number: cart.draft.number })
+          : t("orders.lineCount", { count: cart.lines.length })
+      }
+      actions={
+        <>
+          <ClearCartButton />
+          <RoundButton
+            icon="add"
+            variant="accent"
+            label={t("orders.cart.addProducts")}
+            onPress={openSearch}
+            testID="cart-add-products"
+          />
+        </>
+      }
+      footer={<CartFooter cart={cart} hasInvalidQuantity={invalidQuantityCount > 0} />}
+      testID="cart-screen"
+    >
+      <RowList
+        items={cart.lines}
+        keyExtractor={(line) => line.product.id}
+        hasFields
+        header={
+          <>
+            <CartDestination pointOfSale={cart.pointOfSale} />
+            <CartTypeSelector type={cart.type} suggestedType={cart.suggestedType} />
+          </>
+        }
+        renderItem={({ item }) => (
+          <CartLineRow
+            line={item}
+            errorCode={cart.lineErrors.get(item.product.id)}
+            onValidityChange={countInvalidQuantities}
+          />
+        )}
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,38 @@
+import type { PointOfSale } from "@dawnstand/contract";
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { MenuRow } from "@/src/components/MenuRow";
+import { PointOfSalePicker } from "@/src/components/points-of-sale/PointOfSalePicker";
+import { RowGroup } from "@/src/components/RowGroup";
+import { cartPointOfSaleSelected } from "@/src/store/cart";
+import { useAppDispatch } from "@/src/store/hooks";
+
+type Props = { pointOfSale: PointOfSale | undefined };
+
+export function CartDestination({ pointOfSale }: Props) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  return (
+    <>
+      <RowGroup title={t("orders.cart.deliverTo")}>
+        <MenuRow
+          icon="storefront-outline"
+          tone={pointOfSale ? undefined : "amber"}
+          title={pointOfSale?.name ?? t("pointsOfSale.empty.title")}
+          subtitle={pointOfSale?.address}
+          onPress={() => (pointOfSale ? setIsPickerOpen(true) : router.push("/points-of-sale/new"))}
+          testID="cart-destination"
+        />
+      </RowGroup>
+      <PointOfSalePicker
+        isOpen={isPickerOpen}
+        selectedId={pointOfSale?.id}
+        onSelect={(id) => dispatch(cartPointOfSaleSelected(id))}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { LIMITS, type OrderErrorCode } from "@dawnstand/contract";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ErrorCodeNotice } from "@/src/components/ErrorCodeNotice";
+import { Panel } from "@/src/components/Panel";
+import { PillButton } from "@/src/components/PillButton";
+import { ProductLine } from "@/src/components/ProductLine";
+import { QuantityStepper } from "@/src/components/QuantityStepper";
+import { RoundButton } from "@/src/components/RoundButton";
+import { TextField } from "@/src/components/TextField";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import { cartLineChanged, cartLineRemoved, type CartLine } from "@/src/store/cart";
+import { useAppDispatch } from "@/src/store/hooks";
+import { describeEdition } from "@/src/utils/describe-order";
+
+type Props = {
+  line: CartLine;
+  errorCode: OrderErrorCode | undefined;
+  onValidityChange: (isValid: boolean) => void;
+};
+
+export const CartLineRow = memo(function CartLineRow({ line, errorCode, onValidityChange }: Props) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const dispatch = useAppDispatch();
+  const styles = useStyles();
+  const productId = line.product.id;
+  const name = describeEdition(t, line.product);
+  const changeNote = (note: string) => dispatch(cartLineChanged({ productId, note }));
+
+  return (
+    <Panel isCompact testID="cart-line">
+      <ProductLine
+        product={line.product}
+        detail={formatDate(line.product.edition_date, "compact")}
+        trailing={
+          <RoundButton
+            icon="close"
+            variant="well"
+            label={t("orders.cart.remove", { name })}
+            onPress={() => dispatch(cartLineRemoved(productId))}
+            testID="cart-line-remove"
+          />
+        }
+      />
+      <View style={styles.controls}>
+        <View style={styles.stepper}>
+          <QuantityStepper
+            label={t("orders.cart.quantity", { name })}
+            value={line.qty}
+            min={1}
+            max={LIMITS.orderLineQuantity}
+            recyclingKey={productId}
+            onChange={(qty) => dispatch(cartLineChanged({ productId, qty }))}
+            onValidityChange={onValidityChange}
+            testID="cart-quantity"
+          />
+        </View>
+        {line.note === null && (
+          <PillButton
+            label={t("orders.cart.reserve")}
+            aria-label={t("orders.cart.addNote", { name })}
+            icon="bookmark-outline"
+            variant="text"
+            isCompact
+            onPress={() => changeNote("")}
+            testID="cart-note-add"
+          />
+        )}
+      </View>
+      {line.note !== null && (
+        <TextField
+          label={t("orders.cart.note")}
+          placeholder={t("orders.cart.notePlaceholder")}
+          value={line.note}
+          maxLength={LIMITS.lineNoteLength}
+          onChangeText={changeNote}
+          testID="cart-note"
+        />
+      )}
+      <ErrorCodeNotice code={errorCode} testID="cart-line-error" />
+    </Panel>
+  );
+});
+
+const useStyles = createThemedStyles(() => ({
+  controls: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
+  stepper: { width: "52%" },
+}));

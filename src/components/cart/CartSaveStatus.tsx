@@ -1,0 +1,36 @@
+import { useTranslation } from "react-i18next";
+import { Notice } from "@/src/components/Notice";
+import { SaveFailureNotice } from "@/src/components/SaveFailureNotice";
+import type { CartOrder } from "@/src/hooks/use-cart-order";
+import type { CartSave } from "@/src/hooks/use-cart-save";
+import { EarlierOrderSheet } from "./EarlierOrderSheet";
+
+type Props = { cart: CartOrder; save: CartSave };
+
+/** Explains a save that did not finish, and offers the way forward. */
+export function CartSaveStatus({ cart, save }: Props) {
+  const { t } = useTranslation();
+  const { earlierOrder, failure } = save;
+
+  if (earlierOrder) {
+    return (
+      <EarlierOrderSheet
+        order={earlierOrder}
+        onKeep={() => save.finishOrder(earlierOrder)}
+        onCancelled={save.saveAsNewOrder}
+        onClose={save.dismissEarlierOrder}
+      />
+    );
+  }
+  if (cart.draft && (failure?.code === "order_not_draft" || failure?.code === "not_found")) {
+    return (
+      <Notice
+        tone="red"
+        text={t("orders.cart.draftUnavailable", { number: cart.draft.number })}
+        action={{ label: t("orders.cart.unlinkDraft"), onPress: save.saveAsNewOrder }}
+        testID="cart-draft-unavailable"
+      />
+    );
+  }
+  return <SaveFailureNotice error={failure} onRetry={save.saveCart} />;
+}

@@ -1,0 +1,37 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { EmptyView } from "@/src/components/EmptyView";
+import { PillButton } from "@/src/components/PillButton";
+import { ScrollBody } from "@/src/components/ScrollBody";
+import { useOpenScreen } from "@/src/hooks/use-open-screen";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+
+export function EmptyCart() {
+  const { t } = useTranslation();
+  const openSearch = useOpenScreen("search");
+  const styles = useStyles();
+  return (
+    <ScrollBody>
+      <View>
+        <EmptyView
+          icon="cart-outline"
+          title={t("orders.cart.empty.title")}
+          message={t("orders.cart.empty.message")}
+          action={{ label: t("products.title"), onPress: openSearch }}
+        />
+        <PillButton
+          label={t("orders.cart.empty.suggestions")}
+          variant="text"
+          onPress={() => router.push("/suggestions")}
+          style={styles.secondaryAction}
+          testID="cart-suggestions"
+        />
+      </View>
+    </ScrollBody>
+  );
+}
+
+const useStyles = createThemedStyles(({ space }) => ({
+  secondaryAction: { alignSelf: "center", marginTop: -space.xl },
+}));

@@ -1,0 +1,79 @@
+import type { Order } from "@dawnstand/contract";
+import { router, useNavigation } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useDeleteOrderMutation } from "@/src/api/orders";
+import { ButtonRow } from "@/src/components/ButtonRow";
+import { ConfirmSheet } from "@/src/components/ConfirmSheet";
+import { PillButton } from "@/src/components/PillButton";
+import { Typography } from "@/src/components/Typography";
+import { useIsOnline } from "@/src/hooks/use-connectivity";
+import { useToast } from "@/src/hooks/use-toast";
+import { cartCleared, cartDraftOpened, selectCart } from "@/src/store/cart";
+import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
+import { OrderActionButton } from "./OrderActionButton";
+
+type Props = { order: Order };
+
+export function DraftActions({ order }: Props) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
+  const cart = useAppSelector(selectCart);
+  const [deleteOrder] = useDeleteOrderMutation();
+  const [isConfirmingReplace, setIsConfirmingReplace] = useState(false);
+  const isInCart = cart.draft?.id === order.id;
+  const hasOtherLines = !isInCart && cart.lines.length > 0;
+
+  function openInCart() {
+    setIsConfirmingReplace(false);
+    // A draft that is already in the cart may have unsaved changes there.
+    if (!isInCart) dispatch(cartDraftOpened(order));
+    router.push("/cart");
+  }
+
+  function leaveDeletedDraft() {
+    if (isInCart) dispatch(cartCleared());
+    showToast({ message: t("orders.draft.deleted") });
+    if (navigation.isFocused()) router.back();
+  }
+
+  return (
+    <>
+      <ButtonRow>
+        <OrderActionButton
+          orderId={order.id}
+          mutation={deleteOrder}
+          label={t("common.delete")}
+          confirmation={{
+            title: t("orders.draft.deleteTitle", { number: order.number }),
+            message: t("orders.draft.deleteMessage"),
+          }}
+          onSaved={leaveDeletedDraft}
+          testID="order-delete"
+        />
+        <PillButton
+          label={t("orders.draft.open")}
+          onPress={hasOtherLines ? () => setIsConfirmingReplace(true) : openInCart}
+          testID="order-open-draft"
+        />
+      </ButtonRow>
+      {!isOnline && (
+        <Typography variant="caption" align="center">
+          {t("orders.draft.offline")}
+        </Typography>
+      )}
+      <ConfirmSheet
+        isOpen={isConfirmingReplace}
+        title={t("orders.draft.replaceTitle")}
+        message={t("orders.draft.replaceMessage")}
+        confirmLabel={t("orders.draft.replace")}
+        isDestructive
+        onConfirm={openInCart}
+        onCancel={() => setIsConfirmingReplace(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { isTransientFailure } from "@/src/api/request-failure";
+import { ConfirmSheet } from "@/src/components/ConfirmSheet";
+import { PillButton } from "@/src/components/PillButton";
+import { SaveFailureNotice } from "@/src/components/SaveFailureNotice";
+import { useOnlineWrite } from "@/src/hooks/use-online-write";
+import { useToast } from "@/src/hooks/use-toast";
+import { describeFailure } from "@/src/i18n/describe-failure";
+import type { WriteTrigger } from "@/src/store/online-write";
+
+type Props<Saved> = {
+  orderId: string;
+  mutation: WriteTrigger<string, Saved>;
+  label: string;
+  confirmation: { title: string; message: string; cancelLabel?: string };
+  onSaved: (record: Saved) => void;
+  testID: string;
+};
+
+/** A destructive action on an order, which runs after a confirmation. */
+export function OrderActionButton<Saved>(props: Props<Saved>) {
+  const { orderId, mutation, label, confirmation, onSaved, testID } = props;
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const write = useOnlineWrite(mutation);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function closeSheet() {
+    setIsConfirming(false);
+    write.clearFailure();
+  }
+
+  async function runAction() {
+    const outcome = await write.submit(orderId);
+    if (outcome.status === "saved") {
+      closeSheet();
+      onSaved(outcome.record);
+    } else if (outcome.status === "failed" && !isTransientFailure(outcome.failure)) {
+      // The order's state changed first. The screen under the sheet shows the new one.
+      closeSheet();
+      showToast({ tone: "red", message: describeFailure(t, outcome.failure) });
+    }
+  }
+
+  return (
+    <>
+      <PillButton
+        label={label}
+        variant="danger"
+        disabled={write.isOffline}
+        onPress={() => setIsConfirming(true)}
+        testID={testID}
+      />
+      <ConfirmSheet
+        {...confirmation}
+        isOpen={isConfirming}
+        confirmLabel={label}
+        isDestructive
+        isBusy={write.isSaving}
+        disabledReason={write.isOffline ? t("common.needsConnection") : null}
+        onConfirm={() => void runAction()}
+        onCancel={closeSheet}
+      >
+        <SaveFailureNotice error={write.failure} onRetry={runAction} />
+      </ConfirmSheet>
+    </>
+  );
+}

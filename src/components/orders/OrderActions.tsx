@@ -1,0 +1,85 @@
+import {
+  checkOrderAction,
+  checkOrderComplaint,
+  countComplaintDaysLeft,
+  getComplaintLastDay,
+  type Order,
+} from "@dawnstand/contract";
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { cacheOrder, useCancelOrderMutation } from "@/src/api/orders";
+import { ButtonRow } from "@/src/components/ButtonRow";
+import { PillButton } from "@/src/components/PillButton";
+import { OrderAgainButton } from "@/src/components/suggestions/OrderAgainButton";
+import { Typography } from "@/src/components/Typography";
+import { useClock } from "@/src/hooks/use-clock";
+import { useIsOnline } from "@/src/hooks/use-connectivity";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { useToast } from "@/src/hooks/use-toast";
+import { translateErrorCode } from "@/src/i18n/translate-error-code";
+import { useAppDispatch } from "@/src/store/hooks";
+import { OrderActionButton } from "./OrderActionButton";
+
+type Props = { order: Order };
+
+/** The footer of an order that is not a draft. */
+export function OrderActions({ order }: Props) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const clock = useClock();
+  const isOnline = useIsOnline();
+  const [cancelOrder] = useCancelOrderMutation();
+  const canCancel = checkOrderAction(order.state, "cancel") === null;
+  const complaintError = checkOrderComplaint(order, clock);
+
+  function showCancelledOrder(cancelledOrder: Order) {
+    dispatch(cacheOrder(cancelledOrder));
+    showToast({ message: t("orders.cancel.done", { number: order.number }) });
+  }
+
+  function getHint(): string | null {
+    if (canCancel && !isOnline) return t("common.needsConnection");
+    if (complaintError) return translateErrorCode(t, complaintError);
+    if (order.state !== "delivered" || !order.delivered_at) return null;
+    if (countComplaintDaysLeft(order.delivered_at, clock) === 0)
+      return t("orderComplaints.lastDay");
+    const lastDay = getComplaintLastDay(order.delivered_at, clock.timeZone);
+    return t("orderComplaints.openUntil", { date: formatDate(lastDay, "long") });
+  }
+  const hint = getHint();
+
+  return (
+    <>
+      <ButtonRow>
+        {!canCancel && <OrderAgainButton order={order} />}
+        {canCancel && (
+          <OrderActionButton
+            orderId={order.id}
+            mutation={cancelOrder}
+            label={t("orders.cancel.action")}
+            confirmation={{
+              title: t("orders.cancel.title", { number: order.number }),
+              message: t("orders.cancel.message"),
+              cancelLabel: t("orders.cancel.keep"),
+            }}
+            onSaved={showCancelledOrder}
+            testID="order-cancel"
+          />
+        )}
+        <PillButton
+          label={t("orderComplaints.file")}
+          disabled={complaintError !== null}
+          onPress={() => router.push(`/order-complaints/new?order_id=${order.id}`)}
+          testID="order-file-complaint"
+        />
+      </ButtonRow>
+      {hint !== null && (
+        <Typography variant="caption" align="center" testID="order-actions-hint">
+          {hint}
+        </Typography>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type { Order } from "@dawnstand/contract";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { useGetOrderComplaintsInfiniteQuery } from "@/src/api/order-complaints";
+import { OrderComplaintRow } from "@/src/components/order-complaints/OrderComplaintRow";
+import { RowList } from "@/src/components/RowList";
+import { SectionHeading } from "@/src/components/SectionHeading";
+import { usePageItems } from "@/src/hooks/use-page-items";
+import { useRefetchOnReturn } from "@/src/hooks/use-refetch-on-return";
+import { useRefreshControl } from "@/src/hooks/use-refresh-control";
+import { sortOrderLines } from "@/src/utils/sort-order-lines";
+import { OrderLineRow } from "./OrderLineRow";
+import { OrderOverview } from "./OrderOverview";
+import { OrderTotals } from "./OrderTotals";
+
+type Props = { order: Order; onRefresh: () => unknown };
+
+export function OrderContents({ order, onRefresh }: Props) {
+  const { t } = useTranslation();
+  const lines = useMemo(() => sortOrderLines(order), [order]);
+  const complaintsQuery = useGetOrderComplaintsInfiniteQuery({ order_id: order.id });
+  const complaints = usePageItems(complaintsQuery.currentData);
+  const refreshControl = useRefreshControl(() =>
+    Promise.all([onRefresh(), complaintsQuery.refetch()]),
+  );
+  useRefetchOnReturn(complaintsQuery.refetch);
+  const headingKey = order.state === "delivered" ? "deliveredHeading" : "orderedHeading";
+
+  return (
+    <RowList
+      items={lines}
+      header={
+        <>
+          <OrderOverview order={order} />
+          {complaints.length > 0 && <SectionHeading title={t("orders.complaints")} />}
+          {complaints.map((complaint) => (
+            <OrderComplaintRow key={complaint.id} complaint={complaint} />
+          ))}
+          <SectionHeading title={t(`orders.detail.${headingKey}`)} />
+        </>
+      }
+      renderItem={({ item }) => <OrderLineRow line={item} state={order.state} />}
+      footer={<OrderTotals lines={order.lines} />}
+      refreshControl={refreshControl}
+    />
+  );
+}

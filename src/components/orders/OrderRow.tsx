@@ -1,0 +1,59 @@
+import type { OrderSummary } from "@dawnstand/contract";
+import { router } from "expo-router";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { RecordRow } from "@/src/components/RecordRow";
+import { TagRow } from "@/src/components/TagRow";
+import { ToneTag } from "@/src/components/ToneTag";
+import { Typography } from "@/src/components/Typography";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { describeOrderType, describeTitles } from "@/src/utils/describe-order";
+import { OrderStateTag } from "./OrderStateTag";
+
+type Props = {
+  order: OrderSummary;
+  /** Given when the vendor has several points of sale. */
+  pointOfSaleName: string | undefined;
+};
+
+export const OrderRow = memo(function OrderRow({ order, pointOfSaleName }: Props) {
+  const { t } = useTranslation();
+  const { formatInstantDate } = useFormatters();
+  const reservationCount = order.state === "cancelled" ? 0 : order.note_count;
+  const summary = [
+    formatInstantDate(order.created_at),
+    describeOrderType(t, order),
+    t("common.copyCount", { count: order.item_count }),
+  ];
+  const contents = [pointOfSaleName, describeTitles(t, order.first_titles, order.line_count)];
+
+  return (
+    <RecordRow
+      icon={order.origin === "allocation" ? "business-outline" : "cube-outline"}
+      title={t("orders.numbered", { number: order.number })}
+      accessory={<OrderStateTag state={order.state} />}
+      onPress={() => router.push(`/order/${order.id}`)}
+      testID="order-row"
+    >
+      <Typography variant="caption" color="ink">
+        {summary.join(" · ")}
+      </Typography>
+      <Typography variant="caption" numberOfLines={1}>
+        {contents.filter(Boolean).join(" · ")}
+      </Typography>
+      {(order.short_count > 0 || reservationCount > 0) && (
+        <TagRow>
+          {order.short_count > 0 && (
+            <ToneTag tone="red" label={t("orders.short", { count: order.short_count })} />
+          )}
+          {reservationCount > 0 && (
+            <ToneTag
+              tone="amber"
+              label={t("orders.reservationCount", { count: reservationCount })}
+            />
+          )}
+        </TagRow>
+      )}
+    </RecordRow>
+  );
+});

@@ -1,0 +1,48 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Icon } from "@/src/components/Icon";
+import { Panel } from "@/src/components/Panel";
+import { Typography } from "@/src/components/Typography";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+
+const SHORTCUTS = [
+  { name: "new", icon: "add-circle-outline", href: "/search", isPrimary: true },
+  { name: "suggestions", icon: "bulb-outline", href: "/suggestions", isPrimary: false },
+  { name: "complaints", icon: "chatbubbles-outline", href: "/order-complaints", isPrimary: false },
+] as const;
+
+export function OrderShortcuts() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {SHORTCUTS.map(({ name, icon, href, isPrimary }) => (
+        <Panel
+          key={name}
+          isCompact
+          variant={isPrimary ? "accent" : "sheet"}
+          onPress={() => router.push(href)}
+          style={styles.tile}
+          testID={`orders-${name}`}
+        >
+          <Icon name={icon} color={isPrimary ? "onAccent" : "accent"} size="large" />
+          <Typography variant="label" color={isPrimary ? "onAccent" : "ink"} align="center">
+            {t(`orders.${name}`)}
+          </Typography>
+        </Panel>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ space }) => ({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  tile: {
+    flexGrow: 1,
+    minWidth: "30%",
+    alignItems: "center",
+    gap: space.xxs,
+    paddingHorizontal: space.xs,
+  },
+}));

@@ -1,0 +1,70 @@
+import type { Product, ProductKind } from "@dawnstand/contract";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { Panel } from "@/src/components/Panel";
+import { ProductLine } from "@/src/components/ProductLine";
+import { RoundButton } from "@/src/components/RoundButton";
+import { TagRow } from "@/src/components/TagRow";
+import { ToneTag } from "@/src/components/ToneTag";
+import { Typography } from "@/src/components/Typography";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { selectCartQuantity } from "@/src/store/cart";
+import { useAppSelector } from "@/src/store/hooks";
+import type { Tone } from "@/src/theme";
+import { describeCopiesLeft } from "@/src/utils/describe-copies-left";
+import { describeEdition } from "@/src/utils/describe-order";
+
+const KIND_TONES: Record<ProductKind, Tone> = {
+  current: "green",
+  replacement: "amber",
+  future: "blue",
+};
+
+type Props = {
+  product: Product;
+  copiesLeft: number | undefined;
+  onAdd: (product: Product) => void;
+};
+
+export const SearchResultRow = memo(function SearchResultRow({
+  product,
+  copiesLeft,
+  onAdd,
+}: Props) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const cartQuantity = useAppSelector((state) => selectCartQuantity(state, product.id));
+
+  return (
+    <Panel isCompact testID="product-row">
+      <ProductLine
+        product={product}
+        detail={formatDate(product.edition_date, "compact")}
+        trailing={
+          product.orderable && (
+            <RoundButton
+              icon="add"
+              variant="accent"
+              label={t("products.add", { name: describeEdition(t, product) })}
+              onPress={() => onAdd(product)}
+              testID="product-add"
+            />
+          )
+        }
+      >
+        <TagRow>
+          <ToneTag tone={KIND_TONES[product.kind]} label={t(`products.kinds.${product.kind}`)} />
+          {!product.orderable && <ToneTag tone="grey" label={t("errorCodes.not_orderable")} />}
+          {copiesLeft !== undefined && (
+            <Typography variant="caption">{describeCopiesLeft(t, copiesLeft)}</Typography>
+          )}
+          {cartQuantity > 0 && (
+            <Typography variant="label" color="accent">
+              {t("products.inCart", { count: cartQuantity })}
+            </Typography>
+          )}
+        </TagRow>
+      </ProductLine>
+    </Panel>
+  );
+});

@@ -1,0 +1,44 @@
+import { findBarcodeMatches, searchProducts, type Product } from "@dawnstand/contract";
+import { skipToken } from "@reduxjs/toolkit/query/react";
+import { useMemo } from "react";
+import { useGetAssortmentQuery } from "@/src/api/assortment";
+import { useSearchProductsInfiniteQuery, type ProductFilter } from "@/src/api/products";
+import type { PagedQueryState } from "@/src/components/query-state";
+import { useToday } from "./use-clock";
+import { usePageItems } from "./use-page-items";
+import { useSelectedPointOfSale } from "./use-selected-point-of-sale";
+
+/** Searches the point of sale's assortment, which the app keeps on the phone. */
+function useAssortmentMatches({ q = "", barcode, kind }: ProductFilter, isEnabled: boolean) {
+  const today = useToday();
+  const { pointOfSale } = useSelectedPointOfSale();
+  const { currentData, fulfilledTimeStamp } = useGetAssortmentQuery(
+    isEnabled && pointOfSale ? { pos_id: pointOfSale.id, date: today } : skipToken,
+  );
+
+  const products = useMemo(() => {
+    const items = currentData?.items ?? [];
+    const matches = barcode
+      ? findBarcodeMatches(items, barcode, today, (item) => item.product)
+      : searchProducts(items, q, today, (item) => item.product);
+    return matches.map((item) => item.product).filter((product) => !kind || product.kind === kind);
+  }, [currentData, q, barcode, kind, today]);
+
+  return { products, fulfilledTimeStamp };
+}
+
+/** Searches the catalog. A search that fails with nothing cached falls back to the assortment. */
+export function useProductSearch(filter: ProductFilter): {
+  query: PagedQueryState;
+  products: readonly Product[];
+} {
+  const query = useSearchProductsInfiniteQuery(filter);
+  const products = usePageItems(query.currentData);
+  const fallback = useAssortmentMatches(filter, Boolean(query.error) && !query.currentData);
+
+  if (fallback.products.length === 0) return { query, products };
+  return {
+    query: { ...query, fulfilledTimeStamp: fallback.fulfilledTimeStamp },
+    products: fallback.products,
+  };
+}
