@@ -9,5 +9,3 @@ export const assortmentApi = api.injectEndpoints({
     }),
   }),
 });
-
-export const { useGetAssortmentQuery } = assortmentApi;

@@ -1,7 +1,6 @@
 import { createEmptyStock, type CalendarDate, type StockLevel } from "@dawnstand/contract";
-import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useCallback, useMemo } from "react";
-import { useGetAssortmentQuery } from "@/src/api/assortment";
+import { useAssortment } from "./use-assortment";
 import { useLiveStock } from "./use-live-stock";
 import { useStockSnapshots } from "./use-stock-snapshots";
 
@@ -15,9 +14,9 @@ export function useStockLookup(
   productIds: readonly string[],
 ): (productId: string) => StockLevel | undefined {
   const getLiveLevel = useLiveStock(posId);
-  const assortment = useGetAssortmentQuery(posId ? { pos_id: posId, date } : skipToken).currentData;
+  const { items } = useAssortment(posId, date);
   const assortmentSnapshots = useMemo(
-    () => assortment?.items.map((item) => item.stock ?? createEmptyStock(item.product.id)) ?? [],
+    () => items?.map((item) => item.stock ?? createEmptyStock(item.product.id)) ?? [],
     [assortment],
   );
   const { snapshotsById } = useStockSnapshots(posId, posId ? productIds : [], assortmentSnapshots);

@@ -5,21 +5,21 @@ import {
   type Product,
 } from "@dawnstand/contract";
 import { useCallback, useMemo, useState } from "react";
-import { useGetAssortmentQuery } from "@/src/api/assortment";
 import { sendRequest } from "@/src/api/send-request";
 import { useAppDispatch } from "@/src/store/hooks";
 import { chooseTillEditions } from "@/src/utils/choose-till-editions";
 import { playHaptic } from "@/src/utils/play-haptic";
+import { useAssortment } from "./use-assortment";
 import { useIsOnline } from "./use-connectivity";
 import { useOutboxWrites } from "./use-outbox";
 
-export interface TillSale {
+interface TillSale {
   product: Product;
   /** Negative when a count of the copies left lowered the sales. */
   qty: number;
 }
 
-export type TillFailure = "unknown_code" | "storage_failed";
+type TillFailure = "unknown_code" | "storage_failed";
 
 const getProduct = ({ product }: { product: Product }) => product;
 
@@ -28,8 +28,7 @@ export function useTill(posId: string, date: CalendarDate) {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const { recordSale } = useOutboxWrites();
-  const query = useGetAssortmentQuery({ pos_id: posId, date });
-  const items = query.currentData?.items;
+  const { items, query } = useAssortment(posId, date);
   const tiles = useMemo(() => chooseTillEditions(items ?? []), [items]);
   const [undoStack, setUndoStack] = useState<TillSale[]>([]);
   const [failure, setFailure] = useState<TillFailure | null>(null);

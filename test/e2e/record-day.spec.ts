@@ -127,3 +127,48 @@ test("a scan finds its row offline", async ({ page, app, backOffice, camera, net
   await expect(getRecordRow(page, "Morning Courier")).toBeHidden();
   await expect(getRecordRow(page, "Garden Life")).toBeVisible();
 });
+
+test("a search result keeps its position when it gains a figure", async ({
+  page,
+  app,
+  backOffice,
+}) => {
+  const { vendor } = await addStockedStand(backOffice);
+  for (const edition of [1, 2]) {
+    await backOffice.addProduct(vendor, {
+      title: "Puzzle Week",
+      kind: "replacement",
+      edition,
+      edition_date: getTestDate(edition * 7 - 30),
+    });
+  }
+  await app.signIn(vendor, "/record-day");
+  await page.getByTestId("record-search").fill("puzzle");
+  const secondRow = getRecordRow(page, "Puzzle Week").filter({ hasText: "No. 1" });
+  const firstRow = getRecordRow(page, "Puzzle Week").filter({ hasText: "No. 2" });
+
+  await secondRow.getByTestId("record-counter-increase").click();
+
+  await expect(secondRow.getByTestId("record-counter-input")).toHaveValue("1");
+  expect((await secondRow.boundingBox()).y).toBeGreaterThan((await firstRow.boundingBox()).y);
+});
+
+test("yesterday can be recorded offline without having been opened", async ({
+  page,
+  app,
+  backOffice,
+  network,
+}) => {
+  const { vendor } = await addStockedStand(backOffice);
+  await app.signIn(vendor, "/record-day");
+  const row = getRecordRow(page, "Garden Life");
+  await expect(row).toBeVisible();
+  await network.enableAirplaneMode();
+
+  await page.getByTestId("record-date-yesterday").click();
+  await row.getByTestId("record-counter-increase").click();
+  await page.getByTestId("record-save").click();
+
+  await expect(row.getByTestId("record-status")).toHaveText("Waiting");
+  await expect(row).toContainText("7 left");
+});

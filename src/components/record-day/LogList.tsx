@@ -27,7 +27,7 @@ export function LogList({ logKey, isReadOnly, searchText, onValidityChange, chil
   const { t } = useTranslation();
   const styles = useStyles();
   const { log, query: logQuery } = useDailyLog(logKey.pos_id, logKey.date);
-  const assortment = useLogProducts(logKey, isReadOnly);
+  const assortment = useLogProducts(logKey, isReadOnly, searchText !== "");
   const { products, isSearching, paging } = useCatalogMatches(
     assortment.products,
     searchText,

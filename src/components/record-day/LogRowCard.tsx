@@ -5,9 +5,8 @@ import { View } from "react-native";
 import { Panel } from "@/src/components/Panel";
 import { ProductLine } from "@/src/components/ProductLine";
 import { QuantityStepper } from "@/src/components/QuantityStepper";
-import { ToneTag } from "@/src/components/ToneTag";
 import { Typography } from "@/src/components/Typography";
-import { SyncStatusTag } from "@/src/components/outbox/SyncStatusTag";
+import { SyncStatusLabel } from "@/src/components/outbox/SyncStatusLabel";
 import { StockCountButton } from "@/src/components/stock/StockCountButton";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
@@ -74,7 +73,18 @@ export const LogRowCard = memo(function LogRowCard(props: Props) {
             />
           )
         }
-      />
+      >
+        {(status || copiesLeft < 0) && (
+          <View style={styles.status}>
+            {status && <SyncStatusLabel status={status} testID="record-status" />}
+            {copiesLeft < 0 && (
+              <Typography variant="micro" color="amber">
+                {describeCopiesLeft(t, copiesLeft)}
+              </Typography>
+            )}
+          </View>
+        )}
+      </ProductLine>
       <View style={styles.fields}>
         {FIELDS.map(({ name, scheme }) => (
           <View key={name} style={styles.field}>
@@ -93,10 +103,6 @@ export const LogRowCard = memo(function LogRowCard(props: Props) {
           </View>
         ))}
       </View>
-      <View style={styles.tags}>
-        {copiesLeft < 0 && <ToneTag tone="amber" label={describeCopiesLeft(t, copiesLeft)} />}
-        {status && <SyncStatusTag status={status} testID="record-status" />}
-      </View>
     </Panel>
   );
 });
@@ -104,12 +110,13 @@ export const LogRowCard = memo(function LogRowCard(props: Props) {
 const useStyles = createThemedStyles(({ space }) => ({
   fields: { flexDirection: "row", gap: space.md },
   field: { flex: 1, gap: space.xxs },
-  // The tags straddle the top edge, so that one appearing never moves a stepper under the thumb.
-  tags: {
-    position: "absolute",
-    top: -space.xs,
-    right: space.md,
+  // The margins fit the line beside the cover, so that it appears without moving the steppers.
+  status: {
     flexDirection: "row",
-    gap: space.xs,
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+    marginTop: -space.xxs,
+    marginBottom: -space.xs,
   },
 }));

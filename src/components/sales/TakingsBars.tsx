@@ -17,7 +17,7 @@ export function TakingsBars({ series, selectedDate, height }: Props) {
           <View
             style={[
               styles.bar,
-              point.date === selectedDate && styles.selected,
+              point.date === selectedDate ? styles.selected : styles.unselected,
               { height: (height * getCents(point)) / maxCents },
             ]}
             testID="takings-bar"
@@ -28,9 +28,14 @@ export function TakingsBars({ series, selectedDate, height }: Props) {
   );
 }
 
-const useStyles = createThemedStyles(({ color, corner, space }) => ({
+const useStyles = createThemedStyles(({ color, opacity, scheme, space }) => ({
   chart: { flexDirection: "row", pointerEvents: "none" },
   column: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
-  bar: { width: "72%", minHeight: space.xs, borderRadius: corner.sm, backgroundColor: color.well },
+  bar: { width: "72%", minHeight: space.xs, borderRadius: space.xs },
   selected: { backgroundColor: color.accent },
+  // At night the well colour is too close to the card's.
+  unselected:
+    scheme === "dark"
+      ? { backgroundColor: color.softInk, opacity: opacity.disabled }
+      : { backgroundColor: color.well },
 }));

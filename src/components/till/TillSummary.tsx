@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Notice } from "@/src/components/Notice";
 import { PillButton } from "@/src/components/PillButton";
 import { Typography } from "@/src/components/Typography";
-import { SyncStatusTag } from "@/src/components/outbox/SyncStatusTag";
+import { SyncStatusLabel } from "@/src/components/outbox/SyncStatusLabel";
 import { CounterTotal } from "@/src/components/record-day/CounterTotal";
 import { useAnnouncement } from "@/src/hooks/use-announcement";
 import { createThemedStyles } from "@/src/hooks/use-theme";
@@ -42,7 +42,7 @@ export function TillSummary({ till, log }: Props) {
         >
           {lastSaleText ?? t("dailyLogs.till.hint")}
         </Typography>
-        {row && <SyncStatusTag status={row.syncStatus} testID="till-status" />}
+        {row && <SyncStatusLabel status={row.syncStatus} testID="till-status" />}
       </View>
       <CounterTotal total={log.salesTotal} testID="till-total">
         <PillButton

@@ -30,7 +30,7 @@ export function SalesTodayCard({ posId }: Props) {
   const { series, query } = useSalesSeries(posId, CHART_DAY_COUNT);
   const totals = sumSalesTotals(series.filter((point) => point.date === today));
   const weekTotal = sumSalesTotals(series).counter_total;
-  const isLoading = logQuery.isFetching && !log.isLoaded && !query.currentData;
+  const isKnown = log.isLoaded || log.rows.size > 0 || query.currentData !== undefined;
 
   return (
     <Panel>
@@ -39,9 +39,11 @@ export function SalesTodayCard({ posId }: Props) {
           <Typography role="heading" variant="overline">
             {t("today.salesToday")}
           </Typography>
-          {isLoading ? (
-            <PulseBlock height={size.control} />
-          ) : (
+          {!isKnown && !logQuery.isError && <PulseBlock height={size.control} />}
+          {!isKnown && logQuery.isError && (
+            <Typography color="softInk">{t("common.loadFailure.title")}</Typography>
+          )}
+          {isKnown && (
             <>
               <Typography variant="display" testID="today-sales-total">
                 {formatAmount(totals.counter_total)}

@@ -1,0 +1,79 @@
+import { expect, test } from "vitest";
+import { listTodayTasks } from "@/src/utils/list-today-tasks";
+
+const clock = { now: new Date("2027-01-07T06:00:00Z"), timeZone: "Europe/Madrid" };
+
+const createForm = (id, deadline, fields = {}) => ({
+  id,
+  deadline,
+  unsold_count: 4,
+  return_state: null,
+  ...fields,
+});
+const createShortage = (id, deliveredAt) => ({ order_id: id, delivered_at: deliveredAt });
+const createShortfall = (id, fields = {}) => ({
+  date: "2027-01-07",
+  product: { id },
+  covering_order_id: null,
+  ...fields,
+});
+
+function listTaskIds(sources) {
+  const noSources = {
+    refusedCount: 0,
+    unsavedLogs: [],
+    returnForms: [],
+    shortages: [],
+    routeShortfalls: [],
+  };
+  return listTodayTasks({ ...noSources, ...sources }, clock).map((task) => task.id);
+}
+
+test("unsent figures come first, then the route, then deadlines, then what is on order", () => {
+  const taskIds = listTaskIds({
+    refusedCount: 2,
+    returnForms: [
+      createForm("next-week", "2027-01-14T12:00:00Z"),
+      createForm("noon", "2027-01-07T11:00:00Z"),
+    ],
+    shortages: [createShortage("tonight", "2026-12-31T05:00:00Z")],
+    routeShortfalls: [
+      createShortfall("on-order", { covering_order_id: "order" }),
+      createShortfall("route"),
+    ],
+  });
+
+  expect(taskIds).toEqual(["not-sent", "route", "noon", "tonight", "next-week", "on-order"]);
+});
+
+test.each([
+  ["past its deadline", { deadline: "2027-01-07T05:59:00Z" }],
+  ["already submitted", { return_state: "submitted" }],
+  ["without unsold copies", { unsold_count: 0 }],
+])("a return form %s is no task", (_description, fields) => {
+  expect(
+    listTaskIds({ returnForms: [createForm("form", "2027-01-14T12:00:00Z", fields)] }),
+  ).toEqual([]);
+});
+
+test("a cached shortage goes when its complaint window closes", () => {
+  expect(listTaskIds({ shortages: [createShortage("order", "2026-12-30T22:59:00Z")] })).toEqual([]);
+});
+
+test("a cached shortfall of yesterday's route is no task", () => {
+  expect(
+    listTaskIds({ routeShortfalls: [createShortfall("courier", { date: "2027-01-06" })] }),
+  ).toEqual([]);
+});
+
+test("a shortfall goes once every stop with that edition is delivered", () => {
+  const taskIds = listTaskIds({
+    routeShortfalls: [createShortfall("courier"), createShortfall("sports")],
+    stops: [
+      { delivered: true, product_ids: ["courier", "sports"] },
+      { delivered: false, product_ids: ["sports"] },
+    ],
+  });
+
+  expect(taskIds).toEqual(["sports"]);
+});
