@@ -1,6 +1,5 @@
 import { ExpoRoot } from "expo-router";
-
-const routeModules = require.context("../../app");
+import { routeModules } from "./route-modules";
 
 /** In a file of its own, so that Fast Refresh picks up a new route without relaunching. */
 export function AppRoutes() {
