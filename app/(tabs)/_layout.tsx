@@ -11,7 +11,7 @@ export default function TabsLayout() {
     <>
       <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
         {TABS.map((tab) => (
-          <Tabs.Screen key={tab.name} name={`(${tab.name})`} />
+          <Tabs.Screen key={tab.name} name={tab.group} />
         ))}
       </Tabs>
       <ComplaintMonitor />

@@ -1,8 +1,11 @@
-/** In display order. `name` is the tab's route group and its translation key. */
+/**
+ * In display order. A link that launches the app opens in the alphabetically first `group`,
+ * which must therefore be Today's.
+ */
 export const TABS = [
-  { name: "today", icon: "sunny" },
-  { name: "orders", icon: "cube" },
-  { name: "subscribers", icon: "people" },
-  { name: "account", icon: "wallet" },
-  { name: "more", icon: "ellipsis-horizontal-circle" },
+  { name: "today", group: "(home)", icon: "sunny" },
+  { name: "orders", group: "(orders)", icon: "cube" },
+  { name: "subscribers", group: "(subscribers)", icon: "people" },
+  { name: "account", group: "(money)", icon: "wallet" },
+  { name: "more", group: "(more)", icon: "ellipsis-horizontal-circle" },
 ] as const;

@@ -3,10 +3,10 @@ import { useStackOptions } from "@/src/hooks/use-stack-options";
 
 // A tab's anchor lies under any screen that a link opens, so Back always has a destination.
 export const unstable_settings = {
-  today: { anchor: "index" },
+  home: { anchor: "index" },
   orders: { anchor: "orders" },
   subscribers: { anchor: "subscribers" },
-  account: { anchor: "account" },
+  money: { anchor: "account" },
   more: { anchor: "more" },
 };
 
