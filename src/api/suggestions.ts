@@ -5,8 +5,7 @@ const suggestionsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getSuggestions: build.query<Page<Suggestion>, SuggestionQuery>({
       query: (params) => ({ url: "/suggestions", params }),
-      // A submitted or cancelled order changes what is still to order.
-      providesTags: ["Order"],
+      providesTags: ["Suggestion"],
     }),
     getRepeatOrder: build.query<RepeatOrder, string>({
       query: (orderId) => ({ url: `/orders/${orderId}/next-editions` }),
