@@ -1,5 +1,6 @@
 import { vendorProfileSchema, type VendorProfile } from "@dawnstand/contract";
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
+import { copyWithStructuralSharing } from "@reduxjs/toolkit/query/react";
 import type { StoredFormat } from "./persistence/versioned-value";
 
 export type SignOutReason = "not_a_vendor" | "session_expired";
@@ -43,7 +44,10 @@ export const sessionSlice = createSlice({
       state.status = "signed_out";
     },
     vendorRefreshed(state, action: PayloadAction<VendorProfile>) {
-      state.vendor = action.payload;
+      // `now` differs in every response. Ignoring it keeps an unchanged profile's identity.
+      const { vendor } = current(state);
+      if (!vendor) return;
+      state.vendor = copyWithStructuralSharing(vendor, { ...action.payload, now: vendor.now });
     },
     signOutReasonCleared(state) {
       state.signOutReason = null;

@@ -2,6 +2,7 @@ import { addDays, type CalendarDate, type DailyLogKey } from "@dawnstand/contrac
 import { Fragment } from "react";
 import { assortmentApi } from "@/src/api/assortment";
 import { dailyLogsApi } from "@/src/api/daily-logs";
+import { newsApi } from "@/src/api/news";
 import { routeStopsApi } from "@/src/api/route-stops";
 import { useToday } from "@/src/hooks/use-clock";
 import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
@@ -21,6 +22,10 @@ export function Prefetcher() {
   const { pointOfSale, pointsOfSale } = useSelectedPointOfSale();
   const roundDates = [today, addDays(today, 1)];
   const logDates = [addDays(today, -1), ...roundDates];
+  newsApi.endpoints.getNews.useInfiniteQuerySubscription(
+    { topic: "delivery" },
+    SUBSCRIPTION_OPTIONS,
+  );
 
   // The key resubscribes, and so refetches, everything when the date changes.
   return (

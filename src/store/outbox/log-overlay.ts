@@ -44,7 +44,8 @@ function setSavedRows(rows: RowsByProductId, savedRows: DailyLogRow[], posId: st
   }
 }
 
-function listChanges({ write }: OutboxEntry, posId: string) {
+// Memoised, because each tap lays the whole backlog over the log again.
+const listChanges = weakMapMemoize(({ write }: OutboxEntry, posId: string) => {
   const productsById = new Map(listProducts(write).map((product) => [product.id, product]));
   return predictLogChanges(write).flatMap((change) => {
     const product = productsById.get(change.product_id);
@@ -58,7 +59,7 @@ function listChanges({ write }: OutboxEntry, posId: string) {
     };
     return { change, emptyRow };
   });
-}
+});
 
 function applyWaitingEntry(rows: RowsByProductId, entry: OutboxEntry, posId: string): void {
   for (const { change, emptyRow } of listChanges(entry, posId)) {

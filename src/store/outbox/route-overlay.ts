@@ -18,16 +18,20 @@ export interface LiveRoute {
   products: Product[];
 }
 
-// Memoised, so that a toggle on a long route allocates nothing for the other stops.
+// Both are memoised, so that a toggle on a long route builds only its own stop.
 const createLiveStop = weakMapMemoize((stop: RouteStop): LiveStop => ({
   ...stop,
   syncStatus: stop.delivered ? "sent" : null,
 }));
 
-function getDelivery(stop: RouteStop, write: DeliveryWrite, outcome: EntryOutcome) {
-  if (outcome.status === "sent") return outcome.delivery;
-  return outcome.status === "waiting" ? predictDelivery(write, stop)?.delivery : null;
-}
+const applyWrite = weakMapMemoize(
+  (stop: LiveStop, write: DeliveryWrite, outcome: EntryOutcome): LiveStop => ({
+    ...stop,
+    ...(outcome.status === "waiting" && predictDelivery(write, stop)?.delivery),
+    ...(outcome.status === "sent" && outcome.delivery),
+    syncStatus: outcome.status,
+  }),
+);
 
 function overlayEntries(snapshot: Snapshot<DeliveryRoute>, entries: OutboxEntry[]): LiveRoute {
   const includedIds = new Set(snapshot.includedEntryIds);
@@ -35,9 +39,7 @@ function overlayEntries(snapshot: Snapshot<DeliveryRoute>, entries: OutboxEntry[
   for (const { id, write, outcome } of entries) {
     if (write.kind !== "delivery" || includedIds.has(id)) continue;
     const stop = stopsById.get(write.stop.id);
-    if (!stop) continue;
-    const delivery = getDelivery(stop, write, outcome);
-    stopsById.set(stop.id, { ...stop, ...delivery, syncStatus: outcome.status });
+    if (stop) stopsById.set(stop.id, applyWrite(stop, write, outcome));
   }
   return { stops: [...stopsById.values()], products: snapshot.products };
 }

@@ -1,4 +1,4 @@
-import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSelector, createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
 import type { OutboxEntry, SyncStatus } from "./entry";
 
 export interface OutboxState {
@@ -9,6 +9,9 @@ export interface OutboxState {
 }
 
 const initialState: OutboxState = { entries: [], unreadableIds: [] };
+
+// Iterating the Immer draft instead would create a proxy for every entry.
+const readEntries = (draft: OutboxState) => current(draft).entries;
 
 function filterByStatus(entries: OutboxEntry[], status: SyncStatus): OutboxEntry[] {
   return entries.filter((entry) => entry.outcome.status === status);
@@ -21,14 +24,16 @@ export const outboxSlice = createSlice({
     outboxRestored: (_state, action: PayloadAction<OutboxState>) => action.payload,
     /** Appends a new entry, or moves a resent one to the end. */
     entryQueued(state, { payload }: PayloadAction<OutboxEntry>) {
-      state.entries = [...state.entries.filter(({ id }) => id !== payload.id), payload];
+      state.entries = [...readEntries(state).filter(({ id }) => id !== payload.id), payload];
     },
     entryAnswered(state, { payload }: PayloadAction<OutboxEntry>) {
-      state.entries = state.entries.map((entry) => (entry.id === payload.id ? payload : entry));
+      state.entries = readEntries(state).map((entry) =>
+        entry.id === payload.id ? payload : entry,
+      );
     },
     entriesRemoved(state, { payload: ids }: PayloadAction<string[]>) {
       const removedIds = new Set(ids);
-      state.entries = state.entries.filter(({ id }) => !removedIds.has(id));
+      state.entries = readEntries(state).filter(({ id }) => !removedIds.has(id));
       state.unreadableIds = state.unreadableIds.filter((id) => !removedIds.has(id));
     },
   },

@@ -4,11 +4,13 @@ import { createSerialQueue } from "@/src/utils/create-serial-queue";
 import { PERSISTED_SLICES } from "../root-reducer";
 import { selectVendor, VENDOR_FORMAT } from "../session";
 import { storageFailed } from "../storage-status";
-import type { StoreAccess, StoreServices } from "../types";
+import type { RootState, StoreAccess, StoreServices } from "../types";
 import { listCachedQueries, restoreQueries } from "./cached-query";
 import { QueryCache } from "./query-cache";
 import { CACHE_PREFIX, getKeyPrefix, removePrefix, VENDOR_PROFILE_KEY } from "./storage-keys";
 import { deserializeValue, serializeValue } from "./versioned-value";
+
+type Slices = typeof PERSISTED_SLICES;
 
 const DEVICE_SLICES = PERSISTED_SLICES.filter(({ scope }) => scope === "device");
 const VENDOR_SLICES = PERSISTED_SLICES.filter(({ scope }) => scope !== "device");
@@ -50,9 +52,10 @@ export class Persistor {
   saveSession(token: string, vendor: VendorProfile): Promise<void> {
     const { storage, tokenVault } = this.services;
     return this.enqueue(async () => {
+      this.queryCache = null;
       await tokenVault.deleteToken();
       await removePrefix(storage, CACHE_PREFIX);
-      await storage.setItem(VENDOR_PROFILE_KEY, serializeValue(VENDOR_FORMAT, vendor));
+      await this.saveVendorProfile(vendor);
       await tokenVault.saveToken(token);
     });
   }
@@ -117,7 +120,7 @@ export class Persistor {
     return !this.isFailing;
   }
 
-  private async loadSlices(slices: typeof PERSISTED_SLICES, vendorId: string | undefined) {
+  private async loadSlices(slices: Slices, vendorId: string | undefined) {
     const { dispatch, getState } = this.getStore();
     for (const slice of slices) {
       const key = getKeyPrefix(slice.scope, vendorId) + slice.name;
@@ -130,17 +133,35 @@ export class Persistor {
 
   private async saveChanges(): Promise<void> {
     const state = this.getStore().getState();
-    const vendorId = selectVendor(state)?.id;
-    for (const slice of vendorId ? PERSISTED_SLICES : DEVICE_SLICES) {
+    await this.saveSlices(DEVICE_SLICES, state, undefined);
+
+    const vendor = selectVendor(state);
+    const { queryCache } = this;
+    if (!vendor || vendor.id !== queryCache?.vendorId) return;
+    await this.saveSlices(VENDOR_SLICES, state, vendor.id);
+    await this.saveIfChanged("vendor", vendor, () => this.saveVendorProfile(vendor));
+    await this.saveIfChanged("queries", state.api.queries, () =>
+      queryCache.save(listCachedQueries(state.api)),
+    );
+  }
+
+  private async saveSlices(slices: Slices, state: RootState, vendorId: string | undefined) {
+    for (const slice of slices) {
       const sliceState = state[slice.name];
-      if (this.savedStates.get(slice.name) === sliceState) continue;
       const key = getKeyPrefix(slice.scope, vendorId) + slice.name;
-      await this.writeWithEviction(key, serializeValue<unknown>(slice, sliceState));
-      this.savedStates.set(slice.name, sliceState);
+      await this.saveIfChanged(slice.name, sliceState, () =>
+        this.writeWithEviction(key, serializeValue<unknown>(slice, sliceState)),
+      );
     }
-    if (vendorId && this.savedStates.get(api.reducerPath) !== state.api.queries) {
-      await this.queryCache?.save(listCachedQueries(state.api));
-      this.savedStates.set(api.reducerPath, state.api.queries);
-    }
+  }
+
+  private saveVendorProfile(vendor: VendorProfile): Promise<void> {
+    return this.writeWithEviction(VENDOR_PROFILE_KEY, serializeValue(VENDOR_FORMAT, vendor));
+  }
+
+  private async saveIfChanged(name: string, value: unknown, save: () => Promise<void>) {
+    if (this.savedStates.get(name) === value) return;
+    await save();
+    this.savedStates.set(name, value);
   }
 }

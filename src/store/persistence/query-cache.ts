@@ -26,7 +26,7 @@ export class QueryCache {
 
   constructor(
     private readonly storage: KeyValueStorage,
-    vendorId: string,
+    readonly vendorId: string,
   ) {
     const prefix = getKeyPrefix("cache", vendorId);
     this.chunks = new ChunkedStorage(storage, `${prefix}queries/`);
