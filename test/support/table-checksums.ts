@@ -12,13 +12,11 @@ export async function getTableChecksums(backOffice) {
     "SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> ALL ($1)",
     [IGNORED_TABLES],
   );
-  // Any request may renew its session's `last_used_at`.
-  const selects = tables.map(
-    ({ tablename }) =>
-      `SELECT '${tablename}' AS name,
-         sum(hashtextextended((to_jsonb(t) - 'last_used_at')::text, 0)) AS checksum
-       FROM "${tablename}" t`,
-  );
+  const selects = tables.map(({ tablename }) => {
+    // Any request may renew its session's `last_used_at`.
+    const row = tablename === "sessions" ? "t.id" : "t";
+    return `SELECT '${tablename}' AS name, sum(hashtext(${row}::text)) AS checksum FROM "${tablename}" t`;
+  });
   const rows = await backOffice.query(selects.join(" UNION ALL "));
   return Object.fromEntries(rows.map((row) => [row.name, row.checksum]));
 }

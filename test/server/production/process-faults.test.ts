@@ -1,0 +1,45 @@
+import { expect, onTestFinished, test } from "vitest";
+import { createHttpClient } from "../../support/http-client.ts";
+import { setUpServerBuild } from "../../support/server-build.ts";
+import { setUpTestServer } from "../../support/test-server.ts";
+import { createWriteWorkload } from "./write-workload.ts";
+
+const POLL_OPTIONS = { timeout: 20_000 };
+
+const server = await setUpTestServer();
+const { backOffice, environment } = server;
+const { startProcess } = await setUpServerBuild();
+
+test("a server killed in the middle of writes stores each one exactly once", async () => {
+  const workload = await createWriteWorkload(server);
+
+  for (const killAtCount of [20, 50, 80]) {
+    const { url, child } = await startProcess(environment);
+    await workload.sendWrites(url, (acknowledgedCount) => {
+      if (acknowledgedCount >= killAtCount) child.kill("SIGKILL");
+    });
+  }
+  expect(workload.unacknowledged.size).toBeGreaterThan(0);
+  await workload.retryUntilAcknowledged(server.url);
+
+  await workload.expectEachWriteOnce();
+});
+
+test("on SIGTERM the server finishes the request in progress and exits with 0", async () => {
+  const { url, child, exit } = await startProcess(environment);
+  const client = createHttpClient(url, (await server.signInNewVendor()).client.token);
+  const lockHolder = await backOffice.pool.connect();
+  onTestFinished(() => lockHolder.release(true));
+  await lockHolder.query("BEGIN; LOCK vendor_preferences IN EXCLUSIVE MODE");
+  const response = client.put("/me/preferences", { language: "es", complaint_emails: true });
+  const waitingLocksSql =
+    "SELECT FROM pg_locks WHERE relation = 'vendor_preferences'::regclass AND NOT granted";
+  await expect.poll(() => backOffice.query(waitingLocksSql), POLL_OPTIONS).toHaveLength(1);
+
+  child.kill("SIGTERM");
+  await expect.poll(() => client.get("/health").catch(() => null), POLL_OPTIONS).toBeNull();
+  await lockHolder.query("COMMIT");
+
+  expect((await response).status).toBe(200);
+  expect((await exit).exitCode).toBe(0);
+});
