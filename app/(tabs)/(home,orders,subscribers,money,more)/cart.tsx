@@ -53,6 +53,8 @@ export default function CartScreen() {
       testID="cart-screen"
     >
       <RowList
+        // An added line is the first, so the list starts at the top again.
+        key={cart.lines[0]?.product.id}
         items={cart.lines}
         keyExtractor={(line) => line.product.id}
         hasFields

@@ -34,7 +34,7 @@ export const CartLineRow = memo(function CartLineRow({ line, errorCode, onValidi
     <Panel isCompact testID="cart-line">
       <ProductLine
         product={line.product}
-        detail={formatDate(line.product.edition_date, "compact")}
+        detail={formatDate(line.product.edition_date)}
         trailing={
           <RoundButton
             icon="close"
@@ -45,6 +45,7 @@ export const CartLineRow = memo(function CartLineRow({ line, errorCode, onValidi
           />
         }
       />
+      <ErrorCodeNotice code={errorCode} testID="cart-line-error" />
       <View style={styles.controls}>
         <View style={styles.stepper}>
           <QuantityStepper
@@ -80,7 +81,6 @@ export const CartLineRow = memo(function CartLineRow({ line, errorCode, onValidi
           testID="cart-note"
         />
       )}
-      <ErrorCodeNotice code={errorCode} testID="cart-line-error" />
     </Panel>
   );
 });

@@ -39,7 +39,7 @@ export const SearchResultRow = memo(function SearchResultRow({
     <Panel isCompact testID="product-row">
       <ProductLine
         product={product}
-        detail={formatDate(product.edition_date, "compact")}
+        detail={formatDate(product.edition_date)}
         trailing={
           product.orderable && (
             <RoundButton

@@ -1,0 +1,41 @@
+import { getDisplayedKind, searchProducts } from "@dawnstand/contract";
+import { expect, test } from "vitest";
+import { buildProduct } from "../support/build-product.ts";
+
+const TODAY = "2027-01-07";
+const products = [
+  { title: "La Nación", barcode: "036000291452" },
+  { title: "Livre d'or" },
+  { title: "100% Football" },
+  { title: "1000 Puzzles" },
+  { title: "Home", description: "A garden in 1939-1945" },
+  { title: "Old Garden", edition_date: "2026-11-01" },
+  { title: "New Garden", edition_date: "2026-12-01", description: "Roses" },
+].map((row) => buildProduct(row));
+
+const findProducts = (query) => searchProducts(products, query, TODAY, (product) => product);
+
+test.each([
+  ["nacion", ["La Nación"]],
+  ["d’or", ["Livre d'or"]],
+  ["100%", ["100% Football"]],
+  ["ROSES garden", ["New Garden"]],
+  ["garden", ["New Garden", "Old Garden", "Home"]],
+  ["0036000291452", ["La Nación"]],
+  ["1939-1945", ["Home"]],
+  ["garden football", []],
+])("%s finds %j", (query, expectedTitles) => {
+  expect(findProducts(query).map(({ title }) => title)).toEqual(expectedTitles);
+});
+
+test("a blank query returns the list itself", () => {
+  expect(findProducts("  ")).toBe(products);
+});
+
+test.each([
+  ["future", "2027-01-08", "future"],
+  ["future", TODAY, "current"],
+  ["replacement", TODAY, "replacement"],
+])("a %s edition dated %s is shown as %s", (kind, date, expectedKind) => {
+  expect(getDisplayedKind({ kind, edition_date: date }, TODAY)).toBe(expectedKind);
+});
