@@ -11,6 +11,7 @@ import { View } from "react-native";
 import { Panel } from "@/src/components/Panel";
 import { Touchable } from "@/src/components/Touchable";
 import { Typography } from "@/src/components/Typography";
+import { useBalanceFormat } from "@/src/hooks/use-balance-format";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { ReceiptButton } from "./ReceiptButton";
@@ -27,7 +28,8 @@ function getMovementType({ debit, credit }: MovementRecord) {
 
 export const MovementRow = memo(function MovementRow({ movement, onPress }: Props) {
   const { t } = useTranslation();
-  const { formatAmount, formatDate, formatSignedAmount } = useFormatters();
+  const { formatDate, formatSignedAmount } = useFormatters();
+  const formatBalance = useBalanceFormat();
   const styles = useStyles();
   const netAmount = getNetAmount(movement);
 
@@ -52,7 +54,7 @@ export const MovementRow = memo(function MovementRow({ movement, onPress }: Prop
           </Typography>
           {movement.running_balance !== undefined && (
             <Typography variant="caption" align="right" testID="movement-balance">
-              {t("account.movement.balance", { amount: formatAmount(movement.running_balance) })}
+              {t("account.movement.balance", { amount: formatBalance(movement.running_balance) })}
             </Typography>
           )}
         </View>

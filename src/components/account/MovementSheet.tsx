@@ -7,6 +7,7 @@ import { PdfButton } from "@/src/components/PdfButton";
 import { PillButton } from "@/src/components/PillButton";
 import { RowGroup } from "@/src/components/RowGroup";
 import { Typography } from "@/src/components/Typography";
+import { useBalanceFormat } from "@/src/hooks/use-balance-format";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import type { ListedMovement } from "./MovementRow";
 
@@ -20,6 +21,7 @@ type Props = {
 export function MovementSheet({ movement, hasReturnLink = true, onClose }: Props) {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormatters();
+  const formatBalance = useBalanceFormat();
   const { order_id, return_id, running_balance } = movement;
 
   function openLink(href: Href) {
@@ -42,7 +44,7 @@ export function MovementSheet({ movement, hasReturnLink = true, onClose }: Props
         {running_balance !== undefined && (
           <MenuRow
             title={t("account.movement.balanceAfter")}
-            value={formatAmount(running_balance)}
+            value={formatBalance(running_balance)}
           />
         )}
       </RowGroup>

@@ -8,6 +8,7 @@ import { useState } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { ButtonRow } from "@/src/components/ButtonRow";
 import { Notice } from "@/src/components/Notice";
 import { PillButton } from "@/src/components/PillButton";
@@ -37,6 +38,8 @@ export function ReturnEditorFooter({ form, fields: { control }, onShowInvalid }:
     enteredItems,
   );
   const [isConfirming, setIsConfirming] = useState(false);
+  // Above the keyboard, a small phone has room for the edited row and the buttons only.
+  const showsDetails = useKeyboardState((keyboard) => !keyboard.isVisible);
 
   const totals = getReturnTotals(enteredItems);
   const overCapIds = enteredItems
@@ -72,14 +75,15 @@ export function ReturnEditorFooter({ form, fields: { control }, onShowInvalid }:
   return (
     <>
       <SaveFailureNotice error={failure} onRetry={getRetryAction()} />
-      {invalidIds.length > 0 ? (
+      {showsDetails && invalidIds.length > 0 && (
         <Notice
           tone="red"
           text={t("returns.form.invalidCount", { count: invalidIds.length })}
           onPress={() => onShowInvalid(invalidIds)}
           testID="return-invalid"
         />
-      ) : (
+      )}
+      {showsDetails && invalidIds.length === 0 && (
         <ReturnTotalsLine totals={totals} testID="return-totals" />
       )}
       <ButtonRow>
@@ -99,7 +103,7 @@ export function ReturnEditorFooter({ form, fields: { control }, onShowInvalid }:
           testID="return-submit"
         />
       </ButtonRow>
-      {disabledReason && (
+      {showsDetails && disabledReason && (
         <Typography variant="caption" align="center" testID="return-submit-reason">
           {disabledReason}
         </Typography>

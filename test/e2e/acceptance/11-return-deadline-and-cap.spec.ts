@@ -1,0 +1,29 @@
+import { getTestInstant } from "../../support/back-office.ts";
+import { addReturnableDelivery } from "../../support/return-fixtures.ts";
+import { expect, test } from "../support/fixtures.ts";
+
+test("Acceptance check 11: Submit is disabled past the deadline, and a quantity above the delivered units shows an error", async ({
+  page,
+  app,
+  backOffice,
+}) => {
+  const vendor = await backOffice.addVendor();
+  const { product } = await addReturnableDelivery(backOffice, vendor);
+  await backOffice.addReturnForm(vendor, [product], { deadline: getTestInstant(-1) });
+  await app.signIn(vendor, "/returns");
+  const quantityInput = page.getByTestId("return-quantity-input");
+  const submitButton = page.getByRole("button", { name: "Submit", exact: true });
+
+  await page.getByTestId("return-form-row").filter({ hasText: "Closed" }).click();
+  await quantityInput.fill("10");
+  await expect(submitButton).toBeDisabled();
+  await expect(page.getByText("The deadline for this form has passed")).toBeVisible();
+
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByTestId("return-form-row").filter({ hasText: "Submit by" }).click();
+  await quantityInput.fill("10");
+  await expect(submitButton).toBeEnabled();
+  await quantityInput.fill("11");
+  await expect(page.getByText("More than the copies delivered")).toBeVisible();
+  await expect(submitButton).toBeDisabled();
+});
