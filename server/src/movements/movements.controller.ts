@@ -5,12 +5,11 @@ import {
   idParamsSchema,
   type MonthlySummaryQuery,
   monthlySummaryQuerySchema,
-  type MovementPage,
   movementPageSchema,
   type MovementQuery,
   movementQuerySchema,
 } from "@dawnstand/contract";
-import { Controller, Get, Param, Query, type StreamableFile } from "@nestjs/common";
+import { Controller, Get, Header, Param, Query, type StreamableFile } from "@nestjs/common";
 import { RespondsWith, RespondsWithPdf, Scope, type VendorScope } from "../http/index.ts";
 import { createPdfResponse } from "../pdf/pdf-response.ts";
 import { AccountDocumentsService } from "./account-documents.service.ts";
@@ -25,11 +24,12 @@ export class MovementsController {
 
   @Get()
   @RespondsWith(movementPageSchema)
+  @Header("content-type", "application/json; charset=utf-8")
   listMovements(
     @Scope() scope: VendorScope,
     @Query({ schema: movementQuerySchema }) query: MovementQuery,
-  ): Promise<MovementPage> {
-    return this.movements.listMovements(scope, query);
+  ): Promise<string> {
+    return this.movements.getMovementPageJson(scope, query);
   }
 
   @Get("summary")

@@ -1,9 +1,9 @@
-import { dateSchema, type MovementPage, type MovementQuery } from "@dawnstand/contract";
+import assert from "node:assert";
+import { dateSchema, type MovementQuery } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { z } from "zod";
-import { createPage, decodeCursor, type VendorScope } from "../http/index.ts";
-import { mapMovementRow } from "./movement-rows.ts";
+import { decodeCursor, encodeCursor, type VendorScope } from "../http/index.ts";
 import { selectMovementPage } from "./select-movement-page.ts";
 
 const sortKeySchema = z.tuple([dateSchema, z.int()]);
@@ -20,19 +20,20 @@ function getUpperBound({ after, to }: MovementQuery): SortKey {
 export class MovementsService {
   constructor(private readonly manager: EntityManager) {}
 
-  async listMovements(scope: VendorScope, query: MovementQuery): Promise<MovementPage> {
-    const rows = await selectMovementPage(this.manager, [
+  /**
+   * Returns a `MovementPage` as JSON text. PostgreSQL serialises the items, because parsing and
+   * serialising their rows here would take most of the request's time on the event loop.
+   */
+  async getMovementPageJson(scope: VendorScope, query: MovementQuery): Promise<string> {
+    const [page] = await selectMovementPage(this.manager, [
       scope.vendorId,
       query.from ?? "-infinity",
       ...getUpperBound(query),
-      query.limit + 1,
-    ]);
-    const page = createPage(
-      rows.filter((row) => row.id !== null),
       query.limit,
-      (row): SortKey => [row.date, Number(row.seq)],
-      (row) => ({ ...mapMovementRow(row), running_balance: row.running_balance }),
-    );
-    return { ...page, balance: rows[0]?.balance ?? "0.00" };
+    ]);
+    assert(page, "selectMovementPage returned no row");
+
+    const next = page.has_more ? encodeCursor([page.last_date, Number(page.last_seq)]) : null;
+    return `{"items":${page.items_json},"next":${JSON.stringify(next)},"balance":"${page.balance}"}`;
   }
 }

@@ -1,15 +1,18 @@
-import type { Money } from "@dawnstand/contract";
-import type { AccountMovementEntity } from "../database/entities/account-movement.entity.ts";
+import type { CalendarDate, Money } from "@dawnstand/contract";
 import { prepareStatement } from "../database/index.ts";
 
-/** A page without movements is one row that holds only the balance. */
-type MovementPageRow = { balance: Money } & (
-  (AccountMovementEntity & { running_balance: Money }) | { id: null }
-);
+interface MovementPageRow {
+  balance: Money;
+  /** A JSON array of the contract's `Movement`. */
+  items_json: string;
+  has_more: boolean;
+  last_date: CalendarDate | null;
+  last_seq: string | null;
+}
 
 /**
- * Takes the vendor id, the first date, an exclusive upper bound (date, seq) and a row count.
- * The balance at the bound is the total through its month, less the rest of that month.
+ * Takes the vendor id, the first date, an exclusive upper bound (date, seq) and the page size.
+ * Returns one row. The balance at the bound is the total through its month, less that month's rest.
  */
 export const selectMovementPage = prepareStatement<MovementPageRow>(`
   WITH balances AS (
@@ -21,16 +24,26 @@ export const selectMovementPage = prepareStatement<MovementPageRow>(`
           AND date < (get_month_start($3) + interval '1 month')::date
       ) AS at_bound
     FROM monthly_movement_totals WHERE vendor_id = $1
-  ), page AS (
-    SELECT id, vendor_id, date, concept, debit, credit, receipt_path, order_id, return_id, seq,
-      sum(credit - debit) OVER newer_rows AS newer_net
+  ), movements AS (
+    SELECT *,
+      row_number() OVER newer_rows AS position,
+      coalesce(sum(credit - debit) OVER newer_rows, 0) AS newer_net
     FROM account_movements
     WHERE vendor_id = $1 AND date >= $2 AND (date, seq) < ($3, $4)
-    WINDOW newer_rows AS (ORDER BY date DESC, seq DESC ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING)
+    WINDOW newer_rows AS (
+      ORDER BY date DESC, seq DESC ROWS BETWEEN UNBOUNDED PRECEDING AND 1 PRECEDING)
     ORDER BY date DESC, seq DESC
-    LIMIT $5
+    LIMIT $5 + 1
   )
-  SELECT id, vendor_id, date, concept, debit, credit, receipt_path, order_id, return_id, seq,
-    at_bound - coalesce(newer_net, 0) AS running_balance, total AS balance
-  FROM balances LEFT JOIN page ON true
-  ORDER BY date DESC, seq DESC`);
+  SELECT total AS balance, page.* FROM balances, LATERAL (
+    SELECT
+      coalesce(json_agg(item ORDER BY position) FILTER (WHERE position <= $5), '[]')::text
+        AS items_json,
+      count(*) > $5 AS has_more,
+      min(item.date) FILTER (WHERE position = $5) AS last_date,
+      min(seq) FILTER (WHERE position = $5) AS last_seq
+    FROM movements, LATERAL (
+      SELECT id, vendor_id, date, concept, debit::text, credit::text, receipt_path, order_id,
+        return_id, (at_bound - newer_net)::text AS running_balance
+    ) AS item
+  ) AS page`);
