@@ -35,7 +35,7 @@ export function ReturnScanner({ items, fields, onClose }: Props) {
       {scan.isCodeUnknown && (
         <Notice
           tone="red"
-          text={t("returns.scan.unknownCode")}
+          text={t("products.unknownBarcode.title")}
           detail={t("returns.scan.notOnForm")}
         />
       )}

@@ -60,7 +60,6 @@ export const returns = {
   },
   scan: {
     title: "Scan to count",
-    unknownCode: "No product for this code",
     notOnForm: "It isn’t on this return form.",
     edition: "Edition",
     editionHint: "These editions share the code. Tap the one you are counting.",

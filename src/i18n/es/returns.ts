@@ -63,7 +63,6 @@ export const returns: typeof english = {
   },
   scan: {
     title: "Escanear para contar",
-    unknownCode: "No hay ningún producto con este código",
     notOnForm: "No está en este formulario de devolución.",
     edition: "Edición",
     editionHint: "Estas ediciones comparten el código. Toca la que estás contando.",

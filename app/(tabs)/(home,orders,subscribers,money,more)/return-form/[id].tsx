@@ -6,12 +6,15 @@ import { QueryFallback } from "@/src/components/QueryFallback";
 import { ReturnEditor } from "@/src/components/returns/ReturnEditor";
 import { ScreenFrame } from "@/src/components/ScreenFrame";
 import { ScrollBody } from "@/src/components/ScrollBody";
+import { useRefetchOnOutboxDrain } from "@/src/hooks/use-refetch-on-outbox-drain";
 
 export default function ReturnFormScreen() {
   const { t } = useTranslation();
   const { id, prefill } = useLocalSearchParams<{ id: string; prefill?: string }>();
   const query = useGetReturnFormQuery(id);
   const form = query.currentData;
+  // Sales that were still in the outbox change the unsold copies.
+  useRefetchOnOutboxDrain(query.refetch);
 
   if (!form) {
     return (
