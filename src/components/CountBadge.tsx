@@ -4,9 +4,9 @@ import { Typography } from "./Typography";
 
 const MAX_DISPLAYED_COUNT = 99;
 
-type Props = { count: number; style?: StyleProp<ViewStyle>; testID?: string };
+type Props = { count: number; style: StyleProp<ViewStyle>; testID?: string };
 
-/** Overlays the top right corner of its parent, whose accessible name must include `count`. */
+/** `style` positions it over its parent, whose accessible name must include `count`. */
 export function CountBadge({ count, style, testID }: Props) {
   const { maxFixedFontScale } = useTheme();
   const styles = useStyles();
@@ -23,8 +23,6 @@ export function CountBadge({ count, style, testID }: Props) {
 const useStyles = createThemedStyles(({ color, corner, size, space }) => ({
   badge: {
     position: "absolute",
-    top: -space.xxs,
-    right: -space.xxs,
     minWidth: size.badge,
     minHeight: size.badge,
     alignItems: "center",

@@ -39,12 +39,12 @@ export function RoundButton(props: Props) {
       ) : (
         <Icon name={icon} color={iconColor} />
       )}
-      <CountBadge count={badgeCount} testID={testID && `${testID}-badge`} />
+      <CountBadge count={badgeCount} style={styles.badge} testID={testID && `${testID}-badge`} />
     </Touchable>
   );
 }
 
-const useStyles = createThemedStyles(({ color, corner, opacity, shadow, size }) => ({
+const useStyles = createThemedStyles(({ color, corner, opacity, shadow, size, space }) => ({
   button: {
     width: size.touch,
     height: size.touch,
@@ -55,5 +55,6 @@ const useStyles = createThemedStyles(({ color, corner, opacity, shadow, size }) 
   sheet: { backgroundColor: color.sheet, boxShadow: shadow.card },
   well: { backgroundColor: color.well },
   accent: { backgroundColor: color.accent },
+  badge: { top: -space.xxs, right: -space.xxs },
   disabled: { opacity: opacity.disabled },
 }));

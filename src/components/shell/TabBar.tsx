@@ -43,13 +43,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             style={styles.tab}
             testID={`tab-${name}`}
           >
-            <View>
-              <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size="tab" />
-              <CountBadge count={count} style={styles.badge} testID={`tab-${name}-badge`} />
-            </View>
+            <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size="tab" />
             <Typography variant="micro" color={color} numberOfLines={1} allowFontScaling={false}>
               {label}
             </Typography>
+            <CountBadge count={count} style={styles.badge} testID={`tab-${name}-badge`} />
           </Touchable>
         );
       })}
@@ -71,5 +69,5 @@ const useStyles = createThemedStyles(({ color, size, space }) => ({
     justifyContent: "center",
     gap: space.xxs,
   },
-  badge: { top: -space.xs, right: -space.md },
+  badge: { top: space.xs, left: "50%", marginLeft: space.xs },
 }));
