@@ -19,7 +19,7 @@ export function ComplaintSummary({ complaint }: Props) {
   const { product, subscriber } = complaint;
 
   return (
-    <Panel testID="complaint-summary">
+    <Panel style={styles.panel} testID="complaint-summary">
       <View style={styles.row}>
         <CoverTile title={product.title} coverUrl={product.cover_url} />
         <View style={styles.texts}>
@@ -38,6 +38,7 @@ export function ComplaintSummary({ complaint }: Props) {
 }
 
 const useStyles = createThemedStyles(({ space }) => ({
+  panel: { gap: space.sm, padding: space.md },
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
   texts: { flex: 1, gap: space.xxs },
 }));

@@ -63,7 +63,7 @@ export function Conversation({
 const useStyles = createThemedStyles(({ space }) => ({
   container: { flex: 1 },
   // With large text or a small screen, the summary scrolls instead of displacing the messages.
-  summary: { flexGrow: 0, flexShrink: 1 },
+  summary: { flexGrow: 0, flexShrink: 1, marginBottom: space.xs },
   summaryContent: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm },
   hidden: { display: "none" },
 }));

@@ -90,7 +90,7 @@ export function MessageList({ thread, ...knownMessages }: Props) {
 }
 
 const useStyles = createThemedStyles(({ size, space }) => ({
-  viewport: { flex: 1, minHeight: size.textArea },
+  viewport: { flex: 1, minHeight: 2 * size.touch },
   content: { paddingHorizontal: space.lg },
   empty: { paddingVertical: space.xl },
 }));

@@ -1,10 +1,10 @@
 import { buildPackingList, getRouteProgress, type PackingListLine } from "@dawnstand/contract";
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Panel } from "@/src/components/Panel";
 import { ProductLine } from "@/src/components/ProductLine";
 import { QueryOfflinePill } from "@/src/components/QueryOfflinePill";
+import { RowList } from "@/src/components/RowList";
 import { Typography } from "@/src/components/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { useRefreshControl } from "@/src/hooks/use-refresh-control";
@@ -21,11 +21,11 @@ export function PackingList({ route: { stops, products }, query }: RouteViewProp
   return (
     <>
       <QueryOfflinePill query={query} />
-      <FlashList
-        data={buildPackingList(stops, products)}
+      <RowList
+        items={buildPackingList(stops, products)}
         keyExtractor={(line) => line.product.id}
         renderItem={({ item }) => <PackingRow line={item} />}
-        ListHeaderComponent={
+        header={
           <Panel variant="accent" style={styles.total}>
             <Typography variant="overline" color="onAccent">
               {t("route.packingList.remaining")}
@@ -41,8 +41,6 @@ export function PackingList({ route: { stops, products }, query }: RouteViewProp
           </Panel>
         }
         refreshControl={refreshControl}
-        tabIndex={0}
-        contentContainerStyle={styles.content}
       />
     </>
   );
@@ -53,7 +51,7 @@ function PackingRow({ line }: { line: PackingListLine }) {
   const { formatCount } = useFormatters();
   const styles = useStyles();
   return (
-    <Panel isCompact style={styles.row} testID="packing-row">
+    <Panel isCompact testID="packing-row">
       <ProductLine
         product={line.product}
         trailing={
@@ -76,8 +74,6 @@ function PackingRow({ line }: { line: PackingListLine }) {
 }
 
 const useStyles = createThemedStyles(({ space }) => ({
-  content: { paddingHorizontal: space.lg, paddingVertical: space.xs },
-  total: { gap: 0, marginBottom: space.md },
-  row: { marginBottom: space.sm },
+  total: { gap: space.xxs },
   counts: { alignItems: "flex-end" },
 }));

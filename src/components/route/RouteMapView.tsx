@@ -72,7 +72,7 @@ export function RouteMapView({ route: { stops, products }, query }: RouteViewPro
 }
 
 const useStyles = createThemedStyles(({ corner, space }) => ({
-  body: { flex: 1, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
+  body: { flex: 1, gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.md },
   map: { flex: 1, overflow: "hidden", borderRadius: corner.lg },
   // Clear of the map's logo and attribution.
   overlay: { position: "absolute", left: 0, right: 0, bottom: space.xl, pointerEvents: "box-none" },

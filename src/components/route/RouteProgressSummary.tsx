@@ -37,7 +37,7 @@ export function RouteProgressSummary({ stops }: Props) {
 }
 
 const useStyles = createThemedStyles(({ space }) => ({
-  summary: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.xs },
+  summary: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },
   labels: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -25,8 +25,8 @@ export function StopCard({ isNext, ...contentProps }: Props) {
   const styles = useStyles();
   return (
     <Panel isCompact style={styles.card} testID="stop-row">
-      <StopContent {...contentProps} />
       {isNext && <View style={styles.outline} testID="stop-next" />}
+      <StopContent {...contentProps} />
     </Panel>
   );
 }
@@ -68,7 +68,7 @@ const StopContent = memo(function StopContent({ stop, products, onDeliveryChange
 });
 
 const useStyles = createThemedStyles(({ color, corner, opacity, size, space }) => ({
-  card: { flexDirection: "row", gap: 0, padding: 0, marginBottom: space.sm },
+  card: { flexDirection: "row", gap: 0, padding: 0 },
   outline: {
     position: "absolute",
     inset: 0,

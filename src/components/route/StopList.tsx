@@ -1,8 +1,9 @@
 import { findNextStopIndex } from "@dawnstand/contract";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useCallback, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { OfflinePill } from "@/src/components/OfflinePill";
+import { RowList } from "@/src/components/RowList";
 import { useDeliveryHandler, type DeliveryHandler } from "@/src/hooks/use-delivery-handler";
 import { useNextStopScroll } from "@/src/hooks/use-next-stop-scroll";
 import { useRefreshControl } from "@/src/hooks/use-refresh-control";
@@ -12,6 +13,9 @@ import type { LiveStop } from "@/src/store/outbox/route-overlay";
 import { NextStopButton } from "./NextStopButton";
 import { StopCard } from "./StopCard";
 import type { RouteViewProps } from "./TodaysRoute";
+
+// A stop that the back office inserts above the viewport must not move the visible rows.
+const POSITION_ANCHORING = { disabled: false };
 
 export function StopList({ route: { stops, products }, query }: RouteViewProps) {
   const styles = useStyles();
@@ -42,10 +46,9 @@ export function StopList({ route: { stops, products }, query }: RouteViewProps) 
 
   return (
     <View style={styles.container} onLayout={anchorRows} onTouchStart={cancelAutoScroll}>
-      <FlashList
+      <RowList
         ref={listRef}
-        data={stops}
-        keyExtractor={(stop) => stop.id}
+        items={stops}
         renderItem={({ item }) => (
           <StopCard
             stop={item}
@@ -55,6 +58,7 @@ export function StopList({ route: { stops, products }, query }: RouteViewProps) 
           />
         )}
         initialScrollIndex={initialIndex}
+        maintainVisibleContentPosition={POSITION_ANCHORING}
         onScroll={updateVisibility}
         onCommitLayoutEffect={updateVisibility}
         refreshControl={refreshControl}
