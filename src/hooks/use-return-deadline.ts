@@ -1,5 +1,4 @@
 import { checkReturnDeadline } from "@dawnstand/contract";
-import dayjs from "dayjs";
 import { useTranslation } from "react-i18next";
 import type { Tone } from "@/src/theme";
 import { useClock } from "./use-clock";
@@ -22,7 +21,7 @@ export function useReturnDeadline(deadline: string): DeadlineStatus {
     return { tone: "red", description: t("returns.closedOn", values), timeLeft: null };
   }
   return {
-    tone: dayjs(deadline).diff(clock.now, "day") < 1 ? "amber" : "blue",
+    tone: "amber",
     description: t("returns.submitBy", values),
     timeLeft: formatTimeLeft(deadline, clock.now),
   };

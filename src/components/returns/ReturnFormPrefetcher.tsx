@@ -18,7 +18,7 @@ export function ReturnFormPrefetcher() {
     forms
       .filter((form) => form.unsold_count > 0 && checkReturnEditable(form.return_state) === null)
       .slice(0, MAX_FORM_COUNT)
-      .forEach((form) => prefetchForm(form.id));
+      .forEach((form) => void prefetchForm(form.id));
   }, [forms, prefetchForm]);
   return null;
 }
