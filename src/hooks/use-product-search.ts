@@ -1,9 +1,8 @@
 import { findBarcodeMatches, searchProducts, type Product } from "@dawnstand/contract";
-import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useMemo } from "react";
-import { useGetAssortmentQuery } from "@/src/api/assortment";
 import { useSearchProductsInfiniteQuery, type ProductFilter } from "@/src/api/products";
 import type { PagedQueryState } from "@/src/components/query-state";
+import { useAssortment } from "./use-assortment";
 import { useToday } from "./use-clock";
 import { usePageItems } from "./use-page-items";
 import { useSelectedPointOfSale } from "./use-selected-point-of-sale";
@@ -12,19 +11,17 @@ import { useSelectedPointOfSale } from "./use-selected-point-of-sale";
 function useAssortmentMatches({ q = "", barcode, kind }: ProductFilter, isEnabled: boolean) {
   const today = useToday();
   const { pointOfSale } = useSelectedPointOfSale();
-  const { currentData, fulfilledTimeStamp } = useGetAssortmentQuery(
-    isEnabled && pointOfSale ? { pos_id: pointOfSale.id, date: today } : skipToken,
-  );
+  const { items, query } = useAssortment(isEnabled ? pointOfSale?.id : undefined, today);
 
   const products = useMemo(() => {
-    const items = currentData?.items ?? [];
+    if (!items) return [];
     const matches = barcode
       ? findBarcodeMatches(items, barcode, today, (item) => item.product)
       : searchProducts(items, q, today, (item) => item.product);
     return matches.map((item) => item.product).filter((product) => !kind || product.kind === kind);
-  }, [currentData, q, barcode, kind, today]);
+  }, [items, q, barcode, kind, today]);
 
-  return { products, fulfilledTimeStamp };
+  return { products, fulfilledTimeStamp: query.fulfilledTimeStamp };
 }
 
 /** Searches the catalog. A search that fails with nothing cached falls back to the assortment. */
