@@ -1,5 +1,4 @@
 import "reflect-metadata";
-import helmet from "@fastify/helmet";
 import { NestFactory } from "@nestjs/core";
 import type { NestFastifyApplication } from "@nestjs/platform-fastify";
 import { AppModule } from "./app.module.ts";
@@ -17,12 +16,6 @@ export async function startServer(settings: Settings): Promise<NestFastifyApplic
     adapter,
     { logger: createNestLogger(adapter.getInstance().log), bodyParser: false, abortOnError: false },
   );
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
-    },
-  });
   app.useGlobalPipes(createValidationPipe());
   app.useGlobalFilters(new ErrorFilter());
   publishOpenApiDocument(app);

@@ -7,6 +7,16 @@ import { NotFoundError } from "./errors.ts";
 import { createLoggerOptions, logResponse } from "./logging.ts";
 
 const REQUEST_TIMEOUT_MS = 30_000;
+const SHUTDOWN_TIMEOUT_MS = 8000;
+
+// The server returns only JSON and PDFs, which nothing may cache, frame or run.
+const SECURITY_HEADERS = {
+  "cache-control": "no-store",
+  "content-security-policy": "default-src 'none'; frame-ancestors 'none'",
+  "strict-transport-security": "max-age=31536000",
+  "x-content-type-options": "nosniff",
+  "x-frame-options": "DENY",
+};
 
 /** Parses every body as JSON. HTTP clients label an empty POST with various content types. */
 function registerBodyParser(fastify: FastifyInstance): void {
@@ -38,11 +48,16 @@ export function createFastifyAdapter(settings: Settings): FastifyAdapter {
   const fastify = adapter.getInstance<FastifyInstance>();
   registerBodyParser(fastify);
   fastify.addHook("onRequest", (_request, reply, done) => {
-    reply.header("cache-control", "no-store");
+    reply.headers(SECURITY_HEADERS);
     done();
   });
   fastify.addHook("onResponse", (request, reply, done) => {
     logResponse(request, reply);
+    done();
+  });
+  // A client that stalls in the middle of a request would otherwise block the shutdown forever.
+  fastify.addHook("preClose", (done) => {
+    setTimeout(() => fastify.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS).unref();
     done();
   });
   return adapter;

@@ -25,6 +25,12 @@ export function publishOpenApiDocument(app: INestApplication): void {
     .setVersion("1.0.0")
     .addBearerAuth({ type: "http", bearerFormat: "opaque" })
     .addSecurityRequirements("bearer")
+    .addGlobalParameters({
+      in: "header",
+      name: "Idempotency-Key",
+      description: "On a vendor's write, makes a repeat succeed without changing anything.",
+      schema: { type: "string", format: "uuid" },
+    })
     .addGlobalResponse({
       status: "default",
       description: "An error",

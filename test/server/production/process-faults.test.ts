@@ -1,3 +1,5 @@
+import { once } from "node:events";
+import { request } from "node:http";
 import { expect, onTestFinished, test } from "vitest";
 import { createHttpClient } from "../../support/http-client.ts";
 import { setUpServerBuild } from "../../support/server-build.ts";
@@ -41,5 +43,17 @@ test("on SIGTERM the server finishes the request in progress and exits with 0", 
   await lockHolder.query("COMMIT");
 
   expect((await response).status).toBe(200);
+  expect((await exit).exitCode).toBe(0);
+});
+
+test("a client that never sends its body does not prevent the shutdown", async () => {
+  const { url, child, exit } = await startProcess(environment);
+  const headers = { "content-length": 50, expect: "100-continue" };
+  const stalledRequest = request(`${url}/auth/code`, { method: "POST", headers });
+  await once(stalledRequest, "continue");
+
+  child.kill("SIGTERM");
+
+  await once(stalledRequest, "error");
   expect((await exit).exitCode).toBe(0);
 });
