@@ -19,12 +19,12 @@ const TEMPLATES: Record<Language, (count: number, complaintList: string) => Mail
   es: (count, complaintList) => ({
     subject:
       count === 1
-        ? "Una reclamación de un suscriptor espera tu respuesta"
-        : `${count} reclamaciones de suscriptores esperan tu respuesta`,
+        ? "Una reclamación de un abonado espera tu respuesta"
+        : `${count} reclamaciones de abonados esperan tu respuesta`,
     paragraphs: [
       "Todavía sin respuesta:",
       complaintList,
-      "Abre Dawnstand y ve a Suscriptores para responder o llamar.",
+      "Abre Dawnstand y ve a Abonados para responder o llamar.",
       "Puedes desactivar estos correos en los Ajustes de Dawnstand.",
     ],
   }),

@@ -63,6 +63,25 @@ describe("a token", () => {
     expect(await getStatus(client)).toBe(403);
   });
 
+  test("stays refused when the vendor gets its address back", async () => {
+    const { vendor, client } = await server.signInNewVendor();
+    await backOffice.update("vendors", vendor.id, { auth_subject: createEmail() });
+
+    await backOffice.update("vendors", vendor.id, { auth_subject: vendor.auth_subject });
+
+    expect(await getStatus(client)).toBe(401);
+  });
+
+  test("survives a change of its address's case", async () => {
+    const { vendor, client } = await server.signInNewVendor();
+
+    await backOffice.update("vendors", vendor.id, {
+      auth_subject: vendor.auth_subject.toUpperCase(),
+    });
+
+    expect(await getStatus(client)).toBe(200);
+  });
+
   test("does not open another vendor who is given its address", async () => {
     const { vendor, client } = await server.signInNewVendor();
     await backOffice.update("vendors", vendor.id, { auth_subject: createEmail() });

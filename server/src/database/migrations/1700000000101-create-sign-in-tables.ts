@@ -48,6 +48,21 @@ export class CreateSignInTables1700000000101 implements MigrationInterface {
       );
       CREATE INDEX passkeys_by_vendor ON passkeys (vendor_id, created_at, id);
 
+      -- A token stops matching its vendor when the address changes. This keeps old tokens and
+      -- passkeys from working again if the vendor later gets that address back.
+      CREATE FUNCTION delete_stale_credentials() RETURNS trigger
+      LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+      BEGIN
+        DELETE FROM passkeys WHERE vendor_id = NEW.id;
+        DELETE FROM sessions WHERE vendor_id = NEW.id AND email = normalize_email(NEW.auth_subject);
+        RETURN NULL;
+      END $$;
+
+      CREATE CONSTRAINT TRIGGER delete_stale_credentials AFTER UPDATE OF auth_subject ON vendors
+        DEFERRABLE INITIALLY DEFERRED FOR EACH ROW
+        WHEN (normalize_email(OLD.auth_subject) <> normalize_email(NEW.auth_subject))
+        EXECUTE FUNCTION delete_stale_credentials();
+
       CREATE TABLE passkey_challenges (
         challenge text COLLATE "C" PRIMARY KEY,
         session_id uuid,
@@ -74,6 +89,8 @@ export class CreateSignInTables1700000000101 implements MigrationInterface {
 
   async down(queryRunner: QueryRunner): Promise<void> {
     await queryRunner.query(`
+      DROP TRIGGER delete_stale_credentials ON vendors;
+      DROP FUNCTION delete_stale_credentials;
       DROP TABLE vendor_preferences, idempotency_keys, passkey_challenges, passkeys,
         request_counts, sessions, sign_in_codes;
     `);
