@@ -5,6 +5,10 @@ import { setUpTestServer } from "../../support/test-server.ts";
 import type { Account, RequestInput } from "./sample-requests.ts";
 import { addVendorRecords } from "./vendor-records.ts";
 
+function serializeParameter(value: unknown) {
+  return typeof value === "object" ? JSON.stringify(value) : String(value);
+}
+
 /** Sends `input` to `route`, which is a method and a path pattern such as `GET /orders/:id`. */
 export function sendRequest(
   client: HttpClient,
@@ -14,11 +18,11 @@ export function sendRequest(
 ) {
   const [method, pattern] = route.split(" ");
   const path = pattern.replace(/:(\w+)/g, (_match, name) =>
-    encodeURIComponent(String(input.path[name]).toWellFormed()),
+    encodeURIComponent(serializeParameter(input.path[name]).toWellFormed()),
   );
   // An array becomes a repeated parameter.
   const parameters = Object.entries(input.query ?? {}).flatMap(([name, value]) =>
-    value === undefined ? [] : [value].flat().map((item) => [name, String(item)]),
+    value === undefined ? [] : [value].flat().map((item) => [name, serializeParameter(item)]),
   );
   const url = `${path}?${new URLSearchParams(parameters)}`;
   return client.request(method, url, input.body, { idempotencyKey });
