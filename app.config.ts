@@ -42,6 +42,10 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
       bundleIdentifier: APPLICATION_ID,
       associatedDomains: getAssociatedDomains(process.env.EXPO_PUBLIC_API_URL),
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        // A debug build needs local networking to load its bundle from Metro.
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
     },
     android: {
       package: APPLICATION_ID,

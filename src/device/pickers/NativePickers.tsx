@@ -1,9 +1,11 @@
-import { getWallClock } from "@dawnstand/contract";
 import dayjs from "dayjs";
+import utc from "dayjs/plugin/utc.js";
 import { Platform } from "react-native";
 import type { DatePickerProps, TimePickerProps } from "@/src/context/pickers";
 import { AndroidPickerDialog } from "./AndroidPickerDialog";
 import { IosPickerDialog } from "./IosPickerDialog";
+
+dayjs.extend(utc);
 
 const PickerDialog = Platform.OS === "android" ? AndroidPickerDialog : IosPickerDialog;
 
@@ -31,7 +33,7 @@ export function NativeTimePicker({ title, initialValue, onConfirm, onCancel }: T
       title={title}
       initialInstant={new Date(`2000-01-01T${initialValue}:00Z`)}
       timeZoneName="UTC"
-      onConfirm={(instant) => onConfirm(getWallClock(instant, "UTC").format("HH:mm"))}
+      onConfirm={(instant) => onConfirm(dayjs.utc(instant).format("HH:mm"))}
       onCancel={onCancel}
     />
   );
