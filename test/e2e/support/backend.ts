@@ -63,7 +63,7 @@ export async function startBackend() {
     throw error;
   }
 
-  return { appUrl: gateway.url, backOffice, mailCatcher, readSignInCode, signIn, stop };
+  return { apiUrl, appUrl: gateway.url, backOffice, mailCatcher, readSignInCode, signIn, stop };
 }
 
 export type Backend = Awaited<ReturnType<typeof startBackend>>;

@@ -4,7 +4,7 @@ import { runTool } from "../../support/run-tool.ts";
 
 export const EXPORT_DIRECTORY = join(PROJECT_ROOT, "dev/browser/dist");
 
-async function buildServer() {
+export async function buildServer() {
   // `npm run typecheck` checks the types.
   await runTool("tsc", ["--noCheck", "-p", "contract/tsconfig.build.json"]);
   await runTool("tsc", ["--noCheck", "-p", "server/tsconfig.build.json"]);

@@ -1,0 +1,86 @@
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { NativeDatePicker, NativeTimePicker } from "@/src/device/pickers/NativePickers";
+import "@/src/i18n";
+
+const openAndroidDialog = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation();
+jest.spyOn(DateTimePickerAndroid, "dismiss").mockResolvedValue(true);
+
+const androidDialog = {
+  getOptions: () => openAndroidDialog.mock.lastCall[0],
+  confirm: (instant) => act(() => androidDialog.getOptions().onValueChange({}, instant)),
+  cancel: () => act(() => androidDialog.getOptions().onDismiss()),
+  countOpenings: () => openAndroidDialog.mock.calls.length,
+};
+
+const iosDialog = {
+  getOptions() {
+    const { date, ...props } = screen.getByTestId("picker-input").props;
+    return { ...props, value: date };
+  },
+  confirm(instant) {
+    const event = { nativeEvent: { timestamp: instant.getTime() } };
+    fireEvent(screen.getByTestId("picker-input"), "change", event);
+    fireEvent.press(screen.getByTestId("picker-confirm"));
+  },
+  cancel: () => fireEvent.press(screen.getByTestId("sheet-close")),
+  countOpenings: () => screen.getAllByTestId("picker-input").length,
+};
+
+const dialog = Platform.select({ android: androidDialog, ios: iosDialog });
+const props = { title: "Pick", onConfirm: jest.fn(), onCancel: jest.fn() };
+
+test("the date picker opens on the initial date, within whole-day limits", () => {
+  const range = { minimumDate: "2027-01-01", maximumDate: "2027-01-31" };
+  render(<NativeDatePicker {...props} {...range} initialValue="2027-01-07" />);
+
+  const { value, minimumDate, maximumDate } = dialog.getOptions();
+  expect(new Date(value)).toEqual(new Date(2027, 0, 7));
+  expect(new Date(minimumDate)).toEqual(new Date(2027, 0, 1));
+  expect(new Date(maximumDate)).toEqual(new Date(2027, 0, 31, 23, 59, 59, 999));
+});
+
+test("the date picker confirms the phone's calendar date", () => {
+  render(<NativeDatePicker {...props} initialValue="2027-01-07" />);
+
+  dialog.confirm(new Date(2027, 0, 5, 23, 30));
+
+  expect(props.onConfirm.mock.calls).toEqual([["2027-01-05"]]);
+});
+
+test("the time picker opens on the initial time, in UTC", () => {
+  render(<NativeTimePicker {...props} initialValue="05:30" />);
+
+  const { value, timeZoneName } = dialog.getOptions();
+  expect(new Date(value).toISOString()).toContain("T05:30");
+  expect(timeZoneName).toBe("UTC");
+});
+
+test.each(["00:00", "04:05", "23:59"])("the time picker confirms %s", (time) => {
+  render(<NativeTimePicker {...props} initialValue="05:30" />);
+
+  dialog.confirm(new Date(`2000-01-01T${time}:00Z`));
+
+  expect(props.onConfirm.mock.calls).toEqual([[time]]);
+});
+
+test("a dismissed dialog confirms nothing", () => {
+  render(<NativeTimePicker {...props} initialValue="05:30" />);
+
+  dialog.cancel();
+
+  expect(props.onCancel).toHaveBeenCalledTimes(1);
+  expect(props.onConfirm).not.toHaveBeenCalled();
+});
+
+test("a new callback takes effect without reopening the dialog", () => {
+  const latestOnConfirm = jest.fn();
+  render(<NativeTimePicker {...props} initialValue="05:30" />);
+
+  screen.rerender(<NativeTimePicker {...props} initialValue="05:30" onConfirm={latestOnConfirm} />);
+  dialog.confirm(new Date("2000-01-01T06:00:00Z"));
+
+  expect(dialog.countOpenings()).toBe(1);
+  expect(latestOnConfirm).toHaveBeenCalledWith("06:00");
+});

@@ -1,0 +1,46 @@
+import { act, renderHook } from "@testing-library/react-native";
+import * as Location from "expo-location";
+import { usePhoneLocation } from "@/src/hooks/use-phone-location";
+
+jest.mock("expo-location");
+jest.useFakeTimers();
+
+const onFound = jest.fn();
+
+beforeEach(() => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
+});
+
+async function requestLocationStatus() {
+  const { result } = renderHook(() => usePhoneLocation(onFound));
+  await act(() => Promise.all([result.current.requestLocation(), jest.runAllTimersAsync()]));
+  return result.current.status;
+}
+
+test("reports the phone's position", async () => {
+  Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 40, longitude: -3 } });
+
+  expect(await requestLocationStatus()).toBe("idle");
+  expect(onFound).toHaveBeenCalledWith({ lat: 40, lng: -3 });
+});
+
+test("reads no position when the permission is denied", async () => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+
+  expect(await requestLocationStatus()).toBe("off");
+  expect(Location.getCurrentPositionAsync).not.toHaveBeenCalled();
+});
+
+test("is off when location services stay disabled", async () => {
+  Location.getCurrentPositionAsync.mockRejectedValue(new Error("Unsatisfied device settings"));
+  Location.hasServicesEnabledAsync.mockResolvedValue(false);
+
+  expect(await requestLocationStatus()).toBe("off");
+});
+
+test("times out when no fix arrives", async () => {
+  Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+
+  expect(await requestLocationStatus()).toBe("not_found");
+});
