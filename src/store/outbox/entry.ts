@@ -3,7 +3,13 @@ import { z } from "zod";
 import type { StoredFormat } from "../persistence/versioned-value";
 
 // A write carries what a screen needs to show it, because the cache may be gone by then.
-// Its figures have no limits here: a stored write must stay readable even if the server refuses it.
+// Figures and dates have no limits here: a value out of range must not make an entry unreadable.
+
+const storedProductSchema = productSchema.extend({ edition_date: z.string() });
+export const storedRowsSchema = z.array(dailyLogRowSchema.extend({ product: storedProductSchema }));
+export const storedDeliverySchema = stopDeliverySchema.extend({
+  delivered_at: z.string().nullable(),
+});
 
 const targetShape = { posId: z.string(), date: z.string() };
 
@@ -12,7 +18,7 @@ const saveSchema = z.object({
   ...targetShape,
   rows: z.array(
     z.object({
-      product: productSchema,
+      product: storedProductSchema,
       counter_sold: z.number().optional(),
       subscription_delivered: z.number().optional(),
     }),
@@ -23,7 +29,7 @@ export type SaveWrite = z.infer<typeof saveSchema>;
 const saleSchema = z.object({
   kind: z.literal("sale"),
   ...targetShape,
-  product: productSchema,
+  product: storedProductSchema,
   qty: z.number(),
 });
 export type SaleWrite = z.infer<typeof saleSchema>;
@@ -34,12 +40,12 @@ const deliverySchema = z.object({
   delivered: z.boolean(),
   tappedAt: z.string(),
   /** The stop as the vendor saw it before the tap. */
-  stop: stopDeliverySchema.extend({
+  stop: storedDeliverySchema.extend({
     id: z.string(),
     product_ids: z.array(z.string()),
     subscriber: z.object({ name: z.string(), address: z.string() }),
   }),
-  products: z.array(productSchema),
+  products: z.array(storedProductSchema),
 });
 export type DeliveryWrite = z.infer<typeof deliverySchema>;
 
@@ -48,8 +54,8 @@ const outcomeSchema = z.discriminatedUnion("status", [
   z.object({
     status: z.literal("sent"),
     /** The records that the server saved. They stay here until a stored read includes them. */
-    rows: z.array(dailyLogRowSchema),
-    delivery: stopDeliverySchema.nullable(),
+    rows: storedRowsSchema,
+    delivery: storedDeliverySchema.nullable(),
   }),
   z.object({ status: z.literal("not_sent"), errorCode: z.string() }),
 ]);

@@ -1,10 +1,4 @@
-import {
-  dailyLogSchema,
-  savedDeliverySchema,
-  stopDeliverySchema,
-  type DailyLog,
-  type SavedDelivery,
-} from "@dawnstand/contract";
+import { z } from "zod";
 import type { ApiRequest, ApiResult } from "@/src/api/http-client";
 import {
   createClientFailure,
@@ -13,10 +7,21 @@ import {
 } from "@/src/api/request-failure";
 import { sendRequest } from "@/src/api/send-request";
 import type { AppThunk } from "../types";
-import type { EntryOutcome, OutboxEntry, OutboxWrite } from "./entry";
+import {
+  storedDeliverySchema,
+  storedRowsSchema,
+  type EntryOutcome,
+  type OutboxEntry,
+  type OutboxWrite,
+} from "./entry";
 import { createDeliveryInput, createSaleInput, createSaveInput } from "./write-inputs";
 
-const savedRecordsSchema = dailyLogSchema.or(savedDeliverySchema);
+const savedRecordsSchema = z.union([
+  z.object({ items: storedRowsSchema }).transform(({ items }) => ({ rows: items, delivery: null })),
+  storedDeliverySchema
+    .extend({ daily_logs: storedRowsSchema })
+    .transform(({ daily_logs, ...delivery }) => ({ rows: daily_logs, delivery })),
+]);
 
 function createRequest(write: OutboxWrite): ApiRequest {
   switch (write.kind) {
@@ -33,12 +38,6 @@ function createRequest(write: OutboxWrite): ApiRequest {
   }
 }
 
-function createSentOutcome(saved: DailyLog | SavedDelivery): EntryOutcome {
-  return "daily_logs" in saved
-    ? { status: "sent", rows: saved.daily_logs, delivery: stopDeliverySchema.parse(saved) }
-    : { status: "sent", rows: saved.items, delivery: null };
-}
-
 /** Resolves to the entry's final outcome, or to an error after which it must be sent again. */
 export function sendEntry({ id, write }: OutboxEntry): AppThunk<Promise<ApiResult<EntryOutcome>>> {
   return async (dispatch) => {
@@ -49,7 +48,7 @@ export function sendEntry({ id, write }: OutboxEntry): AppThunk<Promise<ApiResul
       // Only the saved records prove that it was the API that answered.
       const saved = savedRecordsSchema.safeParse(data).data;
       return saved
-        ? { data: createSentOutcome(saved) }
+        ? { data: { status: "sent", ...saved } }
         : { error: createClientFailure("no_connection") };
     }
     if (isTransientFailure(error) || isSessionFailure(error)) return { error };
