@@ -1,23 +1,20 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { ConfirmSheet } from "@/src/components/ConfirmSheet";
 import { EmptyView } from "@/src/components/EmptyView";
 import { OutboxSummary } from "@/src/components/outbox/OutboxSummary";
 import { RefusedEntryCard } from "@/src/components/outbox/RefusedEntryCard";
+import { RowList } from "@/src/components/RowList";
 import { ScreenFrame } from "@/src/components/ScreenFrame";
 import { useOutboxCounts } from "@/src/hooks/use-outbox";
 import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
-import { createThemedStyles } from "@/src/hooks/use-theme";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import { selectRefusedEntries } from "@/src/store/outbox/slice";
 import { discardEntries, resendEntry } from "@/src/store/outbox/writes";
 
 export default function NotSentScreen() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const entries = useAppSelector(selectRefusedEntries);
   const { waitingCount, refusedCount } = useOutboxCounts();
@@ -41,22 +38,18 @@ export default function NotSentScreen() {
 
   return (
     <ScreenFrame title={t("outbox.title")}>
-      <FlashList
-        data={entries}
-        keyExtractor={(entry) => entry.id}
+      <RowList
+        items={entries}
         renderItem={({ item: entry }) => (
-          <View style={styles.item}>
-            <RefusedEntryCard
-              entry={entry}
-              pointOfSaleName={pointsOfSale.find(({ id }) => id === entry.write.posId)?.name}
-              onResend={resend}
-              onDiscard={setIdsToDiscard}
-            />
-          </View>
+          <RefusedEntryCard
+            entry={entry}
+            pointOfSaleName={pointsOfSale.find(({ id }) => id === entry.write.posId)?.name}
+            onResend={resend}
+            onDiscard={setIdsToDiscard}
+          />
         )}
-        ListHeaderComponent={<OutboxSummary onResend={resend} onDiscard={setIdsToDiscard} />}
+        header={<OutboxSummary onResend={resend} onDiscard={setIdsToDiscard} />}
         ListEmptyComponent={waitingCount + refusedCount === 0 ? emptyView : null}
-        contentContainerStyle={styles.content}
       />
       <ConfirmSheet
         isOpen={idsToDiscard.length > 0}
@@ -71,8 +64,3 @@ export default function NotSentScreen() {
     </ScreenFrame>
   );
 }
-
-const useStyles = createThemedStyles(({ space }) => ({
-  content: { paddingHorizontal: space.lg, paddingTop: space.xs },
-  item: { marginBottom: space.md },
-}));

@@ -73,5 +73,5 @@ export function OutboxSummary({ onResend, onDiscard }: Props) {
 }
 
 const useStyles = createThemedStyles(({ space }) => ({
-  summary: { gap: space.md, marginBottom: space.md },
+  summary: { gap: space.md },
 }));
