@@ -25,6 +25,22 @@ const NON_CONTRACT_IMPORTS = {
   message: "The contract imports only zod, dayjs and its own files.",
 };
 
+// Node and Chromium have these, so no test would show that a phone lacks them.
+const MISSING_IN_HERMES = [
+  ...[
+    "DisplayNames",
+    "DurationFormat",
+    "ListFormat",
+    "Locale",
+    "RelativeTimeFormat",
+    "Segmenter",
+    "supportedValuesOf",
+  ].map((property) => ({ object: "Intl", property })),
+  { object: "Array", property: "fromAsync" },
+  ...["formatRange", "groupBy", "isWellFormed", "toSorted"].map((property) => ({ property })),
+].map((restriction) => ({ ...restriction, message: "Hermes does not implement it." }));
+const BROWSER_GLOBALS = ["crypto", "document", "localStorage", "location", "navigator", "window"];
+
 function restrictImports(...patterns) {
   return { "no-restricted-imports": ["error", { patterns }] };
 }
@@ -61,6 +77,13 @@ export default defineConfig(
   {
     files: ["index.ts", "src/device/**/*.{ts,tsx}"],
     rules: restrictImports(TOOLING_IMPORTS, SERVER_IMPORTS),
+  },
+  {
+    files: ["{app,src,contract/src}/**/*.{ts,tsx}"],
+    rules: {
+      "no-restricted-properties": ["error", ...MISSING_IN_HERMES],
+      "no-restricted-globals": ["error", ...BROWSER_GLOBALS],
+    },
   },
   { files: ["server/src/**/*.ts"], rules: restrictImports(TOOLING_IMPORTS, APP_IMPORTS) },
   {
