@@ -1,9 +1,8 @@
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { ChoicePill, type PillGroupProps } from "./ChoicePill";
+import { PillGroup, type PillGroupProps } from "./PillGroup";
 
 export function ChipRow<Value extends string | number>(props: PillGroupProps<Value>) {
-  const { label, options, value, onChange, testID } = props;
   const styles = useStyles();
   return (
     <ScrollView
@@ -12,18 +11,7 @@ export function ChipRow<Value extends string | number>(props: PillGroupProps<Val
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >
-      <View role="radiogroup" aria-label={label} style={styles.row} testID={testID}>
-        {options.map((option) => (
-          <ChoicePill
-            key={option.value}
-            label={option.label}
-            icon={option.icon}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-            testID={testID && `${testID}-${option.value}`}
-          />
-        ))}
-      </View>
+      <PillGroup {...props} style={styles.row} />
     </ScrollView>
   );
 }
@@ -31,5 +19,5 @@ export function ChipRow<Value extends string | number>(props: PillGroupProps<Val
 const useStyles = createThemedStyles(({ space }) => ({
   // Cancels the screen's side padding, so that the chips scroll from edge to edge.
   scroller: { flexGrow: 0, marginHorizontal: -space.lg },
-  row: { flexDirection: "row", gap: space.sm, paddingHorizontal: space.lg },
+  row: { paddingHorizontal: space.lg },
 }));

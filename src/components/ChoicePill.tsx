@@ -4,15 +4,6 @@ import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
 import { Typography } from "./Typography";
 
-/** The props shared by the groups of pills that select one value. */
-export type PillGroupProps<Value> = {
-  label: string;
-  options: readonly { value: Value; label: string; icon?: IconName }[];
-  value: Value;
-  onChange: (value: Value) => void;
-  testID?: string;
-};
-
 type Props = {
   label: string;
   icon?: IconName;

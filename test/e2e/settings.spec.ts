@@ -112,3 +112,23 @@ test("sign-out ends the session on the server", async ({ app, backOffice, page }
   await expect(page.getByTestId("sign-in-email")).toBeVisible();
   await expect.poll(async () => (await client.get("/me")).status).toBe(401);
 });
+
+test("sign-out warns of a write that has not been sent", async ({
+  app,
+  backOffice,
+  network,
+  page,
+}) => {
+  const vendor = await backOffice.addVendor();
+  await backOffice.addPointOfSale(vendor);
+  const product = await backOffice.addProduct(vendor);
+  await backOffice.addRouteStop(await backOffice.addSubscriber(vendor), [product]);
+  await network.cutApi("/route-stops/");
+  await app.signIn(vendor, "/subscribers");
+  await page.getByTestId("stop-toggle").click();
+
+  await page.getByTestId("tab-more").click();
+  await page.getByTestId("more-settings").click();
+  await page.getByTestId("settings-sign-out").click();
+  await expect(page.getByTestId("sign-out-warning")).toContainText("1 change hasn’t been sent");
+});
