@@ -39,12 +39,15 @@ export function MovementSheet({ movement, hasReturnLink = true, onClose }: Props
       <Typography variant="strong">{movement.concept}</Typography>
       <RowGroup>
         <MenuRow title={t("account.movement.date")} value={formatDate(movement.date, "compact")} />
-        <MenuRow title={t("account.movement.debit")} value={formatAmount(movement.debit)} />
-        <MenuRow title={t("account.movement.credit")} value={formatAmount(movement.credit)} />
+        <AmountRow title={t("account.movement.debit")} amountText={formatAmount(movement.debit)} />
+        <AmountRow
+          title={t("account.movement.credit")}
+          amountText={formatAmount(movement.credit)}
+        />
         {running_balance !== undefined && (
-          <MenuRow
+          <AmountRow
             title={t("account.movement.balanceAfter")}
-            value={formatBalance(running_balance)}
+            amountText={formatBalance(running_balance)}
           />
         )}
       </RowGroup>
@@ -73,4 +76,9 @@ export function MovementSheet({ movement, hasReturnLink = true, onClose }: Props
       />
     </BottomSheet>
   );
+}
+
+/** Gives the amount the width that it needs, so that it never wraps. */
+function AmountRow({ title, amountText }: { title: string; amountText: string }) {
+  return <MenuRow title={title} trailing={<Typography color="softInk">{amountText}</Typography>} />;
 }

@@ -54,6 +54,7 @@ export function ReturnEditorFooter({ form, fields: { control }, onShowInvalid }:
   const canSubmit = canSaveDraft && refusalCode === null;
 
   function saveDraft() {
+    Keyboard.dismiss();
     void saveReturn("draft");
   }
 
@@ -74,7 +75,7 @@ export function ReturnEditorFooter({ form, fields: { control }, onShowInvalid }:
 
   return (
     <>
-      <SaveFailureNotice error={failure} onRetry={getRetryAction()} />
+      {showsDetails && <SaveFailureNotice error={failure} onRetry={getRetryAction()} />}
       {showsDetails && invalidIds.length > 0 && (
         <Notice
           tone="red"
@@ -103,7 +104,7 @@ export function ReturnEditorFooter({ form, fields: { control }, onShowInvalid }:
           testID="return-submit"
         />
       </ButtonRow>
-      {showsDetails && disabledReason && (
+      {showsDetails && disabledReason && !(failure && isOffline) && (
         <Typography variant="caption" align="center" testID="return-submit-reason">
           {disabledReason}
         </Typography>

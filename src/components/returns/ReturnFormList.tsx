@@ -37,7 +37,7 @@ function ReturnFormRow({ form }: { form: ReturnForm }) {
   const { formatAmount } = useFormatters();
   const { tone, description, timeLeft } = useReturnDeadline(form.deadline);
   const unsoldCount = t("returns.unsoldCount", { count: form.unsold_count });
-  const unsoldValue = t("returns.coverValue", { amount: formatAmount(form.unsold_value) });
+  const unsoldValue = formatAmount(form.unsold_value);
   return (
     <ReturnPeriodRow
       period={form}

@@ -49,5 +49,5 @@ export function ReturnItemPanel({ item, quantity, children, testID }: Props) {
 
 const useStyles = createThemedStyles(({ space }) => ({
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
-  stock: { flex: 1, minWidth: "35%" },
+  stock: { flex: 1, minWidth: "25%" },
 }));

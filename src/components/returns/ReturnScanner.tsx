@@ -3,7 +3,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ChipRow } from "@/src/components/ChipRow";
 import { Notice } from "@/src/components/Notice";
-import { PillButton } from "@/src/components/PillButton";
+import { RoundButton } from "@/src/components/RoundButton";
 import { ScannerModal } from "@/src/components/scanner/ScannerModal";
 import { Typography } from "@/src/components/Typography";
 import { useAnnouncement } from "@/src/hooks/use-announcement";
@@ -41,7 +41,7 @@ export function ReturnScanner({ items, fields, onClose }: Props) {
       )}
       {lastCopy && !scan.isCodeUnknown && (
         <>
-          <ScannedItemPanel item={lastCopy.item} fields={fields} />
+          <ScannedItemPanel item={lastCopy.item} fields={fields} onUndo={scan.undoLastCopy} />
           {lastCopy.editions.length > 1 && (
             <>
               <Typography variant="caption">{t("returns.scan.editionHint")}</Typography>
@@ -57,28 +57,29 @@ export function ReturnScanner({ items, fields, onClose }: Props) {
               />
             </>
           )}
-          <PillButton
-            label={t("returns.scan.undo")}
-            variant="outline"
-            icon="arrow-undo-outline"
-            isCompact
-            onPress={scan.undoLastCopy}
-            testID="return-scan-undo"
-          />
         </>
       )}
     </ScannerModal>
   );
 }
 
-function ScannedItemPanel({ item, fields }: { item: ReturnFormItem; fields: ReturnFields }) {
+type ScannedItemProps = { item: ReturnFormItem; fields: ReturnFields; onUndo: () => void };
+
+function ScannedItemPanel({ item, fields, onUndo }: ScannedItemProps) {
   const { t } = useTranslation();
   const quantity =
     useWatch({ control: fields.control, name: `quantities.${item.product.id}` }) ?? 0;
   useAnnouncement(t("common.labelWithCount", { label: item.product.title, count: quantity }));
   return (
     <ReturnItemPanel item={item} quantity={quantity} testID="return-scanned">
-      <Typography variant="title">{t("common.copyCount", { count: quantity })}</Typography>
+      <Typography variant="heading">{t("common.copyCount", { count: quantity })}</Typography>
+      <RoundButton
+        icon="arrow-undo-outline"
+        label={t("returns.scan.undo")}
+        variant="well"
+        onPress={onUndo}
+        testID="return-scan-undo"
+      />
     </ReturnItemPanel>
   );
 }

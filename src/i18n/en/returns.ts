@@ -30,7 +30,7 @@ export const returns = {
     cap: "Up to {{cap, number}}",
     noCap: "None to return",
     overCap: "More than the copies delivered: you can return {{cap, number}} at most",
-    overStock: "More than your records show unsold. You can still return them.",
+    overStock: "More than your records show unsold",
     invalidCount_one: "{{count, number}} quantity needs fixing",
     invalidCount_other: "{{count, number}} quantities need fixing",
     offline: "Returns need a connection. Your figures are kept on this phone.",
@@ -62,7 +62,7 @@ export const returns = {
     title: "Scan to count",
     notOnForm: "It isn’t on this return form.",
     edition: "Edition",
-    editionHint: "These editions share the code. Tap the one you are counting.",
+    editionHint: "Which edition are you counting?",
     undo: "Undo last scan",
   },
   detail: {

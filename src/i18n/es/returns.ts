@@ -32,7 +32,7 @@ export const returns: typeof english = {
     cap: "Hasta {{cap, number}}",
     noCap: "Nada que devolver",
     overCap: "Supera los ejemplares entregados: puedes devolver {{cap, number}} como máximo",
-    overStock: "Es más de lo que consta sin vender. Puedes devolverlos igualmente.",
+    overStock: "Es más de lo que consta sin vender",
     invalidCount_one: "Corrige {{count, number}} cantidad",
     invalidCount_other: "Corrige {{count, number}} cantidades",
     offline: "Las devoluciones necesitan conexión. Tus cifras se guardan en este teléfono.",
@@ -65,7 +65,7 @@ export const returns: typeof english = {
     title: "Escanear para contar",
     notOnForm: "No está en este formulario de devolución.",
     edition: "Edición",
-    editionHint: "Estas ediciones comparten el código. Toca la que estás contando.",
+    editionHint: "¿Qué edición estás contando?",
     undo: "Deshacer el último",
   },
   detail: {
