@@ -6,8 +6,11 @@ import { selectLogEdits } from "@/src/store/log-drafts";
 import { selectDailyLog } from "@/src/store/outbox/log-overlay";
 import { useAssortment } from "./use-assortment";
 
+// Hermes creates a collator for every `localeCompare` call.
+const collator = new Intl.Collator();
+
 function compareByTitle(left: Product, right: Product): number {
-  return left.title.localeCompare(right.title) || right.edition - left.edition;
+  return collator.compare(left.title, right.title) || right.edition - left.edition;
 }
 
 /**

@@ -17,7 +17,7 @@ export function useStockLookup(
   const { items } = useAssortment(posId, date);
   const assortmentSnapshots = useMemo(
     () => items?.map((item) => item.stock ?? createEmptyStock(item.product.id)) ?? [],
-    [assortment],
+    [items],
   );
   const { snapshotsById } = useStockSnapshots(posId, posId ? productIds : [], assortmentSnapshots);
 
