@@ -21,6 +21,7 @@ export function useTodayTasks(clock: Clock): TodayTask[] {
       unsavedLogs,
       returnForms,
       shortages: vendorTasks?.shortages ?? [],
+      reservations: vendorTasks?.reservations ?? [],
       routeShortfalls: vendorTasks?.route_shortfalls ?? [],
       stops: route?.stops,
     },

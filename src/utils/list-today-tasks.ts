@@ -9,6 +9,7 @@ import {
   type Clock,
   type DailyLogKey,
   type DeliveryShortage,
+  type ReservedDelivery,
   type ReturnForm,
   type RouteShortfall,
   type RouteStop,
@@ -18,15 +19,17 @@ export type TodayTask = { id: string } & (
   | { kind: "not-sent"; count: number }
   | { kind: "unsaved-log"; logKey: DailyLogKey }
   | { kind: "route"; shortfall: RouteShortfall }
+  | { kind: "reservation"; delivery: ReservedDelivery }
   | { kind: "return"; form: ReturnForm }
   | { kind: "shortage"; shortage: DeliveryShortage }
 );
 
-export interface TaskSources {
+interface TaskSources {
   refusedCount: number;
   unsavedLogs: readonly DailyLogKey[];
   returnForms: readonly ReturnForm[];
   shortages: readonly DeliveryShortage[];
+  reservations: readonly ReservedDelivery[];
   routeShortfalls: readonly RouteShortfall[];
   /** Undefined while today's route is not loaded. */
   stops: readonly RouteStop[] | undefined;
@@ -61,6 +64,10 @@ function createRouteTask(shortfall: RouteShortfall): TodayTask {
   return { kind: "route", id: shortfall.product.id, shortfall };
 }
 
+function createReservationTask(delivery: ReservedDelivery): TodayTask {
+  return { kind: "reservation", id: `reserved-${delivery.order_id}`, delivery };
+}
+
 /** Returns the tasks, most urgent first. The sources may be cached, so expired ones are dropped. */
 export function listTodayTasks(sources: TaskSources, clock: Clock): TodayTask[] {
   const unsentTasks: TodayTask[] = [];
@@ -75,6 +82,7 @@ export function listTodayTasks(sources: TaskSources, clock: Clock): TodayTask[] 
   return [
     ...unsentTasks,
     ...shortfalls.filter((shortfall) => !shortfall.covering_order_id).map(createRouteTask),
+    ...sources.reservations.map(createReservationTask),
     ...listDeadlineTasks(sources, clock),
     ...shortfalls.filter((shortfall) => shortfall.covering_order_id).map(createRouteTask),
   ];

@@ -24,6 +24,7 @@ function listTaskIds(sources) {
     unsavedLogs: [],
     returnForms: [],
     shortages: [],
+    reservations: [],
     routeShortfalls: [],
   };
   return listTodayTasks({ ...noSources, ...sources }, clock).map((task) => task.id);

@@ -57,6 +57,16 @@ test("a route shortfall puts the missing copies in the cart", async ({ page, app
   await expect(page.getByRole("textbox", { name: "Garden Life" })).toHaveValue("3");
 });
 
+test("a delivered reservation leads to its note", async ({ page, app, backOffice }) => {
+  const { vendor, pos, magazine } = await addStockedStand(backOffice);
+  await backOffice.addOrder(pos, [{ product_id: magazine.id, qty: 1, note: "Mrs Okafor" }]);
+  await app.signIn(vendor);
+
+  await page.getByTestId("task-reservation").click();
+
+  await expect(page.getByText("Set aside: Mrs Okafor")).toBeVisible();
+});
+
 test("a refused write leads to Not sent", async ({ page, app, backOffice }) => {
   const { vendor, pos, daily } = await addStockedStand(backOffice);
   await backOffice.addDailyLog(pos, daily, { counter_sold: 99_999 });

@@ -1,3 +1,4 @@
+import { getTestInstant } from "../support/back-office.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { addStockedStand, getRecordRow } from "./support/stand.ts";
 
@@ -42,6 +43,26 @@ test("after a restart, Today leads back to the unsaved figures", async ({ page, 
   await page.getByTestId("task-unsaved-log").click();
 
   await expect(getCounterInput(page)).toHaveValue("3");
+});
+
+test("at midnight the figures stay with the day that they were typed for", async ({
+  page,
+  network,
+}) => {
+  await network.enableAirplaneMode();
+  await page.clock.setSystemTime(getTestInstant(1));
+
+  await expect(page.getByTestId("record-date-yesterday")).toBeChecked();
+  await expect(getCounterInput(page)).toHaveValue("3");
+});
+
+test("figures that missed the cutoff stay readable", async ({ page, network }) => {
+  await network.enableAirplaneMode();
+  await page.clock.setSystemTime(getTestInstant(2));
+
+  await expect(page.getByTestId("record-unsaved-at-cutoff")).toBeVisible();
+  await expect(getCounterInput(page)).toHaveValue("3");
+  await expect(page.getByTestId("record-total")).toHaveText("€0.00");
 });
 
 test("the till saves the figures before it adds to them", async ({ page }) => {

@@ -58,6 +58,16 @@ describe("delivery shortages", () => {
   });
 });
 
+test("reservations are listed on the day of delivery and the next", async () => {
+  const { addOrder, getTasks } = await setUpVendor();
+  const lines = [{ qty: 1, note: "Mrs Okafor" }, { qty: 5 }];
+  const order = await addOrder(lines, { delivered_at: getTestInstant(-1) });
+  await addOrder(lines, { delivered_at: getTestInstant(-2) });
+  await addOrder(lines, { state: "dispatched" });
+
+  expect((await getTasks()).reservations).toMatchObject([{ order_id: order.id, note_count: 1 }]);
+});
+
 describe("route shortfalls", () => {
   async function setUpRouteOfThreeCopies() {
     const context = await setUpVendor();

@@ -42,13 +42,18 @@ export const sellThroughSchema = z.object({
 });
 export type SellThrough = z.infer<typeof sellThroughSchema>;
 
-/** A delivery that came short, is unclaimed and can still be complained about. */
-export const deliveryShortageSchema = z.object({
+const deliverySchema = z.object({
   order_id: idSchema,
   order_number: z.int(),
   delivered_at: instantSchema,
-  missing_count: z.int(),
 });
+
+/** A delivery of yesterday or today with lines that are reserved for customers. */
+export const reservedDeliverySchema = deliverySchema.extend({ note_count: z.int() });
+export type ReservedDelivery = z.infer<typeof reservedDeliverySchema>;
+
+/** A delivery that came short, is unclaimed and can still be complained about. */
+export const deliveryShortageSchema = deliverySchema.extend({ missing_count: z.int() });
 export type DeliveryShortage = z.infer<typeof deliveryShortageSchema>;
 
 /** An edition of which a day's route needs more copies than the vendor has received. */
@@ -64,6 +69,7 @@ export type RouteShortfall = z.infer<typeof routeShortfallSchema>;
 
 export const vendorTasksSchema = z.object({
   shortages: z.array(deliveryShortageSchema),
+  reservations: z.array(reservedDeliverySchema),
   route_shortfalls: z.array(routeShortfallSchema),
   has_order: z.boolean(),
   has_daily_log: z.boolean(),

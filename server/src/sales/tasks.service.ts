@@ -5,6 +5,7 @@ import {
   getStartOfDay,
   getToday,
   OPEN_ORDER_COMPLAINT_STATES,
+  type ReservedDelivery,
   type RouteShortfall,
   type VendorTasks,
 } from "@dawnstand/contract";
@@ -20,15 +21,20 @@ type ShortageRow = Omit<DeliveryShortage, "delivered_at"> & { delivered_at: Date
 
 // A "missing" complaint has claimed the shortage; any open complaint forbids a second one.
 const selectShortages = prepareStatement<ShortageRow>(`
-  SELECT id AS order_id, number AS order_number, delivered_at, missing_count
-  FROM orders, LATERAL (
-    SELECT sum(qty - delivered_qty)::integer AS missing_count FROM order_lines
-    WHERE order_id = orders.id AND delivered_qty < qty
-  ) AS shortage
-  WHERE vendor_id = $1 AND state = 'delivered' AND delivered_at >= $2 AND missing_count > 0
+  SELECT id AS order_id, number AS order_number, delivered_at, short_count AS missing_count
+  FROM orders JOIN order_totals ON order_totals.order_id = orders.id
+  WHERE vendor_id = $1 AND state = 'delivered' AND delivered_at >= $2 AND short_count > 0
     AND NOT EXISTS (
       SELECT FROM order_complaints
       WHERE order_id = orders.id AND (reason = 'missing' OR state = ANY($3)))
+  ORDER BY delivered_at, number`);
+
+type ReservationRow = Omit<ReservedDelivery, "delivered_at"> & { delivered_at: Date };
+
+const selectReservations = prepareStatement<ReservationRow>(`
+  SELECT id AS order_id, number AS order_number, delivered_at, note_count
+  FROM orders JOIN order_totals ON order_totals.order_id = orders.id
+  WHERE vendor_id = $1 AND state = 'delivered' AND delivered_at >= $2 AND note_count > 0
   ORDER BY delivered_at, number`);
 
 type ShortfallRow = ProductRow & Omit<RouteShortfall, "date" | "product">;
@@ -62,6 +68,7 @@ export class TasksService {
     const owner = { vendor_id: scope.vendorId };
     return {
       shortages: await this.listShortages(scope),
+      reservations: await this.listReservations(scope),
       route_shortfalls: await this.listRouteShortfalls(scope),
       has_order: await this.manager.existsBy(OrderEntity, { ...owner, state: Not("draft") }),
       has_daily_log: await this.manager.existsBy(DailyLogEntity, owner),
@@ -75,6 +82,12 @@ export class TasksService {
       getStartOfDay(firstDate, scope.timeZone),
       OPEN_ORDER_COMPLAINT_STATES,
     ]);
+    return rows.map((row) => ({ ...row, delivered_at: row.delivered_at.toISOString() }));
+  }
+
+  private async listReservations(scope: VendorScope): Promise<ReservedDelivery[]> {
+    const yesterdayStart = getStartOfDay(addDays(getToday(scope), -1), scope.timeZone);
+    const rows = await selectReservations(this.manager, [scope.vendorId, yesterdayStart]);
     return rows.map((row) => ({ ...row, delivered_at: row.delivered_at.toISOString() }));
   }
 

@@ -12,6 +12,7 @@ import {
   selectEditedSalesTotal,
   selectLogEdits,
 } from "@/src/store/log-drafts";
+import { selectDailyLog } from "@/src/store/outbox/log-overlay";
 import { CounterTotal } from "./CounterTotal";
 
 type Props = { logKey: DailyLogKey; isReadOnly: boolean; hasInvalidField: boolean };
@@ -21,7 +22,9 @@ export function LogFooter({ logKey, isReadOnly, hasInvalidField }: Props) {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const total = useAppSelector((state) => selectEditedSalesTotal(state, logKey));
+  const total = useAppSelector((state) =>
+    isReadOnly ? selectDailyLog(state, logKey).salesTotal : selectEditedSalesTotal(state, logKey),
+  );
   const hasEdits = useAppSelector((state) => selectLogEdits(state, logKey).length > 0);
   const { leaveSheet } = useLeaveGuard(!isReadOnly && (hasEdits || hasInvalidField), () =>
     dispatch(discardLogEdits(logKey)),

@@ -3,6 +3,7 @@ import {
   type Clock,
   type DailyLogKey,
   type DeliveryShortage,
+  type ReservedDelivery,
   type ReturnForm,
   type RouteShortfall,
 } from "@dawnstand/contract";
@@ -85,6 +86,20 @@ export function RouteTask({ shortfall }: { shortfall: RouteShortfall }) {
 
   const label = t("today.tasks.orderMissing", { count: missingCount });
   return <TaskCard {...content} tag={{ tone: "red", label }} onPress={orderMissingCopies} />;
+}
+
+export function ReservationTask({ delivery }: { delivery: ReservedDelivery }) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <TaskCard
+      icon="bookmark-outline"
+      title={t("today.tasks.reservation", { count: delivery.note_count })}
+      subtitle={t("today.tasks.reservationHint", { number: delivery.order_number })}
+      onPress={() => router.push(`/order/${delivery.order_id}`)}
+      testID="task-reservation"
+    />
+  );
 }
 
 export function ReturnTask({ form, clock }: { form: ReturnForm; clock: Clock }) {

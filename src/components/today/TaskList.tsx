@@ -4,7 +4,14 @@ import { useTranslation } from "react-i18next";
 import { useClock } from "@/src/hooks/use-clock";
 import { useTodayTasks } from "@/src/hooks/use-today-tasks";
 import type { TodayTask } from "@/src/utils/list-today-tasks";
-import { NotSentTask, ReturnTask, RouteTask, ShortageTask, UnsavedLogTask } from "./TaskCards";
+import {
+  NotSentTask,
+  ReservationTask,
+  ReturnTask,
+  RouteTask,
+  ShortageTask,
+  UnsavedLogTask,
+} from "./TaskCards";
 import { TodaySection } from "./TodaySection";
 
 const COLLAPSED_TASK_COUNT = 5;
@@ -17,6 +24,8 @@ function renderTask(task: TodayTask, clock: Clock) {
       return <UnsavedLogTask key={task.id} logKey={task.logKey} />;
     case "route":
       return <RouteTask key={task.id} shortfall={task.shortfall} />;
+    case "reservation":
+      return <ReservationTask key={task.id} delivery={task.delivery} />;
     case "return":
       return <ReturnTask key={task.id} form={task.form} clock={clock} />;
     case "shortage":
