@@ -36,6 +36,8 @@ function isNearestHop(_address: string, hopIndex: number): boolean {
 export function createFastifyAdapter(settings: Settings): FastifyAdapter {
   const adapter = new FastifyAdapter({
     bodyLimit: LIMITS.requestBodyBytes,
+    // An oversized query parameter should reach validation, whose 422 names its limit.
+    http: { maxHeaderSize: LIMITS.requestBodyBytes },
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: settings.trustProxy === true ? isNearestHop : settings.trustProxy,
     logger: createLoggerOptions(settings.logLevel),

@@ -19,8 +19,9 @@ export function createLoggerOptions(level: string) {
 
 /** Logs the route's pattern, never the URL, headers or body. */
 export function logResponse(request: FastifyRequest, reply: FastifyReply): void {
+  const isRead = request.method === "GET" || request.method === "HEAD";
   // Every open app polls every 3 seconds, so successful reads would flood the info level.
-  const level = request.method === "GET" && reply.statusCode < 400 ? "debug" : "info";
+  const level = isRead && reply.statusCode < 400 ? "debug" : "info";
   request.log[level](
     {
       method: request.method,

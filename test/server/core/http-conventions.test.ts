@@ -43,6 +43,12 @@ test("a body over 256 KB is a 413", async () => {
   });
 });
 
+test("a very long query parameter is a 422 that names its limit", async () => {
+  await expectRefusal(() => client.get(`/products?q=${"a".repeat(100_000)}`), {
+    errors: { q: "max_100_characters" },
+  });
+});
+
 test.each(["application/json", "application/x-www-form-urlencoded"])(
   "a POST that needs no body accepts an empty one labelled %s",
   async (contentType) => {
