@@ -29,7 +29,7 @@ export function EmptyView(props: EmptyViewProps) {
           {message}
         </Typography>
       </View>
-      {action && <PillButton {...action} testID={`${testID}-action`} />}
+      {action && <PillButton {...action} style={styles.action} testID={`${testID}-action`} />}
     </View>
   );
 }
@@ -43,5 +43,6 @@ const useStyles = createThemedStyles(({ space }) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.xxl,
   },
+  action: { minWidth: "60%" },
   texts: { alignSelf: "stretch", gap: space.xs },
 }));

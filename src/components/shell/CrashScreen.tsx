@@ -1,13 +1,15 @@
 import type { ErrorBoundaryProps } from "expo-router";
-import { useTranslation } from "react-i18next";
-import { EmptyView } from "@/src/components/EmptyView";
-import { AppearanceProvider } from "./AppearanceProvider";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { EmptyView } from "@/src/components/EmptyView";
+import { useLocale } from "@/src/hooks/use-locale";
+import { i18n } from "@/src/i18n";
+import { AppearanceProvider } from "./AppearanceProvider";
 import { StandaloneScreen } from "./StandaloneScreen";
 
 /** Replaces the root layout, providers included. The store, and so the outbox, stays mounted. */
 export function CrashScreen({ retry }: ErrorBoundaryProps) {
-  const { t } = useTranslation();
+  // A crash in the first render precedes the effect that applies the language.
+  const t = i18n.getFixedT(useLocale().locale);
   return (
     <KeyboardProvider>
       <AppearanceProvider>

@@ -11,7 +11,7 @@ export const settings: typeof english = {
     suggestions: { title: "Pedidos sugeridos", subtitle: "Cantidades según tus ventas" },
     returns: { title: "Devoluciones", subtitle: "Devuelve los ejemplares sin vender" },
     orderComplaints: { title: "Reclamaciones de pedidos", subtitle: "Faltantes, daños o errores" },
-    news: { title: "Noticias", subtitle: "Productos y repartos" },
+    news: { title: "Novedades", subtitle: "Productos y repartos" },
     notSent: { title: "Sin enviar", subtitle: "Cifras que siguen en este teléfono" },
     settings: { title: "Ajustes", subtitle: "Idioma, notificaciones y sesión" },
   },
