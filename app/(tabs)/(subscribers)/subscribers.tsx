@@ -11,14 +11,13 @@ import { ScreenFrame } from "@/src/components/ScreenFrame";
 import { SegmentPills } from "@/src/components/SegmentPills";
 import { useComplaintCounts } from "@/src/hooks/use-complaint-counts";
 import { useRouteSubtitle } from "@/src/hooks/use-route-subtitle";
+import type { SubscribersSection } from "@/src/hooks/use-subscribers-navigation";
 
-type Section = "route" | "complaints";
-
-const showSection = (section: Section) => router.setParams({ section });
+const showSection = (section: SubscribersSection) => router.setParams({ section });
 
 export default function SubscribersScreen() {
   const { t } = useTranslation();
-  const isRoute = useLocalSearchParams<{ section?: Section }>().section !== "complaints";
+  const isRoute = useLocalSearchParams<{ section?: SubscribersSection }>().section !== "complaints";
   const { newCount, openCount } = useComplaintCounts();
   const routeSubtitle = useRouteSubtitle();
   const complaintsLabel =

@@ -1,6 +1,8 @@
 import type { Product } from "../products/schemas.ts";
 import type { RouteStop } from "../route-stops/schemas.ts";
 
+const titleCollator = new Intl.Collator();
+
 export interface PackingListLine {
   product: Product;
   totalCopyCount: number;
@@ -34,6 +36,6 @@ export function buildPackingList(
     .sort(
       (left, right) =>
         right.remainingCopyCount - left.remainingCopyCount ||
-        left.product.title.localeCompare(right.product.title),
+        titleCollator.compare(left.product.title, right.product.title),
     );
 }

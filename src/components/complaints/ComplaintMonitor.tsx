@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { subscriberComplaintsApi } from "@/src/api/subscriber-complaints";
 import { useForegroundPolling } from "@/src/hooks/use-foreground-polling";
 import { usePushGateway } from "@/src/hooks/use-push-gateway";
+import { useSubscribersNavigation } from "@/src/hooks/use-subscribers-navigation";
 import { useToast } from "@/src/hooks/use-toast";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import { selectLatestArrivals } from "@/src/store/live-complaints";
@@ -16,25 +17,26 @@ export function ComplaintMonitor() {
   const dispatch = useAppDispatch();
   const pathname = usePathname();
   const showToast = useToast();
+  const openSection = useSubscribersNavigation();
   const latestArrivals = useAppSelector(selectLatestArrivals);
-  const isOnScreen = (complaintId: string) => pathname === `/complaint/${complaintId}`;
 
   // The badge reads its counts from the list, which therefore needs a subscriber on every screen.
   subscriberComplaintsApi.endpoints.getSubscriberComplaints.useInfiniteQuerySubscription();
   useForegroundPolling((signal) => dispatch(pollComplaints(signal)));
 
   usePushGateway(({ complaintId, opened }) => {
-    if (opened && !isOnScreen(complaintId)) router.push(`/complaint/${complaintId}`);
+    if (opened) router.navigate(`/complaint/${complaintId}`);
   });
 
   const announceArrivals = useEffectEvent((arrivals: SubscriberComplaint[]) => {
-    const [complaint, ...others] = arrivals.filter(({ id }) => !isOnScreen(id));
+    // The open thread shows its own changes.
+    const [complaint, ...others] = arrivals.filter(({ id }) => pathname !== `/complaint/${id}`);
     if (!complaint) return;
     if (others.length > 0) {
       showToast({
         tone: "amber",
         message: t("subscriberComplaints.alert.multiple", { count: others.length + 1 }),
-        onPress: () => router.navigate("/subscribers?section=complaints"),
+        onPress: () => openSection("complaints"),
       });
       return;
     }

@@ -10,7 +10,7 @@ import { useServices } from "@/src/context/ServicesContext";
 import { useDeliveryHandler } from "@/src/hooks/use-delivery-handler";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { NextStopButton } from "./NextStopButton";
-import { StopCard } from "./StopCard";
+import { NextStopIdContext, StopCard } from "./StopCard";
 import type { RouteViewProps } from "./TodaysRoute";
 
 /** Stops without coordinates are left out. */
@@ -59,12 +59,9 @@ export function RouteMapView({ route: { stops, products }, query }: RouteViewPro
           )}
         </View>
         {selectedStop && (
-          <StopCard
-            stop={selectedStop}
-            products={products}
-            isNext={selectedStop === nextStop}
-            onDeliveryChange={setDelivered}
-          />
+          <NextStopIdContext value={nextStopId}>
+            <StopCard stop={selectedStop} products={products} onDeliveryChange={setDelivered} />
+          </NextStopIdContext>
         )}
       </View>
     </>

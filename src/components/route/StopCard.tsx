@@ -1,5 +1,5 @@
 import type { Product } from "@dawnstand/contract";
-import { memo } from "react";
+import { createContext, memo, use } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "@/src/components/Icon";
@@ -13,32 +13,31 @@ import type { LiveStop } from "@/src/store/outbox/route-overlay";
 import { DeliveryToggle } from "./DeliveryToggle";
 import { StopDetails } from "./StopDetails";
 
-type ContentProps = {
+type Props = {
   stop: LiveStop;
   products: readonly Product[];
   onDeliveryChange: DeliveryHandler;
 };
-type Props = ContentProps & { isNext: boolean };
 
-/** The outline is outside the memoised content, so moving it redraws no stop. */
-export function StopCard({ isNext, ...contentProps }: Props) {
+/** Only the outline reads it, so a change of next stop redraws no card. */
+export const NextStopIdContext = createContext<string | undefined>(undefined);
+
+function NextStopOutline({ stopId }: { stopId: string }) {
   const styles = useStyles();
-  return (
-    <Panel isCompact style={styles.card} testID="stop-row">
-      {isNext && <View style={styles.outline} testID="stop-next" />}
-      <StopContent {...contentProps} />
-    </Panel>
-  );
+  return use(NextStopIdContext) === stopId ? (
+    <View style={styles.outline} testID="stop-next" />
+  ) : null;
 }
 
-const StopContent = memo(function StopContent({ stop, products, onDeliveryChange }: ContentProps) {
+export const StopCard = memo(function StopCard({ stop, products, onDeliveryChange }: Props) {
   const { t } = useTranslation();
   const { maxFixedFontScale } = useTheme();
   const styles = useStyles();
   const { canCall, startCall } = useSubscriberCall(stop.subscriber);
 
   return (
-    <>
+    <Panel isCompact style={styles.card} testID="stop-row">
+      <NextStopOutline stopId={stop.id} />
       {/* The call button is on the side opposite the toggle, so a missed tap never dials. */}
       <View style={styles.leading}>
         <View style={styles.sequence}>
@@ -63,7 +62,7 @@ const StopContent = memo(function StopContent({ stop, products, onDeliveryChange
       </View>
       <StopDetails stop={stop} products={products} />
       <DeliveryToggle stop={stop} onChange={onDeliveryChange} />
-    </>
+    </Panel>
   );
 });
 

@@ -1,5 +1,5 @@
 import { findNextStopIndex } from "@dawnstand/contract";
-import type { FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
 import { useCallback, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { OfflinePill } from "@/src/components/OfflinePill";
@@ -11,7 +11,7 @@ import { useScrollAnchor } from "@/src/hooks/use-scroll-anchor";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { LiveStop } from "@/src/store/outbox/route-overlay";
 import { NextStopButton } from "./NextStopButton";
-import { StopCard } from "./StopCard";
+import { NextStopIdContext, StopCard } from "./StopCard";
 import type { RouteViewProps } from "./TodaysRoute";
 
 // A stop that the back office inserts above the viewport must not move the visible rows.
@@ -44,27 +44,29 @@ export function StopList({ route: { stops, products }, query }: RouteViewProps) 
     [cancelAutoScroll, scheduleAutoScroll, setDelivered],
   );
 
+  const renderStop = useCallback<ListRenderItem<LiveStop>>(
+    ({ item }) => (
+      <StopCard stop={item} products={products} onDeliveryChange={handleDeliveryChange} />
+    ),
+    [handleDeliveryChange, products],
+  );
+
   return (
     <View style={styles.container} onLayout={anchorRows} onTouchStart={cancelAutoScroll}>
-      <RowList
-        ref={listRef}
-        items={stops}
-        renderItem={({ item }) => (
-          <StopCard
-            stop={item}
-            products={products}
-            isNext={item === nextStop}
-            onDeliveryChange={handleDeliveryChange}
-          />
-        )}
-        initialScrollIndex={initialIndex}
-        maintainVisibleContentPosition={POSITION_ANCHORING}
-        onScroll={updateVisibility}
-        onCommitLayoutEffect={updateVisibility}
-        refreshControl={refreshControl}
-        contentContainerStyle={styles.content}
-        testID="stop-list"
-      />
+      <NextStopIdContext value={nextStop?.id}>
+        <RowList
+          ref={listRef}
+          items={stops}
+          renderItem={renderStop}
+          initialScrollIndex={initialIndex}
+          maintainVisibleContentPosition={POSITION_ANCHORING}
+          onScroll={updateVisibility}
+          onCommitLayoutEffect={updateVisibility}
+          refreshControl={refreshControl}
+          contentContainerStyle={styles.content}
+          testID="stop-list"
+        />
+      </NextStopIdContext>
       {/* These float: above the list, each loss of signal would move the toggles under the thumb. */}
       <View style={styles.overlay}>
         {needsShortcut && nextStop && (
