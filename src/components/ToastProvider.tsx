@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAnnouncement } from "@/src/hooks/use-announcement";
@@ -8,6 +9,7 @@ import { ToastContext, type ToastOptions } from "@/src/hooks/use-toast";
 import type { Tone } from "@/src/theme";
 import { playHaptic, type HapticKind } from "@/src/utils/play-haptic";
 import { Notice } from "./Notice";
+import { RoundButton } from "./RoundButton";
 
 const DURATION_MS = 3500;
 const PRESSABLE_DURATION_MS = 8000;
@@ -23,6 +25,7 @@ type Props = { children: ReactNode };
 
 /** Shows one toast at a time, over the header, where neither a footer nor the keyboard is. */
 export function ToastProvider({ children }: Props) {
+  const { t } = useTranslation();
   const { space } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -62,6 +65,9 @@ export function ToastProvider({ children }: Props) {
             style={styles.notice}
             testID="toast"
           />
+          {toast.onPress && (
+            <RoundButton icon="close" label={t("common.dismiss")} onPress={() => setToast(null)} />
+          )}
         </Animated.View>
       )}
     </ToastContext>
@@ -69,7 +75,15 @@ export function ToastProvider({ children }: Props) {
 }
 
 const useStyles = createThemedStyles(({ shadow, size, space }) => ({
-  toast: { position: "absolute", left: space.md, right: space.md, marginTop: space.sm },
+  toast: {
+    position: "absolute",
+    left: space.lg,
+    right: space.lg,
+    marginTop: space.xs,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+  },
   inert: { pointerEvents: "none" },
-  notice: { minHeight: size.toggle, boxShadow: shadow.raised },
+  notice: { flex: 1, minHeight: size.touch + 2 * space.sm, boxShadow: shadow.raised },
 }));

@@ -71,3 +71,19 @@ test("a render error shows the recovery screen, which leads to Today", async ({
   await expect(getSelectedTab(page)).toHaveAccessibleName("Today");
   await expect(page).toHaveURL("/");
 });
+
+test("a pressable toast can be dismissed without following it", async ({
+  app,
+  backOffice,
+  page,
+}) => {
+  const vendor = await backOffice.addVendor();
+  const subscriber = await backOffice.addSubscriber(vendor);
+  await app.signIn(vendor, "/settings");
+  await page.waitForResponse(/subscriber-complaints\?since=/);
+  await backOffice.addSubscriberComplaint(subscriber, await backOffice.addProduct(vendor));
+
+  await page.getByRole("button", { name: "Dismiss" }).click();
+  expect(await page.getByTestId("toast").count()).toBe(0);
+  await expect(page).toHaveURL("/settings");
+});

@@ -16,7 +16,9 @@ export function VendorPanel() {
         </Typography>
       </View>
       <View style={styles.texts}>
-        <Typography variant="heading">{vendor.name}</Typography>
+        <Typography variant="heading" numberOfLines={3}>
+          {vendor.name}
+        </Typography>
         <Typography variant="caption">{vendor.auth_subject}</Typography>
         <Typography variant="caption">{vendor.distributor.name}</Typography>
       </View>

@@ -5,6 +5,7 @@ export const common = {
   cancel: "Cancel",
   close: "Close",
   delete: "Delete",
+  dismiss: "Dismiss",
   done: "Done",
   edit: "Edit",
   loading: "Loading",

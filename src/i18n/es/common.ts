@@ -7,6 +7,7 @@ export const common: typeof english = {
   cancel: "Cancelar",
   close: "Cerrar",
   delete: "Eliminar",
+  dismiss: "Ocultar el aviso",
   done: "Listo",
   edit: "Editar",
   loading: "Cargando",
