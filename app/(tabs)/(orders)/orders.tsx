@@ -62,7 +62,7 @@ export default function OrdersScreen() {
             <OrderShortcuts />
             <ButtonRow>
               <FilterPicker
-                title={t("orders.typeLabel")}
+                title={t("orders.list.type")}
                 values={orderTypeSchema.options}
                 value={filter.type}
                 getLabel={(type) => t(type ? `orders.types.${type}` : "orders.list.allTypes")}
@@ -70,7 +70,7 @@ export default function OrdersScreen() {
                 testID="orders-type"
               />
               <FilterPicker
-                title={t("orders.stateLabel")}
+                title={t("orders.list.state")}
                 values={orderStateSchema.options}
                 value={filter.state}
                 getLabel={(state) => t(state ? `orders.states.${state}` : "orders.list.allStates")}

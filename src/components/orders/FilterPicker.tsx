@@ -38,7 +38,7 @@ export function FilterPicker<Value extends string>(props: Props<Value>) {
         testID={testID}
       >
         <Typography variant="label" color={color} style={styles.label}>
-          {getLabel(value)}
+          {value ? getLabel(value) : title}
         </Typography>
         <Icon name="chevron-down" color={color} size="small" />
       </Touchable>

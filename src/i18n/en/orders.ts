@@ -6,7 +6,6 @@ export const orders = {
   complaints: "Complaints",
   allocation: "Allocation",
   typeLabel: "Order type",
-  stateLabel: "Order state",
   types: { store: "Store", replacement: "Replacement", future: "Future edition" },
   typeTitles: {
     store: "Store order",
@@ -33,6 +32,8 @@ export const orders = {
   copiesAtCoverPrice_one: "{{count, number}} copy at cover price",
   copiesAtCoverPrice_other: "{{count, number}} copies at cover price",
   list: {
+    type: "Type",
+    state: "State",
     allTypes: "All types",
     allStates: "All states",
     empty: {

@@ -8,7 +8,6 @@ export const orders: typeof english = {
   complaints: "Reclamaciones",
   allocation: "Asignación",
   typeLabel: "Tipo de pedido",
-  stateLabel: "Estado del pedido",
   types: { store: "Tienda", replacement: "Reposición", future: "Edición futura" },
   typeTitles: {
     store: "Pedido de tienda",
@@ -35,6 +34,8 @@ export const orders: typeof english = {
   copiesAtCoverPrice_one: "{{count, number}} ejemplar a precio de portada",
   copiesAtCoverPrice_other: "{{count, number}} ejemplares a precio de portada",
   list: {
+    type: "Tipo",
+    state: "Estado",
     allTypes: "Todos los tipos",
     allStates: "Todos los estados",
     empty: {
@@ -53,7 +54,7 @@ export const orders: typeof english = {
     copiesAllocated_one: "{{count, number}} ejemplar asignado por la distribuidora",
     copiesAllocated_other: "{{count, number}} ejemplares asignados por la distribuidora",
     orderedHeading: "Ejemplares pedidos",
-    deliveredHeading: "Entregados de los pedidos",
+    deliveredHeading: "Entregado de lo pedido",
     setAside: "Apartar: {{note}}",
   },
   cancel: {
