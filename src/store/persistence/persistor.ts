@@ -1,6 +1,7 @@
-import type { VendorProfile } from "@dawnstand/contract";
+import { getToday, type VendorProfile } from "@dawnstand/contract";
 import { api } from "@/src/api/base-api";
 import { createSerialQueue } from "@/src/utils/create-serial-queue";
+import { readClock } from "../clock";
 import { PERSISTED_SLICES } from "../root-reducer";
 import { selectVendor, VENDOR_FORMAT } from "../session";
 import { storageFailed } from "../storage-status";
@@ -38,7 +39,8 @@ export class Persistor {
       // Drops whatever a late response of the previous session has put into the state.
       dispatch(api.util.resetApiState());
       await this.loadSlices(VENDOR_SLICES, vendorId);
-      this.queryCache = new QueryCache(this.services.storage, vendorId);
+      const readToday = () => getToday(readClock(getState()));
+      this.queryCache = new QueryCache(this.services.storage, vendorId, readToday);
       const queries = await this.queryCache.load();
       dispatch(restoreQueries(getState().api, queries));
     });

@@ -1,3 +1,4 @@
+import type { CalendarDate } from "@dawnstand/contract";
 import { z } from "zod";
 import type { KeyValueStorage } from "@/src/context/services";
 import { CACHED_QUERY_FORMAT, type CachedQuery } from "./cached-query";
@@ -27,6 +28,7 @@ export class QueryCache {
   constructor(
     private readonly storage: KeyValueStorage,
     readonly vendorId: string,
+    private readonly readToday: () => CalendarDate,
   ) {
     const prefix = getKeyPrefix("cache", vendorId);
     this.chunks = new ChunkedStorage(storage, `${prefix}queries/`);
@@ -89,7 +91,8 @@ export class QueryCache {
 
   /** In descending priority. */
   private listRetained(): Set<CacheRecord> {
-    return chooseRetained([...this.records.values()].filter((record) => !record.isEvicted));
+    const records = [...this.records.values()].filter((record) => !record.isEvicted);
+    return chooseRetained(records, this.readToday());
   }
 
   private async evict(record: CacheRecord): Promise<void> {

@@ -4,7 +4,6 @@ import { productsApi } from "@/src/api/products";
 import { routeStopsApi } from "@/src/api/route-stops";
 import { foregroundChanged } from "@/src/store/connectivity";
 import { ChunkedStorage } from "@/src/store/persistence/chunked-storage";
-import { chooseRetained, MAX_CACHE_BYTES } from "@/src/store/persistence/eviction";
 import { createInMemoryStorage } from "../../doubles/in-memory-storage.ts";
 import { getTestDate } from "../../support/back-office.ts";
 import { respondWithError } from "../../support/fault-proxy.ts";
@@ -123,27 +122,5 @@ describe("chunked storage", () => {
     await chunks.write("a/b", "1".repeat(600_000));
     await chunks.write("a/b", "2");
     expect(await readBack(storage)).toBe("2");
-  });
-});
-
-describe("eviction", () => {
-  const createCandidate = (endpointName, fulfilledTimeStamp, byteCount) => ({
-    query: { endpointName, fulfilledTimeStamp },
-    byteCount,
-  });
-
-  test("many newer searches do not evict an older route", () => {
-    const route = createCandidate("getRoute", 0, 900_000);
-    const searches = Array.from({ length: 500 }, (_, index) =>
-      createCandidate("searchProducts", index + 1, 20_000),
-    );
-    expect(chooseRetained([...searches, route])).toContain(route);
-  });
-
-  test("an endpoint's oldest query goes when the cache is full", () => {
-    const [oldest, ...newer] = [1, 2, 3].map((time) =>
-      createCandidate("getRoute", time, MAX_CACHE_BYTES / 2),
-    );
-    expect(chooseRetained([oldest, ...newer])).toEqual(new Set(newer));
   });
 });

@@ -1,0 +1,45 @@
+import { expect, test } from "vitest";
+import { assortmentApi } from "@/src/api/assortment";
+import { dailyLogsApi } from "@/src/api/daily-logs";
+import { pointsOfSaleApi } from "@/src/api/points-of-sale";
+import { routeStopsApi } from "@/src/api/route-stops";
+import { chooseRetained, MAX_CACHE_BYTES } from "@/src/store/persistence/eviction";
+
+const TODAY = "2027-01-07";
+
+function createCandidate(endpointName, fulfilledTimeStamp, byteCount, originalArgs?) {
+  return { query: { endpointName, fulfilledTimeStamp, originalArgs }, byteCount };
+}
+
+test("many newer searches do not evict another screen's older query", () => {
+  const orders = createCandidate("getOrders", 0, 900_000);
+  const searches = Array.from({ length: 500 }, (_, index) =>
+    createCandidate("searchProducts", index + 1, 20_000),
+  );
+  expect(chooseRetained([...searches, orders], TODAY)).toContain(orders);
+});
+
+test("an endpoint's oldest query goes when the cache is full", () => {
+  const [oldest, ...newer] = [1, 2, 3].map((time) =>
+    createCandidate("getOrder", time, MAX_CACHE_BYTES / 2),
+  );
+  expect(chooseRetained([oldest, ...newer], TODAY)).toEqual(new Set(newer));
+});
+
+test.each([
+  [pointsOfSaleApi.endpoints.getPointsOfSale.name, undefined],
+  [routeStopsApi.endpoints.getRoute.name, TODAY],
+  [dailyLogsApi.endpoints.getDailyLog.name, { date: TODAY }],
+  [assortmentApi.endpoints.getAssortment.name, { date: TODAY }],
+])("%s of today's round is kept before any newer query", (endpointName, argument) => {
+  const round = createCandidate(endpointName, 1, MAX_CACHE_BYTES, argument);
+  const returnForm = createCandidate("getReturnForm", 2, MAX_CACHE_BYTES);
+  expect([...chooseRetained([returnForm, round], TODAY)]).toEqual([round]);
+});
+
+test("routes are kept in the order today, tomorrow, yesterday", () => {
+  const routes = [TODAY, "2027-01-08", "2027-01-06"].map((date, index) =>
+    createCandidate("getRoute", index, 1000, date),
+  );
+  expect([...chooseRetained(routes, TODAY)]).toEqual(routes);
+});
