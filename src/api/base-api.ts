@@ -48,10 +48,10 @@ export const PAGED = {
 
 export const queriesRestored = createAction("queryCache/restored", prepareAutoBatched<ApiState>());
 
-const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestFailure> = (request, queryApi) => {
-  const dispatch: AppDispatch = queryApi.dispatch;
-  return dispatch(sendRequest({ ...request, signal: queryApi.signal }));
-};
+const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestFailure> = (
+  request,
+  { dispatch, signal }: { dispatch: AppDispatch; signal: AbortSignal },
+) => dispatch(sendRequest({ ...request, signal }));
 
 export const api = createApi({
   baseQuery,

@@ -23,9 +23,9 @@ function forwardConnectivity(startListening: StartListening, dispatch: AppDispat
   setupListeners(dispatch, (_dispatch, { onFocus, onFocusLost, onOnline, onOffline }) =>
     startListening({
       predicate: matchChange((state) => state.connectivity),
-      effect: (_action, { getState, getOriginalState }) => {
-        const { isOnline, isForeground } = getState().connectivity;
-        const previous = getOriginalState().connectivity;
+      effect: (_action, listener) => {
+        const { isOnline, isForeground } = listener.getState().connectivity;
+        const previous = listener.getOriginalState().connectivity;
         if (isOnline !== previous.isOnline) dispatch(isOnline ? onOnline() : onOffline());
         else dispatch(isForeground ? onFocus() : onFocusLost());
       },
@@ -40,19 +40,19 @@ export function startListeners(startListening: StartListening, dispatch: AppDisp
 
   startListening({
     predicate: matchChange(selectIsActive),
-    effect: async (_action, { getState, extra }) => {
-      if (selectIsActive(getState())) await dispatch(refreshVendor());
-      else await extra.persistor.flush();
+    effect: async (_action, listener) => {
+      if (selectIsActive(listener.getState())) await dispatch(refreshVendor());
+      else await listener.extra.persistor.flush();
     },
   });
 
   // netinfo reports nothing when the connection stays up and only the server stops answering.
   startListening({
     predicate: matchChange(selectNeedsProbe),
-    effect: async (_action, { cancelActiveListeners, delay, getState }) => {
-      cancelActiveListeners();
-      while (selectNeedsProbe(getState())) {
-        await delay(HEALTH_PROBE_INTERVAL_MS);
+    effect: async (_action, listener) => {
+      listener.cancelActiveListeners();
+      while (selectNeedsProbe(listener.getState())) {
+        await listener.delay(HEALTH_PROBE_INTERVAL_MS);
         await dispatch(sendRequest({ url: "/health" }));
       }
     },
@@ -60,11 +60,11 @@ export function startListeners(startListening: StartListening, dispatch: AppDisp
 
   startListening({
     actionCreator: sessionEnded,
-    effect: async ({ payload: reason }, { getOriginalState, extra }) => {
+    effect: async ({ payload: reason }, listener) => {
       // Typed input survives a 401 or 403, which the vendor did not ask for.
-      const signedOutVendor = reason === null ? selectVendor(getOriginalState()) : null;
+      const signedOutVendor = reason === null ? selectVendor(listener.getOriginalState()) : null;
       dispatch(api.util.resetApiState());
-      await extra.persistor.deleteSession(signedOutVendor?.id);
+      await listener.extra.persistor.deleteSession(signedOutVendor?.id);
     },
   });
 }

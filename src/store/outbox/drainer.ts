@@ -36,7 +36,8 @@ export function startDrainer(startListening: StartListening): void {
   startListening({
     actionCreator: sessionStarted,
     effect: async ({ payload: { token, vendor } }, listener) => {
-      const { condition, dispatch, getState } = listener;
+      const { condition, dispatch } = listener;
+      const getState = () => listener.getState();
       listener.cancelActiveListeners();
       const isSessionOpen = () => selectToken(getState()) === token;
       let failureCount = 0;
@@ -85,8 +86,8 @@ export function waitForNextAttempt(): AppThunk<Promise<RequestFailure | null>> {
       dispatch(
         addListener({
           matcher: isAnyOf(entryAnswered, attemptFailed, sessionEnded),
-          effect: (action, { unsubscribe }) => {
-            unsubscribe();
+          effect: (action, listener) => {
+            listener.unsubscribe();
             resolve(attemptFailed.match(action) ? action.payload : null);
           },
         }),

@@ -36,9 +36,10 @@ function findRedundantIds(state: RootState): string[] {
 export function startPruning(startListening: StartListening): void {
   startListening({
     matcher: isAnyOf(getDailyLog.matchFulfilled, getRoute.matchFulfilled),
-    effect: async (_action, { dispatch, getState, extra }) => {
-      const vendor = selectVendor(getState());
-      const ids = findRedundantIds(getState());
+    effect: async (_action, listener) => {
+      const { dispatch, extra } = listener;
+      const vendor = selectVendor(listener.getState());
+      const ids = findRedundantIds(listener.getState());
       if (!vendor || ids.length === 0 || !(await extra.persistor.flush())) return;
       if (await dispatch(deleteStoredEntries(vendor.id, ids))) dispatch(entriesRemoved(ids));
     },

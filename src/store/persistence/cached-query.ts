@@ -26,7 +26,9 @@ export function listCachedQueries({ queries, provided }: ApiState): CachedQuery[
   return Object.entries(queries).flatMap(([cacheKey, query]) => {
     if (query?.data === undefined || !query.endpointName || !query.fulfilledTimeStamp) return [];
     if (query.error && parseFailure(query.error).status === 404) return [];
-    const { endpointName, originalArgs, data, fulfilledTimeStamp } = query;
+    const { endpointName, fulfilledTimeStamp } = query;
+    const originalArgs: unknown = query.originalArgs;
+    const data: unknown = query.data;
     const tags = tagsByCacheKey.get(cacheKey) ?? [];
     return { cacheKey, endpointName, originalArgs, data, fulfilledTimeStamp, tags };
   });
