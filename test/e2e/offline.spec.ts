@@ -135,6 +135,12 @@ test("a save that storage refuses is reported and keeps its input", async ({ pag
   expect(await round.readKiosk()).toEqual({});
 });
 
+test("an empty Not sent screen leads back to Today", async ({ page, app, backOffice }) => {
+  await app.signIn((await addRound(backOffice)).vendor, "/not-sent");
+  await page.getByRole("button", { name: "Done" }).click();
+  await expect(page.getByTestId("today-sales-total")).toBeVisible();
+});
+
 test.describe("a toggle that arrives after the cutoff", () => {
   test.beforeEach(async ({ page, backOffice, network, round }) => {
     await network.cutApi();

@@ -32,7 +32,7 @@ export default function NotSentScreen() {
       icon="cloud-done-outline"
       title={t("outbox.empty.title")}
       message={t("outbox.empty.message")}
-      action={{ label: t("outbox.empty.action"), onPress: () => router.dismissTo("/") }}
+      action={{ label: t("common.done"), onPress: () => router.back() }}
     />
   );
 

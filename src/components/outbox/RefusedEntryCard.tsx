@@ -42,6 +42,7 @@ export const RefusedEntryCard = memo(function RefusedEntryCard(props: Props) {
         <Notice
           tone="red"
           text={translateErrorCode(t, entry.outcome.errorCode)}
+          detail={entry.outcome.errorCode === "day_locked" ? t("outbox.lockedAdvice") : undefined}
           testID="not-sent-reason"
         />
       )}

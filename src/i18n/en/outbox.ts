@@ -11,6 +11,7 @@ export const outbox = {
   unreadable_other: "{{count, number}} saved changes can’t be read",
   unreadableDetail: "Check your latest figures and your route.",
   enteredAt: "Entered {{time}}",
+  lockedAdvice: "Give these figures to your distributor before you discard them.",
   resend: "Send again",
   resendAll: "Send all again",
   refusedAlert: "A change was not sent. Tap to see why.",
@@ -34,7 +35,6 @@ export const outbox = {
   },
   empty: {
     title: "Nothing left to send",
-    action: "Back to Today",
     message: "A change that the distributor doesn’t accept is kept here with its figures.",
   },
   storageFailure: {

@@ -13,6 +13,7 @@ export const outbox: typeof english = {
   unreadable_other: "No se pueden leer {{count, number}} cambios guardados",
   unreadableDetail: "Revisa tus últimas cifras y tu ruta.",
   enteredAt: "Anotado el {{time}}",
+  lockedAdvice: "Comunica estas cifras a tu distribuidora antes de descartarlas.",
   resend: "Reenviar",
   resendAll: "Reenviar todo",
   refusedAlert: "Un cambio no se envió. Toca para ver por qué.",
@@ -36,7 +37,6 @@ export const outbox: typeof english = {
   },
   empty: {
     title: "No queda nada por enviar",
-    action: "Volver a Hoy",
     message: "Si la distribuidora no acepta un cambio, se guarda aquí con sus cifras.",
   },
   storageFailure: {
