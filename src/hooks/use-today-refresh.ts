@@ -1,9 +1,10 @@
-import { useFocusEffect } from "expo-router";
-import { useCallback, useRef } from "react";
+import { useNavigation } from "expo-router";
+import { useCallback, useEffect, useRef } from "react";
 import { api } from "@/src/api/base-api";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import { selectWaitingCount } from "@/src/store/outbox/slice";
 import { useToday } from "./use-clock";
+import { useRefetchOnReturn } from "./use-refetch-on-return";
 
 const SUMMARY_TAGS = ["DailyLog", "News", "ReturnForm", "Sales", "Tasks"] as const;
 
@@ -13,18 +14,23 @@ const SUMMARY_TAGS = ["DailyLog", "News", "ReturnForm", "Sales", "Tasks"] as con
  */
 export function useTodayRefresh(): () => Promise<unknown> {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const today = useToday();
-  const isOutboxDrained = useAppSelector((state) => selectWaitingCount(state) === 0);
-  const lastShownDate = useRef<string>(undefined);
+  const hasWaitingWrites = useAppSelector((state) => selectWaitingCount(state) > 0);
+  const previous = useRef({ today, hasWaitingWrites });
 
-  useFocusEffect(
-    useCallback(() => {
-      // On the first run the queries have only just been requested.
-      const isFirstRun = lastShownDate.current === undefined;
-      lastShownDate.current = today;
-      if (!isFirstRun && isOutboxDrained) dispatch(api.util.invalidateTags([...SUMMARY_TAGS]));
-    }, [dispatch, today, isOutboxDrained]),
+  const refetchSummaries = useCallback(
+    () => dispatch(api.util.invalidateTags([...SUMMARY_TAGS])),
+    [dispatch],
   );
+  useRefetchOnReturn(refetchSummaries);
+
+  useEffect(() => {
+    const isNewDay = today !== previous.current.today;
+    const hasDrained = previous.current.hasWaitingWrites && !hasWaitingWrites;
+    previous.current = { today, hasWaitingWrites };
+    if ((isNewDay || hasDrained) && navigation.isFocused()) refetchSummaries();
+  }, [today, hasWaitingWrites, navigation, refetchSummaries]);
 
   return function refreshToday() {
     dispatch(api.util.invalidateTags([...SUMMARY_TAGS, "PointOfSale", "Route"]));

@@ -1,5 +1,4 @@
 import { getRouteProgress } from "@dawnstand/contract";
-import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { IconName } from "@/src/components/Icon";
@@ -10,6 +9,7 @@ import { useToday } from "@/src/hooks/use-clock";
 import { useComplaintCounts } from "@/src/hooks/use-complaint-counts";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { useRoute } from "@/src/hooks/use-route";
+import { useSubscribersNavigation } from "@/src/hooks/use-subscribers-navigation";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 
 const NO_FIGURE = "–";
@@ -17,7 +17,7 @@ const NO_FIGURE = "–";
 export function SubscriberTiles() {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
-  const router = useRouter();
+  const openSection = useSubscribersNavigation();
   const styles = useStyles();
   const { openCount } = useComplaintCounts();
   const { route } = useRoute(useToday());
@@ -29,7 +29,7 @@ export function SubscriberTiles() {
         icon="chatbubbles-outline"
         figure={formatCount(openCount)}
         label={t("today.openComplaints", { count: openCount })}
-        onPress={() => router.navigate("/subscribers?section=complaints")}
+        onPress={() => openSection("complaints")}
         testID="today-complaints"
       />
       <FigureTile
@@ -38,7 +38,7 @@ export function SubscriberTiles() {
           stopCount > 0 ? `${formatCount(deliveredCount)} / ${formatCount(stopCount)}` : NO_FIGURE
         }
         label={t(route && stopCount === 0 ? "today.noRoute" : "today.stopsDelivered")}
-        onPress={() => router.navigate("/subscribers?section=route")}
+        onPress={() => openSection("route")}
         testID="today-stops"
       />
     </View>

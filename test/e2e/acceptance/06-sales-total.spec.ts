@@ -10,6 +10,7 @@ test("Acceptance check 6: 5 copies sold at 2.50 make Today's total 12.50", async
   await backOffice.addProduct(vendor, { price: "2.50" });
   await page.goto("/");
   await app.signInByEmail(vendor.auth_subject);
+  await page.getByTestId("passkey-offer-decline").click();
 
   await page.getByTestId("today-record-day").click();
   await page.getByTestId("record-counter-input").fill("5");
