@@ -29,6 +29,14 @@ test("a topic filters the feed", async ({ page }) => {
   await expect(getNewsRows(page)).toHaveText([/New puzzle magazine/]);
 });
 
+test("a topic filters the feed offline", async ({ page, network }) => {
+  await network.enableAirplaneMode();
+
+  await page.getByRole("radio", { name: "Product" }).tap();
+
+  await expect(getNewsRows(page)).toHaveText([/New puzzle magazine/]);
+});
+
 test("an item opens its detail", async ({ page }) => {
   await getNewsRows(page).first().tap();
 

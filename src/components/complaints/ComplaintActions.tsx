@@ -4,27 +4,28 @@ import { subscriberComplaintsApi, updateCachedComplaints } from "@/src/api/subsc
 import { ButtonRow } from "@/src/components/ButtonRow";
 import { PillButton } from "@/src/components/PillButton";
 import { SaveFailureNotice } from "@/src/components/SaveFailureNotice";
+import { useAnnouncement } from "@/src/hooks/use-announcement";
 import { useOnlineWrite } from "@/src/hooks/use-online-write";
 import { useSubscriberCall } from "@/src/hooks/use-subscriber-call";
-import { useToast } from "@/src/hooks/use-toast";
 import { useAppDispatch } from "@/src/store/hooks";
+import { playHaptic } from "@/src/utils/play-haptic";
 
 type Props = { complaint: SubscriberComplaint };
 
 export function ComplaintActions({ complaint }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const showToast = useToast();
   const { canCall, startCall } = useSubscriberCall(complaint.subscriber);
   const [triggerResolve] = subscriberComplaintsApi.useResolveSubscriberComplaintMutation();
   const write = useOnlineWrite(triggerResolve);
   const isOpen = complaint.state !== "resolved";
+  useAnnouncement(isOpen ? null : t("subscriberComplaints.resolved"));
 
   async function resolveComplaint() {
     const outcome = await write.submit(complaint.id);
     if (outcome.status !== "saved") return;
     dispatch(updateCachedComplaints([outcome.record]));
-    showToast({ message: t("subscriberComplaints.resolved") });
+    playHaptic("success");
   }
 
   return (
@@ -37,16 +38,20 @@ export function ComplaintActions({ complaint }: Props) {
           onPress={startCall}
           testID="complaint-call"
         />
-        {isOpen && (
-          <PillButton
-            label={t("subscriberComplaints.resolve")}
-            variant="outline"
-            isBusy={write.isSaving}
-            disabledReason={write.isOffline ? t("subscriberComplaints.needsConnection") : null}
-            onPress={() => void resolveComplaint()}
-            testID="complaint-resolve"
-          />
-        )}
+        {/* Disabled rather than removed: Call would take its position, and a double tap would dial. */}
+        <PillButton
+          label={t(
+            isOpen ? "subscriberComplaints.resolve" : "subscriberComplaints.states.resolved",
+          )}
+          variant="outline"
+          isBusy={write.isSaving}
+          disabled={!isOpen}
+          disabledReason={
+            isOpen && write.isOffline ? t("subscriberComplaints.needsConnection") : null
+          }
+          onPress={() => void resolveComplaint()}
+          testID="complaint-resolve"
+        />
       </ButtonRow>
       {isOpen && <SaveFailureNotice error={write.failure} onRetry={resolveComplaint} />}
     </>

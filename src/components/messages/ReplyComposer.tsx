@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { appendCachedMessage, messagesApi } from "@/src/api/messages";
 import { FieldError } from "@/src/components/FieldError";
+import { FooterBar } from "@/src/components/FooterBar";
 import { RoundButton } from "@/src/components/RoundButton";
 import { SaveFailureNotice } from "@/src/components/SaveFailureNotice";
 import { Typography } from "@/src/components/Typography";
@@ -52,7 +53,7 @@ export function ReplyComposer({ thread }: Props) {
   }
 
   return (
-    <View style={styles.composer}>
+    <FooterBar>
       {renderStatus()}
       <View style={styles.row}>
         <ReplyInput value={text} onChangeText={setText} />
@@ -66,19 +67,10 @@ export function ReplyComposer({ thread }: Props) {
           testID="message-send"
         />
       </View>
-    </View>
+    </FooterBar>
   );
 }
 
-const useStyles = createThemedStyles(({ color, corner, shadow, space }) => ({
-  composer: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderTopLeftRadius: corner.lg,
-    borderTopRightRadius: corner.lg,
-    backgroundColor: color.sheet,
-    boxShadow: shadow.raised,
-  },
+const useStyles = createThemedStyles(({ space }) => ({
   row: { flexDirection: "row", alignItems: "flex-end", gap: space.sm },
 }));

@@ -22,7 +22,7 @@ export const route: typeof english = {
     sent: "Enviado",
     not_sent: "Sin enviar",
   },
-  countsToward: "Cuenta para {{name}}",
+  countsToward: "Se anota en {{name}}",
   noPointOfSale: "Aún sin punto de venta",
   needsPointOfSale: "Añade un punto de venta para marcar entregas",
   map: {

@@ -1,19 +1,17 @@
 import type { NewsTopic } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { newsApi } from "@/src/api/news";
 import { NewsRow } from "@/src/components/news/NewsRow";
 import { QueryList } from "@/src/components/QueryList";
 import { ScreenControls } from "@/src/components/ScreenControls";
 import { ScreenFrame } from "@/src/components/ScreenFrame";
 import { SegmentPills } from "@/src/components/SegmentPills";
-import { usePageItems } from "@/src/hooks/use-page-items";
+import { useNewsFeed } from "@/src/hooks/use-news-feed";
 
 export default function NewsScreen() {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<NewsTopic | "all">("all");
-  const query = newsApi.useGetNewsInfiniteQuery(filter === "all" ? {} : { topic: filter });
-  const items = usePageItems(query.currentData);
+  const { items, query } = useNewsFeed(filter === "all" ? undefined : filter);
 
   return (
     <ScreenFrame title={t("news.title")} testID="news-screen">
