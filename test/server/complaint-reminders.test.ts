@@ -64,7 +64,7 @@ test("the server's timer sends a reminder after two minutes", async () => {
 
 test.each([
   ["en", "A subscriber complaint needs your answer", "January 7, 2027"],
-  ["es", "Una reclamación de un suscriptor espera tu respuesta", "7 de enero de 2027"],
+  ["es", "Una reclamación de un abonado espera tu respuesta", "7 de enero de 2027"],
 ])("the reminder is in the vendor's language: %s", async (language, subject, date) => {
   const { addComplaint, getMails } = await createVendor({ language });
   await addComplaint();
