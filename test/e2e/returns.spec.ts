@@ -146,3 +146,20 @@ test("a cap that dropped on the server appears under its field, with the figure 
   await expect(page.getByTestId("return-item-error")).toContainText("you can return 8 at most");
   await expect(getQuantityInput(page)).toHaveValue("10");
 });
+
+test("a form that was never opened can be filled in offline", async ({
+  page,
+  app,
+  network,
+  delivery,
+}) => {
+  const prefetch = page.waitForEvent("requestfinished", (request) =>
+    request.url().includes(delivery.form.id),
+  );
+  await app.signIn(delivery.vendor, "/");
+  await prefetch;
+  await network.enableAirplaneMode();
+  await page.getByText("Return 10 unsold copies").click();
+
+  await expect(getQuantityInput(page)).toHaveValue("10");
+});

@@ -88,3 +88,10 @@ test("a range that ends before it starts is refused", async () => {
     errors: { to: "range_reversed" },
   });
 });
+
+test("the database refuses a movement whose year no cursor can hold", async () => {
+  const vendor = await backOffice.addVendor();
+  await expect(backOffice.addMovement(vendor, { date: "0027-01-07" })).rejects.toThrow(
+    "date_is_in_range",
+  );
+});

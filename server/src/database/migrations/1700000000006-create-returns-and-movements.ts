@@ -99,7 +99,8 @@ export class CreateReturnsAndMovements1700000000006 implements MigrationInterfac
       CREATE TABLE account_movements (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
         vendor_id uuid NOT NULL REFERENCES vendors,
-        date date NOT NULL CONSTRAINT date_is_finite CHECK (isfinite(date)),
+        date date NOT NULL
+          CONSTRAINT date_is_in_range CHECK (date BETWEEN '1900-01-01' AND '2999-12-31'),
         concept text NOT NULL,
         debit numeric(18, 2) NOT NULL DEFAULT 0
           CONSTRAINT debit_is_not_negative CHECK (debit >= 0 AND debit <> 'NaN'),
