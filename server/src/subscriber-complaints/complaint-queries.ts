@@ -47,7 +47,7 @@ export const selectChangedComplaints = prepareStatement<ComplaintRow & { version
   SELECT ${COMPLAINT_COLUMNS}, v.version
   FROM ${COMPLAINT_TABLES} JOIN complaint_versions v ON v.complaint_id = c.id
   WHERE v.vendor_id = $1 AND v.version > $2
-  ORDER BY v.version DESC`);
+  ORDER BY v.version DESC, c.created_at DESC`);
 
 export const selectOpenCounts = prepareStatement<{ state: "new" | "answered"; count: number }>(`
   SELECT state, count(*)::int FROM subscriber_complaints

@@ -83,7 +83,10 @@ export class CreateSubscriberComplaints1700000000005 implements MigrationInterfa
       -- one lock, so versions follow commit order and an open transaction blocks no other writer.
       CREATE TABLE complaint_counters (
         vendor_id uuid PRIMARY KEY REFERENCES vendors ON DELETE CASCADE,
-        version bigint NOT NULL
+        version bigint NOT NULL,
+        -- A transaction advances a counter once: an update per row makes a bulk load quadratic.
+        -- The key includes the start time, since transaction ids repeat after a restore.
+        transaction_key text NOT NULL DEFAULT concat_ws(' ', pg_current_xact_id(), now())
       );
       CREATE TABLE complaint_versions (
         complaint_id uuid PRIMARY KEY REFERENCES subscriber_complaints ON DELETE CASCADE,
@@ -104,18 +107,22 @@ export class CreateSubscriberComplaints1700000000005 implements MigrationInterfa
       LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
       DECLARE
         changed_id uuid := to_jsonb(NEW) ->> TG_ARGV[0];
+        owner_id uuid := (SELECT vendor_id FROM subscriber_complaints WHERE id = changed_id);
       BEGIN
+        IF owner_id IS NULL THEN
+          RETURN NULL;
+        END IF;
         PERFORM pg_advisory_xact_lock(hashtext('complaint_counters'));
-        WITH counter AS (
-          INSERT INTO complaint_counters (vendor_id, version)
-          SELECT vendor_id, get_next_complaint_version(0)
-          FROM subscriber_complaints WHERE id = changed_id
-          ON CONFLICT (vendor_id)
-            DO UPDATE SET version = get_next_complaint_version(complaint_counters.version)
-          RETURNING vendor_id, version
-        )
+
+        INSERT INTO complaint_counters AS counter (vendor_id, version)
+        VALUES (owner_id, get_next_complaint_version(0))
+        ON CONFLICT (vendor_id) DO UPDATE SET
+          version = get_next_complaint_version(counter.version),
+          transaction_key = excluded.transaction_key
+        WHERE counter.transaction_key <> excluded.transaction_key;
+
         INSERT INTO complaint_versions (complaint_id, vendor_id, version)
-        SELECT changed_id, vendor_id, version FROM counter
+        SELECT changed_id, vendor_id, version FROM complaint_counters WHERE vendor_id = owner_id
         ON CONFLICT (complaint_id) DO UPDATE SET
           vendor_id = excluded.vendor_id,
           version = excluded.version,
