@@ -108,6 +108,8 @@ test("a scanned copy can be moved to another edition with the same code", async 
   await app.signIn(delivery.vendor, delivery.formPath);
   await page.getByRole("button", { name: "Scan to count" }).click();
   await camera.showBarcode(delivery.product.barcode);
+  await expect(page.getByTestId("return-scanned")).toBeVisible();
+  await camera.hideBarcode();
   await page.getByTestId(`return-scan-edition-${olderEdition.id}`).click();
   await expectAccessible(page);
   await page.getByTestId("scanner-close").click();
