@@ -17,9 +17,9 @@ export const productsApi = api.injectEndpoints({
       query: (ids) => ({ url: "/products", params: { ids: ids.join(",") } }),
       providesTags: ["Product"],
       // Only a new response updates the cart: a cached one can be older than the cart's own copies.
-      async onQueryStarted(_ids, { dispatch, queryFulfilled }) {
+      async onQueryStarted(requestedIds, { dispatch, queryFulfilled }) {
         const result = await queryFulfilled.catch(() => null);
-        if (result) dispatch(cartProductsRefreshed(result.data.items));
+        if (result) dispatch(cartProductsRefreshed({ requestedIds, products: result.data.items }));
       },
     }),
   }),

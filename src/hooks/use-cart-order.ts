@@ -18,17 +18,17 @@ import { useSelectedPointOfSale } from "./use-selected-point-of-sale";
 export function useCartOrder() {
   const { t } = useTranslation();
   const today = useToday();
-  const { lines, posId, draft, generation, type: selectedType } = useAppSelector(selectCart);
+  const cart = useAppSelector(selectCart);
   const selection = useSelectedPointOfSale();
 
-  const products = lines.map((line) => line.product);
+  const products = cart.lines.map((line) => line.product);
   const productIds = products.slice(0, LIMITS.pageSize).map(({ id }) => id);
   useGetCartProductsQuery(productIds.length > 0 ? productIds.sort() : skipToken);
 
   const suggestedType = suggestOrderType(products, today);
-  const type = selectedType ?? suggestedType;
+  const type = cart.type ?? suggestedType;
   const pointOfSale =
-    selection.pointsOfSale.find(({ id }) => id === posId) ?? selection.pointOfSale;
+    selection.pointsOfSale.find(({ id }) => id === cart.posId) ?? selection.pointOfSale;
 
   const lineErrors = new Map<string, OrderErrorCode>();
   for (const product of products) {
@@ -37,14 +37,20 @@ export function useCartOrder() {
   }
 
   function getInvalidReason(): string | null {
-    const lineCountError = checkOrderLineCount(lines.length);
+    const lineCountError = checkOrderLineCount(cart.lines.length);
     if (lineCountError) return translateErrorCode(t, lineCountError);
     if (!pointOfSale) return t("orders.cart.needsPointOfSale");
     return lineErrors.size > 0 ? t("orders.cart.fixLines") : null;
   }
 
-  const invalidReason = getInvalidReason();
-  return { lines, type, suggestedType, pointOfSale, draft, generation, lineErrors, invalidReason };
+  return {
+    ...cart,
+    type,
+    suggestedType,
+    pointOfSale,
+    lineErrors,
+    invalidReason: getInvalidReason(),
+  };
 }
 
 export type CartOrder = ReturnType<typeof useCartOrder>;

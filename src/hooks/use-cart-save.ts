@@ -3,8 +3,14 @@ import { router, useNavigation } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { cacheOrder, useSaveOrderMutation } from "@/src/api/orders";
-import { cartCleared, cartDraftLinked } from "@/src/store/cart";
-import { useAppDispatch } from "@/src/store/hooks";
+import {
+  cartCleared,
+  cartOrderLinked,
+  cartOrderUnlinked,
+  selectCart,
+  selectCartFingerprint,
+} from "@/src/store/cart";
+import { useAppSelector, useAppStore } from "@/src/store/hooks";
 import type { CartOrder } from "./use-cart-order";
 import { useOnlineWrite } from "./use-online-write";
 import { useToast } from "./use-toast";
@@ -12,30 +18,37 @@ import { useToast } from "./use-toast";
 /** Saves the cart as a draft, or submits it, and then opens the order. */
 export function useCartSave(cart: CartOrder, { submit }: { submit: boolean }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const navigation = useNavigation();
   const showToast = useToast();
   const [saveOrder] = useSaveOrderMutation();
   const write = useOnlineWrite(saveOrder, `cart:${cart.generation}`);
-  // An order submitted by an attempt whose response was lost, before the cart was changed.
-  const [earlierOrder, setEarlierOrder] = useState<Order | null>(null);
+  const fingerprint = useAppSelector(selectCartFingerprint);
+  const [isChoosingOrder, setIsChoosingOrder] = useState(false);
 
-  function finishOrder(order: Order) {
-    setEarlierOrder(null);
-    dispatch(cacheOrder(order));
-    dispatch(cartCleared());
-    const messageKey =
-      order.state === "draft" ? "orders.cart.draftSaved" : "orders.confirm.submitted";
-    showToast({ message: t(messageKey, { number: order.number }) });
+  // The vendor can replace or edit the cart during a request. These compare it with the one sent.
+  const isCartReplaced = () => selectCart(store.getState()).generation !== cart.generation;
+  const isCartEdited = () => selectCartFingerprint(store.getState()) !== fingerprint;
+
+  function leaveCart(orderId: string) {
+    store.dispatch(cartCleared());
     // The vendor may have left the screen during a slow request.
     if (!navigation.isFocused()) return;
     router.dismissAll();
-    router.push(`/order/${order.id}`);
+    router.push(`/order/${orderId}`);
+  }
+
+  function finishSave(order: Order) {
+    store.dispatch(cacheOrder(order));
+    const messageKey = submit ? "orders.confirm.submitted" : "orders.cart.draftSaved";
+    showToast({ message: t(messageKey, { number: order.number }) });
+    if (isCartReplaced()) return;
+    if (isCartEdited()) store.dispatch(cartOrderLinked(order));
+    else leaveCart(order.id);
   }
 
   async function sendOrder(draftId: string | undefined): Promise<void> {
     if (!cart.pointOfSale) return;
-    setEarlierOrder(null);
     const lines = cart.lines.map(({ product, qty, note }) => ({
       product_id: product.id,
       qty,
@@ -43,30 +56,35 @@ export function useCartSave(cart: CartOrder, { submit }: { submit: boolean }) {
     }));
     const order = { pos_id: cart.pointOfSale.id, type: cart.type, lines, submit };
     const outcome = await write.submit({ draftId, order });
-    if (outcome.status === "saved") return finishOrder(outcome.record);
-    if (outcome.status !== "already_saved") return;
+    if (outcome.status === "saved") finishSave(outcome.record);
+    if (outcome.status !== "already_saved" || isCartReplaced()) return;
 
-    const { id, number, state } = outcome.record;
-    if (state !== "draft") return setEarlierOrder(outcome.record);
-    // The earlier attempt made a draft, which can still take the changes.
-    dispatch(cartDraftLinked({ id, number }));
-    return sendOrder(id);
+    // An attempt whose response was lost saved other input. Only a draft can take the changes.
+    store.dispatch(cartOrderLinked(outcome.record));
+    if (outcome.record.state === "draft") await sendOrder(outcome.record.id);
+    else setIsChoosingOrder(true);
+  }
+
+  function saveCart() {
+    if (cart.earlierOrder) setIsChoosingOrder(true);
+    else void sendOrder(cart.draft?.id);
   }
 
   function saveAsNewOrder() {
-    dispatch(cartDraftLinked(null));
+    setIsChoosingOrder(false);
+    store.dispatch(cartOrderUnlinked());
     void sendOrder(undefined);
   }
 
   return {
-    saveCart: () => void sendOrder(cart.draft?.id),
+    saveCart,
     saveAsNewOrder,
-    finishOrder,
-    earlierOrder,
-    dismissEarlierOrder: () => setEarlierOrder(null),
+    leaveCart,
+    isChoosingOrder,
+    closeOrderChoice: () => setIsChoosingOrder(false),
     isSaving: write.isSaving,
-    disabledReason: cart.invalidReason ?? (write.isOffline ? t("orders.cart.offline") : null),
     failure: write.failure,
+    disabledReason: cart.invalidReason ?? (write.isOffline ? t("orders.cart.offline") : null),
   };
 }
 

@@ -19,6 +19,9 @@ const cartLineSchema = z.object({
 });
 export type CartLine = z.infer<typeof cartLineSchema>;
 
+const orderReferenceSchema = z.object({ id: z.string(), number: z.int() });
+export type OrderReference = z.infer<typeof orderReferenceSchema>;
+
 const cartSchema = z.object({
   /** The most recently added line is first. */
   lines: z.array(cartLineSchema),
@@ -27,7 +30,9 @@ const cartSchema = z.object({
   /** Null follows the app's selected point of sale. */
   posId: z.string().nullable(),
   /** The draft order that saving this cart updates. */
-  draft: z.object({ id: z.string(), number: z.int() }).nullable(),
+  draft: orderReferenceSchema.nullable(),
+  /** An order that was submitted from this cart before its latest changes. */
+  earlierOrder: orderReferenceSchema.nullable(),
   /** Increases when the cart starts a different order, which needs its own idempotency key. */
   generation: z.int(),
 });
@@ -35,7 +40,14 @@ type Cart = z.infer<typeof cartSchema>;
 
 export type NewCartLine = { product: Product; qty: number; note?: string | null };
 
-const initialState: Cart = { lines: [], type: null, posId: null, draft: null, generation: 0 };
+const initialState: Cart = {
+  lines: [],
+  type: null,
+  posId: null,
+  draft: null,
+  earlierOrder: null,
+  generation: 0,
+};
 
 export const cartPersistence = definePersistence({
   name: "cart",
@@ -87,10 +99,15 @@ export const cartSlice = createSlice({
       const lines = cart.lines.filter((line) => line.product.id !== productId);
       return lines.length > 0 ? { ...cart, lines } : createNextCart(cart);
     },
-    cartProductsRefreshed(cart, { payload: products }: PayloadAction<Product[]>) {
-      for (const product of products) {
-        const line = findLine(cart, product.id);
-        if (line) Object.assign(line.product, product);
+    /** A requested product that the catalog no longer has becomes not orderable. */
+    cartProductsRefreshed(
+      cart,
+      { payload }: PayloadAction<{ requestedIds: string[]; products: Product[] }>,
+    ) {
+      for (const productId of payload.requestedIds) {
+        const line = findLine(cart, productId);
+        const product = payload.products.find(({ id }) => id === productId);
+        if (line) Object.assign(line.product, product ?? { orderable: false });
       }
     },
     cartTypeSelected(cart, { payload }: PayloadAction<OrderType>) {
@@ -99,8 +116,14 @@ export const cartSlice = createSlice({
     cartPointOfSaleSelected(cart, { payload }: PayloadAction<string>) {
       cart.posId = payload;
     },
-    cartDraftLinked(cart, { payload }: PayloadAction<Cart["draft"]>) {
-      cart.draft = payload;
+    /** Records an order that holds an earlier version of this cart. */
+    cartOrderLinked(cart, { payload: { id, number, state } }: PayloadAction<Order>) {
+      cart.draft = state === "draft" ? { id, number } : null;
+      cart.earlierOrder = state === "draft" ? null : { id, number };
+    },
+    cartOrderUnlinked(cart) {
+      cart.draft = null;
+      cart.earlierOrder = null;
     },
     cartDraftOpened: (cart, { payload: order }: PayloadAction<Order>) => ({
       ...createNextCart(cart),
@@ -118,12 +141,13 @@ export const cartSlice = createSlice({
 
 export const {
   cartCleared,
-  cartDraftLinked,
   cartDraftOpened,
   cartLineChanged,
   cartLineRemoved,
   cartLinesAdded,
   cartLinesSet,
+  cartOrderLinked,
+  cartOrderUnlinked,
   cartPointOfSaleSelected,
   cartProductsRefreshed,
   cartTypeSelected,
@@ -134,3 +158,9 @@ export const selectCartLines = (state: RootState): CartLine[] => state.cart.line
 export const selectCartLineCount = (state: RootState): number => state.cart.lines.length;
 export const selectCartQuantity = (state: RootState, productId: string): number =>
   findLine(state.cart, productId)?.qty ?? 0;
+
+/** Returns a string that changes with the vendor's input, but not with a product refresh. */
+export function selectCartFingerprint({ cart }: RootState): string {
+  const lines = cart.lines.map(({ product, qty, note }) => [product.id, qty, note]);
+  return JSON.stringify([cart.type, cart.posId, lines]);
+}

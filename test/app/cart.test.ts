@@ -46,7 +46,13 @@ test("changing one line keeps the identity of the others", () => {
 
 test("refreshing with equal products changes nothing", () => {
   const cart = applyActions(addTwoCopies);
-  expect(cartSlice.reducer(cart, cartProductsRefreshed([{ ...product }]))).toBe(cart);
+  const refresh = cartProductsRefreshed({ requestedIds: [product.id], products: [{ ...product }] });
+  expect(cartSlice.reducer(cart, refresh)).toBe(cart);
+});
+
+test("a product that left the catalog becomes not orderable", () => {
+  const refresh = cartProductsRefreshed({ requestedIds: [product.id], products: [] });
+  expect(applyActions(addTwoCopies, refresh).lines[0].product.orderable).toBe(false);
 });
 
 test("removing a draft's last line unlinks the draft", () => {

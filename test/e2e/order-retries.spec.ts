@@ -77,3 +77,15 @@ test("a correction after a lost response can be dropped", async ({ page, network
   await page.getByTestId("earlier-order-keep").click();
   await expectSubmittedOrders(page, [{ quantities: [1] }]);
 });
+
+test("a change made during a slow submit stays in the cart", async ({ page }) => {
+  const heldRoutes = [];
+  await page.route("**/api/orders", (route) => heldRoutes.push(route), { times: 1 });
+  await submitCart(page);
+  await expect.poll(() => heldRoutes.length).toBe(1);
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByTestId("cart-quantity-input").fill("5");
+  await heldRoutes[0].continue();
+  await expect(page.getByTestId("cart-earlier-order")).toContainText("did go through");
+  await expect(page.getByTestId("cart-quantity-input")).toHaveValue("5");
+});

@@ -10,16 +10,18 @@ type Props = { cart: CartOrder; save: CartSave };
 /** Explains a save that did not finish, and offers the way forward. */
 export function CartSaveStatus({ cart, save }: Props) {
   const { t } = useTranslation();
-  const { earlierOrder, failure } = save;
+  const { failure } = save;
 
-  if (earlierOrder) {
+  if (cart.earlierOrder) {
     return (
-      <EarlierOrderSheet
-        order={earlierOrder}
-        onKeep={() => save.finishOrder(earlierOrder)}
-        onCancelled={save.saveAsNewOrder}
-        onClose={save.dismissEarlierOrder}
-      />
+      <>
+        <Notice
+          tone="amber"
+          text={t("orders.earlierOrder.title", { number: cart.earlierOrder.number })}
+          testID="cart-earlier-order"
+        />
+        <EarlierOrderSheet order={cart.earlierOrder} save={save} />
+      </>
     );
   }
   if (cart.draft && (failure?.code === "order_not_draft" || failure?.code === "not_found")) {

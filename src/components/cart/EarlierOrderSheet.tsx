@@ -1,30 +1,31 @@
-import type { Order } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { useCancelOrderMutation } from "@/src/api/orders";
 import { BottomSheet } from "@/src/components/BottomSheet";
 import { ErrorCodeNotice } from "@/src/components/ErrorCodeNotice";
 import { PillButton } from "@/src/components/PillButton";
 import { Typography } from "@/src/components/Typography";
+import type { CartSave } from "@/src/hooks/use-cart-save";
 import { useOnlineWrite } from "@/src/hooks/use-online-write";
+import type { OrderReference } from "@/src/store/cart";
 
-type Props = { order: Order; onKeep: () => void; onCancelled: () => void; onClose: () => void };
+type Props = { order: OrderReference; save: CartSave };
 
 /** Lets the vendor choose between an order that was already submitted and the changed cart. */
-export function EarlierOrderSheet({ order, onKeep, onCancelled, onClose }: Props) {
+export function EarlierOrderSheet({ order, save }: Props) {
   const { t } = useTranslation();
   const [cancelOrder] = useCancelOrderMutation();
   const cancellation = useOnlineWrite(cancelOrder);
 
   async function replaceOrder() {
     const outcome = await cancellation.submit(order.id);
-    if (outcome.status === "saved") onCancelled();
+    if (outcome.status === "saved") save.saveAsNewOrder();
   }
 
   return (
     <BottomSheet
-      isOpen
+      isOpen={save.isChoosingOrder}
       title={t("orders.earlierOrder.title", { number: order.number })}
-      onClose={onClose}
+      onClose={save.closeOrderChoice}
       testID="earlier-order-sheet"
     >
       <Typography color="softInk">{t("orders.earlierOrder.message")}</Typography>
@@ -39,8 +40,15 @@ export function EarlierOrderSheet({ order, onKeep, onCancelled, onClose }: Props
         label={t("orders.earlierOrder.keep")}
         variant="outline"
         disabled={cancellation.isSaving}
-        onPress={onKeep}
+        onPress={() => save.leaveCart(order.id)}
         testID="earlier-order-keep"
+      />
+      <PillButton
+        label={t("orders.earlierOrder.keepBoth")}
+        variant="text"
+        disabled={cancellation.isSaving}
+        onPress={save.saveAsNewOrder}
+        testID="earlier-order-keep-both"
       />
     </BottomSheet>
   );

@@ -113,6 +113,7 @@ export const orders = {
     message: "It reached the distributor before your latest changes, so it doesn’t include them.",
     replace: "Cancel it and use my changes",
     keep: "Keep it and drop my changes",
+    keepBoth: "Keep it and make another order",
   },
   errors: {
     quantity_1_to_999: "Order from 1 to 999 copies",

@@ -116,6 +116,7 @@ export const orders: typeof english = {
     message: "Llegó a la distribuidora antes de tus últimos cambios, así que no los incluye.",
     replace: "Anularlo y usar mis cambios",
     keep: "Mantenerlo sin mis cambios",
+    keepBoth: "Mantenerlo y hacer otro pedido",
   },
   errors: {
     quantity_1_to_999: "Pide entre 1 y 999 ejemplares",
