@@ -8,6 +8,12 @@ import { sendRequest, setUpRouteHarness } from "./route-harness.ts";
 import { SAMPLE_REQUESTS } from "./sample-requests.ts";
 import { addVendorRecords } from "./vendor-records.ts";
 
+const CURSOR_PATH = "query.after";
+const TEST_TIMEOUT_MS = 180_000;
+
+// An accepted request to these uses up its records, as submitting a draft does.
+const SINGLE_USE_ROUTE_PATTERN = /verify|passkeys|orders\/|order-complaints|returns|delivery/;
+
 const { server, getOperation, createAccount } = await setUpRouteHarness();
 const { backOffice } = server;
 
@@ -28,42 +34,53 @@ function expectAcceptedOrRefused(response, value) {
   expect(acceptedOrRefusedSchema.safeParse(response).success, description).toBe(true);
 }
 
-const fieldCases = SAMPLE_REQUESTS.flatMap(([route, buildInput]) =>
-  listInputFields(getOperation(route))
-    // The other weekdays share Monday's schema.
-    .filter(({ path }) => !/^body\.hours\.(?!mon)/.test(path))
-    .map(({ path, schema }) => [route, path, schema, buildInput]),
-).map((fieldCase, fieldIndex) => [...fieldCase, fieldIndex]);
+function listFields(route) {
+  // The other weekdays share Monday's schema.
+  return listInputFields(getOperation(route)).filter(
+    ({ path }) => !/^body\.hours\.(?!mon)/.test(path),
+  );
+}
+
+const samplesWithInput = SAMPLE_REQUESTS.filter(([route]) => listFields(route).length > 0);
+const pagedSamples = SAMPLE_REQUESTS.filter(([route]) =>
+  listFields(route).some(({ path }) => path === CURSOR_PATH),
+);
 
 beforeEach(() => backOffice.query("DELETE FROM sign_in_codes"));
 
-test.each(fieldCases)(
-  "%s with a malformed %s gives no 500, and a refusal changes nothing",
-  async (route, path, schema, buildInput, fieldIndex) => {
+test.each(samplesWithInput)(
+  "%s with a malformed field gives no 500, and a refusal changes nothing",
+  async (route, buildInput) => {
     const account = await createAccount();
     const { client, vendor } = account;
     let input = await buildInput(account, server);
     let checksums = await getTableChecksums(backOffice);
+    const mutations = listFields(route).flatMap(({ path, schema }, fieldIndex) =>
+      listMalformedValues(schema, getField(input, path), fieldIndex).map((value) => ({
+        path,
+        value,
+      })),
+    );
 
-    for (const value of listMalformedValues(schema, getField(input, path), fieldIndex)) {
+    for (const { path, value } of mutations) {
       const response = await sendRequest(client, route, replaceField(input, path, value));
-      expectAcceptedOrRefused(response, value);
+      expectAcceptedOrRefused(response, { path, value });
       if (route.startsWith("GET")) continue;
 
-      if (response.status >= 400) {
-        expect(await getTableChecksums(backOffice)).toEqual(checksums);
-      } else {
-        // An accepted write can use up its records, as a submitted draft does.
+      const previousChecksums = checksums;
+      if (response.status < 400 && SINGLE_USE_ROUTE_PATTERN.test(route)) {
         input = await buildInput({ client, ...(await addVendorRecords(server, vendor)) }, server);
-        checksums = await getTableChecksums(backOffice);
       }
+      checksums = await getTableChecksums(backOffice);
+      if (response.status >= 400) expect(checksums, path).toEqual(previousChecksums);
     }
   },
+  TEST_TIMEOUT_MS,
 );
 
-test.each(fieldCases.filter(([, path]) => path === "query.after"))(
+test.each(pagedSamples)(
   "%s with a forged part in a real cursor gives no 500",
-  async (route, path, _schema, buildInput) => {
+  async (route, buildInput) => {
     const account = await createAccount();
     await addVendorRecords(server, account.vendor);
     await backOffice.addMessage(account.orderComplaint);
@@ -75,7 +92,7 @@ test.each(fieldCases.filter(([, path]) => path === "query.after"))(
       for (const value of ALL_MALFORMED_VALUES) {
         const forgedInput = replaceField(
           input,
-          path,
+          CURSOR_PATH,
           encodeCursor(replaceField(sortKey, key, value)),
         );
         expectAcceptedOrRefused(await sendRequest(account.client, route, forgedInput), value);
