@@ -37,7 +37,7 @@ export function TodayTitle() {
   return (
     <>
       <Touchable
-        aria-label={t("today.changePointOfSale", { name: pointOfSale.name })}
+        accessibilityHint={t("today.changePointOfSale")}
         onPress={() => setIsPickerOpen(true)}
       >
         {date}

@@ -1,5 +1,5 @@
 export const today = {
-  changePointOfSale: "{{name}}, change point of sale",
+  changePointOfSale: "Changes the point of sale",
   salesToday: "Sales today",
   weekChart: "Sales figures. Last 7 days: {{amount}}",
   openComplaints_one: "Open complaint",

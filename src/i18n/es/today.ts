@@ -1,14 +1,14 @@
 import type { today as english } from "../en/today";
 
 export const today: typeof english = {
-  changePointOfSale: "{{name}}, cambiar de punto de venta",
+  changePointOfSale: "Cambia de punto de venta",
   salesToday: "Ventas de hoy",
   weekChart: "Cifras de ventas. Últimos 7 días: {{amount}}",
   openComplaints_one: "Reclamación abierta",
   openComplaints_other: "Reclamaciones abiertas",
   stopsDelivered: "Paradas entregadas",
   noRoute: "Hoy no hay ruta",
-  news: "Noticias",
+  news: "Novedades",
   allNews: "Ver todas",
   firstSteps: {
     title: "Prepara tu quiosco",
