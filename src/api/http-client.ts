@@ -3,7 +3,7 @@ import axios, { isAxiosError } from "axios";
 import { parseJson } from "@/src/utils/parse-json";
 import { createClientFailure, type RequestFailure } from "./request-failure";
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface ApiRequest {
   url: string;

@@ -14,7 +14,7 @@ const MAX_BACKOFF_MS = 30_000;
 const SENT_COUNT_PER_REFRESH = 50;
 
 const retryRequested = createAction("outbox/retryRequested");
-export const attemptFailed = createAction<RequestFailure>("outbox/attemptFailed");
+const attemptFailed = createAction<RequestFailure>("outbox/attemptFailed");
 
 /** The jitter keeps a fleet of phones from returning to a restarted server in step. */
 export function getBackoffMs(failureCount: number): number {
