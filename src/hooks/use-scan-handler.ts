@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from "react";
-import { createScanFilter } from "@/src/utils/create-scan-filter";
+import { createScanFilter, SCAN_TICK_MS } from "@/src/utils/create-scan-filter";
 import { playHaptic } from "@/src/utils/play-haptic";
 
 export interface ScanOptions {
@@ -12,16 +12,21 @@ export interface ScanOptions {
 
 /** Returns a stable handler that turns the camera's stream of readings into single scans. */
 export function useScanHandler(options: ScanOptions): (barcode: string) => void {
-  const [isNewScan] = useState(createScanFilter);
+  const [{ isNewScan, recordTick }] = useState(createScanFilter);
   const isFinished = useRef(false);
   const latestOptions = useRef(options);
   useEffect(() => {
     latestOptions.current = options;
   });
 
+  useEffect(() => {
+    const timer = setInterval(recordTick, SCAN_TICK_MS);
+    return () => clearInterval(timer);
+  }, [recordTick]);
+
   return useCallback(
     (barcode) => {
-      if (isFinished.current || !isNewScan(barcode, performance.now())) return;
+      if (isFinished.current || !isNewScan(barcode)) return;
       const { continuous, onScan, onClose } = latestOptions.current;
       playHaptic(onScan(barcode) === false ? "error" : "success");
       if (continuous) return;

@@ -1,29 +1,26 @@
 import { expect, test } from "vitest";
-import { createScanFilter, OUT_OF_VIEW_MS } from "@/src/utils/create-scan-filter";
+import { createScanFilter, OUT_OF_VIEW_MS, SCAN_TICK_MS } from "@/src/utils/create-scan-filter";
 
 const COURIER = "9771234567003";
 const GARDEN = "0036000291452";
 
-test("a barcode held in view counts once, however long it stays", () => {
-  const isNewScan = createScanFilter();
-  const readingTimesMs = Array.from({ length: 100 }, (_, index) => index * 500);
+/** Returns the readings that count as scans when they arrive `intervalMs` apart. */
+function filterReadings(barcodes: string[], intervalMs: number) {
+  const { isNewScan, recordTick } = createScanFilter();
+  return barcodes.filter((barcode) => {
+    for (let elapsedMs = 0; elapsedMs < intervalMs; elapsedMs += SCAN_TICK_MS) recordTick();
+    return isNewScan(barcode);
+  });
+}
 
-  expect(readingTimesMs.filter((nowMs) => isNewScan(COURIER, nowMs))).toEqual([0]);
+test("a barcode held in view counts once, however long it stays", () => {
+  expect(filterReadings(Array(100).fill(COURIER), 500)).toEqual([COURIER]);
 });
 
 test("a barcode counts again after it has been out of view", () => {
-  const isNewScan = createScanFilter();
-  isNewScan(COURIER, 0);
-
-  expect(isNewScan(COURIER, OUT_OF_VIEW_MS)).toBe(true);
+  expect(filterReadings([COURIER, COURIER], OUT_OF_VIEW_MS)).toEqual([COURIER, COURIER]);
 });
 
 test("two barcodes in view together count once each", () => {
-  const isNewScan = createScanFilter();
-  const readings = [COURIER, GARDEN, COURIER, GARDEN];
-
-  expect(readings.filter((barcode, index) => isNewScan(barcode, index * 100))).toEqual([
-    COURIER,
-    GARDEN,
-  ]);
+  expect(filterReadings([COURIER, GARDEN, COURIER, GARDEN], 250)).toEqual([COURIER, GARDEN]);
 });

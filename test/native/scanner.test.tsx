@@ -5,6 +5,7 @@ import { ScannerModal } from "@/src/components/scanner/ScannerModal";
 import { ServicesContext } from "@/src/context/ServicesContext";
 import { links } from "@/src/device/links";
 import "@/src/i18n";
+import { OUT_OF_VIEW_MS } from "@/src/utils/create-scan-filter";
 import { playHaptic } from "@/src/utils/play-haptic";
 
 let mockPermission;
@@ -23,8 +24,7 @@ const GARDEN = "036000291452";
 const GRANTED = { granted: true, status: "granted", canAskAgain: true };
 const DENIED_FOR_GOOD = { granted: false, status: "denied", canAskAgain: false };
 
-// A slow machine must not make two readings look far apart.
-jest.spyOn(performance, "now").mockReturnValue(0);
+jest.useFakeTimers();
 
 const onScan = jest.fn();
 const onClose = jest.fn();
@@ -61,6 +61,16 @@ test("continuous mode reports each barcode in view once, and stays open", async 
 
   expect(onScan.mock.calls).toEqual([[COURIER], [GARDEN]]);
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test("continuous mode reports a barcode again after it has left the view", async () => {
+  await renderScanner({ continuous: true });
+
+  emitReadings(COURIER);
+  jest.advanceTimersByTime(OUT_OF_VIEW_MS);
+  emitReadings(COURIER);
+
+  expect(onScan).toHaveBeenCalledTimes(2);
 });
 
 test("the haptic tells a known barcode from an unknown one", async () => {
