@@ -35,7 +35,7 @@ const SCREENS = [
   { route: "/news", text: "Weekend supplement" },
   { route: "/news/[id]", record: "news", text: "inside Friday's paper" },
   { route: "/account", text: "Bank transfer" },
-  { route: "/returns", text: "at cover price" },
+  { route: "/returns", text: "20 unsold" },
   { route: "/return-form/[id]", record: "returnForm", text: "Morning Courier" },
   { route: "/return/[id]", record: "submittedReturn", text: "Morning Courier" },
   { route: "/more", text: "Marta Ibarra" },
@@ -99,6 +99,12 @@ test.each(SCREENS)("$route renders the server's data", async ({ route, record, t
 
   expect(await screen.findAllByText(text, { exact: false })).not.toEqual([]);
   expect(findBareStrings(screen.root)).toEqual([]);
+});
+
+test("Settings offers a push switch when the entry has a gateway", async () => {
+  act(() => router.replace("/settings"));
+
+  expect(await screen.findByTestId("settings-push")).toBeOnTheScreen();
 });
 
 test("a tap on a notification opens its complaint", async () => {

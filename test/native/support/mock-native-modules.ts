@@ -5,6 +5,10 @@ import { NativeModules } from "react-native";
 
 NativeModules.RNMBXModule.setAccessToken.mockImplementation(async (token) => token);
 
+for (const name of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
+  NativeModules[`RNC${name}Picker`] = { open: jest.fn(), dismiss: jest.fn() };
+}
+
 jest.mock("@notifee/react-native", () => require("@notifee/react-native/jest-mock"));
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
