@@ -55,8 +55,6 @@ const metrics = {
     bar: 8,
     coverWidth: 40,
     coverHeight: 52,
-    largeCoverWidth: 56,
-    largeCoverHeight: 72,
     textArea: 112,
     chart: 160,
     miniChart: 68,

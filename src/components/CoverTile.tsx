@@ -5,9 +5,9 @@ import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 import { getCoverFillIndex, getTitleInitials } from "@/src/utils/cover-fallback";
 import { Typography } from "./Typography";
 
-type Props = { title: string; coverUrl: string | null; isLarge?: boolean; testID?: string };
+type Props = { title: string; coverUrl: string | null; testID?: string };
 
-export function CoverTile({ title, coverUrl, isLarge, testID }: Props) {
+export function CoverTile({ title, coverUrl, testID }: Props) {
   const { coverFills } = useTheme();
   const styles = useStyles();
   // Holds the URL, not a flag, because a recycled row receives another cover.
@@ -15,11 +15,7 @@ export function CoverTile({ title, coverUrl, isLarge, testID }: Props) {
   const backgroundColor = coverFills[getCoverFillIndex(title, coverFills.length)];
 
   return (
-    <View
-      aria-hidden
-      style={[styles.tile, isLarge && styles.large, { backgroundColor }]}
-      testID={testID}
-    >
+    <View aria-hidden style={[styles.tile, { backgroundColor }]} testID={testID}>
       {coverUrl && coverUrl !== failedUrl ? (
         <Image
           source={coverUrl}
@@ -30,11 +26,7 @@ export function CoverTile({ title, coverUrl, isLarge, testID }: Props) {
         />
       ) : (
         <View style={styles.fallback}>
-          <Typography
-            variant={isLarge ? "heading" : "label"}
-            allowFontScaling={false}
-            style={styles.initials}
-          >
+          <Typography variant="label" allowFontScaling={false} style={styles.initials}>
             {getTitleInitials(title)}
           </Typography>
           <View style={styles.line} />
@@ -53,7 +45,6 @@ const useStyles = createThemedStyles(({ corner, coverInk, opacity, size, space }
     borderRadius: corner.sm,
     overflow: "hidden",
   },
-  large: { width: size.largeCoverWidth, height: size.largeCoverHeight },
   image: { flex: 1 },
   fallback: { gap: space.xs, padding: space.xs },
   initials: { color: coverInk },

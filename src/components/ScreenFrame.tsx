@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles } from "@/src/hooks/use-theme";
+import { FooterBar } from "./FooterBar";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 
 /** Lets a scrolling body keep the focused field above the footer. */
@@ -27,27 +28,15 @@ export function ScreenFrame({ footer, children, testID, ...headerProps }: Props)
         <View style={styles.body}>{children}</View>
       </FooterHeightContext>
       {footer ? (
-        <View
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={styles.footer}
-        >
+        <FooterBar onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
           {footer}
-        </View>
+        </FooterBar>
       ) : null}
     </KeyboardAvoidingView>
   );
 }
 
-const useStyles = createThemedStyles(({ color, corner, shadow, space }) => ({
+const useStyles = createThemedStyles(({ color }) => ({
   screen: { flex: 1, backgroundColor: color.paper },
   body: { flex: 1 },
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderTopLeftRadius: corner.lg,
-    borderTopRightRadius: corner.lg,
-    backgroundColor: color.sheet,
-    boxShadow: shadow.raised,
-  },
 }));

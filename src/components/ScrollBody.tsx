@@ -8,7 +8,6 @@ type Props = {
   children: ReactNode;
   /** Enables pull-to-refresh. The spinner stays until a returned promise settles. */
   onRefresh?: () => unknown;
-  scrollEnabled?: boolean;
   ref?: Ref<KeyboardAwareScrollViewRef>;
   testID?: string;
 };

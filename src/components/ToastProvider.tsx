@@ -79,7 +79,7 @@ const useStyles = createThemedStyles(({ shadow, size, space }) => ({
     position: "absolute",
     left: space.lg,
     right: space.lg,
-    marginTop: space.xs,
+    marginTop: space.sm,
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,
