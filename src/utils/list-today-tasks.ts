@@ -82,8 +82,8 @@ export function listTodayTasks(sources: TaskSources, clock: Clock): TodayTask[] 
   return [
     ...unsentTasks,
     ...shortfalls.filter((shortfall) => !shortfall.covering_order_id).map(createRouteTask),
-    ...sources.reservations.map(createReservationTask),
     ...listDeadlineTasks(sources, clock),
+    ...sources.reservations.map(createReservationTask),
     ...shortfalls.filter((shortfall) => shortfall.covering_order_id).map(createRouteTask),
   ];
 }

@@ -50,10 +50,14 @@ export function SchemeComparison({ totals }: Props) {
   );
 }
 
-const useStyles = createThemedStyles(({ color, corner, space }) => ({
+const useStyles = createThemedStyles(({ color, corner, size, space }) => ({
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
   texts: { flex: 1 },
   swatch: { width: space.lg, height: space.lg, borderRadius: corner.pill },
   counter: { backgroundColor: color.accent },
-  subscription: { backgroundColor: color.well },
+  subscription: {
+    backgroundColor: color.well,
+    borderWidth: size.border,
+    borderColor: color.softInk,
+  },
 }));
