@@ -52,7 +52,7 @@ export default defineConfig(
   { files: ["**/*.{js,cjs,mjs}"], languageOptions: { globals: globals.node } },
   {
     files: ["**/*.{ts,tsx}"],
-    ignores: ["test/**", "bench/**", "vitest.config.ts", "playwright.config.ts"],
+    ignores: ["test/**", "vitest.config.ts", "playwright.config.ts"],
     extends: [tseslint.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
   },

@@ -9,11 +9,15 @@ const START_TIMEOUT_MS = 180_000;
 const RETRY_INTERVAL_MS = 100;
 
 /** Runs Node with `args` in the project root. The child never outlives this process's exit. */
-export function spawnNode(args: string[], env: NodeJS.ProcessEnv): ChildProcess {
+export function spawnNode(
+  args: string[],
+  env: NodeJS.ProcessEnv,
+  stdout: "inherit" | "ignore" = "inherit",
+): ChildProcess {
   const child = spawn(process.execPath, args, {
     cwd: PROJECT_ROOT,
     env: { ...process.env, ...env },
-    stdio: ["ignore", "inherit", "inherit"],
+    stdio: ["ignore", stdout, "inherit"],
   });
   const killChild = () => child.kill();
   process.once("exit", killChild);
