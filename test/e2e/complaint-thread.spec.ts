@@ -99,6 +99,11 @@ test("earlier messages load on request", async ({ page, app, backOffice }) => {
 
   await page.getByRole("button", { name: "Show earlier messages" }).click();
 
-  await expect(page.getByText("Message 1.")).toBeAttached();
   await expect(page.getByTestId("message-earlier")).toBeHidden();
+  await page.getByTestId("message-list").hover();
+  // The thread's opening scroll to its end can still be running.
+  await expect(async () => {
+    await page.mouse.wheel(0, -10_000);
+    await expect(page.getByText("Message 1.")).toBeInViewport({ timeout: 1000 });
+  }).toPass();
 });
