@@ -29,23 +29,34 @@ export type StockRow = ProductRow & {
   sort_title: string;
 };
 
-/** $4 to $6 are the cursor and $7 the row limit. */
-function buildStockPageQuery(editionFilter: string): string {
-  return `
-    SELECT ${PRODUCT_COLUMNS}, stock, sort_date, sort_title
-    FROM vendor_editions AS edition
-    JOIN products ON products.id = edition.product_id,
-    LATERAL (${STOCK_SNAPSHOT}) AS snapshot
-    WHERE edition.vendor_id = $1 AND ${editionFilter}
-      AND sort_date <= $4 AND (sort_date < $4 OR (sort_title, edition.product_id) > ($5, $6))
-      AND edition.id <= ALL (
-        SELECT id FROM vendor_editions WHERE vendor_id = $1 AND product_id = edition.product_id)
+/**
+ * `editionFilter` is a condition on `vendor_editions`. $4 to $6 are the cursor, $7 the row limit.
+ * `OFFSET 0` fixes the join order, so that stock is computed only until the page is full.
+ */
+function prepareStockPage(editionFilter: string) {
+  return prepareStatement<StockRow>(`
+    SELECT item.*, sort_date, sort_title
+    FROM (
+      SELECT id, product_id, sort_date, sort_title FROM vendor_editions
+      WHERE ${editionFilter}
+        AND sort_date <= $4 AND (sort_date < $4 OR (sort_title, product_id) > ($5, $6))
+      ORDER BY sort_date DESC, sort_title, product_id
+      -- No limit, but one that the planner cannot read makes it follow the index instead of sorting.
+      LIMIT (SELECT NULL::integer)
+    ) AS edition,
+    LATERAL (
+      SELECT ${PRODUCT_COLUMNS}, stock FROM products, LATERAL (${STOCK_SNAPSHOT}) AS snapshot
+      WHERE products.id = edition.product_id AND edition.id = (
+        SELECT min(id) FILTER (WHERE ${editionFilter}) FROM vendor_editions
+        WHERE vendor_id = $1 AND product_id = edition.product_id)
+      OFFSET 0
+    ) AS item
     ORDER BY sort_date DESC, sort_title, edition.product_id
-    LIMIT $7`;
+    LIMIT $7`);
 }
 
-export const selectStockPage = prepareStatement<StockRow>(buildStockPageQuery("true"));
-
-export const selectStockPageOfProducts = prepareStatement<StockRow>(
-  buildStockPageQuery("edition.product_id = ANY($8)"),
+export const selectStockPage = prepareStockPage("vendor_id = $1");
+export const selectStockPageOfPos = prepareStockPage("pos_id = $2");
+export const selectStockPageOfProducts = prepareStockPage(
+  "vendor_id = $1 AND product_id = ANY($8)",
 );

@@ -16,7 +16,12 @@ import { z } from "zod";
 import { createPage, decodeCursor, type VendorScope } from "../http/index.ts";
 import { assertOwnPointOfSale } from "../points-of-sale/assert-own-point-of-sale.ts";
 import { mapProductRow } from "../products/product-rows.ts";
-import { selectStockLevels, selectStockPage, selectStockPageOfProducts } from "./stock.queries.ts";
+import {
+  selectStockLevels,
+  selectStockPage,
+  selectStockPageOfPos,
+  selectStockPageOfProducts,
+} from "./stock.queries.ts";
 
 const sortKeySchema = z.tuple([dateSchema, z.string().refine(isStorableText), idSchema]);
 const FIRST_SORT_KEY = ["infinity", null, null];
@@ -49,9 +54,10 @@ export class StockService {
       ...(decodeCursor(query.after, sortKeySchema) ?? FIRST_SORT_KEY),
       query.limit + 1,
     ];
+    const selectPage = query.pos_id ? selectStockPageOfPos : selectStockPage;
     const rows = query.product_ids
       ? await selectStockPageOfProducts(this.manager, [...values, query.product_ids])
-      : await selectStockPage(this.manager, values);
+      : await selectPage(this.manager, values);
 
     const today = getToday(scope);
     return createPage(

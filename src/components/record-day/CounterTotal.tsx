@@ -7,7 +7,8 @@ import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 
 type Props = {
-  total: Money;
+  /** Undefined while it is unknown. */
+  total: Money | undefined;
   /** The action beside the total. */
   children?: ReactNode;
   testID: string;
@@ -22,7 +23,7 @@ export function CounterTotal({ total, children, testID }: Props) {
       <View style={styles.total}>
         <Typography variant="overline">{t("dailyLogs.counterTotal")}</Typography>
         <Typography variant="title" testID={testID}>
-          {formatAmount(total)}
+          {total === undefined ? "–" : formatAmount(total)}
         </Typography>
       </View>
       {children}

@@ -22,9 +22,11 @@ export function LogFooter({ logKey, isReadOnly, hasInvalidField }: Props) {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const total = useAppSelector((state) =>
-    isReadOnly ? selectDailyLog(state, logKey).salesTotal : selectEditedSalesTotal(state, logKey),
-  );
+  const total = useAppSelector((state) => {
+    if (!isReadOnly) return selectEditedSalesTotal(state, logKey);
+    const log = selectDailyLog(state, logKey);
+    return log.isLoaded ? log.salesTotal : undefined;
+  });
   const hasEdits = useAppSelector((state) => selectLogEdits(state, logKey).length > 0);
   const { leaveSheet } = useLeaveGuard(!isReadOnly && (hasEdits || hasInvalidField), () =>
     dispatch(discardLogEdits(logKey)),

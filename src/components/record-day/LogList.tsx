@@ -68,7 +68,7 @@ export function LogList({ logKey, isReadOnly, searchText, onValidityChange, chil
   return (
     <QueryList
       ref={listRef}
-      query={{ ...listQuery, ...paging }}
+      query={{ ...listQuery, ...paging, error: listQuery.error ?? logQuery.error }}
       items={products}
       renderItem={renderRow}
       hasFields

@@ -9,12 +9,16 @@ export class CreateStock1700000000301 implements MigrationInterface {
     await queryRunner.query(`
       CREATE INDEX daily_logs_by_product ON daily_logs (vendor_id, product_id);
 
+      -- Lets a foreign key carry a change of an order's owner into vendor_order_lines.
+      CREATE UNIQUE INDEX orders_with_owner ON orders (id, vendor_id, pos_id);
+
       CREATE TABLE vendor_order_lines (
         line_id uuid PRIMARY KEY REFERENCES order_lines ON UPDATE CASCADE ON DELETE CASCADE,
         order_id uuid NOT NULL,
         vendor_id uuid NOT NULL,
+        pos_id uuid NOT NULL,
         product_id uuid NOT NULL,
-        FOREIGN KEY (order_id, vendor_id) REFERENCES orders (id, vendor_id)
+        FOREIGN KEY (order_id, vendor_id, pos_id) REFERENCES orders (id, vendor_id, pos_id)
           ON UPDATE CASCADE ON DELETE CASCADE
       );
       CREATE INDEX vendor_order_lines_by_order ON vendor_order_lines (order_id);
@@ -23,11 +27,12 @@ export class CreateStock1700000000301 implements MigrationInterface {
       CREATE FUNCTION index_order_line() RETURNS trigger
       LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
       BEGIN
-        INSERT INTO vendor_order_lines (line_id, order_id, vendor_id, product_id)
-        SELECT NEW.id, id, vendor_id, NEW.product_id FROM orders WHERE id = NEW.order_id
+        INSERT INTO vendor_order_lines (line_id, order_id, vendor_id, pos_id, product_id)
+        SELECT NEW.id, id, vendor_id, pos_id, NEW.product_id FROM orders WHERE id = NEW.order_id
         ON CONFLICT (line_id) DO UPDATE SET
           order_id = excluded.order_id,
           vendor_id = excluded.vendor_id,
+          pos_id = excluded.pos_id,
           product_id = excluded.product_id;
         RETURN NULL;
       END $$;
@@ -57,11 +62,13 @@ export class CreateStock1700000000301 implements MigrationInterface {
       CREATE TRIGGER index_return_lines AFTER INSERT OR UPDATE OF vendor_id, lines, state ON returns
         FOR EACH ROW WHEN (NEW.state <> 'draft') EXECUTE FUNCTION index_return_lines();
 
-      -- The paging order of a vendor's editions. A unique constraint would make one writer wait
-      -- for another, so concurrent writers may each add a row; readers keep the lowest id.
+      -- The paging order of the editions at each point of sale; pos_id is null for a return.
+      -- A unique constraint would make one writer wait for another, so concurrent writers may
+      -- each add a row. Readers keep an edition's lowest id.
       CREATE TABLE vendor_editions (
         id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
         vendor_id uuid NOT NULL REFERENCES vendors ON DELETE CASCADE,
+        pos_id uuid,
         product_id uuid NOT NULL REFERENCES products ON DELETE CASCADE,
         sort_date date NOT NULL,
         sort_title text NOT NULL
@@ -69,20 +76,25 @@ export class CreateStock1700000000301 implements MigrationInterface {
       CREATE INDEX vendor_editions_by_product ON vendor_editions (product_id, vendor_id);
       CREATE INDEX vendor_editions_by_date
         ON vendor_editions (vendor_id, sort_date DESC, sort_title, product_id);
+      CREATE INDEX vendor_editions_by_pos_and_date
+        ON vendor_editions (pos_id, sort_date DESC, sort_title, product_id);
 
       CREATE FUNCTION index_vendor_edition() RETURNS trigger
       LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+      DECLARE
+        row_pos_id uuid := to_jsonb(NEW) ->> 'pos_id';
       BEGIN
-        INSERT INTO vendor_editions (vendor_id, product_id, sort_date, sort_title)
-        SELECT NEW.vendor_id, id, edition_date, left(title, 40) FROM products
+        INSERT INTO vendor_editions (vendor_id, pos_id, product_id, sort_date, sort_title)
+        SELECT NEW.vendor_id, row_pos_id, id, edition_date, left(title, 40) FROM products
         WHERE id = NEW.product_id AND NOT EXISTS (
-          SELECT FROM vendor_editions WHERE product_id = NEW.product_id AND vendor_id = NEW.vendor_id);
+          SELECT FROM vendor_editions WHERE product_id = NEW.product_id AND vendor_id = NEW.vendor_id
+            AND (row_pos_id IS NULL OR pos_id = row_pos_id));
         RETURN NULL;
       END $$;
 
-      CREATE TRIGGER index_vendor_edition AFTER INSERT OR UPDATE OF vendor_id, product_id
+      CREATE TRIGGER index_vendor_edition AFTER INSERT OR UPDATE OF vendor_id, pos_id, product_id
         ON vendor_order_lines FOR EACH ROW EXECUTE FUNCTION index_vendor_edition();
-      CREATE TRIGGER index_vendor_edition AFTER INSERT OR UPDATE OF vendor_id, product_id
+      CREATE TRIGGER index_vendor_edition AFTER INSERT OR UPDATE OF vendor_id, pos_id, product_id
         ON daily_logs FOR EACH ROW EXECUTE FUNCTION index_vendor_edition();
       CREATE TRIGGER index_vendor_edition AFTER INSERT
         ON vendor_return_lines FOR EACH ROW EXECUTE FUNCTION index_vendor_edition();
@@ -105,7 +117,7 @@ export class CreateStock1700000000301 implements MigrationInterface {
           FROM vendor_order_lines AS line
           JOIN order_lines ON order_lines.id = line.line_id
           JOIN orders ON orders.id = line.order_id AND orders.state = 'delivered',
-          LATERAL (SELECT coalesce(delivered_qty, qty), for_pos_id IS NULL OR pos_id = for_pos_id)
+          LATERAL (SELECT coalesce(delivered_qty, qty), for_pos_id IS NULL OR line.pos_id = for_pos_id)
             AS delivery (copy_count, is_at_pos)
           WHERE line.vendor_id = for_vendor_id AND line.product_id = product.id
         ) AS received,
@@ -128,7 +140,7 @@ export class CreateStock1700000000301 implements MigrationInterface {
     await queryRunner.query(`
       DROP FUNCTION get_stock_levels, index_vendor_edition, index_return_lines, index_order_line CASCADE;
       DROP TABLE vendor_editions, vendor_return_lines, vendor_order_lines;
-      DROP INDEX daily_logs_by_product;
+      DROP INDEX daily_logs_by_product, orders_with_owner;
     `);
   }
 }
