@@ -25,8 +25,12 @@ export function spawnNode(
   return child;
 }
 
-export async function runNode(args: string[], env: NodeJS.ProcessEnv): Promise<void> {
-  const child = spawnNode(args, env);
+export async function runNode(
+  args: string[],
+  env: NodeJS.ProcessEnv,
+  stdout: "inherit" | "ignore" = "inherit",
+): Promise<void> {
+  const child = spawnNode(args, env, stdout);
   await once(child, "exit");
   if (child.exitCode !== 0)
     throw new Error(`node ${args.join(" ")} exited with code ${child.exitCode}`);
