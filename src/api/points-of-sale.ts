@@ -1,7 +1,8 @@
 import { LIMITS, type Page, type PointOfSale, type PointOfSaleInput } from "@dawnstand/contract";
+import type { AppDispatch, AppThunk } from "@/src/store/types";
 import { api, type Keyed } from "./base-api";
+import type { ApiResult } from "./http-client";
 import { sendRequest } from "./send-request";
-import type { AppDispatch } from "@/src/store/types";
 
 /** Without an `id`, the write creates a point of sale. */
 export interface PointOfSaleWrite {
@@ -9,31 +10,30 @@ export interface PointOfSaleWrite {
   fields: PointOfSaleInput;
 }
 
+/** The selection and the picker need the whole list. */
+function readEveryPage(): AppThunk<Promise<ApiResult<PointOfSale[]>>> {
+  return async (dispatch) => {
+    const pointsOfSale: PointOfSale[] = [];
+    let after: string | null = null;
+    do {
+      const { data: page, error }: ApiResult<Page<PointOfSale>> = await dispatch(
+        sendRequest<Page<PointOfSale>>({
+          url: "/points-of-sale",
+          params: { limit: LIMITS.pageSize, after },
+        }),
+      );
+      if (error) return { error };
+      pointsOfSale.push(...page.items);
+      after = page.next;
+    } while (after);
+    return { data: pointsOfSale };
+  };
+}
+
 export const pointsOfSaleApi = api.injectEndpoints({
   endpoints: (build) => ({
-    /** Every page at once: the selection and the picker need the whole list. */
     getPointsOfSale: build.query<PointOfSale[], void>({
-      async queryFn(_argument, queryApi) {
-        const dispatch: AppDispatch = queryApi.dispatch;
-        const pointsOfSale: PointOfSale[] = [];
-        const params: { limit: number; after: string | null } = {
-          limit: LIMITS.pageSize,
-          after: null,
-        };
-        do {
-          const { data: page, error } = await dispatch(
-            sendRequest<Page<PointOfSale>>({
-              url: "/points-of-sale",
-              params,
-              signal: queryApi.signal,
-            }),
-          );
-          if (error) return { error };
-          pointsOfSale.push(...page.items);
-          params.after = page.next;
-        } while (params.after);
-        return { data: pointsOfSale };
-      },
+      queryFn: (_argument, { dispatch }: { dispatch: AppDispatch }) => dispatch(readEveryPage()),
       providesTags: ["PointOfSale"],
     }),
 

@@ -1,11 +1,21 @@
 import { useTranslation } from "react-i18next";
+import type { TextInputProps } from "react-native";
 import { FormTextField } from "@/src/components/FormTextField";
-import type { PointOfSaleFormApi } from "@/src/hooks/use-point-of-sale-form";
+import type { PointOfSaleFormApi, PointOfSaleValues } from "@/src/hooks/use-point-of-sale-form";
 
 type Props = { form: PointOfSaleFormApi };
 
 export function ContactFields({ form: { control, setFocus } }: Props) {
   const { t } = useTranslation();
+
+  function getNextKeyProps(nextField: keyof PointOfSaleValues): TextInputProps {
+    return {
+      returnKeyType: "next",
+      submitBehavior: "submit",
+      onSubmitEditing: () => setFocus(nextField),
+    };
+  }
+
   return (
     <>
       <FormTextField
@@ -13,9 +23,7 @@ export function ContactFields({ form: { control, setFocus } }: Props) {
         name="name"
         label={t("pointsOfSale.fields.name")}
         autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus("address")}
+        {...getNextKeyProps("address")}
         testID="pos-name"
       />
       <FormTextField
@@ -24,9 +32,7 @@ export function ContactFields({ form: { control, setFocus } }: Props) {
         label={t("pointsOfSale.fields.address")}
         autoCapitalize="words"
         autoComplete="street-address"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus("phone")}
+        {...getNextKeyProps("phone")}
         testID="pos-address"
       />
       <FormTextField
@@ -35,9 +41,7 @@ export function ContactFields({ form: { control, setFocus } }: Props) {
         label={t("pointsOfSale.fields.phone")}
         inputMode="tel"
         autoComplete="tel"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus("email")}
+        {...getNextKeyProps("email")}
         testID="pos-phone"
       />
       <FormTextField
