@@ -17,8 +17,6 @@ type Props = Omit<QuantityInputOptions, "min" | "max"> & {
   label: string;
   min?: number;
   max?: number;
-  /** Replaces the default message for a quantity above `max`. */
-  maxError?: string;
   disabled?: boolean;
   testID?: string;
 };
@@ -28,12 +26,12 @@ export function QuantityStepper(props: Props) {
   const { t } = useTranslation();
   const { maxFixedFontScale } = useTheme();
   const styles = useStyles();
-  const input = useQuantityInput({ ...props, min, max });
+  const { inputRef, ...input } = useQuantityInput({ ...props, min, max });
 
   function describeError(error: QuantityError): string {
     if (error === "notWhole") return t("errorCodes.whole_number");
     if (error === "belowMin") return t("common.stepper.atLeast", { min });
-    return props.maxError ?? t("common.stepper.atMost", { max });
+    return t("common.stepper.atMost", { max });
   }
 
   function renderStepButton(direction: "increase" | "decrease") {
@@ -58,6 +56,7 @@ export function QuantityStepper(props: Props) {
       <View style={[styles.pill, input.error && styles.invalid]}>
         {renderStepButton("decrease")}
         <ThemedInput
+          ref={inputRef}
           aria-label={label}
           value={input.text}
           placeholder="0"
@@ -66,7 +65,8 @@ export function QuantityStepper(props: Props) {
           readOnly={disabled}
           inputMode="numeric"
           enterKeyHint="done"
-          selectTextOnFocus
+          // Android selects the text again when a focused field moves: "12" would become "2".
+          selectTextOnFocus={!input.hasTypedText}
           maxFontSizeMultiplier={maxFixedFontScale}
           style={styles.input}
           testID={testID && `${testID}-input`}

@@ -1,11 +1,12 @@
 import { parseWholeNumber } from "@dawnstand/contract";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
+import type { TextInput } from "react-native";
 
 export interface QuantityInputOptions {
   value: number;
   min: number;
   max: number;
-  /** Identifies the row in a recycling list. Typed text is discarded when it changes. */
+  /** Identifies the row in a recycling list. A change discards the typed text and the focus. */
   recyclingKey?: string;
   onChange: (value: number) => void;
   onValidityChange?: (isValid: boolean) => void;
@@ -47,6 +48,18 @@ export function useQuantityInput(options: QuantityInputOptions) {
   });
   useEffect(() => (isInvalid ? reportInvalidText() : undefined), [isInvalid]);
 
+  // A recycled cell keeps its focus, so the next keystroke would change another row.
+  const inputRef = useRef<TextInput>(null);
+  useEffect(() => {
+    if (inputRef.current?.isFocused()) inputRef.current.blur();
+  }, [recyclingKey]);
+
+  // Taps that queue behind a busy JavaScript thread are all handled before the next render.
+  const latestValue = useRef(value);
+  useLayoutEffect(() => {
+    latestValue.current = value;
+  });
+
   function changeText(text: string) {
     const initialValue = draft?.initialValue ?? value;
     const result = parseQuantity(text, min, max);
@@ -59,12 +72,21 @@ export function useQuantityInput(options: QuantityInputOptions) {
 
   function stepValue(delta: number) {
     setDraft(null);
-    onChange(Math.min(max, Math.max(min, value + delta)));
+    latestValue.current = Math.min(max, Math.max(min, latestValue.current + delta));
+    onChange(latestValue.current);
   }
 
   function finishEditing() {
     if (!isInvalid) setDraft(null);
   }
 
-  return { text: draft?.text ?? String(value), error, changeText, stepValue, finishEditing };
+  return {
+    inputRef,
+    text: draft?.text ?? String(value),
+    hasTypedText: draft !== null,
+    error,
+    changeText,
+    stepValue,
+    finishEditing,
+  };
 }

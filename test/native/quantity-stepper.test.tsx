@@ -1,5 +1,6 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useState } from "react";
+import { TextInput } from "react-native";
 import { QuantityStepper } from "@/src/components/QuantityStepper";
 import "@/src/i18n";
 
@@ -76,6 +77,31 @@ test("the increase button is disabled at max", () => {
   render(<RecycledRow max={INITIAL_QUANTITIES.first + 1} />);
   fireEvent.press(screen.getByRole("button", { name: "One more: Copies" }));
   expect(screen.getByRole("button", { name: "One more: Copies" })).toBeDisabled();
+});
+
+test("two taps before the next render add two", () => {
+  render(<RecycledRow />);
+  const increaseButton = screen.getByRole("button", { name: "One more: Copies" });
+  act(() => {
+    fireEvent.press(increaseButton);
+    fireEvent.press(increaseButton);
+  });
+  expect(getInput()).toHaveDisplayValue(String(INITIAL_QUANTITIES.first + 2));
+});
+
+test("a typed digit cannot be selected by a layout change", () => {
+  render(<RecycledRow />);
+  expect(getInput()).toHaveProp("selectTextOnFocus", true);
+  typeText("1");
+  expect(getInput()).toHaveProp("selectTextOnFocus", false);
+});
+
+test("a recycled cell loses the focus", () => {
+  render(<RecycledRow />);
+  const { instance } = screen.UNSAFE_getByType(TextInput);
+  instance.isFocused.mockReturnValueOnce(true);
+  screen.rerender(<RecycledRow rowId="second" />);
+  expect(instance.blur).toHaveBeenCalledTimes(1);
 });
 
 describe("a cell recycled while its text is invalid", () => {

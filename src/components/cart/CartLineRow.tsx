@@ -73,6 +73,8 @@ export const CartLineRow = memo(function CartLineRow({ line, errorCode, onValidi
       </View>
       {line.note !== null && (
         <TextField
+          // The key keeps the focus from passing to another line with a recycled row.
+          key={productId}
           label={t("orders.cart.note")}
           placeholder={t("orders.cart.notePlaceholder")}
           value={line.note}
