@@ -1,3 +1,4 @@
+import { parse as parseQueryString } from "node:querystring";
 import { LIMITS } from "@dawnstand/contract";
 import { FastifyAdapter } from "@nestjs/platform-fastify";
 import { LogController, type FastifyInstance, type FastifyReply } from "fastify";
@@ -28,6 +29,12 @@ function registerBodyParser(fastify: FastifyInstance): void {
   });
 }
 
+/** Treats an empty parameter, as in `?type=&state=`, as an omitted one. */
+function parseQuery(queryString: string): Record<string, unknown> {
+  const parameters = Object.entries(parseQueryString(queryString));
+  return Object.fromEntries(parameters.filter(([, value]) => value !== ""));
+}
+
 /** Trusts only the directly connected proxy: a client can forge the earlier forwarded addresses. */
 function isNearestHop(_address: string, hopIndex: number): boolean {
   return hopIndex === 0;
@@ -39,6 +46,7 @@ export function createFastifyAdapter(settings: Settings): FastifyAdapter {
     // An oversized query parameter should reach validation, whose 422 names its limit.
     http: { maxHeaderSize: LIMITS.requestBodyBytes },
     requestTimeout: REQUEST_TIMEOUT_MS,
+    routerOptions: { querystringParser: parseQuery },
     trustProxy: settings.trustProxy === true ? isNearestHop : settings.trustProxy,
     logger: createLoggerOptions(settings.logLevel),
     logController: new LogController({ disableRequestLogging: true }),

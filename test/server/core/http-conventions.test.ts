@@ -66,6 +66,18 @@ test.each([
   await expectRefusal(() => client.delete(path), { status: 404, code: "not_found" });
 });
 
+test.each([
+  "/orders?type=&state=&limit=&after=",
+  "/products?q=&barcode=",
+  "/movements?from=&to=",
+  "/subscriber-complaints?since=",
+  "/stock?pos_id=",
+])("the empty parameters of %s count as omitted", async (url) => {
+  const expected = await client.get(url.split("?")[0]);
+
+  expect(await client.get(url)).toMatchObject({ status: 200, body: expected.body });
+});
+
 test.each(["0", "201", "1.5", "ten"])("the page size %s is refused", async (limit) => {
   await expectRefusal(() => client.get(`/sessions?limit=${limit}`), {
     errors: { limit: "page_size_1_to_200" },
