@@ -1,11 +1,9 @@
 import type { Message, ThreadKey } from "@dawnstand/contract";
 import { messagesApi } from "@/src/api/messages";
 
-/** The messages that come with a complaint's own record. */
+/** The messages in a complaint's own record. They are shown until its thread has loaded. */
 export interface KnownMessages {
-  /** The vendor's text that opened the thread. It precedes the oldest message. */
   openingMessage?: Pick<Message, "body" | "sent_at">;
-  /** Shown until the thread has loaded, so that it can be read offline. */
   latestMessage?: Message | null;
 }
 
@@ -21,7 +19,7 @@ export function useThreadMessages(
   if (latestMessage && !messages.some(({ id }) => id === latestMessage.id)) {
     messages.push(latestMessage);
   }
-  if (openingMessage && !query.hasNextPage) {
+  if (openingMessage && pages.length === 0) {
     messages.unshift({ ...thread, ...openingMessage, id: thread.thread_id, author: "vendor" });
   }
   return { messages, query };

@@ -32,6 +32,20 @@ test("a complaint starts open and answers as its detail does", async () => {
   expect((await client.get(`/order-complaints/${body.id}`)).body).toEqual(body);
 });
 
+test("a complaint's text is the first message of its thread", async () => {
+  const { body: complaint } = await fileComplaint(await addOrder());
+  await backOffice.addMessage(complaint, { author: "distributor", body: "We are checking." });
+
+  const { body } = await client.get(
+    `/messages?thread_type=order_complaint&thread_id=${complaint.id}`,
+  );
+
+  expect(body.items).toMatchObject([
+    { author: "vendor", body: complaint.text, sent_at: complaint.created_at },
+    { author: "distributor", body: "We are checking." },
+  ]);
+});
+
 test.each([
   ["an order dispatched long ago", { state: "dispatched", created_at: getTestInstant(-30) }],
   ["an order delivered 7 days ago", { delivered_at: getTestInstant(-7.25) }],

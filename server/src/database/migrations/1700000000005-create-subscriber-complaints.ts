@@ -65,6 +65,18 @@ export class CreateSubscriberComplaints1700000000005 implements MigrationInterfa
       CREATE TRIGGER check_message_thread AFTER INSERT OR UPDATE OF thread_type, thread_id
         ON messages FOR EACH ROW EXECUTE FUNCTION check_message_thread();
 
+      -- An order complaint's text is the first message of its thread, and shares its id.
+      CREATE FUNCTION insert_opening_message() RETURNS trigger
+      LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+      BEGIN
+        INSERT INTO messages (id, thread_type, thread_id, author, body, sent_at)
+        VALUES (NEW.id, 'order_complaint', NEW.id, 'vendor', NEW.text, NEW.created_at)
+        ON CONFLICT (id) DO UPDATE SET body = excluded.body, sent_at = excluded.sent_at;
+        RETURN NULL;
+      END $$;
+      CREATE TRIGGER insert_opening_message AFTER INSERT OR UPDATE OF text, created_at
+        ON order_complaints FOR EACH ROW EXECUTE FUNCTION insert_opening_message();
+
       CREATE FUNCTION update_complaint_state() RETURNS trigger
       LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
       BEGIN
@@ -174,6 +186,7 @@ export class CreateSubscriberComplaints1700000000005 implements MigrationInterfa
 
   async down(queryRunner: QueryRunner): Promise<void> {
     await queryRunner.query(`
+      DROP FUNCTION insert_opening_message CASCADE;
       DROP TABLE complaint_versions, complaint_counters, messages, subscriber_complaints;
       DROP FUNCTION reopen_complaint_at_commit, stamp_complaint_removal, stamp_complaint_version,
         get_next_complaint_version, update_complaint_state, check_message_thread,
