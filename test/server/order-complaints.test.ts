@@ -122,3 +122,13 @@ test("an order's complaints page newest first", async () => {
   const items = await readAllPages(client, "/order-complaints", { order_id: order.id, limit: 1 });
   expect(items.map(({ state }) => state)).toEqual(["open", "rejected"]);
 });
+
+test("a complaint follows its order to another vendor", async () => {
+  const order = await addOrder();
+  const { body: complaint } = await fileComplaint(order);
+  const { id: pos_id, vendor_id } = await backOffice.addPointOfSale(await backOffice.addVendor());
+
+  await backOffice.update("orders", order.id, { vendor_id, pos_id });
+
+  expect((await client.get(`/order-complaints/${complaint.id}`)).status).toBe(404);
+});

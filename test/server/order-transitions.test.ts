@@ -93,3 +93,12 @@ test("the timeline records the vendor's and the back office's state changes", as
     { state: "delivered", at: body.delivered_at },
   ]);
 });
+
+test("deleting a draft keeps a movement that names it", async () => {
+  const { vendor, client, addOrder } = await createOrderFixture(server);
+  const draft = await addOrder({ state: "draft" });
+  await server.backOffice.addMovement(vendor, { order_id: draft.id });
+
+  expect((await client.delete(`/orders/${draft.id}`)).status).toBe(204);
+  expect((await client.get("/movements")).body.items).toMatchObject([{ order_id: null }]);
+});

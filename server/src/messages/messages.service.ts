@@ -17,9 +17,9 @@ import { mapMessageRow, type MessageRow } from "./message-rows.ts";
 const sortKeySchema = z.tuple([instantSchema, z.int()]);
 
 const selectThreadByType = {
-  order_complaint: prepareStatement(`
-    SELECT FROM order_complaints JOIN orders ON orders.id = order_complaints.order_id
-    WHERE order_complaints.id = $1 AND orders.vendor_id = $2`),
+  order_complaint: prepareStatement(
+    "SELECT FROM order_complaints WHERE id = $1 AND vendor_id = $2",
+  ),
   subscriber_complaint: prepareStatement(
     "SELECT FROM subscriber_complaints WHERE id = $1 AND vendor_id = $2",
   ),

@@ -115,7 +115,8 @@ export class CreateOrders1700000000003 implements MigrationInterface {
           CONSTRAINT state_is_known CHECK (state IN ('open', 'in_review', 'resolved', 'rejected')),
         created_at timestamptz(3) NOT NULL DEFAULT now(),
         -- Copied from the order by a trigger, so that a vendor's list is one index range.
-        vendor_id uuid
+        vendor_id uuid,
+        FOREIGN KEY (order_id, vendor_id) REFERENCES orders (id, vendor_id) ON UPDATE CASCADE
       );
       CREATE INDEX order_complaints_by_order ON order_complaints (order_id);
       CREATE INDEX order_complaints_by_creation ON order_complaints (vendor_id, created_at, id);

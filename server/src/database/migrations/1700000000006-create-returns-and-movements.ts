@@ -111,7 +111,8 @@ export class CreateReturnsAndMovements1700000000006 implements MigrationInterfac
         return_id uuid,
         seq bigint GENERATED ALWAYS AS IDENTITY,
         CONSTRAINT order_belongs_to_vendor
-          FOREIGN KEY (order_id, vendor_id) REFERENCES orders (id, vendor_id),
+          FOREIGN KEY (order_id, vendor_id) REFERENCES orders (id, vendor_id)
+          ON DELETE SET NULL (order_id),
         CONSTRAINT return_belongs_to_vendor
           FOREIGN KEY (return_id, vendor_id) REFERENCES returns (id, vendor_id)
       );
