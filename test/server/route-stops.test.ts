@@ -165,6 +165,14 @@ describe("unmarking a stop", () => {
     expect(await readKiosk()).toEqual({ "Morning Courier": [0, 5] });
   });
 
+  test("by the back office does not make a second marking count twice", async () => {
+    const { secondStop, markStop, readKiosk } = await setUpRoute();
+    await markStop(secondStop);
+    await backOffice.update("route_stops", secondStop.id, { delivered: false });
+    await markStop(secondStop);
+    expect(await readKiosk()).toEqual({ "Morning Courier": [0, 2] });
+  });
+
   test("is not undone by a late repeat of the marking", async () => {
     const { firstStop, markStop, unmarkStop, readKiosk } = await setUpRoute();
     const options = { idempotencyKey: randomUUID() };

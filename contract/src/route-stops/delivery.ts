@@ -43,5 +43,6 @@ export function getDeliveryEffect(
     counted_pos_id: input.pos_id,
     counted_product_ids: stop.product_ids,
   };
-  return { delivery, logChanges: countCopies(delivery, 1) };
+  // If the back office reset `delivered`, the stop's earlier copies are still counted.
+  return { delivery, logChanges: [...countCopies(stop, -1), ...countCopies(delivery, 1)] };
 }
