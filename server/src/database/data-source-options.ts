@@ -4,6 +4,16 @@ import { pathToFileURL } from "node:url";
 import pg from "pg";
 import type { DataSourceOptions } from "typeorm";
 
+/** These override the defaults of the database and the role. */
+const SESSION_PARAMETERS = [
+  // JIT compilation takes longer than any of the server's queries.
+  "jit=off",
+  "DateStyle=ISO",
+  "extra_float_digits=1",
+  // A write that has waited for a lock must see what the lock's holder committed.
+  "default_transaction_isolation=read\\ committed",
+];
+
 /**
  * Returns the classes that the modules of a sibling directory export. TypeORM's own glob loader
  * uses Node's `import`, which cannot load the TypeScript sources under a test runner.
@@ -39,8 +49,7 @@ export async function createDataSourceOptions(
     extra: {
       connectionString: databaseUrl,
       types: createTypeParsers(),
-      // JIT compilation takes longer than any of the server's queries.
-      options: "-c jit=off -c DateStyle=ISO",
+      options: SESSION_PARAMETERS.map((parameter) => `-c ${parameter}`).join(" "),
       ...poolConfig,
     } satisfies pg.PoolConfig,
   };

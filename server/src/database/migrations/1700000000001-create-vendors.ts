@@ -25,9 +25,10 @@ export class CreateVendors1700000000001 implements MigrationInterface {
       CREATE TRIGGER check_time_zone BEFORE INSERT OR UPDATE OF time_zone ON distributors
         FOR EACH ROW EXECUTE FUNCTION check_time_zone();
 
+      -- The ICU collation makes lower() independent of the database's locale.
       CREATE FUNCTION normalize_email(address text) RETURNS text
         LANGUAGE sql IMMUTABLE PARALLEL SAFE
-        RETURN lower(btrim(address, ' ' || chr(9) || chr(10) || chr(13) || chr(160)));
+        RETURN lower(btrim(address, ' ' || chr(9) || chr(10) || chr(13) || chr(160)) COLLATE "und-x-icu");
 
       CREATE TABLE vendors (
         id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

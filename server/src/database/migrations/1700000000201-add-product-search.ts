@@ -11,6 +11,7 @@ export class AddProductSearch1700000000201 implements MigrationInterface {
       CREATE EXTENSION IF NOT EXISTS pg_trgm;
 
       -- The character class lists the combining marks, then the invisible characters.
+      -- The ICU collation makes lower() independent of the database's locale.
       CREATE FUNCTION normalize_search_text(original text) RETURNS text
       LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
       DECLARE
@@ -18,7 +19,7 @@ export class AddProductSearch1700000000201 implements MigrationInterface {
       BEGIN
         result := regexp_replace(normalize(result, NFKD),
           '[\u0300-\u036F\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u206F\uFE00-\uFE0F\uFEFF]', '', 'g');
-        result := translate(lower(result), 'øłđðıς', 'olddiσ');
+        result := translate(lower(result COLLATE "und-x-icu"), 'øłđðıς', 'olddiσ');
         RETURN replace(replace(replace(result, 'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe');
       END $$;
 
