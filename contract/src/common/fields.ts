@@ -27,11 +27,15 @@ export const copyCountSchema = z
   .min(0, "whole_number")
   .max(LIMITS.copyCount, "max_99999_copies");
 
+// zod's default pattern refuses valid addresses such as `smith&sons@example.com` and `ana@peña.es`.
+const EMAIL_PATTERN =
+  /^(?!\.|.*\.[.@])[\p{L}\p{N}.!#$%&'*+/=?^_`{|}~-]+@([\p{L}\p{N}][\p{L}\p{N}-]*\.)+\p{L}[\p{L}\p{N}-]+$/u;
+
 export const emailSchema = z
   .string()
   .overwrite(normalizeEmailAddress)
   .max(LIMITS.emailLength, { error: "invalid_email", abort: true })
-  .regex(z.regexes.email, "invalid_email");
+  .regex(EMAIL_PATTERN, "invalid_email");
 
 export const textSchema = z.string().trim().refine(isStorableText, "invalid_characters");
 
