@@ -66,7 +66,7 @@ function createVendorOrder(
       product_id: edition.id,
       qty: getSeededInteger(4, 6, id, edition.id, "qty"),
       shortCount: index === 0 && (ageInDays === 4 || ageInDays === 5) ? 3 : 0,
-      note: index === 1 ? "One reserved for Mrs Alonso" : null,
+      note: index === 1 && ageInDays === 3 ? "One reserved for Mrs Alonso" : null,
     })),
   };
 }

@@ -23,7 +23,7 @@ function getExpectedDemand(kiosk: SampleKiosk, { publication, date }: Edition): 
 
 /** The distributor oversupplies some titles for good, which gives each its own sell-through. */
 function countCounterCopies(kiosk: SampleKiosk, edition: Edition): number {
-  const oversupply = 1.05 + getSeededFraction(edition.publication.title, "supply") ** 3 * 0.7;
+  const oversupply = 1 + getSeededFraction(edition.publication.title, "supply") ** 4 * 0.5;
   return Math.ceil(getExpectedDemand(kiosk, edition) * oversupply);
 }
 
