@@ -1,11 +1,10 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { EmptyView } from "@/src/components/EmptyView";
 import { StandaloneScreen } from "@/src/components/shell/StandaloneScreen";
 
 export default function NotFoundScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   return (
     <StandaloneScreen>
       <EmptyView

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -19,7 +19,6 @@ export type ScreenHeaderProps = {
 export function ScreenHeader(props: ScreenHeaderProps) {
   const { title, subtitle, isTabRoot, titleContent, actions } = props;
   const { t } = useTranslation();
-  const router = useRouter();
   const styles = useStyles();
 
   return (

@@ -35,7 +35,7 @@ export function useCartSave(cart: CartOrder, { submit }: { submit: boolean }) {
     // The vendor may have left the screen during a slow request.
     if (!navigation.isFocused()) return;
     router.dismissAll();
-    router.push(`/order/${orderId}`);
+    router.navigate(`/order/${orderId}`);
   }
 
   function finishSave(order: Order) {

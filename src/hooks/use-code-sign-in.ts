@@ -1,5 +1,5 @@
 import { SIGN_IN_CODE_LENGTH, type TokenGrant } from "@dawnstand/contract";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useRef } from "react";
 import { authApi } from "@/src/api/auth";
 import { useServices } from "@/src/context/ServicesContext";
@@ -10,7 +10,6 @@ import { useAsyncAction } from "./use-async-action";
 
 export function useCodeSignIn(email: string) {
   const dispatch = useAppDispatch();
-  const router = useRouter();
   const { deviceName, passkeys } = useServices();
   const [verifyCode] = authApi.useVerifyCodeMutation();
   // A code works once, so a retry after a failed GET /me must reuse the token.

@@ -10,6 +10,6 @@ export function useOpenScreen(screenName: "cart" | "search"): () => void {
   return useCallback(() => {
     const isInStack = navigation.getState()?.routes.some((route) => route.name === screenName);
     if (isInStack) router.dismissTo(`/${screenName}`);
-    else router.push(`/${screenName}`);
+    else router.navigate(`/${screenName}`);
   }, [navigation, screenName]);
 }

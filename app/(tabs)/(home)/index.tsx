@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { RoundButton } from "@/src/components/RoundButton";
 import { ScreenFrame } from "@/src/components/ScreenFrame";
@@ -8,7 +8,6 @@ import { TodayTitle } from "@/src/components/today/TodayTitle";
 
 export default function TodayScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   return (
     <ScreenFrame
       title={t("common.tabs.today")}
@@ -19,7 +18,7 @@ export default function TodayScreen() {
           <RoundButton
             icon="barcode-outline"
             label={t("dailyLogs.scan")}
-            onPress={() => router.push("/search?scan=1")}
+            onPress={() => router.navigate("/search?scan=1")}
             testID="today-scan"
           />
           <CartButton />

@@ -38,7 +38,7 @@ export default function SuggestionsScreen() {
   const suggestions = range ? listSuggestions(range) : [];
 
   function fillCartWithAll() {
-    if (pointOfSale && fillCart(pointOfSale.id, suggestions)) router.push("/cart");
+    if (pointOfSale && fillCart(pointOfSale.id, suggestions)) router.navigate("/cart");
   }
 
   return (
@@ -84,7 +84,7 @@ export default function SuggestionsScreen() {
                 message: t("suggestions.empty.message"),
                 action: {
                   label: t("suggestions.empty.action"),
-                  onPress: () => router.push("/search"),
+                  onPress: () => router.navigate("/search"),
                 },
               }
             : getNoPointOfSaleProps(t)

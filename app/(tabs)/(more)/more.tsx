@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { MenuRow } from "@/src/components/MenuRow";
 import { RowGroup } from "@/src/components/RowGroup";
@@ -11,7 +11,6 @@ import { useOutboxCounts } from "@/src/hooks/use-outbox";
 
 export default function MoreScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   const { formatCount } = useFormatters();
   const { refusedCount } = useOutboxCounts();
 

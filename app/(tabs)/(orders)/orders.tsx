@@ -28,7 +28,7 @@ export default function OrdersScreen() {
     icon: "cube-outline",
     title: t("orders.list.empty.title"),
     message: t("orders.list.empty.message"),
-    action: { label: t("products.title"), onPress: () => router.push("/search") },
+    action: { label: t("products.title"), onPress: () => router.navigate("/search") },
   };
   const noMatches: EmptyViewProps = {
     icon: "funnel-outline",
@@ -46,7 +46,7 @@ export default function OrdersScreen() {
           <RoundButton
             icon="barcode-outline"
             label={t("products.scan")}
-            onPress={() => router.push("/search?scan=1")}
+            onPress={() => router.navigate("/search?scan=1")}
             testID="orders-scan"
           />
           <CartButton />

@@ -24,7 +24,7 @@ export function AccountActions() {
           variant="outline"
           icon="return-up-back-outline"
           isCompact
-          onPress={() => router.push("/returns")}
+          onPress={() => router.navigate("/returns")}
           testID="account-returns"
         />
       </ButtonRow>

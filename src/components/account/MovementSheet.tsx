@@ -26,7 +26,7 @@ export function MovementSheet({ movement, hasReturnLink = true, onClose }: Props
 
   function openLink(href: Href) {
     onClose();
-    router.push(href);
+    router.navigate(href);
   }
 
   return (

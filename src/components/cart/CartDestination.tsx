@@ -23,7 +23,9 @@ export function CartDestination({ pointOfSale }: Props) {
           tone={pointOfSale ? undefined : "amber"}
           title={pointOfSale?.name ?? t("pointsOfSale.empty.title")}
           subtitle={pointOfSale?.address}
-          onPress={() => (pointOfSale ? setIsPickerOpen(true) : router.push("/points-of-sale/new"))}
+          onPress={() =>
+            pointOfSale ? setIsPickerOpen(true) : router.navigate("/points-of-sale/new")
+          }
           testID="cart-destination"
         />
       </RowGroup>

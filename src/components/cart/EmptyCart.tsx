@@ -23,7 +23,7 @@ export function EmptyCart() {
         <PillButton
           label={t("orders.cart.empty.suggestions")}
           variant="text"
-          onPress={() => router.push("/suggestions")}
+          onPress={() => router.navigate("/suggestions")}
           style={styles.secondaryAction}
           testID="cart-suggestions"
         />

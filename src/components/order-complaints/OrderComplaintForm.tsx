@@ -43,7 +43,7 @@ export function OrderComplaintForm({ order, isShortage }: Props) {
               text={translateErrorCode(t, errorCode)}
               onPress={
                 openComplaintId
-                  ? () => router.push(`/order-complaints/${openComplaintId}`)
+                  ? () => router.navigate(`/order-complaints/${openComplaintId}`)
                   : undefined
               }
               testID="order-complaint-refusal"

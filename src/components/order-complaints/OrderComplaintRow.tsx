@@ -20,7 +20,7 @@ export const OrderComplaintRow = memo(function OrderComplaintRow({ complaint }: 
       icon={REASON_ICONS[complaint.reason]}
       title={t(`orderComplaints.reasonTitles.${complaint.reason}`)}
       accessory={<OrderComplaintStateTag state={complaint.state} />}
-      onPress={() => router.push(`/order-complaints/${complaint.id}`)}
+      onPress={() => router.navigate(`/order-complaints/${complaint.id}`)}
       testID="order-complaint-row"
     >
       <Typography

@@ -30,7 +30,7 @@ export function OrderComplaintSummary({ complaint }: Props) {
       icon={REASON_ICONS[complaint.reason]}
       title={t(`orderComplaints.reasonTitles.${complaint.reason}`)}
       accessory={<Icon name="chevron-forward" color="softInk" />}
-      onPress={() => router.push(`/order/${complaint.order_id}`)}
+      onPress={() => router.navigate(`/order/${complaint.order_id}`)}
       testID="order-complaint-summary"
     >
       <Typography variant="caption" numberOfLines={3}>

@@ -31,7 +31,7 @@ export function DraftActions({ order }: Props) {
     setIsConfirmingReplace(false);
     // A draft that is already in the cart may have unsaved changes there.
     if (!isInCart) dispatch(cartDraftOpened(order));
-    router.push("/cart");
+    router.navigate("/cart");
   }
 
   function leaveDeletedDraft() {

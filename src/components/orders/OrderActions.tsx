@@ -71,7 +71,7 @@ export function OrderActions({ order }: Props) {
         <PillButton
           label={t("orderComplaints.file")}
           disabled={complaintError !== null}
-          onPress={() => router.push(`/order-complaints/new?order_id=${order.id}`)}
+          onPress={() => router.navigate(`/order-complaints/new?order_id=${order.id}`)}
           testID="order-file-complaint"
         />
       </ButtonRow>

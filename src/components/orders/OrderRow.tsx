@@ -32,7 +32,7 @@ export const OrderRow = memo(function OrderRow({ order, pointOfSaleName }: Props
       icon={order.origin === "allocation" ? "business-outline" : "cube-outline"}
       title={t("orders.numbered", { number: order.number })}
       accessory={<OrderStateTag state={order.state} />}
-      onPress={() => router.push(`/order/${order.id}`)}
+      onPress={() => router.navigate(`/order/${order.id}`)}
       testID="order-row"
     >
       <Typography variant="caption" color="ink">

@@ -22,7 +22,7 @@ export function OrderShortcuts() {
           key={name}
           isCompact
           variant={isPrimary ? "accent" : "sheet"}
-          onPress={() => router.push(href)}
+          onPress={() => router.navigate(href)}
           style={styles.tile}
           testID={`orders-${name}`}
         >

@@ -8,7 +8,7 @@ export function getNoPointOfSaleProps(t: TFunction): EmptyViewProps {
     icon: "storefront-outline",
     title: t("pointsOfSale.empty.title"),
     message: t("pointsOfSale.empty.message"),
-    action: { label: t("pointsOfSale.add"), onPress: () => router.push("/points-of-sale/new") },
+    action: { label: t("pointsOfSale.add"), onPress: () => router.navigate("/points-of-sale/new") },
   };
 }
 

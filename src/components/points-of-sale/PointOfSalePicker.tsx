@@ -43,7 +43,7 @@ export function PointOfSalePicker(props: Props) {
         variant="text"
         onPress={() => {
           onClose();
-          router.push("/points-of-sale");
+          router.navigate("/points-of-sale");
         }}
         testID="pos-picker-manage"
       />

@@ -20,7 +20,7 @@ export const PointOfSaleRow = memo(function PointOfSaleRow({ pointOfSale, isSele
   const styles = useStyles();
 
   return (
-    <Panel onPress={() => router.push(`/points-of-sale/${pointOfSale.id}`)} testID="pos-row">
+    <Panel onPress={() => router.navigate(`/points-of-sale/${pointOfSale.id}`)} testID="pos-row">
       <View style={styles.line}>
         <IconDisc icon="storefront-outline" />
         <View style={styles.details}>

@@ -1,5 +1,5 @@
 import { checkLogDate, LIMITS, type PointOfSale } from "@dawnstand/contract";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RoundButton } from "@/src/components/RoundButton";
@@ -17,7 +17,6 @@ type Props = { pointOfSale: PointOfSale };
 
 export function RecordDayView({ pointOfSale }: Props) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { date, setDate, unsavedDates } = useLogDate(pointOfSale.id);
   const logKey = useMemo(() => ({ pos_id: pointOfSale.id, date }), [pointOfSale.id, date]);
   const dateError = checkLogDate(date, useClock());
@@ -38,7 +37,7 @@ export function RecordDayView({ pointOfSale }: Props) {
           <RoundButton
             icon="cash-outline"
             label={t("dailyLogs.till.title")}
-            onPress={() => router.push("/till")}
+            onPress={() => router.navigate("/till")}
             testID="record-till"
           />
           <RoundButton

@@ -24,7 +24,7 @@ export function ReturnPeriodRow({ period, icon, captions, href, children, testID
   const { formatDateRange } = useFormatters();
   const styles = useStyles();
   return (
-    <Panel isCompact onPress={() => router.push(href)} style={styles.row} testID={testID}>
+    <Panel isCompact onPress={() => router.navigate(href)} style={styles.row} testID={testID}>
       <IconDisc icon={icon} />
       <View style={styles.texts}>
         <Typography variant="strong">

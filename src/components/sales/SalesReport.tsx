@@ -1,5 +1,5 @@
 import { sumSalesTotals, type SalesDayCount } from "@dawnstand/contract";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useGetSellThroughQuery } from "@/src/api/sales";
 import { EmptyView } from "@/src/components/EmptyView";
@@ -13,7 +13,6 @@ type Props = { posId: string | undefined; dayCount: SalesDayCount };
 
 export function SalesReport({ posId, dayCount }: Props) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { series, query } = useSalesSeries(posId, dayCount);
   const sellThroughQuery = useGetSellThroughQuery({ days: dayCount, pos_id: posId });
   const totals = sumSalesTotals(series);
@@ -28,7 +27,7 @@ export function SalesReport({ posId, dayCount }: Props) {
           message={t("sales.empty.message")}
           action={{
             label: t("dailyLogs.recordDay.title"),
-            onPress: () => router.push("/record-day"),
+            onPress: () => router.navigate("/record-day"),
           }}
         />
       );

@@ -1,6 +1,6 @@
 import { codeRequestSchema } from "@dawnstand/contract";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ErrorCodeNotice } from "@/src/components/ErrorCodeNotice";
@@ -12,9 +12,8 @@ const emailFormSchema = codeRequestSchema.pick({ email: true });
 
 export function EmailForm() {
   const { t } = useTranslation();
-  const router = useRouter();
   const codeRequest = useCodeRequest((email) =>
-    router.push({ pathname: "/enter-code", params: { email } }),
+    router.navigate({ pathname: "/enter-code", params: { email } }),
   );
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(emailFormSchema),

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { QueryList } from "@/src/components/QueryList";
 import { Typography } from "@/src/components/Typography";
@@ -12,7 +12,6 @@ type Props = { posId: string | undefined; searchText: string };
 
 export function StockList({ posId, searchText }: Props) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { pointsOfSale } = useSelectedPointOfSale();
   const { items, query, isSearching } = useStockItems(posId, searchText);
   const getLiveLevel = useLiveStock(posId);
@@ -31,7 +30,7 @@ export function StockList({ posId, searchText }: Props) {
       icon: "layers-outline",
       title: t("stock.empty.title"),
       message: t("stock.empty.message"),
-      action: { label: t("stock.empty.action"), onPress: () => router.push("/search") },
+      action: { label: t("stock.empty.action"), onPress: () => router.navigate("/search") },
     } as const;
   }
 

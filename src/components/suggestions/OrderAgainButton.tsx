@@ -25,7 +25,7 @@ export function OrderAgainButton({ order }: Props) {
 
     const titles = data.unavailable_titles.join(", ");
     if (titles) showToast({ tone: "amber", message: t("suggestions.noNextEdition", { titles }) });
-    if (data.items.length > 0 && fillCart(order.pos_id, data.items)) router.push("/cart");
+    if (data.items.length > 0 && fillCart(order.pos_id, data.items)) router.navigate("/cart");
   }
 
   return (

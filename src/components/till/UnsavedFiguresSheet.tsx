@@ -1,5 +1,5 @@
 import type { DailyLogKey } from "@dawnstand/contract";
-import { useIsFocused, useRouter } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "@/src/components/ConfirmSheet";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
@@ -10,7 +10,6 @@ type Props = { logKey: DailyLogKey };
 /** A counter figure that is saved later would overwrite the till's sales, so it is saved first. */
 export function UnsavedFiguresSheet({ logKey }: Props) {
   const { t } = useTranslation();
-  const router = useRouter();
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const hasEdits = useAppSelector((state) => selectLogEdits(state, logKey).length > 0);

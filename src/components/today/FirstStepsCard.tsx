@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useGetTasksQuery } from "@/src/api/sales";
@@ -14,7 +14,6 @@ type Props = { posId: string | undefined };
 /** A new vendor's checklist. It disappears once every step is done. */
 export function FirstStepsCard({ posId }: Props) {
   const { t } = useTranslation();
-  const router = useRouter();
   const styles = useStyles();
   const { currentData: tasks } = useGetTasksQuery();
   const hasOpenLogRows = useOpenLogs(posId).some((log) => log.rows.size > 0);
@@ -56,7 +55,7 @@ export function FirstStepsCard({ posId }: Props) {
             subtitle={t(isDone ? "common.done" : `today.firstSteps.${key}.hint`)}
             icon={isDone ? "checkmark" : icon}
             tone={isDone ? "green" : undefined}
-            onPress={isDone ? undefined : () => router.push(href)}
+            onPress={isDone ? undefined : () => router.navigate(href)}
           />
         ))}
       </View>

@@ -1,5 +1,5 @@
 import { sumSalesTotals } from "@dawnstand/contract";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Panel } from "@/src/components/Panel";
@@ -23,7 +23,6 @@ export function SalesTodayCard({ posId }: Props) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const { size } = useTheme();
-  const router = useRouter();
   const styles = useStyles();
   const today = useToday();
   const { log, query: logQuery } = useDailyLog(posId, today);
@@ -56,7 +55,7 @@ export function SalesTodayCard({ posId }: Props) {
         </View>
         <Touchable
           aria-label={t("today.weekChart", { amount: formatAmount(weekTotal) })}
-          onPress={() => router.push("/sales")}
+          onPress={() => router.navigate("/sales")}
           style={styles.chart}
           testID="today-chart"
         >
@@ -67,7 +66,7 @@ export function SalesTodayCard({ posId }: Props) {
         <PillButton
           label={t("dailyLogs.recordDay.title")}
           icon="create-outline"
-          onPress={() => router.push("/record-day")}
+          onPress={() => router.navigate("/record-day")}
           style={styles.mainAction}
           testID="today-record-day"
         />
@@ -75,7 +74,7 @@ export function SalesTodayCard({ posId }: Props) {
           label={t("dailyLogs.till.title")}
           icon="cash-outline"
           variant="outline"
-          onPress={() => router.push("/till")}
+          onPress={() => router.navigate("/till")}
           style={styles.action}
           testID="today-till"
         />

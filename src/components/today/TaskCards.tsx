@@ -7,7 +7,7 @@ import {
   type ReturnForm,
   type RouteShortfall,
 } from "@dawnstand/contract";
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
@@ -17,14 +17,13 @@ import { TaskCard } from "./TaskCard";
 
 export function NotSentTask({ count }: { count: number }) {
   const { t } = useTranslation();
-  const router = useRouter();
   return (
     <TaskCard
       icon="cloud-upload-outline"
       iconTone="red"
       title={t("today.tasks.notSent", { count })}
       subtitle={t("today.tasks.notSentHint")}
-      onPress={() => router.push("/not-sent")}
+      onPress={() => router.navigate("/not-sent")}
       testID="task-not-sent"
     />
   );
@@ -33,13 +32,12 @@ export function NotSentTask({ count }: { count: number }) {
 export function UnsavedLogTask({ logKey }: { logKey: DailyLogKey }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const router = useRouter();
   const { pointsOfSale, selectPointOfSale } = useSelectedPointOfSale();
   const pointOfSale = pointsOfSale.find(({ id }) => id === logKey.pos_id);
 
   function openLog() {
     selectPointOfSale(logKey.pos_id);
-    router.push({ pathname: "/record-day", params: { date: logKey.date } });
+    router.navigate({ pathname: "/record-day", params: { date: logKey.date } });
   }
 
   if (!pointOfSale) return null;
@@ -59,7 +57,6 @@ export function UnsavedLogTask({ logKey }: { logKey: DailyLogKey }) {
 export function RouteTask({ shortfall }: { shortfall: RouteShortfall }) {
   const { product, needed, received, covering_order_id: orderId } = shortfall;
   const { t } = useTranslation();
-  const router = useRouter();
   const dispatch = useAppDispatch();
   const cartLine = useAppSelector(selectCartLines).find((line) => line.product.id === product.id);
   const missingCount = needed - received;
@@ -74,15 +71,15 @@ export function RouteTask({ shortfall }: { shortfall: RouteShortfall }) {
     dispatch(
       cartLinesSet([{ ...cartLine, product, qty: Math.max(missingCount, cartLine?.qty ?? 0) }]),
     );
-    router.push("/cart");
+    router.navigate("/cart");
   }
 
   if (orderId) {
     const tag = { tone: "blue", label: t("today.tasks.onOrder") } as const;
-    return <TaskCard {...content} tag={tag} onPress={() => router.push(`/order/${orderId}`)} />;
+    return <TaskCard {...content} tag={tag} onPress={() => router.navigate(`/order/${orderId}`)} />;
   }
   if (!product.orderable)
-    return <TaskCard {...content} onPress={() => router.push("/packing-list")} />;
+    return <TaskCard {...content} onPress={() => router.navigate("/packing-list")} />;
 
   const label = t("today.tasks.orderMissing", { count: missingCount });
   return <TaskCard {...content} tag={{ tone: "red", label }} onPress={orderMissingCopies} />;
@@ -90,13 +87,12 @@ export function RouteTask({ shortfall }: { shortfall: RouteShortfall }) {
 
 export function ReservationTask({ delivery }: { delivery: ReservedDelivery }) {
   const { t } = useTranslation();
-  const router = useRouter();
   return (
     <TaskCard
       icon="bookmark-outline"
       title={t("today.tasks.reservation", { count: delivery.note_count })}
       subtitle={t("today.tasks.reservationHint", { number: delivery.order_number })}
-      onPress={() => router.push(`/order/${delivery.order_id}`)}
+      onPress={() => router.navigate(`/order/${delivery.order_id}`)}
       testID="task-reservation"
     />
   );
@@ -105,14 +101,13 @@ export function ReservationTask({ delivery }: { delivery: ReservedDelivery }) {
 export function ReturnTask({ form, clock }: { form: ReturnForm; clock: Clock }) {
   const { t } = useTranslation();
   const { formatAmount, formatTimeLeft } = useFormatters();
-  const router = useRouter();
   return (
     <TaskCard
       icon="return-up-back-outline"
       title={t("today.tasks.return", { count: form.unsold_count })}
       subtitle={t("today.tasks.returnValue", { amount: formatAmount(form.unsold_value) })}
       tag={{ tone: "amber", label: formatTimeLeft(form.deadline, clock.now) }}
-      onPress={() => router.push(`/return-form/${form.id}?prefill=1`)}
+      onPress={() => router.navigate(`/return-form/${form.id}?prefill=1`)}
       testID="task-return"
     />
   );
@@ -120,7 +115,6 @@ export function ReturnTask({ form, clock }: { form: ReturnForm; clock: Clock }) 
 
 export function ShortageTask({ shortage, clock }: { shortage: DeliveryShortage; clock: Clock }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const dayCount = countComplaintDaysLeft(shortage.delivered_at, clock);
   return (
     <TaskCard
@@ -135,7 +129,9 @@ export function ShortageTask({ shortage, clock }: { shortage: DeliveryShortage; 
           ? { tone: "amber", label: t("today.tasks.lastDay") }
           : { tone: "blue", label: t("common.time.days", { count: dayCount }) }
       }
-      onPress={() => router.push(`/order-complaints/new?order_id=${shortage.order_id}&shortage=1`)}
+      onPress={() =>
+        router.navigate(`/order-complaints/new?order_id=${shortage.order_id}&shortage=1`)
+      }
       testID="task-shortage"
     />
   );

@@ -17,7 +17,7 @@ export default function PointsOfSaleScreen() {
     <PillButton
       label={t("pointsOfSale.add")}
       icon="add"
-      onPress={() => router.push("/points-of-sale/new")}
+      onPress={() => router.navigate("/points-of-sale/new")}
       testID="pos-add"
     />
   );

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { MenuRow } from "@/src/components/MenuRow";
 import { RowGroup } from "@/src/components/RowGroup";
@@ -10,7 +10,6 @@ import { SignOutButton } from "@/src/components/settings/SignOutButton";
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   return (
     <ScreenFrame title={t("settings.title")}>
       <ScrollBody>
