@@ -11,11 +11,11 @@ import {
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
-import { prepareStatement, WriteTransactions } from "../database/index.ts";
-import { enforceRule, NotFoundError, type VendorScope } from "../http/index.ts";
+import { lockVendorRows, prepareStatement, WriteTransactions } from "../database/index.ts";
+import { enforceRule, type VendorScope } from "../http/index.ts";
 import { assertOwnPointOfSale } from "../points-of-sale/assert-own-point-of-sale.ts";
-import { loadProductsById } from "../products/product-rows.ts";
-import { lockDailyLogs, saveLogChanges } from "./log-changes.ts";
+import { assertProductsInCatalog } from "../products/product-rows.ts";
+import { saveLogChanges } from "./log-changes.ts";
 import { loadLogRows } from "./log-rows.ts";
 
 const selectSalesByPrice = prepareStatement<{ price: string; counter_sold: number }>(`
@@ -51,14 +51,13 @@ export class DailyLogsService {
   ): Promise<DailyLog> {
     return this.writes.run(scope, async (manager) => {
       await assertOwnPointOfSale(manager, scope, pos_id);
-      const productIds = changes.map((change) => change.product_id);
-      const products = await loadProductsById(manager, scope, productIds);
-      if (!productIds.every((id) => products.has(id))) throw new NotFoundError();
+      await assertProductsInCatalog(manager, scope, changes);
       enforceRule(checkLogDate(date, scope), "date");
 
-      await lockDailyLogs(manager, scope);
+      await lockVendorRows(manager, scope, "daily_logs");
       await saveLogChanges(manager, scope, date, changes);
 
+      const productIds = changes.map((change) => change.product_id);
       const items = await loadLogRows(manager, scope, { date, posId: pos_id, productIds });
       const sales = await selectSalesByPrice(manager, [scope.vendorId, pos_id, date]);
       return { pos_id, date, items, next: null, sales_total: calculateSalesTotal(sales) };

@@ -12,10 +12,6 @@ import { enforceRule, type VendorScope } from "../http/index.ts";
 type RowKey = Pick<LogChange, "pos_id" | "product_id">;
 type FiguresRow = RowKey & LogFigures;
 
-const acquireLock = prepareStatement(
-  "SELECT pg_advisory_xact_lock(hashtextextended('daily_logs/' || $1::text, 0))",
-);
-
 const selectFigures = prepareStatement<FiguresRow>(`
   SELECT pos_id, product_id, counter_sold, subscription_delivered FROM daily_logs
   WHERE vendor_id = $1 AND date = $2 AND product_id = ANY($3)`);
@@ -30,17 +26,9 @@ const upsertFigures = prepareStatement(`
     subscription_delivered = excluded.subscription_delivered,
     updated_at = excluded.updated_at`);
 
-/**
- * Makes the vendor's other daily-log writes wait until this transaction ends. Row locks would not
- * do: a first sale has no row yet, and two stops can list the same products in opposite orders.
- */
-export async function lockDailyLogs(manager: EntityManager, scope: VendorScope): Promise<void> {
-  await acquireLock(manager, [scope.vendorId]);
-}
-
 const serializeKey = ({ pos_id, product_id }: RowKey) => `${pos_id}/${product_id}`;
 
-/** Applies `changes` in order to the logs of `date`. The caller holds `lockDailyLogs`. */
+/** Applies `changes` in order to the logs of `date`. Call `lockVendorRows` first. */
 export async function saveLogChanges(
   manager: EntityManager,
   scope: VendorScope,

@@ -13,13 +13,12 @@ export function encodeCursor(sortKey: unknown): string {
 export function decodeCursor<SortKey>(
   cursor: string | undefined,
   sortKeySchema: z.ZodType<SortKey>,
-  parameterName = "after",
 ): SortKey | null {
   if (!cursor) return null;
   try {
     return sortKeySchema.parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
   } catch {
-    throw new RuleError("invalid_input", { [parameterName]: "invalid_cursor" });
+    throw new RuleError("invalid_input", { after: "invalid_cursor" });
   }
 }
 

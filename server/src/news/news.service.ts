@@ -1,17 +1,9 @@
-import {
-  idSchema,
-  instantSchema,
-  type NewsItem,
-  type NewsQuery,
-  type Page,
-} from "@dawnstand/contract";
+import type { NewsItem, NewsQuery, Page } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager, LessThanOrEqual, type SelectQueryBuilder } from "typeorm";
-import { z } from "zod";
 import { NewsEntity } from "../database/entities/news.entity.ts";
-import { createPage, decodeCursor, type VendorScope } from "../http/index.ts";
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
+import { loadNewestFirst } from "../database/index.ts";
+import type { VendorScope } from "../http/index.ts";
 
 function mapNewsRow(row: NewsEntity): NewsItem {
   return {
@@ -28,22 +20,10 @@ function mapNewsRow(row: NewsEntity): NewsItem {
 export class NewsService {
   constructor(private readonly manager: EntityManager) {}
 
-  async listNews(scope: VendorScope, { topic, after, limit }: NewsQuery): Promise<Page<NewsItem>> {
+  listNews(scope: VendorScope, { topic, ...pageQuery }: NewsQuery): Promise<Page<NewsItem>> {
     const query = this.selectPublishedNews(scope);
     if (topic) query.andWhere({ topic });
-    const sortKey = decodeCursor(after, sortKeySchema);
-    if (sortKey) {
-      const [publishedAt, id] = sortKey;
-      query.andWhere("(published_at, id) < (:publishedAt, :id)", {
-        publishedAt: new Date(publishedAt),
-        id,
-      });
-    }
-    const rows = await query
-      .orderBy({ published_at: "DESC", id: "DESC" })
-      .limit(limit + 1)
-      .getMany();
-    return createPage(rows, limit, (row) => [row.published_at, row.id], mapNewsRow);
+    return loadNewestFirst(query, "published_at", pageQuery, mapNewsRow);
   }
 
   async getNewsItem(scope: VendorScope, id: string): Promise<NewsItem> {

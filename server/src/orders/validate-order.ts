@@ -9,8 +9,8 @@ import {
   orderLineInputSchema,
 } from "@dawnstand/contract";
 import type { EntityManager } from "typeorm";
-import { PointOfSaleEntity } from "../database/entities/point-of-sale.entity.ts";
 import { enforceRule, NotFoundError, RuleError, type VendorScope } from "../http/index.ts";
+import { assertOwnPointOfSale } from "../points-of-sale/assert-own-point-of-sale.ts";
 import { loadProductsById } from "../products/product-rows.ts";
 
 /**
@@ -22,7 +22,7 @@ export async function validateOrder(
   scope: VendorScope,
   order: Omit<OrderInput, "submit">,
 ): Promise<MergedOrderLine[]> {
-  await manager.findOneByOrFail(PointOfSaleEntity, { id: order.pos_id, vendor_id: scope.vendorId });
+  await assertOwnPointOfSale(manager, scope, order.pos_id);
 
   const lines = mergeOrderLines(order.lines);
   enforceRule(checkOrderLineCount(lines.length), "lines");

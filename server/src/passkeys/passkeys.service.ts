@@ -8,9 +8,8 @@ import type {
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { PasskeyEntity } from "../database/entities/passkey.entity.ts";
-import { isUniqueViolation, WriteTransactions } from "../database/index.ts";
+import { loadNewestFirst, isUniqueViolation, WriteTransactions } from "../database/index.ts";
 import { NotFoundError, type VendorScope } from "../http/index.ts";
-import { fetchNewestFirst } from "../sessions/fetch-newest-first.ts";
 import { consumeChallenge, issueChallenge } from "./challenges.ts";
 import { PasskeyRejectedError } from "./passkey-rejected.error.ts";
 import { RelyingParty } from "./relying-party.ts";
@@ -72,7 +71,7 @@ export class PasskeysService {
     const query = this.manager
       .createQueryBuilder(PasskeyEntity, "passkey")
       .where(getOwnerColumns(scope));
-    return fetchNewestFirst(query, pageQuery, mapPasskey);
+    return loadNewestFirst(query, "created_at", pageQuery, mapPasskey);
   }
 
   deletePasskey(scope: VendorScope, id: string): Promise<void> {

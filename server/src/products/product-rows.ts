@@ -8,9 +8,7 @@ import {
 } from "@dawnstand/contract";
 import type { EntityManager } from "typeorm";
 import type { ProductEntity } from "../database/entities/product.entity.ts";
-
-/** The part of a `VendorScope` that decides which products exist and how they are shown. */
-type CatalogScope = Clock & { readonly distributorId: string };
+import { NotFoundError, type VendorScope } from "../http/index.ts";
 
 export type ProductRow = Pick<ProductEntity, keyof Product>;
 
@@ -39,7 +37,7 @@ export function mapProductRow(row: ProductRow, today: CalendarDate): Product {
 /** Loads products in the order of `productIds`. An id outside the vendor's catalog has no entry. */
 export async function loadProductsById(
   manager: EntityManager,
-  scope: CatalogScope,
+  scope: VendorScope,
   productIds: Iterable<string>,
 ): Promise<Map<string, Product>> {
   const distinctIds = [...new Set(productIds)];
@@ -52,4 +50,15 @@ export async function loadProductsById(
   );
   const today = getToday(scope);
   return new Map(rows.map((row) => [row.id, mapProductRow(row, today)]));
+}
+
+/** Throws a 404 unless every product that `lines` names is in the vendor's catalog. */
+export async function assertProductsInCatalog(
+  manager: EntityManager,
+  scope: VendorScope,
+  lines: readonly { product_id: string }[],
+): Promise<void> {
+  const productIds = new Set(lines.map((line) => line.product_id));
+  const products = await loadProductsById(manager, scope, productIds);
+  if (products.size < productIds.size) throw new NotFoundError();
 }

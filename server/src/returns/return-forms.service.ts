@@ -19,7 +19,7 @@ import { ReturnFormEntity } from "../database/entities/return-form.entity.ts";
 import { ReturnEntity } from "../database/entities/return.entity.ts";
 import { createPage, decodeCursor, NotFoundError, type VendorScope } from "../http/index.ts";
 import { loadProductsById } from "../products/product-rows.ts";
-import { StockService } from "../stock/stock.service.ts";
+import { loadStockLevels } from "../stock/stock-levels.ts";
 import { mapReturnPeriod } from "./return-rows.ts";
 
 /** A form that closed without a submitted return stays listed this long, to show that it closed. */
@@ -57,10 +57,7 @@ function mapFormRow(row: FormRow, items: ReturnFormItem[]): ReturnForm {
 
 @Injectable()
 export class ReturnFormsService {
-  constructor(
-    private readonly manager: EntityManager,
-    private readonly stock: StockService,
-  ) {}
+  constructor(private readonly manager: EntityManager) {}
 
   /** Lists the open forms, the nearest deadline first, and then the recently missed ones. */
   async listForms(scope: VendorScope, { after, limit }: PageQuery): Promise<Page<ReturnForm>> {
@@ -127,7 +124,7 @@ export class ReturnFormsService {
   private async loadItems(scope: VendorScope, productIds: string[]): Promise<ItemsByProductId> {
     const [products, levels] = await Promise.all([
       loadProductsById(this.manager, scope, productIds),
-      this.stock.getLevels(scope, productIds),
+      loadStockLevels(this.manager, scope, productIds),
     ]);
     const items = new Map<string, ReturnFormItem>();
     for (const [productId, level] of levels) {

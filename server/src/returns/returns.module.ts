@@ -1,6 +1,5 @@
 import { Module } from "@nestjs/common";
 import { PdfModule } from "../pdf/pdf.module.ts";
-import { StockModule } from "../stock/stock.module.ts";
 import { ReturnFormsController } from "./return-forms.controller.ts";
 import { ReturnFormsService } from "./return-forms.service.ts";
 import { ReturnWritesService } from "./return-writes.service.ts";
@@ -8,7 +7,7 @@ import { ReturnsController } from "./returns.controller.ts";
 import { ReturnsService } from "./returns.service.ts";
 
 @Module({
-  imports: [PdfModule, StockModule],
+  imports: [PdfModule],
   controllers: [ReturnFormsController, ReturnsController],
   providers: [ReturnFormsService, ReturnsService, ReturnWritesService],
 })

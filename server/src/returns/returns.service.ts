@@ -9,9 +9,9 @@ import {
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { ReturnEntity } from "../database/entities/return.entity.ts";
+import { loadNewestFirst } from "../database/index.ts";
 import { RuleError, type VendorScope } from "../http/index.ts";
 import { PdfService } from "../pdf/pdf.service.ts";
-import { fetchNewestFirst } from "../sessions/fetch-newest-first.ts";
 import { loadReturn, loadReturnSummaries } from "./return-rows.ts";
 
 @Injectable()
@@ -25,7 +25,7 @@ export class ReturnsService {
     const query = this.manager
       .createQueryBuilder(ReturnEntity, "vendor_return")
       .where({ vendor_id: scope.vendorId });
-    const page = await fetchNewestFirst(query, pageQuery, (row) => row);
+    const page = await loadNewestFirst(query, "created_at", pageQuery, (row) => row);
     return { ...page, items: await loadReturnSummaries(this.manager, page.items) };
   }
 

@@ -9,10 +9,10 @@ import {
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
-import { lockDailyLogs, saveLogChanges } from "../daily-logs/log-changes.ts";
+import { saveLogChanges } from "../daily-logs/log-changes.ts";
 import { loadLogRows } from "../daily-logs/log-rows.ts";
 import { RouteStopEntity } from "../database/entities/route-stop.entity.ts";
-import { WriteTransactions } from "../database/index.ts";
+import { lockVendorRows, WriteTransactions } from "../database/index.ts";
 import { enforceRule, type VendorScope } from "../http/index.ts";
 import { assertOwnPointOfSale } from "../points-of-sale/assert-own-point-of-sale.ts";
 import { loadProductsById } from "../products/product-rows.ts";
@@ -36,7 +36,7 @@ export class RouteStopsService {
     return this.writes.run(scope, async (manager) => {
       await assertOwnPointOfSale(manager, scope, input.pos_id);
       // Locked before the stop is read, so that of two parallel toggles only one is a change.
-      await lockDailyLogs(manager, scope);
+      await lockVendorRows(manager, scope, "daily_logs");
       const stop = await loadStop(manager, scope, id);
       enforceRule(checkLogDate(stop.date, scope));
 

@@ -2,9 +2,8 @@ import type { Page, PageQuery, Session, TokenGrant } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager, Equal, IsNull, Or, type FindOptionsWhere } from "typeorm";
 import { SessionEntity } from "../database/entities/session.entity.ts";
-import { WriteTransactions } from "../database/index.ts";
+import { loadNewestFirst, WriteTransactions } from "../database/index.ts";
 import { NotFoundError, type VendorScope } from "../http/index.ts";
-import { fetchNewestFirst } from "./fetch-newest-first.ts";
 import { generateToken, hashToken, TOKEN_EXPIRY_CUTOFF_SQL } from "./tokens.ts";
 
 function buildOwnerFilter(scope: VendorScope): FindOptionsWhere<SessionEntity> {
@@ -38,7 +37,7 @@ export class SessionsService {
       .createQueryBuilder(SessionEntity, "session")
       .where(buildOwnerFilter(scope))
       .andWhere(`session.last_used_at > ${TOKEN_EXPIRY_CUTOFF_SQL}`);
-    return fetchNewestFirst(query, pageQuery, (session) => ({
+    return loadNewestFirst(query, "created_at", pageQuery, (session) => ({
       id: session.id,
       device_name: session.device_name,
       created_at: session.created_at.toISOString(),

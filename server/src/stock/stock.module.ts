@@ -6,6 +6,5 @@ import { StockService } from "./stock.service.ts";
 @Module({
   controllers: [StockController],
   providers: [StockService, AssortmentService],
-  exports: [StockService],
 })
 export class StockModule {}

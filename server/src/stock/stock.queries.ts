@@ -1,10 +1,6 @@
-import type { CalendarDate, StockLevel, StockSnapshot } from "@dawnstand/contract";
+import type { CalendarDate, StockSnapshot } from "@dawnstand/contract";
 import { prepareStatement } from "../database/index.ts";
 import { PRODUCT_COLUMNS, type ProductRow } from "../products/product-rows.ts";
-
-export const selectStockLevels = prepareStatement<StockLevel>(
-  "SELECT * FROM get_stock_levels($1, $2, $3)",
-);
 
 /**
  * A subquery that yields the `StockSnapshot` of the outer query's `products.id` as `stock`, and no

@@ -6,7 +6,6 @@ import {
   idSchema,
   type Page,
   type StockItem,
-  type StockLevel,
   type StockQuery,
   isStorableText,
 } from "@dawnstand/contract";
@@ -17,7 +16,6 @@ import { createPage, decodeCursor, type VendorScope } from "../http/index.ts";
 import { assertOwnPointOfSale } from "../points-of-sale/assert-own-point-of-sale.ts";
 import { mapProductRow } from "../products/product-rows.ts";
 import {
-  selectStockLevels,
   selectStockPage,
   selectStockPageOfPos,
   selectStockPageOfProducts,
@@ -34,16 +32,6 @@ export function getFirstRecentLogDate(scope: VendorScope): CalendarDate {
 @Injectable()
 export class StockService {
   constructor(private readonly manager: EntityManager) {}
-
-  /** Returns an entry for every id. Without `posId` the levels are the whole vendor's. */
-  async getLevels(
-    scope: VendorScope,
-    productIds: readonly string[],
-    { posId, manager = this.manager }: { posId?: string; manager?: EntityManager } = {},
-  ): Promise<Map<string, StockLevel>> {
-    const levels = await selectStockLevels(manager, [scope.vendorId, posId, productIds]);
-    return new Map(levels.map((level) => [level.product_id, level]));
-  }
 
   async listStock(scope: VendorScope, query: StockQuery): Promise<Page<StockItem>> {
     if (query.pos_id) await assertOwnPointOfSale(this.manager, scope, query.pos_id);

@@ -5,20 +5,25 @@ import { createPage, decodeCursor } from "../http/index.ts";
 
 const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
-/** Fetches a page of a table whose `created_at` has the precision of a `Date`, milliseconds. */
-export async function fetchNewestFirst<Row extends { id: string; created_at: Date }, Item>(
+/** Loads a page of `query`. `timeColumn` must have the precision of a `Date`: milliseconds. */
+export async function loadNewestFirst<
+  Column extends string,
+  Row extends { id: string } & Record<Column, Date>,
+  Item,
+>(
   query: SelectQueryBuilder<Row>,
+  timeColumn: Column,
   { after, limit }: PageQuery,
   mapRow: (row: Row) => Item,
 ): Promise<Page<Item>> {
   const sortKey = decodeCursor(after, sortKeySchema);
   if (sortKey) {
-    const [createdAt, id] = sortKey;
-    query.andWhere("(created_at, id) < (:createdAt, :id)", { createdAt: new Date(createdAt), id });
+    const [time, id] = sortKey;
+    query.andWhere(`(${timeColumn}, id) < (:time, :id)`, { time: new Date(time), id });
   }
   const rows = await query
-    .orderBy({ created_at: "DESC", id: "DESC" })
+    .orderBy({ [timeColumn]: "DESC", id: "DESC" })
     .limit(limit + 1)
     .getMany();
-  return createPage(rows, limit, (row) => [row.created_at, row.id], mapRow);
+  return createPage(rows, limit, (row) => [row[timeColumn], row.id], mapRow);
 }

@@ -1,0 +1,17 @@
+import type { EntityManager } from "typeorm";
+import type { VendorScope } from "../http/index.ts";
+import { prepareStatement } from "./prepared-statement.ts";
+
+const acquireLock = prepareStatement("SELECT pg_advisory_xact_lock(hashtextextended($1, 0))");
+
+/**
+ * Makes the vendor's other writes to `table` wait until this transaction ends. Row locks are not
+ * enough: a first sale has no row yet, and a return's cap spans all of the vendor's returns.
+ */
+export async function lockVendorRows(
+  manager: EntityManager,
+  scope: VendorScope,
+  table: "daily_logs" | "returns",
+): Promise<void> {
+  await acquireLock(manager, [`${table}/${scope.vendorId}`]);
+}
