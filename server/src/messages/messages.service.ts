@@ -25,7 +25,7 @@ const selectThreadByType = {
   ),
 };
 
-async function assertOwnsThread(manager: EntityManager, scope: VendorScope, thread: ThreadKey) {
+async function assertOwnThread(manager: EntityManager, scope: VendorScope, thread: ThreadKey) {
   const selectThread = selectThreadByType[thread.thread_type];
   const rows = await selectThread(manager, [thread.thread_id, scope.vendorId]);
   if (rows.length === 0) throw new NotFoundError();
@@ -41,7 +41,7 @@ export class MessagesService {
   /** The first page holds the newest messages. Each page is in chronological order. */
   async listMessages(scope: VendorScope, query: MessageQuery): Promise<Page<Message>> {
     const { after, limit, ...thread } = query;
-    await assertOwnsThread(this.manager, scope, thread);
+    await assertOwnThread(this.manager, scope, thread);
 
     const builder = this.manager.createQueryBuilder(MessageEntity, "message").where(thread);
     const sortKey = decodeCursor(after, sortKeySchema);
@@ -59,7 +59,7 @@ export class MessagesService {
 
   createMessage(scope: VendorScope, input: MessageInput): Promise<Message> {
     return this.writes.run(scope, async (manager) => {
-      await assertOwnsThread(manager, scope, input);
+      await assertOwnThread(manager, scope, input);
       // The database stamps sent_at, as it does for the back office, so one clock orders a thread.
       // A trigger moves a new subscriber complaint to answered.
       const [row] = await manager.query<[MessageRow]>(

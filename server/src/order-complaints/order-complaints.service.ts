@@ -37,7 +37,7 @@ function mapComplaintRow(row: ComplaintRow): OrderComplaint {
   return { ...row, created_at: row.created_at.toISOString() };
 }
 
-async function readComplaint(
+async function loadComplaint(
   manager: EntityManager,
   scope: VendorScope,
   id: string,
@@ -97,7 +97,7 @@ export class OrderComplaintsService {
   }
 
   getComplaint(scope: VendorScope, id: string): Promise<OrderComplaint> {
-    return readComplaint(this.manager, scope, id);
+    return loadComplaint(this.manager, scope, id);
   }
 
   createComplaint(scope: VendorScope, input: OrderComplaintInput): Promise<OrderComplaint> {
@@ -119,7 +119,7 @@ export class OrderComplaintsService {
         if (!isUniqueViolation(error, "one_open_complaint_per_order")) throw error;
         throw new RuleError("complaint_already_open", { order_id: "complaint_already_open" });
       }
-      return readComplaint(manager, scope, id);
+      return loadComplaint(manager, scope, id);
     });
   }
 }

@@ -41,7 +41,7 @@ function mapSummaryRow(row: SummaryRow): OrderSummary {
   };
 }
 
-export async function readOrderPage(
+export async function loadOrderPage(
   manager: EntityManager,
   scope: VendorScope,
   query: OrderQuery,
@@ -64,7 +64,7 @@ export async function readOrderPage(
   return createPage(rows, query.limit, (row) => [row.created_at, row.number], mapSummaryRow);
 }
 
-async function readLines(
+async function loadLines(
   manager: EntityManager,
   scope: VendorScope,
   orderId: string,
@@ -98,7 +98,7 @@ export async function findOpenComplaintId(
   return complaint?.id ?? null;
 }
 
-export async function readOrder(
+export async function loadOrder(
   manager: EntityManager,
   scope: VendorScope,
   orderId: string,
@@ -109,7 +109,7 @@ export async function readOrder(
   );
   if (!row) throw new NotFoundError();
 
-  const lines = await readLines(manager, scope, orderId);
+  const lines = await loadLines(manager, scope, orderId);
   const events = await manager.find(OrderEventEntity, {
     where: { order_id: orderId },
     order: { seq: "ASC" },

@@ -15,7 +15,7 @@ import { OrderLineEntity } from "../database/entities/order-line.entity.ts";
 import { OrderEntity } from "../database/entities/order.entity.ts";
 import { WriteTransactions } from "../database/index.ts";
 import { enforceRule, type VendorScope } from "../http/index.ts";
-import { readOrder, readOrderPage } from "./order-queries.ts";
+import { loadOrder, loadOrderPage } from "./order-queries.ts";
 import { validateOrder } from "./validate-order.ts";
 
 /**
@@ -59,12 +59,12 @@ export class OrdersService {
   ) {}
 
   listOrders(scope: VendorScope, query: OrderQuery): Promise<Page<OrderSummary>> {
-    return readOrderPage(this.manager, scope, query);
+    return loadOrderPage(this.manager, scope, query);
   }
 
   getOrder(scope: VendorScope, id: string): Promise<Order> {
     // One snapshot, so that the state, the lines and the events agree.
-    return this.manager.transaction("REPEATABLE READ", (manager) => readOrder(manager, scope, id));
+    return this.manager.transaction("REPEATABLE READ", (manager) => loadOrder(manager, scope, id));
   }
 
   createOrder(scope: VendorScope, input: OrderInput): Promise<Order> {
@@ -73,7 +73,7 @@ export class OrdersService {
       const id = randomUUID();
       await manager.insert(OrderEntity, { id, vendor_id: scope.vendorId, ...mapOrderInput(input) });
       await insertLines(manager, id, lines);
-      return readOrder(manager, scope, id);
+      return loadOrder(manager, scope, id);
     });
   }
 
@@ -84,7 +84,7 @@ export class OrdersService {
       await manager.delete(OrderLineEntity, { order_id: id });
       await manager.update(OrderEntity, id, mapOrderInput(input));
       await insertLines(manager, id, lines);
-      return readOrder(manager, scope, id);
+      return loadOrder(manager, scope, id);
     });
   }
 
@@ -105,7 +105,7 @@ export class OrdersService {
       // The date and the catalog may have changed since the draft was saved.
       await validateOrder(manager, scope, { pos_id, type, lines });
       await manager.update(OrderEntity, id, { state: "submitted" });
-      return readOrder(manager, scope, id);
+      return loadOrder(manager, scope, id);
     });
   }
 
@@ -113,7 +113,7 @@ export class OrdersService {
     return this.writes.run(scope, async (manager) => {
       await lockOrder(manager, scope, id, "cancel");
       await manager.update(OrderEntity, id, { state: "cancelled" });
-      return readOrder(manager, scope, id);
+      return loadOrder(manager, scope, id);
     });
   }
 }

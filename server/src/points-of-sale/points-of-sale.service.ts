@@ -32,7 +32,7 @@ function mapPointOfSale(entity: PointOfSaleEntity): PointOfSale {
   };
 }
 
-async function readPointOfSale(manager: EntityManager, scope: VendorScope, id: string) {
+async function loadPointOfSale(manager: EntityManager, scope: VendorScope, id: string) {
   return mapPointOfSale(
     await manager.findOneByOrFail(PointOfSaleEntity, { id, vendor_id: scope.vendorId }),
   );
@@ -59,14 +59,14 @@ export class PointsOfSaleService {
   }
 
   getPointOfSale(scope: VendorScope, id: string): Promise<PointOfSale> {
-    return readPointOfSale(this.manager, scope, id);
+    return loadPointOfSale(this.manager, scope, id);
   }
 
   createPointOfSale(scope: VendorScope, input: PointOfSaleInput): Promise<PointOfSale> {
     return this.writes.run(scope, async (manager) => {
       const entity = manager.create(PointOfSaleEntity, { ...input, vendor_id: scope.vendorId });
       await manager.insert(PointOfSaleEntity, entity);
-      return readPointOfSale(manager, scope, entity.id);
+      return loadPointOfSale(manager, scope, entity.id);
     });
   }
 
@@ -77,7 +77,7 @@ export class PointsOfSaleService {
         { id, vendor_id: scope.vendorId },
         { ...input, updated_at: () => "now()" },
       );
-      return readPointOfSale(manager, scope, id);
+      return loadPointOfSale(manager, scope, id);
     });
   }
 }

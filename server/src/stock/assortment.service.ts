@@ -10,7 +10,7 @@ import { EntityManager } from "typeorm";
 import type { VendorScope } from "../http/index.ts";
 import { assertOwnPointOfSale } from "../points-of-sale/assert-own-point-of-sale.ts";
 import { mapProductRow } from "../products/product-rows.ts";
-import { selectAssortment } from "./assortment.queries.ts";
+import { selectAssortment } from "./assortment-queries.ts";
 import { getFirstRecentLogDate } from "./stock.service.ts";
 
 @Injectable()

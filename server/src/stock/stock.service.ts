@@ -19,7 +19,7 @@ import {
   selectStockPage,
   selectStockPageOfPos,
   selectStockPageOfProducts,
-} from "./stock.queries.ts";
+} from "./stock-queries.ts";
 
 const sortKeySchema = z.tuple([dateSchema, z.string().refine(isStorableText), idSchema]);
 const FIRST_SORT_KEY = ["infinity", null, null];

@@ -26,7 +26,7 @@ import {
 
 const sortKeySchema = z.tuple([z.int32(), instantSchema, idSchema]);
 
-async function readComplaint(manager: EntityManager, scope: VendorScope, id: string) {
+async function loadComplaint(manager: EntityManager, scope: VendorScope, id: string) {
   const [row] = await selectComplaint(manager, [scope.vendorId, id]);
   if (!row) throw new NotFoundError();
   return mapComplaintRow(row, getToday(scope));
@@ -72,7 +72,7 @@ export class SubscriberComplaintsService {
   }
 
   getComplaint(scope: VendorScope, id: string): Promise<SubscriberComplaint> {
-    return readComplaint(this.manager, scope, id);
+    return loadComplaint(this.manager, scope, id);
   }
 
   resolveComplaint(scope: VendorScope, id: string): Promise<SubscriberComplaint> {
@@ -82,7 +82,7 @@ export class SubscriberComplaintsService {
         { id, vendor_id: scope.vendorId, state: Not("resolved") },
         { state: "resolved" },
       );
-      return readComplaint(manager, scope, id);
+      return loadComplaint(manager, scope, id);
     });
   }
 

@@ -4,7 +4,7 @@ import { EntityManager } from "typeorm";
 import type { VendorScope } from "../http/index.ts";
 import { assertOwnPointOfSale } from "../points-of-sale/assert-own-point-of-sale.ts";
 import { mapProductRow } from "../products/product-rows.ts";
-import { selectTitleHistories, selectUpcomingEditions } from "./suggestion-statements.ts";
+import { selectTitleHistories, selectUpcomingEditions } from "./suggestion-queries.ts";
 
 @Injectable()
 export class SuggestionsService {

@@ -1,7 +1,7 @@
 import type { AssortmentItem } from "@dawnstand/contract";
 import { prepareStatement } from "../database/index.ts";
 import { PRODUCT_COLUMNS, type ProductRow } from "../products/product-rows.ts";
-import { STOCK_SNAPSHOT } from "./stock.queries.ts";
+import { STOCK_SNAPSHOT } from "./stock-queries.ts";
 
 /** An edition received or logged within this many days is listed even if a later one exists. */
 const RECENT_DAY_COUNT = 7;
