@@ -21,7 +21,6 @@ export const dailyLogRowInputSchema = z.object({
   counter_sold: copyCountSchema.optional(),
   subscription_delivered: copyCountSchema.optional(),
 });
-export type DailyLogRowInput = z.infer<typeof dailyLogRowInputSchema>;
 
 export const dailyLogInputSchema = dailyLogKeySchema.extend({
   rows: z

@@ -1,10 +1,8 @@
-import type { DailyLogKey, DailyLogRow } from "../daily-logs/schemas.ts";
+import type { DailyLogKey, LogFigures } from "../daily-logs/index.ts";
 import type { StockLevel, StockSnapshot } from "./schemas.ts";
 
-type LoggedFigures = Pick<DailyLogRow, "counter_sold" | "subscription_delivered">;
-
 /** One product's current figures in one daily log, unsent writes included. */
-export type LiveLogEntry = DailyLogKey & LoggedFigures;
+export type LiveLogEntry = DailyLogKey & LogFigures;
 
 export function createEmptyStock(productId: string): StockSnapshot {
   return {

@@ -75,9 +75,6 @@ export class AddProductSearch1700000000201 implements MigrationInterface {
         REFERENCING NEW TABLE AS written_products EXECUTE FUNCTION index_product_texts();
       CREATE TRIGGER index_updated_product_texts AFTER UPDATE ON products
         REFERENCING NEW TABLE AS written_products EXECUTE FUNCTION index_product_texts();
-
-      -- Indexes the products that exist already.
-      UPDATE products SET title = title;
     `);
   }
 

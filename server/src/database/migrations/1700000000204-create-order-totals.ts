@@ -19,7 +19,6 @@ export class CreateOrderTotals1700000000204 implements MigrationInterface {
         short_count integer NOT NULL,
         note_count integer NOT NULL
       );
-      INSERT INTO order_totals SELECT ${LINE_TOTALS} FROM order_lines GROUP BY order_id;
 
       CREATE FUNCTION update_order_totals() RETURNS trigger
       LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$

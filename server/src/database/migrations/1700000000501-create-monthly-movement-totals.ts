@@ -73,10 +73,6 @@ export class CreateMonthlyMovementTotals1700000000501 implements MigrationInterf
         FOR EACH STATEMENT EXECUTE FUNCTION update_monthly_totals();
       CREATE TRIGGER update_monthly_totals_on_truncate AFTER TRUNCATE ON account_movements
         FOR EACH STATEMENT EXECUTE FUNCTION update_monthly_totals();
-
-      INSERT INTO monthly_movement_totals
-      SELECT vendor_id, get_month_start(date), sum(credit - debit)
-      FROM account_movements GROUP BY vendor_id, get_month_start(date);
     `);
   }
 
