@@ -29,6 +29,12 @@ test.each(["-0.01", "NaN"])("the price %s is refused", async (price) => {
   await expect(backOffice.addProduct(vendor, { price })).rejects.toThrow("price_is_not_negative");
 });
 
+test.each(["0027-01-07", "20270-01-07"])("the edition date %s is refused", async (edition_date) => {
+  await expect(backOffice.addProduct(vendor, { edition_date })).rejects.toThrow(
+    "edition_date_is_in_range",
+  );
+});
+
 test.each(["debit", "credit"])("a negative %s is refused", async (column) => {
   await expect(backOffice.addMovement(vendor, { [column]: "-1" })).rejects.toThrow(
     `${column}_is_not_negative`,

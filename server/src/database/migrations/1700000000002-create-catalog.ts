@@ -10,7 +10,8 @@ export class CreateCatalog1700000000002 implements MigrationInterface {
         title text NOT NULL CONSTRAINT title_is_not_blank CHECK (btrim(title) <> ''),
         description text NOT NULL DEFAULT '',
         edition integer NOT NULL,
-        edition_date date NOT NULL CONSTRAINT edition_date_is_finite CHECK (isfinite(edition_date)),
+        edition_date date NOT NULL
+          CONSTRAINT edition_date_is_in_range CHECK (edition_date BETWEEN '1900-01-01' AND '2999-12-31'),
         price numeric(10, 2) NOT NULL
           CONSTRAINT price_is_not_negative CHECK (price >= 0 AND price <> 'NaN'),
         cover_url text,

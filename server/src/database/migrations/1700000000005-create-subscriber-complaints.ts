@@ -8,7 +8,8 @@ export class CreateSubscriberComplaints1700000000005 implements MigrationInterfa
         subscriber_id uuid NOT NULL,
         vendor_id uuid NOT NULL,
         product_id uuid NOT NULL REFERENCES products,
-        issue_date date NOT NULL CONSTRAINT issue_date_is_finite CHECK (isfinite(issue_date)),
+        issue_date date NOT NULL
+          CONSTRAINT issue_date_is_in_range CHECK (issue_date BETWEEN '1900-01-01' AND '2999-12-31'),
         state text NOT NULL DEFAULT 'new'
           CONSTRAINT state_is_known CHECK (state IN ('new', 'answered', 'resolved')),
         created_at timestamptz(3) NOT NULL DEFAULT now(),

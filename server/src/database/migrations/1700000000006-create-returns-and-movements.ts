@@ -10,7 +10,7 @@ export class CreateReturnsAndMovements1700000000006 implements MigrationInterfac
         period_end date NOT NULL,
         product_ids uuid[] NOT NULL,
         deadline timestamptz(3) NOT NULL CONSTRAINT deadline_is_finite CHECK (isfinite(deadline)),
-        CONSTRAINT period_is_finite CHECK (isfinite(period_start) AND isfinite(period_end)),
+        CONSTRAINT period_is_in_range CHECK (period_start >= '1900-01-01' AND period_end <= '2999-12-31'),
         CONSTRAINT period_end_is_not_before_start CHECK (period_end >= period_start)
       );
       CREATE INDEX return_forms_by_deadline ON return_forms (distributor_id, deadline, id);
