@@ -34,7 +34,7 @@ export const today = {
     lastDay: "Last day",
     shortfall_one: "Route needs {{needed, number}}, {{count, number}} arrived",
     shortfall_other: "Route needs {{needed, number}}, {{count, number}} arrived",
-    orderMissing: "Order {{count, number}}",
+    orderMissing: "Order {{count, number}} more",
     onOrder: "On order",
   },
   errors: {},

@@ -39,7 +39,7 @@ export const today: typeof english = {
     lastDay: "Último día",
     shortfall_one: "La ruta necesita {{needed, number}} y llegó {{count, number}}",
     shortfall_other: "La ruta necesita {{needed, number}} y llegaron {{count, number}}",
-    orderMissing: "Pedir {{count, number}}",
+    orderMissing: "Pedir {{count, number}} más",
     onOrder: "Ya pedido",
   },
   errors: {},
