@@ -5,12 +5,11 @@ import { sendRequest } from "./send-request";
 
 export const messagesApi = api.injectEndpoints({
   endpoints: (build) => ({
-    /** The first page holds the newest messages. Each page is in chronological order. */
     getMessages: build.infiniteQuery<Page<Message>, ThreadKey, string | null>({
       infiniteQueryOptions: PAGED,
       query: ({ queryArg, pageParam }) => ({
         url: "/messages",
-        params: { ...queryArg, after: pageParam },
+        params: { ...queryArg, sort: "newest_first", after: pageParam },
       }),
       providesTags: (_result, _error, thread) => [{ type: "Message", id: thread.thread_id }],
     }),
@@ -35,7 +34,7 @@ function getThreadTags({ thread_type, thread_id }: ThreadKey) {
 /** Shows a saved message at once, even if the connection drops before the thread is refetched. */
 export function appendCachedMessage(thread: ThreadKey, message: Message) {
   return messagesApi.util.updateQueryData("getMessages", thread, ({ pages: [newestPage] }) => {
-    if (!newestPage?.items.some(({ id }) => id === message.id)) newestPage?.items.push(message);
+    if (!newestPage?.items.some(({ id }) => id === message.id)) newestPage?.items.unshift(message);
   });
 }
 
@@ -43,10 +42,14 @@ export function appendCachedMessage(thread: ThreadKey, message: Message) {
 export function pollThread(thread: ThreadKey, signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { data } = await dispatch(
-      sendRequest<Page<Message>>({ url: "/messages", params: { ...thread, limit: 1 }, signal }),
+      sendRequest<Page<Message>>({
+        url: "/messages",
+        params: { ...thread, sort: "newest_first", limit: 1 },
+        signal,
+      }),
     );
     const cachedPages = messagesApi.endpoints.getMessages.select(thread)(getState()).data?.pages;
-    if (data && data.items[0]?.id !== cachedPages?.[0]?.items.at(-1)?.id) {
+    if (data && data.items[0]?.id !== cachedPages?.[0]?.items[0]?.id) {
       dispatch(api.util.invalidateTags([...getThreadTags(thread)]));
     }
   };

@@ -15,7 +15,7 @@ export function useThreadMessages(
   const query = messagesApi.useGetMessagesInfiniteQuery(thread);
   const pages = query.currentData?.pages ?? [];
 
-  const messages = [...pages].reverse().flatMap((page) => page.items);
+  const messages = pages.flatMap((page) => page.items).reverse();
   if (latestMessage && !messages.some(({ id }) => id === latestMessage.id)) {
     messages.push(latestMessage);
   }

@@ -8,7 +8,10 @@ export const threadKeySchema = z.object({
 });
 export type ThreadKey = z.infer<typeof threadKeySchema>;
 
-export const messageQuerySchema = pageQuerySchema.extend(threadKeySchema.shape);
+export const messageQuerySchema = pageQuerySchema.extend({
+  ...threadKeySchema.shape,
+  sort: z.enum(["oldest_first", "newest_first"]).default("oldest_first"),
+});
 export type MessageQuery = z.infer<typeof messageQuerySchema>;
 
 export const messageInputSchema = threadKeySchema.extend({ body: messageTextSchema });

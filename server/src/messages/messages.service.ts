@@ -16,6 +16,11 @@ import { mapMessageRow, type MessageRow } from "./message-rows.ts";
 
 const sortKeySchema = z.tuple([instantSchema, z.int()]);
 
+const SORT_SQL = {
+  oldest_first: { direction: "ASC", cursorOperator: ">" },
+  newest_first: { direction: "DESC", cursorOperator: "<" },
+} as const;
+
 const selectThreadByType = {
   order_complaint: prepareStatement(
     "SELECT FROM order_complaints WHERE id = $1 AND vendor_id = $2",
@@ -38,23 +43,25 @@ export class MessagesService {
     private readonly writes: WriteTransactions,
   ) {}
 
-  /** The first page holds the newest messages. Each page is in chronological order. */
   async listMessages(scope: VendorScope, query: MessageQuery): Promise<Page<Message>> {
-    const { after, limit, ...thread } = query;
+    const { after, limit, sort, ...thread } = query;
+    const { direction, cursorOperator } = SORT_SQL[sort];
     await assertOwnThread(this.manager, scope, thread);
 
     const builder = this.manager.createQueryBuilder(MessageEntity, "message").where(thread);
     const sortKey = decodeCursor(after, sortKeySchema);
     if (sortKey) {
       const [sentAt, seq] = sortKey;
-      builder.andWhere("(sent_at, seq) < (:sentAt, :seq)", { sentAt: new Date(sentAt), seq });
+      builder.andWhere(`(sent_at, seq) ${cursorOperator} (:sentAt, :seq)`, {
+        sentAt: new Date(sentAt),
+        seq,
+      });
     }
     const rows = await builder
-      .orderBy({ sent_at: "DESC", seq: "DESC" })
+      .orderBy({ sent_at: direction, seq: direction })
       .limit(limit + 1)
       .getMany();
-    const page = createPage(rows, limit, (row) => [row.sent_at, Number(row.seq)], mapMessageRow);
-    return { items: page.items.toReversed(), next: page.next };
+    return createPage(rows, limit, (row) => [row.sent_at, Number(row.seq)], mapMessageRow);
   }
 
   createMessage(scope: VendorScope, input: MessageInput): Promise<Message> {
