@@ -22,3 +22,19 @@ export function multiplyAmount(amount: Money, quantity: number): Money {
 export function sumAmounts(amounts: readonly Money[]): Money {
   return serializeCents(amounts.reduce((total, amount) => total + parseCents(amount), 0n));
 }
+
+/** Returns the sum of price × quantity. Lines share few prices, so each price is parsed once. */
+export function sumLineAmounts<Line>(
+  lines: readonly Line[],
+  getPrice: (line: Line) => Money,
+  getQuantity: (line: Line) => number,
+): Money {
+  const quantitiesByPrice = new Map<Money, number>();
+  for (const line of lines) {
+    const price = getPrice(line);
+    quantitiesByPrice.set(price, (quantitiesByPrice.get(price) ?? 0) + getQuantity(line));
+  }
+  let cents = 0n;
+  for (const [price, quantity] of quantitiesByPrice) cents += parseCents(price) * BigInt(quantity);
+  return serializeCents(cents);
+}

@@ -1,5 +1,5 @@
 import { LIMITS } from "../common/limits.ts";
-import { multiplyAmount, sumAmounts, type Money } from "../common/money.ts";
+import { sumLineAmounts, type Money } from "../common/money.ts";
 import type { DailyLogInput, DailyLogRow, SaleInput } from "./schemas.ts";
 
 export type LogFigures = Pick<DailyLogRow, "counter_sold" | "subscription_delivered">;
@@ -42,5 +42,9 @@ export function checkLogFigures(figures: LogFigures): "max_99999_copies" | null 
 export function calculateSalesTotal(
   rows: readonly Pick<DailyLogRow, "counter_sold" | "price">[],
 ): Money {
-  return sumAmounts(rows.map((row) => multiplyAmount(row.price, row.counter_sold)));
+  return sumLineAmounts(
+    rows,
+    (row) => row.price,
+    (row) => row.counter_sold,
+  );
 }

@@ -1,6 +1,6 @@
 import type { CalendarDate } from "../common/calendar.ts";
 import { LIMITS } from "../common/limits.ts";
-import { type Money, multiplyAmount, sumAmounts } from "../common/money.ts";
+import { type Money, sumLineAmounts } from "../common/money.ts";
 import type { Product } from "../products/schemas.ts";
 import type { OrderErrorCode, OrderLineInput, OrderType } from "./schemas.ts";
 
@@ -72,5 +72,9 @@ export function countOrderedCopies(lines: readonly { qty: number }[]): number {
 export function getOrderCoverValue(
   lines: readonly { qty: number; product: Pick<Product, "price"> }[],
 ): Money {
-  return sumAmounts(lines.map((line) => multiplyAmount(line.product.price, line.qty)));
+  return sumLineAmounts(
+    lines,
+    (line) => line.product.price,
+    (line) => line.qty,
+  );
 }

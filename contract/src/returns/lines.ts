@@ -1,4 +1,4 @@
-import { type Money, multiplyAmount, sumAmounts } from "../common/money.ts";
+import { type Money, sumLineAmounts } from "../common/money.ts";
 import type { Product } from "../products/schemas.ts";
 import type { ReturnLine } from "./schemas.ts";
 
@@ -48,8 +48,10 @@ export function getReturnTotals(lines: readonly ProductQuantity[]): ReturnTotals
   return {
     copyCount: countReturnCopies(filledLines),
     editionCount: filledLines.length,
-    coverValue: sumAmounts(
-      filledLines.map(({ product, qty }) => multiplyAmount(product.price, qty)),
+    coverValue: sumLineAmounts(
+      filledLines,
+      (line) => line.product.price,
+      (line) => line.qty,
     ),
   };
 }

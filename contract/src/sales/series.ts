@@ -1,5 +1,6 @@
 import { addDays, type CalendarDate } from "../common/calendar.ts";
-import { multiplyAmount, sumAmounts } from "../common/money.ts";
+import { sumAmounts, sumLineAmounts } from "../common/money.ts";
+import { calculateSalesTotal } from "../daily-logs/figures.ts";
 import type { DailyLogRow } from "../daily-logs/schemas.ts";
 import type { SalesDay, SalesTotals } from "./schemas.ts";
 
@@ -17,14 +18,13 @@ export function sumSalesTotals(parts: readonly SalesTotals[]): SalesTotals {
 }
 
 export function sumLogRows(rows: readonly PricedFigures[]): SalesTotals {
-  return sumSalesTotals(
-    rows.map((row) => ({
-      counter_sold: row.counter_sold,
-      counter_total: multiplyAmount(row.price, row.counter_sold),
-      subscription_delivered: row.subscription_delivered,
-      subscription_total: multiplyAmount(row.price, row.subscription_delivered),
-    })),
-  );
+  const getPrice = (row: PricedFigures) => row.price;
+  return {
+    counter_sold: rows.reduce((sum, row) => sum + row.counter_sold, 0),
+    counter_total: calculateSalesTotal(rows),
+    subscription_delivered: rows.reduce((sum, row) => sum + row.subscription_delivered, 0),
+    subscription_total: sumLineAmounts(rows, getPrice, (row) => row.subscription_delivered),
+  };
 }
 
 /**
