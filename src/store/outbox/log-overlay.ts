@@ -31,20 +31,16 @@ export interface LiveLog {
 
 type RowsByProductId = Record<string, LogRow>;
 
-function setSavedRows(rows: RowsByProductId, savedRows: DailyLogRow[], posId: string): void {
-  for (const row of savedRows.filter((savedRow) => savedRow.pos_id === posId)) {
-    rows[row.product_id] = {
-      product_id: row.product_id,
-      product: row.product,
-      price: row.price,
-      counter_sold: row.counter_sold,
-      subscription_delivered: row.subscription_delivered,
-      syncStatus: "sent",
-    };
-  }
-}
+// Both are memoised, because each tap lays the whole backlog over the whole log again.
+const createSavedRow = weakMapMemoize((row: DailyLogRow): LogRow => ({
+  product_id: row.product_id,
+  product: row.product,
+  price: row.price,
+  counter_sold: row.counter_sold,
+  subscription_delivered: row.subscription_delivered,
+  syncStatus: "sent",
+}));
 
-// Memoised, because each tap lays the whole backlog over the log again.
 const listChanges = weakMapMemoize(({ write }: OutboxEntry, posId: string) => {
   const productsById = new Map(listProducts(write).map((product) => [product.id, product]));
   return predictLogChanges(write).flatMap((change) => {
@@ -60,6 +56,12 @@ const listChanges = weakMapMemoize(({ write }: OutboxEntry, posId: string) => {
     return { change, emptyRow };
   });
 });
+
+function setSavedRows(rows: RowsByProductId, savedRows: DailyLogRow[], posId: string): void {
+  for (const row of savedRows) {
+    if (row.pos_id === posId) rows[row.product_id] = createSavedRow(row);
+  }
+}
 
 function applyWaitingEntry(rows: RowsByProductId, entry: OutboxEntry, posId: string): void {
   for (const { change, emptyRow } of listChanges(entry, posId)) {
