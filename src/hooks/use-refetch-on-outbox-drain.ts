@@ -1,13 +1,22 @@
-import { useEffect, useRef } from "react";
-import { useAppSelector } from "@/src/store/hooks";
-import { selectWaitingCount } from "@/src/store/outbox/slice";
+import { addListener } from "@reduxjs/toolkit";
+import { useEffect, useEffectEvent } from "react";
+import { useAppStore } from "@/src/store/hooks";
+import { entryAnswered, selectWaitingCount } from "@/src/store/outbox/slice";
 
-/** Calls `refetch` each time the last waiting write leaves the outbox. */
+/**
+ * Calls `refetch` each time the last waiting write leaves the outbox. It uses a listener, because
+ * a selector would re-render the caller twice for every write.
+ */
 export function useRefetchOnOutboxDrain(refetch: () => unknown): void {
-  const hasWaitingWrites = useAppSelector((state) => selectWaitingCount(state) > 0);
-  const hadWaitingWrites = useRef(hasWaitingWrites);
+  const store = useAppStore();
+  const handleAnswer = useEffectEvent(() => {
+    if (selectWaitingCount(store.getState()) === 0) refetch();
+  });
+
   useEffect(() => {
-    if (hadWaitingWrites.current && !hasWaitingWrites) refetch();
-    hadWaitingWrites.current = hasWaitingWrites;
-  }, [hasWaitingWrites, refetch]);
+    const removeListener = store.dispatch(
+      addListener({ actionCreator: entryAnswered, effect: () => handleAnswer() }),
+    );
+    return () => removeListener();
+  }, [store]);
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from "expo-router";
 import { useCallback, useEffect, useRef } from "react";
 import { api } from "@/src/api/base-api";
-import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
-import { selectWaitingCount } from "@/src/store/outbox/slice";
+import { useAppDispatch } from "@/src/store/hooks";
 import { useToday } from "./use-clock";
+import { useRefetchOnOutboxDrain } from "./use-refetch-on-outbox-drain";
 import { useRefetchOnReturn } from "./use-refetch-on-return";
 
 const SUMMARY_TAGS = ["DailyLog", "News", "ReturnForm", "Sales", "Tasks"] as const;
@@ -16,21 +16,21 @@ export function useTodayRefresh(): () => Promise<unknown> {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const today = useToday();
-  const hasWaitingWrites = useAppSelector((state) => selectWaitingCount(state) > 0);
-  const previous = useRef({ today, hasWaitingWrites });
+  const previousToday = useRef(today);
 
   const refetchSummaries = useCallback(
     () => dispatch(api.util.invalidateTags([...SUMMARY_TAGS])),
     [dispatch],
   );
   useRefetchOnReturn(refetchSummaries);
+  useRefetchOnOutboxDrain(() => {
+    if (navigation.isFocused()) refetchSummaries();
+  });
 
   useEffect(() => {
-    const isNewDay = today !== previous.current.today;
-    const hasDrained = previous.current.hasWaitingWrites && !hasWaitingWrites;
-    previous.current = { today, hasWaitingWrites };
-    if ((isNewDay || hasDrained) && navigation.isFocused()) refetchSummaries();
-  }, [today, hasWaitingWrites, navigation, refetchSummaries]);
+    if (today !== previousToday.current && navigation.isFocused()) refetchSummaries();
+    previousToday.current = today;
+  }, [today, navigation, refetchSummaries]);
 
   return function refreshToday() {
     dispatch(api.util.invalidateTags([...SUMMARY_TAGS, "PointOfSale", "Route"]));

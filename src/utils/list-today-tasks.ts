@@ -31,8 +31,6 @@ interface TaskSources {
   shortages: readonly DeliveryShortage[];
   reservations: readonly ReservedDelivery[];
   routeShortfalls: readonly RouteShortfall[];
-  /** Undefined while today's route is not loaded. */
-  stops: readonly RouteStop[] | undefined;
 }
 
 function listDeadlineTasks({ returnForms, shortages }: TaskSources, clock: Clock): TodayTask[] {
@@ -52,12 +50,18 @@ function listDeadlineTasks({ returnForms, shortages }: TaskSources, clock: Clock
   return tasks.sort((left, right) => left.deadline.getTime() - right.deadline.getTime());
 }
 
-/** A shortfall stops mattering once every stop with that edition is delivered. */
-function listOpenShortfalls({ routeShortfalls, stops }: TaskSources, clock: Clock) {
-  const today = getToday(clock);
-  const isStillNeeded = (productId: string) =>
-    stops?.some((stop) => !stop.delivered && stop.product_ids.includes(productId)) ?? true;
-  return routeShortfalls.filter(({ date, product }) => date === today && isStillNeeded(product.id));
+/**
+ * A shortfall stops mattering once every stop with that edition is delivered.
+ * `stops` is undefined while the route is not loaded.
+ */
+export function listOpenShortfalls(
+  shortfalls: readonly RouteShortfall[],
+  stops: readonly RouteStop[] | undefined,
+): RouteShortfall[] {
+  return shortfalls.filter(
+    ({ product }) =>
+      stops?.some((stop) => !stop.delivered && stop.product_ids.includes(product.id)) ?? true,
+  );
 }
 
 function createRouteTask(shortfall: RouteShortfall): TodayTask {
@@ -78,7 +82,8 @@ export function listTodayTasks(sources: TaskSources, clock: Clock): TodayTask[] 
     unsentTasks.push({ kind: "unsaved-log", id: `${logKey.pos_id}/${logKey.date}`, logKey });
   }
 
-  const shortfalls = listOpenShortfalls(sources, clock);
+  const today = getToday(clock);
+  const shortfalls = sources.routeShortfalls.filter(({ date }) => date === today);
   return [
     ...unsentTasks,
     ...shortfalls.filter((shortfall) => !shortfall.covering_order_id).map(createRouteTask),

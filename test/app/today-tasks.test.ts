@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { listTodayTasks } from "@/src/utils/list-today-tasks";
+import { listOpenShortfalls, listTodayTasks } from "@/src/utils/list-today-tasks";
 
 const clock = { now: new Date("2027-01-07T06:00:00Z"), timeZone: "Europe/Madrid" };
 
@@ -68,13 +68,11 @@ test("a cached shortfall of yesterday's route is no task", () => {
 });
 
 test("a shortfall goes once every stop with that edition is delivered", () => {
-  const taskIds = listTaskIds({
-    routeShortfalls: [createShortfall("courier"), createShortfall("sports")],
-    stops: [
-      { delivered: true, product_ids: ["courier", "sports"] },
-      { delivered: false, product_ids: ["sports"] },
-    ],
-  });
+  const shortfalls = [createShortfall("courier"), createShortfall("sports")];
+  const stops = [
+    { delivered: true, product_ids: ["courier", "sports"] },
+    { delivered: false, product_ids: ["sports"] },
+  ];
 
-  expect(taskIds).toEqual(["sports"]);
+  expect(listOpenShortfalls(shortfalls, stops)).toEqual([createShortfall("sports")]);
 });
