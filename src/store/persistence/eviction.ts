@@ -29,6 +29,7 @@ function getPriority({ query }: EvictionCandidate, today: CalendarDate): number 
 /**
  * Returns the candidates that fit the cache, the most important first. Within a priority, every
  * endpoint's newest query precedes any second newest, so many searches cannot evict other screens.
+ * Among equals the smaller comes first, so one long form cannot evict them either.
  */
 export function chooseRetained<Candidate extends EvictionCandidate>(
   candidates: readonly Candidate[],
@@ -37,12 +38,15 @@ export function chooseRetained<Candidate extends EvictionCandidate>(
   const countsByEndpoint = new Map<string, number>();
   const ranked = [...candidates]
     .sort((a, b) => b.query.fulfilledTimeStamp - a.query.fulfilledTimeStamp)
-    .map((candidate, ageIndex) => {
+    .map((candidate) => {
       const rank = countsByEndpoint.get(candidate.query.endpointName) ?? 0;
       countsByEndpoint.set(candidate.query.endpointName, rank + 1);
-      return { candidate, priority: getPriority(candidate, today), rank, ageIndex };
+      return { candidate, priority: getPriority(candidate, today), rank };
     })
-    .sort((a, b) => b.priority - a.priority || a.rank - b.rank || a.ageIndex - b.ageIndex);
+    .sort(
+      (a, b) =>
+        b.priority - a.priority || a.rank - b.rank || a.candidate.byteCount - b.candidate.byteCount,
+    );
 
   const retained = new Set<Candidate>();
   let freeBytes = MAX_CACHE_BYTES;

@@ -19,6 +19,12 @@ test("many newer searches do not evict another screen's older query", () => {
   expect(chooseRetained([...searches, orders], TODAY)).toContain(orders);
 });
 
+test("one newer large query does not evict other screens' small ones", () => {
+  const lists = ["getOrders", "getMovements"].map((name) => createCandidate(name, 1, 20_000));
+  const longReturn = createCandidate("getReturn", 2, MAX_CACHE_BYTES);
+  expect(chooseRetained([longReturn, ...lists], TODAY)).toEqual(new Set(lists));
+});
+
 test("an endpoint's oldest query goes when the cache is full", () => {
   const [oldest, ...newer] = [1, 2, 3].map((time) =>
     createCandidate("getOrder", time, MAX_CACHE_BYTES / 2),
