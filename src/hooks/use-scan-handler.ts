@@ -19,9 +19,13 @@ export function useScanHandler(options: ScanOptions): (barcode: string) => void 
     latestOptions.current = options;
   });
 
+  // Not setInterval: React Native queues its missed calls, which then all run after a stall.
   useEffect(() => {
-    const timer = setInterval(recordTick, SCAN_TICK_MS);
-    return () => clearInterval(timer);
+    let timer = setTimeout(function handleTick() {
+      recordTick();
+      timer = setTimeout(handleTick, SCAN_TICK_MS);
+    }, SCAN_TICK_MS);
+    return () => clearTimeout(timer);
   }, [recordTick]);
 
   return useCallback(

@@ -73,6 +73,21 @@ test("continuous mode reports a barcode again after it has left the view", async
   expect(onScan).toHaveBeenCalledTimes(2);
 });
 
+test("a barcode held in view across a stall of the JavaScript thread is reported once", async () => {
+  const setIntervalSpy = jest.spyOn(globalThis, "setInterval");
+  await renderScanner({ continuous: true });
+
+  emitReadings(COURIER);
+  // React Native then runs each timeout once, and each interval once for every missed period.
+  jest.runOnlyPendingTimers();
+  for (const [callback, periodMs] of setIntervalSpy.mock.calls) {
+    for (let elapsedMs = 0; elapsedMs < OUT_OF_VIEW_MS; elapsedMs += periodMs) callback();
+  }
+  emitReadings(COURIER);
+
+  expect(onScan).toHaveBeenCalledTimes(1);
+});
+
 test("the haptic tells a known barcode from an unknown one", async () => {
   await renderScanner({ continuous: true });
   onScan.mockReturnValueOnce(true).mockReturnValueOnce(false);
