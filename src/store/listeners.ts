@@ -2,8 +2,10 @@ import { setupListeners } from "@reduxjs/toolkit/query/react";
 import { api } from "@/src/api/base-api";
 import { sendRequest } from "@/src/api/send-request";
 import { selectIsForeground, selectIsOnline } from "./connectivity";
+import { applyDeliveryToLogEdits } from "./log-drafts";
 import { startDrainer } from "./outbox/drainer";
 import { startPruning } from "./outbox/pruning";
+import { entryQueued } from "./outbox/slice";
 import { selectVendor, sessionEnded } from "./session";
 import { refreshVendor } from "./session-thunks";
 import type { AppDispatch, RootState, StartListening } from "./types";
@@ -37,6 +39,13 @@ export function startListeners(startListening: StartListening, dispatch: AppDisp
   forwardConnectivity(startListening, dispatch);
   startDrainer(startListening);
   startPruning(startListening);
+
+  startListening({
+    actionCreator: entryQueued,
+    effect: ({ payload: { write } }) => {
+      if (write.kind === "delivery") dispatch(applyDeliveryToLogEdits(write));
+    },
+  });
 
   startListening({
     predicate: matchChange(selectIsActive),

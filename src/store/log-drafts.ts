@@ -10,7 +10,9 @@ import {
 } from "@dawnstand/contract";
 import { z } from "zod";
 import { defineDraft } from "./drafts";
+import type { DeliveryWrite } from "./outbox/entry";
 import { selectDailyLog } from "./outbox/log-overlay";
+import { predictLogChanges } from "./outbox/write-inputs";
 import { saveDailyLog } from "./outbox/writes";
 import type { AppThunk, RootState } from "./types";
 
@@ -18,7 +20,7 @@ import type { AppThunk, RootState } from "./types";
 const logEditSchema = dailyLogRowInputSchema
   .omit({ product_id: true })
   .extend({ product: productSchema });
-export type LogEdit = z.infer<typeof logEditSchema>;
+type LogEdit = z.infer<typeof logEditSchema>;
 
 const logDrafts = defineDraft(
   "daily-logs",
@@ -38,6 +40,10 @@ export function selectUnsavedLogs(state: RootState): DailyLogKey[] {
 
 export function selectLogEdits(state: RootState, key: DailyLogKey): LogEdit[] {
   return logDrafts.select(state).find((draft) => isSameLog(draft, key))?.edits ?? NO_EDITS;
+}
+
+export function selectLogEdit(state: RootState, key: DailyLogKey, productId: string) {
+  return selectLogEdits(state, key).find((edit) => edit.product.id === productId);
 }
 
 /** Returns the sales total that the log will have once its edits are saved. */
@@ -73,13 +79,26 @@ export function editLogFigure(
   return (dispatch, getState) => {
     const edits = selectLogEdits(getState(), key);
     const loggedValue = selectDailyLog(getState(), key).rows.get(product.id)?.[name] ?? 0;
-    const previousEdit = edits.find((edit) => edit.product.id === product.id);
+    const previousEdit = selectLogEdit(getState(), key, product.id);
     const edit: LogEdit = { ...previousEdit, product, [name]: value };
     if (value === loggedValue) delete edit[name];
 
     const otherEdits = edits.filter((other) => other !== previousEdit);
     const hasFigure = edit.counter_sold !== undefined || edit.subscription_delivered !== undefined;
     dispatch(replaceLogEdits(key, hasFigure ? [...otherEdits, edit] : otherEdits));
+  };
+}
+
+/** Adds a stop's copies to the unsaved figures, whose save would otherwise overwrite them. */
+export function applyDeliveryToLogEdits(write: DeliveryWrite): AppThunk {
+  return (dispatch, getState) => {
+    for (const change of predictLogChanges(write)) {
+      const key = { pos_id: change.pos_id, date: write.date };
+      const edit = selectLogEdit(getState(), key, change.product_id);
+      if (edit?.subscription_delivered === undefined) continue;
+      const value = Math.max(0, edit.subscription_delivered + (change.subscription_delivered ?? 0));
+      dispatch(editLogFigure(key, edit.product, "subscription_delivered", value));
+    }
   };
 }
 
