@@ -2,7 +2,8 @@ import type { RouteStop } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { useOutboxWrites } from "./use-outbox";
+import { useAppDispatch } from "@/src/store/hooks";
+import { setDelivered } from "@/src/store/outbox/writes";
 import { useSelectedPointOfSale } from "./use-selected-point-of-sale";
 import { useToast } from "./use-toast";
 
@@ -12,13 +13,13 @@ export type DeliveryHandler = (stop: RouteStop, delivered: boolean) => void;
 export function useDeliveryHandler(): DeliveryHandler {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { setDelivered } = useOutboxWrites();
+  const dispatch = useAppDispatch();
   const posId = useSelectedPointOfSale().pointOfSale?.id;
 
   return useCallback(
     (stop, delivered) => {
       if (posId) {
-        void setDelivered({ stop, delivered, posId });
+        void dispatch(setDelivered({ stop, delivered, posId }));
         return;
       }
       showToast({
@@ -27,6 +28,6 @@ export function useDeliveryHandler(): DeliveryHandler {
         onPress: () => router.navigate("/points-of-sale"),
       });
     },
-    [posId, setDelivered, showToast, t],
+    [dispatch, posId, showToast, t],
   );
 }

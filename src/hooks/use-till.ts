@@ -4,14 +4,15 @@ import {
   type Page,
   type Product,
 } from "@dawnstand/contract";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useMemo, useRef, useState } from "react";
 import { sendRequest } from "@/src/api/send-request";
 import { useAppDispatch } from "@/src/store/hooks";
+import { recordSale } from "@/src/store/outbox/writes";
 import { chooseTillEditions } from "@/src/utils/choose-till-editions";
+import { createSerialQueue } from "@/src/utils/create-serial-queue";
 import { playHaptic } from "@/src/utils/play-haptic";
 import { useAssortment } from "./use-assortment";
 import { useIsOnline } from "./use-connectivity";
-import { useOutboxWrites } from "./use-outbox";
 
 interface TillSale {
   product: Product;
@@ -27,36 +28,39 @@ const getProduct = ({ product }: { product: Product }) => product;
 export function useTill(posId: string, date: CalendarDate) {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const { recordSale } = useOutboxWrites();
   const { items, query } = useAssortment(posId, date);
   const tiles = useMemo(() => chooseTillEditions(items ?? []), [items]);
-  const [undoStack, setUndoStack] = useState<TillSale[]>([]);
+  // Taps run in order, so an undo takes back the latest sale even before that one is displayed.
+  const [enqueue] = useState(createSerialQueue);
+  const undoStack = useRef<TillSale[]>([]);
+  const [lastSale, setLastSale] = useState<TillSale>();
   const [failure, setFailure] = useState<TillFailure | null>(null);
-  const lastSale = undoStack.at(-1);
 
-  const sellCopies = useCallback(
-    async (product: Product, qty: number) => {
-      if (qty === 0) return;
-      const isStored = await recordSale({ posId, date, product, qty });
+  const storeSale = useCallback(
+    async (sale: TillSale, nextUndoStack: TillSale[]) => {
+      const isStored = await dispatch(recordSale({ posId, date, ...sale }));
       setFailure(isStored ? null : "storage_failed");
-      if (isStored) setUndoStack((sales) => [...sales, { product, qty }]);
+      if (!isStored) return;
+      undoStack.current = nextUndoStack;
+      setLastSale(nextUndoStack.at(-1));
     },
-    [recordSale, posId, date],
+    [dispatch, posId, date],
   );
 
-  async function undoLastSale() {
-    if (!lastSale) return;
-    // Removed before the write, so that a quick second tap undoes the sale before it.
-    setUndoStack((sales) => sales.filter((sale) => sale !== lastSale));
-    const isStored = await recordSale({
-      posId,
-      date,
-      product: lastSale.product,
-      qty: -lastSale.qty,
+  const sellCopies = useCallback(
+    (product: Product, qty: number) =>
+      enqueue(async () => {
+        const sale = { product, qty };
+        if (qty !== 0) await storeSale(sale, [...undoStack.current, sale]);
+      }),
+    [enqueue, storeSale],
+  );
+
+  const undoLastSale = () =>
+    enqueue(async () => {
+      const sale = undoStack.current.at(-1);
+      if (sale) await storeSale({ ...sale, qty: -sale.qty }, undoStack.current.slice(0, -1));
     });
-    setFailure(isStored ? null : "storage_failed");
-    if (!isStored) setUndoStack((sales) => [...sales, lastSale]);
-  }
 
   async function findScannedProduct(barcode: string): Promise<Product | undefined> {
     const matches = findBarcodeMatches(items ?? [], barcode, date, getProduct);

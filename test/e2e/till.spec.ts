@@ -33,6 +33,31 @@ test("undo takes sales back, the latest first", async ({ page, app, backOffice }
   await expect(page.getByTestId("till-undo")).toBeDisabled();
 });
 
+test("an undo tapped before the latest sale is displayed takes back that sale", async ({
+  page,
+  app,
+  backOffice,
+}) => {
+  const { vendor, daily, magazine, readLogRows } = await addStockedStand(backOffice);
+  await app.signIn(vendor, "/till");
+  await getTile(page, "Morning Courier").click();
+  await expect(page.getByTestId("till-undo")).toBeEnabled();
+
+  await getTile(page, "Garden Life").evaluate((tile) => {
+    tile.click();
+    document.querySelector("[data-testid=till-undo]").click();
+  });
+
+  await expect
+    .poll(readLogRows)
+    .toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ product_id: daily.id, counter_sold: 1 }),
+        expect.objectContaining({ product_id: magazine.id, counter_sold: 0 }),
+      ]),
+    );
+});
+
 test("offline sales add up with a second phone's", async ({
   page,
   app,

@@ -23,9 +23,9 @@ import {
 /** Resolves to true once the change is in storage. A storage failure is reported to the vendor. */
 type OutboxThunk = AppThunk<Promise<boolean>>;
 
-export type SaveRequest = Omit<SaveWrite, "kind">;
-export type SaleRequest = Omit<SaleWrite, "kind">;
-export interface DeliveryRequest {
+type SaveRequest = Omit<SaveWrite, "kind">;
+type SaleRequest = Omit<SaleWrite, "kind">;
+interface DeliveryRequest {
   stop: RouteStop;
   delivered: boolean;
   posId: string;
