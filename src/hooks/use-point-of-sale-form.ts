@@ -55,6 +55,9 @@ export function usePointOfSaleForm(pointOfSale: PointOfSale | undefined) {
     const outcome = await write.submit({ id: recordId.current, fields });
     switch (outcome.status) {
       case "saved":
+        // The form stays open in an unselected tab, where another save must update this record.
+        recordId.current = outcome.record.id;
+        form.reset(getValues(outcome.record), { keepDirtyValues: false, keepDirty: false });
         return outcome.record;
       case "already_saved":
         // The response to an earlier attempt was lost: update its record rather than add another.

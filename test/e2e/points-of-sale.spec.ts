@@ -96,6 +96,20 @@ test.describe("a new point of sale", () => {
     expect(await readPointsOfSale(backOffice, vendor)).toMatchObject([{ name: "Harbour Kiosk" }]);
   });
 
+  test("leaves another tab's screen open when a slow save ends", async ({ page }) => {
+    await fillContactFields(page);
+    await dragPinNorthEast(page);
+    const heldSave = new Promise((resolve) => void page.route("**/api/points-of-sale", resolve));
+    await page.getByTestId("pos-save").click();
+    await page.getByTestId("tab-more").click();
+    await page.getByTestId("more-settings").click();
+
+    await (await heldSave).continue();
+
+    await expect(page.getByTestId("toast")).toBeVisible();
+    await expect(page.getByTestId("settings-sign-out")).toBeVisible();
+  });
+
   test("leaves without asking when nothing was entered", async ({ page }) => {
     await expect(page.getByTestId("pos-name")).toBeVisible();
 

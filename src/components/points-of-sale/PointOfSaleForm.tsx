@@ -1,5 +1,5 @@
 import type { PointOfSale, PointOfSaleInput } from "@dawnstand/contract";
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import { useRef } from "react";
 import type { FieldErrors } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -31,6 +31,7 @@ type Props = {
 export function PointOfSaleForm({ title, pointOfSale, query }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const showToast = useToast();
   const { form, write, saveFields } = usePointOfSaleForm(pointOfSale);
   const { leaveSheet, allowLeave } = useLeaveGuard(form.formState.isDirty);
@@ -41,6 +42,8 @@ export function PointOfSaleForm({ title, pointOfSale, query }: Props) {
     const saved = await saveFields(fields);
     if (!saved) return;
     showToast({ message: t("pointsOfSale.saved") });
+    // The vendor may have left the screen during a slow request.
+    if (!navigation.isFocused()) return;
     allowLeave();
     if (router.canGoBack()) router.back();
     else router.replace("/points-of-sale");
