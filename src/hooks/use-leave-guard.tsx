@@ -1,5 +1,10 @@
 import { useNavigation } from "expo-router";
-import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
+import {
+  StackActions,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from "expo-router/react-navigation";
 import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "@/src/components/ConfirmSheet";
@@ -11,12 +16,15 @@ import { ConfirmSheet } from "@/src/components/ConfirmSheet";
 export function useLeaveGuard(isDirty: boolean, onDiscard?: () => void) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const isLeaveAllowed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isDirty, ({ data }) => {
-    if (isLeaveAllowed.current) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+    if (isLeaveAllowed.current) return navigation.dispatch(data.action);
+    // iOS presents no modal from a screen that another one covers.
+    if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(route.name, route.params));
+    setBlockedAction(data.action);
   });
 
   const allowLeave = useCallback(() => {

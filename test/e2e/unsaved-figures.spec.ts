@@ -73,3 +73,22 @@ test("the till saves the figures before it adds to them", async ({ page }) => {
 
   await expect(tile).toContainText("4 sold");
 });
+
+test("leaving from a screen above returns to the figures and asks", async ({ page }) => {
+  await getCounterInput(page).fill("0");
+  await page.getByTestId("record-date-yesterday").click();
+  await getCounterInput(page).fill("2");
+  await page.getByTestId("record-till").click();
+  await page.getByTestId("tab-today").click();
+  await page.getByTestId("confirm-cancel").click();
+
+  await expect(getCounterInput(page)).toHaveValue("2");
+});
+
+test("signing out warns of the figures", async ({ page }) => {
+  await page.getByTestId("tab-more").click();
+  await page.getByTestId("more-settings").click();
+  await page.getByTestId("settings-sign-out").click();
+
+  await expect(page.getByTestId("sign-out-unsaved")).toBeVisible();
+});

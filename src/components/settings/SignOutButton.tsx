@@ -4,6 +4,7 @@ import { ConfirmSheet } from "@/src/components/ConfirmSheet";
 import { Notice } from "@/src/components/Notice";
 import { PillButton } from "@/src/components/PillButton";
 import { useOutboxCounts } from "@/src/hooks/use-outbox";
+import { useUnsavedLogs } from "@/src/hooks/use-unsaved-logs";
 import { useAppDispatch } from "@/src/store/hooks";
 import { signOut } from "@/src/store/session-thunks";
 
@@ -12,7 +13,9 @@ export function SignOutButton() {
   const dispatch = useAppDispatch();
   const { waitingCount, refusedCount } = useOutboxCounts();
   const [isConfirming, setIsConfirming] = useState(false);
+  const hasUnsavedLogs = useUnsavedLogs().length > 0;
   const unsentCount = waitingCount + refusedCount;
+  const hasWarning = unsentCount > 0 || hasUnsavedLogs;
 
   return (
     <>
@@ -27,8 +30,8 @@ export function SignOutButton() {
         isOpen={isConfirming}
         title={t("settings.signOut.title")}
         message={t("settings.signOut.message")}
-        confirmLabel={unsentCount > 0 ? t("settings.signOut.anyway") : t("settings.signOut.action")}
-        isDestructive={unsentCount > 0}
+        confirmLabel={hasWarning ? t("settings.signOut.anyway") : t("settings.signOut.action")}
+        isDestructive={hasWarning}
         onConfirm={() => dispatch(signOut())}
         onCancel={() => setIsConfirming(false)}
       >
@@ -38,6 +41,9 @@ export function SignOutButton() {
             text={t("settings.signOut.unsent", { count: unsentCount })}
             testID="sign-out-warning"
           />
+        )}
+        {hasUnsavedLogs && (
+          <Notice tone="red" text={t("settings.signOut.unsavedLogs")} testID="sign-out-unsaved" />
         )}
       </ConfirmSheet>
     </>

@@ -53,7 +53,9 @@ export const settings = {
   signOut: {
     action: "Sign out",
     title: "Sign out?",
-    message: "You will need a connection to sign in again.",
+    message:
+      "Your cart and anything you haven’t saved will be deleted. You will need a connection to sign in again.",
+    unsavedLogs: "Record day has figures that you haven’t saved.",
     anyway: "Sign out anyway",
     unsent_one:
       "{{count, number}} change hasn’t been sent. It stays on this phone until you sign in again, and its day may lock before then.",

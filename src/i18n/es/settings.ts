@@ -57,7 +57,9 @@ export const settings: typeof english = {
   signOut: {
     action: "Cerrar sesión",
     title: "¿Cerrar sesión?",
-    message: "Necesitarás conexión para volver a entrar.",
+    message:
+      "Se borrarán tu carrito y todo lo que no hayas guardado. Necesitarás conexión para volver a entrar.",
+    unsavedLogs: "Tienes cifras del día sin guardar.",
     anyway: "Cerrar sesión de todos modos",
     unsent_one:
       "Hay {{count, number}} cambio sin enviar. Se queda en este teléfono hasta que vuelvas a entrar, y su día podría cerrarse antes.",
