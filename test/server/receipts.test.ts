@@ -61,6 +61,11 @@ describe("a drawn receipt", () => {
     expect(await readPdfText(body)).toContain("Łódź Привет 1 000,00 €");
   });
 
+  test.each(["华新报 東京ニュース", "محمد", "עיתון", "📰 → ✅"])("draws %s", async (name) => {
+    const { body } = await requestReceipt({}, { vendorColumns: { name } });
+    expect(await readPdfText(body)).toContain(name);
+  });
+
   test("shows markup and line breaks as typed, and keeps them out of the headers", async () => {
     const typedText = `<b>&'"\nsecond line`;
     const response = await requestReceipt(

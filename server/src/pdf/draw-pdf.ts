@@ -1,16 +1,18 @@
 import { buffer } from "node:stream/consumers";
 import PDFDocument from "pdfkit";
 import { drawTable } from "./draw-table.ts";
+import { drawLine, drawLines, measureLine, wrapText } from "./draw-text.ts";
 import type { LabelledValue, PdfLayout } from "./pdf-layout.ts";
 import {
   COLORS,
   drawRule,
-  normalizeText,
   PAGE,
   reserveHeight,
-  setTextStyle,
+  scaleTextStyle,
   TEXT_STYLES,
+  type TextStyle,
 } from "./pdf-style.ts";
+import { BASE_FAMILY } from "./text-runs.ts";
 
 const LEFT = PAGE.margins.left;
 const LETTERHEAD_TOP = 48;
@@ -19,23 +21,34 @@ const DETAILS_PER_ROW = 2;
 const KEY_FIGURES = { height: 54, padding: 12, cornerRadius: 6 };
 const SIGNATURE_HEIGHT = 56;
 
+function drawText(
+  document: PDFKit.PDFDocument,
+  text: string,
+  style: TextStyle,
+  column: { x: number; width: number } = { x: LEFT, width: PAGE.contentWidth },
+): void {
+  drawLines(document, wrapText(document, text, style, column.width), style, column.x);
+}
+
 function drawLetterhead(document: PDFKit.PDFDocument, layout: PdfLayout): void {
-  setTextStyle(document, "issuer").text(normalizeText(layout.issuer), LEFT, LETTERHEAD_TOP);
-  setTextStyle(document, "title").text(layout.title);
-  setTextStyle(document, "subtitle").text(layout.subtitle);
+  document.y = LETTERHEAD_TOP;
+  drawText(document, layout.issuer, TEXT_STYLES.issuer);
+  drawText(document, layout.title, TEXT_STYLES.title);
+  drawText(document, layout.subtitle, TEXT_STYLES.subtitle);
   drawRule(document, { y: document.y + GAP, color: COLORS.accent });
   document.y += 2 * GAP;
 }
 
 function drawDetails(document: PDFKit.PDFDocument, details: LabelledValue[]): void {
   const columnWidth = PAGE.contentWidth / DETAILS_PER_ROW;
-  const options = { width: columnWidth - GAP };
   for (let start = 0; start < details.length; start += DETAILS_PER_ROW) {
     const top = document.y;
     let bottom = top;
     details.slice(start, start + DETAILS_PER_ROW).forEach(({ label, value }, index) => {
-      setTextStyle(document, "caption").text(label, LEFT + index * columnWidth, top, options);
-      setTextStyle(document, "emphasis").text(normalizeText(value), options);
+      const column = { x: LEFT + index * columnWidth, width: columnWidth - GAP };
+      document.y = top;
+      drawText(document, label, TEXT_STYLES.caption, column);
+      drawText(document, value, TEXT_STYLES.emphasis, column);
       bottom = Math.max(bottom, document.y);
     });
     document.y = bottom + GAP / 2;
@@ -48,13 +61,14 @@ function drawKeyFigures(document: PDFKit.PDFDocument, figures: LabelledValue[]):
   document.roundedRect(LEFT, top, PAGE.contentWidth, height, cornerRadius).fill(COLORS.shade);
 
   const width = (PAGE.contentWidth - padding) / figures.length;
-  setTextStyle(document, "figure");
-  const maxValueWidth = Math.max(...figures.map(({ value }) => document.widthOfString(value)));
+  const maxValueWidth = Math.max(
+    ...figures.map(({ value }) => measureLine(document, value, TEXT_STYLES.figure)),
+  );
   const fontScale = Math.min(1, (width - padding) / maxValueWidth);
   figures.forEach(({ label, value }, index) => {
     const x = LEFT + padding + index * width;
-    setTextStyle(document, "caption").text(label, x, top + padding, { width });
-    setTextStyle(document, "figure", fontScale).text(value, { width });
+    drawLine(document, label, TEXT_STYLES.caption, { x, y: top + padding });
+    drawLine(document, value, scaleTextStyle(TEXT_STYLES.figure, fontScale), { x, y: document.y });
   });
   document.y = top + height + GAP;
 }
@@ -66,7 +80,7 @@ function drawSignatureLines(document: PDFKit.PDFDocument, labels: string[]): voi
   labels.forEach((label, index) => {
     const x = LEFT + index * columnWidth;
     drawRule(document, { x, y, width: columnWidth - GAP, color: COLORS.text });
-    setTextStyle(document, "caption").text(label, x, y + GAP / 4, { lineBreak: false });
+    drawLine(document, label, TEXT_STYLES.caption, { x, y: y + GAP / 4 });
   });
 }
 
@@ -76,9 +90,10 @@ function drawFooters(document: PDFKit.PDFDocument, layout: PdfLayout, title: str
     document.switchToPage(pageIndex);
     const y = document.page.maxY() + GAP;
     const pageNumber = layout.formatPageNumber(pageIndex + 1, pageCount);
-    setTextStyle(document, "caption").text(title, LEFT, y, { lineBreak: false });
-    const pageNumberX = LEFT + PAGE.contentWidth - document.widthOfString(pageNumber);
-    document.text(pageNumber, pageNumberX, y, { lineBreak: false });
+    const pageNumberX =
+      LEFT + PAGE.contentWidth - measureLine(document, pageNumber, TEXT_STYLES.caption);
+    drawLine(document, title, TEXT_STYLES.caption, { x: LEFT, y });
+    drawLine(document, pageNumber, TEXT_STYLES.caption, { x: pageNumberX, y });
   }
 }
 
@@ -87,7 +102,7 @@ export function drawPdf(layout: PdfLayout): Promise<Buffer> {
   const document = new PDFDocument({
     size: PAGE.size,
     margins: PAGE.margins,
-    font: TEXT_STYLES.body.font,
+    font: BASE_FAMILY.paths[TEXT_STYLES.body.weight],
     lang: layout.locale,
     info: { Title: title, Author: layout.issuer, Creator: "Dawnstand" },
     // The footers need the page count, so pages stay editable until the end.
@@ -98,8 +113,8 @@ export function drawPdf(layout: PdfLayout): Promise<Buffer> {
   drawDetails(document, layout.details);
   drawKeyFigures(document, layout.keyFigures);
   drawTable(document, layout.table);
-  reserveHeight(document, 2 * GAP);
-  setTextStyle(document, "caption").text(layout.note, LEFT, document.y + GAP / 2);
+  document.y += GAP / 2;
+  drawText(document, layout.note, TEXT_STYLES.caption);
   if (layout.signatureLabels) drawSignatureLines(document, layout.signatureLabels);
   drawFooters(document, layout, title);
 

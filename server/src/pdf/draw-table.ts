@@ -1,11 +1,11 @@
+import { drawLine, drawLines, getLineHeight, measureLine, wrapText } from "./draw-text.ts";
 import type { Table, TableColumn, TableRow } from "./pdf-layout.ts";
 import {
   COLORS,
   drawRule,
-  normalizeText,
   PAGE,
   reserveHeight,
-  setTextStyle,
+  scaleTextStyle,
   TEXT_STYLES,
   type TextStyle,
 } from "./pdf-style.ts";
@@ -23,26 +23,22 @@ interface PositionedColumn extends TableColumn {
 
 interface TableGeometry {
   columns: PositionedColumn[];
+  textWidth: number;
   /** Below 1 when the figures at full size would leave too little width for the text column. */
   fontScale: number;
 }
 
 function getRowStyle(row: TableRow): TextStyle {
-  return row.isEmphasized ? "emphasis" : "body";
-}
-
-function measureText(document: PDFKit.PDFDocument, text: string, style: TextStyle): number {
-  const { font, size } = TEXT_STYLES[style];
-  return document.font(font, size).widthOfString(text);
+  return row.isEmphasized ? TEXT_STYLES.emphasis : TEXT_STYLES.body;
 }
 
 /** Sizes each column to its widest cell, so that no figure is ever wrapped or cut. */
 function measureTable(document: PDFKit.PDFDocument, table: Table): TableGeometry {
   const measuredColumns = table.columns.map((column, index) => {
     if (column.type === "text") return { ...column, width: 0 };
-    let width = measureText(document, column.heading, "heading");
+    let width = measureLine(document, column.heading, TEXT_STYLES.heading);
     for (const row of table.rows) {
-      width = Math.max(width, measureText(document, row.cells[index] ?? "", getRowStyle(row)));
+      width = Math.max(width, measureLine(document, row.cells[index] ?? "", getRowStyle(row)));
     }
     return { ...column, width: Math.max(width, MIN_COLUMN_WIDTHS[column.type]) };
   });
@@ -58,35 +54,27 @@ function measureTable(document: PDFKit.PDFDocument, table: Table): TableGeometry
     nextX += width + 2 * CELL_PADDING.x;
     return { ...column, x, width };
   });
-  return { columns, fontScale };
+  return { columns, textWidth, fontScale };
 }
 
 function drawSingleLineCell(
   document: PDFKit.PDFDocument,
   column: PositionedColumn,
   text: string,
+  style: TextStyle,
   y: number,
 ): void {
-  const indent = column.type === "number" ? column.width - document.widthOfString(text) : 0;
-  document.text(text, column.x + indent, y, { lineBreak: false });
+  const indent = column.type === "number" ? column.width - measureLine(document, text, style) : 0;
+  drawLine(document, text, style, { x: column.x + indent, y });
 }
 
 function drawHeadings(document: PDFKit.PDFDocument, geometry: TableGeometry, top: number): void {
-  setTextStyle(document, "heading", geometry.fontScale);
+  const style = scaleTextStyle(TEXT_STYLES.heading, geometry.fontScale);
   for (const column of geometry.columns) {
-    drawSingleLineCell(document, column, column.heading, top + CELL_PADDING.y);
+    drawSingleLineCell(document, column, column.heading, style, top + CELL_PADDING.y);
   }
   document.y = top + HEADING_HEIGHT;
   drawRule(document, { y: document.y, color: COLORS.text });
-}
-
-function measureRow(document: PDFKit.PDFDocument, columns: PositionedColumn[], cells: string[]) {
-  const cellHeights = columns.map(({ type, width }, index) =>
-    type === "text"
-      ? document.heightOfString(cells[index] ?? "", { width })
-      : document.currentLineHeight(),
-  );
-  return Math.max(...cellHeights) + 2 * CELL_PADDING.y;
 }
 
 function getLastPageIndex(document: PDFKit.PDFDocument): number {
@@ -94,9 +82,10 @@ function getLastPageIndex(document: PDFKit.PDFDocument): number {
 }
 
 function drawRow(document: PDFKit.PDFDocument, geometry: TableGeometry, row: TableRow): void {
-  const cells = row.cells.map(normalizeText);
-  setTextStyle(document, getRowStyle(row), geometry.fontScale);
-  const height = measureRow(document, geometry.columns, cells);
+  const style = scaleTextStyle(getRowStyle(row), geometry.fontScale);
+  const textIndex = geometry.columns.findIndex((column) => column.type === "text");
+  const textLines = wrapText(document, row.cells[textIndex] ?? "", style, geometry.textWidth);
+  const height = textLines.length * getLineHeight(style) + 2 * CELL_PADDING.y;
   reserveHeight(document, Math.min(height, MAX_UNBROKEN_ROW_HEIGHT));
 
   const pageIndex = getLastPageIndex(document);
@@ -105,16 +94,14 @@ function drawRow(document: PDFKit.PDFDocument, geometry: TableGeometry, row: Tab
   if (row.isEmphasized) {
     document.rect(PAGE.margins.left, top, PAGE.contentWidth, height).fill(COLORS.shade);
   }
-  // A new page and the shading both replace the fill colour.
-  document.fillColor(COLORS.text);
   for (const [index, column] of geometry.columns.entries()) {
-    const text = cells[index] ?? "";
     if (column.type === "text") {
-      document.text(text, column.x, top + CELL_PADDING.y, { width: column.width });
+      document.y = top + CELL_PADDING.y;
+      drawLines(document, textLines, style, column.x);
       if (getLastPageIndex(document) > pageIndex) bottom = document.y + CELL_PADDING.y;
       document.switchToPage(pageIndex);
     } else {
-      drawSingleLineCell(document, column, text, top + CELL_PADDING.y);
+      drawSingleLineCell(document, column, row.cells[index] ?? "", style, top + CELL_PADDING.y);
     }
   }
   document.switchToPage(getLastPageIndex(document));

@@ -1,10 +1,4 @@
-import { createRequire } from "node:module";
-
-const { resolve } = createRequire(import.meta.url);
-
-// pdfkit's built-in fonts cover only Windows-1252 and drop other letters without an error.
-const REGULAR_FONT = resolve("@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf");
-const BOLD_FONT = resolve("@expo-google-fonts/noto-sans/700Bold/NotoSans_700Bold.ttf");
+import type { FontWeight } from "./text-runs.ts";
 
 export const COLORS = {
   text: "#2B1A14",
@@ -21,26 +15,25 @@ export const PAGE = {
   contentWidth: 499,
 } as const;
 
+export interface TextStyle {
+  weight: FontWeight;
+  size: number;
+  color: string;
+}
+
 export const TEXT_STYLES = {
-  title: { font: BOLD_FONT, size: 22, color: COLORS.text },
-  subtitle: { font: REGULAR_FONT, size: 12, color: COLORS.secondaryText },
-  issuer: { font: BOLD_FONT, size: 12, color: COLORS.accent },
-  figure: { font: BOLD_FONT, size: 14, color: COLORS.text },
-  body: { font: REGULAR_FONT, size: 9, color: COLORS.text },
-  emphasis: { font: BOLD_FONT, size: 9, color: COLORS.text },
-  heading: { font: BOLD_FONT, size: 8, color: COLORS.secondaryText },
-  caption: { font: REGULAR_FONT, size: 8, color: COLORS.secondaryText },
-} as const;
+  title: { weight: "700Bold", size: 22, color: COLORS.text },
+  subtitle: { weight: "400Regular", size: 12, color: COLORS.secondaryText },
+  issuer: { weight: "700Bold", size: 12, color: COLORS.accent },
+  figure: { weight: "700Bold", size: 14, color: COLORS.text },
+  body: { weight: "400Regular", size: 9, color: COLORS.text },
+  emphasis: { weight: "700Bold", size: 9, color: COLORS.text },
+  heading: { weight: "700Bold", size: 8, color: COLORS.secondaryText },
+  caption: { weight: "400Regular", size: 8, color: COLORS.secondaryText },
+} satisfies Record<string, TextStyle>;
 
-export type TextStyle = keyof typeof TEXT_STYLES;
-
-export function setTextStyle(
-  document: PDFKit.PDFDocument,
-  style: TextStyle,
-  fontScale = 1,
-): PDFKit.PDFDocument {
-  const { font, size, color } = TEXT_STYLES[style];
-  return document.font(font, size * fontScale).fillColor(color);
+export function scaleTextStyle(style: TextStyle, fontScale: number): TextStyle {
+  return { ...style, size: style.size * fontScale };
 }
 
 export function drawRule(
@@ -58,12 +51,4 @@ export function drawRule(
 /** Starts a new page unless `height` points are left on the current one. */
 export function reserveHeight(document: PDFKit.PDFDocument, height: number): void {
   if (document.y + height > document.page.maxY()) document.addPage();
-}
-
-/** Keeps line breaks. Other control characters have no glyph, so they become spaces. */
-export function normalizeText(text: string): string {
-  return text
-    .normalize("NFC")
-    .replace(/\r\n?|[\u2028\u2029]/g, "\n")
-    .replace(/(?!\n)\p{Cc}/gu, " ");
 }
