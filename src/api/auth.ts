@@ -7,7 +7,7 @@ import type {
 } from "@dawnstand/contract";
 import { api } from "./base-api";
 
-export const authApi = api.injectEndpoints({
+const authApi = api.injectEndpoints({
   endpoints: (build) => ({
     requestCode: build.mutation<unknown, CodeRequest>({
       query: (body) => ({ url: "/auth/code", method: "POST", body }),
@@ -23,3 +23,10 @@ export const authApi = api.injectEndpoints({
     }),
   }),
 });
+
+export const {
+  useCreateSignInChallengeMutation,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useVerifyPasskeyMutation,
+} = authApi;

@@ -12,3 +12,5 @@ export const dailyLogsApi = api.injectEndpoints({
     }),
   }),
 });
+
+export const { useGetDailyLogQuery } = dailyLogsApi;

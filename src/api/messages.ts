@@ -3,7 +3,7 @@ import type { AppThunk } from "@/src/store/types";
 import { api, PAGED, type Keyed } from "./base-api";
 import { sendRequest } from "./send-request";
 
-export const messagesApi = api.injectEndpoints({
+const messagesApi = api.injectEndpoints({
   endpoints: (build) => ({
     getMessages: build.infiniteQuery<Page<Message>, ThreadKey, string | null>({
       infiniteQueryOptions: PAGED,
@@ -54,3 +54,5 @@ export function pollThread(thread: ThreadKey, signal: AbortSignal): AppThunk<Pro
     }
   };
 }
+
+export const { useCreateMessageMutation, useGetMessagesInfiniteQuery } = messagesApi;

@@ -17,3 +17,5 @@ export const newsApi = api.injectEndpoints({
     }),
   }),
 });
+
+export const { useGetNewsInfiniteQuery, useGetNewsItemQuery } = newsApi;

@@ -1,7 +1,7 @@
 import type { Page, Passkey, PasskeyCreationOptions, PasskeyEnrolment } from "@dawnstand/contract";
 import { api, PAGED, type Keyed } from "./base-api";
 
-export const passkeysApi = api.injectEndpoints({
+const passkeysApi = api.injectEndpoints({
   endpoints: (build) => ({
     getPasskeys: build.infiniteQuery<Page<Passkey>, void, string | null>({
       infiniteQueryOptions: PAGED,
@@ -30,3 +30,10 @@ export const passkeysApi = api.injectEndpoints({
     }),
   }),
 });
+
+export const {
+  useCreateEnrolmentChallengeMutation,
+  useCreatePasskeyMutation,
+  useDeletePasskeyMutation,
+  useGetPasskeysInfiniteQuery,
+} = passkeysApi;

@@ -1,7 +1,7 @@
 import type { VendorPreferences } from "@dawnstand/contract";
 import { api, type Keyed } from "./base-api";
 
-export const preferencesApi = api.injectEndpoints({
+const preferencesApi = api.injectEndpoints({
   endpoints: (build) => ({
     updatePreferences: build.mutation<VendorPreferences, Keyed<VendorPreferences>>({
       query: ({ input, idempotencyKey }) => ({
@@ -13,3 +13,5 @@ export const preferencesApi = api.injectEndpoints({
     }),
   }),
 });
+
+export const { useUpdatePreferencesMutation } = preferencesApi;

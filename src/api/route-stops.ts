@@ -12,3 +12,5 @@ export const routeStopsApi = api.injectEndpoints({
     }),
   }),
 });
+
+export const { useGetRouteQuery } = routeStopsApi;

@@ -1,7 +1,7 @@
 import type { Page, Session } from "@dawnstand/contract";
 import { api, PAGED, type Keyed } from "./base-api";
 
-export const sessionsApi = api.injectEndpoints({
+const sessionsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getSessions: build.infiniteQuery<Page<Session>, void, string | null>({
       infiniteQueryOptions: PAGED,
@@ -18,3 +18,5 @@ export const sessionsApi = api.injectEndpoints({
     }),
   }),
 });
+
+export const { useDeleteSessionMutation, useGetSessionsInfiniteQuery } = sessionsApi;

@@ -60,3 +60,9 @@ export function updateCachedComplaints(
     }
   };
 }
+
+export const {
+  useGetSubscriberComplaintQuery,
+  useGetSubscriberComplaintsInfiniteQuery,
+  useResolveSubscriberComplaintMutation,
+} = subscriberComplaintsApi;

@@ -1,4 +1,4 @@
-import { authApi } from "@/src/api/auth";
+import { useRequestCodeMutation } from "@/src/api/auth";
 import { useAppDispatch } from "@/src/store/hooks";
 import { signOutReasonCleared } from "@/src/store/session";
 import { useAsyncAction } from "./use-async-action";
@@ -7,7 +7,7 @@ import { useLocale } from "./use-locale";
 export function useCodeRequest(onSent: (email: string) => void) {
   const dispatch = useAppDispatch();
   const { language } = useLocale();
-  const [requestCode] = authApi.useRequestCodeMutation();
+  const [requestCode] = useRequestCodeMutation();
 
   return useAsyncAction(async (email: string) => {
     dispatch(signOutReasonCleared());

@@ -1,7 +1,7 @@
 import { SIGN_IN_CODE_LENGTH, type TokenGrant } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { useRef } from "react";
-import { authApi } from "@/src/api/auth";
+import { useVerifyCodeMutation } from "@/src/api/auth";
 import { useServices } from "@/src/context/ServicesContext";
 import { useAppDispatch } from "@/src/store/hooks";
 import { signIn } from "@/src/store/session-thunks";
@@ -11,7 +11,7 @@ import { useAsyncAction } from "./use-async-action";
 export function useCodeSignIn(email: string) {
   const dispatch = useAppDispatch();
   const { deviceName, passkeys } = useServices();
-  const [verifyCode] = authApi.useVerifyCodeMutation();
+  const [verifyCode] = useVerifyCodeMutation();
   // A code works once, so a retry after a failed GET /me must reuse the token.
   const grantRef = useRef<TokenGrant | null>(null);
 

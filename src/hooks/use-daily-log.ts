@@ -2,7 +2,7 @@ import type { CalendarDate, DailyLogKey } from "@dawnstand/contract";
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useEffect } from "react";
 import { shallowEqual } from "react-redux";
-import { dailyLogsApi } from "@/src/api/daily-logs";
+import { dailyLogsApi, useGetDailyLogQuery } from "@/src/api/daily-logs";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import { selectDailyLog, type LiveLog } from "@/src/store/outbox/log-overlay";
 
@@ -11,7 +11,7 @@ const EMPTY_LOG: LiveLog = { rows: new Map(), salesTotal: "0.00", isLoaded: fals
 /** Returns a day's log, pending writes included. `query` reports on the read behind it. */
 export function useDailyLog(posId: string | undefined, date: CalendarDate) {
   const key = posId === undefined ? undefined : { pos_id: posId, date };
-  const query = dailyLogsApi.useGetDailyLogQuery(key ?? skipToken);
+  const query = useGetDailyLogQuery(key ?? skipToken);
   const log = useAppSelector((state) => (key ? selectDailyLog(state, key) : EMPTY_LOG));
   return { log, query };
 }

@@ -1,6 +1,6 @@
 import { newsTopicSchema, type NewsItem } from "@dawnstand/contract";
 import { shallowEqual } from "react-redux";
-import { newsApi } from "@/src/api/news";
+import { newsApi, useGetNewsItemQuery } from "@/src/api/news";
 import type { QueryState } from "@/src/components/query-state";
 import { useAppSelector } from "@/src/store/hooks";
 import { addListFallback } from "@/src/utils/add-list-fallback";
@@ -14,5 +14,5 @@ export function useNewsItem(id: string): QueryState<NewsItem> {
     (state) => feedSelectors.map((selectFeed) => selectFeed(state)),
     shallowEqual,
   );
-  return addListFallback(newsApi.useGetNewsItemQuery(id), id, feeds);
+  return addListFallback(useGetNewsItemQuery(id), id, feeds);
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { passkeysApi } from "@/src/api/passkeys";
+import { useCreateEnrolmentChallengeMutation, useCreatePasskeyMutation } from "@/src/api/passkeys";
 import type { PasskeyAttestation } from "@/src/context/passkeys";
 import { useServices } from "@/src/context/ServicesContext";
 import { useAsyncAction } from "./use-async-action";
@@ -9,8 +9,8 @@ export function usePasskeyEnrolment(onEnrolled?: () => void) {
   const { t } = useTranslation();
   const showToast = useToast();
   const { createUuid, deviceName, passkeys } = useServices();
-  const [createChallenge] = passkeysApi.useCreateEnrolmentChallengeMutation();
-  const [createPasskey] = passkeysApi.useCreatePasskeyMutation();
+  const [createChallenge] = useCreateEnrolmentChallengeMutation();
+  const [createPasskey] = useCreatePasskeyMutation();
 
   return useAsyncAction(async () => {
     const options = await createChallenge().unwrap();

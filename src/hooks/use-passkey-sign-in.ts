@@ -1,4 +1,4 @@
-import { authApi } from "@/src/api/auth";
+import { useCreateSignInChallengeMutation, useVerifyPasskeyMutation } from "@/src/api/auth";
 import type { PasskeyAssertion } from "@/src/context/passkeys";
 import { useServices } from "@/src/context/ServicesContext";
 import { useAppDispatch } from "@/src/store/hooks";
@@ -8,8 +8,8 @@ import { useAsyncAction } from "./use-async-action";
 export function usePasskeySignIn() {
   const dispatch = useAppDispatch();
   const { deviceName, passkeys } = useServices();
-  const [createChallenge] = authApi.useCreateSignInChallengeMutation();
-  const [verifyPasskey] = authApi.useVerifyPasskeyMutation();
+  const [createChallenge] = useCreateSignInChallengeMutation();
+  const [verifyPasskey] = useVerifyPasskeyMutation();
 
   return useAsyncAction(async () => {
     const options = await createChallenge().unwrap();

@@ -1,5 +1,5 @@
 import type { VendorPreferences } from "@dawnstand/contract";
-import { preferencesApi } from "@/src/api/preferences";
+import { useUpdatePreferencesMutation } from "@/src/api/preferences";
 import { useAppStore } from "@/src/store/hooks";
 import { selectVendor, vendorRefreshed } from "@/src/store/session";
 import { useLocale } from "./use-locale";
@@ -11,7 +11,7 @@ export function useSavePreferences() {
   const store = useAppStore();
   const { id: vendorId, preferences } = useVendor();
   const { language } = useLocale();
-  const [updatePreferences] = preferencesApi.useUpdatePreferencesMutation();
+  const [updatePreferences] = useUpdatePreferencesMutation();
   const write = useOnlineWrite(updatePreferences);
 
   async function submitChanges(changes: Partial<VendorPreferences>) {

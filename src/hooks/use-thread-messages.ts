@@ -1,5 +1,5 @@
 import type { Message, ThreadKey } from "@dawnstand/contract";
-import { messagesApi } from "@/src/api/messages";
+import { useGetMessagesInfiniteQuery } from "@/src/api/messages";
 
 /** The messages in a complaint's own record. They are shown until its thread has loaded. */
 export interface KnownMessages {
@@ -12,7 +12,7 @@ export function useThreadMessages(
   thread: ThreadKey,
   { openingMessage, latestMessage }: KnownMessages,
 ) {
-  const query = messagesApi.useGetMessagesInfiniteQuery(thread);
+  const query = useGetMessagesInfiniteQuery(thread);
   const pages = query.currentData?.pages ?? [];
 
   const messages = pages.flatMap((page) => page.items).reverse();

@@ -1,6 +1,9 @@
 import type { SubscriberComplaint } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
-import { subscriberComplaintsApi, updateCachedComplaints } from "@/src/api/subscriber-complaints";
+import {
+  updateCachedComplaints,
+  useResolveSubscriberComplaintMutation,
+} from "@/src/api/subscriber-complaints";
 import { ButtonRow } from "@/src/components/ButtonRow";
 import { PillButton } from "@/src/components/PillButton";
 import { SaveFailureNotice } from "@/src/components/SaveFailureNotice";
@@ -16,7 +19,7 @@ export function ComplaintActions({ complaint }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { canCall, startCall } = useSubscriberCall(complaint.subscriber);
-  const [triggerResolve] = subscriberComplaintsApi.useResolveSubscriberComplaintMutation();
+  const [triggerResolve] = useResolveSubscriberComplaintMutation();
   const write = useOnlineWrite(triggerResolve);
   const isOpen = complaint.state !== "resolved";
   useAnnouncement(isOpen ? null : t("subscriberComplaints.resolved"));

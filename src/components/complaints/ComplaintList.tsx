@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { subscriberComplaintsApi } from "@/src/api/subscriber-complaints";
+import { useGetSubscriberComplaintsInfiniteQuery } from "@/src/api/subscriber-complaints";
 import { QueryList } from "@/src/components/QueryList";
 import { useClock } from "@/src/hooks/use-clock";
 import { usePageItems } from "@/src/hooks/use-page-items";
@@ -11,7 +11,7 @@ type Props = { onShowRoute: () => void };
 export function ComplaintList({ onShowRoute }: Props) {
   const { t } = useTranslation();
   const { now } = useClock();
-  const query = subscriberComplaintsApi.useGetSubscriberComplaintsInfiniteQuery();
+  const query = useGetSubscriberComplaintsInfiniteQuery();
   const pageItems = usePageItems(query.currentData);
   // The list is sorted by state, so a complaint that changes between two requests can be on two pages.
   const complaints = useMemo(

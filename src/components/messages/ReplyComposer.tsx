@@ -1,7 +1,7 @@
 import { messageTextSchema, type ThreadKey } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { appendCachedMessage, messagesApi } from "@/src/api/messages";
+import { appendCachedMessage, useCreateMessageMutation } from "@/src/api/messages";
 import { FieldError } from "@/src/components/FieldError";
 import { FooterBar } from "@/src/components/FooterBar";
 import { RoundButton } from "@/src/components/RoundButton";
@@ -24,7 +24,7 @@ export function ReplyComposer({ thread }: Props) {
   const showToast = useToast();
   const styles = useStyles();
   const [text, setText] = useDraft(replyDraft, thread.thread_id);
-  const [createMessage] = messagesApi.useCreateMessageMutation();
+  const [createMessage] = useCreateMessageMutation();
   const write = useOnlineWrite(createMessage, `reply:${thread.thread_id}`);
   const errorCode = messageTextSchema.safeParse(text).error?.issues[0]?.message;
 

@@ -1,6 +1,6 @@
 import { checkReturnEditable } from "@dawnstand/contract";
 import { useEffect } from "react";
-import { returnFormsApi } from "@/src/api/return-forms";
+import { returnFormsApi, useGetReturnFormsInfiniteQuery } from "@/src/api/return-forms";
 import { usePageItems } from "@/src/hooks/use-page-items";
 
 const MAX_FORM_COUNT = 3;
@@ -8,7 +8,7 @@ const MAX_AGE_SECONDS = 6 * 60 * 60;
 
 /** Caches the most urgent forms ahead of use, so that a bundle can be counted offline. */
 export function ReturnFormPrefetcher() {
-  const { currentData } = returnFormsApi.useGetReturnFormsInfiniteQuery();
+  const { currentData } = useGetReturnFormsInfiniteQuery();
   const forms = usePageItems(currentData);
   const prefetchForm = returnFormsApi.usePrefetch("getReturnForm", {
     ifOlderThan: MAX_AGE_SECONDS,

@@ -1,7 +1,7 @@
 import { isRouteBanner } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { ScrollView, useWindowDimensions } from "react-native";
-import { newsApi } from "@/src/api/news";
+import { useGetNewsInfiniteQuery } from "@/src/api/news";
 import { Icon } from "@/src/components/Icon";
 import { Touchable } from "@/src/components/Touchable";
 import { Typography } from "@/src/components/Typography";
@@ -16,7 +16,7 @@ export function RouteBanners() {
   const { space } = useTheme();
   const styles = useStyles();
   const windowWidth = useWindowDimensions().width;
-  const { currentData, refetch } = newsApi.useGetNewsInfiniteQuery({ topic: "delivery" });
+  const { currentData, refetch } = useGetNewsInfiniteQuery({ topic: "delivery" });
   useRefetchOnReturn(refetch);
   const banners = usePageItems(currentData).filter((item) => isRouteBanner(item, clock));
   if (banners.length === 0) return null;

@@ -1,7 +1,7 @@
 import type { Passkey } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { passkeysApi } from "@/src/api/passkeys";
+import { useDeletePasskeyMutation, useGetPasskeysInfiniteQuery } from "@/src/api/passkeys";
 import { QueryList } from "@/src/components/QueryList";
 import { RoundButton } from "@/src/components/RoundButton";
 import { ScreenFrame } from "@/src/components/ScreenFrame";
@@ -14,9 +14,9 @@ import { usePageItems } from "@/src/hooks/use-page-items";
 export default function PasskeysScreen() {
   const { t } = useTranslation();
   const { formatInstantDate } = useFormatters();
-  const query = passkeysApi.useGetPasskeysInfiniteQuery();
+  const query = useGetPasskeysInfiniteQuery();
   const passkeys = usePageItems(query.currentData);
-  const [deletePasskey] = passkeysApi.useDeletePasskeyMutation();
+  const [deletePasskey] = useDeletePasskeyMutation();
   const [passkeyToRemove, setPasskeyToRemove] = useState<Passkey | null>(null);
   const getName = (passkey: Passkey) => passkey.device_name || t("settings.passkeys.unnamed");
 

@@ -1,7 +1,7 @@
 import type { Session } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { sessionsApi } from "@/src/api/sessions";
+import { useDeleteSessionMutation, useGetSessionsInfiniteQuery } from "@/src/api/sessions";
 import { QueryList } from "@/src/components/QueryList";
 import { RoundButton } from "@/src/components/RoundButton";
 import { ScreenFrame } from "@/src/components/ScreenFrame";
@@ -15,9 +15,9 @@ import { usePageItems } from "@/src/hooks/use-page-items";
 export default function PhonesScreen() {
   const { t } = useTranslation();
   const { formatInstantDate } = useFormatters();
-  const query = sessionsApi.useGetSessionsInfiniteQuery();
+  const query = useGetSessionsInfiniteQuery();
   const sessions = usePageItems(query.currentData);
-  const [deleteSession] = sessionsApi.useDeleteSessionMutation();
+  const [deleteSession] = useDeleteSessionMutation();
   const [sessionToEnd, setSessionToEnd] = useState<Session | null>(null);
   const getName = (session: Session) => session.device_name || t("settings.phones.unnamed");
 
