@@ -1,4 +1,10 @@
 export { enforceRule, HttpError, NotFoundError, RuleError } from "./errors.ts";
-export { RespondsWith, RespondsWithNoContent, RespondsWithPdf } from "./openapi.ts";
-export { createPage, decodeCursor, encodeCursor } from "./pagination.ts";
+export { buildJsonPageColumns, type JsonPageRow, serializeJsonPage } from "./json-page.ts";
+export {
+  RespondsWith,
+  RespondsWithJsonText,
+  RespondsWithNoContent,
+  RespondsWithPdf,
+} from "./openapi.ts";
+export { createPage, decodeCursor } from "./pagination.ts";
 export { Scope, type VendorScope } from "./vendor-scope.ts";

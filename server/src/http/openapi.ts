@@ -1,11 +1,25 @@
 import { errorBodySchema } from "@dawnstand/contract";
-import { applyDecorators, HttpCode, HttpStatus, type INestApplication } from "@nestjs/common";
+import {
+  applyDecorators,
+  Header,
+  HttpCode,
+  HttpStatus,
+  type INestApplication,
+} from "@nestjs/common";
 import { ApiResponse, DocumentBuilder, SwaggerModule } from "@nestjs/swagger";
 import type { z } from "zod";
 
 /** Sets a route's status and documents its JSON body. The body is not validated at run time. */
 export function RespondsWith(schema: z.ZodType, status: HttpStatus = HttpStatus.OK) {
   return applyDecorators(HttpCode(status), ApiResponse({ status, standardSchema: schema }));
+}
+
+/** For a route that returns its JSON body already serialised. */
+export function RespondsWithJsonText(schema: z.ZodType) {
+  return applyDecorators(
+    RespondsWith(schema),
+    Header("content-type", "application/json; charset=utf-8"),
+  );
 }
 
 export function RespondsWithPdf() {

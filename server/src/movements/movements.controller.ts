@@ -9,8 +9,8 @@ import {
   type MovementQuery,
   movementQuerySchema,
 } from "@dawnstand/contract";
-import { Controller, Get, Header, Param, Query, type StreamableFile } from "@nestjs/common";
-import { RespondsWith, RespondsWithPdf, Scope, type VendorScope } from "../http/index.ts";
+import { Controller, Get, Param, Query, type StreamableFile } from "@nestjs/common";
+import { RespondsWithJsonText, RespondsWithPdf, Scope, type VendorScope } from "../http/index.ts";
 import { createPdfResponse } from "../pdf/pdf-response.ts";
 import { AccountDocumentsService } from "./account-documents.service.ts";
 import { MovementsService } from "./movements.service.ts";
@@ -23,8 +23,7 @@ export class MovementsController {
   ) {}
 
   @Get()
-  @RespondsWith(movementPageSchema)
-  @Header("content-type", "application/json; charset=utf-8")
+  @RespondsWithJsonText(movementPageSchema)
   listMovements(
     @Scope() scope: VendorScope,
     @Query({ schema: movementQuerySchema }) query: MovementQuery,

@@ -1,20 +1,12 @@
-import type { CalendarDate, Money } from "@dawnstand/contract";
+import type { Money } from "@dawnstand/contract";
 import { prepareStatement } from "../database/index.ts";
-
-interface MovementPageRow {
-  balance: Money;
-  /** A JSON array of the contract's `Movement`. */
-  items_json: string;
-  has_more: boolean;
-  last_date: CalendarDate | null;
-  last_seq: string | null;
-}
+import { buildJsonPageColumns, type JsonPageRow } from "../http/index.ts";
 
 /**
  * Takes the vendor id, the first date, an exclusive upper bound (date, seq) and the page size.
  * Returns one row. The balance at the bound is the total through its month, less that month's rest.
  */
-export const selectMovementPage = prepareStatement<MovementPageRow>(`
+export const selectMovementPage = prepareStatement<JsonPageRow & { balance: Money }>(`
   WITH balances AS (
     SELECT
       coalesce(sum(net), 0.00) AS total,
@@ -36,12 +28,7 @@ export const selectMovementPage = prepareStatement<MovementPageRow>(`
     LIMIT $5 + 1
   )
   SELECT total AS balance, page.* FROM balances, LATERAL (
-    SELECT
-      coalesce(json_agg(item ORDER BY position) FILTER (WHERE position <= $5), '[]')::text
-        AS items_json,
-      count(*) > $5 AS has_more,
-      min(item.date) FILTER (WHERE position = $5) AS last_date,
-      min(seq) FILTER (WHERE position = $5) AS last_seq
+    SELECT ${buildJsonPageColumns("$5", "item.date, seq")}
     FROM movements, LATERAL (
       SELECT id, vendor_id, date, concept, debit::text, credit::text, receipt_path, order_id,
         return_id, (at_bound - newer_net)::text AS running_balance

@@ -1,6 +1,10 @@
 import type { EntityManager } from "typeorm";
-import { PointOfSaleEntity } from "../database/entities/point-of-sale.entity.ts";
+import { prepareStatement } from "../database/index.ts";
 import { NotFoundError, type VendorScope } from "../http/index.ts";
+
+const selectPointOfSale = prepareStatement(
+  "SELECT id FROM points_of_sale WHERE id = $1 AND vendor_id = $2",
+);
 
 /** Throws a 404 unless `posId` is one of the vendor's points of sale. */
 export async function assertOwnPointOfSale(
@@ -8,6 +12,6 @@ export async function assertOwnPointOfSale(
   scope: VendorScope,
   posId: string,
 ): Promise<void> {
-  const isOwn = await manager.existsBy(PointOfSaleEntity, { id: posId, vendor_id: scope.vendorId });
-  if (!isOwn) throw new NotFoundError();
+  const rows = await selectPointOfSale(manager, [posId, scope.vendorId]);
+  if (rows.length === 0) throw new NotFoundError();
 }

@@ -1,6 +1,5 @@
 import {
   type CalendarDate,
-  type Clock,
   getDisplayedKind,
   getToday,
   type Product,
@@ -8,6 +7,7 @@ import {
 } from "@dawnstand/contract";
 import type { EntityManager } from "typeorm";
 import type { ProductEntity } from "../database/entities/product.entity.ts";
+import { prepareStatement } from "../database/index.ts";
 import { NotFoundError, type VendorScope } from "../http/index.ts";
 
 export type ProductRow = Pick<ProductEntity, keyof Product>;
@@ -16,6 +16,11 @@ export type ProductRow = Pick<ProductEntity, keyof Product>;
 export const PRODUCT_COLUMNS = Object.keys(productSchema.shape)
   .map((column) => `products.${column}`)
   .join(", ");
+
+const selectProducts = prepareStatement<ProductRow>(`
+  SELECT ${PRODUCT_COLUMNS}
+  FROM unnest($1::uuid[]) WITH ORDINALITY AS requested (id, index) JOIN products USING (id)
+  WHERE distributor_id = $2 ORDER BY requested.index`);
 
 /** Builds the wire product. Any other column of `row` is dropped. */
 export function mapProductRow(row: ProductRow, today: CalendarDate): Product {
@@ -42,12 +47,7 @@ export async function loadProductsById(
 ): Promise<Map<string, Product>> {
   const distinctIds = [...new Set(productIds)];
   if (distinctIds.length === 0) return new Map();
-  const rows = await manager.query<ProductRow[]>(
-    `SELECT ${PRODUCT_COLUMNS}
-     FROM unnest($1::uuid[]) WITH ORDINALITY AS requested (id, index) JOIN products USING (id)
-     WHERE distributor_id = $2 ORDER BY requested.index`,
-    [distinctIds, scope.distributorId],
-  );
+  const rows = await selectProducts(manager, [distinctIds, scope.distributorId]);
   const today = getToday(scope);
   return new Map(rows.map((row) => [row.id, mapProductRow(row, today)]));
 }

@@ -1,13 +1,11 @@
 import {
   createPageSchema,
-  type Page,
-  type Product,
   type ProductQuery,
   productQuerySchema,
   productSchema,
 } from "@dawnstand/contract";
 import { Controller, Get, Query } from "@nestjs/common";
-import { RespondsWith, Scope, type VendorScope } from "../http/index.ts";
+import { RespondsWithJsonText, Scope, type VendorScope } from "../http/index.ts";
 import { ProductsService } from "./products.service.ts";
 
 @Controller("products")
@@ -15,11 +13,11 @@ export class ProductsController {
   constructor(private readonly products: ProductsService) {}
 
   @Get()
-  @RespondsWith(createPageSchema(productSchema))
+  @RespondsWithJsonText(createPageSchema(productSchema))
   searchProducts(
     @Scope() scope: VendorScope,
     @Query({ schema: productQuerySchema }) query: ProductQuery,
-  ): Promise<Page<Product>> {
-    return this.products.searchProducts(scope, query);
+  ): Promise<string> {
+    return this.products.getProductPageJson(scope, query);
   }
 }

@@ -3,25 +3,33 @@ import {
   getSearchWords,
   getToday,
   idSchema,
-  type Page,
-  type Product,
   type ProductQuery,
 } from "@dawnstand/contract";
 import type { EntityManager } from "typeorm";
 import { z } from "zod";
 import { prepareStatement } from "../database/index.ts";
-import { createPage, decodeCursor, type VendorScope } from "../http/index.ts";
-import { mapProductRow, PRODUCT_COLUMNS, type ProductRow } from "./product-rows.ts";
+import {
+  buildJsonPageColumns,
+  decodeCursor,
+  type JsonPageRow,
+  serializeJsonPage,
+  type VendorScope,
+} from "../http/index.ts";
 
 const sortKeySchema = z.tuple([z.literal([0, 1]), dateSchema, idSchema]);
 const FIRST_PAGE_KEY = [0, "infinity", "ffffffff-ffff-ffff-ffff-ffffffffffff"];
 
 const TRIGRAM = /[\p{L}\p{N}]{3}/u;
 
-const selectMatches = prepareStatement<ProductRow & { rank: number }>(`
-  SELECT ${PRODUCT_COLUMNS}, rank
-  FROM search_products($1, $2, $3, $4, $5, $6, $7, $8, $9) JOIN products ON id = product_id
-  ORDER BY rank, edition_date DESC, id DESC`);
+const selectMatches = prepareStatement<JsonPageRow>(`
+  SELECT ${buildJsonPageColumns("$9", "rank, item.edition_date, item.id")}
+  FROM search_products($1, $2, $3, $4, $5, $6, $7, $8, $9 + 1)
+    WITH ORDINALITY AS matches (product_id, rank, position),
+  LATERAL (
+    SELECT id, distributor_id, barcode, title, description, edition, edition_date, price::text,
+      cover_url, get_displayed_kind(kind, edition_date, $5) AS kind, orderable
+    FROM products WHERE id = product_id
+  ) AS item`);
 
 function createLikePattern(word: string): string {
   return `%${word.replace(/[\\%_]/g, "\\$&")}%`;
@@ -32,12 +40,15 @@ function findIndexableWord(words: string[]): string | undefined {
   return words.filter((word) => TRIGRAM.test(word)).sort((a, b) => b.length - a.length)[0];
 }
 
-/** Lists the products that contain every word of `query.q`: title matches first, then newest. */
+/**
+ * Returns, as JSON text, a page of the products that contain every word of `query.q`: title
+ * matches first, then newest.
+ */
 export async function searchByText(
   manager: EntityManager,
   scope: VendorScope,
   query: ProductQuery,
-): Promise<Page<Product>> {
+): Promise<string> {
   const today = getToday(scope);
   const words = getSearchWords(query.q ?? "");
   const indexableWord = findIndexableWord(words);
@@ -48,12 +59,7 @@ export async function searchByText(
     query.kind ?? null,
     today,
     ...(decodeCursor(query.after, sortKeySchema) ?? FIRST_PAGE_KEY),
-    query.limit + 1,
-  ]);
-  return createPage(
-    rows,
     query.limit,
-    (row) => [row.rank, row.edition_date, row.id],
-    (row) => mapProductRow(row, today),
-  );
+  ]);
+  return serializeJsonPage(rows);
 }
