@@ -2,16 +2,13 @@ import type { Page, ReturnInput, ReturnSummary, VendorReturn } from "@dawnstand/
 import { api, type Keyed, PAGED } from "./base-api";
 import { returnFormsApi } from "./return-forms";
 
-/** Below the default, because each return carries up to 2,000 lines. */
-const PAGE_SIZE = 15;
-
 const returnQueries = api.injectEndpoints({
   endpoints: (build) => ({
     getReturns: build.infiniteQuery<Page<ReturnSummary>, void, string | null>({
       infiniteQueryOptions: PAGED,
       query: ({ pageParam }) => ({
         url: "/returns",
-        params: { after: pageParam, limit: PAGE_SIZE },
+        params: { after: pageParam, omit: "lines" },
       }),
       providesTags: ["Return"],
     }),

@@ -192,3 +192,24 @@ describe("a submitted return", () => {
     expect(text).toContain("Totals 3 €0.30");
   });
 });
+
+describe("the list of returns", () => {
+  test("has each return's lines", async () => {
+    const { client, saved } = await createSavedReturn(4);
+    expect((await client.get("/returns")).body.items[0].lines).toEqual(saved.lines);
+  });
+
+  test("drops only the lines with omit=lines", async () => {
+    const { client } = await createSavedReturn(4);
+    const [fullItem] = (await client.get("/returns")).body.items;
+    const [item] = (await client.get("/returns?omit=lines")).body.items;
+    expect(item).toEqual({ ...fullItem, lines: undefined, copy_count: 4 });
+  });
+
+  test("counts the copies again when the back office corrects the lines", async () => {
+    const { client, saved, product } = await createSavedReturn(4);
+    const lines = JSON.stringify([{ product_id: product.id, qty: 3 }]);
+    await backOffice.query("UPDATE returns SET lines = $2 WHERE id = $1", [saved.id, lines]);
+    expect((await client.get("/returns")).body.items[0].copy_count).toBe(3);
+  });
+});

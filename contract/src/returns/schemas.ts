@@ -7,6 +7,7 @@ import {
   moneySchema,
 } from "../common/fields.ts";
 import { LIMITS } from "../common/limits.ts";
+import { pageQuerySchema } from "../common/pagination.ts";
 import { movementRecordSchema } from "../movements/schemas.ts";
 import { productSchema } from "../products/schemas.ts";
 
@@ -71,11 +72,18 @@ export type ReturnInput = z.infer<typeof returnInputSchema>;
 export const returnUpdateSchema = returnInputSchema.partial({ form_id: true });
 export type ReturnUpdate = z.infer<typeof returnUpdateSchema>;
 
+export const returnQuerySchema = pageQuerySchema.extend({
+  omit: z.literal("lines", "invalid_value").optional(),
+});
+export type ReturnQuery = z.infer<typeof returnQuerySchema>;
+
 export const returnSummarySchema = z.object({
   id: idSchema,
   form_id: idSchema,
   vendor_id: idSchema,
-  lines: z.array(returnLineSchema),
+  /** Absent from a list that was requested with `omit=lines`. */
+  lines: z.array(returnLineSchema).optional(),
+  copy_count: z.int(),
   state: returnStateSchema,
   submitted_at: instantSchema.nullable(),
   form: returnPeriodSchema,
@@ -85,6 +93,7 @@ export const returnSummarySchema = z.object({
 export type ReturnSummary = z.infer<typeof returnSummarySchema>;
 
 export const vendorReturnSchema = returnSummarySchema.extend({
+  lines: z.array(returnLineSchema),
   /** The products that `lines` names. */
   products: z.array(productSchema),
   events: z.array(z.object({ state: returnStateSchema, at: instantSchema })),

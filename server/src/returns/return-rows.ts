@@ -34,6 +34,7 @@ export async function loadReturnSummaries(
       form_id: row.form_id,
       vendor_id: row.vendor_id,
       lines: row.lines,
+      copy_count: row.copy_count,
       state: row.state,
       submitted_at: row.submitted_at?.toISOString() ?? null,
       form: mapReturnPeriod(form),
@@ -47,11 +48,11 @@ export async function loadReturn(
   scope: VendorScope,
   id: string,
 ): Promise<VendorReturn> {
-  const rows = await manager.findBy(ReturnEntity, { id, vendor_id: scope.vendorId });
-  const [summary] = await loadReturnSummaries(manager, rows);
+  const row = await manager.findOneByOrFail(ReturnEntity, { id, vendor_id: scope.vendorId });
+  const [summary] = await loadReturnSummaries(manager, [row]);
   if (!summary) throw new NotFoundError();
 
-  const productIds = summary.lines.map((line) => line.product_id);
+  const productIds = row.lines.map((line) => line.product_id);
   const products = await loadProductsById(manager, scope, productIds);
   const events = await manager.find(ReturnEventEntity, {
     where: { return_id: id },
@@ -59,6 +60,7 @@ export async function loadReturn(
   });
   return {
     ...summary,
+    lines: row.lines,
     products: [...products.values()],
     events: events.map(({ state, at }) => ({ state, at: at.toISOString() })),
   };

@@ -6,10 +6,10 @@ import {
   type IdParams,
   idParamsSchema,
   type Page,
-  type PageQuery,
-  pageQuerySchema,
   type ReturnInput,
   returnInputSchema,
+  type ReturnQuery,
+  returnQuerySchema,
   type ReturnSummary,
   returnSummarySchema,
   type ReturnUpdate,
@@ -44,7 +44,7 @@ export class ReturnsController {
   @RespondsWith(createPageSchema(returnSummarySchema))
   listReturns(
     @Scope() scope: VendorScope,
-    @Query({ schema: pageQuerySchema }) query: PageQuery,
+    @Query({ schema: returnQuerySchema }) query: ReturnQuery,
   ): Promise<Page<ReturnSummary>> {
     return this.returns.listReturns(scope, query);
   }

@@ -2,7 +2,7 @@ import {
   type DocumentQuery,
   getCalendarDate,
   type Page,
-  type PageQuery,
+  type ReturnQuery,
   type ReturnSummary,
   type VendorReturn,
 } from "@dawnstand/contract";
@@ -14,6 +14,16 @@ import { RuleError, type VendorScope } from "../http/index.ts";
 import { PdfService } from "../pdf/pdf.service.ts";
 import { loadReturn, loadReturnSummaries } from "./return-rows.ts";
 
+const COLUMNS_WITHOUT_LINES = [
+  "id",
+  "form_id",
+  "vendor_id",
+  "copy_count",
+  "state",
+  "submitted_at",
+  "created_at",
+].map((column) => `vendor_return.${column}`);
+
 @Injectable()
 export class ReturnsService {
   constructor(
@@ -21,10 +31,11 @@ export class ReturnsService {
     private readonly pdf: PdfService,
   ) {}
 
-  async listReturns(scope: VendorScope, pageQuery: PageQuery): Promise<Page<ReturnSummary>> {
+  async listReturns(scope: VendorScope, pageQuery: ReturnQuery): Promise<Page<ReturnSummary>> {
     const query = this.manager
       .createQueryBuilder(ReturnEntity, "vendor_return")
       .where({ vendor_id: scope.vendorId });
+    if (pageQuery.omit === "lines") query.select(COLUMNS_WITHOUT_LINES);
     const page = await loadNewestFirst(query, "created_at", pageQuery, (row) => row);
     return { ...page, items: await loadReturnSummaries(this.manager, page.items) };
   }

@@ -1,5 +1,4 @@
 import {
-  countReturnCopies,
   getNetAmount,
   getReturnReference,
   type ReturnSummary,
@@ -38,10 +37,10 @@ export function ReturnList({ onShowForms }: Props) {
 }
 
 function ReturnRow({ summary }: { summary: ReturnSummary }) {
-  const { id, form_id, form, lines, state, credits } = summary;
+  const { id, form_id, form, copy_count, state, credits } = summary;
   const { t } = useTranslation();
   const { formatSignedAmount } = useFormatters();
-  const copyCount = t("common.copyCount", { count: countReturnCopies(lines) });
+  const copyCount = t("common.copyCount", { count: copy_count });
   const reference = t("returns.detail.reference", { reference: getReturnReference(id) });
   return (
     <ReturnPeriodRow

@@ -15,6 +15,9 @@ export class ReturnEntity {
   @Column("jsonb")
   lines!: ReturnLine[];
 
+  @Column({ type: "integer", insert: false, update: false })
+  copy_count!: number;
+
   @Column("text")
   state!: ReturnState;
 
