@@ -72,9 +72,10 @@ test.each(["draft", "accepted", "dispatched", "delivered", "cancelled"])(
   "an order in state %s cannot be cancelled",
   async (state) => {
     const order = await addOrder({ state });
-    await server.expectRefusal(() => client.post(`/orders/${order.id}/cancel`), {
+    const { body } = await server.expectRefusal(() => client.post(`/orders/${order.id}/cancel`), {
       code: "order_not_cancellable",
     });
+    expect(body.message).toContain(`state is ${state}`);
   },
 );
 

@@ -9,12 +9,12 @@ import {
   type OrderSummary,
   type Page,
 } from "@dawnstand/contract";
-import { Injectable } from "@nestjs/common";
+import { HttpStatus, Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { OrderLineEntity } from "../database/entities/order-line.entity.ts";
 import { OrderEntity } from "../database/entities/order.entity.ts";
 import { WriteTransactions } from "../database/index.ts";
-import { enforceRule, type VendorScope } from "../http/index.ts";
+import { HttpError, type VendorScope } from "../http/index.ts";
 import { loadOrder, loadOrderPage } from "./order-queries.ts";
 import { validateOrder } from "./validate-order.ts";
 
@@ -32,7 +32,11 @@ async function lockOrder(
     where: { id, vendor_id: scope.vendorId },
     lock: { mode: "for_no_key_update" },
   });
-  enforceRule(checkOrderAction(order.state, action), "state");
+  const code = checkOrderAction(order.state, action);
+  if (code) {
+    const message = `Cannot ${action} an order whose state is ${order.state}.`;
+    throw new HttpError(HttpStatus.UNPROCESSABLE_ENTITY, code, message, { state: code });
+  }
   return order;
 }
 
