@@ -139,3 +139,14 @@ test("a log written during an open allocation neither waits nor lists the editio
 
   expect(await listStock()).toMatchObject([{ received: 10, sold: 4, on_hand: 6 }]);
 });
+
+test("a corrected edition date moves the edition in the list", async () => {
+  const { vendor, product, receiveCopies, listStock } = await setUpVendor();
+  const postponed = await backOffice.addProduct(vendor, { edition_date: getTestDate(-5) });
+  await receiveCopies({ qty: 5 });
+  await receiveCopies({ product_id: postponed.id, qty: 5 });
+
+  await backOffice.update("products", postponed.id, { edition_date: getTestDate(1) });
+
+  expect((await listStock()).map((item) => item.product_id)).toEqual([postponed.id, product.id]);
+});

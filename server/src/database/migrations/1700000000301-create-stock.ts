@@ -99,6 +99,17 @@ export class CreateStock1700000000301 implements MigrationInterface {
       CREATE TRIGGER index_vendor_edition AFTER INSERT
         ON vendor_return_lines FOR EACH ROW EXECUTE FUNCTION index_vendor_edition();
 
+      CREATE FUNCTION update_edition_sort_keys() RETURNS trigger
+      LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+      BEGIN
+        UPDATE vendor_editions SET sort_date = NEW.edition_date, sort_title = left(NEW.title, 40)
+        WHERE product_id = NEW.id;
+        RETURN NULL;
+      END $$;
+      CREATE TRIGGER update_edition_sort_keys AFTER UPDATE OF edition_date, title ON products
+        FOR EACH ROW WHEN ((OLD.edition_date, OLD.title) <> (NEW.edition_date, NEW.title))
+        EXECUTE FUNCTION update_edition_sort_keys();
+
       -- The one definition of stock. A null for_pos_id means the whole vendor.
       CREATE FUNCTION get_stock_levels(for_vendor_id uuid, for_pos_id uuid, product_ids uuid[])
       RETURNS TABLE (
@@ -138,7 +149,8 @@ export class CreateStock1700000000301 implements MigrationInterface {
 
   async down(queryRunner: QueryRunner): Promise<void> {
     await queryRunner.query(`
-      DROP FUNCTION get_stock_levels, index_vendor_edition, index_return_lines, index_order_line CASCADE;
+      DROP FUNCTION get_stock_levels, update_edition_sort_keys, index_vendor_edition,
+        index_return_lines, index_order_line CASCADE;
       DROP TABLE vendor_editions, vendor_return_lines, vendor_order_lines;
       DROP INDEX daily_logs_by_product, orders_with_owner;
     `);
