@@ -19,6 +19,11 @@ export function parseFailure(error: unknown): RequestFailure {
   return requestFailureSchema.safeParse(error).data ?? createClientFailure("internal_error");
 }
 
+/** True when the record of a query, which may still be cached, has been deleted. */
+export function isNotFound(error: unknown): boolean {
+  return error !== undefined && parseFailure(error).code === "not_found";
+}
+
 export function isSessionFailure({ status }: RequestFailure): boolean {
   return status === 401 || status === 403;
 }

@@ -17,20 +17,15 @@ type Props = {
 export function OfflinePill(props: Props) {
   const { updatedAt, hasRefreshFailed, style, testID = "offline-pill" } = props;
   const { t } = useTranslation();
-  const { formatDate, formatDateTime, formatInstantDate, formatTime } = useFormatters();
+  const { formatTimestamp } = useFormatters();
   const isOnline = useIsOnline();
   const today = useToday();
   const updateInstant = useServerInstant(updatedAt);
   const { waitingCount } = useOutboxCounts();
   if (isOnline && !hasRefreshFailed) return null;
 
-  function describeUpdate(instant: Date): string {
-    const isToday = formatInstantDate(instant) === formatDate(today);
-    const time = isToday ? formatTime(instant) : formatDateTime(instant);
-    return t("common.offline.lastUpdated", { time });
-  }
-
-  const parts = [updateInstant ? describeUpdate(updateInstant) : t("common.offline.title")];
+  const time = updateInstant && formatTimestamp(updateInstant, today);
+  const parts = [time ? t("common.offline.lastUpdated", { time }) : t("common.offline.title")];
   if (waitingCount > 0) parts.push(t("common.offline.toSend", { count: waitingCount }));
 
   return (

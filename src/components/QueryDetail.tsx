@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { parseFailure } from "@/src/api/request-failure";
+import { isNotFound } from "@/src/api/request-failure";
 import { useRefetchOnReturn } from "@/src/hooks/use-refetch-on-return";
 import { refetchQuery, type QueryState } from "./query-state";
 import { QueryFallback } from "./QueryFallback";
@@ -17,10 +17,8 @@ type Props<Data> = {
 export function QueryDetail<Data>({ query, children, isScrollable = true, testID }: Props<Data>) {
   useRefetchOnReturn(() => refetchQuery(query));
   const data = query.currentData;
-  // A 404 means that the cached record was deleted, not that the phone is offline.
-  const isDeleted = Boolean(query.error) && parseFailure(query.error).code === "not_found";
 
-  if (data === undefined || isDeleted) {
+  if (data === undefined || isNotFound(query.error)) {
     return (
       <ScrollBody>
         <QueryFallback query={query} shape="detail" />

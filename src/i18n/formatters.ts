@@ -95,6 +95,16 @@ export function createFormatters(options: FormatterOptions) {
     return getWallClock(new Date(instant), timeZone).format("HH:mm");
   }
 
+  function formatDateTime(instant: Instant): string {
+    return `${formatInstantDate(instant)}, ${formatTime(instant)}`;
+  }
+
+  /** Omits the date when it is `today`. */
+  function formatTimestamp(instant: Instant, today: CalendarDate): string {
+    const isToday = getCalendarDate(new Date(instant), timeZone) === today;
+    return isToday ? formatTime(instant) : formatDateTime(instant);
+  }
+
   function formatTimeAgo(instant: Instant, now: Instant): string {
     const minutes = dayjs(now).diff(instant, "minute");
     if (minutes < 1) return t("common.time.justNow");
@@ -122,7 +132,8 @@ export function createFormatters(options: FormatterOptions) {
     formatWeekday,
     formatInstantDate,
     formatTime,
-    formatDateTime: (instant: Instant) => `${formatInstantDate(instant)}, ${formatTime(instant)}`,
+    formatDateTime,
+    formatTimestamp,
     formatTimeAgo,
     formatTimeLeft,
   };

@@ -1,4 +1,3 @@
-import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { CartDestination } from "@/src/components/cart/CartDestination";
 import { CartFooter } from "@/src/components/cart/CartFooter";
@@ -10,17 +9,14 @@ import { RoundButton } from "@/src/components/RoundButton";
 import { RowList } from "@/src/components/RowList";
 import { ScreenFrame } from "@/src/components/ScreenFrame";
 import { useCartOrder } from "@/src/hooks/use-cart-order";
+import { useFieldValidity } from "@/src/hooks/use-field-validity";
 import { useOpenScreen } from "@/src/hooks/use-open-screen";
 
 export default function CartScreen() {
   const { t } = useTranslation();
   const cart = useCartOrder();
   const openSearch = useOpenScreen("search");
-  const [invalidQuantityCount, setInvalidQuantityCount] = useState(0);
-  const countInvalidQuantities = useCallback(
-    (isValid: boolean) => setInvalidQuantityCount((count) => count + (isValid ? -1 : 1)),
-    [],
-  );
+  const { hasInvalidField, reportValidity } = useFieldValidity();
 
   if (cart.lines.length === 0) {
     return (
@@ -49,7 +45,7 @@ export default function CartScreen() {
           />
         </>
       }
-      footer={<CartFooter cart={cart} hasInvalidQuantity={invalidQuantityCount > 0} />}
+      footer={<CartFooter cart={cart} hasInvalidQuantity={hasInvalidField} />}
       testID="cart-screen"
     >
       <RowList
@@ -68,7 +64,7 @@ export default function CartScreen() {
           <CartLineRow
             line={item}
             errorCode={cart.lineErrors.get(item.product.id)}
-            onValidityChange={countInvalidQuantities}
+            onValidityChange={reportValidity}
           />
         )}
       />

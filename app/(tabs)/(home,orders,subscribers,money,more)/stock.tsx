@@ -1,4 +1,3 @@
-import { LIMITS } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScreenControls } from "@/src/components/ScreenControls";
@@ -21,7 +20,6 @@ export default function StockScreen() {
           value={searchText}
           onChangeText={setSearchText}
           placeholder={t("stock.search")}
-          maxLength={LIMITS.searchLength}
           testID="stock-search"
         />
         <PointOfSaleFilter posId={posId} onChange={setPosId} />

@@ -10,11 +10,10 @@ type Props = { message: Message; today: CalendarDate };
 
 export const MessageBubble = memo(function MessageBubble({ message, today }: Props) {
   const { t } = useTranslation();
-  const { formatDate, formatDateTime, formatInstantDate, formatTime } = useFormatters();
+  const { formatTimestamp } = useFormatters();
   const styles = useStyles();
   const isOwn = message.author === "vendor";
-  const isToday = formatInstantDate(message.sent_at) === formatDate(today);
-  const time = isToday ? formatTime(message.sent_at) : formatDateTime(message.sent_at);
+  const time = formatTimestamp(message.sent_at, today);
 
   return (
     <View

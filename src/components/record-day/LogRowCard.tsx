@@ -11,7 +11,7 @@ import { StockCountButton } from "@/src/components/stock/StockCountButton";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
-import { editLogFigure, selectLogEdits } from "@/src/store/log-drafts";
+import { editLogFigure, selectLogEdit } from "@/src/store/log-drafts";
 import type { LogRow } from "@/src/store/outbox/log-overlay";
 import { describeCopiesLeft } from "@/src/utils/describe-copies-left";
 
@@ -42,9 +42,7 @@ export const LogRowCard = memo(function LogRowCard(props: Props) {
   const { formatDate } = useFormatters();
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const edit = useAppSelector((state) =>
-    selectLogEdits(state, logKey).find((candidate) => candidate.product.id === product.id),
-  );
+  const edit = useAppSelector((state) => selectLogEdit(state, logKey, product.id));
 
   const savedFigures = row ?? NO_FIGURES;
   const figures = { ...savedFigures, ...edit };

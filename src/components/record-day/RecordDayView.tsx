@@ -1,12 +1,13 @@
-import { checkLogDate, LIMITS, type PointOfSale } from "@dawnstand/contract";
+import { checkLogDate, type PointOfSale } from "@dawnstand/contract";
 import { router } from "expo-router";
-import { useCallback, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RoundButton } from "@/src/components/RoundButton";
 import { ScreenFrame } from "@/src/components/ScreenFrame";
 import { SearchPill } from "@/src/components/SearchPill";
 import { ScannerModal } from "@/src/components/scanner/ScannerModal";
 import { useClock } from "@/src/hooks/use-clock";
+import { useFieldValidity } from "@/src/hooks/use-field-validity";
 import { useLogDate } from "@/src/hooks/use-log-date";
 import { LogDatePills } from "./LogDatePills";
 import { LogFooter } from "./LogFooter";
@@ -22,11 +23,7 @@ export function RecordDayView({ pointOfSale }: Props) {
   const dateError = checkLogDate(date, useClock());
   const [searchText, setSearchText] = useState("");
   const [isScanning, setIsScanning] = useState(false);
-  const [invalidFieldCount, setInvalidFieldCount] = useState(0);
-  const countInvalidFields = useCallback(
-    (isValid: boolean) => setInvalidFieldCount((count) => count + (isValid ? -1 : 1)),
-    [],
-  );
+  const { hasInvalidField, reportValidity } = useFieldValidity();
 
   return (
     <ScreenFrame
@@ -52,7 +49,7 @@ export function RecordDayView({ pointOfSale }: Props) {
         <LogFooter
           logKey={logKey}
           isReadOnly={dateError !== null}
-          hasInvalidField={invalidFieldCount > 0}
+          hasInvalidField={hasInvalidField}
         />
       }
     >
@@ -60,14 +57,13 @@ export function RecordDayView({ pointOfSale }: Props) {
         logKey={logKey}
         isReadOnly={dateError !== null}
         searchText={searchText}
-        onValidityChange={countInvalidFields}
+        onValidityChange={reportValidity}
       >
         <LogDatePills date={date} onChange={setDate} />
         <SearchPill
           value={searchText}
           onChangeText={setSearchText}
           placeholder={t("stock.search")}
-          maxLength={LIMITS.searchLength}
           testID="record-search"
         />
         <LogNotices

@@ -1,13 +1,12 @@
 import type { Order } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { parseFailure } from "@/src/api/request-failure";
 import { useLazyGetRepeatOrderQuery } from "@/src/api/suggestions";
 import { PillButton } from "@/src/components/PillButton";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
 import { useFillCart } from "@/src/hooks/use-fill-cart";
 import { useToast } from "@/src/hooks/use-toast";
-import { translateErrorCode } from "@/src/i18n/translate-error-code";
+import { describeFailure } from "@/src/i18n/describe-failure";
 
 type Props = { order: Pick<Order, "id" | "pos_id"> };
 
@@ -20,8 +19,7 @@ export function OrderAgainButton({ order }: Props) {
 
   async function repeatOrder() {
     const { data, error } = await fetchRepeatOrder(order.id);
-    if (error || !data)
-      return showToast({ tone: "red", message: translateErrorCode(t, parseFailure(error).code) });
+    if (error || !data) return showToast({ tone: "red", message: describeFailure(t, error) });
 
     const titles = data.unavailable_titles.join(", ");
     if (titles) showToast({ tone: "amber", message: t("suggestions.noNextEdition", { titles }) });

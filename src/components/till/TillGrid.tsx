@@ -1,4 +1,4 @@
-import { LIMITS, type DailyLogKey, type Product } from "@dawnstand/contract";
+import { type DailyLogKey, type Product } from "@dawnstand/contract";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -63,7 +63,6 @@ export function TillGrid({ logKey, till, log, onRefresh }: Props) {
           value={searchText}
           onChangeText={setSearchText}
           placeholder={t("stock.search")}
-          maxLength={LIMITS.searchLength}
           testID="till-search"
         />
       }

@@ -1,14 +1,16 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { useGetNewsInfiniteQuery } from "@/src/api/news";
 import { NewsRow } from "@/src/components/news/NewsRow";
-import { useLatestNews } from "@/src/hooks/use-latest-news";
+import { usePageItems } from "@/src/hooks/use-page-items";
 import { TodaySection } from "./TodaySection";
 
 const NEWS_COUNT = 2;
 
 export function LatestNews() {
   const { t } = useTranslation();
-  const { items } = useLatestNews(NEWS_COUNT);
+  // Shares the unfiltered feed's cache entry, so the feed then opens offline too.
+  const items = usePageItems(useGetNewsInfiniteQuery({}).currentData).slice(0, NEWS_COUNT);
   if (items.length === 0) return null;
 
   return (

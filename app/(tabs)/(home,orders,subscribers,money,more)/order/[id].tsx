@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useGetOrderQuery } from "@/src/api/orders";
-import { parseFailure } from "@/src/api/request-failure";
+import { isNotFound } from "@/src/api/request-failure";
 import { DraftActions } from "@/src/components/orders/DraftActions";
 import { OrderActions } from "@/src/components/orders/OrderActions";
 import { OrderContents } from "@/src/components/orders/OrderContents";
@@ -13,7 +13,7 @@ export default function OrderScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useGetOrderQuery(id);
-  const order = parseFailure(query.error).code === "not_found" ? undefined : query.currentData;
+  const order = isNotFound(query.error) ? undefined : query.currentData;
   const Actions = order?.state === "draft" ? DraftActions : OrderActions;
 
   return (

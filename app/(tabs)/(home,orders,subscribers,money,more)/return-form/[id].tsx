@@ -1,7 +1,7 @@
 import { checkReturnEditable } from "@dawnstand/contract";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { parseFailure } from "@/src/api/request-failure";
+import { isNotFound } from "@/src/api/request-failure";
 import { useGetReturnFormQuery } from "@/src/api/return-forms";
 import { QueryFallback } from "@/src/components/QueryFallback";
 import { ReturnEditor } from "@/src/components/returns/ReturnEditor";
@@ -17,7 +17,7 @@ export default function ReturnFormScreen() {
   // Sales that were still in the outbox change the unsold copies.
   useRefetchOnOutboxDrain(query.refetch);
 
-  if (!form || parseFailure(query.error).code === "not_found") {
+  if (!form || isNotFound(query.error)) {
     return (
       <ScreenFrame title={t("returns.form.title")}>
         <ScrollBody>
