@@ -1,7 +1,7 @@
 import type { MovementPage, MovementQuery } from "@dawnstand/contract";
 import { api, PAGED } from "./base-api";
 
-export type MovementRange = Pick<MovementQuery, "from" | "to">;
+type MovementRange = Pick<MovementQuery, "from" | "to">;
 
 export const { useGetMovementsInfiniteQuery } = api.injectEndpoints({
   endpoints: (build) => ({

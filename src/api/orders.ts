@@ -3,7 +3,7 @@ import { api, PAGED, type Keyed } from "./base-api";
 
 export type OrderFilter = Pick<OrderQuery, "type" | "state">;
 
-export interface OrderSave {
+interface OrderSave {
   /** The draft to update, or undefined to create an order. */
   draftId: string | undefined;
   order: OrderInput;

@@ -5,7 +5,7 @@ import type { ApiResult } from "./http-client";
 import { sendRequest } from "./send-request";
 
 /** Without an `id`, the write creates a point of sale. */
-export interface PointOfSaleWrite {
+interface PointOfSaleWrite {
   id?: string;
   fields: PointOfSaleInput;
 }

@@ -18,7 +18,7 @@ export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
 }
 
-export interface PdfDocument {
+interface PdfDocument {
   /** Includes the `.pdf` extension and no directory. */
   fileName: string;
   /** The title of the share sheet. */

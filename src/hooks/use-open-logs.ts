@@ -9,7 +9,7 @@ import { predictLogChanges } from "@/src/store/outbox/write-inputs";
 import { useToday } from "./use-clock";
 import { useDailyLogs } from "./use-daily-log";
 
-export type OpenLog = DailyLogKey & LiveLog;
+type OpenLog = DailyLogKey & LiveLog;
 
 const selectWrittenPosIds = createSelector([selectEntries], (entries) => {
   const changes = entries.flatMap((entry) => predictLogChanges(entry.write));

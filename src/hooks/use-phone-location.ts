@@ -6,7 +6,7 @@ import type { Coordinates } from "@/src/context/maps";
 const LOCATION_TIMEOUT_MS = 20_000;
 
 /** `off`: the permission is denied, or location services are disabled. */
-export type LocationFailure = "off" | "not_found";
+type LocationFailure = "off" | "not_found";
 
 function readPosition(): Promise<Location.LocationObject | null> {
   return new Promise((resolve) => {

@@ -14,7 +14,7 @@ import dayjs from "dayjs";
 import "dayjs/locale/es.js";
 import { i18n } from "./index";
 
-export interface FormatterOptions {
+interface FormatterOptions {
   language: Language;
   /** A BCP 47 tag in `language`. It selects the separators of numbers and amounts. */
   locale: string;

@@ -3,7 +3,7 @@ import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query/react";
 import type { StoredFormat } from "./persistence/versioned-value";
 
-export type SignOutReason = "not_a_vendor" | "session_expired";
+type SignOutReason = "not_a_vendor" | "session_expired";
 
 interface SessionState {
   status: "restoring" | "signed_out" | "signed_in";

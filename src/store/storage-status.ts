@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 /** `outbox`: a write was not queued. `write`: a draft or the cache was not saved. */
-export type StorageFailureKind = "outbox" | "write" | "read";
+type StorageFailureKind = "outbox" | "write" | "read";
 
 interface StorageStatus {
   /** The failure that has yet to be shown to the vendor. */

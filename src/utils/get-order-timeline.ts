@@ -2,7 +2,7 @@ import type { Order, OrderState } from "@dawnstand/contract";
 
 const DELIVERY_STATES: OrderState[] = ["submitted", "accepted", "dispatched", "delivered"];
 
-export interface OrderTimelineEntry {
+interface OrderTimelineEntry {
   state: OrderState;
   /** Null for a state that the order has yet to reach. */
   at: string | null;

@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { createServer, type IncomingMessage } from "node:http";
 import { buffer } from "node:stream/consumers";
 
-export interface ProxyResponse {
+interface ProxyResponse {
   status: number;
   body: string | Buffer;
 }
@@ -16,7 +16,7 @@ export interface ProxiedRequest {
 }
 
 /** Returns the response for the client, or undefined to reset the connection. */
-export type RequestHandler = (
+type RequestHandler = (
   request: ProxiedRequest,
 ) => ProxyResponse | undefined | Promise<ProxyResponse | undefined>;
 

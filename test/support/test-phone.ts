@@ -31,7 +31,7 @@ function bindToLifetime(service: object, signal: AbortSignal) {
 }
 
 /** The app's real store, with storage in memory and a fault proxy in front of the real server. */
-export class TestPhone {
+class TestPhone {
   store: AppStore;
   storage = createInMemoryStorage();
   token: string | null = null;

@@ -7,7 +7,7 @@ import { createHttpClient, type HttpResponse } from "./http-client.ts";
 import { getTableChecksums } from "./table-checksums.ts";
 import { createTestDatabase } from "./test-database.ts";
 
-export function createMigratedDatabase() {
+function createMigratedDatabase() {
   return createTestDatabase(inject("templateDatabaseName"));
 }
 

@@ -45,5 +45,4 @@ export const dailyLogs = {
     message: "Check the spelling. Titles that you don’t usually sell need a connection.",
   },
   unknownCode: { title: "No product for this code", message: "Scan it again, or type the title." },
-  errors: {},
 };

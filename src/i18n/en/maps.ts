@@ -3,5 +3,4 @@ export const maps = {
   routeMap: "Map of the route",
   stop: "Stop {{label}}",
   unavailable: "The map isn’t available in this version of the app",
-  errors: {},
 };

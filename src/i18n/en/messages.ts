@@ -1,5 +1,4 @@
 export const messages = {
-  title: "Messages",
   authors: { vendor: "You", distributor: "Distributor", subscriber: "Subscriber" },
   empty: "No messages yet",
   loadFailed: "Some messages may be missing",
@@ -8,5 +7,4 @@ export const messages = {
   send: "Send reply",
   needsConnection: "Replies need a connection. Your text is kept.",
   earlierVersionSent: "Your earlier text had already gone. Send this one too if you need to.",
-  errors: {},
 };

@@ -7,5 +7,4 @@ export const news = {
     message: "What the distributor publishes about titles and deliveries appears here.",
     action: "Check again",
   },
-  errors: {},
 };

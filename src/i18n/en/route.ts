@@ -36,5 +36,4 @@ export const route = {
     stopCount_other: "for {{count, number}} stops",
     ofTotal: "of {{count, number}}",
   },
-  errors: {},
 };

@@ -30,5 +30,4 @@ export const sales = {
     title: "No sales in this period",
     message: "Record a day or sell at the till, and your figures appear here.",
   },
-  errors: {},
 };

@@ -12,5 +12,4 @@ export const scanner = {
     title: "The camera didn’t start",
     message: "Another app may be using it. You can still search by title.",
   },
-  errors: {},
 };

@@ -31,5 +31,4 @@ export const stock = {
     submitSold_one: "Record {{count, number}} sold",
     submitSold_other: "Record {{count, number}} sold",
   },
-  errors: {},
 };

@@ -54,5 +54,4 @@ export const subscriberComplaints = {
     tomorrow: { label: "Tomorrow, first thing", body: "I will bring it tomorrow, first thing." },
     apology: { label: "Sorry about that", body: "Sorry about that. Thank you for telling me." },
   },
-  errors: {},
 };

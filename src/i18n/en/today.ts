@@ -37,5 +37,4 @@ export const today = {
     orderMissing: "Order {{count, number}} more",
     onOrder: "On order",
   },
-  errors: {},
 };

@@ -52,5 +52,4 @@ export const dailyLogs: typeof english = {
     title: "Ningún producto con este código",
     message: "Escanéalo otra vez o escribe el título.",
   },
-  errors: {},
 };

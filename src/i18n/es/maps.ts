@@ -5,5 +5,4 @@ export const maps: typeof english = {
   routeMap: "Mapa de la ruta",
   stop: "Parada {{label}}",
   unavailable: "El mapa no está disponible en esta versión de la app",
-  errors: {},
 };

@@ -1,7 +1,6 @@
 import type { messages as english } from "../en/messages";
 
 export const messages: typeof english = {
-  title: "Mensajes",
   authors: { vendor: "Tú", distributor: "Distribuidora", subscriber: "Abonado" },
   empty: "Aún no hay mensajes",
   loadFailed: "Pueden faltar mensajes",
@@ -10,5 +9,4 @@ export const messages: typeof english = {
   send: "Enviar respuesta",
   needsConnection: "Para responder necesitas conexión. Tu texto se guarda.",
   earlierVersionSent: "Tu texto anterior ya se había enviado. Envía también este si hace falta.",
-  errors: {},
 };

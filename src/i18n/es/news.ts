@@ -9,5 +9,4 @@ export const news: typeof english = {
     message: "Aquí aparece lo que la distribuidora publica sobre títulos y repartos.",
     action: "Volver a comprobar",
   },
-  errors: {},
 };

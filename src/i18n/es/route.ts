@@ -38,5 +38,4 @@ export const route: typeof english = {
     stopCount_other: "para {{count, number}} paradas",
     ofTotal: "de {{count, number}}",
   },
-  errors: {},
 };

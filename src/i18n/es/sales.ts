@@ -32,5 +32,4 @@ export const sales: typeof english = {
     title: "No hay ventas en este periodo",
     message: "Registra un día o vende con la caja y verás aquí tus cifras.",
   },
-  errors: {},
 };

@@ -14,5 +14,4 @@ export const scanner: typeof english = {
     title: "La cámara no se ha iniciado",
     message: "Puede que otra app la esté usando. También puedes buscar por título.",
   },
-  errors: {},
 };

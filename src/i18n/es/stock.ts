@@ -36,5 +36,4 @@ export const stock: typeof english = {
     submitSold_one: "Registrar {{count, number}} vendido",
     submitSold_other: "Registrar {{count, number}} vendidos",
   },
-  errors: {},
 };

@@ -56,5 +56,4 @@ export const subscriberComplaints: typeof english = {
     tomorrow: { label: "Mañana a primera hora", body: "Se lo llevo mañana a primera hora." },
     apology: { label: "Disculpe", body: "Disculpe las molestias. Gracias por avisarme." },
   },
-  errors: {},
 };

@@ -42,5 +42,4 @@ export const today: typeof english = {
     orderMissing: "Pedir {{count, number}} más",
     onOrder: "Ya pedido",
   },
-  errors: {},
 };

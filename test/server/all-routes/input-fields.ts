@@ -1,5 +1,5 @@
 /** A field of a request, with its JSON Schema. `path` is such as `body.lines.0.qty`. */
-export interface InputField {
+interface InputField {
   path: string;
   schema;
 }
