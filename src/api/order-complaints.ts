@@ -14,7 +14,7 @@ export const orderComplaintsApi = api.injectEndpoints({
       providesTags: ["OrderComplaint"],
     }),
     getOrderComplaint: build.query<OrderComplaint, string>({
-      query: (id) => ({ url: `/order-complaints/${id}` }),
+      query: (id) => ({ url: `/order-complaints/${encodeURIComponent(id)}` }),
       providesTags: ["OrderComplaint"],
     }),
     createOrderComplaint: build.mutation<OrderComplaint, Keyed<OrderComplaintInput>>({

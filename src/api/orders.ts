@@ -1,4 +1,5 @@
 import type { Order, OrderInput, OrderQuery, OrderSummary, Page } from "@dawnstand/contract";
+import type { Dispatch } from "@reduxjs/toolkit";
 import { api, PAGED, type Keyed } from "./base-api";
 
 export type OrderFilter = Pick<OrderQuery, "type" | "state">;
@@ -21,7 +22,7 @@ export const ordersApi = api.injectEndpoints({
       providesTags: [{ type: "Order", id: "list" }],
     }),
     getOrder: build.query<Order, string>({
-      query: (id) => ({ url: `/orders/${id}` }),
+      query: (id) => ({ url: `/orders/${encodeURIComponent(id)}` }),
       providesTags: ["Order"],
     }),
     saveOrder: build.mutation<Order, Keyed<OrderSave>>({
@@ -30,6 +31,7 @@ export const ordersApi = api.injectEndpoints({
           ? { url: `/orders/${draftId}`, method: "PUT", body: order, idempotencyKey }
           : { url: "/orders", method: "POST", body: order, idempotencyKey },
       invalidatesTags: ["Order", "Product", "Suggestion", "Tasks"],
+      onQueryStarted: cacheSavedOrder,
     }),
     cancelOrder: build.mutation<Order, Keyed<string>>({
       query: ({ input: id, idempotencyKey }) => ({
@@ -38,6 +40,7 @@ export const ordersApi = api.injectEndpoints({
         idempotencyKey,
       }),
       invalidatesTags: ["Order", "Suggestion", "Tasks"],
+      onQueryStarted: cacheSavedOrder,
     }),
     deleteOrder: build.mutation<unknown, Keyed<string>>({
       query: ({ input: id, idempotencyKey }) => ({
@@ -51,10 +54,17 @@ export const ordersApi = api.injectEndpoints({
 });
 
 /** Stores a write's response as the order's detail, so that showing it needs no further request. */
-export function cacheOrder(order: Order) {
-  return ordersApi.util.upsertQueryEntries([
-    { endpointName: "getOrder", arg: order.id, value: order },
-  ]);
+async function cacheSavedOrder(
+  _request: unknown,
+  { dispatch, queryFulfilled }: { dispatch: Dispatch; queryFulfilled: Promise<{ data: Order }> },
+): Promise<void> {
+  const result = await queryFulfilled.catch(() => null);
+  if (!result) return;
+  dispatch(
+    ordersApi.util.upsertQueryEntries([
+      { endpointName: "getOrder", arg: result.data.id, value: result.data },
+    ]),
+  );
 }
 
 export const {

@@ -9,7 +9,7 @@ export const returnFormsApi = api.injectEndpoints({
       providesTags: ["ReturnForm"],
     }),
     getReturnForm: build.query<ReturnFormDetail, string>({
-      query: (id) => ({ url: `/return-forms/${id}` }),
+      query: (id) => ({ url: `/return-forms/${encodeURIComponent(id)}` }),
       providesTags: ["ReturnForm"],
     }),
   }),

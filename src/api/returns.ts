@@ -13,7 +13,7 @@ const returnQueries = api.injectEndpoints({
       providesTags: ["Return"],
     }),
     getReturn: build.query<VendorReturn, string>({
-      query: (id) => ({ url: `/returns/${id}` }),
+      query: (id) => ({ url: `/returns/${encodeURIComponent(id)}` }),
       providesTags: ["Return"],
     }),
   }),

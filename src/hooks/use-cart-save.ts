@@ -2,7 +2,7 @@ import type { Order } from "@dawnstand/contract";
 import { router, useNavigation } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { cacheOrder, useSaveOrderMutation } from "@/src/api/orders";
+import { useSaveOrderMutation } from "@/src/api/orders";
 import {
   cartCleared,
   cartOrderLinked,
@@ -39,7 +39,6 @@ export function useCartSave(cart: CartOrder, { submit }: { submit: boolean }) {
   }
 
   function finishSave(order: Order) {
-    store.dispatch(cacheOrder(order));
     const messageKey = submit ? "orders.confirm.submitted" : "orders.cart.draftSaved";
     showToast({ message: t(messageKey, { number: order.number }) });
     if (isCartReplaced()) return;

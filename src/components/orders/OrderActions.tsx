@@ -7,7 +7,7 @@ import {
 } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { cacheOrder, useCancelOrderMutation } from "@/src/api/orders";
+import { useCancelOrderMutation } from "@/src/api/orders";
 import { ButtonRow } from "@/src/components/ButtonRow";
 import { PillButton } from "@/src/components/PillButton";
 import { OrderAgainButton } from "@/src/components/suggestions/OrderAgainButton";
@@ -17,7 +17,6 @@ import { useIsOnline } from "@/src/hooks/use-connectivity";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { useToast } from "@/src/hooks/use-toast";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
-import { useAppDispatch } from "@/src/store/hooks";
 import { OrderActionButton } from "./OrderActionButton";
 
 type Props = { order: Order };
@@ -26,18 +25,12 @@ type Props = { order: Order };
 export function OrderActions({ order }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const dispatch = useAppDispatch();
   const showToast = useToast();
   const clock = useClock();
   const isOnline = useIsOnline();
   const [cancelOrder] = useCancelOrderMutation();
   const canCancel = checkOrderAction(order.state, "cancel") === null;
   const complaintError = checkOrderComplaint(order, clock);
-
-  function showCancelledOrder(cancelledOrder: Order) {
-    dispatch(cacheOrder(cancelledOrder));
-    showToast({ message: t("orders.cancel.done", { number: order.number }) });
-  }
 
   function getHint(): string | null {
     if (canCancel && !isOnline) return t("common.needsConnection");
@@ -64,7 +57,9 @@ export function OrderActions({ order }: Props) {
               message: t("orders.cancel.message"),
               cancelLabel: t("orders.cancel.keep"),
             }}
-            onSaved={showCancelledOrder}
+            onSaved={() =>
+              showToast({ message: t("orders.cancel.done", { number: order.number }) })
+            }
             testID="order-cancel"
           />
         )}
