@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import { useForm } from "react-hook-form";
 import { useAppStore } from "@/src/store/hooks";
 import { returnDraft } from "@/src/store/return-drafts";
-import { getFormQuantities, type QuantitiesByProductId } from "@/src/utils/return-entry";
+import { getFormQuantities, type QuantitiesByProductId } from "@/src/utils/return-draft";
 import { useDraftActions } from "./use-draft";
 
 export type ReturnFields = ReturnType<typeof useReturnFields>;
@@ -32,7 +32,7 @@ export function useReturnFields(form: ReturnFormDetail, isPrefilled: boolean) {
       getQuantities: () => getValues("quantities"),
       setQuantity: (productId: string, quantity: number) => {
         setValue(`quantities.${productId}`, quantity);
-        setDraft((entry) => ({ ...entry, edits: { ...entry.edits, [productId]: quantity } }));
+        setDraft((draft) => ({ ...draft, edits: { ...draft.edits, [productId]: quantity } }));
       },
       setTextValidity: (productId: string, isValid: boolean) => {
         if (isValid) clearErrors(`quantities.${productId}`);

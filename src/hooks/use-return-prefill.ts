@@ -6,9 +6,9 @@ import { useDraftActions, useDraftSelector } from "./use-draft";
 /** `shouldPrefill` is ignored for a saved draft, whose zeros the vendor may have chosen. */
 export function useReturnPrefill(form: ReturnFormDetail, shouldPrefill: boolean) {
   const { setDraft } = useDraftActions(returnDraft, form.id);
-  const isPrefilled = useDraftSelector(returnDraft, form.id, (entry) => entry.isPrefilled);
+  const isPrefilled = useDraftSelector(returnDraft, form.id, (draft) => draft.isPrefilled);
   const setIsPrefilled = useCallback(
-    (value: boolean) => setDraft((entry) => ({ ...entry, isPrefilled: value })),
+    (value: boolean) => setDraft((draft) => ({ ...draft, isPrefilled: value })),
     [setDraft],
   );
 

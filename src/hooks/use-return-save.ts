@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSaveReturnMutation } from "@/src/api/returns";
 import { returnDraft } from "@/src/store/return-drafts";
-import { type EnteredItem, removeSavedEdits } from "@/src/utils/return-entry";
+import { type EnteredItem, removeSavedEdits } from "@/src/utils/return-draft";
 import { useDraftActions } from "./use-draft";
 import { useOnlineWrite } from "./use-online-write";
 import { useToast } from "./use-toast";
@@ -34,7 +34,7 @@ export function useReturnSave(form: ReturnFormDetail, enteredItems: EnteredItem[
 
     const { record } = outcome;
     if (record.state === "draft") {
-      setDraft((entry) => removeSavedEdits(entry, record.lines));
+      setDraft((draft) => removeSavedEdits(draft, record.lines));
       showToast({ message: t("returns.form.draftSaved") });
       return;
     }

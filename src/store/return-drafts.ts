@@ -1,8 +1,8 @@
-import { returnEntrySchema } from "@/src/utils/return-entry";
+import { returnDraftSchema } from "@/src/utils/return-draft";
 import { defineDraft } from "./drafts";
 
 /** One for each return form id. */
-export const returnDraft = defineDraft("return", returnEntrySchema, {
+export const returnDraft = defineDraft("return", returnDraftSchema, {
   isPrefilled: false,
   edits: {},
 });

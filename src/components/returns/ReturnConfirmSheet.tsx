@@ -4,7 +4,7 @@ import { ConfirmSheet } from "@/src/components/ConfirmSheet";
 import { Notice } from "@/src/components/Notice";
 import { Panel } from "@/src/components/Panel";
 import { Typography } from "@/src/components/Typography";
-import type { EnteredItem } from "@/src/utils/return-entry";
+import type { EnteredItem } from "@/src/utils/return-draft";
 import { ReturnTotalsLine } from "./ReturnTotalsLine";
 
 type Props = {

@@ -18,7 +18,7 @@ import { useClock } from "@/src/hooks/use-clock";
 import type { ReturnFields } from "@/src/hooks/use-return-fields";
 import { useReturnSave } from "@/src/hooks/use-return-save";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
-import { getEnteredItems } from "@/src/utils/return-entry";
+import { getEnteredItems } from "@/src/utils/return-draft";
 import { ReturnConfirmSheet } from "./ReturnConfirmSheet";
 import { ReturnTotalsLine } from "./ReturnTotalsLine";
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { SegmentPills } from "@/src/components/SegmentPills";
 import type { ReturnFields } from "@/src/hooks/use-return-fields";
 import type { ReturnItemFilter } from "@/src/hooks/use-return-item-filter";
-import { getEnteredItems } from "@/src/utils/return-entry";
+import { getEnteredItems } from "@/src/utils/return-draft";
 
 type Props = { items: ReturnFormItem[]; fields: ReturnFields; filter: ReturnItemFilter };
 

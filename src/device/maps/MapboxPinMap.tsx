@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { PinMarker } from "@/src/components/maps/PinMarker";
 import type { Coordinates, PinMapProps } from "@/src/context/maps";
 import { isSamePosition } from "@/src/utils/is-same-position";
-import { toCoordinates, toPosition } from "./positions";
+import { convertToCoordinates, convertToPosition } from "./positions";
 import { ThemedMapView } from "./ThemedMapView";
 
 const WORLD_CENTER = { lat: 25, lng: -20 };
@@ -18,7 +18,7 @@ export function MapboxPinMap({ pin, initialCenter, onPinChange }: PinMapProps) {
   const displayedPin = useRef(pin);
   const [mapCenter, setMapCenter] = useState<Coordinates>(pin ?? initialCenter ?? WORLD_CENTER);
   const [initialCamera] = useState({
-    centerCoordinate: toPosition(mapCenter),
+    centerCoordinate: convertToPosition(mapCenter),
     zoomLevel: (pin ?? initialCenter) ? STREET_ZOOM : WORLD_ZOOM,
   });
 
@@ -26,14 +26,14 @@ export function MapboxPinMap({ pin, initialCenter, onPinChange }: PinMapProps) {
     if (!pin || isSamePosition(pin, displayedPin.current)) return;
     displayedPin.current = pin;
     camera.current?.setCamera({
-      centerCoordinate: toPosition(pin),
+      centerCoordinate: convertToPosition(pin),
       zoomLevel: STREET_ZOOM,
       animationMode: "none",
     });
   }, [pin]);
 
   function movePin({ geometry }: GeoJSON.Feature<GeoJSON.Point>) {
-    displayedPin.current = toCoordinates(geometry.coordinates);
+    displayedPin.current = convertToCoordinates(geometry.coordinates);
     onPinChange(displayedPin.current);
   }
 
@@ -41,7 +41,7 @@ export function MapboxPinMap({ pin, initialCenter, onPinChange }: PinMapProps) {
     <ThemedMapView
       accessibilityLabel={t("maps.pinMap")}
       onPress={movePin}
-      onMapIdle={({ properties }) => setMapCenter(toCoordinates(properties.center))}
+      onMapIdle={({ properties }) => setMapCenter(convertToCoordinates(properties.center))}
       testID="pin-map"
     >
       <Camera ref={camera} defaultSettings={initialCamera} />
@@ -49,7 +49,7 @@ export function MapboxPinMap({ pin, initialCenter, onPinChange }: PinMapProps) {
         // A new key redraws the annotation's bitmap.
         key={pin ? "set" : "unset"}
         id="pin"
-        coordinate={toPosition(pin ?? mapCenter)}
+        coordinate={convertToPosition(pin ?? mapCenter)}
         anchor={PIN_TIP_ANCHOR}
         draggable
         onDragEnd={movePin}

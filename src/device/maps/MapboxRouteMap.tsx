@@ -6,7 +6,7 @@ import type { RouteMapProps, RouteMapStop } from "@/src/context/maps";
 import { useTheme } from "@/src/hooks/use-theme";
 import type { Theme } from "@/src/theme";
 import { getBounds } from "@/src/utils/get-bounds";
-import { toPosition } from "./positions";
+import { convertToPosition } from "./positions";
 import { ThemedMapView } from "./ThemedMapView";
 
 /** Orders overlapping markers: the higher value is drawn on top. */
@@ -15,7 +15,7 @@ const SORT_KEYS = { delivered: 0, pending: 1, next: 2, selected: 3 };
 function createStopFeature(stop: RouteMapStop, isSelected: boolean, theme: Theme): GeoJSON.Feature {
   return {
     type: "Feature",
-    geometry: { type: "Point", coordinates: toPosition(stop) },
+    geometry: { type: "Point", coordinates: convertToPosition(stop) },
     properties: {
       stopId: stop.id,
       label: stop.label,
@@ -28,7 +28,10 @@ function createStopFeature(stop: RouteMapStop, isSelected: boolean, theme: Theme
 
 function createPath(stops: readonly RouteMapStop[]): GeoJSON.MultiLineString {
   // A GeoJSON line needs two positions.
-  return { type: "MultiLineString", coordinates: stops.length > 1 ? [stops.map(toPosition)] : [] };
+  return {
+    type: "MultiLineString",
+    coordinates: stops.length > 1 ? [stops.map(convertToPosition)] : [],
+  };
 }
 
 /** Draws the stops as style layers, not as views, since a route may have over a thousand. */

@@ -7,7 +7,7 @@ import {
 } from "@dawnstand/contract";
 import { z } from "zod";
 
-export const returnEntrySchema = z.object({
+export const returnDraftSchema = z.object({
   /** When true, a product without a quantity of its own follows its unsold copies. */
   isPrefilled: z.boolean(),
   /** Quantities typed, stepped or scanned since the last save, by product id. */
@@ -15,7 +15,7 @@ export const returnEntrySchema = z.object({
 });
 
 /** What the vendor has entered on a return form and the server does not have yet. */
-export type ReturnEntry = z.infer<typeof returnEntrySchema>;
+type ReturnDraft = z.infer<typeof returnDraftSchema>;
 
 export type QuantitiesByProductId = Record<string, number>;
 
@@ -24,7 +24,7 @@ export type EnteredItem = ReturnFormItem & ProductQuantity;
 /** Lays the edits over the saved draft, and that over the unsold copies of a prefilled form. */
 export function getFormQuantities(
   form: Pick<ReturnFormDetail, "items" | "return_lines">,
-  { isPrefilled, edits }: ReturnEntry,
+  { isPrefilled, edits }: ReturnDraft,
 ): QuantitiesByProductId {
   const savedQuantities = sumQuantitiesByProduct(form.return_lines);
   return Object.fromEntries(
@@ -36,9 +36,9 @@ export function getFormQuantities(
 }
 
 /** Keeps only the edits that `savedLines` lacks: those made while the save was in flight. */
-export function removeSavedEdits(entry: ReturnEntry, savedLines: ReturnLine[]): ReturnEntry {
+export function removeSavedEdits(draft: ReturnDraft, savedLines: ReturnLine[]): ReturnDraft {
   const savedQuantities = sumQuantitiesByProduct(savedLines);
-  const unsavedEdits = Object.entries(entry.edits).filter(
+  const unsavedEdits = Object.entries(draft.edits).filter(
     ([productId, quantity]) => quantity !== (savedQuantities.get(productId) ?? 0),
   );
   return { isPrefilled: false, edits: Object.fromEntries(unsavedEdits) };

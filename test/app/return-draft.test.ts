@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { getFormQuantities, removeSavedEdits } from "@/src/utils/return-entry";
+import { getFormQuantities, removeSavedEdits } from "@/src/utils/return-draft";
 
 const items = [{ product: { id: "daily" }, cap: 10, unsold: 4 }];
 const savedLines = [{ product_id: "daily", qty: 2 }];
@@ -16,19 +16,19 @@ describe("getFormQuantities", () => {
     ],
     ["prefers an edit of zero to both", savedLines, { isPrefilled: true, edits: { daily: 0 } }, 0],
     ["omits a product removed from the form", [], { isPrefilled: false, edits: { weekly: 3 } }, 0],
-  ])("%s", (_description, lines, entry, expected) => {
-    expect(getFormQuantities({ items, return_lines: lines }, entry)).toEqual({ daily: expected });
+  ])("%s", (_description, lines, draft, expected) => {
+    expect(getFormQuantities({ items, return_lines: lines }, draft)).toEqual({ daily: expected });
   });
 });
 
 describe("removeSavedEdits", () => {
   it("removes what the server saved", () => {
-    const entry = { isPrefilled: true, edits: { daily: 2, weekly: 0 } };
-    expect(removeSavedEdits(entry, savedLines)).toEqual({ isPrefilled: false, edits: {} });
+    const draft = { isPrefilled: true, edits: { daily: 2, weekly: 0 } };
+    expect(removeSavedEdits(draft, savedLines)).toEqual({ isPrefilled: false, edits: {} });
   });
 
   it("keeps an edit made while the save was in flight", () => {
-    const entry = { isPrefilled: false, edits: { daily: 3 } };
-    expect(removeSavedEdits(entry, savedLines)).toEqual(entry);
+    const draft = { isPrefilled: false, edits: { daily: 3 } };
+    expect(removeSavedEdits(draft, savedLines)).toEqual(draft);
   });
 });
