@@ -1,12 +1,8 @@
 import { getTestDate, getTestInstant } from "../support/back-office.ts";
 import { addRound, readFigures } from "../support/round-fixture.ts";
 import { expect, expectAccessible, test as baseTest } from "./support/fixtures.ts";
-import {
-  getOfflinePill,
-  getRecordRow,
-  saveCounterFigure,
-  waitUntilPrefetched,
-} from "./support/offline.ts";
+import { getOfflinePill, saveCounterFigure, waitUntilPrefetched } from "./support/offline.ts";
+import { getRecordRow } from "./support/stand.ts";
 
 const test = baseTest.extend({
   /** A signed-in vendor on Today, whose round is stored on the phone. */

@@ -1,6 +1,7 @@
 import { getTestDate } from "../support/back-office.ts";
 import { addWeeklyHistory } from "../support/weekly-history.ts";
 import { expect, expectAccessible, test } from "./support/fixtures.ts";
+import { getVisible, submitCart } from "./support/ordering.ts";
 
 let vendor, kiosk, nextEdition;
 
@@ -13,12 +14,6 @@ test.beforeEach(async ({ backOffice }) => {
     edition_date: getTestDate(6),
   });
 });
-
-async function submitCart(page) {
-  await page.getByTestId("cart-review").click();
-  await page.getByTestId("order-submit").click();
-  await expect(page.getByTestId("order-state").filter({ visible: true })).toHaveText("Submitted");
-}
 
 const listOrderedLines = (backOffice) =>
   backOffice.query(
@@ -49,6 +44,7 @@ test("one tap fills the cart with the suggested copies", async ({ page, app, bac
   await app.signIn(vendor, "/suggestions");
   await page.getByTestId("suggestions-fill-cart").click();
   await submitCart(page);
+  await expect(getVisible(page, "order-state")).toHaveText("Submitted");
   expect(await listOrderedLines(backOffice)).toEqual([{ pos_id: kiosk.id, qty: 23 }]);
 });
 
@@ -67,6 +63,7 @@ test("Order again orders the next edition for the order's point of sale", async 
   await app.signIn(vendor, `/order/${order.id}`);
   await page.getByTestId("order-again").click();
   await submitCart(page);
+  await expect(getVisible(page, "order-state")).toHaveText("Submitted");
   expect(await listOrderedLines(backOffice)).toEqual([{ pos_id: order.pos_id, qty: 12 }]);
 });
 

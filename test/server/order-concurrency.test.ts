@@ -1,13 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { expect, test, vi } from "vitest";
 import { withTransaction } from "../../dev/postgres.ts";
+import { sendInParallel } from "../support/http-client.ts";
 import { createOrderFixture } from "../support/order-fixture.ts";
 import { setUpTestServer } from "../support/test-server.ts";
 
 const server = await setUpTestServer();
 const { backOffice } = server;
 
-const sendInParallel = (sendRequest) => Promise.all(Array.from({ length: 10 }, sendRequest));
+const REQUEST_COUNT = 10;
 
 async function countBlockedQueries() {
   const rows = await backOffice.query(
@@ -19,7 +20,7 @@ async function countBlockedQueries() {
 test("parallel requests with one idempotency key make one order", async () => {
   const { client, buildInput } = await createOrderFixture(server);
   const options = { idempotencyKey: randomUUID() };
-  const responses = await sendInParallel(() =>
+  const responses = await sendInParallel(REQUEST_COUNT, () =>
     client.post("/orders", buildInput({ submit: true }), options),
   );
   const { items } = (await client.get("/orders")).body;
@@ -75,7 +76,7 @@ test("parallel requests open one complaint on an order", async () => {
   const { client, addOrder } = await createOrderFixture(server);
   const order = await addOrder();
   const input = { order_id: order.id, reason: "damaged", line_ids: [], text: "Wet bundle." };
-  const responses = await sendInParallel(() =>
+  const responses = await sendInParallel(REQUEST_COUNT, () =>
     client.post("/order-complaints", input, { idempotencyKey: randomUUID() }),
   );
   const refusals = responses.filter(({ status }) => status !== 201);

@@ -1,11 +1,7 @@
 import { addRound, readFigures } from "../../support/round-fixture.ts";
 import { expect, test } from "../support/fixtures.ts";
-import {
-  getOfflinePill,
-  getRecordRow,
-  saveCounterFigure,
-  waitUntilPrefetched,
-} from "../support/offline.ts";
+import { getOfflinePill, saveCounterFigure, waitUntilPrefetched } from "../support/offline.ts";
+import { getRecordRow } from "../support/stand.ts";
 
 test("Acceptance check 12: a log edited in airplane mode is saved locally and syncs once online", async ({
   page,

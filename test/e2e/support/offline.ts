@@ -1,5 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import { getTestDate } from "../../support/back-office.ts";
+import { getRecordRow } from "./stand.ts";
 
 /** Waits until what the app prefetches for today and tomorrow is in storage. */
 export async function waitUntilPrefetched(page: Page, pointOfSale) {
@@ -11,10 +12,6 @@ export async function waitUntilPrefetched(page: Page, pointOfSale) {
   await expect
     .poll(() => page.evaluate(() => Object.keys(localStorage)))
     .toEqual(expect.arrayContaining(expectedKeys));
-}
-
-export function getRecordRow(page: Page, title: string) {
-  return page.getByTestId("record-row").filter({ hasText: title });
 }
 
 /** Goes from Today to Record day and saves a counter figure. */
