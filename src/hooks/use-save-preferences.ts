@@ -15,9 +15,12 @@ export function useSavePreferences() {
   const write = useOnlineWrite(updatePreferences);
 
   async function submitChanges(changes: Partial<VendorPreferences>) {
-    const outcome = await write.submit({ ...preferences, language, ...changes });
+    const input = { ...preferences, language, ...changes };
+    let outcome = await write.submit(input);
+    // An earlier save went through although its response was lost. This input replaces it.
+    if (outcome.status === "already_saved") outcome = await write.submit(input);
     const vendor = selectVendor(store.getState());
-    if ("record" in outcome && vendor?.id === vendorId) {
+    if (outcome.status === "saved" && vendor?.id === vendorId) {
       store.dispatch(vendorRefreshed({ ...vendor, preferences: outcome.record }));
     }
   }

@@ -87,6 +87,24 @@ test("a failed save of the e-mail switch can be retried", async ({
   await pollPreferences(client).toMatchObject({ complaint_emails: true });
 });
 
+test("the e-mail switch can be turned back after a lost response", async ({
+  app,
+  backOffice,
+  network,
+  page,
+}) => {
+  const client = await app.signIn(await backOffice.addVendor(), "/settings");
+  const emailSwitch = page.getByRole("switch", { name: "Complaint e-mails" });
+  await network.dropResponses("/me/preferences");
+  await emailSwitch.click();
+  await expect(page.getByTestId("save-failure")).toBeVisible();
+  await network.restore();
+  await expect(emailSwitch).toBeChecked();
+
+  await emailSwitch.click();
+  await pollPreferences(client).toMatchObject({ complaint_emails: false });
+});
+
 test("without a push gateway there is no push switch", async ({ app, backOffice, page }) => {
   await app.signIn(await backOffice.addVendor(), "/settings");
   await expect(page.getByRole("switch")).toHaveText([/Complaint e-mails/]);
