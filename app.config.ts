@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withGradleProperties } from "expo/config-plugins";
 
 const APPLICATION_ID = process.env.APPLICATION_ID ?? "app.dawnstand.vendor";
 const DAY_PAPER_COLOR = "#FAE8D0";
@@ -24,10 +25,22 @@ function getAssociatedDomains(apiUrl: string | undefined): string[] {
   return apiUrl ? [`webcredentials:${new URL(apiUrl).hostname}`] : [];
 }
 
+/** The default of 6 MB would leave a large vendor's outbox little room beside a full cache. */
+function withLargerAsyncStorage(config: ExpoConfig): ExpoConfig {
+  return withGradleProperties(config, (gradleConfig) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      "AsyncStorage_db_size_in_MB",
+      "20",
+    );
+    return gradleConfig;
+  });
+}
+
 /** `rootDirectory` is the path from the Expo project to the repository root. */
 export function createAppConfig(rootDirectory: string): ExpoConfig {
   const imageDirectory = `${rootDirectory}/assets/images`;
-  return {
+  return withLargerAsyncStorage({
     name: "Dawnstand",
     slug: "dawnstand",
     version: "1.0.0",
@@ -98,7 +111,7 @@ export function createAppConfig(rootDirectory: string): ExpoConfig {
       ],
     ],
     experiments: { typedRoutes: true },
-  };
+  });
 }
 
 export default createAppConfig(".");

@@ -43,6 +43,14 @@ describe("the Android manifest", () => {
   });
 });
 
+test("Android's AsyncStorage holds 20 MB", () => {
+  expect(android.gradleProperties).toContainEqual({
+    type: "property",
+    key: "AsyncStorage_db_size_in_MB",
+    value: "20",
+  });
+});
+
 describe("the iOS project", () => {
   test("asks only for the permissions in use", () => {
     const prompts = Object.keys(ios.infoPlist).filter((key) => key.endsWith("UsageDescription"));

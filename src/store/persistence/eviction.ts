@@ -2,8 +2,8 @@ import type { CalendarDate } from "@dawnstand/contract";
 import { z } from "zod";
 import type { CachedQuery } from "./cached-query";
 
-/** Leaves room for the outbox and the drafts within the 6 MB that Android gives AsyncStorage. */
-export const MAX_CACHE_BYTES = 3_500_000;
+/** Leaves room for the outbox and the drafts in the AsyncStorage size that app.config.ts sets. */
+export const MAX_CACHE_BYTES = 5_000_000;
 const MAX_QUERY_COUNT = 150;
 
 /** The endpoints without which a round cannot be worked offline. */
