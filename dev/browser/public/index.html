@@ -17,6 +17,14 @@
       #root {
         display: flex;
       }
+      /*
+       * A covered screen keeps its layout, as on a phone. Under the router's `display: none` every
+       * row would measure 0 high, and FlashList would render the whole list to fill the viewport.
+       */
+      [aria-hidden="true"][style*="display: none"] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
