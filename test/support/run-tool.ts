@@ -23,7 +23,7 @@ export async function runTool(name: string, args: string[], { directory = ".", e
     return stdout;
   } catch (error) {
     // The message holds the standard error only.
-    error.message += error.stdout;
+    if (error instanceof Error && "stdout" in error) error.message += String(error.stdout);
     throw error;
   }
 }
