@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from "vitest";
 import { z } from "zod";
-import { decodeCursor, encodeCursor } from "../../../server/src/http/index.ts";
+import { decodeCursor, encodeCursor } from "../../../server/src/http/pagination.ts";
 import { getTableChecksums } from "../../support/table-checksums.ts";
 import { getField, listInputFields, replaceField } from "./input-fields.ts";
 import { ALL_MALFORMED_VALUES, listMalformedValues } from "./malformed-values.ts";

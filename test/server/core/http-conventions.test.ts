@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { LIMITS } from "@dawnstand/contract";
 import { expect, test } from "vitest";
-import { encodeCursor } from "../../../server/src/http/index.ts";
+import { encodeCursor } from "../../../server/src/http/pagination.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
 
 const server = await setUpTestServer();
