@@ -4,6 +4,7 @@ import { Icon } from "@/src/components/Icon";
 import { Touchable } from "@/src/components/Touchable";
 import { Typography } from "@/src/components/Typography";
 import type { DeliveryHandler } from "@/src/hooks/use-delivery-handler";
+import { useDisplayedSyncStatus } from "@/src/hooks/use-displayed-sync-status";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 import type { SyncStatus } from "@/src/store/outbox/entry";
 import type { LiveStop } from "@/src/store/outbox/route-overlay";
@@ -22,7 +23,8 @@ export function DeliveryToggle({ stop, onChange }: Props) {
   const { t } = useTranslation();
   const { maxFixedFontScale } = useTheme();
   const styles = useStyles();
-  const { delivered, subscriber, syncStatus } = stop;
+  const { delivered, subscriber } = stop;
+  const syncStatus = useDisplayedSyncStatus(stop.syncStatus, stop.id);
   const label = t("route.stop.toggle", { address: subscriber.address, name: subscriber.name });
   const statusText = syncStatus ? t(`route.stop.${syncStatus}`) : undefined;
 
