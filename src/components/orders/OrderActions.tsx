@@ -33,7 +33,7 @@ export function OrderActions({ order }: Props) {
   const complaintError = checkOrderComplaint(order, clock);
 
   function getHint(): string | null {
-    if (canCancel && !isOnline) return t("common.needsConnection");
+    if (!isOnline) return t(canCancel ? "common.needsConnection" : "suggestions.orderAgainOffline");
     if (complaintError) return translateErrorCode(t, complaintError);
     if (order.state !== "delivered" || !order.delivered_at) return null;
     if (countComplaintDaysLeft(order.delivered_at, clock) === 0)

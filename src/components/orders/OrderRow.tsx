@@ -2,6 +2,7 @@ import type { OrderSummary } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { RecordRow } from "@/src/components/RecordRow";
 import { TagRow } from "@/src/components/TagRow";
 import { ToneTag } from "@/src/components/ToneTag";
@@ -12,7 +13,7 @@ import { OrderStateTag } from "./OrderStateTag";
 
 type Props = {
   order: OrderSummary;
-  /** Given when the vendor has several points of sale. */
+  /** Given when the vendor has several points of sale. It replaces the titles. */
   pointOfSaleName: string | undefined;
 };
 
@@ -25,7 +26,6 @@ export const OrderRow = memo(function OrderRow({ order, pointOfSaleName }: Props
     describeOrderType(t, order),
     t("common.copyCount", { count: order.item_count }),
   ];
-  const contents = [pointOfSaleName, describeTitles(t, order.first_titles, order.line_count)];
 
   return (
     <RecordRow
@@ -35,25 +35,20 @@ export const OrderRow = memo(function OrderRow({ order, pointOfSaleName }: Props
       onPress={() => router.navigate(`/order/${order.id}`)}
       testID="order-row"
     >
-      <Typography variant="caption" color="ink">
-        {summary.join(" · ")}
-      </Typography>
-      <Typography variant="caption" numberOfLines={1}>
-        {contents.filter(Boolean).join(" · ")}
-      </Typography>
-      {(order.short_count > 0 || reservationCount > 0) && (
-        <TagRow>
-          {order.short_count > 0 && (
-            <ToneTag tone="red" label={t("orders.short", { count: order.short_count })} />
-          )}
-          {reservationCount > 0 && (
-            <ToneTag
-              tone="amber"
-              label={t("orders.reservationCount", { count: reservationCount })}
-            />
-          )}
-        </TagRow>
-      )}
+      <Typography variant="caption">{summary.join(" · ")}</Typography>
+      <TagRow>
+        <Typography variant="caption" numberOfLines={1} style={styles.subject}>
+          {pointOfSaleName ?? describeTitles(t, order.first_titles, order.line_count)}
+        </Typography>
+        {order.short_count > 0 && (
+          <ToneTag tone="red" label={t("orders.short", { count: order.short_count })} />
+        )}
+        {reservationCount > 0 && (
+          <ToneTag tone="grey" label={t("orders.reservationCount", { count: reservationCount })} />
+        )}
+      </TagRow>
     </RecordRow>
   );
 });
+
+const styles = StyleSheet.create({ subject: { flexGrow: 1, flexBasis: "40%" } });

@@ -6,6 +6,7 @@ import { newsApi } from "@/src/api/news";
 import { routeStopsApi } from "@/src/api/route-stops";
 import { useToday } from "@/src/hooks/use-clock";
 import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
+import { OrderPrefetcher } from "../orders/OrderPrefetcher";
 import { ReturnFormPrefetcher } from "../returns/ReturnFormPrefetcher";
 
 // A vendor unlocks the phone and regains a signal at every stop, so recent data is not refetched.
@@ -40,6 +41,7 @@ export function Prefetcher() {
       {pointsOfSale.flatMap(({ id }) =>
         logDates.map((date) => <LogSubscription key={`${id}/${date}`} pos_id={id} date={date} />),
       )}
+      <OrderPrefetcher />
       <ReturnFormPrefetcher />
     </Fragment>
   );

@@ -31,7 +31,7 @@ export function OrderAgainButton({ order }: Props) {
       variant="outline"
       label={t("suggestions.orderAgain")}
       isBusy={isFetching}
-      disabledReason={isOnline ? null : t("common.needsConnection")}
+      disabled={!isOnline}
       onPress={() => void repeatOrder()}
       testID="order-again"
     />

@@ -24,6 +24,7 @@ export const suggestions = {
   fillCart_other: "Fill the cart · {{count, number}} copies",
   cartInUse: "The cart holds an order for another point of sale. Send it or save it first.",
   orderAgain: "Order again",
+  orderAgainOffline: "Ordering again needs a connection",
   noNextEdition: "No newer edition yet of {{titles}}",
   empty: {
     title: "Nothing to suggest",

@@ -26,6 +26,7 @@ export const suggestions: typeof english = {
   fillCart_other: "Añadir {{count, number}} ejemplares",
   cartInUse: "El carrito tiene un pedido de otro punto de venta. Envíalo o guárdalo antes.",
   orderAgain: "Repetir pedido",
+  orderAgainOffline: "Para repetir el pedido hace falta conexión",
   noNextEdition: "Aún no hay un número nuevo de {{titles}}",
   empty: {
     title: "Nada que sugerir",
