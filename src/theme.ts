@@ -61,7 +61,10 @@ const metrics = {
     map: 240,
   },
   opacity: { pressed: 0.7, disabled: 0.45 },
-  /** Upper bound on the system font scale for text inside a fixed-size shape. */
+  /** Upper bounds on the system font scale, and on the size that it gives any text. */
+  maxFontScale: 2,
+  maxFontSize: 34,
+  /** Upper bound on the system font scale inside a fixed-size shape or a `FixedRegion`. */
   maxFixedFontScale: 1.2,
   /** Backgrounds of the initials tile. Each is at least 4.5:1 against `coverInk`. */
   coverFills: ["#33475F", "#A8322E", "#44743F", "#6B4A8F", "#8F6218", "#1F6B70", "#8E3A62"],

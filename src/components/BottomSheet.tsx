@@ -4,6 +4,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MaxFontScaleContext } from "@/src/hooks/use-font-scale";
 import { useSlideIn } from "@/src/hooks/use-slide-in";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 import { RoundButton } from "./RoundButton";
@@ -19,7 +20,7 @@ type Props = {
 
 export function BottomSheet({ isOpen, title, onClose, children, testID }: Props) {
   const { t } = useTranslation();
-  const { space } = useTheme();
+  const { maxFontScale, space } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const slideIn = useSlideIn(space.xxxl);
@@ -43,20 +44,24 @@ export function BottomSheet({ isOpen, title, onClose, children, testID }: Props)
           style={[styles.sheet, { paddingBottom: insets.bottom }, slideIn]}
           testID={testID}
         >
-          <View style={styles.header}>
-            <Typography role="heading" variant="heading" numberOfLines={3} style={styles.title}>
-              {title}
-            </Typography>
-            <RoundButton
-              icon="close"
-              label={t("common.close")}
-              onPress={onClose}
-              testID="sheet-close"
-            />
-          </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          {/* A sheet that a footer opens would otherwise inherit the footer's limit. */}
+          <MaxFontScaleContext value={maxFontScale}>
+            <View style={styles.header}>
+              <Typography role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+                {title}
+              </Typography>
+
+              <RoundButton
+                icon="close"
+                label={t("common.close")}
+                onPress={onClose}
+                testID="sheet-close"
+              />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          </MaxFontScaleContext>
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>

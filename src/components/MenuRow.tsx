@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View, type Role } from "react-native";
+import { useIsLargeText } from "@/src/hooks/use-font-scale";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { Tone } from "@/src/theme";
 import { Icon, type IconName } from "./Icon";
@@ -23,14 +24,16 @@ type Props = RowContent & {
 export function MenuRow(props: Props) {
   const { title, subtitle, icon, tone, value, trailing, onPress, testID, ...controlProps } = props;
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {icon && <IconDisc icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <Typography variant="strong">{title}</Typography>
         {subtitle ? <Typography variant="caption">{subtitle}</Typography> : null}
+        {value && isLargeText ? <Typography color="softInk">{value}</Typography> : null}
       </View>
-      {value ? (
+      {value && !isLargeText ? (
         <Typography color="softInk" align="right" style={styles.value}>
           {value}
         </Typography>
@@ -63,5 +66,5 @@ const useStyles = createThemedStyles(({ size, space }) => ({
     paddingVertical: space.sm,
   },
   texts: { flex: 1 },
-  value: { maxWidth: "50%" },
+  value: { maxWidth: "60%" },
 }));

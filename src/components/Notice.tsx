@@ -1,5 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { useAnnouncement } from "@/src/hooks/use-announcement";
+import { useIsLargeText } from "@/src/hooks/use-font-scale";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 import type { Tone } from "@/src/theme";
 import { Icon, type IconName } from "./Icon";
@@ -31,6 +32,7 @@ export function Notice(props: Props) {
   const { tone, text, icon = DEFAULT_ICONS[tone], action, onPress, style, testID } = props;
   const theme = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isAlert = tone === "red";
   useAnnouncement(isAlert ? text : null);
 
@@ -60,12 +62,12 @@ export function Notice(props: Props) {
     );
   }
   return (
-    <View role={isAlert ? "alert" : "status"} style={noticeStyle}>
+    <View role={isAlert ? "alert" : "status"} style={[noticeStyle, isLargeText && styles.wrapping]}>
       {content}
       {action && (
         <Touchable
           onPress={() => action.onPress()}
-          style={[styles.target, styles.action]}
+          style={[styles.target, isLargeText ? styles.actionBelow : styles.actionBeside]}
           testID={testID && `${testID}-action`}
         >
           <Typography variant="label" color={tone} align="center" style={styles.actionLabel}>
@@ -87,6 +89,8 @@ const useStyles = createThemedStyles(({ corner, size, space }) => ({
   },
   texts: { flex: 1, paddingVertical: space.sm },
   target: { minWidth: size.touch, minHeight: size.touch },
-  action: { maxWidth: "40%", justifyContent: "center" },
+  wrapping: { flexWrap: "wrap", rowGap: 0 },
+  actionBeside: { maxWidth: "40%", justifyContent: "center" },
+  actionBelow: { width: "100%", alignItems: "flex-end", justifyContent: "center" },
   actionLabel: { textDecorationLine: "underline" },
 }));

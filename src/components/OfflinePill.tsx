@@ -4,6 +4,7 @@ import { useServerInstant, useToday } from "@/src/hooks/use-clock";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { useOutboxCounts } from "@/src/hooks/use-outbox";
+import { FixedRegion } from "./FixedRegion";
 import { Notice } from "./Notice";
 
 type Props = {
@@ -29,12 +30,15 @@ export function OfflinePill(props: Props) {
   if (waitingCount > 0) parts.push(t("common.offline.toSend", { count: waitingCount }));
 
   return (
-    <Notice
-      tone="grey"
-      icon="cloud-offline-outline"
-      text={parts.join(" · ")}
-      style={style}
-      testID={testID}
-    />
+    <FixedRegion>
+      {" "}
+      <Notice
+        tone="grey"
+        icon="cloud-offline-outline"
+        text={parts.join(" · ")}
+        style={style}
+        testID={testID}
+      />
+    </FixedRegion>
   );
 }

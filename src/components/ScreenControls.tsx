@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { createThemedStyles } from "@/src/hooks/use-theme";
+import { FixedRegion } from "./FixedRegion";
 
 type Props = { children: ReactNode; testID?: string };
 
@@ -8,12 +9,20 @@ type Props = { children: ReactNode; testID?: string };
 export function ScreenControls({ children, testID }: Props) {
   const styles = useStyles();
   return (
-    <View style={styles.controls} testID={testID}>
-      {children}
-    </View>
+    <FixedRegion>
+      {" "}
+      <View style={styles.controls} testID={testID}>
+        {children}
+      </View>
+    </FixedRegion>
   );
 }
 
 const useStyles = createThemedStyles(({ space }) => ({
-  controls: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  controls: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+  },
 }));

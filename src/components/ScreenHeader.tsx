@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { createThemedStyles } from "@/src/hooks/use-theme";
+import { FixedRegion } from "./FixedRegion";
 import { RoundButton } from "./RoundButton";
 import { Typography } from "./Typography";
 
@@ -22,36 +23,39 @@ export function ScreenHeader(props: ScreenHeaderProps) {
   const styles = useStyles();
 
   return (
-    <View style={styles.header}>
-      {!isTabRoot && (
-        <RoundButton
-          icon="chevron-back"
-          label={t("common.back")}
-          onPress={() => (router.canGoBack() ? router.back() : router.replace("/"))}
-          testID="screen-back"
-        />
-      )}
-      <View style={styles.titles}>
-        {titleContent ?? (
-          <>
-            <Typography
-              role="heading"
-              variant={isTabRoot ? "title" : "heading"}
-              numberOfLines={2}
-              testID="screen-title"
-            >
-              {title}
-            </Typography>
-            {subtitle ? (
-              <Typography variant="caption" numberOfLines={1}>
-                {subtitle}
-              </Typography>
-            ) : null}
-          </>
+    <FixedRegion>
+      {" "}
+      <View style={styles.header}>
+        {!isTabRoot && (
+          <RoundButton
+            icon="chevron-back"
+            label={t("common.back")}
+            onPress={() => (router.canGoBack() ? router.back() : router.replace("/"))}
+            testID="screen-back"
+          />
         )}
+        <View style={styles.titles}>
+          {titleContent ?? (
+            <>
+              <Typography
+                role="heading"
+                variant={isTabRoot ? "title" : "heading"}
+                numberOfLines={2}
+                testID="screen-title"
+              >
+                {title}
+              </Typography>
+              {subtitle ? (
+                <Typography variant="caption" numberOfLines={1}>
+                  {subtitle}
+                </Typography>
+              ) : null}
+            </>
+          )}
+        </View>
+        {actions ? <View style={styles.actions}>{actions}</View> : null}
       </View>
-      {actions ? <View style={styles.actions}>{actions}</View> : null}
-    </View>
+    </FixedRegion>
   );
 }
 

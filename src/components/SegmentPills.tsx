@@ -1,16 +1,14 @@
 import { useWindowDimensions } from "react-native";
-import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
+import { createThemedStyles } from "@/src/hooks/use-theme";
 import { PillGroup, type PillGroupProps } from "./PillGroup";
 
 const MAX_EQUAL_SEGMENT_COUNT = 3;
 
 /** Segments are equally wide while their labels fit; otherwise they follow their labels and wrap. */
 export function SegmentPills<Value extends string | number>(props: PillGroupProps<Value>) {
-  const { maxFixedFontScale } = useTheme();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const isEqualWidth =
-    props.options.length <= MAX_EQUAL_SEGMENT_COUNT && fontScale <= maxFixedFontScale;
+  const isEqualWidth = props.options.length <= MAX_EQUAL_SEGMENT_COUNT && fontScale <= 1;
 
   return (
     <PillGroup

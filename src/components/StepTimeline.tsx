@@ -73,7 +73,7 @@ export function StepTimeline({ steps, testID }: Props) {
 }
 
 const useStyles = createThemedStyles(({ color, corner, size, space }) => ({
-  timeline: { flexDirection: "row" },
+  timeline: { flexDirection: "row", marginHorizontal: -space.sm },
   step: { flex: 1 },
   track: { flexDirection: "row", alignItems: "center", marginBottom: space.xs },
   connector: { flex: 1, height: size.thickBorder },

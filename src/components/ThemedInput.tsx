@@ -1,5 +1,6 @@
 import type { Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
+import { useMaxFontScale } from "@/src/hooks/use-font-scale";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 
 export type ThemedInputProps = TextInputProps & { ref?: Ref<TextInput> };
@@ -8,11 +9,13 @@ export type ThemedInputProps = TextInputProps & { ref?: Ref<TextInput> };
 export function ThemedInput({ style, ...inputProps }: ThemedInputProps) {
   const { color, scheme } = useTheme();
   const styles = useStyles();
+  const maxFontScale = useMaxFontScale("input");
   return (
     <TextInput
       placeholderTextColor={color.softInk}
       cursorColor={color.accent}
       keyboardAppearance={scheme}
+      maxFontSizeMultiplier={maxFontScale}
       {...inputProps}
       style={[styles.input, style]}
     />

@@ -8,6 +8,7 @@ import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 import { ToastContext, type ToastOptions } from "@/src/hooks/use-toast";
 import type { Tone } from "@/src/theme";
 import { playHaptic, type HapticKind } from "@/src/utils/play-haptic";
+import { FixedRegion } from "./FixedRegion";
 import { Notice } from "./Notice";
 import { RoundButton } from "./RoundButton";
 
@@ -58,13 +59,15 @@ export function ToastProvider({ children }: Props) {
         <Animated.View
           style={[styles.toast, { top: insets.top }, !toast.onPress && styles.inert, slideIn]}
         >
-          <Notice
-            tone={toast.tone}
-            text={toast.message}
-            onPress={toast.onPress && handlePress}
-            style={styles.notice}
-            testID="toast"
-          />
+          <FixedRegion>
+            <Notice
+              tone={toast.tone}
+              text={toast.message}
+              onPress={toast.onPress && handlePress}
+              style={styles.notice}
+              testID="toast"
+            />
+          </FixedRegion>
           {toast.onPress && (
             <RoundButton icon="close" label={t("common.dismiss")} onPress={() => setToast(null)} />
           )}

@@ -39,15 +39,12 @@ export function MovementSheet({ movement, hasReturnLink = true, onClose }: Props
       <Typography variant="strong">{movement.concept}</Typography>
       <RowGroup>
         <MenuRow title={t("account.movement.date")} value={formatDate(movement.date, "compact")} />
-        <AmountRow title={t("account.movement.debit")} amountText={formatAmount(movement.debit)} />
-        <AmountRow
-          title={t("account.movement.credit")}
-          amountText={formatAmount(movement.credit)}
-        />
+        <MenuRow title={t("account.movement.debit")} value={formatAmount(movement.debit)} />
+        <MenuRow title={t("account.movement.credit")} value={formatAmount(movement.credit)} />
         {running_balance !== undefined && (
-          <AmountRow
+          <MenuRow
             title={t("account.movement.balanceAfter")}
-            amountText={formatBalance(running_balance)}
+            value={formatBalance(running_balance)}
           />
         )}
       </RowGroup>
@@ -76,9 +73,4 @@ export function MovementSheet({ movement, hasReturnLink = true, onClose }: Props
       />
     </BottomSheet>
   );
-}
-
-/** Gives the amount the width that it needs, so that it never wraps. */
-function AmountRow({ title, amountText }: { title: string; amountText: string }) {
-  return <MenuRow title={title} trailing={<Typography color="softInk">{amountText}</Typography>} />;
 }

@@ -35,7 +35,7 @@ export const CartLineRow = memo(function CartLineRow({ line, errorCode, onValidi
       <ProductLine
         product={line.product}
         detail={formatDate(line.product.edition_date)}
-        trailing={
+        action={
           <RoundButton
             icon="close"
             variant="well"

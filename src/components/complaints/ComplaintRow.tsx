@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { CoverTile } from "@/src/components/CoverTile";
 import { Panel } from "@/src/components/Panel";
 import { Typography } from "@/src/components/Typography";
+import { useIsLargeText } from "@/src/hooks/use-font-scale";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { ComplaintStateTag } from "./ComplaintStateTag";
@@ -16,7 +17,9 @@ export const ComplaintRow = memo(function ComplaintRow({ complaint, now }: Props
   const { t } = useTranslation();
   const { formatTimeAgo } = useFormatters();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { id, product, state, subscriber, last_message: lastMessage } = complaint;
+  const lineStyle = [styles.line, isLargeText && styles.wrapping];
 
   function getPreview(): string {
     if (!lastMessage) return subscriber.address;
@@ -34,13 +37,13 @@ export const ComplaintRow = memo(function ComplaintRow({ complaint, now }: Props
     >
       <CoverTile title={product.title} coverUrl={product.cover_url} />
       <View style={styles.texts}>
-        <View style={styles.line}>
+        <View style={lineStyle}>
           <Typography variant="strong" numberOfLines={1} style={styles.flexible}>
             {subscriber.name}
           </Typography>
           <ComplaintStateTag state={state} />
         </View>
-        <View style={styles.line}>
+        <View style={lineStyle}>
           <Typography variant="caption" numberOfLines={1} style={styles.flexible}>
             {product.title}
           </Typography>
@@ -59,6 +62,7 @@ export const ComplaintRow = memo(function ComplaintRow({ complaint, now }: Props
 const useStyles = createThemedStyles(({ space }) => ({
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
   texts: { flex: 1, gap: space.xxs },
-  line: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  flexible: { flex: 1 },
+  line: { flexDirection: "row", alignItems: "center", columnGap: space.sm },
+  wrapping: { flexWrap: "wrap" },
+  flexible: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { pollThread } from "@/src/api/messages";
+import { FixedRegion } from "@/src/components/FixedRegion";
 import { useForegroundPolling } from "@/src/hooks/use-foreground-polling";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { KnownMessages } from "@/src/hooks/use-thread-messages";
@@ -50,7 +51,7 @@ export function Conversation({
           style={[styles.summary, isKeyboardVisible && styles.hidden]}
           contentContainerStyle={styles.summaryContent}
         >
-          {summary}
+          <FixedRegion>{summary}</FixedRegion>
         </ScrollView>
       ) : null}
       <MessageList thread={thread} {...knownMessages} />

@@ -1,5 +1,6 @@
 import { ScrollView } from "react-native";
 import { ChoicePill } from "@/src/components/ChoicePill";
+import { FixedRegion } from "@/src/components/FixedRegion";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
 import { useDraftSelector } from "@/src/hooks/use-draft";
 import { createThemedStyles } from "@/src/hooks/use-theme";
@@ -19,22 +20,25 @@ export function QuickReplyRow({ threadId, replies }: Props) {
   if (hasDraft || !isOnline) return null;
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.row}
-    >
-      {replies.map(({ label, body }) => (
-        <ChoicePill
-          key={label}
-          label={label}
-          onPress={() => dispatch(appendToReply(threadId, body))}
-          testID="message-quick-reply"
-        />
-      ))}
-    </ScrollView>
+    <FixedRegion>
+      {" "}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.row}
+      >
+        {replies.map(({ label, body }) => (
+          <ChoicePill
+            key={label}
+            label={label}
+            onPress={() => dispatch(appendToReply(threadId, body))}
+            testID="message-quick-reply"
+          />
+        ))}
+      </ScrollView>
+    </FixedRegion>
   );
 }
 

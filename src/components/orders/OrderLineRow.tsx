@@ -71,5 +71,5 @@ export const OrderLineRow = memo(function OrderLineRow({ line, state, errorCode 
 });
 
 const useStyles = createThemedStyles(({ space }) => ({
-  quantities: { maxWidth: "40%", alignItems: "flex-end", gap: space.xxs },
+  quantities: { alignItems: "flex-end", gap: space.xxs },
 }));

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Icon } from "@/src/components/Icon";
 import { Panel } from "@/src/components/Panel";
 import { Typography } from "@/src/components/Typography";
+import { useIsLargeText } from "@/src/hooks/use-font-scale";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 
 const SHORTCUTS = [
@@ -15,6 +16,7 @@ const SHORTCUTS = [
 export function OrderShortcuts() {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
       {SHORTCUTS.map(({ name, icon, href, isPrimary }) => (
@@ -23,7 +25,7 @@ export function OrderShortcuts() {
           isCompact
           variant={isPrimary ? "accent" : "sheet"}
           onPress={() => router.navigate(href)}
-          style={styles.tile}
+          style={isLargeText ? styles.fullWidthTile : styles.tile}
           testID={`orders-${name}`}
         >
           <Icon name={icon} color={isPrimary ? "onAccent" : "accent"} size="large" />
@@ -45,4 +47,5 @@ const useStyles = createThemedStyles(({ space }) => ({
     gap: space.xxs,
     paddingHorizontal: space.xs,
   },
+  fullWidthTile: { width: "100%", flexDirection: "row", alignItems: "center" },
 }));

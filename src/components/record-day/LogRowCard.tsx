@@ -8,6 +8,8 @@ import { QuantityStepper } from "@/src/components/QuantityStepper";
 import { Typography } from "@/src/components/Typography";
 import { SyncStatusLabel } from "@/src/components/outbox/SyncStatusLabel";
 import { StockCountButton } from "@/src/components/stock/StockCountButton";
+import { useDisplayedSyncStatus } from "@/src/hooks/use-displayed-sync-status";
+import { useIsLargeText } from "@/src/hooks/use-font-scale";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
@@ -41,14 +43,18 @@ export const LogRowCard = memo(function LogRowCard(props: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const dispatch = useAppDispatch();
   const edit = useAppSelector((state) => selectLogEdit(state, logKey, product.id));
+
+  const recordKey = `${logKey.date}/${product.id}`;
+  const syncStatus = useDisplayedSyncStatus(row?.syncStatus ?? null, recordKey);
 
   const savedFigures = row ?? NO_FIGURES;
   const figures = { ...savedFigures, ...edit };
   const copiesLeft =
     onHandCount === undefined ? 0 : onHandCount + countCopies(savedFigures) - countCopies(figures);
-  const status = edit ? "unsaved" : row?.syncStatus;
+  const status = edit ? "unsaved" : syncStatus;
   const details = [
     isDaily && product.edition_date !== logKey.date && formatDate(product.edition_date),
     receivedCount > 0 && copiesLeft >= 0 && describeCopiesLeft(t, copiesLeft),
@@ -61,7 +67,7 @@ export const LogRowCard = memo(function LogRowCard(props: Props) {
       <ProductLine
         product={{ ...product, price: row?.price ?? product.price }}
         detail={details.filter(Boolean).join(" · ")}
-        trailing={
+        action={
           isDaily &&
           receivedCount > 0 && (
             <StockCountButton
@@ -85,7 +91,7 @@ export const LogRowCard = memo(function LogRowCard(props: Props) {
       </ProductLine>
       <View style={styles.fields}>
         {FIELDS.map(({ name, scheme }) => (
-          <View key={name} style={styles.field}>
+          <View key={name} style={[styles.field, isLargeText && styles.fullWidth]}>
             <Typography aria-hidden variant="overline">
               {t(`sales.${scheme}`)}
             </Typography>
@@ -94,7 +100,7 @@ export const LogRowCard = memo(function LogRowCard(props: Props) {
               value={figures[name]}
               onChange={(value) => setFigure(name, value)}
               onValidityChange={props.onValidityChange}
-              recyclingKey={`${logKey.date}/${product.id}`}
+              recyclingKey={recordKey}
               disabled={isReadOnly}
               testID={`record-${scheme}`}
             />
@@ -106,8 +112,9 @@ export const LogRowCard = memo(function LogRowCard(props: Props) {
 });
 
 const useStyles = createThemedStyles(({ space }) => ({
-  fields: { flexDirection: "row", gap: space.md },
+  fields: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
   field: { flex: 1, gap: space.xxs },
+  fullWidth: { minWidth: "100%" },
   // The margins fit the line beside the cover, so that it appears without moving the steppers.
   status: {
     flexDirection: "row",

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { FixedRegion } from "@/src/components/FixedRegion";
 import { PillButton } from "@/src/components/PillButton";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 
@@ -8,14 +9,17 @@ export function NextStopButton({ seq, onPress }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <PillButton
-      label={t("route.goToNextStop", { seq })}
-      icon="navigate"
-      isCompact
-      onPress={onPress}
-      style={styles.button}
-      testID="route-next-stop"
-    />
+    <FixedRegion>
+      {" "}
+      <PillButton
+        label={t("route.goToNextStop", { seq })}
+        icon="navigate"
+        isCompact
+        onPress={onPress}
+        style={styles.button}
+        testID="route-next-stop"
+      />
+    </FixedRegion>
   );
 }
 

@@ -2,6 +2,7 @@ import { isRouteBanner } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { ScrollView, useWindowDimensions } from "react-native";
 import { useGetNewsInfiniteQuery } from "@/src/api/news";
+import { FixedRegion } from "@/src/components/FixedRegion";
 import { Icon } from "@/src/components/Icon";
 import { Touchable } from "@/src/components/Touchable";
 import { Typography } from "@/src/components/Typography";
@@ -24,28 +25,31 @@ export function RouteBanners() {
   // Among several banners, each leaves the edge of the next one in view.
   const width = windowWidth - 2 * space.lg - (banners.length > 1 ? space.xxl : 0);
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      snapToInterval={width + space.sm}
-      decelerationRate="fast"
-      style={styles.scroller}
-      contentContainerStyle={styles.row}
-    >
-      {banners.map(({ id, title }) => (
-        <Touchable
-          key={id}
-          onPress={() => router.navigate(`/news/${id}`)}
-          style={[styles.banner, { width }]}
-          testID="route-banner"
-        >
-          <Icon name="megaphone-outline" color="amber" />
-          <Typography variant="label" color="amber" numberOfLines={2} style={styles.title}>
-            {title}
-          </Typography>
-        </Touchable>
-      ))}
-    </ScrollView>
+    <FixedRegion>
+      {" "}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        snapToInterval={width + space.sm}
+        decelerationRate="fast"
+        style={styles.scroller}
+        contentContainerStyle={styles.row}
+      >
+        {banners.map(({ id, title }) => (
+          <Touchable
+            key={id}
+            onPress={() => router.navigate(`/news/${id}`)}
+            style={[styles.banner, { width }]}
+            testID="route-banner"
+          >
+            <Icon name="megaphone-outline" color="amber" />
+            <Typography variant="label" color="amber" numberOfLines={2} style={styles.title}>
+              {title}
+            </Typography>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </FixedRegion>
   );
 }
 

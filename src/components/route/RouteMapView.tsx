@@ -3,6 +3,7 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { EmptyView } from "@/src/components/EmptyView";
+import { FixedRegion } from "@/src/components/FixedRegion";
 import { QueryOfflinePill } from "@/src/components/QueryOfflinePill";
 import { Typography } from "@/src/components/Typography";
 import type { RouteMapStop } from "@/src/context/maps";
@@ -42,7 +43,7 @@ export function RouteMapView({ route: { stops, products }, query }: RouteViewPro
     );
   }
   return (
-    <>
+    <FixedRegion>
       <QueryOfflinePill query={query} />
       <View style={styles.body}>
         {unmappedCount > 0 && (
@@ -64,7 +65,7 @@ export function RouteMapView({ route: { stops, products }, query }: RouteViewPro
           </NextStopIdContext>
         )}
       </View>
-    </>
+    </FixedRegion>
   );
 }
 

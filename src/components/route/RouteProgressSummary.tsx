@@ -1,6 +1,7 @@
 import { getRouteProgress, type RouteStop } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { FixedRegion } from "@/src/components/FixedRegion";
 import { ProgressBar } from "@/src/components/ProgressBar";
 import { Typography } from "@/src/components/Typography";
 import { useAnnouncement } from "@/src/hooks/use-announcement";
@@ -16,23 +17,26 @@ export function RouteProgressSummary({ stops }: Props) {
   useAnnouncement(progressText);
 
   return (
-    <View style={styles.summary}>
-      <View style={styles.labels}>
-        <Typography variant="strong" testID="route-progress">
-          {progressText}
-        </Typography>
-        {deliveredCount === stopCount ? (
-          <Typography variant="label" color="green" testID="route-finished">
-            {t("route.finished")}
+    <FixedRegion>
+      {" "}
+      <View style={styles.summary}>
+        <View style={styles.labels}>
+          <Typography variant="strong" testID="route-progress">
+            {progressText}
           </Typography>
-        ) : (
-          <Typography variant="caption" testID="route-copies">
-            {t("route.copiesInBag", { count: remainingCopyCount })}
-          </Typography>
-        )}
+          {deliveredCount === stopCount ? (
+            <Typography variant="label" color="green" testID="route-finished">
+              {t("route.finished")}
+            </Typography>
+          ) : (
+            <Typography variant="caption" testID="route-copies">
+              {t("route.copiesInBag", { count: remainingCopyCount })}
+            </Typography>
+          )}
+        </View>
+        <ProgressBar value={deliveredCount} max={stopCount} label={progressText} />
       </View>
-      <ProgressBar value={deliveredCount} max={stopCount} label={progressText} />
-    </View>
+    </FixedRegion>
   );
 }
 

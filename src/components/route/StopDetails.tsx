@@ -7,6 +7,7 @@ import {
 } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { FixedRegion } from "@/src/components/FixedRegion";
 import { Icon } from "@/src/components/Icon";
 import { ToneTag } from "@/src/components/ToneTag";
 import { Typography } from "@/src/components/Typography";
@@ -58,7 +59,9 @@ export function StopDetails({ stop, products }: Props) {
       ) : null}
       {complaintDate && (
         <View style={styles.flag}>
-          <ToneTag tone="red" label={describeMissedDay(complaintDate)} testID="stop-flag" />
+          <FixedRegion>
+            <ToneTag tone="red" label={describeMissedDay(complaintDate)} testID="stop-flag" />
+          </FixedRegion>
         </View>
       )}
     </View>
@@ -66,9 +69,9 @@ export function StopDetails({ stop, products }: Props) {
 }
 
 const useStyles = createThemedStyles(({ space }) => ({
-  details: { flex: 1, justifyContent: "center", gap: space.xxs, paddingVertical: space.md },
+  details: { flex: 1, justifyContent: "center", gap: space.xxs, paddingVertical: space.lg },
   // On the card's top edge, so that a complaint arriving mid-round does not move the rows below.
-  flag: { position: "absolute", left: 0, bottom: "100%", transform: [{ translateY: space.md }] },
+  flag: { position: "absolute", left: 0, top: -space.sm },
   noteLine: { flexDirection: "row", gap: space.xs },
   note: { flex: 1 },
 }));

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FixedRegion } from "@/src/components/FixedRegion";
 import { RoundButton } from "@/src/components/RoundButton";
 import { Typography } from "@/src/components/Typography";
 import type { ScanOptions } from "@/src/hooks/use-scan-handler";
@@ -27,38 +28,41 @@ export function ScannerModal({ visible, title, children, ...scanOptions }: Props
   const { onClose } = scanOptions;
   const heading = title ?? t("scanner.title");
   return (
-    <Modal
-      aria-label={heading}
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <StatusBar style="light" />
-      <ThemeContext value={nightTheme}>
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-        >
-          <View style={styles.content}>
-            <View style={styles.header}>
-              <Typography role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
-                {heading}
-              </Typography>
-              <RoundButton
-                icon="close"
-                label={t("common.close")}
-                onPress={onClose}
-                testID="scanner-close"
-              />
+    <FixedRegion>
+      {" "}
+      <Modal
+        aria-label={heading}
+        statusBarTranslucent
+        navigationBarTranslucent
+        onRequestClose={onClose}
+      >
+        <StatusBar style="light" />
+        <ThemeContext value={nightTheme}>
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+          >
+            <View style={styles.content}>
+              <View style={styles.header}>
+                <Typography role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
+                  {heading}
+                </Typography>
+                <RoundButton
+                  icon="close"
+                  label={t("common.close")}
+                  onPress={onClose}
+                  testID="scanner-close"
+                />
+              </View>
+              <View style={styles.fill}>
+                <ScannerView {...scanOptions} />
+              </View>
+              {children}
             </View>
-            <View style={styles.fill}>
-              <ScannerView {...scanOptions} />
-            </View>
-            {children}
           </View>
-        </View>
-      </ThemeContext>
-    </Modal>
+        </ThemeContext>
+      </Modal>
+    </FixedRegion>
   );
 }
 

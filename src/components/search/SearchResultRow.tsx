@@ -40,7 +40,7 @@ export const SearchResultRow = memo(function SearchResultRow({
       <ProductLine
         product={product}
         detail={formatDate(product.edition_date)}
-        trailing={
+        action={
           product.orderable && (
             <RoundButton
               icon="add"

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { FixedRegion } from "@/src/components/FixedRegion";
 import type { IconName } from "@/src/components/Icon";
 import { MenuRow } from "@/src/components/MenuRow";
 import { RowGroup } from "@/src/components/RowGroup";
@@ -15,14 +16,19 @@ type Props = {
 };
 
 /** A passkey or a session. */
-export function CredentialRow({ name, creationText, lastUsedAt, ...rowProps }: Props) {
+export function CredentialRow({ name, creationText, lastUsedAt, trailing, ...rowProps }: Props) {
   const { t } = useTranslation();
   const { formatInstantDate } = useFormatters();
   const lines = [creationText];
   if (lastUsedAt) lines.push(t("settings.lastUsed", { date: formatInstantDate(lastUsedAt) }));
   return (
     <RowGroup>
-      <MenuRow {...rowProps} title={name} subtitle={lines.join("\n")} />
+      <MenuRow
+        {...rowProps}
+        title={name}
+        trailing={<FixedRegion>{trailing}</FixedRegion>}
+        subtitle={lines.join("\n")}
+      />
     </RowGroup>
   );
 }

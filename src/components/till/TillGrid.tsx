@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { QueryList } from "@/src/components/QueryList";
 import { SearchPill } from "@/src/components/SearchPill";
 import { useCatalogMatches } from "@/src/hooks/use-catalog-matches";
+import { useIsLargeText } from "@/src/hooks/use-font-scale";
 import { useStockLookup } from "@/src/hooks/use-stock-lookup";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { Till } from "@/src/hooks/use-till";
@@ -12,14 +13,13 @@ import type { LiveLog } from "@/src/store/outbox/log-overlay";
 import { describeEmptyAssortment } from "@/src/utils/describe-empty-assortment";
 import { TillTile } from "./TillTile";
 
-const COLUMN_COUNT = 2;
-
 type Props = { logKey: DailyLogKey; till: Till; log: LiveLog; onRefresh: () => unknown };
 
 /** Shows one edition of each publication. A search covers every edition. */
 export function TillGrid({ logKey, till, log, onRefresh }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const columnCount = useIsLargeText() ? 1 : 2;
   const [searchText, setSearchText] = useState("");
   const items = searchText.trim() ? till.items : till.tiles;
   const localProducts = useMemo(() => items?.map((item) => item.product) ?? [], [items]);
@@ -36,8 +36,9 @@ export function TillGrid({ logKey, till, log, onRefresh }: Props) {
 
   function renderTile({ item: product, index }: { item: Product; index: number }) {
     const level = getLevel(product.id);
+    const gutter = index % columnCount === 0 ? styles.leftCell : styles.rightCell;
     return (
-      <View style={[styles.cell, index % COLUMN_COUNT === 0 ? styles.leftCell : styles.rightCell]}>
+      <View style={[styles.cell, columnCount > 1 && gutter]}>
         <TillTile
           product={product}
           soldCount={log.rows.get(product.id)?.counter_sold ?? 0}
@@ -54,7 +55,7 @@ export function TillGrid({ logKey, till, log, onRefresh }: Props) {
     <QueryList
       query={{ ...till.query, ...paging }}
       items={products}
-      numColumns={COLUMN_COUNT}
+      numColumns={columnCount}
       ItemSeparatorComponent={null}
       renderItem={renderTile}
       onRefresh={onRefresh}

@@ -7,6 +7,7 @@ import { Panel } from "@/src/components/Panel";
 import { Typography } from "@/src/components/Typography";
 import { useToday } from "@/src/hooks/use-clock";
 import { useComplaintCounts } from "@/src/hooks/use-complaint-counts";
+import { useIsLargeText } from "@/src/hooks/use-font-scale";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { useRoute } from "@/src/hooks/use-route";
 import { useSubscribersNavigation } from "@/src/hooks/use-subscribers-navigation";
@@ -55,8 +56,9 @@ type TileProps = {
 
 function FigureTile({ icon, figure, label, onPress, testID }: TileProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <Panel onPress={onPress} style={styles.tile}>
+    <Panel onPress={onPress} style={[styles.tile, isLargeText && styles.fullWidth]}>
       <IconDisc icon={icon} />
       <View>
         <Typography variant="title" testID={testID}>
@@ -69,6 +71,7 @@ function FigureTile({ icon, figure, label, onPress, testID }: TileProps) {
 }
 
 const useStyles = createThemedStyles(({ space }) => ({
-  row: { flexDirection: "row", gap: space.md },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: space.md },
   tile: { flex: 1, gap: space.xs, paddingRight: space.sm },
+  fullWidth: { minWidth: "100%" },
 }));

@@ -4,6 +4,7 @@ import { IconDisc } from "@/src/components/IconDisc";
 import { Panel } from "@/src/components/Panel";
 import { ToneTag } from "@/src/components/ToneTag";
 import { Typography } from "@/src/components/Typography";
+import { useIsLargeText } from "@/src/hooks/use-font-scale";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { Tone } from "@/src/theme";
 
@@ -12,7 +13,7 @@ type Props = {
   iconTone?: Tone;
   title: string;
   subtitle: string;
-  /** Replaces the chevron. */
+  /** Replaces the chevron, or with large text follows the subtitle. */
   tag?: { tone: Tone; label: string };
   onPress: () => void;
   testID: string;
@@ -20,6 +21,7 @@ type Props = {
 
 export function TaskCard({ icon, iconTone, title, subtitle, tag, onPress, testID }: Props) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Panel isCompact onPress={onPress} style={styles.card} testID={testID}>
       <IconDisc icon={icon} tone={iconTone} />
@@ -28,9 +30,14 @@ export function TaskCard({ icon, iconTone, title, subtitle, tag, onPress, testID
           {title}
         </Typography>
         <Typography variant="caption">{subtitle}</Typography>
+        {tag && isLargeText && <ToneTag {...tag} />}
       </View>
       <View style={styles.trailing}>
-        {tag ? <ToneTag {...tag} /> : <Icon name="chevron-forward" color="softInk" />}
+        {tag && !isLargeText ? (
+          <ToneTag {...tag} />
+        ) : (
+          <Icon name="chevron-forward" color="softInk" />
+        )}
       </View>
     </Panel>
   );
