@@ -1,8 +1,12 @@
 import { buildSalesSeries, sumLogRows, type SalesDayCount } from "@dawnstand/contract";
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import { useMemo } from "react";
 import { useGetSalesDaysQuery } from "@/src/api/sales";
 import { useToday } from "./use-clock";
-import { useOpenLogs } from "./use-open-logs";
+import { useOpenLogs, type OpenLog } from "./use-open-logs";
+
+// A sale changes one log, so the others keep their sums.
+const sumLiveRows = weakMapMemoize((rows: OpenLog["rows"]) => sumLogRows([...rows.values()]));
 
 /** Returns daily totals up to today, pending writes included. Without `posId`, the whole vendor's. */
 export function useSalesSeries(posId: string | undefined, dayCount: SalesDayCount) {
@@ -13,7 +17,7 @@ export function useSalesSeries(posId: string | undefined, dayCount: SalesDayCoun
   const series = useMemo(() => {
     const liveDays = openLogs
       .filter((log) => (!posId || log.pos_id === posId) && (log.isLoaded || log.rows.size > 0))
-      .map(({ pos_id, date, rows }) => ({ pos_id, date, ...sumLogRows([...rows.values()]) }));
+      .map(({ pos_id, date, rows }) => ({ pos_id, date, ...sumLiveRows(rows) }));
     return buildSalesSeries(query.currentData?.items ?? [], liveDays, today, dayCount);
   }, [openLogs, posId, query.currentData, today, dayCount]);
 

@@ -21,47 +21,10 @@ type Props = { posId: string };
 
 export function SalesTodayCard({ posId }: Props) {
   const { t } = useTranslation();
-  const { formatAmount } = useFormatters();
-  const { size } = useTheme();
   const styles = useStyles();
-  const today = useToday();
-  const { log, query: logQuery } = useDailyLog(posId, today);
-  const { series, query } = useSalesSeries(posId, CHART_DAY_COUNT);
-  const totals = sumSalesTotals(series.filter((point) => point.date === today));
-  const weekTotal = sumSalesTotals(series).counter_total;
-  const isKnown = log.isLoaded || log.rows.size > 0 || query.currentData !== undefined;
-
   return (
     <Panel>
-      <View style={styles.summary}>
-        <View style={styles.figures}>
-          <Typography role="heading" variant="overline">
-            {t("today.salesToday")}
-          </Typography>
-          {!isKnown && !logQuery.isError && <PulseBlock height={size.control} />}
-          {!isKnown && logQuery.isError && (
-            <Typography color="softInk">{t("common.loadFailure.title")}</Typography>
-          )}
-          {isKnown && (
-            <>
-              <Typography variant="display" testID="today-sales-total">
-                {formatAmount(totals.counter_total)}
-              </Typography>
-              <Typography variant="caption" testID="today-sales-counts">
-                {describeSalesCounts(t, totals)}
-              </Typography>
-            </>
-          )}
-        </View>
-        <Touchable
-          aria-label={t("today.weekChart", { amount: formatAmount(weekTotal) })}
-          onPress={() => router.navigate("/sales")}
-          style={styles.chart}
-          testID="today-chart"
-        >
-          <TakingsBars series={series} selectedDate={today} height={size.miniChart} />
-        </Touchable>
-      </View>
+      <SalesSummary posId={posId} />
       <View style={styles.actions}>
         <PillButton
           label={t("dailyLogs.recordDay.title")}
@@ -80,6 +43,51 @@ export function SalesTodayCard({ posId }: Props) {
         />
       </View>
     </Panel>
+  );
+}
+
+function SalesSummary({ posId }: Props) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const { size } = useTheme();
+  const styles = useStyles();
+  const today = useToday();
+  const { log, query: logQuery } = useDailyLog(posId, today);
+  const { series, query } = useSalesSeries(posId, CHART_DAY_COUNT);
+  const totals = sumSalesTotals(series.filter((point) => point.date === today));
+  const weekTotal = sumSalesTotals(series).counter_total;
+  const isKnown = log.isLoaded || log.rows.size > 0 || query.currentData !== undefined;
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.figures}>
+        <Typography role="heading" variant="overline">
+          {t("today.salesToday")}
+        </Typography>
+        {!isKnown && !logQuery.isError && <PulseBlock height={size.control} />}
+        {!isKnown && logQuery.isError && (
+          <Typography color="softInk">{t("common.loadFailure.title")}</Typography>
+        )}
+        {isKnown && (
+          <>
+            <Typography variant="display" testID="today-sales-total">
+              {formatAmount(totals.counter_total)}
+            </Typography>
+            <Typography variant="caption" testID="today-sales-counts">
+              {describeSalesCounts(t, totals)}
+            </Typography>
+          </>
+        )}
+      </View>
+      <Touchable
+        aria-label={t("today.weekChart", { amount: formatAmount(weekTotal) })}
+        onPress={() => router.navigate("/sales")}
+        style={styles.chart}
+        testID="today-chart"
+      >
+        <TakingsBars series={series} selectedDate={today} height={size.miniChart} />
+      </Touchable>
+    </View>
   );
 }
 
