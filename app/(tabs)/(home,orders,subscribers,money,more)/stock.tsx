@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScreenControls } from "@/src/components/ScreenControls";
 import { ScreenFrame } from "@/src/components/ScreenFrame";
@@ -12,6 +12,7 @@ export default function StockScreen() {
   const { pointOfSale } = useSelectedPointOfSale();
   const [posId, setPosId] = useState(pointOfSale?.id);
   const [searchText, setSearchText] = useState("");
+  const deferredSearchText = useDeferredValue(searchText);
 
   return (
     <ScreenFrame title={t("stock.title")}>
@@ -24,7 +25,7 @@ export default function StockScreen() {
         />
         <PointOfSaleFilter posId={posId} onChange={setPosId} />
       </ScreenControls>
-      <StockList key={posId} posId={posId} searchText={searchText} />
+      <StockList key={posId} posId={posId} searchText={deferredSearchText} />
     </ScreenFrame>
   );
 }
