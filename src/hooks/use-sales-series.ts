@@ -2,11 +2,12 @@ import { buildSalesSeries, sumLogRows, type SalesDayCount } from "@dawnstand/con
 import { weakMapMemoize } from "@reduxjs/toolkit";
 import { useMemo } from "react";
 import { useGetSalesDaysQuery } from "@/src/api/sales";
+import type { LiveLog } from "@/src/store/outbox/log-overlay";
 import { useToday } from "./use-clock";
-import { useOpenLogs, type OpenLog } from "./use-open-logs";
+import { useOpenLogs } from "./use-open-logs";
 
 // A sale changes one log, so the others keep their sums.
-const sumLiveRows = weakMapMemoize((rows: OpenLog["rows"]) => sumLogRows([...rows.values()]));
+const sumLiveRows = weakMapMemoize((rows: LiveLog["rows"]) => sumLogRows([...rows.values()]));
 
 /** Returns daily totals up to today, pending writes included. Without `posId`, the whole vendor's. */
 export function useSalesSeries(posId: string | undefined, dayCount: SalesDayCount) {
