@@ -1,5 +1,5 @@
 import { checkReturnQuantity, findBarcodeMatches, type ReturnFormItem } from "@dawnstand/contract";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useToday } from "./use-clock";
 import type { ReturnFields } from "./use-return-fields";
 
@@ -13,10 +13,15 @@ interface ScannedCopy {
 export function useReturnScan(items: readonly ReturnFormItem[], fields: ReturnFields) {
   const today = useToday();
   /** The latest first. */
-  const [copies, setCopies] = useState<ScannedCopy[]>([]);
+const [copies, setCopies] = useState<ScannedCopy[]>([]);
+// The handlers read this, because several scans and taps can arrive before the next render.
+const latestCopies = useRef(copies);
   const [isCodeUnknown, setIsCodeUnknown] = useState(false);
-  const [lastCopy, ...earlierCopies] = copies;
-  const scannedProductIds = copies.map((copy) => copy.item.product.id);
+  
+function replaceCopies(nextCopies: ScannedCopy[]) {
+latestCopies.current = nextCopies;
+setCopies(nextCopies);
+}
 
   function addToQuantity({ product }: ReturnFormItem, delta: number): number {
     const quantity = Math.max(0, (fields.getQuantities()[product.id] ?? 0) + delta);
@@ -27,29 +32,30 @@ export function useReturnScan(items: readonly ReturnFormItem[], fields: ReturnFi
   /** Returns false for a code that is not on the form, and for a copy above the cap. */
   function countCopy(barcode: string): boolean {
     const editions = findBarcodeMatches(items, barcode, today, (item) => item.product);
-    const [previousEdition] = scannedProductIds.flatMap((productId) =>
-      editions.filter(({ product }) => product.id === productId),
+    const [previousEdition] = latestCopies.current.flatMap((copy) => editions.filter(({ product }) => product.id === copy.item.product.id),
     );
     const item = previousEdition ?? editions.find(({ cap }) => cap > 0) ?? editions[0];
     setIsCodeUnknown(!item);
     if (!item) return false;
-    setCopies((previous) => [{ item, editions }, ...previous]);
+    replaceCopies([{ item, editions }, ...latestCopies.current]);
     return checkReturnQuantity(addToQuantity(item, 1), item.cap) === null;
   }
 
   /** Moves the last copy to another edition. Later scans of its code count toward that one too. */
   function changeEdition(productId: string) {
-    const item = lastCopy?.editions.find(({ product }) => product.id === productId);
+    const [lastCopy, ...earlierCopies] = latestCopies.current;
+const item = lastCopy?.editions.find(({ product }) => product.id === productId);
     if (!lastCopy || !item) return;
     addToQuantity(lastCopy.item, -1);
     addToQuantity(item, 1);
-    setCopies([{ ...lastCopy, item }, ...earlierCopies]);
+    replaceCopies([{ ...lastCopy, item }, ...earlierCopies]);
   }
 
   function undoLastCopy() {
-    if (lastCopy) addToQuantity(lastCopy.item, -1);
-    setCopies(earlierCopies);
+    const [lastCopy, ...earlierCopies] = latestCopies.current;
+if (lastCopy) addToQuantity(lastCopy.item, -1);
+    replaceCopies(earlierCopies);
   }
 
-  return { lastCopy, isCodeUnknown, scannedProductIds, countCopy, changeEdition, undoLastCopy };
+  return { lastCopy: copies[0], isCodeUnknown, scannedProductIds: copies.map((copy) => copy.item.product.id), countCopy, changeEdition, undoLastCopy };
 }

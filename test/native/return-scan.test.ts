@@ -1,0 +1,26 @@
+import { act, renderHook } from "@testing-library/react-native";
+import { useReturnScan } from "@/src/hooks/use-return-scan";
+
+jest.mock("@/src/hooks/use-clock", () => ({ useToday: () => "2027-01-08" }));
+
+const COURIER = { id: "courier", barcode: "9771234567003", edition_date: "2027-01-07" };
+const GARDEN = { id: "garden", barcode: "036000291452", edition_date: "2027-01-01" };
+
+test("two undos before the next render take back the last two copies", () => {
+  const quantities = {};
+  const fields = {
+    getQuantities: () => quantities,
+    setQuantity: (productId, quantity) => (quantities[productId] = quantity),
+  };
+  const items = [COURIER, GARDEN].map((product) => ({ product, cap: 10 }));
+  const { result } = renderHook(() => useReturnScan(items, fields));
+  act(() => void result.current.countCopy(COURIER.barcode));
+  act(() => void result.current.countCopy(GARDEN.barcode));
+
+  act(() => {
+    result.current.undoLastCopy();
+    result.current.undoLastCopy();
+  });
+
+  expect(quantities).toEqual({ courier: 0, garden: 0 });
+});
