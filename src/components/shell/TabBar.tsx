@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { CountBadge } from "@/src/components/CountBadge";
 import { Icon } from "@/src/components/Icon";
 import { Touchable } from "@/src/components/Touchable";
@@ -33,8 +33,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={name}
-            role="tab"
-            aria-selected={isSelected}
+            // iOS has no trait for a tab, so VoiceOver would read it as plain text.
+role={Platform.OS === "ios" ? "button" : "tab"} aria-selected={isSelected}
             aria-label={count > 0 ? t("common.tabs.subscribersWithNew", { count }) : label}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
