@@ -3,7 +3,7 @@ import type { TokenVault } from "@/src/context/services";
 
 const TOKEN_KEY = "session-token";
 
-// Readable while the phone is locked in a pocket, and never restored onto another phone.
+// Readable while the phone is locked, and never restored onto another phone.
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokenVault: TokenVault = {

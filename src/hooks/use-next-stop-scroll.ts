@@ -2,7 +2,7 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { useCallback, useEffect, useEffectEvent, useState, type RefObject } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
-/** Long enough to undo a tap, or to mark the next door of the same stairwell, on a still list. */
+/** Long enough to undo a tap, or to mark an adjacent stop, before the list scrolls. */
 const AUTO_SCROLL_DELAY_MS = 1500;
 
 /**

@@ -35,7 +35,7 @@ export const handleWrites = (handler: RequestHandler): RequestHandler => {
 
 const FORWARDED_HEADERS = ["authorization", "content-type", "idempotency-key"];
 
-/** An HTTP proxy on loopback, in which `handleRequest` decides the fate of each request. */
+/** An HTTP proxy on loopback, in which `handleRequest` forwards, answers or drops each request. */
 export async function startFaultProxy(serverUrl: string, handleRequest: RequestHandler) {
   async function readRequest(incoming: IncomingMessage): Promise<ProxiedRequest> {
     const { method, url: path, headers } = incoming;

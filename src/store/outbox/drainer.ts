@@ -16,7 +16,7 @@ const SENT_COUNT_PER_REFRESH = 50;
 const retryRequested = createAction("outbox/retryRequested");
 const attemptFailed = createAction<RequestFailure>("outbox/attemptFailed");
 
-/** The jitter keeps a fleet of phones from returning to a restarted server in step. */
+/** The jitter keeps all clients from retrying at once after a server restart. */
 export function getBackoffMs(failureCount: number): number {
   const ceilingMs = Math.min(MAX_BACKOFF_MS, FIRST_BACKOFF_MS * 2 ** (failureCount - 1));
   return (ceilingMs * (1 + Math.random())) / 2;

@@ -76,7 +76,7 @@ export class Persistor {
     });
   }
 
-  /** Saves the changes of the current task together, once the screen has had its turn. */
+  /** Saves the changes of the current task together, after the screen has rendered. */
   scheduleSave(): void {
     if (this.isSaveScheduled) return;
     this.isSaveScheduled = true;

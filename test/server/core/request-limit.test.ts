@@ -14,7 +14,7 @@ async function signInAndExhaustLimit() {
   return account;
 }
 
-// The limiter's clock stands still, so that its window does not end early on a slow machine.
+// The limiter's clock is frozen, so that its window does not end early on a slow machine.
 beforeEach(() => void vi.useFakeTimers({ toFake: ["performance"] }));
 afterEach(() => void vi.useRealTimers());
 

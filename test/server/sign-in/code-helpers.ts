@@ -4,11 +4,11 @@ export function createEmail() {
   return `${randomUUID()}@example.com`;
 }
 
-/** Sends `attemptCount` codes in parallel, all different from `rightCode`. */
-export function sendWrongCodes(client, email, rightCode, attemptCount) {
+/** Sends `attemptCount` codes in parallel, all different from `correctCode`. */
+export function sendWrongCodes(client, email, correctCode, attemptCount) {
   return Promise.all(
     Array.from({ length: attemptCount }, (_, index) => {
-      const code = String((Number(rightCode) + index + 1) % 1_000_000).padStart(6, "0");
+      const code = String((Number(correctCode) + index + 1) % 1_000_000).padStart(6, "0");
       return client.post("/auth/verify", { email, code });
     }),
   );
