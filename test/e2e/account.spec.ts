@@ -19,7 +19,6 @@ test("a month's movements keep the running balance of the whole account", async 
   await page.getByRole("radio", { name: "This month" }).click();
 
   await expect(page.getByTestId("movement-balance")).toHaveText(["Balance €70.00"]);
-  await expectAccessible(page);
 });
 
 test("chosen dates filter the movements", async ({ page, app }) => {

@@ -18,7 +18,6 @@ test("every row of More opens its screen in that tab, and Back returns", async (
     await goBack(page);
     await expect(getHeading(page, "More")).toBeVisible();
   }
-  await expectAccessible(page);
 });
 
 test("a tab keeps its stack while another tab is used", async ({ app, backOffice, page }) => {

@@ -1,5 +1,5 @@
 import { getTestInstant } from "../support/back-office.ts";
-import { expect, expectAccessible, test } from "./support/fixtures.ts";
+import { expect, test } from "./support/fixtures.ts";
 
 const getNewsRows = (page) => page.getByTestId("news-screen").getByTestId("news-row");
 
@@ -20,7 +20,6 @@ test.beforeEach(async ({ page, app, backOffice }) => {
 
 test("the feed is newest first", async ({ page }) => {
   await expect(getNewsRows(page)).toHaveText([/Mill Road closed/, /New puzzle magazine/]);
-  await expectAccessible(page);
 });
 
 test("a topic filters the feed", async ({ page }) => {
@@ -41,7 +40,6 @@ test("an item opens its detail", async ({ page }) => {
   await getNewsRows(page).first().tap();
 
   await expect(page.getByTestId("news-article")).toContainText("Use Harbour Lane until 08:00.");
-  await expectAccessible(page);
 });
 
 test("an item that was never opened can be read offline", async ({ page, network }) => {

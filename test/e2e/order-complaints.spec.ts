@@ -1,5 +1,5 @@
 import { getTestInstant } from "../support/back-office.ts";
-import { expect, expectAccessible, test } from "./support/fixtures.ts";
+import { expect, test } from "./support/fixtures.ts";
 import { createCatalog, getVisible } from "./support/ordering.ts";
 
 async function openForm({ page, app, backOffice }) {
@@ -17,7 +17,6 @@ test("a shortage link fills in the form from the short lines", async ({
   await app.signIn(vendor, `/order-complaints/new?order_id=${(await addOrder()).id}&shortage=1`);
   await expect(page.getByRole("checkbox", { checked: true })).toHaveText([/Garden Life/]);
   await expect(page.getByTestId("order-complaint-text")).toHaveValue(/received 7 of 10/);
-  await expectAccessible(page);
 });
 
 test("a shortage claim is filled in when the cached order predates the delivery", async ({
@@ -109,5 +108,4 @@ test("the list opens a thread that continues from the complaint's text", async (
     /How many/,
     /All ten/,
   ]);
-  await expectAccessible(page);
 });

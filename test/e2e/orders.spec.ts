@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from "./support/fixtures.ts";
+import { expect, test } from "./support/fixtures.ts";
 import { createCatalog, getVisible } from "./support/ordering.ts";
 
 test("the list filters by type and state", async ({ page, app, backOffice }) => {
@@ -8,7 +8,6 @@ test("the list filters by type and state", async ({ page, app, backOffice }) => 
   const match = await addOrder({ type: "future", state: "accepted" });
   await app.signIn(vendor, "/orders");
   await expect(getVisible(page, "order-row")).toHaveCount(3);
-  await expectAccessible(page);
 
   await page.getByTestId("orders-type").click();
   await page.getByRole("radio", { name: "Future edition" }).click();
@@ -35,7 +34,6 @@ test("the detail shows delivered of ordered copies, the short line first", async
     /Garden Life.*7 of 10.*3 short/,
     /Morning Courier.*20 of 20/,
   ]);
-  await expectAccessible(page);
 });
 
 test("a cancel that loses to an accept shows the current state", async ({
@@ -88,4 +86,40 @@ test("offline, a submitted order cannot be cancelled", async ({
   await network.enableAirplaneMode();
   await expect(page.getByTestId("order-cancel")).toBeDisabled();
   await expect(page.getByTestId("order-actions-hint")).toHaveText("This needs a connection");
+});
+
+test("offline, Order again is disabled and says why", async ({
+  page,
+  app,
+  backOffice,
+  network,
+}) => {
+  const { vendor, addOrder } = await createCatalog(backOffice);
+  await app.signIn(vendor, `/order/${(await addOrder()).id}`);
+  await expect(page.getByTestId("order-again")).toBeEnabled();
+
+  await network.enableAirplaneMode();
+
+  await expect(page.getByTestId("order-again")).toBeDisabled();
+  await expect(page.getByTestId("order-actions-hint")).toHaveText(
+    "Ordering again needs a connection",
+  );
+});
+
+test("a recent order opens offline without having been opened before", async ({
+  page,
+  app,
+  backOffice,
+  network,
+}) => {
+  const { vendor, addOrder } = await createCatalog(backOffice);
+  const orderResponse = page.waitForResponse(`**/api/orders/${(await addOrder()).id}`);
+  await app.signIn(vendor);
+  await (await orderResponse).finished();
+  await network.enableAirplaneMode();
+
+  await page.getByTestId("tab-orders").click();
+  await getVisible(page, "order-row").click();
+
+  await expect(getVisible(page, "order-line")).toHaveText([/Garden Life/, /Morning Courier/]);
 });

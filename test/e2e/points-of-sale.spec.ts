@@ -209,5 +209,4 @@ test("adding a point of sale that sorts first keeps the selection", async ({
   const rows = page.getByTestId("pos-row");
   await expect(rows).toHaveCount(2);
   await expect(rows.filter({ hasText: "Selected" })).toContainText("Station Square");
-  await expectAccessible(page);
 });

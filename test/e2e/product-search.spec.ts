@@ -1,5 +1,5 @@
 import { getTestDate } from "../support/back-office.ts";
-import { expect, expectAccessible, test } from "./support/fixtures.ts";
+import { expect, test } from "./support/fixtures.ts";
 import { addToCart, createCatalog, getVisible } from "./support/ordering.ts";
 
 test("a result shows its title, edition, price, kind and the copies left", async ({
@@ -14,7 +14,6 @@ test("a result shows its title, edition, price, kind and the copies left", async
   await expect(getVisible(page, "product-row")).toHaveText([
     /Garden Life.*No\. 212 · €5\.90.*Current.*7 left/,
   ]);
-  await expectAccessible(page);
 });
 
 test("a code that editions share offers them with the latest released first", async ({

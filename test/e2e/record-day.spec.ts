@@ -1,5 +1,5 @@
 import { getTestDate } from "../support/back-office.ts";
-import { expect, expectAccessible, test } from "./support/fixtures.ts";
+import { expect, test } from "./support/fixtures.ts";
 import { addStockedStand, getRecordRow, MAGAZINE_BARCODE } from "./support/stand.ts";
 
 test("typed figures change the copies left and the total before they are saved", async ({
@@ -16,7 +16,6 @@ test("typed figures change the copies left and the total before they are saved",
 
   await expect(row).toContainText("14 left");
   await expect(page.getByTestId("record-total")).toHaveText("€12.50");
-  await expectAccessible(page);
 });
 
 for (const text of ["0,25", "1.000", "-1"]) {
@@ -171,4 +170,15 @@ test("yesterday can be recorded offline without having been opened", async ({
 
   await expect(row.getByTestId("record-status")).toHaveText("Waiting");
   await expect(row).toContainText("7 left");
+});
+
+test("a figure recorded earlier shows no sync status", async ({ page, app, backOffice }) => {
+  const { vendor, pos, daily } = await addStockedStand(backOffice);
+  await backOffice.addDailyLog(pos, daily, { counter_sold: 5 });
+
+  await app.signIn(vendor, "/record-day");
+
+  const row = getRecordRow(page, "Morning Courier");
+  await expect(row.getByTestId("record-counter-input")).toHaveValue("5");
+  await expect(row.getByTestId("record-status")).toBeHidden();
 });

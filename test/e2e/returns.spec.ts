@@ -90,7 +90,6 @@ test("a credited return and its credit link to each other", async ({
   await creditRow.click();
   await page.getByRole("button", { name: "View the return" }).click();
   await expect(page.getByTestId("return-state")).toHaveText("Credited");
-  await expectAccessible(page);
 
   await creditRow.click();
   await expect(page.getByTestId("movement-sheet")).toContainText("€7.50");

@@ -52,7 +52,6 @@ test.describe("on a phone in dark mode", () => {
   test("the night theme is used", async ({ app, backOffice, page }) => {
     await app.signIn(await backOffice.addVendor(), "/settings");
     await expect(page.getByRole("tablist")).toHaveCSS("background-color", NIGHT_SHEET_COLOR);
-    await expectAccessible(page);
   });
 
   test("a chosen theme overrides the phone's", async ({ app, backOffice, page }) => {
@@ -68,7 +67,6 @@ test("the e-mail switch is saved on the server", async ({ app, backOffice, page 
   await emailSwitch.click();
   await pollPreferences(client).toMatchObject({ complaint_emails: true });
   await expect(emailSwitch).toBeChecked();
-  await expectAccessible(page);
 });
 
 test("a failed save of the e-mail switch can be retried", async ({

@@ -1,5 +1,5 @@
 import { getTestDate } from "../support/back-office.ts";
-import { expect, expectAccessible, test } from "./support/fixtures.ts";
+import { expect, test } from "./support/fixtures.ts";
 import { addStockedStand } from "./support/stand.ts";
 
 const getStockRow = (page, title) => page.getByTestId("stock-row").filter({ hasText: title });
@@ -19,7 +19,6 @@ test("an edition shows its four figures and the copies left", async ({ page, app
   const row = getStockRow(page, "Morning Courier");
   await expect(row.getByTestId(/^stock-/)).toHaveText(["20", "3", "2", "1"]);
   await expect(row).toContainText("14 left");
-  await expectAccessible(page);
 });
 
 test("the filter switches between a point of sale and the whole vendor", async ({

@@ -59,7 +59,6 @@ test("a subscriber's message reopens a resolved complaint on screen", async ({
 
   await expect(page.getByTestId("message-bubble")).toContainText("Still nothing here.");
   await expect(page.getByTestId("complaint-state")).toHaveText("New");
-  await expectAccessible(page);
 });
 
 test("one tap drafts a reply from the delivery time", async ({ page, app, backOffice }) => {

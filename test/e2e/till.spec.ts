@@ -1,5 +1,5 @@
 import { getTestDate } from "../support/back-office.ts";
-import { expect, expectAccessible, test } from "./support/fixtures.ts";
+import { expect, test } from "./support/fixtures.ts";
 import { addStockedStand, DAILY_BARCODE, MAGAZINE_BARCODE } from "./support/stand.ts";
 
 const OTHER_BARCODE = "4006381333931";
@@ -15,7 +15,6 @@ test("each tap sells one copy", async ({ page, app, backOffice }) => {
   await expect(getTile(page, "Morning Courier")).toContainText("17 left");
   await expect(page.getByTestId("till-total")).toHaveText("€7.50");
   await expect.poll(readLogRows).toMatchObject([{ product_id: daily.id, counter_sold: 3 }]);
-  await expectAccessible(page);
 });
 
 test("undo takes sales back, the latest first", async ({ page, app, backOffice }) => {

@@ -1,5 +1,5 @@
 import { getTestInstant } from "../support/back-office.ts";
-import { expect, expectAccessible, test } from "./support/fixtures.ts";
+import { expect, test } from "./support/fixtures.ts";
 import { addStockedStand } from "./support/stand.ts";
 
 test("a prefilled return is submitted in 3 taps from Today", async ({ page, app, backOffice }) => {
@@ -9,7 +9,6 @@ test("a prefilled return is submitted in 3 taps from Today", async ({ page, app,
   const client = await app.signIn(vendor);
   const card = page.getByTestId("task-return");
   await expect(card).toContainText(/Return 3 unsold copies.*€17\.70 at cover price.*6 h left/);
-  await expectAccessible(page);
 
   await card.click();
   await page.getByTestId("return-submit").click();

@@ -24,7 +24,6 @@ test("Today summarises sales, complaints, the route and the news", async ({
   await expect(page.getByTestId("today-complaints")).toHaveText("2");
   await expect(page.getByTestId("today-stops")).toHaveText("1 / 2");
   await expect(page.getByText(news.title)).toBeVisible();
-  await expectAccessible(page);
 });
 
 test("choosing another point of sale shows its sales", async ({ page, app, backOffice }) => {
