@@ -3,7 +3,7 @@ import {
   checkOrderComplaint,
   checkOrderLine,
   getDeliveredQuantity,
-  getOrderCoverValue,
+  getCoverValue,
   getShortQuantity,
   mergeOrderLines,
   orderStateSchema,
@@ -59,7 +59,7 @@ test("merging sums quantities and keeps each distinct note", () => {
 });
 
 test("3 copies at 0.10 are worth 0.30", () => {
-  expect(getOrderCoverValue([{ qty: 3, product: { price: "0.10" } }])).toBe("0.30");
+  expect(getCoverValue([{ qty: 3, product: { price: "0.10" } }])).toBe("0.30");
 });
 
 test.each([

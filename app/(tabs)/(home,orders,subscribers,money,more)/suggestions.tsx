@@ -1,4 +1,4 @@
-import { countDaysBetween, countOrderedCopies, type Suggestion } from "@dawnstand/contract";
+import { countDaysBetween, sumQuantities, type Suggestion } from "@dawnstand/contract";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { router } from "expo-router";
 import { useState } from "react";
@@ -50,7 +50,7 @@ export default function SuggestionsScreen() {
         range && (
           <PillButton
             icon="cart-outline"
-            label={t("suggestions.fillCart", { count: countOrderedCopies(suggestions) })}
+            label={t("suggestions.fillCart", { count: sumQuantities(suggestions) })}
             onPress={fillCartWithAll}
             testID="suggestions-fill-cart"
           />

@@ -1,6 +1,5 @@
 import type { CalendarDate } from "../common/calendar.ts";
 import { LIMITS } from "../common/limits.ts";
-import { type Money, sumLineAmounts } from "../common/money.ts";
 import type { Product } from "../products/schemas.ts";
 import type { OrderErrorCode, OrderLineInput, OrderType } from "./schemas.ts";
 
@@ -62,19 +61,4 @@ export function mergeOrderLines(lines: readonly OrderLineInput[]): MergedOrderLi
     note: [...notes].join("; ") || null,
     inputIndex,
   }));
-}
-
-export function countOrderedCopies(lines: readonly { qty: number }[]): number {
-  return lines.reduce((total, line) => total + line.qty, 0);
-}
-
-/** Returns the value of the ordered copies at cover price. */
-export function getOrderCoverValue(
-  lines: readonly { qty: number; product: Pick<Product, "price"> }[],
-): Money {
-  return sumLineAmounts(
-    lines,
-    (line) => line.product.price,
-    (line) => line.qty,
-  );
 }

@@ -1,4 +1,5 @@
-import { type Money, sumLineAmounts } from "../common/money.ts";
+import { getCoverValue, sumQuantities } from "../common/line-totals.ts";
+import type { Money } from "../common/money.ts";
 import type { Product } from "../products/schemas.ts";
 import type { ReturnLine } from "./schemas.ts";
 
@@ -39,20 +40,12 @@ export function joinReturnLines(
   });
 }
 
-export function countReturnCopies(lines: readonly { qty: number }[]): number {
-  return lines.reduce((total, { qty }) => total + qty, 0);
-}
-
 export function getReturnTotals(lines: readonly ProductQuantity[]): ReturnTotals {
   const filledLines = lines.filter(({ qty }) => qty > 0);
   return {
-    copyCount: countReturnCopies(filledLines),
+    copyCount: sumQuantities(filledLines),
     editionCount: filledLines.length,
-    coverValue: sumLineAmounts(
-      filledLines,
-      (line) => line.product.price,
-      (line) => line.qty,
-    ),
+    coverValue: getCoverValue(filledLines),
   };
 }
 

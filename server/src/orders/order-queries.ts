@@ -1,5 +1,5 @@
 import {
-  getOrderCoverValue,
+  getCoverValue,
   getToday,
   instantSchema,
   OPEN_ORDER_COMPLAINT_STATES,
@@ -118,7 +118,7 @@ export async function loadOrder(
     ...mapSummaryRow(row),
     lines,
     events: events.map(({ state, at }) => ({ state, at: at.toISOString() })),
-    cover_value: getOrderCoverValue(lines),
+    cover_value: getCoverValue(lines),
     open_complaint_id: await findOpenComplaintId(manager, orderId),
   };
 }

@@ -2,7 +2,7 @@ import {
   checkReturnEditable,
   checkReturnLines,
   checkReturnSubmission,
-  countReturnCopies,
+  sumQuantities,
   getReturnCap,
   normalizeReturnLines,
   type ReturnInput,
@@ -31,7 +31,7 @@ async function validateReturn(
 ): Promise<Pick<ReturnEntity, "lines" | "state">> {
   if (submit) {
     const deadline = form.deadline.toISOString();
-    enforceRule(checkReturnSubmission({ deadline, copyCount: countReturnCopies(lines) }, scope));
+    enforceRule(checkReturnSubmission({ deadline, copyCount: sumQuantities(lines) }, scope));
   }
 
   const formProductIds = new Set(form.product_ids);

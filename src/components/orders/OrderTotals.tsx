@@ -1,4 +1,4 @@
-import { countOrderedCopies, getOrderCoverValue, type Product } from "@dawnstand/contract";
+import { sumQuantities, getCoverValue, type Product } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Typography } from "@/src/components/Typography";
@@ -14,9 +14,9 @@ export function OrderTotals({ lines }: Props) {
   return (
     <View accessible aria-live="polite" style={styles.row} testID="order-totals">
       <Typography variant="label" color="softInk" style={styles.label}>
-        {t("orders.copiesAtCoverPrice", { count: countOrderedCopies(lines) })}
+        {t("orders.copiesAtCoverPrice", { count: sumQuantities(lines) })}
       </Typography>
-      <Typography variant="heading">{formatAmount(getOrderCoverValue(lines))}</Typography>
+      <Typography variant="heading">{formatAmount(getCoverValue(lines))}</Typography>
     </View>
   );
 }
