@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from "react-native";
 import { useServerInstant, useToday } from "@/src/hooks/use-clock";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { useOutboxCounts } from "@/src/hooks/use-outbox";
+import { useOutboxCounts } from "@/src/hooks/use-outbox-counts";
 import { FixedRegion } from "./FixedRegion";
 import { Notice } from "./Notice";
 

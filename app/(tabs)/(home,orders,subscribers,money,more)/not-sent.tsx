@@ -7,7 +7,7 @@ import { OutboxSummary } from "@/src/components/outbox/OutboxSummary";
 import { RefusedEntryCard } from "@/src/components/outbox/RefusedEntryCard";
 import { RowList } from "@/src/components/RowList";
 import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { useOutboxCounts } from "@/src/hooks/use-outbox";
+import { useOutboxCounts } from "@/src/hooks/use-outbox-counts";
 import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import { selectRefusedEntries } from "@/src/store/outbox/slice";

@@ -7,7 +7,7 @@ import { ScrollBody } from "@/src/components/ScrollBody";
 import { MORE_GROUPS } from "@/src/components/settings/more-links";
 import { VendorPanel } from "@/src/components/settings/VendorPanel";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { useOutboxCounts } from "@/src/hooks/use-outbox";
+import { useOutboxCounts } from "@/src/hooks/use-outbox-counts";
 
 export default function MoreScreen() {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "@/src/components/ConfirmSheet";
 import { Notice } from "@/src/components/Notice";
 import { PillButton } from "@/src/components/PillButton";
-import { useOutboxCounts } from "@/src/hooks/use-outbox";
+import { useOutboxCounts } from "@/src/hooks/use-outbox-counts";
 import { useUnsavedLogs } from "@/src/hooks/use-unsaved-logs";
 import { useAppDispatch } from "@/src/store/hooks";
 import { signOut } from "@/src/store/session-thunks";
