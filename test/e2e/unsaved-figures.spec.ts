@@ -1,13 +1,15 @@
 import { getTestInstant } from "../support/back-office.ts";
-import { expect, test } from "./support/fixtures.ts";
+import { expect, expectAccessible, test } from "./support/fixtures.ts";
 import { addStockedStand, getRecordRow } from "./support/stand.ts";
 
 const getCounterInput = (page) =>
   getRecordRow(page, "Garden Life").getByTestId("record-counter-input");
 
+let stand;
+
 test.beforeEach(async ({ page, app, backOffice }) => {
-  const { vendor } = await addStockedStand(backOffice);
-  await app.signIn(vendor);
+  stand = await addStockedStand(backOffice);
+await app.signIn(stand.vendor);
   await page.getByTestId("today-record-day").click();
   await getCounterInput(page).fill("3");
 });
@@ -91,4 +93,14 @@ test("signing out warns of the figures", async ({ page }) => {
   await page.getByTestId("settings-sign-out").click();
 
   await expect(page.getByTestId("sign-out-unsaved")).toBeVisible();
+});
+
+test("a figure stored meanwhile shows beside the one that would replace it", async ({ page, backOffice }) => {
+  await backOffice.addDailyLog(stand.pos, stand.magazine, { counter_sold: 7 });
+  await page.getByTestId("tab-more").click();
+  await page.getByTestId("tab-today").click();
+
+  await expect(page.getByRole("img", { name: "Saving replaces 7" })).toBeVisible();
+  await expect(getCounterInput(page)).toHaveValue("3");
+  await expectAccessible(page);
 });

@@ -16,6 +16,7 @@ import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import { editLogFigure, selectLogEdit } from "@/src/store/log-drafts";
 import type { LogRow } from "@/src/store/outbox/log-overlay";
 import { describeCopiesLeft } from "@/src/utils/describe-copies-left";
+import { FigureLabel } from "./FigureLabel";
 
 const FIELDS = [
   { name: "counter_sold", scheme: "counter" },
@@ -92,9 +93,7 @@ export const LogRowCard = memo(function LogRowCard(props: Props) {
       <View style={styles.fields}>
         {FIELDS.map(({ name, scheme }) => (
           <View key={name} style={[styles.field, isLargeText && styles.fullWidth]}>
-            <Typography aria-hidden variant="overline">
-              {t(`sales.${scheme}`)}
-            </Typography>
+            <FigureLabel label={t(`sales.${scheme}`)} replacedCount={figures[name] === savedFigures[name] ? 0 : savedFigures[name]} />
             <QuantityStepper
               label={t(`dailyLogs.recordDay.${scheme}Label`, { title: product.title })}
               value={figures[name]}

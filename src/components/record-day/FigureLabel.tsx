@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Typography } from "@/src/components/Typography";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+
+type Props = {
+  label: string;
+  /** The stored figure that an unsaved one will replace, or 0 for none. */
+  replacedCount: number;
+};
+
+/** Shows what a save would overwrite, since another phone may have sold copies meanwhile. */
+export function FigureLabel({ label, replacedCount }: Props) {
+  const { t } = useTranslation();
+  const { formatCount } = useFormatters();
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <Typography aria-hidden variant="overline" numberOfLines={1} style={styles.label}>
+        {label}
+      </Typography>
+      {replacedCount > 0 && (
+        <View accessible role="img" aria-label={t("dailyLogs.recordDay.replaces", { figure: formatCount(replacedCount) })}>
+          <Typography variant="micro" color="accent" style={styles.replaced}>
+            {formatCount(replacedCount)}
+          </Typography>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ space }) => ({
+  row: { flexDirection: "row", gap: space.sm },
+  label: { flexShrink: 1 },
+  replaced: { textDecorationLine: "line-through" },
+}));
