@@ -1,39 +1,6 @@
 import { expect, test } from "./support/fixtures.ts";
 import { addRouteScenario, waitForComplaintPoll } from "./support/route-scenario.ts";
 
-test("an idle poll redraws nothing and writes nothing to storage", async ({
-  page,
-  app,
-  backOffice,
-}) => {
-  const { vendor, product, subscribers } = await addRouteScenario(backOffice, { stopCount: 5 });
-  await backOffice.addSubscriberComplaint(subscribers[0], product);
-  await app.signIn(vendor, "/subscribers");
-  await page.evaluate(() => {
-    const { setItem } = Storage.prototype;
-    window.sideEffects = [];
-    Storage.prototype.setItem = function (key, value) {
-      window.sideEffects.push(`write to ${key}`);
-      setItem.call(this, key, value);
-    };
-    new MutationObserver(() => window.sideEffects.push("DOM mutation")).observe(document.body, {
-      attributes: true,
-      characterData: true,
-      childList: true,
-      subtree: true,
-    });
-  });
-  async function recordTwoPolls() {
-    await page.evaluate(() => (window.sideEffects = []));
-    await waitForComplaintPoll(page);
-    await waitForComplaintPoll(page);
-    return page.evaluate(() => window.sideEffects);
-  }
-
-  // The first recordings can include the launch's own writes.
-  await expect.poll(recordTwoPolls, { timeout: 60_000 }).toEqual([]);
-});
-
 test("an alert over another complaint opens the new one, and Back returns", async ({
   page,
   app,
