@@ -12,7 +12,6 @@ import {
   TEXT_STYLES,
   type TextStyle,
 } from "./pdf-style.ts";
-import { BASE_FAMILY } from "./text-runs.ts";
 
 const LEFT = PAGE.margins.left;
 const LETTERHEAD_TOP = 48;
@@ -102,7 +101,6 @@ export function drawPdf(layout: PdfLayout): Promise<Buffer> {
   const document = new PDFDocument({
     size: PAGE.size,
     margins: PAGE.margins,
-    font: BASE_FAMILY.paths[TEXT_STYLES.body.weight],
     lang: layout.locale,
     info: { Title: title, Author: layout.issuer, Creator: "Dawnstand" },
     // The footers need the page count, so pages stay editable until the end.

@@ -1,3 +1,4 @@
+import { loadFont } from "./load-font.ts";
 import { reserveHeight, type TextStyle } from "./pdf-style.ts";
 import { splitIntoGraphemes, splitIntoRuns } from "./text-runs.ts";
 
@@ -12,7 +13,7 @@ export function getLineHeight(style: TextStyle): number {
 export function measureLine(document: PDFKit.PDFDocument, line: string, style: TextStyle): number {
   let width = 0;
   for (const { family, text } of splitIntoRuns(line)) {
-    width += document.font(family.paths[style.weight], style.size).widthOfString(text);
+    width += document.font(loadFont(family.paths[style.weight]), style.size).widthOfString(text);
   }
   return width;
 }
@@ -61,7 +62,7 @@ export function drawLine(
   document.fillColor(style.color);
   let runX = x;
   for (const { family, text } of splitIntoRuns(line)) {
-    document.font(family.paths[style.weight], style.size);
+    document.font(loadFont(family.paths[style.weight]), style.size);
     document.text(text, runX, y + ASCENT * style.size, {
       baseline: "alphabetic",
       lineBreak: false,

@@ -23,9 +23,9 @@ function resolveFontPaths(packageName: string, familyName: string): FontFamily["
 }
 
 // pdfkit's built-in fonts cover only Windows-1252 and drop other letters without an error.
-export const BASE_FAMILY: FontFamily = { paths: resolveFontPaths("noto-sans", "NotoSans") };
+const BASE_FAMILY: FontFamily = { paths: resolveFontPaths("noto-sans", "NotoSans") };
 
-// pdfkit has no font fallback. It reads a font's file only when a document selects that font.
+// pdfkit has no font fallback. A font file is read only when a document selects that font.
 const FALLBACK_FAMILIES: (FontFamily & { pattern: RegExp })[] = [
   {
     pattern: /\p{Script_Extensions=Arabic}/u,
