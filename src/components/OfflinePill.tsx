@@ -31,7 +31,6 @@ export function OfflinePill(props: Props) {
 
   return (
     <FixedRegion>
-      {" "}
       <Notice
         tone="grey"
         icon="cloud-offline-outline"

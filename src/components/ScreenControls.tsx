@@ -10,7 +10,6 @@ export function ScreenControls({ children, testID }: Props) {
   const styles = useStyles();
   return (
     <FixedRegion>
-      {" "}
       <View style={styles.controls} testID={testID}>
         {children}
       </View>

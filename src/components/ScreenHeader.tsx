@@ -24,7 +24,6 @@ export function ScreenHeader(props: ScreenHeaderProps) {
 
   return (
     <FixedRegion>
-      {" "}
       <View style={styles.header}>
         {!isTabRoot && (
           <RoundButton

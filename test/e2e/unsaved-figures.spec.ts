@@ -9,7 +9,7 @@ let stand;
 
 test.beforeEach(async ({ page, app, backOffice }) => {
   stand = await addStockedStand(backOffice);
-await app.signIn(stand.vendor);
+  await app.signIn(stand.vendor);
   await page.getByTestId("today-record-day").click();
   await getCounterInput(page).fill("3");
 });
@@ -95,7 +95,10 @@ test("signing out warns of the figures", async ({ page }) => {
   await expect(page.getByTestId("sign-out-unsaved")).toBeVisible();
 });
 
-test("a figure stored meanwhile shows beside the one that would replace it", async ({ page, backOffice }) => {
+test("a figure stored meanwhile shows beside the one that would replace it", async ({
+  page,
+  backOffice,
+}) => {
   await backOffice.addDailyLog(stand.pos, stand.magazine, { counter_sold: 7 });
   await page.getByTestId("tab-more").click();
   await page.getByTestId("tab-today").click();

@@ -21,7 +21,6 @@ export function QuickReplyRow({ threadId, replies }: Props) {
 
   return (
     <FixedRegion>
-      {" "}
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -21,7 +21,11 @@ export function FigureLabel({ label, replacedCount }: Props) {
         {label}
       </Typography>
       {replacedCount > 0 && (
-        <View accessible role="img" aria-label={t("dailyLogs.recordDay.replaces", { figure: formatCount(replacedCount) })}>
+        <View
+          accessible
+          role="img"
+          aria-label={t("dailyLogs.recordDay.replaces", { figure: formatCount(replacedCount) })}
+        >
           <Typography variant="micro" color="accent" style={styles.replaced}>
             {formatCount(replacedCount)}
           </Typography>

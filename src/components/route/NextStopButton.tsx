@@ -10,7 +10,6 @@ export function NextStopButton({ seq, onPress }: Props) {
   const styles = useStyles();
   return (
     <FixedRegion>
-      {" "}
       <PillButton
         label={t("route.goToNextStop", { seq })}
         icon="navigate"

@@ -26,7 +26,6 @@ export function RouteBanners() {
   const width = windowWidth - 2 * space.lg - (banners.length > 1 ? space.xxl : 0);
   return (
     <FixedRegion>
-      {" "}
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

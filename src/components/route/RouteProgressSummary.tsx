@@ -18,7 +18,6 @@ export function RouteProgressSummary({ stops }: Props) {
 
   return (
     <FixedRegion>
-      {" "}
       <View style={styles.summary}>
         <View style={styles.labels}>
           <Typography variant="strong" testID="route-progress">

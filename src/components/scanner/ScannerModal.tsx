@@ -29,7 +29,6 @@ export function ScannerModal({ visible, title, children, ...scanOptions }: Props
   const heading = title ?? t("scanner.title");
   return (
     <FixedRegion>
-      {" "}
       <Modal
         aria-label={heading}
         statusBarTranslucent

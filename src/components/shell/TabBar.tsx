@@ -34,7 +34,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           <Touchable
             key={name}
             // iOS has no trait for a tab, so VoiceOver would read it as plain text.
-role={Platform.OS === "ios" ? "button" : "tab"} aria-selected={isSelected}
+            role={Platform.OS === "ios" ? "button" : "tab"}
+            aria-selected={isSelected}
             aria-label={count > 0 ? t("common.tabs.subscribersWithNew", { count }) : label}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}

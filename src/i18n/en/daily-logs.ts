@@ -7,7 +7,7 @@ export const dailyLogs = {
     date: "Day",
     earlier: "Earlier",
     replaces: "Saving replaces {{figure}}",
-counterLabel: "Counter sales of {{title}}",
+    counterLabel: "Counter sales of {{title}}",
     subscriptionLabel: "Subscription deliveries of {{title}}",
     otherEditions: "Other current editions",
     editableUntil: "You can change yesterday’s figures until 23:59 tonight.",
