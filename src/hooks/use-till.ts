@@ -4,7 +4,7 @@ import {
   type Page,
   type Product,
 } from "@dawnstand/contract";
-import { useCallback, useMemo, useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { sendRequest } from "@/src/api/send-request";
 import { useAppDispatch } from "@/src/store/hooks";
 import { recordSale } from "@/src/store/outbox/writes";
@@ -28,8 +28,7 @@ const getProduct = ({ product }: { product: Product }) => product;
 export function useTill(posId: string, date: CalendarDate) {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const { items, query } = useAssortment(posId, date);
-  const tiles = useMemo(() => chooseTillEditions(items ?? []), [items]);
+  const { items = [] } = useAssortment(posId, date);
   // Taps run in order, so an undo takes back the latest sale even before that one is displayed.
   const [enqueue] = useState(createSerialQueue);
   const undoStack = useRef<TillSale[]>([]);
@@ -63,7 +62,8 @@ export function useTill(posId: string, date: CalendarDate) {
     });
 
   async function findScannedProduct(barcode: string): Promise<Product | undefined> {
-    const matches = findBarcodeMatches(items ?? [], barcode, date, getProduct);
+    const tiles = chooseTillEditions(items);
+    const matches = findBarcodeMatches(items, barcode, date, getProduct);
     const match = matches.find((item) => tiles.includes(item)) ?? matches[0];
     if (match || !isOnline) return match?.product;
     const request = { url: "/products", params: { barcode, limit: 1 } };
@@ -78,7 +78,7 @@ export function useTill(posId: string, date: CalendarDate) {
     playHaptic("error");
   }
 
-  return { query, items, tiles, lastSale, failure, sellCopies, sellByBarcode, undoLastSale };
+  return { lastSale, failure, sellCopies, sellByBarcode, undoLastSale };
 }
 
 export type Till = ReturnType<typeof useTill>;

@@ -1,36 +1,39 @@
-import { type DailyLogKey, type Product } from "@dawnstand/contract";
-import { useMemo, useState } from "react";
+import type { CalendarDate, Product } from "@dawnstand/contract";
+import { memo, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { QueryList } from "@/src/components/QueryList";
 import { SearchPill } from "@/src/components/SearchPill";
+import { useAssortment } from "@/src/hooks/use-assortment";
 import { useCatalogMatches } from "@/src/hooks/use-catalog-matches";
+import { useDailyLog } from "@/src/hooks/use-daily-log";
 import { useIsLargeText } from "@/src/hooks/use-font-scale";
 import { useStockLookup } from "@/src/hooks/use-stock-lookup";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { Till } from "@/src/hooks/use-till";
-import type { LiveLog } from "@/src/store/outbox/log-overlay";
+import { chooseTillEditions } from "@/src/utils/choose-till-editions";
 import { describeEmptyAssortment } from "@/src/utils/describe-empty-assortment";
 import { TillTile } from "./TillTile";
 
-type Props = { logKey: DailyLogKey; till: Till; log: LiveLog; onRefresh: () => unknown };
+type Props = { posId: string; date: CalendarDate; onSell: Till["sellCopies"] };
 
 /** Shows one edition of each publication. A search covers every edition. */
-export function TillGrid({ logKey, till, log, onRefresh }: Props) {
+export const TillGrid = memo(function TillGrid({ posId, date, onSell }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const columnCount = useIsLargeText() ? 1 : 2;
   const [searchText, setSearchText] = useState("");
-  const items = searchText.trim() ? till.items : till.tiles;
-  const localProducts = useMemo(() => items?.map((item) => item.product) ?? [], [items]);
-  const { products, isSearching, paging } = useCatalogMatches(
-    localProducts,
-    searchText,
-    logKey.date,
-  );
+  const filterText = useDeferredValue(searchText.trim());
+  const { items, query } = useAssortment(posId, date);
+  const { log, query: logQuery } = useDailyLog(posId, date);
+  const localProducts = useMemo(() => {
+    if (!items) return [];
+    return (filterText ? items : chooseTillEditions(items)).map((item) => item.product);
+  }, [items, filterText]);
+  const { products, isSearching, paging } = useCatalogMatches(localProducts, filterText, date);
   const getLevel = useStockLookup(
-    logKey.pos_id,
-    logKey.date,
+    posId,
+    date,
     products.map((product) => product.id),
   );
 
@@ -45,7 +48,7 @@ export function TillGrid({ logKey, till, log, onRefresh }: Props) {
           receivedCount={level?.received ?? 0}
           copiesLeft={level?.on_hand ?? 0}
           isDaily={items?.find((item) => item.product.id === product.id)?.is_daily ?? false}
-          onSell={till.sellCopies}
+          onSell={onSell}
         />
       </View>
     );
@@ -53,12 +56,12 @@ export function TillGrid({ logKey, till, log, onRefresh }: Props) {
 
   return (
     <QueryList
-      query={{ ...till.query, ...paging }}
+      query={{ ...query, ...paging }}
       items={products}
       numColumns={columnCount}
       ItemSeparatorComponent={null}
       renderItem={renderTile}
-      onRefresh={onRefresh}
+      onRefresh={() => Promise.all([query.refetch(), logQuery.refetch()])}
       header={
         <SearchPill
           value={searchText}
@@ -67,10 +70,10 @@ export function TillGrid({ logKey, till, log, onRefresh }: Props) {
           testID="till-search"
         />
       }
-      empty={describeEmptyAssortment(t, searchText, isSearching)}
+      empty={describeEmptyAssortment(t, filterText, isSearching)}
     />
   );
-}
+});
 
 const useStyles = createThemedStyles(({ space }) => ({
   cell: { flexGrow: 1, paddingBottom: space.sm },

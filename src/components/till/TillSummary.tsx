@@ -1,3 +1,4 @@
+import type { DailyLogKey } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Notice } from "@/src/components/Notice";
@@ -8,19 +9,21 @@ import { CounterTotal } from "@/src/components/record-day/CounterTotal";
 import { useAnnouncement } from "@/src/hooks/use-announcement";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { Till } from "@/src/hooks/use-till";
-import type { LiveLog } from "@/src/store/outbox/log-overlay";
+import { useAppSelector } from "@/src/store/hooks";
+import { selectDailyLog } from "@/src/store/outbox/log-overlay";
 
 const FAILURE_KEYS = {
   unknown_code: "dailyLogs.unknownCode.title",
   storage_failed: "errorCodes.storage_failed",
 } as const;
 
-type Props = { till: Till; log: LiveLog };
+type Props = { till: Till; logKey: DailyLogKey };
 
-export function TillSummary({ till, log }: Props) {
+export function TillSummary({ till, logKey }: Props) {
   const { lastSale, failure } = till;
   const { t } = useTranslation();
   const styles = useStyles();
+  const log = useAppSelector((state) => selectDailyLog(state, logKey));
   const row = lastSale && log.rows.get(lastSale.product.id);
   const lastSaleText =
     lastSale &&

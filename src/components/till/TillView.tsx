@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { RoundButton } from "@/src/components/RoundButton";
 import { ScreenFrame } from "@/src/components/ScreenFrame";
 import { ScannerModal } from "@/src/components/scanner/ScannerModal";
-import { useDailyLog } from "@/src/hooks/use-daily-log";
 import { useTill } from "@/src/hooks/use-till";
 import { TillGrid } from "./TillGrid";
 import { TillSummary } from "./TillSummary";
@@ -16,9 +15,8 @@ export function TillView({ pointOfSale, date }: Props) {
   const { t } = useTranslation();
   const logKey = { pos_id: pointOfSale.id, date };
   const till = useTill(pointOfSale.id, date);
-  const { log, query: logQuery } = useDailyLog(pointOfSale.id, date);
   const [isScanning, setIsScanning] = useState(false);
-  const summary = <TillSummary till={till} log={log} />;
+  const summary = <TillSummary till={till} logKey={logKey} />;
 
   return (
     <ScreenFrame
@@ -35,12 +33,7 @@ export function TillView({ pointOfSale, date }: Props) {
       }
       footer={!isScanning && summary}
     >
-      <TillGrid
-        logKey={logKey}
-        till={till}
-        log={log}
-        onRefresh={() => Promise.all([till.query.refetch(), logQuery.refetch()])}
-      />
+      <TillGrid posId={pointOfSale.id} date={date} onSell={till.sellCopies} />
       <ScannerModal
         visible={isScanning}
         continuous
