@@ -21,19 +21,19 @@ export function useNextStopScroll<Item>(
   const [requestCount, setRequestCount] = useState(0);
 
   /** Returns the row's edges relative to the top of the viewport, or null without a next stop. */
-  function measureNextStop() {
+  const measureNextStop = useCallback(() => {
     const list = listRef.current;
     const layout = nextIndex >= 0 ? list?.getLayout(nextIndex) : undefined;
     if (!list || !layout) return null;
     const top = layout.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
     const viewportHeight = list.getWindowSize().height - bottomInset;
     return { top, bottom: top + layout.height, viewportHeight };
-  }
+  }, [bottomInset, listRef, nextIndex]);
 
-  function updateVisibility() {
+  const updateVisibility = useCallback(() => {
     const row = measureNextStop();
     setIsNextStopOffScreen(row !== null && (row.bottom <= 0 || row.top >= row.viewportHeight));
-  }
+  }, [measureNextStop]);
 
   function scrollToNextStop() {
     // A third of the way down leaves the stop just delivered in view above it.

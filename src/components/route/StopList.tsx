@@ -1,25 +1,21 @@
 import { findNextStopIndex } from "@dawnstand/contract";
-import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { useCallback, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { OfflinePill } from "@/src/components/OfflinePill";
-import { RowList } from "@/src/components/RowList";
 import { useDeliveryHandler, type DeliveryHandler } from "@/src/hooks/use-delivery-handler";
 import { useNextStopScroll } from "@/src/hooks/use-next-stop-scroll";
-import { useRefreshControl } from "@/src/hooks/use-refresh-control";
 import { useScrollAnchor } from "@/src/hooks/use-scroll-anchor";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { LiveStop } from "@/src/store/outbox/route-overlay";
 import { NextStopButton } from "./NextStopButton";
-import { NextStopIdContext, StopCard } from "./StopCard";
+import { NextStopIdContext } from "./StopCard";
+import { StopRows } from "./StopRows";
 import type { RouteViewProps } from "./TodaysRoute";
 
-// A stop that the back office inserts above the viewport must not move the visible rows.
-const POSITION_ANCHORING = { disabled: false };
-
-export function StopList({ route: { stops, products }, query }: RouteViewProps) {
+export function StopList({ route, query }: RouteViewProps) {
+  const { stops } = route;
   const styles = useStyles();
-  const refreshControl = useRefreshControl(query.refetch);
   const setDelivered = useDeliveryHandler();
   const listRef = useRef<FlashListRef<LiveStop>>(null);
   const anchorRows = useScrollAnchor(listRef);
@@ -44,27 +40,16 @@ export function StopList({ route: { stops, products }, query }: RouteViewProps) 
     [cancelAutoScroll, scheduleAutoScroll, setDelivered],
   );
 
-  const renderStop = useCallback<ListRenderItem<LiveStop>>(
-    ({ item }) => (
-      <StopCard stop={item} products={products} onDeliveryChange={handleDeliveryChange} />
-    ),
-    [handleDeliveryChange, products],
-  );
-
   return (
     <View style={styles.container} onLayout={anchorRows} onTouchStart={cancelAutoScroll}>
       <NextStopIdContext value={nextStop?.id}>
-        <RowList
+        <StopRows
           ref={listRef}
-          items={stops}
-          renderItem={renderStop}
-          initialScrollIndex={initialIndex}
-          maintainVisibleContentPosition={POSITION_ANCHORING}
-          onScroll={updateVisibility}
-          onCommitLayoutEffect={updateVisibility}
-          refreshControl={refreshControl}
-          contentContainerStyle={styles.content}
-          testID="stop-list"
+          route={route}
+          initialIndex={initialIndex}
+          onDeliveryChange={handleDeliveryChange}
+          onRefresh={query.refetch}
+          onViewportChange={updateVisibility}
         />
       </NextStopIdContext>
       {/* These float: above the list, each loss of signal would move the toggles under the thumb. */}
@@ -87,10 +72,8 @@ export function StopList({ route: { stops, products }, query }: RouteViewProps) 
   );
 }
 
-const useStyles = createThemedStyles(({ color, size, space }) => ({
+const useStyles = createThemedStyles(({ color, space }) => ({
   container: { flex: 1 },
-  // The bottom padding lets the last stop scroll clear of the overlay.
-  content: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: size.toggle },
   overlay: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "box-none" },
   pillBackdrop: { backgroundColor: color.paper },
   pill: { marginHorizontal: space.lg, marginVertical: space.xs },
