@@ -1,6 +1,6 @@
 import { checkLogDate, type PointOfSale } from "@dawnstand/contract";
 import { router } from "expo-router";
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RoundButton } from "@/src/components/RoundButton";
 import { ScreenFrame } from "@/src/components/ScreenFrame";
@@ -22,6 +22,7 @@ export function RecordDayView({ pointOfSale }: Props) {
   const logKey = useMemo(() => ({ pos_id: pointOfSale.id, date }), [pointOfSale.id, date]);
   const dateError = checkLogDate(date, useClock());
   const [searchText, setSearchText] = useState("");
+  const deferredSearchText = useDeferredValue(searchText);
   const [isScanning, setIsScanning] = useState(false);
   const { hasInvalidField, reportValidity } = useFieldValidity();
 
@@ -56,7 +57,7 @@ export function RecordDayView({ pointOfSale }: Props) {
       <LogList
         logKey={logKey}
         isReadOnly={dateError !== null}
-        searchText={searchText}
+        searchText={deferredSearchText}
         onValidityChange={reportValidity}
       >
         <LogDatePills date={date} onChange={setDate} />
