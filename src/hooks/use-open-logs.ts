@@ -1,8 +1,9 @@
 import { addDays, type DailyLogKey } from "@dawnstand/contract";
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import { useMemo } from "react";
 import { shallowEqual } from "react-redux";
 import { useAppSelector } from "@/src/store/hooks";
+import type { OutboxWrite } from "@/src/store/outbox/entry";
 import type { LiveLog } from "@/src/store/outbox/log-overlay";
 import { selectEntries } from "@/src/store/outbox/slice";
 import { predictLogChanges } from "@/src/store/outbox/write-inputs";
@@ -11,10 +12,15 @@ import { useDailyLogs } from "./use-daily-log";
 
 type OpenLog = DailyLogKey & LiveLog;
 
-const selectWrittenPosIds = createSelector([selectEntries], (entries) => {
-  const changes = entries.flatMap((entry) => predictLogChanges(entry.write));
-  return new Set(changes.map((change) => change.pos_id));
-});
+// Memoised, because each tap goes through the whole backlog again.
+const listWrittenPosIds = weakMapMemoize((write: OutboxWrite) =>
+  predictLogChanges(write).map((change) => change.pos_id),
+);
+
+const selectWrittenPosIds = createSelector(
+  [selectEntries],
+  (entries) => new Set(entries.flatMap((entry) => listWrittenPosIds(entry.write))),
+);
 
 /** Returns yesterday's and today's logs of `posId` and of every point of sale in the outbox. */
 export function useOpenLogs(posId: string | undefined): OpenLog[] {

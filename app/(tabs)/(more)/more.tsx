@@ -7,12 +7,13 @@ import { ScrollBody } from "@/src/components/ScrollBody";
 import { MORE_GROUPS } from "@/src/components/settings/more-links";
 import { VendorPanel } from "@/src/components/settings/VendorPanel";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { useOutboxCounts } from "@/src/hooks/use-outbox-counts";
+import { useAppSelector } from "@/src/store/hooks";
+import { selectRefusedCount } from "@/src/store/outbox/slice";
 
 export default function MoreScreen() {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
-  const { refusedCount } = useOutboxCounts();
+  const refusedCount = useAppSelector(selectRefusedCount);
 
   return (
     <ScreenFrame title={t("common.tabs.more")} isTabRoot>

@@ -21,8 +21,6 @@ export function SubscriberTiles() {
   const openSection = useSubscribersNavigation();
   const styles = useStyles();
   const { openCount } = useComplaintCounts();
-  const { route } = useRoute(useToday());
-  const { stopCount, deliveredCount } = getRouteProgress(route?.stops ?? []);
 
   return (
     <View style={styles.row}>
@@ -33,16 +31,28 @@ export function SubscriberTiles() {
         onPress={() => openSection("complaints")}
         testID="today-complaints"
       />
-      <FigureTile
-        icon="bicycle-outline"
-        figure={
-          stopCount > 0 ? `${formatCount(deliveredCount)} / ${formatCount(stopCount)}` : NO_FIGURE
-        }
-        label={t(route && stopCount === 0 ? "today.noRoute" : "today.stopsDelivered")}
-        onPress={() => openSection("route")}
-        testID="today-stops"
-      />
+      <StopsTile />
     </View>
+  );
+}
+
+function StopsTile() {
+  const { t } = useTranslation();
+  const { formatCount } = useFormatters();
+  const openSection = useSubscribersNavigation();
+  const { route } = useRoute(useToday());
+  const { stopCount, deliveredCount } = getRouteProgress(route?.stops ?? []);
+
+  return (
+    <FigureTile
+      icon="bicycle-outline"
+      figure={
+        stopCount > 0 ? `${formatCount(deliveredCount)} / ${formatCount(stopCount)}` : NO_FIGURE
+      }
+      label={t(route && stopCount === 0 ? "today.noRoute" : "today.stopsDelivered")}
+      onPress={() => openSection("route")}
+      testID="today-stops"
+    />
   );
 }
 
