@@ -113,3 +113,27 @@ for (const route of listRoutes()) {
     }
   });
 }
+
+test("every visited screen paints from storage while no request is answered", async ({
+  page,
+  app,
+  backOffice,
+  network,
+}) => {
+  test.slow();
+  const scenario = await addFullScenario(backOffice);
+  async function launchAtEveryScreen() {
+    for (const route of listRoutes()) {
+      const { testId, getPath = () => route, taps, isSignedOut } = SCREENS[route];
+      if (taps || isSignedOut) continue;
+      await app.restart(getPath(scenario));
+      await expect(getVisible(page, testId).first(), route).toBeVisible();
+    }
+  }
+  await app.signIn(scenario.vendor);
+  await launchAtEveryScreen();
+
+  await network.hangApi();
+
+  await launchAtEveryScreen();
+});
