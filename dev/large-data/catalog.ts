@@ -49,6 +49,8 @@ export async function generateCatalog(client: SqlClient, today: CalendarDate): P
       // A third of the publications describe each edition by its cover story.
       const hasCoverStories = titleIndex % 3 === 0;
       const price = faker.commerce.price({ min: 1, max: 9 });
+      // Ten titles share each release day, so that every tenth title is a fair sample of any day.
+      const releaseOffsetDays = Math.floor(titleIndex / 10) % intervalDays;
       const editions = Array.from({ length: editionCount }, (_, index) => {
         const ageInEditions = editionCount - futureCount - 1 - index;
         const releasedKind = ageInEditions === 0 ? "current" : "replacement";
@@ -59,7 +61,7 @@ export async function generateCatalog(client: SqlClient, today: CalendarDate): P
           title: words.map(capitalize).join(" "),
           description: hasCoverStories ? `${summary}. ${faker.word.words(3)}` : summary,
           edition: index + 1,
-          edition_date: addDays(today, -ageInEditions * intervalDays - (titleIndex % intervalDays)),
+          edition_date: addDays(today, -ageInEditions * intervalDays - releaseOffsetDays),
           price,
           kind: ageInEditions < 0 ? "future" : releasedKind,
         };
