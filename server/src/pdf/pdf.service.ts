@@ -12,6 +12,8 @@ import type { DocumentContent, PdfTask } from "./pdf.worker.ts";
 
 const MAX_THREAD_COUNT = 2;
 const THREAD_IDLE_TIMEOUT_MS = 60_000;
+/** V8's default would add up to 48 MB to the process for each thread. */
+const THREAD_YOUNG_GENERATION_MB = 12;
 const MAX_QUEUED_DOCUMENTS = 100;
 const RETRY_AFTER_SECONDS = 10;
 
@@ -23,6 +25,7 @@ export class PdfService implements OnApplicationShutdown {
     minThreads: 0,
     maxThreads: MAX_THREAD_COUNT,
     idleTimeout: THREAD_IDLE_TIMEOUT_MS,
+    resourceLimits: { maxYoungGenerationSizeMb: THREAD_YOUNG_GENERATION_MB },
   });
 
   constructor(private readonly manager: EntityManager) {}
