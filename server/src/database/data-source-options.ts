@@ -8,6 +8,8 @@ import type { DataSourceOptions } from "typeorm";
 const SESSION_PARAMETERS = [
   // JIT compilation takes longer than any of the server's queries.
   "jit=off",
+  // The default assumes a spinning disk, and makes small joins scan the whole catalog.
+  "random_page_cost=1.1",
   "DateStyle=ISO",
   "extra_float_digits=1",
   // A write that has waited for a lock must see what the lock's holder committed.

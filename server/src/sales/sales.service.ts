@@ -34,8 +34,8 @@ const selectSellThrough = prepareStatement<SellThroughItem>(`
     sum(received)::integer AS received,
     sum(least(sold + delivered, received))::integer AS sold
   FROM get_stock_levels($1, $2, ARRAY(
-    SELECT product_id FROM vendor_editions JOIN products ON products.id = product_id
-    WHERE vendor_id = $1 AND edition_date >= $3 AND edition_date < $4
+    SELECT product_id FROM vendor_editions
+    WHERE vendor_id = $1 AND sort_date >= $3 AND sort_date < $4
   )) AS level
   JOIN products ON products.id = level.product_id
   WHERE received > 0

@@ -12,10 +12,10 @@ const HORIZON_DAY_COUNT = 7;
  */
 export const selectTitleHistories = prepareStatement<{ title: string; history: EditionOutcome[] }>(`
   WITH recent_titles AS (
-    SELECT title FROM (
+    SELECT (SELECT title FROM products WHERE id = product_id) FROM (
       SELECT product_id, sum(counter_sold + subscription_delivered) AS copy_count FROM daily_logs
       WHERE pos_id = $2 AND date > $4::date - ${RECENT_DAY_COUNT} GROUP BY product_id
-    ) AS recent_logs JOIN products ON products.id = product_id
+    ) AS recent_logs
     GROUP BY title ORDER BY sum(copy_count) DESC, title LIMIT ${LIMITS.orderLineCount}
   ), past_editions AS (
     SELECT title, edition.* FROM recent_titles, LATERAL (
