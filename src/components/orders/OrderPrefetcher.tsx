@@ -1,28 +1,36 @@
 import type { OrderSummary } from "@dawnstand/contract";
 import { useEffect } from "react";
-import { ordersApi, useGetOrdersInfiniteQuery } from "@/src/api/orders";
-import { usePageItems } from "@/src/hooks/use-page-items";
+import { ordersApi } from "@/src/api/orders";
 import { useAppDispatch } from "@/src/store/hooks";
 import type { AppThunk } from "@/src/store/types";
 
-const MAX_ORDER_COUNT = 8;
+const LATEST_ORDER_COUNT = 6;
+const MAX_ORDER_COUNT = 12;
 
-/** Fetches each order that is not cached in its listed state. */
+const { getOrder, getOrders } = ordersApi.endpoints;
+
+/** Today links to the orders that have a shortage or a reservation. */
+function shouldPrefetch(order: OrderSummary, index: number): boolean {
+  return index < LATEST_ORDER_COUNT || order.short_count > 0 || order.note_count > 0;
+}
+
+/** Skips an order that is already cached in its listed state. */
 function prefetchOrders(orders: readonly OrderSummary[]): AppThunk {
   return (dispatch, getState) => {
-    for (const { id, state } of orders) {
-      const cachedOrder = ordersApi.endpoints.getOrder.select(id)(getState()).data;
-      if (cachedOrder?.state !== state)
-        dispatch(ordersApi.util.prefetch("getOrder", id, { force: true }));
+    for (const { id, state } of orders.filter(shouldPrefetch).slice(0, MAX_ORDER_COUNT)) {
+      if (getOrder.select(id)(getState()).data?.state === state) continue;
+      void dispatch(ordersApi.util.prefetch("getOrder", id, { force: true }));
     }
   };
 }
 
-/** Caches the latest orders ahead of use, so that a delivery can be checked offline. */
+/** Caches recent orders ahead of use, so that a delivery can be checked offline. */
 export function OrderPrefetcher() {
   const dispatch = useAppDispatch();
-  const orders = usePageItems(useGetOrdersInfiniteQuery({}).currentData);
+  const orders = getOrders.useInfiniteQueryState({}).currentData?.pages[0]?.items;
 
-  useEffect(() => dispatch(prefetchOrders(orders.slice(0, MAX_ORDER_COUNT))), [dispatch, orders]);
+  useEffect(() => {
+    if (orders) dispatch(prefetchOrders(orders));
+  }, [dispatch, orders]);
   return null;
 }

@@ -3,6 +3,7 @@ import { Fragment } from "react";
 import { assortmentApi } from "@/src/api/assortment";
 import { dailyLogsApi } from "@/src/api/daily-logs";
 import { newsApi } from "@/src/api/news";
+import { ordersApi } from "@/src/api/orders";
 import { routeStopsApi } from "@/src/api/route-stops";
 import { useToday } from "@/src/hooks/use-clock";
 import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
@@ -24,6 +25,7 @@ export function Prefetcher() {
   const { pointOfSale, pointsOfSale } = useSelectedPointOfSale();
   const roundDates = [today, addDays(today, 1)];
   const logDates = [addDays(today, -1), ...roundDates];
+  ordersApi.endpoints.getOrders.useInfiniteQuerySubscription({}, SUBSCRIPTION_OPTIONS);
   newsApi.endpoints.getNews.useInfiniteQuerySubscription(
     { topic: "delivery" },
     SUBSCRIPTION_OPTIONS,
