@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import type { IconName } from "./Icon";
+import { Icon, type IconName } from "./Icon";
 import { IconDisc } from "./IconDisc";
 import { Panel } from "./Panel";
 import { Typography } from "./Typography";
@@ -9,8 +9,8 @@ import { Typography } from "./Typography";
 type Props = {
   icon: IconName;
   title: string;
-  /** Shown at the end of the title's line, such as a state tag. */
-  accessory: ReactNode;
+  /** Shown at the end of the title's line, such as a state tag. It replaces the chevron. */
+  accessory?: ReactNode;
   children: ReactNode;
   onPress: () => void;
   testID?: string;
@@ -29,6 +29,7 @@ export function RecordRow({ icon, title, accessory, children, onPress, testID }:
         </View>
         {children}
       </View>
+      {!accessory && <Icon name="chevron-forward" color="softInk" />}
     </Panel>
   );
 }

@@ -82,11 +82,11 @@ const useStyles = createThemedStyles(({ shadow, size, space }) => ({
     position: "absolute",
     left: space.lg,
     right: space.lg,
-    marginTop: space.sm,
+    marginTop: space.xs,
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,
   },
   inert: { pointerEvents: "none" },
-  notice: { flex: 1, minHeight: size.touch + 2 * space.sm, boxShadow: shadow.raised },
+  notice: { flex: 1, minHeight: size.toggle, boxShadow: shadow.raised },
 }));

@@ -182,3 +182,20 @@ test("a figure recorded earlier shows no sync status", async ({ page, app, backO
   await expect(row.getByTestId("record-counter-input")).toHaveValue("5");
   await expect(row.getByTestId("record-status")).toBeHidden();
 });
+
+test("a row's status appears without moving its stepper", async ({ page, app, backOffice }) => {
+  const { vendor, daily } = await addStockedStand(backOffice);
+  const title = "The Illustrated Morning Courier and Commercial Advertiser";
+  await backOffice.update("products", daily.id, { title });
+  await app.signIn(vendor, "/record-day");
+  const row = getRecordRow(page, title);
+  const increaseButton = row.getByTestId("record-counter-increase");
+  await expect(row).toContainText("20 left");
+  await increaseButton.hover();
+  const boxBefore = await increaseButton.boundingBox();
+
+  await increaseButton.tap();
+
+  await expect(row.getByTestId("record-status")).toHaveText("Not saved");
+  expect(await increaseButton.boundingBox()).toEqual(boxBefore);
+});

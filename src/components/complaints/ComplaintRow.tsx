@@ -47,7 +47,7 @@ export const ComplaintRow = memo(function ComplaintRow({ complaint, now }: Props
           <Typography variant="caption" numberOfLines={1} style={styles.flexible}>
             {product.title}
           </Typography>
-          <Typography variant="caption">
+          <Typography variant="caption" style={styles.time}>
             {formatTimeAgo(lastMessage?.sent_at ?? complaint.created_at, now)}
           </Typography>
         </View>
@@ -65,4 +65,5 @@ const useStyles = createThemedStyles(({ space }) => ({
   line: { flexDirection: "row", alignItems: "center", columnGap: space.sm },
   wrapping: { flexWrap: "wrap" },
   flexible: { flexGrow: 1, flexShrink: 1 },
+  time: { flexShrink: 0 },
 }));

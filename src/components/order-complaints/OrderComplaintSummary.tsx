@@ -2,7 +2,6 @@ import type { OrderComplaint } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useGetOrderQuery } from "@/src/api/orders";
-import { Icon } from "@/src/components/Icon";
 import { RecordRow } from "@/src/components/RecordRow";
 import { Typography } from "@/src/components/Typography";
 import { describeTitles } from "@/src/utils/describe-order";
@@ -29,7 +28,6 @@ export function OrderComplaintSummary({ complaint }: Props) {
     <RecordRow
       icon={REASON_ICONS[complaint.reason]}
       title={t(`orderComplaints.reasonTitles.${complaint.reason}`)}
-      accessory={<Icon name="chevron-forward" color="softInk" />}
       onPress={() => router.navigate(`/order/${complaint.order_id}`)}
       testID="order-complaint-summary"
     >

@@ -24,7 +24,7 @@ export function OrderContents({ order, onRefresh }: Props) {
     Promise.all([onRefresh(), complaintsQuery.refetch()]),
   );
   useRefetchOnReturn(complaintsQuery.refetch);
-  const headingKey = order.state === "delivered" ? "deliveredHeading" : "orderedHeading";
+  const headingKey = order.state === "delivered" ? "deliveredHeading" : "linesHeading";
 
   return (
     <RowList
@@ -36,7 +36,7 @@ export function OrderContents({ order, onRefresh }: Props) {
           {complaints.map((complaint) => (
             <OrderComplaintRow key={complaint.id} complaint={complaint} />
           ))}
-          <SectionHeading title={t(`orders.detail.${headingKey}`)} />
+          <SectionHeading title={t(`orders.detail.${headingKey}.${order.origin}`)} />
         </>
       }
       renderItem={({ item }) => <OrderLineRow line={item} state={order.state} />}

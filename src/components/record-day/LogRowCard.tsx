@@ -2,11 +2,12 @@ import type { DailyLogKey, LogFigures, Product } from "@dawnstand/contract";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { CardEdge } from "@/src/components/CardEdge";
 import { Panel } from "@/src/components/Panel";
 import { ProductLine } from "@/src/components/ProductLine";
 import { QuantityStepper } from "@/src/components/QuantityStepper";
 import { Typography } from "@/src/components/Typography";
-import { SyncStatusLabel } from "@/src/components/outbox/SyncStatusLabel";
+import { SyncStatusTag } from "@/src/components/outbox/SyncStatusTag";
 import { StockCountButton } from "@/src/components/stock/StockCountButton";
 import { useDisplayedSyncStatus } from "@/src/hooks/use-displayed-sync-status";
 import { useIsLargeText } from "@/src/hooks/use-font-scale";
@@ -79,21 +80,24 @@ export const LogRowCard = memo(function LogRowCard(props: Props) {
           )
         }
       >
-        {(status || copiesLeft < 0) && (
-          <View style={styles.status}>
-            {status && <SyncStatusLabel status={status} testID="record-status" />}
-            {copiesLeft < 0 && (
-              <Typography variant="micro" color="amber">
-                {describeCopiesLeft(t, copiesLeft)}
-              </Typography>
-            )}
-          </View>
+        {copiesLeft < 0 && (
+          <Typography variant="micro" color="amber" style={styles.mismatch}>
+            {describeCopiesLeft(t, copiesLeft)}
+          </Typography>
         )}
       </ProductLine>
+      {status && (
+        <CardEdge side="right">
+          <SyncStatusTag status={status} testID="record-status" />
+        </CardEdge>
+      )}
       <View style={styles.fields}>
         {FIELDS.map(({ name, scheme }) => (
           <View key={name} style={[styles.field, isLargeText && styles.fullWidth]}>
-            <FigureLabel label={t(`sales.${scheme}`)} replacedCount={figures[name] === savedFigures[name] ? 0 : savedFigures[name]} />
+            <FigureLabel
+              label={t(`sales.${scheme}`)}
+              replacedCount={figures[name] === savedFigures[name] ? 0 : savedFigures[name]}
+            />
             <QuantityStepper
               label={t(`dailyLogs.recordDay.${scheme}Label`, { title: product.title })}
               value={figures[name]}
@@ -115,12 +119,5 @@ const useStyles = createThemedStyles(({ space }) => ({
   field: { flex: 1, gap: space.xxs },
   fullWidth: { minWidth: "100%" },
   // The margins fit the line beside the cover, so that it appears without moving the steppers.
-  status: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    columnGap: space.sm,
-    marginTop: -space.xxs,
-    marginBottom: -space.xs,
-  },
+  mismatch: { marginTop: -space.xxs, marginBottom: -space.xs },
 }));

@@ -91,6 +91,7 @@ export function ReturnEditorFooter({ form, fields: { control }, onShowInvalid }:
         <PillButton
           label={t("returns.form.saveDraft")}
           variant="outline"
+          isCompact
           disabled={!canSaveDraft}
           isBusy={isSaving && lastAction === "draft"}
           onPress={saveDraft}
@@ -98,6 +99,7 @@ export function ReturnEditorFooter({ form, fields: { control }, onShowInvalid }:
         />
         <PillButton
           label={t("common.submit")}
+          isCompact
           disabled={!canSubmit}
           isBusy={isSaving && lastAction === "submit"}
           onPress={requestConfirmation}

@@ -7,7 +7,7 @@ import {
 } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { FixedRegion } from "@/src/components/FixedRegion";
+import { CardEdge } from "@/src/components/CardEdge";
 import { Icon } from "@/src/components/Icon";
 import { ToneTag } from "@/src/components/ToneTag";
 import { Typography } from "@/src/components/Typography";
@@ -58,11 +58,9 @@ export function StopDetails({ stop, products }: Props) {
         </View>
       ) : null}
       {complaintDate && (
-        <View style={styles.flag}>
-          <FixedRegion>
-            <ToneTag tone="red" label={describeMissedDay(complaintDate)} testID="stop-flag" />
-          </FixedRegion>
-        </View>
+        <CardEdge side="left">
+          <ToneTag tone="red" label={describeMissedDay(complaintDate)} testID="stop-flag" />
+        </CardEdge>
       )}
     </View>
   );
@@ -70,8 +68,6 @@ export function StopDetails({ stop, products }: Props) {
 
 const useStyles = createThemedStyles(({ space }) => ({
   details: { flex: 1, justifyContent: "center", gap: space.xxs, paddingVertical: space.lg },
-  // On the card's top edge, so that a complaint arriving mid-round does not move the rows below.
-  flag: { position: "absolute", left: 0, top: -space.sm },
   noteLine: { flexDirection: "row", gap: space.xs },
   note: { flex: 1 },
 }));

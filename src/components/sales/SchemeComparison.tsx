@@ -37,12 +37,14 @@ export function SchemeComparison({ totals }: Props) {
         <View key={name} style={styles.row} testID={`sales-${name}`}>
           <View style={[styles.swatch, styles[name]]} />
           <View style={styles.texts}>
-            <Typography variant="strong">{t(`sales.${name}`)}</Typography>
+            <View style={styles.titleRow}>
+              <Typography variant="strong">{t(`sales.${name}`)}</Typography>
+              <Typography variant="strong">{formatAmount(amount)}</Typography>
+            </View>
             <Typography variant="caption">
               {`${t("common.copyCount", { count })} · ${formatPercent(count / copyCount)}`}
             </Typography>
           </View>
-          <Typography variant="strong">{formatAmount(amount)}</Typography>
         </View>
       ))}
       <Typography variant="caption">{t("sales.schemes.note")}</Typography>
@@ -53,6 +55,12 @@ export function SchemeComparison({ totals }: Props) {
 const useStyles = createThemedStyles(({ color, corner, size, space }) => ({
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
   texts: { flex: 1 },
+  titleRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: space.sm,
+  },
   swatch: { width: space.lg, height: space.lg, borderRadius: corner.pill },
   counter: { backgroundColor: color.accent },
   subscription: {

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Notice } from "@/src/components/Notice";
 import { PillButton } from "@/src/components/PillButton";
 import { Typography } from "@/src/components/Typography";
-import { SyncStatusLabel } from "@/src/components/outbox/SyncStatusLabel";
+import { SyncStatusTag } from "@/src/components/outbox/SyncStatusTag";
 import { CounterTotal } from "@/src/components/record-day/CounterTotal";
 import { useAnnouncement } from "@/src/hooks/use-announcement";
 import { createThemedStyles } from "@/src/hooks/use-theme";
@@ -45,7 +45,7 @@ export function TillSummary({ till, logKey }: Props) {
         >
           {lastSaleText ?? t("dailyLogs.till.hint")}
         </Typography>
-        {row && <SyncStatusLabel status={row.syncStatus} testID="till-status" />}
+        {row && <SyncStatusTag status={row.syncStatus} testID="till-status" />}
       </View>
       <CounterTotal total={log.salesTotal} testID="till-total">
         <PillButton
@@ -61,7 +61,7 @@ export function TillSummary({ till, logKey }: Props) {
   );
 }
 
-const useStyles = createThemedStyles(({ size, space }) => ({
-  lastSale: { minHeight: size.icon, flexDirection: "row", alignItems: "center", gap: space.sm },
+const useStyles = createThemedStyles(({ space }) => ({
+  lastSale: { minHeight: space.xl, flexDirection: "row", alignItems: "center", gap: space.sm },
   text: { flex: 1 },
 }));

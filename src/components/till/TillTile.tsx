@@ -77,8 +77,8 @@ export const TillTile = memo(function TillTile(props: Props) {
 
 const useStyles = createThemedStyles(({ size, space }) => ({
   fill: { flexGrow: 1 },
-  top: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  figures: { flex: 1, alignItems: "flex-end" },
+  top: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm },
+  figures: { flexGrow: 1, alignItems: "flex-end" },
   details: { marginTop: "auto", paddingTop: space.xs },
   besideButton: { paddingRight: size.touch },
   countButton: { position: "absolute", right: space.sm, bottom: space.sm },

@@ -51,8 +51,8 @@ export const orders = {
     copiesOrdered_other: "{{count, number}} copies ordered",
     copiesAllocated_one: "{{count, number}} copy allocated by the distributor",
     copiesAllocated_other: "{{count, number}} copies allocated by the distributor",
-    orderedHeading: "Ordered",
-    deliveredHeading: "Delivered of ordered",
+    linesHeading: { vendor: "Ordered", allocation: "Allocated" },
+    deliveredHeading: { vendor: "Delivered of ordered", allocation: "Delivered of allocated" },
     setAside: "Set aside: {{note}}",
   },
   cancel: {

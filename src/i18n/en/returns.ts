@@ -33,7 +33,7 @@ export const returns = {
     overStock: "More than your records show unsold",
     invalidCount_one: "{{count, number}} quantity needs fixing",
     invalidCount_other: "{{count, number}} quantities need fixing",
-    offline: "Returns need a connection. Your figures are kept on this phone.",
+    offline: "Returns need a connection. Your figures are kept.",
     saveDraft: "Save draft",
     draftSaved: "Draft saved",
     submitted: "Return submitted",

@@ -53,8 +53,8 @@ export const orders: typeof english = {
     copiesOrdered_other: "{{count, number}} ejemplares pedidos",
     copiesAllocated_one: "{{count, number}} ejemplar asignado por la distribuidora",
     copiesAllocated_other: "{{count, number}} ejemplares asignados por la distribuidora",
-    orderedHeading: "Ejemplares pedidos",
-    deliveredHeading: "Entregado de lo pedido",
+    linesHeading: { vendor: "Ejemplares pedidos", allocation: "Ejemplares asignados" },
+    deliveredHeading: { vendor: "Entregado de lo pedido", allocation: "Entregado de lo asignado" },
     setAside: "Apartar: {{note}}",
   },
   cancel: {

@@ -19,7 +19,7 @@ export const outbox: typeof english = {
   refusedAlert: "Un cambio no se envió. Toca para ver por qué.",
   figures: {
     counter: "Mostrador {{count, number}}",
-    subscription: "Suscripción {{count, number}}",
+    subscription: "Abonados {{count, number}}",
     sold_one: "{{count, number}} ejemplar vendido",
     sold_other: "{{count, number}} ejemplares vendidos",
     saleUndone_one: "{{count, number}} venta anulada",

@@ -35,7 +35,7 @@ export const returns: typeof english = {
     overStock: "Es más de lo que consta sin vender",
     invalidCount_one: "Corrige {{count, number}} cantidad",
     invalidCount_other: "Corrige {{count, number}} cantidades",
-    offline: "Las devoluciones necesitan conexión. Tus cifras se guardan en este teléfono.",
+    offline: "Hace falta conexión. Tus cifras se guardan.",
     saveDraft: "Guardar borrador",
     draftSaved: "Borrador guardado",
     submitted: "Devolución enviada",

@@ -1,0 +1,12 @@
+import { useTranslation } from "react-i18next";
+import { ToneTag } from "@/src/components/ToneTag";
+import type { SyncStatus } from "@/src/store/outbox/entry";
+
+const TONES = { unsaved: "blue", waiting: "amber", sent: "green", not_sent: "red" } as const;
+
+type Props = { status: SyncStatus | "unsaved"; testID?: string };
+
+export function SyncStatusTag({ status, testID }: Props) {
+  const { t } = useTranslation();
+  return <ToneTag tone={TONES[status]} label={t(`dailyLogs.status.${status}`)} testID={testID} />;
+}
