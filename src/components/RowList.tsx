@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from "react";
 import { View } from "react-native";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { FieldAwareScrollView } from "./FieldAwareScrollView";
+import { RowCell } from "./RowCell";
 
 export type RowListProps<Item> = Omit<FlashListProps<Item>, "data" | "onRefresh"> & {
   items: readonly Item[];
@@ -33,6 +34,7 @@ export function RowList<Item>({
     <FlashList
       data={items}
       keyExtractor={getItemKey}
+      CellRendererComponent={RowCell}
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}

@@ -1,6 +1,7 @@
 import { type ReturnFormItem, searchProducts } from "@dawnstand/contract";
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { useToday } from "./use-clock";
+import { useFilterText } from "./use-filter-text";
 
 /** The ids are fixed when the subset is chosen, so that a row does not vanish while it is edited. */
 interface ItemSubset {
@@ -15,15 +16,15 @@ export function useReturnItemFilter(items: readonly ReturnFormItem[]) {
   const today = useToday();
   const [searchText, setSearchText] = useState("");
   const [subset, setSubset] = useState<ItemSubset | null>(null);
-  const deferredSearchText = useDeferredValue(searchText);
+  const filterText = useFilterText(searchText);
 
   const visibleItems = useMemo(() => {
     const candidates = subset
       ? items.filter((item) => subset.productIds.has(item.product.id))
       : items;
-    const matches = searchProducts(candidates, deferredSearchText, today, (item) => item.product);
+    const matches = searchProducts(candidates, filterText, today, (item) => item.product);
     return [...matches.filter(({ cap }) => cap > 0), ...matches.filter(({ cap }) => cap === 0)];
-  }, [deferredSearchText, items, subset, today]);
+  }, [filterText, items, subset, today]);
 
   function showSubset(kind: ItemSubset["kind"], productIds: string[]) {
     setSearchText("");

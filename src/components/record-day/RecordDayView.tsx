@@ -1,6 +1,6 @@
 import { checkLogDate, type PointOfSale } from "@dawnstand/contract";
 import { router } from "expo-router";
-import { useDeferredValue, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RoundButton } from "@/src/components/RoundButton";
 import { ScreenFrame } from "@/src/components/ScreenFrame";
@@ -8,6 +8,7 @@ import { SearchPill } from "@/src/components/SearchPill";
 import { ScannerModal } from "@/src/components/scanner/ScannerModal";
 import { useClock } from "@/src/hooks/use-clock";
 import { useFieldValidity } from "@/src/hooks/use-field-validity";
+import { useFilterText } from "@/src/hooks/use-filter-text";
 import { useLogDate } from "@/src/hooks/use-log-date";
 import { LogDatePills } from "./LogDatePills";
 import { LogFooter } from "./LogFooter";
@@ -22,7 +23,7 @@ export function RecordDayView({ pointOfSale }: Props) {
   const logKey = useMemo(() => ({ pos_id: pointOfSale.id, date }), [pointOfSale.id, date]);
   const dateError = checkLogDate(date, useClock());
   const [searchText, setSearchText] = useState("");
-  const deferredSearchText = useDeferredValue(searchText);
+  const filterText = useFilterText(searchText);
   const [isScanning, setIsScanning] = useState(false);
   const { hasInvalidField, reportValidity } = useFieldValidity();
 
@@ -57,7 +58,7 @@ export function RecordDayView({ pointOfSale }: Props) {
       <LogList
         logKey={logKey}
         isReadOnly={dateError !== null}
-        searchText={deferredSearchText}
+        searchText={filterText}
         onValidityChange={reportValidity}
       >
         <LogDatePills date={date} onChange={setDate} />

@@ -1,5 +1,5 @@
 import type { CalendarDate, Product } from "@dawnstand/contract";
-import { memo, useDeferredValue, useMemo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { QueryList } from "@/src/components/QueryList";
@@ -7,6 +7,7 @@ import { SearchPill } from "@/src/components/SearchPill";
 import { useAssortment } from "@/src/hooks/use-assortment";
 import { useCatalogMatches } from "@/src/hooks/use-catalog-matches";
 import { useDailyLog } from "@/src/hooks/use-daily-log";
+import { useFilterText } from "@/src/hooks/use-filter-text";
 import { useIsLargeText } from "@/src/hooks/use-font-scale";
 import { useStockLookup } from "@/src/hooks/use-stock-lookup";
 import { createThemedStyles } from "@/src/hooks/use-theme";
@@ -23,7 +24,7 @@ export const TillGrid = memo(function TillGrid({ posId, date, onSell }: Props) {
   const styles = useStyles();
   const columnCount = useIsLargeText() ? 1 : 2;
   const [searchText, setSearchText] = useState("");
-  const filterText = useDeferredValue(searchText.trim());
+  const filterText = useFilterText(searchText.trim());
   const { items, query } = useAssortment(posId, date);
   const { log, query: logQuery } = useDailyLog(posId, date);
   const localProducts = useMemo(() => {
