@@ -2,19 +2,18 @@ import type { CalendarDate, Product } from "@dawnstand/contract";
 import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useGetDailyLogQuery } from "@/src/api/daily-logs";
 import { QueryList } from "@/src/components/QueryList";
 import { SearchPill } from "@/src/components/SearchPill";
 import { useAssortment } from "@/src/hooks/use-assortment";
 import { useCatalogMatches } from "@/src/hooks/use-catalog-matches";
-import { useDailyLog } from "@/src/hooks/use-daily-log";
 import { useFilterText } from "@/src/hooks/use-filter-text";
 import { useIsLargeText } from "@/src/hooks/use-font-scale";
-import { useStockLookup } from "@/src/hooks/use-stock-lookup";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { Till } from "@/src/hooks/use-till";
 import { chooseTillEditions } from "@/src/utils/choose-till-editions";
 import { describeEmptyAssortment } from "@/src/utils/describe-empty-assortment";
-import { TillTile } from "./TillTile";
+import { LiveTillTile, TillFiguresProvider } from "./TillFigures";
 
 type Props = { posId: string; date: CalendarDate; onSell: Till["sellCopies"] };
 
@@ -26,28 +25,19 @@ export const TillGrid = memo(function TillGrid({ posId, date, onSell }: Props) {
   const [searchText, setSearchText] = useState("");
   const filterText = useFilterText(searchText.trim());
   const { items, query } = useAssortment(posId, date);
-  const { log, query: logQuery } = useDailyLog(posId, date);
+  const logQuery = useGetDailyLogQuery({ pos_id: posId, date });
   const localProducts = useMemo(() => {
     if (!items) return [];
     return (filterText ? items : chooseTillEditions(items)).map((item) => item.product);
   }, [items, filterText]);
   const { products, isSearching, paging } = useCatalogMatches(localProducts, filterText, date);
-  const getLevel = useStockLookup(
-    posId,
-    date,
-    products.map((product) => product.id),
-  );
 
   function renderTile({ item: product, index }: { item: Product; index: number }) {
-    const level = getLevel(product.id);
     const gutter = index % columnCount === 0 ? styles.leftCell : styles.rightCell;
     return (
       <View style={[styles.cell, columnCount > 1 && gutter]}>
-        <TillTile
+        <LiveTillTile
           product={product}
-          soldCount={log.rows.get(product.id)?.counter_sold ?? 0}
-          receivedCount={level?.received ?? 0}
-          copiesLeft={level?.on_hand ?? 0}
           isDaily={items?.find((item) => item.product.id === product.id)?.is_daily ?? false}
           onSell={onSell}
         />
@@ -56,23 +46,25 @@ export const TillGrid = memo(function TillGrid({ posId, date, onSell }: Props) {
   }
 
   return (
-    <QueryList
-      query={{ ...query, ...paging }}
-      items={products}
-      numColumns={columnCount}
-      ItemSeparatorComponent={null}
-      renderItem={renderTile}
-      onRefresh={() => Promise.all([query.refetch(), logQuery.refetch()])}
-      header={
-        <SearchPill
-          value={searchText}
-          onChangeText={setSearchText}
-          placeholder={t("stock.search")}
-          testID="till-search"
-        />
-      }
-      empty={describeEmptyAssortment(t, filterText, isSearching)}
-    />
+    <TillFiguresProvider posId={posId} date={date} products={products}>
+      <QueryList
+        query={{ ...query, ...paging }}
+        items={products}
+        numColumns={columnCount}
+        ItemSeparatorComponent={null}
+        renderItem={renderTile}
+        onRefresh={() => Promise.all([query.refetch(), logQuery.refetch()])}
+        header={
+          <SearchPill
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t("stock.search")}
+            testID="till-search"
+          />
+        }
+        empty={describeEmptyAssortment(t, filterText, isSearching)}
+      />
+    </TillFiguresProvider>
   );
 });
 

@@ -8,6 +8,8 @@ import { storeEntry } from "./entry-storage";
 import { sendEntry } from "./send-entry";
 import { entryAnswered, entryQueued, selectNextEntry } from "./slice";
 
+/** Lets the screen draw a tap before its request and response take up the JavaScript thread. */
+const FIRST_SEND_DELAY_MS = 100;
 const FIRST_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
 /** Sent entries are deleted only after a read, so a long series of writes triggers one. */
@@ -54,6 +56,7 @@ export function startDrainer(startListening: StartListening): void {
             sentCount = 0;
           }
           await condition(entryQueued.match);
+          await listener.delay(FIRST_SEND_DELAY_MS);
           continue;
         }
 

@@ -1,0 +1,40 @@
+import type { CalendarDate, Product } from "@dawnstand/contract";
+import { createContext, use, type ComponentProps, type ReactNode } from "react";
+import { useDailyLog } from "@/src/hooks/use-daily-log";
+import { useStockLookup } from "@/src/hooks/use-stock-lookup";
+import { TillTile } from "./TillTile";
+
+type TileFigures = { soldCount: number; receivedCount: number; copiesLeft: number };
+
+const TileFiguresContext = createContext<((productId: string) => TileFigures) | null>(null);
+
+type Props = {
+  posId: string;
+  date: CalendarDate;
+  products: readonly Product[];
+  children: ReactNode;
+};
+
+/** Passes the figures to the tiles by context, so that a sale does not lay the list out again. */
+export function TillFiguresProvider({ posId, date, products, children }: Props) {
+  const { log } = useDailyLog(posId, date);
+  const productIds = products.map((product) => product.id);
+  const getLevel = useStockLookup(posId, date, productIds);
+
+  function getFigures(productId: string): TileFigures {
+    const level = getLevel(productId);
+    return {
+      soldCount: log.rows.get(productId)?.counter_sold ?? 0,
+      receivedCount: level?.received ?? 0,
+      copiesLeft: level?.on_hand ?? 0,
+    };
+  }
+
+  return <TileFiguresContext value={getFigures}>{children}</TileFiguresContext>;
+}
+
+export function LiveTillTile(props: Omit<ComponentProps<typeof TillTile>, keyof TileFigures>) {
+  const getFigures = use(TileFiguresContext);
+  if (!getFigures) throw new Error("LiveTillTile must be rendered inside TillFiguresProvider");
+  return <TillTile {...props} {...getFigures(props.product.id)} />;
+}
