@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { EmptyView } from "@/src/components/EmptyView";
 import { StandaloneScreen } from "@/src/components/shell/StandaloneScreen";
+import { EmptyView } from "@/src/components/ui/EmptyView";
 
 export default function NotFoundScreen() {
   const { t } = useTranslation();

@@ -6,9 +6,9 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SyncAlerts } from "@/src/components/outbox/SyncAlerts";
 import { AppearanceProvider } from "@/src/components/shell/AppearanceProvider";
 import { LocalizationProvider } from "@/src/components/shell/LocalizationProvider";
-import { ToastProvider } from "@/src/components/ToastProvider";
-import { useAppFonts } from "@/src/hooks/use-app-fonts";
-import { useStackOptions } from "@/src/hooks/use-stack-options";
+import { ToastProvider } from "@/src/components/ui/ToastProvider";
+import { useAppFonts } from "@/src/hooks/shell/use-app-fonts";
+import { useStackOptions } from "@/src/hooks/shell/use-stack-options";
 import { useAppSelector } from "@/src/store/hooks";
 import { selectSessionStatus } from "@/src/store/session";
 

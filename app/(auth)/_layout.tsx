@@ -1,5 +1,5 @@
 import { Stack } from "expo-router";
-import { useStackOptions } from "@/src/hooks/use-stack-options";
+import { useStackOptions } from "@/src/hooks/shell/use-stack-options";
 
 export const unstable_settings = { anchor: "sign-in" };
 

@@ -3,14 +3,14 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ErrorCodeNotice } from "@/src/components/ErrorCodeNotice";
-import { PillButton } from "@/src/components/PillButton";
-import { ScreenHeader } from "@/src/components/ScreenHeader";
+import { ErrorCodeNotice } from "@/src/components/requests/ErrorCodeNotice";
 import { StandaloneScreen } from "@/src/components/shell/StandaloneScreen";
 import { CodeInput } from "@/src/components/sign-in/CodeInput";
 import { ResendCodeButton } from "@/src/components/sign-in/ResendCodeButton";
-import { Typography } from "@/src/components/Typography";
-import { useCodeSignIn } from "@/src/hooks/use-code-sign-in";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { ScreenHeader } from "@/src/components/ui/ScreenHeader";
+import { Typography } from "@/src/components/ui/Typography";
+import { useCodeSignIn } from "@/src/hooks/sign-in/use-code-sign-in";
 
 export default function EnterCodeScreen() {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { PickerSheet } from "@/src/components/PickerSheet";
+import { PickerSheet } from "@/src/components/ui/PickerSheet";
 import type { DatePickerProps, TimePickerProps } from "@/src/context/pickers";
 import { useTheme } from "@/src/hooks/use-theme";
 

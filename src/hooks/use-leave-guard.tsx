@@ -7,7 +7,7 @@ import {
 } from "expo-router/react-navigation";
 import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ConfirmSheet } from "@/src/components/ConfirmSheet";
+import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
 
 /**
  * Asks before the screen is removed while `isDirty`. Render `leaveSheet`, and call `allowLeave`

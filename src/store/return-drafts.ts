@@ -1,4 +1,4 @@
-import { returnDraftSchema } from "@/src/utils/return-draft";
+import { returnDraftSchema } from "@/src/utils/returns/return-draft";
 import { defineDraft } from "./drafts";
 
 /** One for each return form id. */

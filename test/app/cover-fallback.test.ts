@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { getTitleInitials } from "@/src/utils/cover-fallback";
+import { getTitleInitials } from "@/src/utils/ui/cover-fallback";
 
 test.each([
   ["Morning Courier", "MC"],

@@ -1,9 +1,9 @@
 import { orderComplaintInputSchema } from "@dawnstand/contract";
 import { describe, expect, test } from "vitest";
 import { i18n } from "@/src/i18n";
-import { buildShortageClaim } from "@/src/utils/build-shortage-claim";
-import { getOrderTimeline } from "@/src/utils/get-order-timeline";
-import { sortOrderLines } from "@/src/utils/sort-order-lines";
+import { buildShortageClaim } from "@/src/utils/order-complaints/build-shortage-claim";
+import { getOrderTimeline } from "@/src/utils/orders/get-order-timeline";
+import { sortOrderLines } from "@/src/utils/orders/sort-order-lines";
 import { buildProduct } from "../support/build-product.ts";
 
 /** Returns a delivered order with one line of 10 copies for each delivered quantity. */

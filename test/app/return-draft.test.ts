@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { getFormQuantities, removeSavedEdits } from "@/src/utils/return-draft";
+import { getFormQuantities, removeSavedEdits } from "@/src/utils/returns/return-draft";
 
 const items = [{ product: { id: "daily" }, cap: 10, unsold: 4 }];
 const savedLines = [{ product_id: "daily", qty: 2 }];

@@ -1,5 +1,9 @@
 import { expect, test } from "vitest";
-import { createScanFilter, OUT_OF_VIEW_MS, SCAN_TICK_MS } from "@/src/utils/create-scan-filter";
+import {
+  createScanFilter,
+  OUT_OF_VIEW_MS,
+  SCAN_TICK_MS,
+} from "@/src/utils/scanner/create-scan-filter";
 
 const COURIER = "9771234567003";
 const GARDEN = "0036000291452";

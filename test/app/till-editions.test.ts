@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { chooseTillEditions } from "@/src/utils/choose-till-editions";
+import { chooseTillEditions } from "@/src/utils/till/choose-till-editions";
 
 const IN_STOCK = { received: 10, on_hand: 4 };
 

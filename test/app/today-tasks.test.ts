@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { listOpenShortfalls, listTodayTasks } from "@/src/utils/list-today-tasks";
+import { listOpenShortfalls, listTodayTasks } from "@/src/utils/today/list-today-tasks";
 
 const clock = { now: new Date("2027-01-07T06:00:00Z"), timeZone: "Europe/Madrid" };
 

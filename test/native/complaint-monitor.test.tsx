@@ -2,7 +2,7 @@ import { act, render } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Provider } from "react-redux";
 import { ComplaintMonitor } from "@/src/components/complaints/ComplaintMonitor";
-import { ToastProvider } from "@/src/components/ToastProvider";
+import { ToastProvider } from "@/src/components/ui/ToastProvider";
 import { ServicesContext } from "@/src/context/ServicesContext";
 import { files } from "@/src/device/files";
 import { tokenVault } from "@/src/device/token-vault";

@@ -1,8 +1,8 @@
 import { render, screen } from "@testing-library/react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
-import { BottomSheet } from "@/src/components/BottomSheet";
-import { FooterBar } from "@/src/components/FooterBar";
-import { Typography } from "@/src/components/Typography";
+import { BottomSheet } from "@/src/components/ui/BottomSheet";
+import { FooterBar } from "@/src/components/ui/FooterBar";
+import { Typography } from "@/src/components/ui/Typography";
 import "@/src/i18n";
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };

@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useState } from "react";
 import { TextInput } from "react-native";
-import { QuantityStepper } from "@/src/components/QuantityStepper";
+import { QuantityStepper } from "@/src/components/ui/QuantityStepper";
 import "@/src/i18n";
 
 const INITIAL_QUANTITIES = { first: 26, second: 26 };

@@ -1,5 +1,5 @@
 import { act, renderHook } from "@testing-library/react-native";
-import { useReturnScan } from "@/src/hooks/use-return-scan";
+import { useReturnScan } from "@/src/hooks/returns/use-return-scan";
 
 jest.mock("@/src/hooks/use-clock", () => ({ useToday: () => "2027-01-08" }));
 

@@ -5,7 +5,7 @@ import { ScannerModal } from "@/src/components/scanner/ScannerModal";
 import { ServicesContext } from "@/src/context/ServicesContext";
 import { links } from "@/src/device/links";
 import "@/src/i18n";
-import { OUT_OF_VIEW_MS } from "@/src/utils/create-scan-filter";
+import { OUT_OF_VIEW_MS } from "@/src/utils/scanner/create-scan-filter";
 import { playHaptic } from "@/src/utils/play-haptic";
 
 let mockPermission;

@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { RoundButton } from "@/src/components/RoundButton";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
 import { CartButton } from "@/src/components/cart/CartButton";
 import { TodayContent } from "@/src/components/today/TodayContent";
 import { TodayTitle } from "@/src/components/today/TodayTitle";
+import { RoundButton } from "@/src/components/ui/RoundButton";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 
 export default function TodayScreen() {
   const { t } = useTranslation();

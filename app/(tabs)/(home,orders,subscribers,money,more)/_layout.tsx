@@ -1,5 +1,5 @@
 import { Stack } from "expo-router";
-import { useStackOptions } from "@/src/hooks/use-stack-options";
+import { useStackOptions } from "@/src/hooks/shell/use-stack-options";
 
 // A tab's anchor lies under any screen that a link opens, so Back always has a destination.
 export const unstable_settings = {

@@ -5,11 +5,11 @@ import { CartLineRow } from "@/src/components/cart/CartLineRow";
 import { CartTypeSelector } from "@/src/components/cart/CartTypeSelector";
 import { ClearCartButton } from "@/src/components/cart/ClearCartButton";
 import { EmptyCart } from "@/src/components/cart/EmptyCart";
-import { RoundButton } from "@/src/components/RoundButton";
-import { RowList } from "@/src/components/RowList";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { useCartOrder } from "@/src/hooks/use-cart-order";
-import { useFieldValidity } from "@/src/hooks/use-field-validity";
+import { RoundButton } from "@/src/components/ui/RoundButton";
+import { RowList } from "@/src/components/ui/RowList";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { useCartOrder } from "@/src/hooks/cart/use-cart-order";
+import { useFieldValidity } from "@/src/hooks/ui/use-field-validity";
 import { useOpenScreen } from "@/src/hooks/use-open-screen";
 
 export default function CartScreen() {

@@ -1,16 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { CartSaveStatus } from "@/src/components/cart/CartSaveStatus";
 import { EmptyCart } from "@/src/components/cart/EmptyCart";
-import { MenuRow } from "@/src/components/MenuRow";
 import { OrderLineRow } from "@/src/components/orders/OrderLineRow";
 import { OrderTotals } from "@/src/components/orders/OrderTotals";
-import { PillButton } from "@/src/components/PillButton";
-import { RowGroup } from "@/src/components/RowGroup";
-import { RowList } from "@/src/components/RowList";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { SectionHeading } from "@/src/components/SectionHeading";
-import { useCartOrder } from "@/src/hooks/use-cart-order";
-import { useCartSave } from "@/src/hooks/use-cart-save";
+import { MenuRow } from "@/src/components/ui/MenuRow";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { RowGroup } from "@/src/components/ui/RowGroup";
+import { RowList } from "@/src/components/ui/RowList";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { SectionHeading } from "@/src/components/ui/SectionHeading";
+import { useCartOrder } from "@/src/hooks/cart/use-cart-order";
+import { useCartSave } from "@/src/hooks/cart/use-cart-save";
 
 export default function ConfirmOrderScreen() {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ReturnFormList } from "@/src/components/returns/ReturnFormList";
 import { ReturnList } from "@/src/components/returns/ReturnList";
-import { ScreenControls } from "@/src/components/ScreenControls";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { SegmentPills } from "@/src/components/SegmentPills";
+import { ScreenControls } from "@/src/components/ui/ScreenControls";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { SegmentPills } from "@/src/components/ui/SegmentPills";
 
 const SECTIONS = ["forms", "returns"] as const;
 

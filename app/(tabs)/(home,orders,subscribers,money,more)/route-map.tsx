@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { RouteMapView } from "@/src/components/route/RouteMapView";
 import { TodaysRoute } from "@/src/components/route/TodaysRoute";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { useRouteSubtitle } from "@/src/hooks/use-route-subtitle";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { useRouteSubtitle } from "@/src/hooks/route/use-route-subtitle";
 
 export default function RouteMapScreen() {
   const { t } = useTranslation();

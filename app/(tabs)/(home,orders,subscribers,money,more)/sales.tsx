@@ -1,12 +1,12 @@
 import { SALES_DAY_COUNTS, type SalesDayCount } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScreenControls } from "@/src/components/ScreenControls";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { SegmentPills } from "@/src/components/SegmentPills";
 import { PointOfSaleFilter } from "@/src/components/points-of-sale/PointOfSaleFilter";
 import { SalesReport } from "@/src/components/sales/SalesReport";
-import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
+import { ScreenControls } from "@/src/components/ui/ScreenControls";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { SegmentPills } from "@/src/components/ui/SegmentPills";
+import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 
 export default function SalesScreen() {
   const { t } = useTranslation();

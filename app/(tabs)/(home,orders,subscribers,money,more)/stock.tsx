@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScreenControls } from "@/src/components/ScreenControls";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { SearchPill } from "@/src/components/SearchPill";
 import { PointOfSaleFilter } from "@/src/components/points-of-sale/PointOfSaleFilter";
 import { StockList } from "@/src/components/stock/StockList";
+import { ScreenControls } from "@/src/components/ui/ScreenControls";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { SearchPill } from "@/src/components/ui/SearchPill";
+import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useFilterText } from "@/src/hooks/use-filter-text";
-import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
 
 export default function StockScreen() {
   const { t } = useTranslation();

@@ -7,12 +7,12 @@ import { BalancePanel } from "@/src/components/account/BalancePanel";
 import { MovementFilterPills } from "@/src/components/account/MovementFilterPills";
 import { type ListedMovement, MovementRow } from "@/src/components/account/MovementRow";
 import { MovementSheet } from "@/src/components/account/MovementSheet";
-import type { EmptyViewProps } from "@/src/components/EmptyView";
-import { QueryList } from "@/src/components/QueryList";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
+import { QueryList } from "@/src/components/requests/QueryList";
+import type { EmptyViewProps } from "@/src/components/ui/EmptyView";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useToday } from "@/src/hooks/use-clock";
-import { usePageItems } from "@/src/hooks/use-page-items";
-import { ALL_MOVEMENTS, getFilterRange } from "@/src/utils/movement-filter";
+import { ALL_MOVEMENTS, getFilterRange } from "@/src/utils/account/movement-filter";
 
 export default function AccountScreen() {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/src/components/MenuRow";
-import { RowGroup } from "@/src/components/RowGroup";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { ScrollBody } from "@/src/components/ScrollBody";
 import { MORE_GROUPS } from "@/src/components/settings/more-links";
 import { VendorPanel } from "@/src/components/settings/VendorPanel";
+import { MenuRow } from "@/src/components/ui/MenuRow";
+import { RowGroup } from "@/src/components/ui/RowGroup";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { ScrollBody } from "@/src/components/ui/ScrollBody";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { useAppSelector } from "@/src/store/hooks";
 import { selectRefusedCount } from "@/src/store/outbox/slice";

@@ -3,17 +3,17 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { OrderFilter } from "@/src/api/orders";
-import { ButtonRow } from "@/src/components/ButtonRow";
 import { CartButton } from "@/src/components/cart/CartButton";
-import type { EmptyViewProps } from "@/src/components/EmptyView";
 import { FilterPicker } from "@/src/components/orders/FilterPicker";
 import { OrderRow } from "@/src/components/orders/OrderRow";
 import { OrderShortcuts } from "@/src/components/orders/OrderShortcuts";
-import { QueryList } from "@/src/components/QueryList";
-import { RoundButton } from "@/src/components/RoundButton";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { useOrderList } from "@/src/hooks/use-order-list";
-import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
+import { QueryList } from "@/src/components/requests/QueryList";
+import { ButtonRow } from "@/src/components/ui/ButtonRow";
+import type { EmptyViewProps } from "@/src/components/ui/EmptyView";
+import { RoundButton } from "@/src/components/ui/RoundButton";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { useOrderList } from "@/src/hooks/orders/use-order-list";
+import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 
 export default function OrdersScreen() {
   const { t } = useTranslation();

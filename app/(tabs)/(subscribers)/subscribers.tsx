@@ -6,12 +6,12 @@ import { RouteHeaderButtons } from "@/src/components/route/RouteHeaderButtons";
 import { RouteProgressSummary } from "@/src/components/route/RouteProgressSummary";
 import { StopList } from "@/src/components/route/StopList";
 import { TodaysRoute } from "@/src/components/route/TodaysRoute";
-import { ScreenControls } from "@/src/components/ScreenControls";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { SegmentPills } from "@/src/components/SegmentPills";
-import { useComplaintCounts } from "@/src/hooks/use-complaint-counts";
-import { useRouteSubtitle } from "@/src/hooks/use-route-subtitle";
-import type { SubscribersSection } from "@/src/hooks/use-subscribers-navigation";
+import { ScreenControls } from "@/src/components/ui/ScreenControls";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { SegmentPills } from "@/src/components/ui/SegmentPills";
+import { useComplaintCounts } from "@/src/hooks/complaints/use-complaint-counts";
+import type { SubscribersSection } from "@/src/hooks/complaints/use-subscribers-navigation";
+import { useRouteSubtitle } from "@/src/hooks/route/use-route-subtitle";
 
 const showSection = (section: SubscribersSection) => router.setParams({ section });
 

@@ -2,7 +2,7 @@ import { useState, type PointerEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { PinMarker } from "@/src/components/maps/PinMarker";
 import type { Coordinates, PinMapProps } from "@/src/context/maps";
-import { isSamePosition } from "@/src/utils/is-same-position";
+import { isSamePosition } from "@/src/utils/maps/is-same-position";
 import { GridSurface } from "./GridSurface";
 import { projectCoordinates, unprojectOffset, type Offset } from "./projection";
 

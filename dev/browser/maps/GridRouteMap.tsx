@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { getStopColors } from "@/src/components/maps/stop-colors";
 import type { RouteMapProps } from "@/src/context/maps";
 import { useTheme } from "@/src/hooks/use-theme";
-import { getBounds } from "@/src/utils/get-bounds";
+import { getBounds } from "@/src/utils/maps/get-bounds";
 import { GridSurface } from "./GridSurface";
 import { fitViewport, projectCoordinates } from "./projection";
 

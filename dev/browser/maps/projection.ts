@@ -1,5 +1,5 @@
 import type { Coordinates } from "@/src/context/maps";
-import type { Bounds } from "@/src/utils/get-bounds";
+import type { Bounds } from "@/src/utils/maps/get-bounds";
 
 export interface Viewport {
   center: Coordinates;

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ButtonRow } from "@/src/components/ButtonRow";
-import { PillButton } from "@/src/components/PillButton";
+import { ButtonRow } from "@/src/components/ui/ButtonRow";
+import { PillButton } from "@/src/components/ui/PillButton";
 import { MonthlySummarySheet } from "./MonthlySummarySheet";
 
 export function AccountActions() {

@@ -1,8 +1,8 @@
 import { getAbsoluteAmount, getBalanceStatus, type Money } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
-import { Panel } from "@/src/components/Panel";
-import { PulseBlock } from "@/src/components/PulseBlock";
-import { Typography } from "@/src/components/Typography";
+import { Panel } from "@/src/components/ui/Panel";
+import { PulseBlock } from "@/src/components/ui/PulseBlock";
+import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 

@@ -1,14 +1,14 @@
 import { type CalendarDate, checkDateRange } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { BottomSheet } from "@/src/components/BottomSheet";
-import { ErrorCodeNotice } from "@/src/components/ErrorCodeNotice";
-import { MenuRow } from "@/src/components/MenuRow";
-import { PillButton } from "@/src/components/PillButton";
-import { RowGroup } from "@/src/components/RowGroup";
+import { ErrorCodeNotice } from "@/src/components/requests/ErrorCodeNotice";
+import { BottomSheet } from "@/src/components/ui/BottomSheet";
+import { MenuRow } from "@/src/components/ui/MenuRow";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { RowGroup } from "@/src/components/ui/RowGroup";
 import { useServices } from "@/src/context/ServicesContext";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import type { DateRange } from "@/src/utils/movement-filter";
+import type { DateRange } from "@/src/utils/account/movement-filter";
 
 const BOUNDS = ["from", "to"] as const;
 

@@ -1,11 +1,15 @@
 import { getMonth, getMonthRange } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Notice } from "@/src/components/Notice";
-import { SegmentPills } from "@/src/components/SegmentPills";
+import { Notice } from "@/src/components/ui/Notice";
+import { SegmentPills } from "@/src/components/ui/SegmentPills";
 import { useToday } from "@/src/hooks/use-clock";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { type DateRange, getFilterRange, type MovementFilter } from "@/src/utils/movement-filter";
+import {
+  type DateRange,
+  getFilterRange,
+  type MovementFilter,
+} from "@/src/utils/account/movement-filter";
 import { DateRangeSheet } from "./DateRangeSheet";
 
 type Props = { filter: MovementFilter; onChange: (filter: MovementFilter) => void };

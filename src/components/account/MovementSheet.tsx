@@ -1,13 +1,13 @@
 import { type Href, router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { createReceiptRequest } from "@/src/api/pdf-requests";
-import { BottomSheet } from "@/src/components/BottomSheet";
-import { MenuRow } from "@/src/components/MenuRow";
-import { PdfButton } from "@/src/components/PdfButton";
-import { PillButton } from "@/src/components/PillButton";
-import { RowGroup } from "@/src/components/RowGroup";
-import { Typography } from "@/src/components/Typography";
-import { useBalanceFormat } from "@/src/hooks/use-balance-format";
+import { PdfButton } from "@/src/components/pdf/PdfButton";
+import { BottomSheet } from "@/src/components/ui/BottomSheet";
+import { MenuRow } from "@/src/components/ui/MenuRow";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { RowGroup } from "@/src/components/ui/RowGroup";
+import { Typography } from "@/src/components/ui/Typography";
+import { useBalanceFormat } from "@/src/hooks/account/use-balance-format";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import type { ListedMovement } from "./MovementRow";
 

@@ -1,8 +1,8 @@
 import type { MovementRecord } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { createReceiptRequest } from "@/src/api/pdf-requests";
-import { RoundButton } from "@/src/components/RoundButton";
-import { usePdfDownload } from "@/src/hooks/use-pdf-download";
+import { RoundButton } from "@/src/components/ui/RoundButton";
+import { usePdfDownload } from "@/src/hooks/pdf/use-pdf-download";
 import { useToast } from "@/src/hooks/use-toast";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
 

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { RoundButton } from "@/src/components/RoundButton";
+import { RoundButton } from "@/src/components/ui/RoundButton";
 import { useOpenScreen } from "@/src/hooks/use-open-screen";
 import { selectCartLineCount } from "@/src/store/cart";
 import { useAppSelector } from "@/src/store/hooks";

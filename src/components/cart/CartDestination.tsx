@@ -2,9 +2,9 @@ import type { PointOfSale } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/src/components/MenuRow";
 import { PointOfSalePicker } from "@/src/components/points-of-sale/PointOfSalePicker";
-import { RowGroup } from "@/src/components/RowGroup";
+import { MenuRow } from "@/src/components/ui/MenuRow";
+import { RowGroup } from "@/src/components/ui/RowGroup";
 import { cartPointOfSaleSelected } from "@/src/store/cart";
 import { useAppDispatch } from "@/src/store/hooks";
 

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { ButtonRow } from "@/src/components/ButtonRow";
 import { OrderTotals } from "@/src/components/orders/OrderTotals";
-import { PillButton } from "@/src/components/PillButton";
-import { Typography } from "@/src/components/Typography";
-import type { CartOrder } from "@/src/hooks/use-cart-order";
-import { useCartSave } from "@/src/hooks/use-cart-save";
+import { ButtonRow } from "@/src/components/ui/ButtonRow";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { Typography } from "@/src/components/ui/Typography";
+import type { CartOrder } from "@/src/hooks/cart/use-cart-order";
+import { useCartSave } from "@/src/hooks/cart/use-cart-save";
 import { CartSaveStatus } from "./CartSaveStatus";
 
 type Props = { cart: CartOrder; hasInvalidQuantity: boolean };

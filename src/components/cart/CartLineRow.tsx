@@ -2,18 +2,18 @@ import { LIMITS, type OrderErrorCode } from "@dawnstand/contract";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ErrorCodeNotice } from "@/src/components/ErrorCodeNotice";
-import { Panel } from "@/src/components/Panel";
-import { PillButton } from "@/src/components/PillButton";
-import { ProductLine } from "@/src/components/ProductLine";
-import { QuantityStepper } from "@/src/components/QuantityStepper";
-import { RoundButton } from "@/src/components/RoundButton";
-import { TextField } from "@/src/components/TextField";
+import { ProductLine } from "@/src/components/products/ProductLine";
+import { ErrorCodeNotice } from "@/src/components/requests/ErrorCodeNotice";
+import { Panel } from "@/src/components/ui/Panel";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { QuantityStepper } from "@/src/components/ui/QuantityStepper";
+import { RoundButton } from "@/src/components/ui/RoundButton";
+import { TextField } from "@/src/components/ui/TextField";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { cartLineChanged, cartLineRemoved, type CartLine } from "@/src/store/cart";
 import { useAppDispatch } from "@/src/store/hooks";
-import { describeEdition } from "@/src/utils/describe-order";
+import { describeEdition } from "@/src/utils/orders/describe-order";
 
 type Props = {
   line: CartLine;

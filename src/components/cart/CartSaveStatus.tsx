@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { Notice } from "@/src/components/Notice";
-import { SaveFailureNotice } from "@/src/components/SaveFailureNotice";
-import type { CartOrder } from "@/src/hooks/use-cart-order";
-import type { CartSave } from "@/src/hooks/use-cart-save";
+import { SaveFailureNotice } from "@/src/components/requests/SaveFailureNotice";
+import { Notice } from "@/src/components/ui/Notice";
+import type { CartOrder } from "@/src/hooks/cart/use-cart-order";
+import type { CartSave } from "@/src/hooks/cart/use-cart-save";
 import { EarlierOrderSheet } from "./EarlierOrderSheet";
 
 type Props = { cart: CartOrder; save: CartSave };

@@ -1,9 +1,9 @@
 import { orderTypeSchema, type OrderType } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { GroupTitle } from "@/src/components/GroupTitle";
-import { Notice } from "@/src/components/Notice";
-import { SegmentPills } from "@/src/components/SegmentPills";
+import { GroupTitle } from "@/src/components/ui/GroupTitle";
+import { Notice } from "@/src/components/ui/Notice";
+import { SegmentPills } from "@/src/components/ui/SegmentPills";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { cartTypeSelected } from "@/src/store/cart";
 import { useAppDispatch } from "@/src/store/hooks";

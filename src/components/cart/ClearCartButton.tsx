@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ConfirmSheet } from "@/src/components/ConfirmSheet";
-import { RoundButton } from "@/src/components/RoundButton";
+import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
+import { RoundButton } from "@/src/components/ui/RoundButton";
 import { cartCleared } from "@/src/store/cart";
 import { useAppDispatch } from "@/src/store/hooks";
 

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { useCancelOrderMutation } from "@/src/api/orders";
-import { BottomSheet } from "@/src/components/BottomSheet";
-import { ErrorCodeNotice } from "@/src/components/ErrorCodeNotice";
-import { PillButton } from "@/src/components/PillButton";
-import { Typography } from "@/src/components/Typography";
-import type { CartSave } from "@/src/hooks/use-cart-save";
-import { useOnlineWrite } from "@/src/hooks/use-online-write";
+import { ErrorCodeNotice } from "@/src/components/requests/ErrorCodeNotice";
+import { BottomSheet } from "@/src/components/ui/BottomSheet";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { Typography } from "@/src/components/ui/Typography";
+import type { CartSave } from "@/src/hooks/cart/use-cart-save";
+import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
 import type { OrderReference } from "@/src/store/cart";
 
 type Props = { order: OrderReference; save: CartSave };

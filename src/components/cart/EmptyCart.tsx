@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { EmptyView } from "@/src/components/EmptyView";
-import { PillButton } from "@/src/components/PillButton";
-import { ScrollBody } from "@/src/components/ScrollBody";
+import { EmptyView } from "@/src/components/ui/EmptyView";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { ScrollBody } from "@/src/components/ui/ScrollBody";
 import { useOpenScreen } from "@/src/hooks/use-open-screen";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 

@@ -4,12 +4,12 @@ import {
   updateCachedComplaints,
   useResolveSubscriberComplaintMutation,
 } from "@/src/api/subscriber-complaints";
-import { ButtonRow } from "@/src/components/ButtonRow";
-import { PillButton } from "@/src/components/PillButton";
-import { SaveFailureNotice } from "@/src/components/SaveFailureNotice";
-import { useAnnouncement } from "@/src/hooks/use-announcement";
-import { useOnlineWrite } from "@/src/hooks/use-online-write";
-import { useSubscriberCall } from "@/src/hooks/use-subscriber-call";
+import { SaveFailureNotice } from "@/src/components/requests/SaveFailureNotice";
+import { ButtonRow } from "@/src/components/ui/ButtonRow";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { useSubscriberCall } from "@/src/hooks/complaints/use-subscriber-call";
+import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
+import { useAnnouncement } from "@/src/hooks/ui/use-announcement";
 import { useAppDispatch } from "@/src/store/hooks";
 import { playHaptic } from "@/src/utils/play-haptic";
 

@@ -1,9 +1,9 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useGetSubscriberComplaintsInfiniteQuery } from "@/src/api/subscriber-complaints";
-import { QueryList } from "@/src/components/QueryList";
+import { QueryList } from "@/src/components/requests/QueryList";
+import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useClock } from "@/src/hooks/use-clock";
-import { usePageItems } from "@/src/hooks/use-page-items";
 import { ComplaintRow } from "./ComplaintRow";
 
 type Props = { onShowRoute: () => void };

@@ -1,9 +1,9 @@
 import type { SubscriberComplaint } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { CoverTile } from "@/src/components/CoverTile";
-import { Panel } from "@/src/components/Panel";
-import { Typography } from "@/src/components/Typography";
+import { CoverTile } from "@/src/components/ui/CoverTile";
+import { Panel } from "@/src/components/ui/Panel";
+import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { capitalizeText } from "@/src/i18n/formatters";

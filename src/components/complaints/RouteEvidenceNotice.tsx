@@ -6,11 +6,11 @@ import {
   type SubscriberComplaint,
 } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
-import type { IconName } from "@/src/components/Icon";
-import { Notice } from "@/src/components/Notice";
+import type { IconName } from "@/src/components/ui/Icon";
+import { Notice } from "@/src/components/ui/Notice";
+import { useRoute } from "@/src/hooks/route/use-route";
 import { useClock } from "@/src/hooks/use-clock";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { useRoute } from "@/src/hooks/use-route";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { useAppDispatch } from "@/src/store/hooks";
 import { appendToReply } from "@/src/store/reply-draft";

@@ -1,6 +1,6 @@
 import { ScrollView } from "react-native";
-import { ChoicePill } from "@/src/components/ChoicePill";
-import { FixedRegion } from "@/src/components/FixedRegion";
+import { ChoicePill } from "@/src/components/ui/ChoicePill";
+import { FixedRegion } from "@/src/components/ui/FixedRegion";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
 import { useDraftSelector } from "@/src/hooks/use-draft";
 import { createThemedStyles } from "@/src/hooks/use-theme";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ThemedInput } from "@/src/components/ThemedInput";
-import { Typography } from "@/src/components/Typography";
+import { ThemedInput } from "@/src/components/ui/ThemedInput";
+import { Typography } from "@/src/components/ui/Typography";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 
 const MAX_VISIBLE_LINES = 4;

@@ -1,5 +1,5 @@
 import type { NewsTopic } from "@dawnstand/contract";
-import { IconDisc } from "@/src/components/IconDisc";
+import { IconDisc } from "@/src/components/ui/IconDisc";
 
 type Props = { topic: NewsTopic };
 

@@ -9,15 +9,15 @@ import { useState } from "react";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ChoiceRow } from "@/src/components/ChoiceRow";
-import { GroupTitle } from "@/src/components/GroupTitle";
-import { PillButton } from "@/src/components/PillButton";
-import { RowGroup } from "@/src/components/RowGroup";
-import { SearchPill } from "@/src/components/SearchPill";
-import { Typography } from "@/src/components/Typography";
+import { ChoiceRow } from "@/src/components/ui/ChoiceRow";
+import { GroupTitle } from "@/src/components/ui/GroupTitle";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { RowGroup } from "@/src/components/ui/RowGroup";
+import { SearchPill } from "@/src/components/ui/SearchPill";
+import { Typography } from "@/src/components/ui/Typography";
 import { useToday } from "@/src/hooks/use-clock";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { sortOrderLines } from "@/src/utils/sort-order-lines";
+import { sortOrderLines } from "@/src/utils/orders/sort-order-lines";
 
 /** An allocation can have hundreds of lines, and the text field below them must stay in reach. */
 const INITIAL_LINE_COUNT = 6;

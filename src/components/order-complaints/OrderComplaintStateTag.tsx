@@ -1,6 +1,6 @@
 import type { OrderComplaintState } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
-import { ToneTag } from "@/src/components/ToneTag";
+import { ToneTag } from "@/src/components/ui/ToneTag";
 import { STATE_TONES } from "./complaint-styles";
 
 type Props = { state: OrderComplaintState; testID?: string };

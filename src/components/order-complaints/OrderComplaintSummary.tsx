@@ -2,9 +2,9 @@ import type { OrderComplaint } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useGetOrderQuery } from "@/src/api/orders";
-import { RecordRow } from "@/src/components/RecordRow";
-import { Typography } from "@/src/components/Typography";
-import { describeTitles } from "@/src/utils/describe-order";
+import { RecordRow } from "@/src/components/ui/RecordRow";
+import { Typography } from "@/src/components/ui/Typography";
+import { describeTitles } from "@/src/utils/orders/describe-order";
 import { REASON_ICONS } from "./complaint-styles";
 
 const MAX_TITLE_COUNT = 4;

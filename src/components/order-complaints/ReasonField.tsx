@@ -1,8 +1,8 @@
 import { orderComplaintReasonSchema, type OrderComplaintInput } from "@dawnstand/contract";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ChoiceRow } from "@/src/components/ChoiceRow";
-import { RowGroup } from "@/src/components/RowGroup";
+import { ChoiceRow } from "@/src/components/ui/ChoiceRow";
+import { RowGroup } from "@/src/components/ui/RowGroup";
 import { REASON_ICONS } from "./complaint-styles";
 
 type Props = { control: Control<OrderComplaintInput> };

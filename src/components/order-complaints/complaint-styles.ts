@@ -1,5 +1,5 @@
 import type { OrderComplaintReason, OrderComplaintState } from "@dawnstand/contract";
-import type { IconName } from "@/src/components/Icon";
+import type { IconName } from "@/src/components/ui/Icon";
 import type { Tone } from "@/src/theme";
 
 export const REASON_ICONS: Record<OrderComplaintReason, IconName> = {

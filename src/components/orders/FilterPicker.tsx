@@ -1,10 +1,10 @@
 import { useState } from "react";
-import { BottomSheet } from "@/src/components/BottomSheet";
-import { ChoiceRow } from "@/src/components/ChoiceRow";
-import { Icon } from "@/src/components/Icon";
-import { RowGroup } from "@/src/components/RowGroup";
-import { Touchable } from "@/src/components/Touchable";
-import { Typography } from "@/src/components/Typography";
+import { BottomSheet } from "@/src/components/ui/BottomSheet";
+import { ChoiceRow } from "@/src/components/ui/ChoiceRow";
+import { Icon } from "@/src/components/ui/Icon";
+import { RowGroup } from "@/src/components/ui/RowGroup";
+import { Touchable } from "@/src/components/ui/Touchable";
+import { Typography } from "@/src/components/ui/Typography";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 
 type Props<Value> = {

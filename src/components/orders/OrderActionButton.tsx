@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { isTransientFailure } from "@/src/api/request-failure";
-import { ConfirmSheet } from "@/src/components/ConfirmSheet";
-import { PillButton } from "@/src/components/PillButton";
-import { SaveFailureNotice } from "@/src/components/SaveFailureNotice";
-import { useOnlineWrite } from "@/src/hooks/use-online-write";
+import { SaveFailureNotice } from "@/src/components/requests/SaveFailureNotice";
+import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
 import { useToast } from "@/src/hooks/use-toast";
 import { describeFailure } from "@/src/i18n/describe-failure";
 import type { WriteTrigger } from "@/src/store/online-write";

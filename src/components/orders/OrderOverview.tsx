@@ -1,13 +1,13 @@
 import type { Order } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Panel } from "@/src/components/Panel";
-import { StepTimeline, type TimelineStep } from "@/src/components/StepTimeline";
-import { Typography } from "@/src/components/Typography";
+import { Panel } from "@/src/components/ui/Panel";
+import { StepTimeline, type TimelineStep } from "@/src/components/ui/StepTimeline";
+import { Typography } from "@/src/components/ui/Typography";
+import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
-import { describeOrderType } from "@/src/utils/describe-order";
-import { getOrderTimeline } from "@/src/utils/get-order-timeline";
+import { describeOrderType } from "@/src/utils/orders/describe-order";
+import { getOrderTimeline } from "@/src/utils/orders/get-order-timeline";
 import { ORDER_STATE_STYLES } from "./order-state-styles";
 
 type Props = { order: Order };

@@ -3,12 +3,12 @@ import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { RecordRow } from "@/src/components/RecordRow";
-import { TagRow } from "@/src/components/TagRow";
-import { ToneTag } from "@/src/components/ToneTag";
-import { Typography } from "@/src/components/Typography";
+import { RecordRow } from "@/src/components/ui/RecordRow";
+import { TagRow } from "@/src/components/ui/TagRow";
+import { ToneTag } from "@/src/components/ui/ToneTag";
+import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { describeOrderType, describeTitles } from "@/src/utils/describe-order";
+import { describeOrderType, describeTitles } from "@/src/utils/orders/describe-order";
 import { OrderStateTag } from "./OrderStateTag";
 
 type Props = {

@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Icon } from "@/src/components/Icon";
-import { Panel } from "@/src/components/Panel";
-import { Typography } from "@/src/components/Typography";
-import { useIsLargeText } from "@/src/hooks/use-font-scale";
+import { Icon } from "@/src/components/ui/Icon";
+import { Panel } from "@/src/components/ui/Panel";
+import { Typography } from "@/src/components/ui/Typography";
+import { useIsLargeText } from "@/src/hooks/ui/use-font-scale";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 
 const SHORTCUTS = [

@@ -1,6 +1,6 @@
 import type { OrderState } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
-import { ToneTag } from "@/src/components/ToneTag";
+import { ToneTag } from "@/src/components/ui/ToneTag";
 import { ORDER_STATE_STYLES } from "./order-state-styles";
 
 type Props = { state: OrderState; testID?: string };

@@ -1,5 +1,5 @@
 import type { OrderState } from "@dawnstand/contract";
-import type { IconName } from "@/src/components/Icon";
+import type { IconName } from "@/src/components/ui/Icon";
 import type { Tone } from "@/src/theme";
 
 export const ORDER_STATE_STYLES: Record<OrderState, { tone: Tone; icon: IconName }> = {

@@ -1,5 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { ButtonRow } from "@/src/components/ui/ButtonRow";
+import { Notice } from "@/src/components/ui/Notice";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { Typography } from "@/src/components/ui/Typography";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { useAppSelector } from "@/src/store/hooks";
 import {
@@ -7,10 +11,6 @@ import {
   selectUnreadableIds,
   selectWaitingCount,
 } from "@/src/store/outbox/slice";
-import { ButtonRow } from "../ButtonRow";
-import { Notice } from "../Notice";
-import { PillButton } from "../PillButton";
-import { Typography } from "../Typography";
 
 type Props = {
   onResend: (id: string) => void;

@@ -5,8 +5,8 @@ import { dailyLogsApi } from "@/src/api/daily-logs";
 import { newsApi } from "@/src/api/news";
 import { ordersApi } from "@/src/api/orders";
 import { routeStopsApi } from "@/src/api/route-stops";
+import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useToday } from "@/src/hooks/use-clock";
-import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
 import { OrderPrefetcher } from "../orders/OrderPrefetcher";
 import { ReturnFormPrefetcher } from "../returns/ReturnFormPrefetcher";
 

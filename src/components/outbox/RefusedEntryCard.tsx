@@ -1,16 +1,16 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { ButtonRow } from "@/src/components/ui/ButtonRow";
+import { Notice } from "@/src/components/ui/Notice";
+import { Panel } from "@/src/components/ui/Panel";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { capitalizeText } from "@/src/i18n/formatters";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
 import type { OutboxEntry } from "@/src/store/outbox/entry";
-import { ButtonRow } from "../ButtonRow";
-import { Notice } from "../Notice";
-import { Panel } from "../Panel";
-import { PillButton } from "../PillButton";
-import { Typography } from "../Typography";
 import { WriteFigures } from "./WriteFigures";
 
 type Props = {

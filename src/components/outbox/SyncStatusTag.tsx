@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { ToneTag } from "@/src/components/ToneTag";
+import { ToneTag } from "@/src/components/ui/ToneTag";
 import type { SyncStatus } from "@/src/store/outbox/entry";
 
 const TONES = { unsaved: "blue", waiting: "amber", sent: "green", not_sent: "red" } as const;

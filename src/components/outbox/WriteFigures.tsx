@@ -1,11 +1,11 @@
 import type { Product } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { ProductLine } from "@/src/components/products/ProductLine";
+import { IconDisc } from "@/src/components/ui/IconDisc";
+import { Typography } from "@/src/components/ui/Typography";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { DeliveryWrite, OutboxWrite } from "@/src/store/outbox/entry";
-import { IconDisc } from "../IconDisc";
-import { ProductLine } from "../ProductLine";
-import { Typography } from "../Typography";
 
 type Props = { write: OutboxWrite };
 

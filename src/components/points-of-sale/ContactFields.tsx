@@ -1,7 +1,10 @@
 import { useTranslation } from "react-i18next";
 import type { TextInputProps } from "react-native";
-import { FormTextField } from "@/src/components/FormTextField";
-import type { PointOfSaleFormApi, PointOfSaleValues } from "@/src/hooks/use-point-of-sale-form";
+import { FormTextField } from "@/src/components/ui/FormTextField";
+import type {
+  PointOfSaleFormApi,
+  PointOfSaleValues,
+} from "@/src/hooks/points-of-sale/use-point-of-sale-form";
 
 type Props = { form: PointOfSaleFormApi };
 

@@ -9,10 +9,13 @@ import {
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { RowGroup } from "@/src/components/RowGroup";
-import { SwitchRow } from "@/src/components/SwitchRow";
+import { RowGroup } from "@/src/components/ui/RowGroup";
+import { SwitchRow } from "@/src/components/ui/SwitchRow";
+import {
+  DEFAULT_DAY_HOURS,
+  type PointOfSaleFormApi,
+} from "@/src/hooks/points-of-sale/use-point-of-sale-form";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { DEFAULT_DAY_HOURS, type PointOfSaleFormApi } from "@/src/hooks/use-point-of-sale-form";
 import { HoursRow } from "./HoursRow";
 
 type Props = { form: PointOfSaleFormApi };

@@ -1,10 +1,10 @@
 import type { DayHours } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { FieldError } from "@/src/components/FieldError";
-import { Icon } from "@/src/components/Icon";
-import { Touchable } from "@/src/components/Touchable";
-import { Typography } from "@/src/components/Typography";
+import { FieldError } from "@/src/components/ui/FieldError";
+import { Icon } from "@/src/components/ui/Icon";
+import { Touchable } from "@/src/components/ui/Touchable";
+import { Typography } from "@/src/components/ui/Typography";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
 import { TimeButton } from "./TimeButton";

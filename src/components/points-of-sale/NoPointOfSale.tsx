@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
-import { EmptyView, type EmptyViewProps } from "@/src/components/EmptyView";
+import { EmptyView, type EmptyViewProps } from "@/src/components/ui/EmptyView";
 
 export function getNoPointOfSaleProps(t: TFunction): EmptyViewProps {
   return {

@@ -1,16 +1,16 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { FieldError } from "@/src/components/FieldError";
-import { Notice } from "@/src/components/Notice";
-import { PillButton } from "@/src/components/PillButton";
-import { Typography } from "@/src/components/Typography";
+import { FieldError } from "@/src/components/ui/FieldError";
+import { Notice } from "@/src/components/ui/Notice";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { Typography } from "@/src/components/ui/Typography";
 import type { Coordinates } from "@/src/context/maps";
 import { useServices } from "@/src/context/ServicesContext";
-import { useAnnouncement } from "@/src/hooks/use-announcement";
-import { usePhoneLocation } from "@/src/hooks/use-phone-location";
-import type { PointOfSaleFormApi } from "@/src/hooks/use-point-of-sale-form";
-import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
+import { usePhoneLocation } from "@/src/hooks/points-of-sale/use-phone-location";
+import type { PointOfSaleFormApi } from "@/src/hooks/points-of-sale/use-point-of-sale-form";
+import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
+import { useAnnouncement } from "@/src/hooks/ui/use-announcement";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
 

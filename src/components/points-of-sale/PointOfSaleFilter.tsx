@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { ChipRow } from "@/src/components/ChipRow";
-import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
+import { ChipRow } from "@/src/components/ui/ChipRow";
+import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 
 const ALL = "all";
 

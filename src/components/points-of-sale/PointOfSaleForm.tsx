@@ -5,18 +5,21 @@ import type { FieldErrors } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
-import { PillButton } from "@/src/components/PillButton";
-import type { QueryState } from "@/src/components/query-state";
-import { QueryOfflinePill } from "@/src/components/QueryOfflinePill";
-import { SaveFailureNotice } from "@/src/components/SaveFailureNotice";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { ScrollBody } from "@/src/components/ScrollBody";
-import { SectionHeading } from "@/src/components/SectionHeading";
+import { QueryOfflinePill } from "@/src/components/requests/QueryOfflinePill";
+import { SaveFailureNotice } from "@/src/components/requests/SaveFailureNotice";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { ScrollBody } from "@/src/components/ui/ScrollBody";
+import { SectionHeading } from "@/src/components/ui/SectionHeading";
+import {
+  usePointOfSaleForm,
+  type PointOfSaleValues,
+} from "@/src/hooks/points-of-sale/use-point-of-sale-form";
 import { useLeaveGuard } from "@/src/hooks/use-leave-guard";
-import { usePointOfSaleForm, type PointOfSaleValues } from "@/src/hooks/use-point-of-sale-form";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { useToast } from "@/src/hooks/use-toast";
 import { playHaptic } from "@/src/utils/play-haptic";
+import type { QueryState } from "@/src/utils/requests/query-state";
 import { ContactFields } from "./ContactFields";
 import { HoursField } from "./HoursField";
 import { PinField } from "./PinField";

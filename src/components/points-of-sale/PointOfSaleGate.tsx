@@ -1,8 +1,8 @@
 import type { PointOfSale } from "@dawnstand/contract";
 import { Fragment, type ReactNode } from "react";
-import { QueryDetail } from "@/src/components/QueryDetail";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
+import { QueryDetail } from "@/src/components/requests/QueryDetail";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { NoPointOfSale } from "./NoPointOfSale";
 
 type Props = {

@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { BottomSheet } from "@/src/components/BottomSheet";
-import { ChoiceRow } from "@/src/components/ChoiceRow";
-import { PillButton } from "@/src/components/PillButton";
-import { RowGroup } from "@/src/components/RowGroup";
-import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
+import { BottomSheet } from "@/src/components/ui/BottomSheet";
+import { ChoiceRow } from "@/src/components/ui/ChoiceRow";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { RowGroup } from "@/src/components/ui/RowGroup";
+import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 
 type Props = {
   isOpen: boolean;

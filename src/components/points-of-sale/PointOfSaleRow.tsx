@@ -3,14 +3,14 @@ import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Icon } from "@/src/components/Icon";
-import { IconDisc } from "@/src/components/IconDisc";
-import { Panel } from "@/src/components/Panel";
-import { ToneTag } from "@/src/components/ToneTag";
-import { Typography } from "@/src/components/Typography";
+import { Icon } from "@/src/components/ui/Icon";
+import { IconDisc } from "@/src/components/ui/IconDisc";
+import { Panel } from "@/src/components/ui/Panel";
+import { ToneTag } from "@/src/components/ui/ToneTag";
+import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { describeWeeklyHours } from "@/src/utils/describe-weekly-hours";
+import { describeWeeklyHours } from "@/src/utils/points-of-sale/describe-weekly-hours";
 
 type Props = { pointOfSale: PointOfSale; isSelected: boolean };
 

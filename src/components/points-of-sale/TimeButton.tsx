@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
-import { Touchable } from "@/src/components/Touchable";
-import { Typography } from "@/src/components/Typography";
+import { Touchable } from "@/src/components/ui/Touchable";
+import { Typography } from "@/src/components/ui/Typography";
 import { useServices } from "@/src/context/ServicesContext";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 

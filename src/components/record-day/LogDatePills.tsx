@@ -1,7 +1,7 @@
 import { addDays, type CalendarDate } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { SegmentPills } from "@/src/components/SegmentPills";
+import { SegmentPills } from "@/src/components/ui/SegmentPills";
 import { useServices } from "@/src/context/ServicesContext";
 import { useToday } from "@/src/hooks/use-clock";
 import { useFormatters } from "@/src/hooks/use-formatters";

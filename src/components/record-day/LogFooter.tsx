@@ -1,7 +1,7 @@
 import type { DailyLogKey } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
-import { FieldError } from "@/src/components/FieldError";
-import { PillButton } from "@/src/components/PillButton";
+import { FieldError } from "@/src/components/ui/FieldError";
+import { PillButton } from "@/src/components/ui/PillButton";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
 import { useLeaveGuard } from "@/src/hooks/use-leave-guard";
 import { useToast } from "@/src/hooks/use-toast";

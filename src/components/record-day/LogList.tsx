@@ -3,15 +3,15 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Notice } from "@/src/components/Notice";
-import { QueryList } from "@/src/components/QueryList";
-import { SectionHeading } from "@/src/components/SectionHeading";
-import { useCatalogMatches } from "@/src/hooks/use-catalog-matches";
-import { useDailyLog } from "@/src/hooks/use-daily-log";
-import { useLogProducts } from "@/src/hooks/use-log-products";
-import { useStockLookup } from "@/src/hooks/use-stock-lookup";
+import { QueryList } from "@/src/components/requests/QueryList";
+import { Notice } from "@/src/components/ui/Notice";
+import { SectionHeading } from "@/src/components/ui/SectionHeading";
+import { useDailyLog } from "@/src/hooks/record-day/use-daily-log";
+import { useLogProducts } from "@/src/hooks/record-day/use-log-products";
+import { useCatalogMatches } from "@/src/hooks/search/use-catalog-matches";
+import { useStockLookup } from "@/src/hooks/stock/use-stock-lookup";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { describeEmptyAssortment } from "@/src/utils/describe-empty-assortment";
+import { describeEmptyAssortment } from "@/src/utils/stock/describe-empty-assortment";
 import { LogRowCard } from "./LogRowCard";
 
 type Props = {

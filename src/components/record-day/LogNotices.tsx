@@ -1,6 +1,6 @@
 import type { CalendarDate, DailyLogErrorCode, DailyLogKey } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
-import { Notice } from "@/src/components/Notice";
+import { Notice } from "@/src/components/ui/Notice";
 import { useToday } from "@/src/hooks/use-clock";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";

@@ -2,8 +2,8 @@ import type { VendorReturn } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { createPackingSlipRequest } from "@/src/api/pdf-requests";
-import { PdfButton } from "@/src/components/PdfButton";
-import { PillButton } from "@/src/components/PillButton";
+import { PdfButton } from "@/src/components/pdf/PdfButton";
+import { PillButton } from "@/src/components/ui/PillButton";
 
 type Props = { vendorReturn: VendorReturn };
 

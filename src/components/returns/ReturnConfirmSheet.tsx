@@ -1,10 +1,10 @@
 import { getReturnTotals } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
-import { ConfirmSheet } from "@/src/components/ConfirmSheet";
-import { Notice } from "@/src/components/Notice";
-import { Panel } from "@/src/components/Panel";
-import { Typography } from "@/src/components/Typography";
-import type { EnteredItem } from "@/src/utils/return-draft";
+import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
+import { Notice } from "@/src/components/ui/Notice";
+import { Panel } from "@/src/components/ui/Panel";
+import { Typography } from "@/src/components/ui/Typography";
+import type { EnteredItem } from "@/src/utils/returns/return-draft";
 import { ReturnTotalsLine } from "./ReturnTotalsLine";
 
 type Props = {

@@ -1,5 +1,5 @@
-import { Notice } from "@/src/components/Notice";
-import { useReturnDeadline } from "@/src/hooks/use-return-deadline";
+import { Notice } from "@/src/components/ui/Notice";
+import { useReturnDeadline } from "@/src/hooks/returns/use-return-deadline";
 
 type Props = { deadline: string };
 

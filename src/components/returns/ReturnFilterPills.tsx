@@ -1,9 +1,9 @@
 import type { ReturnFormItem } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
-import { SegmentPills } from "@/src/components/SegmentPills";
-import type { ReturnFields } from "@/src/hooks/use-return-fields";
-import type { ReturnItemFilter } from "@/src/hooks/use-return-item-filter";
-import { getEnteredItems } from "@/src/utils/return-draft";
+import { SegmentPills } from "@/src/components/ui/SegmentPills";
+import type { ReturnFields } from "@/src/hooks/returns/use-return-fields";
+import type { ReturnItemFilter } from "@/src/hooks/returns/use-return-item-filter";
+import { getEnteredItems } from "@/src/utils/returns/return-draft";
 
 type Props = { items: ReturnFormItem[]; fields: ReturnFields; filter: ReturnItemFilter };
 

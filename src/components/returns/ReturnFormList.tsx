@@ -1,11 +1,11 @@
 import { checkReturnEditable, type ReturnForm } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { useGetReturnFormsInfiniteQuery } from "@/src/api/return-forms";
-import { QueryList } from "@/src/components/QueryList";
-import { ToneTag } from "@/src/components/ToneTag";
+import { QueryList } from "@/src/components/requests/QueryList";
+import { ToneTag } from "@/src/components/ui/ToneTag";
+import { usePageItems } from "@/src/hooks/requests/use-page-items";
+import { useReturnDeadline } from "@/src/hooks/returns/use-return-deadline";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { usePageItems } from "@/src/hooks/use-page-items";
-import { useReturnDeadline } from "@/src/hooks/use-return-deadline";
 import { ReturnPeriodRow } from "./ReturnPeriodRow";
 import { ReturnStateTag } from "./ReturnStateTag";
 

@@ -1,7 +1,7 @@
 import { checkReturnEditable } from "@dawnstand/contract";
 import { useEffect } from "react";
 import { returnFormsApi, useGetReturnFormsInfiniteQuery } from "@/src/api/return-forms";
-import { usePageItems } from "@/src/hooks/use-page-items";
+import { usePageItems } from "@/src/hooks/requests/use-page-items";
 
 const MAX_FORM_COUNT = 3;
 const MAX_AGE_SECONDS = 6 * 60 * 60;

@@ -2,11 +2,11 @@ import { checkReturnQuantity, type ReturnFormItem } from "@dawnstand/contract";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { FieldError } from "@/src/components/FieldError";
-import { Notice } from "@/src/components/Notice";
-import { Panel } from "@/src/components/Panel";
-import { ProductLine } from "@/src/components/ProductLine";
-import { Typography } from "@/src/components/Typography";
+import { ProductLine } from "@/src/components/products/ProductLine";
+import { FieldError } from "@/src/components/ui/FieldError";
+import { Notice } from "@/src/components/ui/Notice";
+import { Panel } from "@/src/components/ui/Panel";
+import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 

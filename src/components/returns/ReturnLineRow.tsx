@@ -1,8 +1,8 @@
 import { multiplyAmount, type ProductQuantity } from "@dawnstand/contract";
 import { View } from "react-native";
-import { Panel } from "@/src/components/Panel";
-import { ProductLine } from "@/src/components/ProductLine";
-import { Typography } from "@/src/components/Typography";
+import { ProductLine } from "@/src/components/products/ProductLine";
+import { Panel } from "@/src/components/ui/Panel";
+import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 
 export function ReturnLineRow({ product, qty }: ProductQuantity) {

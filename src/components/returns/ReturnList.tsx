@@ -6,10 +6,10 @@ import {
 } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { useGetReturnsInfiniteQuery } from "@/src/api/returns";
-import { QueryList } from "@/src/components/QueryList";
-import { ToneTag } from "@/src/components/ToneTag";
+import { QueryList } from "@/src/components/requests/QueryList";
+import { ToneTag } from "@/src/components/ui/ToneTag";
+import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { usePageItems } from "@/src/hooks/use-page-items";
 import { ReturnPeriodRow } from "./ReturnPeriodRow";
 import { ReturnStateTag } from "./ReturnStateTag";
 

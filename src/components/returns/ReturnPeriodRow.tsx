@@ -2,10 +2,10 @@ import type { ReturnPeriod } from "@dawnstand/contract";
 import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Icon, type IconName } from "@/src/components/Icon";
-import { IconDisc } from "@/src/components/IconDisc";
-import { Panel } from "@/src/components/Panel";
-import { Typography } from "@/src/components/Typography";
+import { Icon, type IconName } from "@/src/components/ui/Icon";
+import { IconDisc } from "@/src/components/ui/IconDisc";
+import { Panel } from "@/src/components/ui/Panel";
+import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 

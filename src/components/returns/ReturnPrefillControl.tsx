@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { Notice } from "@/src/components/Notice";
-import { PillButton } from "@/src/components/PillButton";
+import { Notice } from "@/src/components/ui/Notice";
+import { PillButton } from "@/src/components/ui/PillButton";
 
 type Props = { isPrefilled: boolean; onChange: (isPrefilled: boolean) => void };
 

@@ -9,11 +9,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { MovementRow } from "@/src/components/account/MovementRow";
 import { MovementSheet } from "@/src/components/account/MovementSheet";
-import { Notice } from "@/src/components/Notice";
-import { Panel } from "@/src/components/Panel";
-import { SectionHeading } from "@/src/components/SectionHeading";
-import { StepTimeline } from "@/src/components/StepTimeline";
-import { Typography } from "@/src/components/Typography";
+import { Notice } from "@/src/components/ui/Notice";
+import { Panel } from "@/src/components/ui/Panel";
+import { SectionHeading } from "@/src/components/ui/SectionHeading";
+import { StepTimeline } from "@/src/components/ui/StepTimeline";
+import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { ReturnTotalsLine } from "./ReturnTotalsLine";
 

@@ -2,8 +2,8 @@ import type { ReturnFormItem } from "@dawnstand/contract";
 import { memo } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { QuantityStepper } from "@/src/components/QuantityStepper";
-import type { ReturnFields } from "@/src/hooks/use-return-fields";
+import { QuantityStepper } from "@/src/components/ui/QuantityStepper";
+import type { ReturnFields } from "@/src/hooks/returns/use-return-fields";
 import { ReturnItemPanel } from "./ReturnItemPanel";
 
 type Props = { item: ReturnFormItem; fields: ReturnFields };

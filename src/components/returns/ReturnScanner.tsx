@@ -1,15 +1,15 @@
 import type { ReturnFormItem } from "@dawnstand/contract";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ChipRow } from "@/src/components/ChipRow";
-import { Notice } from "@/src/components/Notice";
-import { RoundButton } from "@/src/components/RoundButton";
 import { ScannerModal } from "@/src/components/scanner/ScannerModal";
-import { Typography } from "@/src/components/Typography";
-import { useAnnouncement } from "@/src/hooks/use-announcement";
+import { ChipRow } from "@/src/components/ui/ChipRow";
+import { Notice } from "@/src/components/ui/Notice";
+import { RoundButton } from "@/src/components/ui/RoundButton";
+import { Typography } from "@/src/components/ui/Typography";
+import type { ReturnFields } from "@/src/hooks/returns/use-return-fields";
+import { useReturnScan } from "@/src/hooks/returns/use-return-scan";
+import { useAnnouncement } from "@/src/hooks/ui/use-announcement";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import type { ReturnFields } from "@/src/hooks/use-return-fields";
-import { useReturnScan } from "@/src/hooks/use-return-scan";
 import { ReturnItemPanel } from "./ReturnItemPanel";
 
 type Props = {

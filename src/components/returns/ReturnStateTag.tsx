@@ -1,6 +1,6 @@
 import type { ReturnState } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
-import { ToneTag } from "@/src/components/ToneTag";
+import { ToneTag } from "@/src/components/ui/ToneTag";
 import type { Tone } from "@/src/theme";
 
 const TONES: Record<ReturnState, Tone> = {

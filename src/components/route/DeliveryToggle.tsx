@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Icon } from "@/src/components/Icon";
-import { Touchable } from "@/src/components/Touchable";
-import { Typography } from "@/src/components/Typography";
-import type { DeliveryHandler } from "@/src/hooks/use-delivery-handler";
-import { useDisplayedSyncStatus } from "@/src/hooks/use-displayed-sync-status";
+import { Icon } from "@/src/components/ui/Icon";
+import { Touchable } from "@/src/components/ui/Touchable";
+import { Typography } from "@/src/components/ui/Typography";
+import { useDisplayedSyncStatus } from "@/src/hooks/outbox/use-displayed-sync-status";
+import type { DeliveryHandler } from "@/src/hooks/route/use-delivery-handler";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 import type { SyncStatus } from "@/src/store/outbox/entry";
 import type { LiveStop } from "@/src/store/outbox/route-overlay";

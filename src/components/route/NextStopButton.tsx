@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { FixedRegion } from "@/src/components/FixedRegion";
-import { PillButton } from "@/src/components/PillButton";
+import { FixedRegion } from "@/src/components/ui/FixedRegion";
+import { PillButton } from "@/src/components/ui/PillButton";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 
 type Props = { seq: number; onPress: () => void };

@@ -1,13 +1,13 @@
 import { buildPackingList, getRouteProgress, type PackingListLine } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Panel } from "@/src/components/Panel";
-import { ProductLine } from "@/src/components/ProductLine";
-import { QueryOfflinePill } from "@/src/components/QueryOfflinePill";
-import { RowList } from "@/src/components/RowList";
-import { Typography } from "@/src/components/Typography";
+import { ProductLine } from "@/src/components/products/ProductLine";
+import { QueryOfflinePill } from "@/src/components/requests/QueryOfflinePill";
+import { Panel } from "@/src/components/ui/Panel";
+import { RowList } from "@/src/components/ui/RowList";
+import { Typography } from "@/src/components/ui/Typography";
+import { useRefreshControl } from "@/src/hooks/ui/use-refresh-control";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { useRefreshControl } from "@/src/hooks/use-refresh-control";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { RouteViewProps } from "./TodaysRoute";
 

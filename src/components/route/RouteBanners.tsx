@@ -2,13 +2,13 @@ import { isRouteBanner } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { ScrollView, useWindowDimensions } from "react-native";
 import { useGetNewsInfiniteQuery } from "@/src/api/news";
-import { FixedRegion } from "@/src/components/FixedRegion";
-import { Icon } from "@/src/components/Icon";
-import { Touchable } from "@/src/components/Touchable";
-import { Typography } from "@/src/components/Typography";
+import { FixedRegion } from "@/src/components/ui/FixedRegion";
+import { Icon } from "@/src/components/ui/Icon";
+import { Touchable } from "@/src/components/ui/Touchable";
+import { Typography } from "@/src/components/ui/Typography";
+import { usePageItems } from "@/src/hooks/requests/use-page-items";
+import { useRefetchOnReturn } from "@/src/hooks/requests/use-refetch-on-return";
 import { useClock } from "@/src/hooks/use-clock";
-import { usePageItems } from "@/src/hooks/use-page-items";
-import { useRefetchOnReturn } from "@/src/hooks/use-refetch-on-return";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 
 /** One row that scrolls sideways, so that several banners take no more height from the stops. */

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { RoundButton } from "@/src/components/RoundButton";
+import { RoundButton } from "@/src/components/ui/RoundButton";
 
 export function RouteHeaderButtons() {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { getRouteProgress, type RouteStop } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { FixedRegion } from "@/src/components/FixedRegion";
-import { ProgressBar } from "@/src/components/ProgressBar";
-import { Typography } from "@/src/components/Typography";
-import { useAnnouncement } from "@/src/hooks/use-announcement";
+import { FixedRegion } from "@/src/components/ui/FixedRegion";
+import { ProgressBar } from "@/src/components/ui/ProgressBar";
+import { Typography } from "@/src/components/ui/Typography";
+import { useAnnouncement } from "@/src/hooks/ui/use-announcement";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 
 type Props = { stops: readonly RouteStop[] };

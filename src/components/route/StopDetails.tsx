@@ -7,10 +7,10 @@ import {
 } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { CardEdge } from "@/src/components/CardEdge";
-import { Icon } from "@/src/components/Icon";
-import { ToneTag } from "@/src/components/ToneTag";
-import { Typography } from "@/src/components/Typography";
+import { CardEdge } from "@/src/components/ui/CardEdge";
+import { Icon } from "@/src/components/ui/Icon";
+import { ToneTag } from "@/src/components/ui/ToneTag";
+import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 

@@ -1,8 +1,8 @@
 import type { FlashListRef, ListRenderItem } from "@shopify/flash-list";
 import { memo, useCallback, type Ref } from "react";
-import { RowList } from "@/src/components/RowList";
-import type { DeliveryHandler } from "@/src/hooks/use-delivery-handler";
-import { useRefreshControl } from "@/src/hooks/use-refresh-control";
+import { RowList } from "@/src/components/ui/RowList";
+import type { DeliveryHandler } from "@/src/hooks/route/use-delivery-handler";
+import { useRefreshControl } from "@/src/hooks/ui/use-refresh-control";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { LiveRoute, LiveStop } from "@/src/store/outbox/route-overlay";
 import { StopCard } from "./StopCard";

@@ -1,12 +1,12 @@
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyView } from "@/src/components/EmptyView";
-import type { QueryState } from "@/src/components/query-state";
-import { QueryDetail } from "@/src/components/QueryDetail";
+import { QueryDetail } from "@/src/components/requests/QueryDetail";
+import { EmptyView } from "@/src/components/ui/EmptyView";
+import { useRefetchOnReturn } from "@/src/hooks/requests/use-refetch-on-return";
+import { useRoute } from "@/src/hooks/route/use-route";
 import { useToday } from "@/src/hooks/use-clock";
-import { useRefetchOnReturn } from "@/src/hooks/use-refetch-on-return";
-import { useRoute } from "@/src/hooks/use-route";
 import type { LiveRoute } from "@/src/store/outbox/route-overlay";
+import type { QueryState } from "@/src/utils/requests/query-state";
 
 export type RouteViewProps = { route: LiveRoute; query: QueryState };
 

@@ -1,9 +1,9 @@
 import type { SalesTotals } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Panel } from "@/src/components/Panel";
-import { ProgressBar } from "@/src/components/ProgressBar";
-import { Typography } from "@/src/components/Typography";
+import { Panel } from "@/src/components/ui/Panel";
+import { ProgressBar } from "@/src/components/ui/ProgressBar";
+import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 

@@ -1,13 +1,13 @@
 import type { SalesPoint } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { RoundButton } from "@/src/components/RoundButton";
-import { Typography } from "@/src/components/Typography";
-import { useAnnouncement } from "@/src/hooks/use-announcement";
+import { RoundButton } from "@/src/components/ui/RoundButton";
+import { Typography } from "@/src/components/ui/Typography";
+import { useAnnouncement } from "@/src/hooks/ui/use-announcement";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { capitalizeText } from "@/src/i18n/formatters";
-import { describeSalesCounts } from "@/src/utils/describe-sales-counts";
+import { describeSalesCounts } from "@/src/utils/sales/describe-sales-counts";
 
 type Props = {
   point: SalesPoint;

@@ -1,15 +1,15 @@
 import { getSellThroughRate, type SellThrough, type SellThroughItem } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { CoverTile } from "@/src/components/CoverTile";
-import { QueryFallback } from "@/src/components/QueryFallback";
-import { RowGroup } from "@/src/components/RowGroup";
-import { ToneTag } from "@/src/components/ToneTag";
-import { Typography } from "@/src/components/Typography";
-import type { QueryState } from "@/src/components/query-state";
+import { QueryFallback } from "@/src/components/requests/QueryFallback";
+import { CoverTile } from "@/src/components/ui/CoverTile";
+import { RowGroup } from "@/src/components/ui/RowGroup";
+import { ToneTag } from "@/src/components/ui/ToneTag";
+import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { Tone } from "@/src/theme";
+import type { QueryState } from "@/src/utils/requests/query-state";
 
 const GROUPS = [
   { name: "best", tone: "green" },

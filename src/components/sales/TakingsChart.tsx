@@ -2,8 +2,8 @@ import { parseCents, serializeCents, sumSalesTotals, type SalesPoint } from "@da
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type GestureResponderEvent } from "react-native";
-import { Panel } from "@/src/components/Panel";
-import { Typography } from "@/src/components/Typography";
+import { Panel } from "@/src/components/ui/Panel";
+import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 import { SelectedDay } from "./SelectedDay";

@@ -2,10 +2,10 @@ import { CameraView, type BarcodeSettings } from "expo-camera";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { EmptyView } from "@/src/components/EmptyView";
-import { Icon } from "@/src/components/Icon";
-import { Touchable } from "@/src/components/Touchable";
-import { Typography } from "@/src/components/Typography";
+import { EmptyView } from "@/src/components/ui/EmptyView";
+import { Icon } from "@/src/components/ui/Icon";
+import { Touchable } from "@/src/components/ui/Touchable";
+import { Typography } from "@/src/components/ui/Typography";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 
 const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ["ean13", "upc_a", "upc_e"] };

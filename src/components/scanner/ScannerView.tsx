@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
-import { EmptyView } from "@/src/components/EmptyView";
-import { PillButton } from "@/src/components/PillButton";
+import { EmptyView } from "@/src/components/ui/EmptyView";
+import { PillButton } from "@/src/components/ui/PillButton";
 import { useServices } from "@/src/context/ServicesContext";
-import { useCameraPermission } from "@/src/hooks/use-camera-permission";
-import { useScanHandler, type ScanOptions } from "@/src/hooks/use-scan-handler";
+import { useCameraPermission } from "@/src/hooks/scanner/use-camera-permission";
+import { useScanHandler, type ScanOptions } from "@/src/hooks/scanner/use-scan-handler";
 import { ScannerCamera } from "./ScannerCamera";
 
 /** The camera, or the reason why it cannot be shown. */

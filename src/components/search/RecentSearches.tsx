@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ChoicePill } from "@/src/components/ChoicePill";
-import { SectionHeading } from "@/src/components/SectionHeading";
-import { useRecentSearches } from "@/src/hooks/use-recent-searches";
+import { ChoicePill } from "@/src/components/ui/ChoicePill";
+import { SectionHeading } from "@/src/components/ui/SectionHeading";
+import { useRecentSearches } from "@/src/hooks/search/use-recent-searches";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 
 type Props = { onSelect: (text: string) => void };

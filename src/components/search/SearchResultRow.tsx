@@ -1,18 +1,18 @@
 import type { Product, ProductKind } from "@dawnstand/contract";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { Panel } from "@/src/components/Panel";
-import { ProductLine } from "@/src/components/ProductLine";
-import { RoundButton } from "@/src/components/RoundButton";
-import { TagRow } from "@/src/components/TagRow";
-import { ToneTag } from "@/src/components/ToneTag";
-import { Typography } from "@/src/components/Typography";
+import { ProductLine } from "@/src/components/products/ProductLine";
+import { Panel } from "@/src/components/ui/Panel";
+import { RoundButton } from "@/src/components/ui/RoundButton";
+import { TagRow } from "@/src/components/ui/TagRow";
+import { ToneTag } from "@/src/components/ui/ToneTag";
+import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { selectCartQuantity } from "@/src/store/cart";
 import { useAppSelector } from "@/src/store/hooks";
 import type { Tone } from "@/src/theme";
-import { describeCopiesLeft } from "@/src/utils/describe-copies-left";
-import { describeEdition } from "@/src/utils/describe-order";
+import { describeEdition } from "@/src/utils/orders/describe-order";
+import { describeCopiesLeft } from "@/src/utils/stock/describe-copies-left";
 
 const KIND_TONES: Record<ProductKind, Tone> = {
   current: "green",

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { ErrorCodeNotice } from "@/src/components/ErrorCodeNotice";
-import { PillButton } from "@/src/components/PillButton";
+import { ErrorCodeNotice } from "@/src/components/requests/ErrorCodeNotice";
+import { PillButton } from "@/src/components/ui/PillButton";
 import { useServices } from "@/src/context/ServicesContext";
+import { usePasskeyEnrolment } from "@/src/hooks/settings/use-passkey-enrolment";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
-import { usePasskeyEnrolment } from "@/src/hooks/use-passkey-enrolment";
 
 type Props = { onEnrolled?: () => void };
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { FixedRegion } from "@/src/components/FixedRegion";
-import type { IconName } from "@/src/components/Icon";
-import { MenuRow } from "@/src/components/MenuRow";
-import { RowGroup } from "@/src/components/RowGroup";
+import { FixedRegion } from "@/src/components/ui/FixedRegion";
+import type { IconName } from "@/src/components/ui/Icon";
+import { MenuRow } from "@/src/components/ui/MenuRow";
+import { RowGroup } from "@/src/components/ui/RowGroup";
 import { useFormatters } from "@/src/hooks/use-formatters";
 
 type Props = {

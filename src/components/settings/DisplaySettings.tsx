@@ -1,7 +1,7 @@
 import { LANGUAGES } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
-import { GroupTitle } from "@/src/components/GroupTitle";
-import { SegmentPills } from "@/src/components/SegmentPills";
+import { GroupTitle } from "@/src/components/ui/GroupTitle";
+import { SegmentPills } from "@/src/components/ui/SegmentPills";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import { selectSettings, settingsChanged } from "@/src/store/settings";
 

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
+import { useSavePreferences } from "@/src/hooks/settings/use-save-preferences";
 import { useLocale } from "@/src/hooks/use-locale";
-import { useSavePreferences } from "@/src/hooks/use-save-preferences";
 import { useVendor } from "@/src/hooks/use-vendor";
 
 /** Keeps the server's preferred language, which mail and PDFs use, equal to the app's. */

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { RowGroup } from "@/src/components/RowGroup";
-import { SaveFailureNotice } from "@/src/components/SaveFailureNotice";
-import { SwitchRow } from "@/src/components/SwitchRow";
+import { SaveFailureNotice } from "@/src/components/requests/SaveFailureNotice";
+import { RowGroup } from "@/src/components/ui/RowGroup";
+import { SwitchRow } from "@/src/components/ui/SwitchRow";
 import { useServices } from "@/src/context/ServicesContext";
-import { useSavePreferences } from "@/src/hooks/use-save-preferences";
+import { useSavePreferences } from "@/src/hooks/settings/use-save-preferences";
 import { useVendor } from "@/src/hooks/use-vendor";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import { selectSettings, settingsChanged } from "@/src/store/settings";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { ConfirmSheet } from "@/src/components/ConfirmSheet";
-import { ErrorCodeNotice } from "@/src/components/ErrorCodeNotice";
-import { useOnlineWrite } from "@/src/hooks/use-online-write";
+import { ErrorCodeNotice } from "@/src/components/requests/ErrorCodeNotice";
+import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
+import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
 import { useToast } from "@/src/hooks/use-toast";
 import type { WriteTrigger } from "@/src/store/online-write";
 

@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ConfirmSheet } from "@/src/components/ConfirmSheet";
-import { Notice } from "@/src/components/Notice";
-import { PillButton } from "@/src/components/PillButton";
-import { useOutboxCounts } from "@/src/hooks/use-outbox-counts";
-import { useUnsavedLogs } from "@/src/hooks/use-unsaved-logs";
+import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
+import { Notice } from "@/src/components/ui/Notice";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { useOutboxCounts } from "@/src/hooks/outbox/use-outbox-counts";
+import { useUnsavedLogs } from "@/src/hooks/record-day/use-unsaved-logs";
 import { useAppDispatch } from "@/src/store/hooks";
 import { signOut } from "@/src/store/session-thunks";
 

@@ -1,9 +1,9 @@
 import { View } from "react-native";
-import { Panel } from "@/src/components/Panel";
-import { Typography } from "@/src/components/Typography";
+import { Panel } from "@/src/components/ui/Panel";
+import { Typography } from "@/src/components/ui/Typography";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { useVendor } from "@/src/hooks/use-vendor";
-import { getTitleInitials } from "@/src/utils/cover-fallback";
+import { getTitleInitials } from "@/src/utils/ui/cover-fallback";
 
 export function VendorPanel() {
   const vendor = useVendor();

@@ -1,6 +1,6 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { EmptyView } from "@/src/components/EmptyView";
+import { EmptyView } from "@/src/components/ui/EmptyView";
 import { useLocale } from "@/src/hooks/use-locale";
 import { i18n } from "@/src/i18n";
 import { AppearanceProvider } from "./AppearanceProvider";

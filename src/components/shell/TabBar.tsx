@@ -1,11 +1,11 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
-import { CountBadge } from "@/src/components/CountBadge";
-import { Icon } from "@/src/components/Icon";
-import { Touchable } from "@/src/components/Touchable";
-import { Typography } from "@/src/components/Typography";
-import { useComplaintCounts } from "@/src/hooks/use-complaint-counts";
+import { CountBadge } from "@/src/components/ui/CountBadge";
+import { Icon } from "@/src/components/ui/Icon";
+import { Touchable } from "@/src/components/ui/Touchable";
+import { Typography } from "@/src/components/ui/Typography";
+import { useComplaintCounts } from "@/src/hooks/complaints/use-complaint-counts";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { TABS } from "./tabs";
 

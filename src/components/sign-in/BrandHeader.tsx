@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import logo from "@/assets/images/splash.png";
-import { Typography } from "@/src/components/Typography";
+import { Typography } from "@/src/components/ui/Typography";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 
 export function BrandHeader() {

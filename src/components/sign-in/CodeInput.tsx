@@ -2,8 +2,8 @@ import { normalizeSignInCode, SIGN_IN_CODE_LENGTH } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ThemedInput } from "@/src/components/ThemedInput";
-import { Typography } from "@/src/components/Typography";
+import { ThemedInput } from "@/src/components/ui/ThemedInput";
+import { Typography } from "@/src/components/ui/Typography";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 
 type Props = { code: string; isInvalid: boolean; onChange: (code: string) => void };

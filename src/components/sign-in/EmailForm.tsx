@@ -3,10 +3,10 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { router } from "expo-router";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ErrorCodeNotice } from "@/src/components/ErrorCodeNotice";
-import { FormTextField } from "@/src/components/FormTextField";
-import { PillButton } from "@/src/components/PillButton";
-import { useCodeRequest } from "@/src/hooks/use-code-request";
+import { ErrorCodeNotice } from "@/src/components/requests/ErrorCodeNotice";
+import { FormTextField } from "@/src/components/ui/FormTextField";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { useCodeRequest } from "@/src/hooks/sign-in/use-code-request";
 
 const emailFormSchema = codeRequestSchema.pick({ email: true });
 

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { BottomSheet } from "@/src/components/BottomSheet";
-import { PillButton } from "@/src/components/PillButton";
 import { AddPasskeyButton } from "@/src/components/settings/AddPasskeyButton";
-import { Typography } from "@/src/components/Typography";
+import { BottomSheet } from "@/src/components/ui/BottomSheet";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { Typography } from "@/src/components/ui/Typography";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import { selectSettings, settingsChanged } from "@/src/store/settings";
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { ErrorCodeNotice } from "@/src/components/ErrorCodeNotice";
-import { PillButton } from "@/src/components/PillButton";
-import { usePasskeySignIn } from "@/src/hooks/use-passkey-sign-in";
+import { ErrorCodeNotice } from "@/src/components/requests/ErrorCodeNotice";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { usePasskeySignIn } from "@/src/hooks/sign-in/use-passkey-sign-in";
 
 export function PasskeySignInButton() {
   const { t } = useTranslation();

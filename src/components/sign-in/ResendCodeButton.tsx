@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { ErrorCodeNotice } from "@/src/components/ErrorCodeNotice";
-import { PillButton } from "@/src/components/PillButton";
-import { useCodeRequest } from "@/src/hooks/use-code-request";
-import { useCountdown } from "@/src/hooks/use-countdown";
+import { ErrorCodeNotice } from "@/src/components/requests/ErrorCodeNotice";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { useCodeRequest } from "@/src/hooks/sign-in/use-code-request";
+import { useCountdown } from "@/src/hooks/sign-in/use-countdown";
 import { useToast } from "@/src/hooks/use-toast";
 
 const RESEND_DELAY_SECONDS = 30;

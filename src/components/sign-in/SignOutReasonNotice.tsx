@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Notice } from "@/src/components/Notice";
+import { Notice } from "@/src/components/ui/Notice";
 import { useAppSelector } from "@/src/store/hooks";
 import { selectSignOutReason } from "@/src/store/session";
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { BottomSheet } from "@/src/components/BottomSheet";
-import { RoundButton } from "@/src/components/RoundButton";
+import { BottomSheet } from "@/src/components/ui/BottomSheet";
+import { RoundButton } from "@/src/components/ui/RoundButton";
 import { StockCountForm } from "./StockCountForm";
 
 type Props = {

@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { QueryList } from "@/src/components/QueryList";
-import { Typography } from "@/src/components/Typography";
-import { useLiveStock } from "@/src/hooks/use-live-stock";
-import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
-import { useStockItems } from "@/src/hooks/use-stock-items";
-import { describeEmptyAssortment } from "@/src/utils/describe-empty-assortment";
+import { QueryList } from "@/src/components/requests/QueryList";
+import { Typography } from "@/src/components/ui/Typography";
+import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
+import { useLiveStock } from "@/src/hooks/stock/use-live-stock";
+import { useStockItems } from "@/src/hooks/stock/use-stock-items";
+import { describeEmptyAssortment } from "@/src/utils/stock/describe-empty-assortment";
 import { StockRow } from "./StockRow";
 
 type Props = { posId: string | undefined; searchText: string };

@@ -2,14 +2,14 @@ import type { Product, StockLevel } from "@dawnstand/contract";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Notice } from "@/src/components/Notice";
-import { Panel } from "@/src/components/Panel";
-import { ProductLine } from "@/src/components/ProductLine";
-import { ToneTag } from "@/src/components/ToneTag";
-import { Typography } from "@/src/components/Typography";
+import { ProductLine } from "@/src/components/products/ProductLine";
+import { Notice } from "@/src/components/ui/Notice";
+import { Panel } from "@/src/components/ui/Panel";
+import { ToneTag } from "@/src/components/ui/ToneTag";
+import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { describeCopiesLeft } from "@/src/utils/describe-copies-left";
+import { describeCopiesLeft } from "@/src/utils/stock/describe-copies-left";
 
 const FIGURE_NAMES = ["received", "sold", "delivered", "returned"] as const;
 

@@ -2,9 +2,9 @@ import type { Order } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useLazyGetRepeatOrderQuery } from "@/src/api/suggestions";
-import { PillButton } from "@/src/components/PillButton";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { useFillCart } from "@/src/hooks/cart/use-fill-cart";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
-import { useFillCart } from "@/src/hooks/use-fill-cart";
 import { useToast } from "@/src/hooks/use-toast";
 import { describeFailure } from "@/src/i18n/describe-failure";
 

@@ -2,11 +2,11 @@ import { getWeekdayIndex, WEEKDAYS, type Suggestion } from "@dawnstand/contract"
 import type { TFunction } from "i18next";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { Panel } from "@/src/components/Panel";
-import { PillButton } from "@/src/components/PillButton";
-import { ProductLine } from "@/src/components/ProductLine";
-import { Typography } from "@/src/components/Typography";
-import { useFillCart } from "@/src/hooks/use-fill-cart";
+import { ProductLine } from "@/src/components/products/ProductLine";
+import { Panel } from "@/src/components/ui/Panel";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { Typography } from "@/src/components/ui/Typography";
+import { useFillCart } from "@/src/hooks/cart/use-fill-cart";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { selectCartQuantity } from "@/src/store/cart";
 import { useAppSelector } from "@/src/store/hooks";

@@ -1,7 +1,7 @@
 import type { CalendarDate, Product } from "@dawnstand/contract";
 import { createContext, use, type ComponentProps, type ReactNode } from "react";
-import { useDailyLog } from "@/src/hooks/use-daily-log";
-import { useStockLookup } from "@/src/hooks/use-stock-lookup";
+import { useDailyLog } from "@/src/hooks/record-day/use-daily-log";
+import { useStockLookup } from "@/src/hooks/stock/use-stock-lookup";
 import { TillTile } from "./TillTile";
 
 type TileFigures = { soldCount: number; receivedCount: number; copiesLeft: number };

@@ -1,14 +1,14 @@
 import type { DailyLogKey } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Notice } from "@/src/components/Notice";
-import { PillButton } from "@/src/components/PillButton";
-import { Typography } from "@/src/components/Typography";
 import { SyncStatusTag } from "@/src/components/outbox/SyncStatusTag";
 import { CounterTotal } from "@/src/components/record-day/CounterTotal";
-import { useAnnouncement } from "@/src/hooks/use-announcement";
+import { Notice } from "@/src/components/ui/Notice";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { Typography } from "@/src/components/ui/Typography";
+import type { Till } from "@/src/hooks/till/use-till";
+import { useAnnouncement } from "@/src/hooks/ui/use-announcement";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import type { Till } from "@/src/hooks/use-till";
 import { useAppSelector } from "@/src/store/hooks";
 import { selectDailyLog } from "@/src/store/outbox/log-overlay";
 

@@ -2,13 +2,13 @@ import type { Product } from "@dawnstand/contract";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { CoverTile } from "@/src/components/CoverTile";
-import { Panel } from "@/src/components/Panel";
-import { Typography } from "@/src/components/Typography";
 import { StockCountButton } from "@/src/components/stock/StockCountButton";
+import { CoverTile } from "@/src/components/ui/CoverTile";
+import { Panel } from "@/src/components/ui/Panel";
+import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { describeCopiesLeft } from "@/src/utils/describe-copies-left";
+import { describeCopiesLeft } from "@/src/utils/stock/describe-copies-left";
 
 type Props = {
   product: Product;

@@ -1,10 +1,10 @@
 import type { CalendarDate, PointOfSale } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { RoundButton } from "@/src/components/RoundButton";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
 import { ScannerModal } from "@/src/components/scanner/ScannerModal";
-import { useTill } from "@/src/hooks/use-till";
+import { RoundButton } from "@/src/components/ui/RoundButton";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { useTill } from "@/src/hooks/till/use-till";
 import { TillGrid } from "./TillGrid";
 import { TillSummary } from "./TillSummary";
 import { UnsavedFiguresSheet } from "./UnsavedFiguresSheet";

@@ -1,7 +1,7 @@
 import type { DailyLogKey } from "@dawnstand/contract";
 import { router, useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { ConfirmSheet } from "@/src/components/ConfirmSheet";
+import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import { saveLogEdits, selectLogEdits } from "@/src/store/log-drafts";
 

@@ -2,11 +2,11 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useGetTasksQuery } from "@/src/api/sales";
-import { MenuRow } from "@/src/components/MenuRow";
-import { Panel } from "@/src/components/Panel";
-import { ProgressBar } from "@/src/components/ProgressBar";
-import { Typography } from "@/src/components/Typography";
-import { useOpenLogs } from "@/src/hooks/use-open-logs";
+import { MenuRow } from "@/src/components/ui/MenuRow";
+import { Panel } from "@/src/components/ui/Panel";
+import { ProgressBar } from "@/src/components/ui/ProgressBar";
+import { Typography } from "@/src/components/ui/Typography";
+import { useOpenLogs } from "@/src/hooks/record-day/use-open-logs";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 
 type Props = { posId: string | undefined };

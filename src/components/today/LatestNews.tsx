@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useGetNewsInfiniteQuery } from "@/src/api/news";
 import { NewsRow } from "@/src/components/news/NewsRow";
-import { usePageItems } from "@/src/hooks/use-page-items";
+import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { TodaySection } from "./TodaySection";
 
 const NEWS_COUNT = 2;

@@ -2,18 +2,18 @@ import { sumSalesTotals } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Panel } from "@/src/components/Panel";
-import { PillButton } from "@/src/components/PillButton";
-import { PulseBlock } from "@/src/components/PulseBlock";
-import { Touchable } from "@/src/components/Touchable";
-import { Typography } from "@/src/components/Typography";
 import { TakingsBars } from "@/src/components/sales/TakingsBars";
+import { Panel } from "@/src/components/ui/Panel";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { PulseBlock } from "@/src/components/ui/PulseBlock";
+import { Touchable } from "@/src/components/ui/Touchable";
+import { Typography } from "@/src/components/ui/Typography";
+import { useDailyLog } from "@/src/hooks/record-day/use-daily-log";
+import { useSalesSeries } from "@/src/hooks/sales/use-sales-series";
 import { useToday } from "@/src/hooks/use-clock";
-import { useDailyLog } from "@/src/hooks/use-daily-log";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { useSalesSeries } from "@/src/hooks/use-sales-series";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
-import { describeSalesCounts } from "@/src/utils/describe-sales-counts";
+import { describeSalesCounts } from "@/src/utils/sales/describe-sales-counts";
 
 const CHART_DAY_COUNT = 7;
 

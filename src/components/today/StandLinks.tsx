@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/src/components/MenuRow";
-import { RowGroup } from "@/src/components/RowGroup";
+import { MenuRow } from "@/src/components/ui/MenuRow";
+import { RowGroup } from "@/src/components/ui/RowGroup";
 import { TodaySection } from "./TodaySection";
 
 export function StandLinks() {

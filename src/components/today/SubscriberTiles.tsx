@@ -1,16 +1,16 @@
 import { getRouteProgress } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { IconName } from "@/src/components/Icon";
-import { IconDisc } from "@/src/components/IconDisc";
-import { Panel } from "@/src/components/Panel";
-import { Typography } from "@/src/components/Typography";
+import type { IconName } from "@/src/components/ui/Icon";
+import { IconDisc } from "@/src/components/ui/IconDisc";
+import { Panel } from "@/src/components/ui/Panel";
+import { Typography } from "@/src/components/ui/Typography";
+import { useComplaintCounts } from "@/src/hooks/complaints/use-complaint-counts";
+import { useSubscribersNavigation } from "@/src/hooks/complaints/use-subscribers-navigation";
+import { useRoute } from "@/src/hooks/route/use-route";
+import { useIsLargeText } from "@/src/hooks/ui/use-font-scale";
 import { useToday } from "@/src/hooks/use-clock";
-import { useComplaintCounts } from "@/src/hooks/use-complaint-counts";
-import { useIsLargeText } from "@/src/hooks/use-font-scale";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { useRoute } from "@/src/hooks/use-route";
-import { useSubscribersNavigation } from "@/src/hooks/use-subscribers-navigation";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 
 const NO_FIGURE = "–";

@@ -1,10 +1,10 @@
 import { View } from "react-native";
-import { Icon, type IconName } from "@/src/components/Icon";
-import { IconDisc } from "@/src/components/IconDisc";
-import { Panel } from "@/src/components/Panel";
-import { ToneTag } from "@/src/components/ToneTag";
-import { Typography } from "@/src/components/Typography";
-import { useIsLargeText } from "@/src/hooks/use-font-scale";
+import { Icon, type IconName } from "@/src/components/ui/Icon";
+import { IconDisc } from "@/src/components/ui/IconDisc";
+import { Panel } from "@/src/components/ui/Panel";
+import { ToneTag } from "@/src/components/ui/ToneTag";
+import { Typography } from "@/src/components/ui/Typography";
+import { useIsLargeText } from "@/src/hooks/ui/use-font-scale";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { Tone } from "@/src/theme";
 

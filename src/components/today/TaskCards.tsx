@@ -9,8 +9,8 @@ import {
 } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
 import { cartLinesSet, selectCartLines } from "@/src/store/cart";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import { TaskCard } from "./TaskCard";

@@ -1,9 +1,9 @@
 import type { Clock } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useTodayTasks } from "@/src/hooks/today/use-today-tasks";
 import { useClock } from "@/src/hooks/use-clock";
-import { useTodayTasks } from "@/src/hooks/use-today-tasks";
-import type { TodayTask } from "@/src/utils/list-today-tasks";
+import type { TodayTask } from "@/src/utils/today/list-today-tasks";
 import {
   NotSentTask,
   ReservationTask,

@@ -1,15 +1,15 @@
-import { QueryFallback } from "@/src/components/QueryFallback";
-import { QueryOfflinePill } from "@/src/components/QueryOfflinePill";
-import { ScrollBody } from "@/src/components/ScrollBody";
+import { QueryFallback } from "@/src/components/requests/QueryFallback";
+import { QueryOfflinePill } from "@/src/components/requests/QueryOfflinePill";
+import { ScrollBody } from "@/src/components/ui/ScrollBody";
+import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
+import { useDailyLog } from "@/src/hooks/record-day/use-daily-log";
+import { useTodayRefresh } from "@/src/hooks/today/use-today-refresh";
 import { useToday } from "@/src/hooks/use-clock";
-import { useDailyLog } from "@/src/hooks/use-daily-log";
-import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
-import { useTodayRefresh } from "@/src/hooks/use-today-refresh";
 import { FirstStepsCard } from "./FirstStepsCard";
 import { LatestNews } from "./LatestNews";
-import { SubscriberTiles } from "./SubscriberTiles";
 import { SalesTodayCard } from "./SalesTodayCard";
 import { StandLinks } from "./StandLinks";
+import { SubscriberTiles } from "./SubscriberTiles";
 import { TaskList } from "./TaskList";
 
 export function TodayContent() {

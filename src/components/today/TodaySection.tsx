@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from "react";
 import { View } from "react-native";
-import { SectionHeading } from "@/src/components/SectionHeading";
+import { SectionHeading } from "@/src/components/ui/SectionHeading";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 
 type Props = ComponentProps<typeof SectionHeading> & { children: ReactNode };

@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Icon } from "@/src/components/Icon";
-import { Touchable } from "@/src/components/Touchable";
-import { Typography } from "@/src/components/Typography";
 import { PointOfSalePicker } from "@/src/components/points-of-sale/PointOfSalePicker";
+import { Icon } from "@/src/components/ui/Icon";
+import { Touchable } from "@/src/components/ui/Touchable";
+import { Typography } from "@/src/components/ui/Typography";
+import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useToday } from "@/src/hooks/use-clock";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { capitalizeText } from "@/src/i18n/formatters";
 

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PinMarker } from "@/src/components/maps/PinMarker";
 import type { Coordinates, PinMapProps } from "@/src/context/maps";
-import { isSamePosition } from "@/src/utils/is-same-position";
+import { isSamePosition } from "@/src/utils/maps/is-same-position";
 import { convertToCoordinates, convertToPosition } from "./positions";
 import { ThemedMapView } from "./ThemedMapView";
 

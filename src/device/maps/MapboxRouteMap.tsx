@@ -5,7 +5,7 @@ import { getStopColors } from "@/src/components/maps/stop-colors";
 import type { RouteMapProps, RouteMapStop } from "@/src/context/maps";
 import { useTheme } from "@/src/hooks/use-theme";
 import type { Theme } from "@/src/theme";
-import { getBounds } from "@/src/utils/get-bounds";
+import { getBounds } from "@/src/utils/maps/get-bounds";
 import { convertToPosition } from "./positions";
 import { ThemedMapView } from "./ThemedMapView";
 

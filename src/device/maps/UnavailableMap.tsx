@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Icon } from "@/src/components/Icon";
-import { Typography } from "@/src/components/Typography";
+import { Icon } from "@/src/components/ui/Icon";
+import { Typography } from "@/src/components/ui/Typography";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 
 export function UnavailableMap() {

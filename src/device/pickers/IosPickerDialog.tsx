@@ -2,7 +2,7 @@ import DateTimePicker from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { PickerSheet } from "@/src/components/PickerSheet";
+import { PickerSheet } from "@/src/components/ui/PickerSheet";
 import { useTheme } from "@/src/hooks/use-theme";
 import type { PickerDialogProps } from "./dialog-props";
 

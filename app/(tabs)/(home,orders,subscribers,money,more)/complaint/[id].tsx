@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { ComplaintStateTag } from "@/src/components/complaints/ComplaintStateTag";
 import { ComplaintSummary } from "@/src/components/complaints/ComplaintSummary";
 import { Conversation } from "@/src/components/messages/Conversation";
-import { QueryDetail } from "@/src/components/QueryDetail";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { useSubscriberComplaint } from "@/src/hooks/use-subscriber-complaint";
+import { QueryDetail } from "@/src/components/requests/QueryDetail";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { useSubscriberComplaint } from "@/src/hooks/complaints/use-subscriber-complaint";
 
 const QUICK_REPLY_KEYS = ["onMyWay", "tomorrow", "apology"] as const;
 

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { NewsArticle } from "@/src/components/news/NewsArticle";
-import { QueryDetail } from "@/src/components/QueryDetail";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { useNewsItem } from "@/src/hooks/use-news-item";
+import { QueryDetail } from "@/src/components/requests/QueryDetail";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { useNewsItem } from "@/src/hooks/news/use-news-item";
 
 export default function NewsItemScreen() {
   const { t } = useTranslation();

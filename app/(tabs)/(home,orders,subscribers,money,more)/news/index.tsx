@@ -2,11 +2,11 @@ import type { NewsTopic } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { NewsRow } from "@/src/components/news/NewsRow";
-import { QueryList } from "@/src/components/QueryList";
-import { ScreenControls } from "@/src/components/ScreenControls";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { SegmentPills } from "@/src/components/SegmentPills";
-import { useNewsFeed } from "@/src/hooks/use-news-feed";
+import { QueryList } from "@/src/components/requests/QueryList";
+import { ScreenControls } from "@/src/components/ui/ScreenControls";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { SegmentPills } from "@/src/components/ui/SegmentPills";
+import { useNewsFeed } from "@/src/hooks/news/use-news-feed";
 
 export default function NewsScreen() {
   const { t } = useTranslation();

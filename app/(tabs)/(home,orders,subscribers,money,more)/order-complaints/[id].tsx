@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { Conversation } from "@/src/components/messages/Conversation";
 import { OrderComplaintStateTag } from "@/src/components/order-complaints/OrderComplaintStateTag";
 import { OrderComplaintSummary } from "@/src/components/order-complaints/OrderComplaintSummary";
-import { QueryDetail } from "@/src/components/QueryDetail";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { useOrderComplaint } from "@/src/hooks/use-order-complaint";
+import { QueryDetail } from "@/src/components/requests/QueryDetail";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { useOrderComplaint } from "@/src/hooks/order-complaints/use-order-complaint";
 
 export default function OrderComplaintScreen() {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useGetOrderComplaintsInfiniteQuery } from "@/src/api/order-complaints";
 import { OrderComplaintRow } from "@/src/components/order-complaints/OrderComplaintRow";
-import { QueryList } from "@/src/components/QueryList";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { usePageItems } from "@/src/hooks/use-page-items";
+import { QueryList } from "@/src/components/requests/QueryList";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { usePageItems } from "@/src/hooks/requests/use-page-items";
 
 export default function OrderComplaintsScreen() {
   const { t } = useTranslation();

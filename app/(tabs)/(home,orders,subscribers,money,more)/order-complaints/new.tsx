@@ -2,9 +2,9 @@ import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useGetOrderQuery } from "@/src/api/orders";
 import { OrderComplaintForm } from "@/src/components/order-complaints/OrderComplaintForm";
-import { QueryFallback } from "@/src/components/QueryFallback";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { ScrollBody } from "@/src/components/ScrollBody";
+import { QueryFallback } from "@/src/components/requests/QueryFallback";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { ScrollBody } from "@/src/components/ui/ScrollBody";
 
 export default function NewOrderComplaintScreen() {
   const { t } = useTranslation();

@@ -6,8 +6,8 @@ import { DraftActions } from "@/src/components/orders/DraftActions";
 import { OrderActions } from "@/src/components/orders/OrderActions";
 import { OrderContents } from "@/src/components/orders/OrderContents";
 import { OrderStateTag } from "@/src/components/orders/OrderStateTag";
-import { QueryDetail } from "@/src/components/QueryDetail";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
+import { QueryDetail } from "@/src/components/requests/QueryDetail";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 
 export default function OrderScreen() {
   const { t } = useTranslation();

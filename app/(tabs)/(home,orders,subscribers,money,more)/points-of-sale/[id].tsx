@@ -2,9 +2,9 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useGetPointsOfSaleQuery } from "@/src/api/points-of-sale";
 import { PointOfSaleForm } from "@/src/components/points-of-sale/PointOfSaleForm";
-import { QueryFallback } from "@/src/components/QueryFallback";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { ScrollBody } from "@/src/components/ScrollBody";
+import { QueryFallback } from "@/src/components/requests/QueryFallback";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { ScrollBody } from "@/src/components/ui/ScrollBody";
 
 export default function EditPointOfSaleScreen() {
   const { t } = useTranslation();

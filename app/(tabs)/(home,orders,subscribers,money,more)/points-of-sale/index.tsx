@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useGetPointsOfSaleQuery } from "@/src/api/points-of-sale";
-import { PillButton } from "@/src/components/PillButton";
 import { getNoPointOfSaleProps } from "@/src/components/points-of-sale/NoPointOfSale";
 import { PointOfSaleRow } from "@/src/components/points-of-sale/PointOfSaleRow";
-import { QueryList } from "@/src/components/QueryList";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { useSelectedPointOfSale } from "@/src/hooks/use-selected-point-of-sale";
+import { QueryList } from "@/src/components/requests/QueryList";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 
 export default function PointsOfSaleScreen() {
   const { t } = useTranslation();

@@ -3,11 +3,11 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { isNotFound } from "@/src/api/request-failure";
 import { useGetReturnFormQuery } from "@/src/api/return-forms";
-import { QueryFallback } from "@/src/components/QueryFallback";
+import { QueryFallback } from "@/src/components/requests/QueryFallback";
 import { ReturnEditor } from "@/src/components/returns/ReturnEditor";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { ScrollBody } from "@/src/components/ScrollBody";
-import { useRefetchOnOutboxDrain } from "@/src/hooks/use-refetch-on-outbox-drain";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { ScrollBody } from "@/src/components/ui/ScrollBody";
+import { useRefetchOnOutboxDrain } from "@/src/hooks/outbox/use-refetch-on-outbox-drain";
 
 export default function ReturnFormScreen() {
   const { t } = useTranslation();

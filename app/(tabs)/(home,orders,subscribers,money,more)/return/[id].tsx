@@ -3,12 +3,12 @@ import { useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useGetReturnQuery } from "@/src/api/returns";
-import { QueryList } from "@/src/components/QueryList";
+import { QueryList } from "@/src/components/requests/QueryList";
 import { ReturnAction } from "@/src/components/returns/ReturnAction";
 import { ReturnLineRow } from "@/src/components/returns/ReturnLineRow";
 import { ReturnProgress } from "@/src/components/returns/ReturnProgress";
 import { ReturnStateTag } from "@/src/components/returns/ReturnStateTag";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 
 const renderLine = ({ item }: { item: ProductQuantity }) => <ReturnLineRow {...item} />;
 

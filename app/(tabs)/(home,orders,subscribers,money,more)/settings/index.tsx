@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { MenuRow } from "@/src/components/MenuRow";
-import { RowGroup } from "@/src/components/RowGroup";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
-import { ScrollBody } from "@/src/components/ScrollBody";
 import { DisplaySettings } from "@/src/components/settings/DisplaySettings";
 import { NotificationSettings } from "@/src/components/settings/NotificationSettings";
 import { SignOutButton } from "@/src/components/settings/SignOutButton";
+import { MenuRow } from "@/src/components/ui/MenuRow";
+import { RowGroup } from "@/src/components/ui/RowGroup";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { ScrollBody } from "@/src/components/ui/ScrollBody";
 
 export default function SettingsScreen() {
   const { t } = useTranslation();

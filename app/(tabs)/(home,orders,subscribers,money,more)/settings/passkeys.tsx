@@ -2,14 +2,14 @@ import type { Passkey } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDeletePasskeyMutation, useGetPasskeysInfiniteQuery } from "@/src/api/passkeys";
-import { QueryList } from "@/src/components/QueryList";
-import { RoundButton } from "@/src/components/RoundButton";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
+import { QueryList } from "@/src/components/requests/QueryList";
 import { AddPasskeyButton } from "@/src/components/settings/AddPasskeyButton";
 import { CredentialRow } from "@/src/components/settings/CredentialRow";
 import { RevokeSheet } from "@/src/components/settings/RevokeSheet";
+import { RoundButton } from "@/src/components/ui/RoundButton";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { usePageItems } from "@/src/hooks/use-page-items";
 
 export default function PasskeysScreen() {
   const { t } = useTranslation();

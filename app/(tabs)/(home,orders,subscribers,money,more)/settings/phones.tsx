@@ -2,15 +2,15 @@ import type { Session } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDeleteSessionMutation, useGetSessionsInfiniteQuery } from "@/src/api/sessions";
-import { QueryList } from "@/src/components/QueryList";
-import { RoundButton } from "@/src/components/RoundButton";
-import { ScreenFrame } from "@/src/components/ScreenFrame";
+import { QueryList } from "@/src/components/requests/QueryList";
 import { CredentialRow } from "@/src/components/settings/CredentialRow";
 import { RevokeSheet } from "@/src/components/settings/RevokeSheet";
-import { ToneTag } from "@/src/components/ToneTag";
-import { Typography } from "@/src/components/Typography";
+import { RoundButton } from "@/src/components/ui/RoundButton";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { ToneTag } from "@/src/components/ui/ToneTag";
+import { Typography } from "@/src/components/ui/Typography";
+import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { usePageItems } from "@/src/hooks/use-page-items";
 
 export default function PhonesScreen() {
   const { t } = useTranslation();

@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+import { Notice } from "@/src/components/ui/Notice";
+import { describeFailure } from "@/src/i18n/describe-failure";
+
+type Props = { error: unknown; onRetry?: () => unknown; testID?: string };
+
+export function SaveFailureNotice({ error, onRetry, testID = "save-failure" }: Props) {
+  const { t } = useTranslation();
+  if (!error) return null;
+  return (
+    <Notice
+      tone="red"
+      text={t("common.saveFailure", { reason: describeFailure(t, error) })}
+      action={onRetry && { label: t("common.retry"), onPress: onRetry }}
+      testID={testID}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import {
+  checkOrderLine,
+  checkOrderLineCount,
+  LIMITS,
+  suggestOrderType,
+  type OrderErrorCode,
+} from "@dawnstand/contract";
+import { skipToken } from "@reduxjs/toolkit/query/react";
+import { useTranslation } from "react-i18next";
+import { useGetCartProductsQuery } from "@/src/api/products";
+import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
+import { useToday } from "@/src/hooks/use-clock";
+import { translateErrorCode } from "@/src/i18n/translate-error-code";
+import { selectCart } from "@/src/store/cart";
+import { useAppSelector } from "@/src/store/hooks";
+
+/** Returns the order that the cart would make: its defaults resolved and its rules checked. */
+export function useCartOrder() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const cart = useAppSelector(selectCart);
+  const selection = useSelectedPointOfSale();
+
+  const products = cart.lines.map((line) => line.product);
+  const productIds = products.slice(0, LIMITS.pageSize).map(({ id }) => id);
+  useGetCartProductsQuery(productIds.length > 0 ? productIds.sort() : skipToken);
+
+  const suggestedType = suggestOrderType(products, today);
+  const type = cart.type ?? suggestedType;
+  const pointOfSale =
+    selection.pointsOfSale.find(({ id }) => id === cart.posId) ?? selection.pointOfSale;
+
+  const lineErrors = new Map<string, OrderErrorCode>();
+  for (const product of products) {
+    const errorCode = checkOrderLine(product, type, today);
+    if (errorCode) lineErrors.set(product.id, errorCode);
+  }
+
+  function getInvalidReason(): string | null {
+    const lineCountError = checkOrderLineCount(cart.lines.length);
+    if (lineCountError) return translateErrorCode(t, lineCountError);
+    if (!pointOfSale) return t("orders.cart.needsPointOfSale");
+    return lineErrors.size > 0 ? t("orders.cart.fixLines") : null;
+  }
+
+  return {
+    ...cart,
+    type,
+    suggestedType,
+    pointOfSale,
+    lineErrors,
+    invalidReason: getInvalidReason(),
+  };
+}
+
+export type CartOrder = ReturnType<typeof useCartOrder>;

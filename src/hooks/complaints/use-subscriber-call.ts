@@ -1,0 +1,20 @@
+import { getDialableNumber, type Subscriber } from "@dawnstand/contract";
+import { useTranslation } from "react-i18next";
+import { useServices } from "@/src/context/ServicesContext";
+import { useToast } from "@/src/hooks/use-toast";
+
+export function useSubscriberCall(subscriber: Subscriber) {
+  const { t } = useTranslation();
+  const { links } = useServices();
+  const showToast = useToast();
+  const number = getDialableNumber(subscriber.phone);
+
+  function startCall() {
+    if (number === null) return;
+    links.openDialer(number).catch(() => {
+      showToast({ tone: "red", message: t("subscriberComplaints.dialerFailed", { number }) });
+    });
+  }
+
+  return { canCall: number !== null, startCall };
+}

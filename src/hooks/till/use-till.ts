@@ -1,0 +1,84 @@
+import {
+  findBarcodeMatches,
+  type CalendarDate,
+  type Page,
+  type Product,
+} from "@dawnstand/contract";
+import { useCallback, useRef, useState } from "react";
+import { sendRequest } from "@/src/api/send-request";
+import { useAssortment } from "@/src/hooks/stock/use-assortment";
+import { useIsOnline } from "@/src/hooks/use-connectivity";
+import { useAppDispatch } from "@/src/store/hooks";
+import { recordSale } from "@/src/store/outbox/writes";
+import { createSerialQueue } from "@/src/utils/create-serial-queue";
+import { playHaptic } from "@/src/utils/play-haptic";
+import { chooseTillEditions } from "@/src/utils/till/choose-till-editions";
+
+interface TillSale {
+  product: Product;
+  /** Negative when a count of the copies left lowered the sales. */
+  qty: number;
+}
+
+type TillFailure = "unknown_code" | "storage_failed";
+
+const getProduct = ({ product }: { product: Product }) => product;
+
+/** Records sales as increments, so that the sales of several phones add up. */
+export function useTill(posId: string, date: CalendarDate) {
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const { items = [] } = useAssortment(posId, date);
+  // Taps run in order, so an undo takes back the latest sale even before that one is displayed.
+  const [enqueue] = useState(createSerialQueue);
+  const undoStack = useRef<TillSale[]>([]);
+  const [lastSale, setLastSale] = useState<TillSale>();
+  const [failure, setFailure] = useState<TillFailure | null>(null);
+
+  const storeSale = useCallback(
+    async (sale: TillSale, nextUndoStack: TillSale[]) => {
+      const isStored = await dispatch(recordSale({ posId, date, ...sale }));
+      setFailure(isStored ? null : "storage_failed");
+      if (!isStored) return;
+      undoStack.current = nextUndoStack;
+      setLastSale(nextUndoStack.at(-1));
+    },
+    [dispatch, posId, date],
+  );
+
+  const sellCopies = useCallback(
+    (product: Product, qty: number) =>
+      enqueue(async () => {
+        const sale = { product, qty };
+        if (qty !== 0) await storeSale(sale, [...undoStack.current, sale]);
+      }),
+    [enqueue, storeSale],
+  );
+
+  const undoLastSale = () =>
+    enqueue(async () => {
+      const sale = undoStack.current.at(-1);
+      if (sale) await storeSale({ ...sale, qty: -sale.qty }, undoStack.current.slice(0, -1));
+    });
+
+  async function findScannedProduct(barcode: string): Promise<Product | undefined> {
+    const tiles = chooseTillEditions(items);
+    const matches = findBarcodeMatches(items, barcode, date, getProduct);
+    const match = matches.find((item) => tiles.includes(item)) ?? matches[0];
+    if (match || !isOnline) return match?.product;
+    const request = { url: "/products", params: { barcode, limit: 1 } };
+    const { data } = await dispatch(sendRequest<Page<Product>>(request));
+    return data?.items[0];
+  }
+
+  async function sellByBarcode(barcode: string) {
+    const product = await findScannedProduct(barcode);
+    if (product) return sellCopies(product, 1);
+    setFailure("unknown_code");
+    playHaptic("error");
+  }
+
+  return { lastSale, failure, sellCopies, sellByBarcode, undoLastSale };
+}
+
+export type Till = ReturnType<typeof useTill>;

@@ -1,0 +1,41 @@
+import type { Clock } from "@dawnstand/contract";
+import { shallowEqual } from "react-redux";
+import { useGetReturnFormsInfiniteQuery } from "@/src/api/return-forms";
+import { useGetTasksQuery } from "@/src/api/sales";
+import { useUnsavedLogs } from "@/src/hooks/record-day/use-unsaved-logs";
+import { usePageItems } from "@/src/hooks/requests/use-page-items";
+import { useToday } from "@/src/hooks/use-clock";
+import { useAppSelector } from "@/src/store/hooks";
+import { selectRoute } from "@/src/store/outbox/route-overlay";
+import { selectRefusedCount } from "@/src/store/outbox/slice";
+import {
+  listOpenShortfalls,
+  listTodayTasks,
+  type TodayTask,
+} from "@/src/utils/today/list-today-tasks";
+
+/** Today stays mounted during a round, so this selects nothing that changes with every toggle. */
+export function useTodayTasks(clock: Clock): TodayTask[] {
+  const today = useToday();
+  const refusedCount = useAppSelector(selectRefusedCount);
+  const unsavedLogs = useUnsavedLogs();
+  const returnForms = usePageItems(useGetReturnFormsInfiniteQuery().currentData);
+  const { currentData: vendorTasks } = useGetTasksQuery();
+  const routeShortfalls = useAppSelector(
+    (state) =>
+      listOpenShortfalls(vendorTasks?.route_shortfalls ?? [], selectRoute(state, today)?.stops),
+    shallowEqual,
+  );
+
+  return listTodayTasks(
+    {
+      refusedCount,
+      unsavedLogs,
+      returnForms,
+      shortages: vendorTasks?.shortages ?? [],
+      reservations: vendorTasks?.reservations ?? [],
+      routeShortfalls,
+    },
+    clock,
+  );
+}
