@@ -1,5 +1,6 @@
 import "@expo/metro-runtime";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { logger } from "@/src/device/logger";
 import { createUuid } from "@/src/device/uuid";
 import { launchApp } from "@/src/launch/launch-app";
 import { loadBarcodeDecoder } from "./barcode-decoder";
@@ -17,6 +18,7 @@ launchApp({
   apiUrl: `${location.origin}/api`,
   deviceName: "Browser",
   createUuid,
+  logger,
   tokenVault,
   storage: AsyncStorage,
   files,

@@ -39,6 +39,14 @@ export interface SystemLinks {
   openAppSettings(): Promise<void>;
 }
 
+export interface Logger {
+  /**
+   * `message` is a fixed technical sentence. Logs may leave the phone, so it interpolates no
+   * value: no id, storage key, URL or user input. Never throws.
+   */
+  logError(message: string, error: unknown): void;
+}
+
 /** What an entry hands to the app. */
 export interface Services {
   /** The base URL of the API, with no trailing slash. */
@@ -46,6 +54,7 @@ export interface Services {
   /** Names this phone in the lists of sessions and passkeys. */
   deviceName: string | undefined;
   createUuid: () => string;
+  logger: Logger;
   tokenVault: TokenVault;
   storage: KeyValueStorage;
   files: FileSharer;

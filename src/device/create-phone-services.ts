@@ -3,6 +3,7 @@ import { modelName } from "expo-device";
 import type { Services } from "@/src/context/services";
 import { files } from "./files";
 import { links } from "./links";
+import { logger } from "./logger";
 import { setUpMaps } from "./maps/set-up-maps";
 import { passkeys } from "./passkeys";
 import { NativeDatePicker, NativeTimePicker } from "./pickers/NativePickers";
@@ -19,6 +20,7 @@ export function createPhoneServices({ apiUrl, mapboxToken }: PhoneSettings): Ser
     apiUrl,
     deviceName: modelName ?? undefined,
     createUuid,
+    logger,
     tokenVault,
     storage: AsyncStorage,
     files,

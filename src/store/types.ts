@@ -13,7 +13,7 @@ import type { rootReducer } from "./root-reducer";
 
 export interface StoreServices extends Pick<
   Services,
-  "apiUrl" | "createUuid" | "tokenVault" | "storage"
+  "apiUrl" | "createUuid" | "logger" | "tokenVault" | "storage"
 > {
   files: Pick<FileSharer, "deleteSavedFiles">;
 }

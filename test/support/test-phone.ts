@@ -10,6 +10,7 @@ import { selectWaitingCount } from "@/src/store/outbox/slice";
 import { selectSessionStatus, sessionEnded } from "@/src/store/session";
 import { signIn } from "@/src/store/session-thunks";
 import type { AppStore, RootState } from "@/src/store/types";
+import { createInMemoryLogger } from "../doubles/in-memory-logger.ts";
 import { createInMemoryStorage } from "../doubles/in-memory-storage.ts";
 import { getTestDate } from "./back-office.ts";
 import {
@@ -34,6 +35,7 @@ function bindToLifetime(service: object, signal: AbortSignal) {
 class TestPhone {
   store: AppStore;
   storage = createInMemoryStorage();
+  logger = createInMemoryLogger();
   token: string | null = null;
   deleteSavedFiles = vi.fn(async () => {});
   /** Replace it to inject a network fault. */
@@ -60,6 +62,7 @@ class TestPhone {
     const store = createAppStore({
       apiUrl: proxy.url,
       createUuid: randomUUID,
+      logger: this.logger,
       storage: bindToLifetime(this.storage, lifetime.signal),
       tokenVault: bindToLifetime(tokenVault, lifetime.signal),
       files: bindToLifetime({ deleteSavedFiles: this.deleteSavedFiles }, lifetime.signal),
