@@ -2,8 +2,13 @@ import type { NewsItem, NewsQuery, Page } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager, LessThanOrEqual, type SelectQueryBuilder } from "typeorm";
 import { NewsEntity } from "../database/entities/news.entity.ts";
-import { loadNewestFirst } from "../database/index.ts";
+import { loadPage, sortDescending } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
+
+const NEWEST_FIRST = [
+  sortDescending("news.published_at", "timestamptz"),
+  sortDescending("news.id", "uuid"),
+];
 
 function mapNewsRow(row: NewsEntity): NewsItem {
   return {
@@ -23,7 +28,7 @@ export class NewsService {
   listNews(scope: VendorScope, { topic, ...pageQuery }: NewsQuery): Promise<Page<NewsItem>> {
     const query = this.selectPublishedNews(scope);
     if (topic) query.andWhere({ topic });
-    return loadNewestFirst(query, "published_at", pageQuery, mapNewsRow);
+    return loadPage(query, NEWEST_FIRST, pageQuery, mapNewsRow);
   }
 
   async getNewsItem(scope: VendorScope, id: string): Promise<NewsItem> {

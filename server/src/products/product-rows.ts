@@ -1,43 +1,19 @@
-import {
-  type CalendarDate,
-  getDisplayedKind,
-  getToday,
-  type Product,
-  productSchema,
-} from "@dawnstand/contract";
+import { getToday, type Product } from "@dawnstand/contract";
 import type { EntityManager } from "typeorm";
-import type { ProductEntity } from "../database/entities/product.entity.ts";
-import { prepareStatement } from "../database/index.ts";
+import {
+  mapProductRow,
+  prepareStatement,
+  PRODUCT_COLUMNS,
+  type ProductRow,
+} from "../database/index.ts";
 import { NotFoundError, type VendorScope } from "../http/index.ts";
 
-export type ProductRow = Pick<ProductEntity, keyof Product>;
-
-/** The select list of a `ProductRow`, for a query that names the table `products`. */
-export const PRODUCT_COLUMNS = Object.keys(productSchema.shape)
-  .map((column) => `products.${column}`)
-  .join(", ");
+export { mapProductRow, PRODUCT_COLUMNS, type ProductRow };
 
 const selectProducts = prepareStatement<ProductRow>(`
   SELECT ${PRODUCT_COLUMNS}
   FROM unnest($1::uuid[]) WITH ORDINALITY AS requested (id, index) JOIN products USING (id)
   WHERE distributor_id = $2 ORDER BY requested.index`);
-
-/** Builds the wire product. Any other column of `row` is dropped. */
-export function mapProductRow(row: ProductRow, today: CalendarDate): Product {
-  return {
-    id: row.id,
-    distributor_id: row.distributor_id,
-    barcode: row.barcode,
-    title: row.title,
-    description: row.description,
-    edition: row.edition,
-    edition_date: row.edition_date,
-    price: row.price,
-    cover_url: row.cover_url,
-    kind: getDisplayedKind(row, today),
-    orderable: row.orderable,
-  };
-}
 
 /** Loads products in the order of `productIds`. An id outside the vendor's catalog has no entry. */
 export async function loadProductsById(

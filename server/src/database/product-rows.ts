@@ -1,0 +1,31 @@
+import {
+  type CalendarDate,
+  getDisplayedKind,
+  type Product,
+  productSchema,
+} from "@dawnstand/contract";
+import type { ProductEntity } from "./entities/product.entity.ts";
+
+export type ProductRow = Pick<ProductEntity, keyof Product>;
+
+/** The select list of a `ProductRow`, for a query that names the table `products`. */
+export const PRODUCT_COLUMNS = Object.keys(productSchema.shape)
+  .map((column) => `products.${column}`)
+  .join(", ");
+
+/** Builds the wire product. Any other column of `row` is dropped. */
+export function mapProductRow(row: ProductRow, today: CalendarDate): Product {
+  return {
+    id: row.id,
+    distributor_id: row.distributor_id,
+    barcode: row.barcode,
+    title: row.title,
+    description: row.description,
+    edition: row.edition,
+    edition_date: row.edition_date,
+    price: row.price,
+    cover_url: row.cover_url,
+    kind: getDisplayedKind(row, today),
+    orderable: row.orderable,
+  };
+}
