@@ -1,7 +1,6 @@
-import { createContext, useContext } from "react";
+import { useContext } from "react";
+import { FormattersContext } from "@/src/context/FormattersContext";
 import type { Formatters } from "@/src/i18n/formatters";
-
-export const FormattersContext = createContext<Formatters | null>(null);
 
 export function useFormatters(): Formatters {
   const formatters = useContext(FormattersContext);

@@ -1,8 +1,7 @@
-import { createContext, useContext } from "react";
+import { useContext } from "react";
 import { StyleSheet } from "react-native";
+import { ThemeContext } from "@/src/context/ThemeContext";
 import { dayTheme, nightTheme, type Theme } from "@/src/theme";
-
-export const ThemeContext = createContext(dayTheme);
 
 export function useTheme(): Theme {
   return useContext(ThemeContext);

@@ -1,15 +1,5 @@
-import { createContext, useContext } from "react";
-import type { Tone } from "@/src/theme";
-
-export interface ToastOptions {
-  message: string;
-  tone?: Tone;
-  onPress?: () => void;
-}
-
-type ShowToast = (options: ToastOptions) => void;
-
-export const ToastContext = createContext<ShowToast | null>(null);
+import { useContext } from "react";
+import { ToastContext, type ShowToast } from "@/src/context/ToastContext";
 
 export function useToast(): ShowToast {
   const showToast = useContext(ToastContext);

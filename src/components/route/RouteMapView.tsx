@@ -7,11 +7,12 @@ import { EmptyView } from "@/src/components/ui/EmptyView";
 import { FixedRegion } from "@/src/components/ui/FixedRegion";
 import { Typography } from "@/src/components/ui/Typography";
 import type { RouteMapStop } from "@/src/context/maps";
+import { NextStopIdContext } from "@/src/context/NextStopIdContext";
 import { useServices } from "@/src/context/ServicesContext";
 import { useDeliveryHandler } from "@/src/hooks/route/use-delivery-handler";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { NextStopButton } from "./NextStopButton";
-import { NextStopIdContext, StopCard } from "./StopCard";
+import { StopCard } from "./StopCard";
 import type { RouteViewProps } from "./TodaysRoute";
 
 /** Stops without coordinates are left out. */

@@ -1,11 +1,12 @@
 import type { Product } from "@dawnstand/contract";
-import { createContext, memo, use } from "react";
+import { memo, use } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "@/src/components/ui/Icon";
 import { Panel } from "@/src/components/ui/Panel";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { Typography } from "@/src/components/ui/Typography";
+import { NextStopIdContext } from "@/src/context/NextStopIdContext";
 import { useSubscriberCall } from "@/src/hooks/complaints/use-subscriber-call";
 import type { DeliveryHandler } from "@/src/hooks/route/use-delivery-handler";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
@@ -18,9 +19,6 @@ type Props = {
   products: readonly Product[];
   onDeliveryChange: DeliveryHandler;
 };
-
-/** Only the outline reads it, so a change of next stop redraws no card. */
-export const NextStopIdContext = createContext<string | undefined>(undefined);
 
 function NextStopOutline({ stopId }: { stopId: string }) {
   const styles = useStyles();

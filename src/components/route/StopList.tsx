@@ -3,13 +3,13 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { useCallback, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { OfflinePill } from "@/src/components/requests/OfflinePill";
+import { NextStopIdContext } from "@/src/context/NextStopIdContext";
 import { useDeliveryHandler, type DeliveryHandler } from "@/src/hooks/route/use-delivery-handler";
 import { useNextStopScroll } from "@/src/hooks/route/use-next-stop-scroll";
 import { useScrollAnchor } from "@/src/hooks/route/use-scroll-anchor";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { LiveStop } from "@/src/store/outbox/route-overlay";
 import { NextStopButton } from "./NextStopButton";
-import { NextStopIdContext } from "./StopCard";
 import { StopRows } from "./StopRows";
 import type { RouteViewProps } from "./TodaysRoute";
 

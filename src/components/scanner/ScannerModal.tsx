@@ -6,8 +6,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FixedRegion } from "@/src/components/ui/FixedRegion";
 import { RoundButton } from "@/src/components/ui/RoundButton";
 import { Typography } from "@/src/components/ui/Typography";
+import { ThemeContext } from "@/src/context/ThemeContext";
 import type { ScanOptions } from "@/src/hooks/scanner/use-scan-handler";
-import { createThemedStyles, ThemeContext } from "@/src/hooks/use-theme";
+import { createThemedStyles } from "@/src/hooks/use-theme";
 import { nightTheme } from "@/src/theme";
 import { ScannerView } from "./ScannerView";
 

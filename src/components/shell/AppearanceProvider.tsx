@@ -3,7 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useMemo, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
-import { ThemeContext } from "@/src/hooks/use-theme";
+import { ThemeContext } from "@/src/context/ThemeContext";
 import { useAppSelector } from "@/src/store/hooks";
 import { selectSettings } from "@/src/store/settings";
 import { dayTheme, nightTheme } from "@/src/theme";

@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
 import { useLayoutEffect, useMemo, type ReactNode } from "react";
+import { FormattersContext } from "@/src/context/FormattersContext";
 import { useToday } from "@/src/hooks/use-clock";
-import { FormattersContext } from "@/src/hooks/use-formatters";
 import { useLocale } from "@/src/hooks/use-locale";
 import { i18n } from "@/src/i18n";
 import { createFormatters } from "@/src/i18n/formatters";

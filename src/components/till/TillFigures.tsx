@@ -1,12 +1,9 @@
 import type { CalendarDate, Product } from "@dawnstand/contract";
-import { createContext, use, type ComponentProps, type ReactNode } from "react";
+import { use, type ComponentProps, type ReactNode } from "react";
+import { TileFiguresContext, type TileFigures } from "@/src/context/TileFiguresContext";
 import { useDailyLog } from "@/src/hooks/record-day/use-daily-log";
 import { useStockLookup } from "@/src/hooks/stock/use-stock-lookup";
 import { TillTile } from "./TillTile";
-
-type TileFigures = { soldCount: number; receivedCount: number; copiesLeft: number };
-
-const TileFiguresContext = createContext<((productId: string) => TileFigures) | null>(null);
 
 type Props = {
   posId: string;

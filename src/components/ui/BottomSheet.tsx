@@ -4,7 +4,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { MaxFontScaleContext } from "@/src/hooks/ui/use-font-scale";
+import { MaxFontScaleContext } from "@/src/context/MaxFontScaleContext";
 import { useSlideIn } from "@/src/hooks/ui/use-slide-in";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 import { RoundButton } from "./RoundButton";

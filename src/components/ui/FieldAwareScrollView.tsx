@@ -4,8 +4,8 @@ import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
+import { FooterHeightContext } from "@/src/context/FooterHeightContext";
 import { useTheme } from "@/src/hooks/use-theme";
-import { FooterHeightContext } from "./ScreenFrame";
 
 /** Keeps the focused field, and the error below it, above the keyboard and the screen's footer. */
 export const FieldAwareScrollView = forwardRef<KeyboardAwareScrollViewRef, ScrollViewProps>(

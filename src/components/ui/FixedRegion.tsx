@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { MaxFontScaleContext } from "@/src/hooks/ui/use-font-scale";
+import { MaxFontScaleContext } from "@/src/context/MaxFontScaleContext";
 import { useTheme } from "@/src/hooks/use-theme";
 
 type Props = { children: ReactNode };

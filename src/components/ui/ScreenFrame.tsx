@@ -1,13 +1,11 @@
-import { createContext, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FooterHeightContext } from "@/src/context/FooterHeightContext";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { FooterBar } from "./FooterBar";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
-
-/** Lets a scrolling body keep the focused field above the footer. */
-export const FooterHeightContext = createContext(0);
 
 type Props = ScreenHeaderProps & { footer?: ReactNode; children?: ReactNode; testID?: string };
 

@@ -1,11 +1,9 @@
-import { createContext, useContext } from "react";
+import { useContext } from "react";
 import { useWindowDimensions } from "react-native";
+import { MaxFontScaleContext } from "@/src/context/MaxFontScaleContext";
 import { dayTheme, type TextVariant } from "@/src/theme";
 
-const { maxFixedFontScale, maxFontScale, maxFontSize, text } = dayTheme;
-
-/** Upper bound on the system font scale. `FixedRegion` lowers it. */
-export const MaxFontScaleContext = createContext(maxFontScale);
+const { maxFixedFontScale, maxFontSize, text } = dayTheme;
 
 /** Returns the `maxFontSizeMultiplier` of `variant`. Headings grow less than body text. */
 export function useMaxFontScale(variant: TextVariant): number {

@@ -1,0 +1,4 @@
+import { createContext } from "react";
+import { dayTheme } from "@/src/theme";
+
+export const ThemeContext = createContext(dayTheme);
