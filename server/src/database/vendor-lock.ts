@@ -1,8 +1,10 @@
 import type { EntityManager } from "typeorm";
 import type { VendorScope } from "../http/index.ts";
-import { prepareStatement } from "./prepared-statement.ts";
+import { prepareQuery } from "./prepare-query.ts";
 
-const acquireLock = prepareStatement("SELECT pg_advisory_xact_lock(hashtextextended($1, 0))");
+const acquireLock = prepareQuery<{ lockName: string }>(
+  "SELECT pg_advisory_xact_lock(hashtextextended(:lockName, 0))",
+);
 
 /**
  * Makes the vendor's other writes to `table` wait until this transaction ends. Row locks are not
@@ -13,5 +15,5 @@ export async function lockVendorRows(
   scope: VendorScope,
   table: "daily_logs" | "returns",
 ): Promise<void> {
-  await acquireLock(manager, [`${table}/${scope.vendorId}`]);
+  await acquireLock(manager, { lockName: `${table}/${scope.vendorId}` });
 }

@@ -17,7 +17,8 @@ function sortObjectKeys(_key: string, value: unknown): unknown {
 function hashRequest({ method, url, body }: FastifyRequest): string {
   try {
     return hash("sha256", JSON.stringify([method, url, body ?? {}], sortObjectKeys));
-  } catch {
+  } catch (error) {
+    if (!(error instanceof RangeError)) throw error;
     // JSON.stringify overflows the stack on a body that is nested thousands of levels deep.
     throw new RuleError("invalid_input", { body: "invalid_value" });
   }

@@ -7,4 +7,5 @@ export {
   RespondsWithPdf,
 } from "./openapi.ts";
 export { createPage, decodeCursor } from "./pagination.ts";
+export { createPdfResponse } from "./pdf-response.ts";
 export { Scope, type VendorScope } from "./vendor-scope.ts";

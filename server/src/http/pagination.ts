@@ -1,5 +1,5 @@
 import type { Page } from "@dawnstand/contract";
-import type { z } from "zod";
+import { z } from "zod";
 import { RuleError } from "./errors.ts";
 
 export function encodeCursor(sortKey: unknown): string {
@@ -17,7 +17,8 @@ export function decodeCursor<SortKey>(
   if (!cursor) return null;
   try {
     return sortKeySchema.parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
-  } catch {
+  } catch (error) {
+    if (!(error instanceof SyntaxError || error instanceof z.ZodError)) throw error;
     throw new RuleError("invalid_input", { after: "invalid_cursor" });
   }
 }

@@ -1,4 +1,6 @@
+import assert from "node:assert";
 import {
+  type CalendarDate,
   type DocumentQuery,
   getMonthRange,
   type Money,
@@ -8,10 +10,14 @@ import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { AccountMovementEntity } from "../database/entities/account-movement.entity.ts";
 import { OrderEntity } from "../database/entities/order.entity.ts";
+import { prepareQuery } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
-import type { MonthlySummary, SummaryMovement } from "../pdf/documents/monthly-summary.ts";
-import type { Receipt } from "../pdf/documents/receipt.ts";
-import { PdfService } from "../pdf/pdf.service.ts";
+import {
+  type MonthlySummary,
+  PdfService,
+  type Receipt,
+  type SummaryMovement,
+} from "../pdf/pdf.service.ts";
 import { Settings } from "../settings.ts";
 import { mapMovementRow } from "./movement-rows.ts";
 import { readStoredReceipt } from "./stored-receipts.ts";
@@ -22,17 +28,21 @@ interface MonthRow {
 }
 
 // One statement, so that the opening balance and the movements come from the same snapshot.
-const SELECT_MONTH = `
+const selectMonth = prepareQuery<
+  { vendorId: string; from: CalendarDate; to: CalendarDate },
+  MonthRow
+>(`
   SELECT (
-    SELECT coalesce(sum(net), 0.00) FROM monthly_movement_totals WHERE vendor_id = $1 AND month < $2
+    SELECT coalesce(sum(net), 0.00) FROM monthly_movement_totals
+    WHERE vendor_id = :vendorId AND month < :from
   ) AS opening_balance, to_json(ARRAY(
     SELECT json_build_object(
       'entry_number', seq::text, 'date', date, 'concept', concept,
       'debit', debit::text, 'credit', credit::text)
     FROM account_movements
-    WHERE vendor_id = $1 AND date BETWEEN $2 AND $3
+    WHERE vendor_id = :vendorId AND date BETWEEN :from AND :to
     ORDER BY date, seq
-  )) AS movements`;
+  )) AS movements`);
 
 @Injectable()
 export class AccountDocumentsService {
@@ -65,7 +75,8 @@ export class AccountDocumentsService {
 
   async getMonthlySummary(scope: VendorScope, query: MonthlySummaryQuery): Promise<Uint8Array> {
     const { from, to } = getMonthRange(query.month);
-    const [row] = await this.manager.query<[MonthRow]>(SELECT_MONTH, [scope.vendorId, from, to]);
+    const [row] = await selectMonth(this.manager, { vendorId: scope.vendorId, from, to });
+    assert(row, "an aggregate query returned no row");
     const summary: MonthlySummary = {
       kind: "monthly-summary",
       month: query.month,

@@ -10,8 +10,13 @@ import {
   movementQuerySchema,
 } from "@dawnstand/contract";
 import { Controller, Get, Param, Query, type StreamableFile } from "@nestjs/common";
-import { RespondsWithJsonText, RespondsWithPdf, Scope, type VendorScope } from "../http/index.ts";
-import { createPdfResponse } from "../pdf/pdf-response.ts";
+import {
+  createPdfResponse,
+  RespondsWithJsonText,
+  RespondsWithPdf,
+  Scope,
+  type VendorScope,
+} from "../http/index.ts";
 import { AccountDocumentsService } from "./account-documents.service.ts";
 import { MovementsService } from "./movements.service.ts";
 

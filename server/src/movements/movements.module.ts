@@ -8,5 +8,6 @@ import { MovementsService } from "./movements.service.ts";
   imports: [PdfModule],
   controllers: [MovementsController],
   providers: [MovementsService, AccountDocumentsService],
+  exports: [MovementsService],
 })
 export class MovementsModule {}

@@ -1,8 +1,10 @@
-import { dateSchema, type MovementQuery } from "@dawnstand/contract";
+import { dateSchema, type MovementQuery, type MovementRecord } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
-import { EntityManager } from "typeorm";
+import { Any, EntityManager } from "typeorm";
 import { z } from "zod";
+import { AccountMovementEntity } from "../database/entities/account-movement.entity.ts";
 import { decodeCursor, serializeJsonPage, type VendorScope } from "../http/index.ts";
+import { mapMovementRow } from "./movement-rows.ts";
 import { selectMovementPage } from "./select-movement-page.ts";
 
 const sortKeySchema = z.tuple([dateSchema, z.int()]);
@@ -28,5 +30,18 @@ export class MovementsService {
       query.limit,
     ]);
     return serializeJsonPage(rows);
+  }
+
+  /** Loads the movements that belong to any of `returnIds`, oldest first. */
+  async loadReturnCredits(
+    manager: EntityManager,
+    scope: VendorScope,
+    returnIds: string[],
+  ): Promise<MovementRecord[]> {
+    const movements = await manager.find(AccountMovementEntity, {
+      where: { vendor_id: scope.vendorId, return_id: Any(returnIds) },
+      order: { date: "ASC", seq: "ASC" },
+    });
+    return movements.map(mapMovementRow);
   }
 }

@@ -4,14 +4,19 @@ import { HttpStatus } from "@nestjs/common";
 import { HttpError } from "../http/errors.ts";
 
 class ReceiptUnavailableError extends HttpError {
-  constructor(reason: string) {
+  constructor(reason: string, cause?: unknown) {
     const message = `The stored receipt is unavailable: ${reason}.`;
     super(HttpStatus.UNPROCESSABLE_ENTITY, "receipt_unavailable", message);
+    this.cause = cause;
   }
 }
 
-function rejectUnreadableFile(): never {
-  throw new ReceiptUnavailableError("receipt_path is not a readable file inside RECEIPTS_DIR");
+/** The error filter logs `cause`. */
+function rejectUnreadableFile(cause?: unknown): never {
+  throw new ReceiptUnavailableError(
+    "receipt_path is not a readable file inside RECEIPTS_DIR",
+    cause,
+  );
 }
 
 /** Reads the back office's own receipt. Symbolic links are resolved before the path is confined. */

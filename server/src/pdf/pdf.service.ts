@@ -10,6 +10,9 @@ import type { VendorScope } from "../http/index.ts";
 import type { DocumentContext } from "./documents/document-context.ts";
 import type { DocumentContent, PdfTask } from "./pdf.worker.ts";
 
+export type { MonthlySummary, SummaryMovement } from "./documents/monthly-summary.ts";
+export type { Receipt } from "./documents/receipt.ts";
+
 const MAX_THREAD_COUNT = 2;
 const THREAD_IDLE_TIMEOUT_MS = 60_000;
 /** V8's default would add up to 48 MB to the process for each thread. */

@@ -29,7 +29,7 @@ import {
   type StreamableFile,
 } from "@nestjs/common";
 import { RespondsWith, RespondsWithPdf, Scope, type VendorScope } from "../http/index.ts";
-import { createPdfResponse } from "../pdf/pdf-response.ts";
+import { createPdfResponse } from "../http/pdf-response.ts";
 import { ReturnWritesService } from "./return-writes.service.ts";
 import { ReturnsService } from "./returns.service.ts";
 
