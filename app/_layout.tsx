@@ -10,7 +10,7 @@ import { ToastProvider } from "@/src/components/ui/ToastProvider";
 import { useAppFonts } from "@/src/hooks/shell/use-app-fonts";
 import { useStackOptions } from "@/src/hooks/shell/use-stack-options";
 import { useAppSelector } from "@/src/store/hooks";
-import { selectSessionStatus } from "@/src/store/session";
+import { selectSessionStatus } from "@/src/store/session/slice";
 
 export { CrashScreen as ErrorBoundary } from "@/src/components/shell/CrashScreen";
 

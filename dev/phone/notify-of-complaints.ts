@@ -1,5 +1,5 @@
 import { i18n } from "@/src/i18n";
-import { selectLatestArrivals } from "@/src/store/live-complaints";
+import { selectLatestArrivals } from "@/src/store/complaints/live-complaints";
 import type { AppStore } from "@/src/store/types";
 import type { NotifeePushGateway } from "./notifee-push-gateway";
 

@@ -1,15 +1,18 @@
 import type { Page } from "@dawnstand/contract";
-import { createAction, prepareAutoBatched } from "@reduxjs/toolkit";
+import {
+  createAction,
+  prepareAutoBatched,
+  type ThunkDispatch,
+  type UnknownAction,
+} from "@reduxjs/toolkit";
 import {
   createApi,
   type BaseQueryFn,
   type CombinedState,
   type EndpointDefinitions,
 } from "@reduxjs/toolkit/query/react";
-import type { AppDispatch } from "@/src/store/types";
-import type { ApiRequest } from "./http-client";
+import type { ApiRequest, ApiResult } from "./http-client";
 import type { RequestFailure } from "./request-failure";
-import { sendRequest } from "./send-request";
 
 const TAG_TYPES = [
   "DailyLog",
@@ -48,10 +51,32 @@ export const PAGED = {
 
 export const queriesRestored = createAction("queryCache/restored", prepareAutoBatched<ApiState>());
 
-const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestFailure> = (
-  request,
-  { dispatch, signal }: { dispatch: AppDispatch; signal: AbortSignal },
-) => dispatch(sendRequest({ ...request, signal }));
+/** What the API needs in the store's extra thunk argument. */
+export interface ApiDependencies {
+  /** Sends `request` with the current session's token. Never rejects. */
+  sendSessionRequest: (request: ApiRequest) => Promise<ApiResult<unknown>>;
+}
+
+type CacheDispatch = ThunkDispatch<{ api: ApiState }, unknown, UnknownAction>;
+
+/**
+ * Builds an `onQueryStarted` that passes a mutation's response to `cacheRecord`, so that the record
+ * shows even if the connection drops before the refetch. The mutation's caller shows a failure.
+ */
+export function cacheAfterSave<Saved>(
+  cacheRecord: (saved: Saved, dispatch: CacheDispatch) => void,
+) {
+  return async (
+    _request: unknown,
+    lifecycle: { dispatch: CacheDispatch; queryFulfilled: Promise<{ data: Saved }> },
+  ): Promise<void> => {
+    const [result] = await Promise.allSettled([lifecycle.queryFulfilled]);
+    if (result.status === "fulfilled") cacheRecord(result.value.data, lifecycle.dispatch);
+  };
+}
+
+const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestFailure> = (request, { extra, signal }) =>
+  (extra as ApiDependencies).sendSessionRequest({ ...request, signal });
 
 export const api = createApi({
   baseQuery,

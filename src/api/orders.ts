@@ -1,6 +1,5 @@
 import type { Order, OrderInput, OrderQuery, OrderSummary, Page } from "@dawnstand/contract";
-import type { Dispatch } from "@reduxjs/toolkit";
-import { api, PAGED, type Keyed } from "./base-api";
+import { api, cacheAfterSave, PAGED, type Keyed } from "./base-api";
 
 export type OrderFilter = Pick<OrderQuery, "type" | "state">;
 
@@ -9,6 +8,12 @@ interface OrderSave {
   draftId: string | undefined;
   order: OrderInput;
 }
+
+const cacheSavedOrder = cacheAfterSave<Order>((saved, dispatch) => {
+  dispatch(
+    ordersApi.util.upsertQueryEntries([{ endpointName: "getOrder", arg: saved.id, value: saved }]),
+  );
+});
 
 // A refusal invalidates too, so the vendor sees the state or the product that caused it.
 export const ordersApi = api.injectEndpoints({
@@ -52,20 +57,6 @@ export const ordersApi = api.injectEndpoints({
     }),
   }),
 });
-
-/** Stores a write's response as the order's detail, so that showing it needs no further request. */
-async function cacheSavedOrder(
-  _request: unknown,
-  { dispatch, queryFulfilled }: { dispatch: Dispatch; queryFulfilled: Promise<{ data: Order }> },
-): Promise<void> {
-  const result = await queryFulfilled.catch(() => null);
-  if (!result) return;
-  dispatch(
-    ordersApi.util.upsertQueryEntries([
-      { endpointName: "getOrder", arg: result.data.id, value: result.data },
-    ]),
-  );
-}
 
 export const {
   useCancelOrderMutation,

@@ -1,8 +1,6 @@
 import { LIMITS, type Page, type PointOfSale, type PointOfSaleInput } from "@dawnstand/contract";
-import type { AppDispatch, AppThunk } from "@/src/store/types";
-import { api, type Keyed } from "./base-api";
-import type { ApiResult } from "./http-client";
-import { sendRequest } from "./send-request";
+import { api, cacheAfterSave, type Keyed } from "./base-api";
+import type { ApiRequest, ApiResult } from "./http-client";
 
 /** Without an `id`, the write creates a point of sale. */
 interface PointOfSaleWrite {
@@ -11,29 +9,27 @@ interface PointOfSaleWrite {
 }
 
 /** The selection and the picker need the whole list. */
-function readEveryPage(): AppThunk<Promise<ApiResult<PointOfSale[]>>> {
-  return async (dispatch) => {
-    const pointsOfSale: PointOfSale[] = [];
-    let after: string | null = null;
-    do {
-      const { data: page, error }: ApiResult<Page<PointOfSale>> = await dispatch(
-        sendRequest<Page<PointOfSale>>({
-          url: "/points-of-sale",
-          params: { limit: LIMITS.pageSize, after },
-        }),
-      );
-      if (error) return { error };
-      pointsOfSale.push(...page.items);
-      after = page.next;
-    } while (after);
-    return { data: pointsOfSale };
-  };
+async function readEveryPage(
+  sendRequest: (request: ApiRequest) => unknown,
+): Promise<ApiResult<PointOfSale[]>> {
+  const pointsOfSale: PointOfSale[] = [];
+  let after: string | null = null;
+  do {
+    const { data: page, error } = (await sendRequest({
+      url: "/points-of-sale",
+      params: { limit: LIMITS.pageSize, after },
+    })) as ApiResult<Page<PointOfSale>>;
+    if (error) return { error };
+    pointsOfSale.push(...page.items);
+    after = page.next;
+  } while (after);
+  return { data: pointsOfSale };
 }
 
 export const pointsOfSaleApi = api.injectEndpoints({
   endpoints: (build) => ({
     getPointsOfSale: build.query<PointOfSale[], void>({
-      queryFn: (_argument, { dispatch }: { dispatch: AppDispatch }) => dispatch(readEveryPage()),
+      queryFn: (_argument, _api, _options, baseQuery) => readEveryPage(baseQuery),
       providesTags: ["PointOfSale"],
     }),
 
@@ -44,18 +40,15 @@ export const pointsOfSaleApi = api.injectEndpoints({
         body: fields,
         idempotencyKey,
       }),
-      // The cached list shows the saved record even if the refetch fails.
-      async onQueryStarted(_argument, { dispatch, queryFulfilled }) {
-        const result = await queryFulfilled.catch(() => null);
-        if (!result) return;
+      onQueryStarted: cacheAfterSave<PointOfSale>((saved, dispatch) => {
         dispatch(
           pointsOfSaleApi.util.updateQueryData("getPointsOfSale", undefined, (pointsOfSale) => {
-            const index = pointsOfSale.findIndex(({ id }) => id === result.data.id);
-            if (index === -1) pointsOfSale.push(result.data);
-            else pointsOfSale[index] = result.data;
+            const index = pointsOfSale.findIndex(({ id }) => id === saved.id);
+            if (index === -1) pointsOfSale.push(saved);
+            else pointsOfSale[index] = saved;
           }),
         );
-      },
+      }),
       invalidatesTags: ["PointOfSale"],
     }),
   }),

@@ -1,5 +1,5 @@
 import type { Page, ReturnInput, ReturnSummary, VendorReturn } from "@dawnstand/contract";
-import { api, type Keyed, PAGED } from "./base-api";
+import { api, cacheAfterSave, type Keyed, PAGED } from "./base-api";
 import { returnFormsApi } from "./return-forms";
 
 const returnQueries = api.injectEndpoints({
@@ -33,11 +33,7 @@ export const { useSaveReturnMutation } = api.injectEndpoints({
           : { url: `/returns/${id}`, method: "PUT", body, idempotencyKey },
       // These also apply to a refusal, so a changed cap or deadline reaches the form.
       invalidatesTags: ["Return", "ReturnForm", "Stock", "Tasks"],
-      // The saved return is cached at once: the connection may drop before the refetch.
-      async onQueryStarted(_request, { dispatch, queryFulfilled }) {
-        const result = await queryFulfilled.catch(() => null);
-        if (!result) return;
-        const saved = result.data;
+      onQueryStarted: cacheAfterSave<VendorReturn>((saved, dispatch) => {
         dispatch(
           returnQueries.util.upsertQueryEntries([
             { endpointName: "getReturn", arg: saved.id, value: saved },
@@ -50,7 +46,7 @@ export const { useSaveReturnMutation } = api.injectEndpoints({
             form.return_lines = saved.lines;
           }),
         );
-      },
+      }),
     }),
   }),
 });

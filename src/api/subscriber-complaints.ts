@@ -1,9 +1,4 @@
-import type {
-  OpenComplaintCounts,
-  SubscriberComplaint,
-  SubscriberComplaintPage,
-} from "@dawnstand/contract";
-import type { AppThunk } from "@/src/store/types";
+import type { SubscriberComplaint, SubscriberComplaintPage } from "@dawnstand/contract";
 import { api, PAGED, type Keyed } from "./base-api";
 
 export const subscriberComplaintsApi = api.injectEndpoints({
@@ -30,36 +25,6 @@ export const subscriberComplaintsApi = api.injectEndpoints({
 
 export const selectComplaintList =
   subscriberComplaintsApi.endpoints.getSubscriberComplaints.select();
-
-/**
- * Writes changed complaints into the cached list and details, so that they show even if the
- * connection drops before the next refetch. A complaint that is not listed yet goes first.
- */
-export function updateCachedComplaints(
-  complaints: SubscriberComplaint[],
-  counts?: OpenComplaintCounts,
-): AppThunk {
-  const { updateQueryData } = subscriberComplaintsApi.util;
-  const complaintsById = new Map(complaints.map((complaint) => [complaint.id, complaint]));
-
-  return (dispatch) => {
-    dispatch(
-      updateQueryData("getSubscriberComplaints", undefined, ({ pages }) => {
-        const [firstPage] = pages;
-        if (!firstPage) return;
-        const listedIds = new Set(pages.flatMap((page) => page.items.map(({ id }) => id)));
-        for (const page of pages) {
-          page.items = page.items.map((item) => complaintsById.get(item.id) ?? item);
-        }
-        firstPage.items = complaints.filter(({ id }) => !listedIds.has(id)).concat(firstPage.items);
-        if (counts) firstPage.counts = counts;
-      }),
-    );
-    for (const complaint of complaints) {
-      dispatch(updateQueryData("getSubscriberComplaint", complaint.id, () => complaint));
-    }
-  };
-}
 
 export const {
   useGetSubscriberComplaintQuery,

@@ -1,7 +1,4 @@
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
+import type { Coordinates } from "@/src/utils/maps/coordinates";
 
 /** A map that fills its parent. A tap on the map or a drag of the pin moves the pin. */
 export interface PinMapProps {

@@ -5,8 +5,9 @@ import { createSerialQueue } from "@/src/utils/create-serial-queue";
 import { startListeners } from "./listeners";
 import { Persistor } from "./persistence/persistor";
 import { createQueryRetention } from "./persistence/query-retention";
+import { sendRequest } from "./requests/send-request";
 import { rootReducer } from "./root-reducer";
-import { restoreSession } from "./session-thunks";
+import { restoreSession } from "./session/thunks";
 import type {
   AppDispatch,
   RootState,
@@ -22,6 +23,7 @@ export function createAppStore(services: StoreServices) {
   const dependencies: ThunkDependencies = {
     services,
     httpClient: createHttpClient(services.apiUrl),
+    sendSessionRequest: (request) => getStore().dispatch(sendRequest(request)),
     persistor,
     outboxQueue: createSerialQueue(),
   };

@@ -1,13 +1,15 @@
 import { setupListeners } from "@reduxjs/toolkit/query/react";
 import { api } from "@/src/api/base-api";
-import { sendRequest } from "@/src/api/send-request";
+import { productsApi } from "@/src/api/products";
+import { cartProductsRefreshed } from "./cart/slice";
 import { selectIsForeground, selectIsOnline } from "./connectivity";
-import { applyDeliveryToLogEdits } from "./log-drafts";
 import { startDrainer } from "./outbox/drainer";
 import { startPruning } from "./outbox/pruning";
 import { entryQueued } from "./outbox/slice";
-import { selectVendor, sessionEnded } from "./session";
-import { refreshVendor } from "./session-thunks";
+import { applyDeliveryToLogEdits } from "./record-day/log-drafts";
+import { sendRequest } from "./requests/send-request";
+import { selectVendor, sessionEnded } from "./session/slice";
+import { refreshVendor } from "./session/thunks";
 import type { AppDispatch, RootState, StartListening } from "./types";
 
 const HEALTH_PROBE_INTERVAL_MS = 3000;
@@ -44,6 +46,15 @@ export function startListeners(startListening: StartListening, dispatch: AppDisp
     actionCreator: entryQueued,
     effect: ({ payload: { write } }) => {
       if (write.kind === "delivery") dispatch(applyDeliveryToLogEdits(write));
+    },
+  });
+
+  // Only a new response updates the cart: a cached one can be older than the cart's own copies.
+  startListening({
+    matcher: productsApi.endpoints.getCartProducts.matchFulfilled,
+    effect: ({ meta, payload }) => {
+      const requestedIds = meta.arg.originalArgs;
+      dispatch(cartProductsRefreshed({ requestedIds, products: payload.items }));
     },
   });
 

@@ -1,15 +1,15 @@
 import { combineSlices, type UnknownAction } from "@reduxjs/toolkit";
 import { api } from "@/src/api/base-api";
-import { cartPersistence, cartSlice } from "./cart";
+import { cartPersistence, cartSlice } from "./cart/slice";
 import { clockPersistence, clockSlice } from "./clock";
+import { liveComplaintsPersistence, liveComplaintsSlice } from "./complaints/live-complaints";
 import { connectivitySlice } from "./connectivity";
 import { draftsPersistence, draftsSlice } from "./drafts";
-import { liveComplaintsPersistence, liveComplaintsSlice } from "./live-complaints";
 import { outboxSlice } from "./outbox/slice";
-import { selectionPersistence, selectionSlice } from "./selection";
-import { sessionSlice } from "./session";
+import { storageStatusSlice } from "./persistence/storage-status";
+import { selectionPersistence, selectionSlice } from "./points-of-sale/selection";
+import { sessionSlice } from "./session/slice";
 import { settingsPersistence, settingsSlice } from "./settings";
-import { storageStatusSlice } from "./storage-status";
 
 /**
  * In write order. The drafts hold the cart's idempotency key, so they follow the cart: an

@@ -4,6 +4,7 @@ import type {
   TypedStartListening,
   UnknownAction,
 } from "@reduxjs/toolkit";
+import type { ApiDependencies } from "@/src/api/base-api";
 import type { HttpClient } from "@/src/api/http-client";
 import type { FileSharer, Services } from "@/src/context/services";
 import type { SerialQueue } from "@/src/utils/create-serial-queue";
@@ -19,7 +20,7 @@ export interface StoreServices extends Pick<
 }
 
 /** The third argument of every thunk. */
-export interface ThunkDependencies {
+export interface ThunkDependencies extends ApiDependencies {
   services: StoreServices;
   httpClient: HttpClient;
   persistor: Persistor;

@@ -8,7 +8,7 @@ import {
   cartLinesSet,
   cartProductsRefreshed,
   cartSlice,
-} from "@/src/store/cart";
+} from "@/src/store/cart/slice";
 import { buildProduct } from "../support/build-product.ts";
 
 const [product, second, third] = [buildProduct(), buildProduct(), buildProduct()];

@@ -1,8 +1,11 @@
 import { expect, test } from "vitest";
 import { selectComplaintList, subscriberComplaintsApi } from "@/src/api/subscriber-complaints";
-import { selectComplaintMarker, selectLatestArrivals } from "@/src/store/live-complaints";
-import { pollComplaints } from "@/src/store/poll-complaints";
-import { sessionEnded } from "@/src/store/session";
+import {
+  selectComplaintMarker,
+  selectLatestArrivals,
+} from "@/src/store/complaints/live-complaints";
+import { pollComplaints } from "@/src/store/complaints/poll-complaints";
+import { sessionEnded } from "@/src/store/session/slice";
 import { createComplaintFixture } from "../support/complaint-fixture.ts";
 import { launchPhone } from "../support/test-phone.ts";
 import { setUpTestServer } from "../support/test-server.ts";

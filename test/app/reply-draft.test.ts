@@ -1,7 +1,7 @@
 import { configureStore } from "@reduxjs/toolkit";
 import { expect, test } from "vitest";
 import { draftsSlice } from "@/src/store/drafts";
-import { appendToReply, removeSentText, replyDraft } from "@/src/store/reply-draft";
+import { appendToReply, removeSentText, replyDraft } from "@/src/store/messages/reply-draft";
 
 const THREAD_ID = "thread";
 

@@ -1,14 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { expect, onTestFinished, vi } from "vitest";
-import { dailyLogsApi } from "@/src/api/daily-logs";
-import { routeStopsApi } from "@/src/api/route-stops";
+import { dailyLogsApi } from "@/src/store/outbox/log-query";
+import { routeStopsApi } from "@/src/store/outbox/route-query";
 import { foregroundChanged, reachabilityChanged } from "@/src/store/connectivity";
 import { createAppStore } from "@/src/store/create-app-store";
 import { selectDailyLog } from "@/src/store/outbox/log-overlay";
 import { selectRoute } from "@/src/store/outbox/route-overlay";
 import { selectWaitingCount } from "@/src/store/outbox/slice";
-import { selectSessionStatus, sessionEnded } from "@/src/store/session";
-import { signIn } from "@/src/store/session-thunks";
+import { selectSessionStatus, sessionEnded } from "@/src/store/session/slice";
+import { signIn } from "@/src/store/session/thunks";
 import type { AppStore, RootState } from "@/src/store/types";
 import { createInMemoryLogger } from "../doubles/in-memory-logger.ts";
 import { createInMemoryStorage } from "../doubles/in-memory-storage.ts";

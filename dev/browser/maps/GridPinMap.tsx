@@ -1,7 +1,8 @@
 import { useState, type PointerEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { PinMarker } from "@/src/components/maps/PinMarker";
-import type { Coordinates, PinMapProps } from "@/src/context/maps";
+import type { PinMapProps } from "@/src/context/maps";
+import type { Coordinates } from "@/src/utils/maps/coordinates";
 import { isSamePosition } from "@/src/utils/maps/is-same-position";
 import { GridSurface } from "./GridSurface";
 import { projectCoordinates, unprojectOffset, type Offset } from "./projection";

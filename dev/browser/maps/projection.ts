@@ -1,4 +1,4 @@
-import type { Coordinates } from "@/src/context/maps";
+import type { Coordinates } from "@/src/utils/maps/coordinates";
 import type { Bounds } from "@/src/utils/maps/get-bounds";
 
 export interface Viewport {

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { RoundButton } from "@/src/components/ui/RoundButton";
 import { useOpenScreen } from "@/src/hooks/use-open-screen";
-import { selectCartLineCount } from "@/src/store/cart";
+import { selectCartLineCount } from "@/src/store/cart/slice";
 import { useAppSelector } from "@/src/store/hooks";
 
 export function CartButton() {

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { PointOfSalePicker } from "@/src/components/points-of-sale/PointOfSalePicker";
 import { MenuRow } from "@/src/components/ui/MenuRow";
 import { RowGroup } from "@/src/components/ui/RowGroup";
-import { cartPointOfSaleSelected } from "@/src/store/cart";
+import { cartPointOfSaleSelected } from "@/src/store/cart/slice";
 import { useAppDispatch } from "@/src/store/hooks";
 
 type Props = { pointOfSale: PointOfSale | undefined };

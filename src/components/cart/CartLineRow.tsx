@@ -11,7 +11,7 @@ import { RoundButton } from "@/src/components/ui/RoundButton";
 import { TextField } from "@/src/components/ui/TextField";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { cartLineChanged, cartLineRemoved, type CartLine } from "@/src/store/cart";
+import { cartLineChanged, cartLineRemoved, type CartLine } from "@/src/store/cart/slice";
 import { useAppDispatch } from "@/src/store/hooks";
 import { describeEdition } from "@/src/utils/orders/describe-order";
 

@@ -5,7 +5,7 @@ import { GroupTitle } from "@/src/components/ui/GroupTitle";
 import { Notice } from "@/src/components/ui/Notice";
 import { SegmentPills } from "@/src/components/ui/SegmentPills";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { cartTypeSelected } from "@/src/store/cart";
+import { cartTypeSelected } from "@/src/store/cart/slice";
 import { useAppDispatch } from "@/src/store/hooks";
 
 type Props = { type: OrderType; suggestedType: OrderType };

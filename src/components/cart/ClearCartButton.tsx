@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
 import { RoundButton } from "@/src/components/ui/RoundButton";
-import { cartCleared } from "@/src/store/cart";
+import { cartCleared } from "@/src/store/cart/slice";
 import { useAppDispatch } from "@/src/store/hooks";
 
 export function ClearCartButton() {

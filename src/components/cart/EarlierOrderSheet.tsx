@@ -6,7 +6,7 @@ import { PillButton } from "@/src/components/ui/PillButton";
 import { Typography } from "@/src/components/ui/Typography";
 import type { CartSave } from "@/src/hooks/cart/use-cart-save";
 import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
-import type { OrderReference } from "@/src/store/cart";
+import type { OrderReference } from "@/src/store/cart/slice";
 
 type Props = { order: OrderReference; save: CartSave };
 

@@ -1,15 +1,13 @@
 import type { SubscriberComplaint } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
-import {
-  updateCachedComplaints,
-  useResolveSubscriberComplaintMutation,
-} from "@/src/api/subscriber-complaints";
+import { useResolveSubscriberComplaintMutation } from "@/src/api/subscriber-complaints";
 import { SaveFailureNotice } from "@/src/components/requests/SaveFailureNotice";
 import { ButtonRow } from "@/src/components/ui/ButtonRow";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { useSubscriberCall } from "@/src/hooks/complaints/use-subscriber-call";
 import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
 import { useAnnouncement } from "@/src/hooks/ui/use-announcement";
+import { updateCachedComplaints } from "@/src/store/complaints/cached-complaints";
 import { useAppDispatch } from "@/src/store/hooks";
 import { playHaptic } from "@/src/utils/play-haptic";
 

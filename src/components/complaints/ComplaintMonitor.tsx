@@ -7,9 +7,9 @@ import { usePushGateway } from "@/src/hooks/complaints/use-push-gateway";
 import { useSubscribersNavigation } from "@/src/hooks/complaints/use-subscribers-navigation";
 import { useForegroundPolling } from "@/src/hooks/requests/use-foreground-polling";
 import { useToast } from "@/src/hooks/use-toast";
+import { selectLatestArrivals } from "@/src/store/complaints/live-complaints";
+import { pollComplaints } from "@/src/store/complaints/poll-complaints";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
-import { selectLatestArrivals } from "@/src/store/live-complaints";
-import { pollComplaints } from "@/src/store/poll-complaints";
 
 /** Keeps subscriber complaints current on every signed-in screen, and announces new ones. */
 export function ComplaintMonitor() {

@@ -13,7 +13,7 @@ import { useClock } from "@/src/hooks/use-clock";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { useAppDispatch } from "@/src/store/hooks";
-import { appendToReply } from "@/src/store/reply-draft";
+import { appendToReply } from "@/src/store/messages/reply-draft";
 import type { Tone } from "@/src/theme";
 
 const APPEARANCE_BY_KIND: Record<RouteEvidence["kind"], { tone: Tone; icon?: IconName }> = {

@@ -5,7 +5,7 @@ import { useIsOnline } from "@/src/hooks/use-connectivity";
 import { useDraftSelector } from "@/src/hooks/use-draft";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { useAppDispatch } from "@/src/store/hooks";
-import { appendToReply, replyDraft } from "@/src/store/reply-draft";
+import { appendToReply, replyDraft } from "@/src/store/messages/reply-draft";
 
 export type QuickReply = { label: string; body: string };
 

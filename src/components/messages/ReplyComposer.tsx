@@ -13,7 +13,7 @@ import { createThemedStyles } from "@/src/hooks/use-theme";
 import { useToast } from "@/src/hooks/use-toast";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
 import { useAppDispatch } from "@/src/store/hooks";
-import { removeSentText, replyDraft } from "@/src/store/reply-draft";
+import { removeSentText, replyDraft } from "@/src/store/messages/reply-draft";
 import { ReplyInput } from "./ReplyInput";
 
 type Props = { thread: ThreadKey };

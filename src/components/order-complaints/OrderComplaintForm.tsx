@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { SaveFailureNotice } from "@/src/components/requests/SaveFailureNotice";
 import { FormTextField } from "@/src/components/ui/FormTextField";
+import { LeaveSheet } from "@/src/components/ui/LeaveSheet";
 import { Notice } from "@/src/components/ui/Notice";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
@@ -22,7 +23,7 @@ type Props = {
 
 export function OrderComplaintForm({ order, isShortage }: Props) {
   const { t } = useTranslation();
-  const { control, submitForm, write, leaveSheet } = useOrderComplaintForm(order, isShortage);
+  const { control, submitForm, write, leavePrompt } = useOrderComplaintForm(order, isShortage);
   const pointOfSale = useSelectedPointOfSale().pointsOfSale.find(({ id }) => id === order.pos_id);
   const errorCode = checkOrderComplaint(order, useClock());
   const openComplaintId = order.open_complaint_id;
@@ -80,7 +81,7 @@ export function OrderComplaintForm({ order, isShortage }: Props) {
           testID="order-complaint-text"
         />
       </ScrollBody>
-      {leaveSheet}
+      <LeaveSheet {...leavePrompt} />
     </ScreenFrame>
   );
 }

@@ -9,7 +9,7 @@ import { PillButton } from "@/src/components/ui/PillButton";
 import { Typography } from "@/src/components/ui/Typography";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
 import { useToast } from "@/src/hooks/use-toast";
-import { cartCleared, cartDraftOpened, selectCart } from "@/src/store/cart";
+import { cartCleared, cartDraftOpened, selectCart } from "@/src/store/cart/slice";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import { OrderActionButton } from "./OrderActionButton";
 

@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { describeFailure } from "@/src/api/describe-failure";
 import { isTransientFailure } from "@/src/api/request-failure";
 import { SaveFailureNotice } from "@/src/components/requests/SaveFailureNotice";
 import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
 import { useToast } from "@/src/hooks/use-toast";
-import { describeFailure } from "@/src/i18n/describe-failure";
-import type { WriteTrigger } from "@/src/store/online-write";
+import type { WriteTrigger } from "@/src/store/requests/online-write";
 
 type Props<Saved> = {
   orderId: string;

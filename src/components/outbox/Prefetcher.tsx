@@ -1,12 +1,12 @@
 import { addDays, type CalendarDate, type DailyLogKey } from "@dawnstand/contract";
 import { Fragment } from "react";
 import { assortmentApi } from "@/src/api/assortment";
-import { dailyLogsApi } from "@/src/api/daily-logs";
 import { newsApi } from "@/src/api/news";
 import { ordersApi } from "@/src/api/orders";
-import { routeStopsApi } from "@/src/api/route-stops";
 import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useToday } from "@/src/hooks/use-clock";
+import { dailyLogsApi } from "@/src/store/outbox/log-query";
+import { routeStopsApi } from "@/src/store/outbox/route-query";
 import { OrderPrefetcher } from "../orders/OrderPrefetcher";
 import { ReturnFormPrefetcher } from "../returns/ReturnFormPrefetcher";
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useToast } from "@/src/hooks/use-toast";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import { selectRefusedCount } from "@/src/store/outbox/slice";
-import { selectStorageFailure, storageFailureShown } from "@/src/store/storage-status";
+import { selectStorageFailure, storageFailureShown } from "@/src/store/persistence/storage-status";
 
 /** Tells the vendor, on any screen, of a storage failure or of a write that the server refused. */
 export function SyncAlerts() {

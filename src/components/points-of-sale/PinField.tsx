@@ -5,7 +5,6 @@ import { FieldError } from "@/src/components/ui/FieldError";
 import { Notice } from "@/src/components/ui/Notice";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { Typography } from "@/src/components/ui/Typography";
-import type { Coordinates } from "@/src/context/maps";
 import { useServices } from "@/src/context/ServicesContext";
 import { usePhoneLocation } from "@/src/hooks/points-of-sale/use-phone-location";
 import type { PointOfSaleFormApi } from "@/src/hooks/points-of-sale/use-point-of-sale-form";
@@ -13,6 +12,7 @@ import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-
 import { useAnnouncement } from "@/src/hooks/ui/use-announcement";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
+import type { Coordinates } from "@/src/utils/maps/coordinates";
 
 /** About one metre. */
 const DISPLAYED_DECIMALS = 5;

@@ -7,6 +7,7 @@ import { Keyboard, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { QueryOfflinePill } from "@/src/components/requests/QueryOfflinePill";
 import { SaveFailureNotice } from "@/src/components/requests/SaveFailureNotice";
+import { LeaveSheet } from "@/src/components/ui/LeaveSheet";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { ScrollBody } from "@/src/components/ui/ScrollBody";
@@ -37,7 +38,7 @@ export function PointOfSaleForm({ title, pointOfSale, query }: Props) {
   const navigation = useNavigation();
   const showToast = useToast();
   const { form, write, saveFields } = usePointOfSaleForm(pointOfSale);
-  const { leaveSheet, allowLeave } = useLeaveGuard(form.formState.isDirty);
+  const { leavePrompt, allowLeave } = useLeaveGuard(form.formState.isDirty);
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const sectionOffsets = useRef({ pin: 0, hours: 0 });
 
@@ -98,7 +99,7 @@ export function PointOfSaleForm({ title, pointOfSale, query }: Props) {
           <HoursField form={form} />
         </View>
       </ScrollBody>
-      {leaveSheet}
+      <LeaveSheet {...leavePrompt} />
     </ScreenFrame>
   );
 }

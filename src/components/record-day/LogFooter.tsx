@@ -1,18 +1,19 @@
 import type { DailyLogKey } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { FieldError } from "@/src/components/ui/FieldError";
+import { LeaveSheet } from "@/src/components/ui/LeaveSheet";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
 import { useLeaveGuard } from "@/src/hooks/use-leave-guard";
 import { useToast } from "@/src/hooks/use-toast";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
+import { selectDailyLog } from "@/src/store/outbox/log-overlay";
 import {
   discardLogEdits,
   saveLogEdits,
   selectEditedSalesTotal,
   selectLogEdits,
-} from "@/src/store/log-drafts";
-import { selectDailyLog } from "@/src/store/outbox/log-overlay";
+} from "@/src/store/record-day/log-drafts";
 import { CounterTotal } from "./CounterTotal";
 
 type Props = { logKey: DailyLogKey; isReadOnly: boolean; hasInvalidField: boolean };
@@ -28,7 +29,7 @@ export function LogFooter({ logKey, isReadOnly, hasInvalidField }: Props) {
     return log.isLoaded ? log.salesTotal : undefined;
   });
   const hasEdits = useAppSelector((state) => selectLogEdits(state, logKey).length > 0);
-  const { leaveSheet } = useLeaveGuard(!isReadOnly && (hasEdits || hasInvalidField), () =>
+  const { leavePrompt } = useLeaveGuard(!isReadOnly && (hasEdits || hasInvalidField), () =>
     dispatch(discardLogEdits(logKey)),
   );
 
@@ -53,7 +54,7 @@ export function LogFooter({ logKey, isReadOnly, hasInvalidField }: Props) {
         )}
       </CounterTotal>
       {hasInvalidField && <FieldError message={t("dailyLogs.recordDay.invalidField")} />}
-      {leaveSheet}
+      <LeaveSheet {...leavePrompt} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { QueryList } from "@/src/components/requests/QueryList";
+import { describeEmptyAssortment } from "@/src/components/stock/describe-empty-assortment";
 import { Notice } from "@/src/components/ui/Notice";
 import { SectionHeading } from "@/src/components/ui/SectionHeading";
 import { useDailyLog } from "@/src/hooks/record-day/use-daily-log";
@@ -11,7 +12,6 @@ import { useLogProducts } from "@/src/hooks/record-day/use-log-products";
 import { useCatalogMatches } from "@/src/hooks/search/use-catalog-matches";
 import { useStockLookup } from "@/src/hooks/stock/use-stock-lookup";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { describeEmptyAssortment } from "@/src/utils/stock/describe-empty-assortment";
 import { LogRowCard } from "./LogRowCard";
 
 type Props = {

@@ -5,7 +5,7 @@ import { useToday } from "@/src/hooks/use-clock";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
 import { useAppDispatch } from "@/src/store/hooks";
-import { discardLogEdits } from "@/src/store/log-drafts";
+import { discardLogEdits } from "@/src/store/record-day/log-drafts";
 
 type Props = {
   logKey: DailyLogKey;

@@ -14,8 +14,8 @@ import { useIsLargeText } from "@/src/hooks/ui/use-font-scale";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
-import { editLogFigure, selectLogEdit } from "@/src/store/log-drafts";
 import type { LogRow } from "@/src/store/outbox/log-overlay";
+import { editLogFigure, selectLogEdit } from "@/src/store/record-day/log-drafts";
 import { describeCopiesLeft } from "@/src/utils/stock/describe-copies-left";
 import { FigureLabel } from "./FigureLabel";
 

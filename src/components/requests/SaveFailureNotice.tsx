@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
+import { describeFailure } from "@/src/api/describe-failure";
 import { Notice } from "@/src/components/ui/Notice";
-import { describeFailure } from "@/src/i18n/describe-failure";
 
 type Props = { error: unknown; onRetry?: () => unknown; testID?: string };
 

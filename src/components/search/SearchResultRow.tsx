@@ -8,7 +8,7 @@ import { TagRow } from "@/src/components/ui/TagRow";
 import { ToneTag } from "@/src/components/ui/ToneTag";
 import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { selectCartQuantity } from "@/src/store/cart";
+import { selectCartQuantity } from "@/src/store/cart/slice";
 import { useAppSelector } from "@/src/store/hooks";
 import type { Tone } from "@/src/theme";
 import { describeEdition } from "@/src/utils/orders/describe-order";

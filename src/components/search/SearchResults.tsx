@@ -11,7 +11,7 @@ import { useProductSearch } from "@/src/hooks/search/use-product-search";
 import { useRecentSearches } from "@/src/hooks/search/use-recent-searches";
 import { useCopiesLeft } from "@/src/hooks/stock/use-copies-left";
 import { useOpenScreen } from "@/src/hooks/use-open-screen";
-import { cartLinesAdded } from "@/src/store/cart";
+import { cartLinesAdded } from "@/src/store/cart/slice";
 import { useAppDispatch } from "@/src/store/hooks";
 import { RecentSearches } from "./RecentSearches";
 import { SearchResultRow } from "./SearchResultRow";

@@ -3,7 +3,7 @@ import { ErrorCodeNotice } from "@/src/components/requests/ErrorCodeNotice";
 import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
 import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
 import { useToast } from "@/src/hooks/use-toast";
-import type { WriteTrigger } from "@/src/store/online-write";
+import type { WriteTrigger } from "@/src/store/requests/online-write";
 
 type Props = {
   credentialId: string;

@@ -6,7 +6,7 @@ import { PillButton } from "@/src/components/ui/PillButton";
 import { useOutboxCounts } from "@/src/hooks/outbox/use-outbox-counts";
 import { useUnsavedLogs } from "@/src/hooks/record-day/use-unsaved-logs";
 import { useAppDispatch } from "@/src/store/hooks";
-import { signOut } from "@/src/store/session-thunks";
+import { signOut } from "@/src/store/session/thunks";
 
 export function SignOutButton() {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { useLocale } from "@/src/hooks/use-locale";
 import { i18n } from "@/src/i18n";
 import { createFormatters } from "@/src/i18n/formatters";
 import { useAppSelector } from "@/src/store/hooks";
-import { selectVendor } from "@/src/store/session";
+import { selectVendor } from "@/src/store/session/slice";
 
 // The signed-out screens show no amount or time. XXX is ISO 4217 for "no currency".
 const SIGNED_OUT_DISTRIBUTOR = { currency: "XXX", time_zone: "UTC" };

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/src/components/ui/Notice";
 import { useAppSelector } from "@/src/store/hooks";
-import { selectSignOutReason } from "@/src/store/session";
+import { selectSignOutReason } from "@/src/store/session/slice";
 
 export function SignOutReasonNotice() {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { Typography } from "@/src/components/ui/Typography";
 import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useLiveStock } from "@/src/hooks/stock/use-live-stock";
 import { useStockItems } from "@/src/hooks/stock/use-stock-items";
-import { describeEmptyAssortment } from "@/src/utils/stock/describe-empty-assortment";
+import { describeEmptyAssortment } from "./describe-empty-assortment";
 import { StockRow } from "./StockRow";
 
 type Props = { posId: string | undefined; searchText: string };

@@ -1,12 +1,12 @@
 import type { Order } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { describeFailure } from "@/src/api/describe-failure";
 import { useLazyGetRepeatOrderQuery } from "@/src/api/suggestions";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { useFillCart } from "@/src/hooks/cart/use-fill-cart";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
 import { useToast } from "@/src/hooks/use-toast";
-import { describeFailure } from "@/src/i18n/describe-failure";
 
 type Props = { order: Pick<Order, "id" | "pos_id"> };
 

@@ -8,7 +8,7 @@ import { PillButton } from "@/src/components/ui/PillButton";
 import { Typography } from "@/src/components/ui/Typography";
 import { useFillCart } from "@/src/hooks/cart/use-fill-cart";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { selectCartQuantity } from "@/src/store/cart";
+import { selectCartQuantity } from "@/src/store/cart/slice";
 import { useAppSelector } from "@/src/store/hooks";
 
 type Props = { suggestion: Suggestion; posId: string };

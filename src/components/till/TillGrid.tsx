@@ -2,8 +2,8 @@ import type { CalendarDate, Product } from "@dawnstand/contract";
 import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useGetDailyLogQuery } from "@/src/api/daily-logs";
 import { QueryList } from "@/src/components/requests/QueryList";
+import { describeEmptyAssortment } from "@/src/components/stock/describe-empty-assortment";
 import { SearchPill } from "@/src/components/ui/SearchPill";
 import { useCatalogMatches } from "@/src/hooks/search/use-catalog-matches";
 import { useAssortment } from "@/src/hooks/stock/use-assortment";
@@ -11,7 +11,7 @@ import type { Till } from "@/src/hooks/till/use-till";
 import { useIsLargeText } from "@/src/hooks/ui/use-font-scale";
 import { useFilterText } from "@/src/hooks/use-filter-text";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { describeEmptyAssortment } from "@/src/utils/stock/describe-empty-assortment";
+import { useGetDailyLogQuery } from "@/src/store/outbox/log-query";
 import { chooseTillEditions } from "@/src/utils/till/choose-till-editions";
 import { LiveTillTile, TillFiguresProvider } from "./TillFigures";
 

@@ -3,7 +3,7 @@ import { router, useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
-import { saveLogEdits, selectLogEdits } from "@/src/store/log-drafts";
+import { saveLogEdits, selectLogEdits } from "@/src/store/record-day/log-drafts";
 
 type Props = { logKey: DailyLogKey };
 

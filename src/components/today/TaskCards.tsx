@@ -11,7 +11,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { cartLinesSet, selectCartLines } from "@/src/store/cart";
+import { cartLinesSet, selectCartLines } from "@/src/store/cart/slice";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import { TaskCard } from "./TaskCard";
 

@@ -1,4 +1,4 @@
-import type { Coordinates } from "@/src/context/maps";
+import type { Coordinates } from "@/src/utils/maps/coordinates";
 
 /** GeoJSON puts the longitude first. */
 export function convertToPosition({ lat, lng }: Coordinates): [number, number] {

@@ -11,7 +11,7 @@ import { useGetCartProductsQuery } from "@/src/api/products";
 import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useToday } from "@/src/hooks/use-clock";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
-import { selectCart } from "@/src/store/cart";
+import { selectCart } from "@/src/store/cart/slice";
 import { useAppSelector } from "@/src/store/hooks";
 
 /** Returns the order that the cart would make: its defaults resolved and its rules checked. */

@@ -11,7 +11,7 @@ import {
   cartOrderUnlinked,
   selectCart,
   selectCartFingerprint,
-} from "@/src/store/cart";
+} from "@/src/store/cart/slice";
 import { useAppSelector, useAppStore } from "@/src/store/hooks";
 import type { CartOrder } from "./use-cart-order";
 

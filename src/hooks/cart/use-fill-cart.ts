@@ -6,9 +6,9 @@ import {
   cartPointOfSaleSelected,
   selectCart,
   type NewCartLine,
-} from "@/src/store/cart";
+} from "@/src/store/cart/slice";
 import { useAppStore } from "@/src/store/hooks";
-import { selectSelectedPosId } from "@/src/store/selection";
+import { selectSelectedPosId } from "@/src/store/points-of-sale/selection";
 
 /**
  * Returns a function that puts `lines` in the cart for the point of sale `posId`. It refuses, and

@@ -12,7 +12,7 @@ import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
 import { useLeaveGuard } from "@/src/hooks/use-leave-guard";
 import { useToast } from "@/src/hooks/use-toast";
 import { useAppDispatch } from "@/src/store/hooks";
-import { replyDraft } from "@/src/store/reply-draft";
+import { replyDraft } from "@/src/store/messages/reply-draft";
 import { buildShortageClaim } from "@/src/utils/order-complaints/build-shortage-claim";
 import { playHaptic } from "@/src/utils/play-haptic";
 
@@ -31,7 +31,7 @@ export function useOrderComplaintForm(order: Order, isShortage: boolean) {
     values: claim ?? { order_id: order.id, reason: "missing", line_ids: [], text: "" },
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
-  const { leaveSheet, allowLeave } = useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
+  const { leavePrompt, allowLeave } = useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
 
   async function sendComplaint(input: OrderComplaintInput) {
     const outcome = await write.submit(input);
@@ -51,5 +51,5 @@ export function useOrderComplaintForm(order: Order, isShortage: boolean) {
   }
 
   const submitForm = () => void handleSubmit(sendComplaint, () => playHaptic("error"))();
-  return { control, submitForm, write, leaveSheet };
+  return { control, submitForm, write, leavePrompt };
 }

@@ -1,9 +1,9 @@
 import type { PdfRequest } from "@/src/api/pdf-requests";
-import { sendRequest } from "@/src/api/send-request";
 import { useServices } from "@/src/context/ServicesContext";
 import { useAsyncAction } from "@/src/hooks/use-async-action";
 import { useLocale } from "@/src/hooks/use-locale";
 import { useAppDispatch } from "@/src/store/hooks";
+import { sendRequest } from "@/src/store/requests/send-request";
 
 /** Downloads a PDF in the app's locale and opens it in the share sheet. */
 export function usePdfDownload(request: PdfRequest, onError?: (errorCode: string) => void) {

@@ -1,6 +1,6 @@
 import * as Location from "expo-location";
 import { useState } from "react";
-import type { Coordinates } from "@/src/context/maps";
+import type { Coordinates } from "@/src/utils/maps/coordinates";
 
 /** expo-location has no timeout of its own, and a phone indoors may never get a fix. */
 const LOCATION_TIMEOUT_MS = 20_000;

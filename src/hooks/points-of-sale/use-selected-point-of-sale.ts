@@ -2,7 +2,7 @@ import type { PointOfSale } from "@dawnstand/contract";
 import { useCallback, useEffect } from "react";
 import { useGetPointsOfSaleQuery } from "@/src/api/points-of-sale";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
-import { pointOfSaleSelected, selectSelectedPosId } from "@/src/store/selection";
+import { pointOfSaleSelected, selectSelectedPosId } from "@/src/store/points-of-sale/selection";
 
 const NO_POINTS_OF_SALE: PointOfSale[] = [];
 

@@ -2,9 +2,9 @@ import type { CalendarDate, DailyLogKey } from "@dawnstand/contract";
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useEffect } from "react";
 import { shallowEqual } from "react-redux";
-import { dailyLogsApi, useGetDailyLogQuery } from "@/src/api/daily-logs";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import { selectDailyLog, type LiveLog } from "@/src/store/outbox/log-overlay";
+import { dailyLogsApi, useGetDailyLogQuery } from "@/src/store/outbox/log-query";
 
 const EMPTY_LOG: LiveLog = { rows: new Map(), salesTotal: "0.00", isLoaded: false };
 

@@ -3,8 +3,8 @@ import { useMemo, useState } from "react";
 import { shallowEqual } from "react-redux";
 import { useAssortment } from "@/src/hooks/stock/use-assortment";
 import { useAppSelector } from "@/src/store/hooks";
-import { selectLogEdits } from "@/src/store/log-drafts";
 import { selectDailyLog } from "@/src/store/outbox/log-overlay";
+import { selectLogEdits } from "@/src/store/record-day/log-drafts";
 
 // Hermes creates a collator for every `localeCompare` call.
 const collator = new Intl.Collator();

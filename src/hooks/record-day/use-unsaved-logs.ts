@@ -1,6 +1,6 @@
 import type { DailyLogKey } from "@dawnstand/contract";
 import { useAppSelector } from "@/src/store/hooks";
-import { isSameLog, selectUnsavedLogs } from "@/src/store/log-drafts";
+import { isSameLog, selectUnsavedLogs } from "@/src/store/record-day/log-drafts";
 
 function areSameLogs(previous: DailyLogKey[], next: DailyLogKey[]): boolean {
   return (

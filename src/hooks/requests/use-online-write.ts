@@ -3,7 +3,11 @@ import type { RequestFailure } from "@/src/api/request-failure";
 import { useServices } from "@/src/context/ServicesContext";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
 import { useAppDispatch } from "@/src/store/hooks";
-import { submitWrite, type WriteOutcome, type WriteTrigger } from "@/src/store/online-write";
+import {
+  submitWrite,
+  type WriteOutcome,
+  type WriteTrigger,
+} from "@/src/store/requests/online-write";
 
 /**
  * Runs a mutation that needs a connection, so that neither a retry nor a double tap saves twice.

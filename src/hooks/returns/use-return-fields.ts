@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import { useForm } from "react-hook-form";
 import { useDraftActions } from "@/src/hooks/use-draft";
 import { useAppStore } from "@/src/store/hooks";
-import { returnDraft } from "@/src/store/return-drafts";
+import { returnDraft } from "@/src/store/returns/return-drafts";
 import { getFormQuantities, type QuantitiesByProductId } from "@/src/utils/returns/return-draft";
 
 export type ReturnFields = ReturnType<typeof useReturnFields>;

@@ -1,7 +1,7 @@
 import type { ReturnFormDetail } from "@dawnstand/contract";
 import { useCallback, useLayoutEffect, useState } from "react";
 import { useDraftActions, useDraftSelector } from "@/src/hooks/use-draft";
-import { returnDraft } from "@/src/store/return-drafts";
+import { returnDraft } from "@/src/store/returns/return-drafts";
 
 /** `shouldPrefill` is ignored for a saved draft, whose zeros the vendor may have chosen. */
 export function useReturnPrefill(form: ReturnFormDetail, shouldPrefill: boolean) {

@@ -5,7 +5,7 @@ import { useSaveReturnMutation } from "@/src/api/returns";
 import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
 import { useDraftActions } from "@/src/hooks/use-draft";
 import { useToast } from "@/src/hooks/use-toast";
-import { returnDraft } from "@/src/store/return-drafts";
+import { returnDraft } from "@/src/store/returns/return-drafts";
 import { type EnteredItem, removeSavedEdits } from "@/src/utils/returns/return-draft";
 
 type SaveAction = "draft" | "submit";

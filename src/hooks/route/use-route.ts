@@ -1,7 +1,7 @@
 import type { CalendarDate } from "@dawnstand/contract";
-import { useGetRouteQuery } from "@/src/api/route-stops";
 import { useAppSelector } from "@/src/store/hooks";
 import { selectRoute } from "@/src/store/outbox/route-overlay";
+import { useGetRouteQuery } from "@/src/store/outbox/route-query";
 
 /** Returns a day's route, pending toggles included. `query` reports on the read behind it. */
 export function useRoute(date: CalendarDate) {

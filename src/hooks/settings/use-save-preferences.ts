@@ -4,7 +4,7 @@ import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
 import { useLocale } from "@/src/hooks/use-locale";
 import { useVendor } from "@/src/hooks/use-vendor";
 import { useAppStore } from "@/src/store/hooks";
-import { selectVendor, vendorRefreshed } from "@/src/store/session";
+import { selectVendor, vendorRefreshed } from "@/src/store/session/slice";
 
 /** `submit` saves `changes` to the vendor's preferences, together with the app's language. */
 export function useSavePreferences() {

@@ -5,7 +5,7 @@ import { useVerifyCodeMutation } from "@/src/api/auth";
 import { useServices } from "@/src/context/ServicesContext";
 import { useAsyncAction } from "@/src/hooks/use-async-action";
 import { useAppDispatch } from "@/src/store/hooks";
-import { signIn } from "@/src/store/session-thunks";
+import { signIn } from "@/src/store/session/thunks";
 import { settingsChanged } from "@/src/store/settings";
 
 export function useCodeSignIn(email: string) {

@@ -3,7 +3,7 @@ import type { PasskeyAssertion } from "@/src/context/passkeys";
 import { useServices } from "@/src/context/ServicesContext";
 import { useAsyncAction } from "@/src/hooks/use-async-action";
 import { useAppDispatch } from "@/src/store/hooks";
-import { signIn } from "@/src/store/session-thunks";
+import { signIn } from "@/src/store/session/thunks";
 
 export function usePasskeySignIn() {
   const dispatch = useAppDispatch();

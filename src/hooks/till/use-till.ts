@@ -5,11 +5,11 @@ import {
   type Product,
 } from "@dawnstand/contract";
 import { useCallback, useRef, useState } from "react";
-import { sendRequest } from "@/src/api/send-request";
 import { useAssortment } from "@/src/hooks/stock/use-assortment";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
 import { useAppDispatch } from "@/src/store/hooks";
 import { recordSale } from "@/src/store/outbox/writes";
+import { sendRequest } from "@/src/store/requests/send-request";
 import { createSerialQueue } from "@/src/utils/create-serial-queue";
 import { playHaptic } from "@/src/utils/play-haptic";
 import { chooseTillEditions } from "@/src/utils/till/choose-till-editions";

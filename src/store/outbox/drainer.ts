@@ -2,7 +2,7 @@ import { addListener, createAction, isAnyOf, type UnknownAction } from "@reduxjs
 import { api } from "@/src/api/base-api";
 import type { RequestFailure } from "@/src/api/request-failure";
 import { selectIsForeground, selectIsOnline } from "../connectivity";
-import { selectToken, sessionEnded, sessionStarted } from "../session";
+import { selectToken, sessionEnded, sessionStarted } from "../session/slice";
 import type { AppThunk, RootState, StartListening } from "../types";
 import { storeEntry } from "./entry-storage";
 import { sendEntry } from "./send-entry";

@@ -9,10 +9,10 @@ import {
   type Money,
 } from "@dawnstand/contract";
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
-import { dailyLogsApi } from "@/src/api/daily-logs";
 import { shareStructure } from "@/src/utils/share-structure";
 import type { RootState } from "../types";
 import type { OutboxEntry, SyncStatus } from "./entry";
+import { dailyLogsApi } from "./log-query";
 import { selectEntries } from "./slice";
 import type { Snapshot } from "./snapshots";
 import { listProducts, predictLogChanges } from "./write-inputs";

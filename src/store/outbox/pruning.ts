@@ -1,12 +1,12 @@
 import { addDays, getToday } from "@dawnstand/contract";
 import { isAnyOf } from "@reduxjs/toolkit";
-import { dailyLogsApi } from "@/src/api/daily-logs";
-import { routeStopsApi } from "@/src/api/route-stops";
 import { readClock } from "../clock";
-import { selectVendor, sessionEnded } from "../session";
+import { selectVendor, sessionEnded } from "../session/slice";
 import type { RootState, StartListening } from "../types";
 import type { OutboxEntry } from "./entry";
 import { deleteStoredEntries } from "./entry-storage";
+import { dailyLogsApi } from "./log-query";
+import { routeStopsApi } from "./route-query";
 import { entriesRemoved, selectSentEntries } from "./slice";
 
 /** Bounds the life of a sent entry whose day is never read again. */

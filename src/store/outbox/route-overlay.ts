@@ -1,9 +1,9 @@
 import type { CalendarDate, DeliveryRoute, Product, RouteStop } from "@dawnstand/contract";
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
-import { routeStopsApi } from "@/src/api/route-stops";
 import { shareStructure } from "@/src/utils/share-structure";
 import type { RootState } from "../types";
 import type { DeliveryWrite, EntryOutcome, OutboxEntry, SyncStatus } from "./entry";
+import { routeStopsApi } from "./route-query";
 import { selectEntries } from "./slice";
 import type { Snapshot } from "./snapshots";
 import { predictDelivery } from "./write-inputs";

@@ -5,7 +5,7 @@ import {
   isSessionFailure,
   isTransientFailure,
 } from "@/src/api/request-failure";
-import { sendRequest } from "@/src/api/send-request";
+import { sendRequest } from "../requests/send-request";
 import type { AppThunk } from "../types";
 import {
   storedDeliverySchema,

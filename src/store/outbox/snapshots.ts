@@ -1,6 +1,6 @@
 import type { CalendarDate, DailyLog, DailyLogKey, DeliveryRoute } from "@dawnstand/contract";
 import type { ApiResult } from "@/src/api/http-client";
-import { sendRequest } from "@/src/api/send-request";
+import { sendRequest } from "../requests/send-request";
 import type { AppThunk } from "../types";
 import { waitForNextAttempt } from "./drainer";
 import type { OutboxWrite } from "./entry";

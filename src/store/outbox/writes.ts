@@ -1,7 +1,7 @@
 import type { RouteStop } from "@dawnstand/contract";
 import { readClock } from "../clock";
-import { selectVendor } from "../session";
-import { storageFailed } from "../storage-status";
+import { storageFailed } from "../persistence/storage-status";
+import { selectVendor } from "../session/slice";
 import type { AppThunk, RootState } from "../types";
 import {
   outboxEntrySchema,

@@ -3,12 +3,12 @@ import { api } from "@/src/api/base-api";
 import { createSerialQueue } from "@/src/utils/create-serial-queue";
 import { readClock } from "../clock";
 import { PERSISTED_SLICES } from "../root-reducer";
-import { selectVendor, VENDOR_FORMAT } from "../session";
-import { storageFailed } from "../storage-status";
+import { selectVendor, VENDOR_FORMAT } from "../session/slice";
 import type { RootState, StoreAccess, StoreServices } from "../types";
 import { listCachedQueries, restoreQueries } from "./cached-query";
 import { QueryCache } from "./query-cache";
 import { CACHE_PREFIX, getKeyPrefix, removePrefix, VENDOR_PROFILE_KEY } from "./storage-keys";
+import { storageFailed } from "./storage-status";
 import { deserializeValue, serializeValue } from "./versioned-value";
 
 type Slices = typeof PERSISTED_SLICES;

@@ -1,4 +1,4 @@
-import type { Coordinates } from "@/src/context/maps";
+import type { Coordinates } from "./coordinates";
 
 /** About 100 m. Keeps the bounds of a single point from having no area. */
 const MARGIN_DEGREES = 0.001;

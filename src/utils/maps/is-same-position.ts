@@ -1,4 +1,4 @@
-import type { Coordinates } from "@/src/context/maps";
+import type { Coordinates } from "./coordinates";
 
 export function isSamePosition(first: Coordinates | null, second: Coordinates | null): boolean {
   return first?.lat === second?.lat && first?.lng === second?.lng;

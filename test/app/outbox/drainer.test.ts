@@ -7,8 +7,8 @@ import {
   selectWaitingCount,
 } from "@/src/store/outbox/slice";
 import { discardEntries, resendEntry } from "@/src/store/outbox/writes";
-import { selectSessionStatus } from "@/src/store/session";
-import { signOut } from "@/src/store/session-thunks";
+import { selectSessionStatus } from "@/src/store/session/slice";
+import { signOut } from "@/src/store/session/thunks";
 import { getTestDate } from "../../support/back-office.ts";
 import { dropResponse, forwardRequest, respondWithError } from "../../support/fault-proxy.ts";
 import { setUpPhoneOnRound } from "../../support/phone-on-round.ts";

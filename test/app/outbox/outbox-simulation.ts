@@ -3,7 +3,7 @@ import { expect } from "vitest";
 import { waitForNextAttempt } from "@/src/store/outbox/drainer";
 import { selectRefusedCount, selectWaitingCount } from "@/src/store/outbox/slice";
 import { recordSale, saveDailyLog, setDelivered } from "@/src/store/outbox/writes";
-import { refreshVendor } from "@/src/store/session-thunks";
+import { refreshVendor } from "@/src/store/session/thunks";
 import { getTestDate } from "../../support/back-office.ts";
 import {
   dropRequest,

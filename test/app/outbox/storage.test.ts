@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { describe, expect, test } from "vitest";
 import { selectEntries, selectRefusedCount, selectUnreadableIds } from "@/src/store/outbox/slice";
-import { selectStorageFailure } from "@/src/store/storage-status";
+import { selectStorageFailure } from "@/src/store/persistence/storage-status";
 import { forwardRequest } from "../../support/fault-proxy.ts";
 import { setUpPhoneOnRound } from "../../support/phone-on-round.ts";
 import { setUpTestServer } from "../../support/test-server.ts";

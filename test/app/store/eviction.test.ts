@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 import { assortmentApi } from "@/src/api/assortment";
-import { dailyLogsApi } from "@/src/api/daily-logs";
+import { dailyLogsApi } from "@/src/store/outbox/log-query";
 import { pointsOfSaleApi } from "@/src/api/points-of-sale";
-import { routeStopsApi } from "@/src/api/route-stops";
+import { routeStopsApi } from "@/src/store/outbox/route-query";
 import { chooseRetained, MAX_CACHE_BYTES } from "@/src/store/persistence/eviction";
 
 const TODAY = "2027-01-07";

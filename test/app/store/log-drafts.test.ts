@@ -1,6 +1,6 @@
 import { productSchema } from "@dawnstand/contract";
 import { expect, test } from "vitest";
-import { editLogFigure, saveLogEdits } from "@/src/store/log-drafts";
+import { editLogFigure, saveLogEdits } from "@/src/store/record-day/log-drafts";
 import { getTestDate } from "../../support/back-office.ts";
 import { setUpPhoneOnRound } from "../../support/phone-on-round.ts";
 import { setUpTestServer } from "../../support/test-server.ts";

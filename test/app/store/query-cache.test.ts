@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { api } from "@/src/api/base-api";
 import { productsApi } from "@/src/api/products";
-import { routeStopsApi } from "@/src/api/route-stops";
+import { routeStopsApi } from "@/src/store/outbox/route-query";
 import { foregroundChanged } from "@/src/store/connectivity";
 import { ChunkedStorage } from "@/src/store/persistence/chunked-storage";
 import { createInMemoryStorage } from "../../doubles/in-memory-storage.ts";

@@ -1,8 +1,8 @@
 import { describe, expect, test } from "vitest";
 import { readClock } from "@/src/store/clock";
 import { selectIsOnline } from "@/src/store/connectivity";
-import { selectSessionStatus, selectSignOutReason, selectVendor } from "@/src/store/session";
-import { refreshVendor, signIn, signOut } from "@/src/store/session-thunks";
+import { selectSessionStatus, selectSignOutReason, selectVendor } from "@/src/store/session/slice";
+import { refreshVendor, signIn, signOut } from "@/src/store/session/thunks";
 import { selectSettings, settingsChanged } from "@/src/store/settings";
 import { dropRequest, forwardRequest, respondWithError } from "../../support/fault-proxy.ts";
 import { setUpPhoneOnRound } from "../../support/phone-on-round.ts";

@@ -1,8 +1,8 @@
 import { z } from "zod";
 import type { Keyed } from "@/src/api/base-api";
 import { parseFailure, type RequestFailure } from "@/src/api/request-failure";
-import { defineDraft } from "./drafts";
-import type { AppThunk } from "./types";
+import { defineDraft } from "../drafts";
+import type { AppThunk } from "../types";
 
 export type WriteTrigger<Input, Saved> = (request: Keyed<Input>) => { unwrap(): Promise<Saved> };
 

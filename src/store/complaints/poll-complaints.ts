@@ -1,10 +1,10 @@
 import type { SubscriberComplaintPage } from "@dawnstand/contract";
 import { api } from "@/src/api/base-api";
-import { sendRequest } from "@/src/api/send-request";
-import { updateCachedComplaints } from "@/src/api/subscriber-complaints";
+import { sendRequest } from "../requests/send-request";
+import { selectToken } from "../session/slice";
+import type { AppThunk } from "../types";
+import { updateCachedComplaints } from "./cached-complaints";
 import { complaintChangesReceived, selectComplaintMarker } from "./live-complaints";
-import { selectToken } from "./session";
-import type { AppThunk } from "./types";
 
 /**
  * Applies the changes since the last poll.

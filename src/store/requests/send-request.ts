@@ -1,8 +1,8 @@
-import { reachabilityChanged, selectIsOnline } from "@/src/store/connectivity";
-import { selectToken, sessionEnded } from "@/src/store/session";
-import type { AppThunk } from "@/src/store/types";
-import type { ApiRequest, ApiResult } from "./http-client";
-import { isSessionFailure } from "./request-failure";
+import type { ApiRequest, ApiResult } from "@/src/api/http-client";
+import { isSessionFailure } from "@/src/api/request-failure";
+import { reachabilityChanged, selectIsOnline } from "../connectivity";
+import { selectToken, sessionEnded } from "../session/slice";
+import type { AppThunk } from "../types";
 
 /** Sends `request` as the signed-in vendor, and updates reachability and session from the result. */
 export function sendRequest<Data>(request: ApiRequest): AppThunk<Promise<ApiResult<Data>>> {

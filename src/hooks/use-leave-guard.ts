@@ -6,15 +6,18 @@ import {
   type NavigationAction,
 } from "expo-router/react-navigation";
 import { useCallback, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
+
+export interface LeavePrompt {
+  isOpen: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
 
 /**
- * Asks before the screen is removed while `isDirty`. Render `leaveSheet`, and call `allowLeave`
- * before navigating away after a save, since `isDirty` only changes on the next render.
+ * Asks before the screen is removed while `isDirty`. Pass `leavePrompt` to a `LeaveSheet`, and call
+ * `allowLeave` before navigating away after a save, since `isDirty` only changes on the next render.
  */
 export function useLeaveGuard(isDirty: boolean, onDiscard?: () => void) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
   const isLeaveAllowed = useRef(false);
@@ -37,18 +40,11 @@ export function useLeaveGuard(isDirty: boolean, onDiscard?: () => void) {
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 
-  const leaveSheet = (
-    <ConfirmSheet
-      isOpen={blockedAction !== null}
-      title={t("common.leave.title")}
-      message={t("common.leave.message")}
-      confirmLabel={t("common.leave.confirm")}
-      cancelLabel={t("common.leave.cancel")}
-      isDestructive
-      onConfirm={discardChanges}
-      onCancel={() => setBlockedAction(null)}
-    />
-  );
+  const leavePrompt: LeavePrompt = {
+    isOpen: blockedAction !== null,
+    onConfirm: discardChanges,
+    onCancel: () => setBlockedAction(null),
+  };
 
-  return { leaveSheet, allowLeave };
+  return { leavePrompt, allowLeave };
 }

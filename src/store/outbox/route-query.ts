@@ -1,7 +1,7 @@
 import type { CalendarDate, DeliveryRoute } from "@dawnstand/contract";
-import { readRoute, type Snapshot } from "@/src/store/outbox/snapshots";
-import type { AppDispatch } from "@/src/store/types";
-import { api } from "./base-api";
+import { api } from "@/src/api/base-api";
+import type { AppDispatch } from "../types";
+import { readRoute, type Snapshot } from "./snapshots";
 
 /** Screens read through `useRoute`, and write through the outbox. */
 export const routeStopsApi = api.injectEndpoints({

@@ -1,5 +1,5 @@
 import { returnDraftSchema } from "@/src/utils/returns/return-draft";
-import { defineDraft } from "./drafts";
+import { defineDraft } from "../drafts";
 
 /** One for each return form id. */
 export const returnDraft = defineDraft("return", returnDraftSchema, {

@@ -9,12 +9,12 @@ import {
   type Product,
 } from "@dawnstand/contract";
 import { z } from "zod";
-import { defineDraft } from "./drafts";
-import type { DeliveryWrite } from "./outbox/entry";
-import { selectDailyLog } from "./outbox/log-overlay";
-import { predictLogChanges } from "./outbox/write-inputs";
-import { saveDailyLog } from "./outbox/writes";
-import type { AppThunk, RootState } from "./types";
+import { defineDraft } from "../drafts";
+import type { DeliveryWrite } from "../outbox/entry";
+import { selectDailyLog } from "../outbox/log-overlay";
+import { predictLogChanges } from "../outbox/write-inputs";
+import { saveDailyLog } from "../outbox/writes";
+import type { AppThunk, RootState } from "../types";
 
 /** The figures of one row that were typed and not saved yet. An untouched figure is omitted. */
 const logEditSchema = dailyLogRowInputSchema

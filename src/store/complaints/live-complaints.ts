@@ -1,7 +1,7 @@
 import type { SubscriberComplaint } from "@dawnstand/contract";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
-import { definePersistence } from "./persistence/slice-persistence";
+import { definePersistence } from "../persistence/slice-persistence";
 
 interface LiveComplaintsState {
   /** The marker for the next poll. Null until the session's first response. */

@@ -1,9 +1,11 @@
 import type { VendorProfile } from "@dawnstand/contract";
 import type { ApiResult } from "@/src/api/http-client";
 import { createClientFailure, type RequestFailure } from "@/src/api/request-failure";
-import { sendRequest } from "@/src/api/send-request";
-import { synchronizeClock } from "./clock";
-import { loadOutbox } from "./outbox/entry-storage";
+import { synchronizeClock } from "../clock";
+import { loadOutbox } from "../outbox/entry-storage";
+import { storageFailed } from "../persistence/storage-status";
+import { sendRequest } from "../requests/send-request";
+import type { AppThunk } from "../types";
 import {
   selectSessionStatus,
   selectToken,
@@ -11,9 +13,7 @@ import {
   sessionNotRestored,
   sessionStarted,
   vendorRefreshed,
-} from "./session";
-import { storageFailed } from "./storage-status";
-import type { AppThunk } from "./types";
+} from "./slice";
 
 const NOT_A_VENDOR: RequestFailure = { status: 403, code: "not_a_vendor", errors: {} };
 

@@ -1,6 +1,6 @@
 import type { ErrorCode } from "@dawnstand/contract";
-import type { ClientErrorCode } from "@/src/api/request-failure";
-import type { TranslatedErrorCode } from "./resources";
+import type { TranslatedErrorCode } from "@/src/i18n/resources";
+import type { ClientErrorCode } from "./request-failure";
 
 type AssertNone<Codes extends never> = Codes;
 

@@ -1,7 +1,7 @@
 import { vendorProfileSchema, type VendorProfile } from "@dawnstand/contract";
 import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query/react";
-import type { StoredFormat } from "./persistence/versioned-value";
+import type { StoredFormat } from "../persistence/versioned-value";
 
 type SignOutReason = "not_a_vendor" | "session_expired";
 

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
-import { definePersistence } from "./persistence/slice-persistence";
+import { definePersistence } from "../persistence/slice-persistence";
 
 const selectionSchema = z.object({ posId: z.string().nullable() });
 

@@ -1,7 +1,7 @@
 import type { DailyLog, DailyLogKey } from "@dawnstand/contract";
-import { readDailyLog, type Snapshot } from "@/src/store/outbox/snapshots";
-import type { AppDispatch } from "@/src/store/types";
-import { api } from "./base-api";
+import { api } from "@/src/api/base-api";
+import type { AppDispatch } from "../types";
+import { readDailyLog, type Snapshot } from "./snapshots";
 
 /** Screens read through `useDailyLog`, and write through the outbox. */
 export const dailyLogsApi = api.injectEndpoints({

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { defineDraft } from "./drafts";
-import type { AppThunk } from "./types";
+import { defineDraft } from "../drafts";
+import type { AppThunk } from "../types";
 
 /** The unsent reply of each thread, by thread id. */
 export const replyDraft = defineDraft("reply", z.string(), "");

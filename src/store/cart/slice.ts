@@ -8,8 +8,8 @@ import {
 } from "@dawnstand/contract";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
-import { definePersistence } from "./persistence/slice-persistence";
-import type { RootState } from "./types";
+import { definePersistence } from "../persistence/slice-persistence";
+import type { RootState } from "../types";
 
 const cartLineSchema = z.object({
   product: productSchema,

@@ -1,0 +1,33 @@
+import type { OpenComplaintCounts, SubscriberComplaint } from "@dawnstand/contract";
+import { subscriberComplaintsApi } from "@/src/api/subscriber-complaints";
+import type { AppThunk } from "../types";
+
+/**
+ * Writes changed complaints into the cached list and details, so that they show even if the
+ * connection drops before the next refetch. A complaint that is not listed yet goes first.
+ */
+export function updateCachedComplaints(
+  complaints: SubscriberComplaint[],
+  counts?: OpenComplaintCounts,
+): AppThunk {
+  const { updateQueryData } = subscriberComplaintsApi.util;
+  const complaintsById = new Map(complaints.map((complaint) => [complaint.id, complaint]));
+
+  return (dispatch) => {
+    dispatch(
+      updateQueryData("getSubscriberComplaints", undefined, ({ pages }) => {
+        const [firstPage] = pages;
+        if (!firstPage) return;
+        const listedIds = new Set(pages.flatMap((page) => page.items.map(({ id }) => id)));
+        for (const page of pages) {
+          page.items = page.items.map((item) => complaintsById.get(item.id) ?? item);
+        }
+        firstPage.items = complaints.filter(({ id }) => !listedIds.has(id)).concat(firstPage.items);
+        if (counts) firstPage.counts = counts;
+      }),
+    );
+    for (const complaint of complaints) {
+      dispatch(updateQueryData("getSubscriberComplaint", complaint.id, () => complaint));
+    }
+  };
+}
