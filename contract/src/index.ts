@@ -9,7 +9,6 @@ export * from "./orders/index.ts";
 export * from "./points-of-sale/index.ts";
 export * from "./products/index.ts";
 export * from "./returns/index.ts";
-export * from "./route-progress/index.ts";
 export * from "./route-stops/index.ts";
 export * from "./sales/index.ts";
 export * from "./stock/index.ts";

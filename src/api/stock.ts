@@ -1,10 +1,5 @@
-import {
-  createEmptyStock,
-  LIMITS,
-  type Page,
-  type StockItem,
-  type StockSnapshot,
-} from "@dawnstand/contract";
+import { LIMITS, type Page, type StockItem, type StockSnapshot } from "@dawnstand/contract";
+import { createEmptyStock } from "@/src/utils/stock/live-stock";
 import { api, PAGED } from "./base-api";
 
 const stockApi = api.injectEndpoints({

@@ -1,5 +1,7 @@
-import { getDisplayedKind, normalizeSearchText, searchProducts } from "@dawnstand/contract";
+import { normalizeSearchText } from "@dawnstand/contract";
 import { describe, expect, test } from "vitest";
+import { searchProducts } from "@/src/utils/products/search-products";
+import { getDisplayedKind } from "../../server/src/database/displayed-kind.ts";
 import { getTestDate } from "../support/back-office.ts";
 import { readAllPages } from "../support/read-all-pages.ts";
 import { setUpTestServer } from "../support/test-server.ts";

@@ -19,9 +19,3 @@ export function normalizeEmailAddress(text: string): string {
 export function isStorableText(text: string): boolean {
   return !text.includes("\0") && !LONE_SURROGATE.test(text);
 }
-
-/** Returns null for anything but digits: `1.000` and `0,25` are ambiguous, so neither is guessed. */
-export function parseWholeNumber(text: string): number | null {
-  const digits = removeInvisibleCharacters(text).trim();
-  return /^\d+$/.test(digits) ? Number(digits) : null;
-}

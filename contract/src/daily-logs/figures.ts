@@ -1,4 +1,3 @@
-import { LIMITS } from "../common/limits.ts";
 import { sumLineAmounts, type Money } from "../common/money.ts";
 import type { DailyLogInput, DailyLogRow, SaleInput } from "./schemas.ts";
 
@@ -31,11 +30,6 @@ export function applyLogChange(figures: LogFigures | undefined, change: LogChang
     counter_sold: applyTo("counter_sold"),
     subscription_delivered: applyTo("subscription_delivered"),
   };
-}
-
-export function checkLogFigures(figures: LogFigures): "max_99999_copies" | null {
-  const largestFigure = Math.max(figures.counter_sold, figures.subscription_delivered);
-  return largestFigure > LIMITS.copyCount ? "max_99999_copies" : null;
 }
 
 /** Subscription deliveries do not count toward the total. */

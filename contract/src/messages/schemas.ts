@@ -2,7 +2,7 @@ import { z } from "zod";
 import { idSchema, instantSchema, messageTextSchema } from "../common/fields.ts";
 import { pageQuerySchema } from "../common/pagination.ts";
 
-export const threadKeySchema = z.object({
+const threadKeySchema = z.object({
   thread_type: z.enum(["order_complaint", "subscriber_complaint"]),
   thread_id: idSchema,
 });

@@ -1,7 +1,7 @@
 import { type Money, parseCents, serializeCents } from "../common/money.ts";
 
 /** A BCP 47 locale, such as `es-AR`, and an ISO 4217 currency code. */
-export interface AmountFormat {
+interface AmountFormat {
   readonly locale: string;
   readonly currency: string;
 }

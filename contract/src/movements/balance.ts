@@ -1,6 +1,6 @@
 import { type Money, parseCents, serializeCents } from "../common/money.ts";
 
-export type BalanceStatus = "owed" | "in_favour" | "settled";
+type BalanceStatus = "owed" | "in_favour" | "settled";
 
 export function getBalanceStatus(balance: Money): BalanceStatus {
   const cents = parseCents(balance);

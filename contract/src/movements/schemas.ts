@@ -18,7 +18,7 @@ export const movementRecordSchema = z.object({
 });
 export type MovementRecord = z.infer<typeof movementRecordSchema>;
 
-export const movementSchema = movementRecordSchema.extend({ running_balance: moneySchema });
+const movementSchema = movementRecordSchema.extend({ running_balance: moneySchema });
 export type Movement = z.infer<typeof movementSchema>;
 
 export function checkDateRange({

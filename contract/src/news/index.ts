@@ -1,2 +1,1 @@
-export * from "./banners.ts";
 export * from "./schemas.ts";

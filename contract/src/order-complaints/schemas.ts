@@ -12,7 +12,7 @@ export type OrderComplaintErrorCode =
 export const orderComplaintReasonSchema = z.enum(["missing", "damaged", "wrong", "other"]);
 export type OrderComplaintReason = z.infer<typeof orderComplaintReasonSchema>;
 
-export const orderComplaintStateSchema = z.enum(["open", "in_review", "resolved", "rejected"]);
+const orderComplaintStateSchema = z.enum(["open", "in_review", "resolved", "rejected"]);
 export type OrderComplaintState = z.infer<typeof orderComplaintStateSchema>;
 
 export const orderComplaintInputSchema = z.object({

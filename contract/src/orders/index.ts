@@ -1,4 +1,3 @@
-export * from "./delivery.ts";
 export * from "./lines.ts";
 export * from "./schemas.ts";
 export * from "./transitions.ts";

@@ -74,7 +74,7 @@ export const orderSummarySchema = z.object({
 });
 export type OrderSummary = z.infer<typeof orderSummarySchema>;
 
-export const orderLineSchema = z.object({
+const orderLineSchema = z.object({
   id: idSchema,
   order_id: idSchema,
   product_id: idSchema,

@@ -25,7 +25,7 @@ export type DayHours = z.infer<typeof dayHoursSchema>;
 const dayHoursOrClosedSchema = dayHoursSchema.nullable().default(null);
 
 // Strict, so that a misspelled weekday is refused rather than saved as a closed day.
-export const weeklyHoursSchema = z.strictObject({
+const weeklyHoursSchema = z.strictObject({
   mon: dayHoursOrClosedSchema,
   tue: dayHoursOrClosedSchema,
   wed: dayHoursOrClosedSchema,

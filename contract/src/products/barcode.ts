@@ -1,7 +1,4 @@
-import type { CalendarDate } from "../common/calendar.ts";
 import { removeInvisibleCharacters } from "../common/text.ts";
-import { compareLatestReleasedFirst } from "./ordering.ts";
-import type { Product } from "./schemas.ts";
 
 export interface Barcode {
   /** The main code as 13 digits. It identifies a publication, not an edition. */
@@ -43,35 +40,4 @@ export function parseBarcode(text: string): Barcode | null {
 export function getIssnCode(barcode: Barcode): string | null {
   const { mainCode } = barcode;
   return mainCode.startsWith(ISSN_PREFIX) ? mainCode.slice(0, ISSN_CODE_LENGTH) : null;
-}
-
-/**
- * Returns the items whose product has the main code of `scannedCode`, or else its ISSN: an equal
- * add-on first, then the latest released edition.
- */
-export function findBarcodeMatches<Item>(
-  items: readonly Item[],
-  scannedCode: string,
-  today: CalendarDate,
-  getProduct: (item: Item) => Product,
-): Item[] {
-  const scanned = parseBarcode(scannedCode);
-  if (!scanned) return [];
-
-  const candidates = items.flatMap((item) => {
-    const product = getProduct(item);
-    const barcode = parseBarcode(product.barcode);
-    if (!barcode) return [];
-    const hasEqualAddOn = scanned.addOn !== null && barcode.addOn === scanned.addOn;
-    return [{ item, product, mainCode: barcode.mainCode, rank: hasEqualAddOn ? 0 : 1 }];
-  });
-
-  const issnCode = getIssnCode(scanned);
-  let matches = candidates.filter(({ mainCode }) => mainCode === scanned.mainCode);
-  if (matches.length === 0 && issnCode) {
-    matches = candidates.filter(({ mainCode }) => mainCode.startsWith(issnCode));
-  }
-  return matches
-    .sort((a, b) => a.rank - b.rank || compareLatestReleasedFirst(a.product, b.product, today))
-    .map(({ item }) => item);
 }

@@ -22,13 +22,6 @@ export function sumQuantitiesByProduct(lines: readonly ReturnLine[]): Map<string
   return quantities;
 }
 
-/** Returns the lines as they are stored: one for each product, and none of zero copies. */
-export function normalizeReturnLines(lines: readonly ReturnLine[]): ReturnLine[] {
-  return [...sumQuantitiesByProduct(lines)]
-    .filter(([, qty]) => qty > 0)
-    .map(([product_id, qty]) => ({ product_id, qty }));
-}
-
 export function joinReturnLines(
   lines: readonly ReturnLine[],
   products: readonly Product[],

@@ -21,13 +21,13 @@ export type ReturnErrorCode =
   | "no_copies";
 
 export const RETURN_STATES = ["draft", "submitted", "checked", "credited"] as const;
-export const returnStateSchema = z.enum(RETURN_STATES);
+const returnStateSchema = z.enum(RETURN_STATES);
 export type ReturnState = z.infer<typeof returnStateSchema>;
 
-export const returnLineSchema = z.object({ product_id: idSchema, qty: copyCountSchema });
+const returnLineSchema = z.object({ product_id: idSchema, qty: copyCountSchema });
 export type ReturnLine = z.infer<typeof returnLineSchema>;
 
-export const returnPeriodSchema = z.object({
+const returnPeriodSchema = z.object({
   period_start: dateSchema,
   period_end: dateSchema,
   deadline: instantSchema,
@@ -47,7 +47,7 @@ export const returnFormSchema = returnPeriodSchema.extend({
 });
 export type ReturnForm = z.infer<typeof returnFormSchema>;
 
-export const returnFormItemSchema = z.object({
+const returnFormItemSchema = z.object({
   product: productSchema,
   /** Copies delivered to the vendor, less those on submitted, checked or credited returns. */
   cap: z.int(),

@@ -25,7 +25,7 @@ export const stopDeliverySchema = z.object({
 });
 export type StopDelivery = z.infer<typeof stopDeliverySchema>;
 
-export const routeStopSchema = z.object({
+const routeStopSchema = z.object({
   id: idSchema,
   vendor_id: idSchema,
   date: dateSchema,

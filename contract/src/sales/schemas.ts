@@ -13,7 +13,7 @@ export const salesQuerySchema = z.object({
 });
 export type SalesQuery = z.infer<typeof salesQuerySchema>;
 
-export const salesTotalsSchema = z.object({
+const salesTotalsSchema = z.object({
   counter_sold: z.int(),
   counter_total: moneySchema,
   subscription_delivered: z.int(),
@@ -27,7 +27,7 @@ export const salesDaySchema = salesTotalsSchema.extend(dailyLogKeySchema.shape);
 export type SalesDay = z.infer<typeof salesDaySchema>;
 
 /** One publication, summed over its editions dated in the range and before today. */
-export const sellThroughItemSchema = z.object({
+const sellThroughItemSchema = z.object({
   title: z.string(),
   cover_url: z.string().nullable(),
   received: z.int(),
@@ -49,15 +49,15 @@ const deliverySchema = z.object({
 });
 
 /** A delivery of yesterday or today with lines that are reserved for customers. */
-export const reservedDeliverySchema = deliverySchema.extend({ note_count: z.int() });
+const reservedDeliverySchema = deliverySchema.extend({ note_count: z.int() });
 export type ReservedDelivery = z.infer<typeof reservedDeliverySchema>;
 
 /** A delivery that came short, is unclaimed and can still be complained about. */
-export const deliveryShortageSchema = deliverySchema.extend({ missing_count: z.int() });
+const deliveryShortageSchema = deliverySchema.extend({ missing_count: z.int() });
 export type DeliveryShortage = z.infer<typeof deliveryShortageSchema>;
 
 /** An edition of which a day's route needs more copies than the vendor has received. */
-export const routeShortfallSchema = z.object({
+const routeShortfallSchema = z.object({
   date: dateSchema,
   product: productSchema,
   needed: z.int(),

@@ -1,2 +1,1 @@
-export * from "./live-stock.ts";
 export * from "./schemas.ts";

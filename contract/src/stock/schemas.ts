@@ -4,7 +4,7 @@ import { pageQuerySchema } from "../common/pagination.ts";
 import { dailyLogKeySchema } from "../daily-logs/schemas.ts";
 import { productIdListSchema, productSchema } from "../products/schemas.ts";
 
-export const stockLevelSchema = z.object({
+const stockLevelSchema = z.object({
   product_id: idSchema,
   received: z.int(),
   sold: z.int(),
@@ -17,7 +17,7 @@ export const stockLevelSchema = z.object({
 });
 export type StockLevel = z.infer<typeof stockLevelSchema>;
 
-export const stockSnapshotSchema = stockLevelSchema.extend({
+const stockSnapshotSchema = stockLevelSchema.extend({
   /** The share of `sold` and `delivered` that comes from daily logs which may still change. */
   recent_logs: z.array(
     dailyLogKeySchema.extend({ counter_sold: z.int(), subscription_delivered: z.int() }),

@@ -1,3 +1,1 @@
-export * from "./dialing.ts";
-export * from "./evidence.ts";
 export * from "./schemas.ts";

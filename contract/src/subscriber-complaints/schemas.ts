@@ -5,7 +5,7 @@ import { messageSchema } from "../messages/schemas.ts";
 import { productSchema } from "../products/schemas.ts";
 import { subscriberSchema } from "../route-stops/schemas.ts";
 
-export const subscriberComplaintStateSchema = z.enum(["new", "answered", "resolved"]);
+const subscriberComplaintStateSchema = z.enum(["new", "answered", "resolved"]);
 export type SubscriberComplaintState = z.infer<typeof subscriberComplaintStateSchema>;
 
 export const subscriberComplaintSchema = z.object({
@@ -30,7 +30,7 @@ export const subscriberComplaintQuerySchema = pageQuerySchema.extend({
 });
 export type SubscriberComplaintQuery = z.infer<typeof subscriberComplaintQuerySchema>;
 
-export const openComplaintCountsSchema = z.object({ new: z.int(), answered: z.int() });
+const openComplaintCountsSchema = z.object({ new: z.int(), answered: z.int() });
 export type OpenComplaintCounts = z.infer<typeof openComplaintCountsSchema>;
 
 export const subscriberComplaintPageSchema = createPageSchema(subscriberComplaintSchema).extend({

@@ -6,7 +6,7 @@ import { productSchema } from "../products/schemas.ts";
 export const suggestionQuerySchema = z.object({ pos_id: idSchema });
 export type SuggestionQuery = z.infer<typeof suggestionQuerySchema>;
 
-export const demandForecastSchema = z.object({
+const demandForecastSchema = z.object({
   subscriber_copies: z.int(),
   counter_copies: z.int(),
   /** The past editions compared: those of the same weekday for a daily, otherwise the latest. */

@@ -1,6 +1,5 @@
 import {
   applyLogChange,
-  checkLogFigures,
   type CalendarDate,
   type LogChange,
   type LogFigures,
@@ -8,6 +7,7 @@ import {
 import type { EntityManager } from "typeorm";
 import { prepareStatement } from "../database/index.ts";
 import { enforceRule, type VendorScope } from "../http/index.ts";
+import { checkLogFigures } from "./check-log-figures.ts";
 
 type RowKey = Pick<LogChange, "pos_id" | "product_id">;
 type FiguresRow = RowKey & LogFigures;

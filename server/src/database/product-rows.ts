@@ -1,9 +1,5 @@
-import {
-  type CalendarDate,
-  getDisplayedKind,
-  type Product,
-  productSchema,
-} from "@dawnstand/contract";
+import { type CalendarDate, type Product, productSchema } from "@dawnstand/contract";
+import { getDisplayedKind } from "./displayed-kind.ts";
 import type { ProductEntity } from "./entities/product.entity.ts";
 
 export type ProductRow = Pick<ProductEntity, keyof Product>;

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import {
   checkOrderAction,
-  type MergedOrderLine,
   type Order,
   type OrderAction,
   type OrderInput,
@@ -15,6 +14,7 @@ import { OrderLineEntity } from "../database/entities/order-line.entity.ts";
 import { OrderEntity } from "../database/entities/order.entity.ts";
 import { WriteTransactions } from "../database/index.ts";
 import { HttpError, type VendorScope } from "../http/index.ts";
+import type { MergedOrderLine } from "./merge-order-lines.ts";
 import { loadOrder, loadOrderPage } from "./order-queries.ts";
 import { validateOrder } from "./validate-order.ts";
 

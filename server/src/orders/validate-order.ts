@@ -3,8 +3,6 @@ import {
   checkOrderLineCount,
   type FieldErrors,
   getToday,
-  type MergedOrderLine,
-  mergeOrderLines,
   type OrderInput,
   orderLineInputSchema,
 } from "@dawnstand/contract";
@@ -12,6 +10,7 @@ import type { EntityManager } from "typeorm";
 import { enforceRule, NotFoundError, RuleError, type VendorScope } from "../http/index.ts";
 import { assertOwnPointOfSale } from "../points-of-sale/assert-own-point-of-sale.ts";
 import { loadProductsById } from "../products/product-rows.ts";
+import { type MergedOrderLine, mergeOrderLines } from "./merge-order-lines.ts";
 
 /**
  * Applies every order rule against the current catalog and returns the merged lines.

@@ -1,7 +1,5 @@
 import {
-  getReturnCap,
   getReturnTotals,
-  getUnsoldCopies,
   idSchema,
   instantSchema,
   type Page,
@@ -21,6 +19,7 @@ import { createPage, decodeCursor, NotFoundError, type VendorScope } from "../ht
 import { loadProductsById } from "../products/product-rows.ts";
 import { loadStockLevels } from "../stock/stock-levels.ts";
 import { mapReturnPeriod } from "./return-rows.ts";
+import { getReturnCap, getUnsoldCopies } from "./return-rules.ts";
 
 /** A form that closed without a submitted return stays listed this long, to show that it closed. */
 const MISSED_FORM_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;

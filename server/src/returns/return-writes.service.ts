@@ -1,10 +1,7 @@
 import {
   checkReturnEditable,
-  checkReturnLines,
   checkReturnSubmission,
   sumQuantities,
-  getReturnCap,
-  normalizeReturnLines,
   type ReturnInput,
   type VendorReturn,
 } from "@dawnstand/contract";
@@ -17,6 +14,7 @@ import { enforceRule, RuleError, type VendorScope } from "../http/index.ts";
 import { assertProductsInCatalog } from "../products/product-rows.ts";
 import { loadStockLevels } from "../stock/stock-levels.ts";
 import { loadReturn } from "./return-rows.ts";
+import { checkReturnLines, getReturnCap, normalizeReturnLines } from "./return-rules.ts";
 
 function loadForm(manager: EntityManager, scope: VendorScope, id: string) {
   return manager.findOneByOrFail(ReturnFormEntity, { id, distributor_id: scope.distributorId });

@@ -2,7 +2,6 @@ import {
   addDays,
   getToday,
   type Page,
-  rankSellThrough,
   type SalesDay,
   type SalesQuery,
   type SellThrough,
@@ -13,6 +12,7 @@ import { EntityManager } from "typeorm";
 import { prepareStatement } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 import { assertOwnPointOfSale } from "../points-of-sale/assert-own-point-of-sale.ts";
+import { rankSellThrough } from "./rank-sell-through.ts";
 
 // Both statements take the vendor, the point of sale or null, the first date and today.
 

@@ -1,10 +1,11 @@
-import { getToday, LIMITS, mapToNextEditions, type RepeatOrder } from "@dawnstand/contract";
+import { getToday, LIMITS, type RepeatOrder } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { OrderEntity } from "../database/entities/order.entity.ts";
 import { prepareStatement } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 import { mapProductRow, PRODUCT_COLUMNS, type ProductRow } from "../products/product-rows.ts";
+import { mapToNextEditions } from "./next-editions.ts";
 
 // An allocation can repeat a product and exceed the quantity that a vendor may order.
 const selectOrderedProducts = prepareStatement<ProductRow & { qty: number }>(`

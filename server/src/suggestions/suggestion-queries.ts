@@ -1,6 +1,7 @@
-import { type EditionOutcome, FORECAST_HISTORY_LENGTH, LIMITS } from "@dawnstand/contract";
+import { LIMITS } from "@dawnstand/contract";
 import { prepareStatement } from "../database/index.ts";
 import { PRODUCT_COLUMNS, type ProductRow } from "../products/product-rows.ts";
+import { type EditionOutcome, FORECAST_HISTORY_LENGTH } from "./forecast.ts";
 
 const RECENT_DAY_COUNT = 35;
 const HORIZON_DAY_COUNT = 7;

@@ -1,9 +1,10 @@
-import { forecastDemand, getToday, LIMITS, type Page, type Suggestion } from "@dawnstand/contract";
+import { getToday, LIMITS, type Page, type Suggestion } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import type { VendorScope } from "../http/index.ts";
 import { assertOwnPointOfSale } from "../points-of-sale/assert-own-point-of-sale.ts";
 import { mapProductRow } from "../products/product-rows.ts";
+import { forecastDemand } from "./forecast.ts";
 import { selectTitleHistories, selectUpcomingEditions } from "./suggestion-queries.ts";
 
 @Injectable()

@@ -1,10 +1,4 @@
-import {
-  getCalendarDate,
-  getRouteEvidence,
-  getToday,
-  type RouteEvidence,
-  type SubscriberComplaint,
-} from "@dawnstand/contract";
+import { getCalendarDate, getToday, type SubscriberComplaint } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import type { IconName } from "@/src/components/ui/Icon";
 import { Notice } from "@/src/components/ui/Notice";
@@ -15,6 +9,7 @@ import { createThemedStyles } from "@/src/hooks/use-theme";
 import { useAppDispatch } from "@/src/store/hooks";
 import { appendToReply } from "@/src/store/messages/reply-draft";
 import type { Tone } from "@/src/theme";
+import { getRouteEvidence, type RouteEvidence } from "@/src/utils/complaints/get-route-evidence";
 
 const APPEARANCE_BY_KIND: Record<RouteEvidence["kind"], { tone: Tone; icon?: IconName }> = {
   delivered: { tone: "green" },

@@ -1,10 +1,4 @@
-import {
-  getDeliveredQuantity,
-  searchProducts,
-  type Order,
-  type OrderComplaintInput,
-  type OrderLine,
-} from "@dawnstand/contract";
+import type { Order, OrderComplaintInput, OrderLine } from "@dawnstand/contract";
 import { useState } from "react";
 import { useController, type Control } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -17,7 +11,9 @@ import { SearchPill } from "@/src/components/ui/SearchPill";
 import { Typography } from "@/src/components/ui/Typography";
 import { useToday } from "@/src/hooks/use-clock";
 import { createThemedStyles } from "@/src/hooks/use-theme";
+import { getDeliveredQuantity } from "@/src/utils/orders/delivered-quantities";
 import { sortOrderLines } from "@/src/utils/orders/sort-order-lines";
+import { searchProducts } from "@/src/utils/products/search-products";
 
 /** An allocation can have hundreds of lines, and the text field below them must stay in reach. */
 const INITIAL_LINE_COUNT = 6;

@@ -1,10 +1,4 @@
-import {
-  getDeliveredQuantity,
-  getShortQuantity,
-  type OrderErrorCode,
-  type OrderLine,
-  type OrderState,
-} from "@dawnstand/contract";
+import type { OrderErrorCode, OrderLine, OrderState } from "@dawnstand/contract";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -16,6 +10,7 @@ import { ToneTag } from "@/src/components/ui/ToneTag";
 import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
+import { getDeliveredQuantity, getShortQuantity } from "@/src/utils/orders/delivered-quantities";
 
 type Props = {
   line: Pick<OrderLine, "product" | "qty" | "delivered_qty" | "note">;

@@ -1,6 +1,5 @@
 import {
   createWeeklyHours,
-  hasSameHoursEveryDay,
   WEEKDAYS,
   type DayHours,
   type Weekday,
@@ -16,6 +15,7 @@ import {
   type PointOfSaleFormApi,
 } from "@/src/hooks/points-of-sale/use-point-of-sale-form";
 import { useFormatters } from "@/src/hooks/use-formatters";
+import { hasSameHoursEveryDay } from "@/src/utils/points-of-sale/group-weekly-hours";
 import { HoursRow } from "./HoursRow";
 
 type Props = { form: PointOfSaleFormApi };

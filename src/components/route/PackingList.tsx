@@ -1,4 +1,3 @@
-import { buildPackingList, getRouteProgress, type PackingListLine } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ProductLine } from "@/src/components/products/ProductLine";
@@ -9,6 +8,8 @@ import { Typography } from "@/src/components/ui/Typography";
 import { useRefreshControl } from "@/src/hooks/ui/use-refresh-control";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
+import { buildPackingList, type PackingListLine } from "@/src/utils/route/packing-list";
+import { getRouteProgress } from "@/src/utils/route/route-progress";
 import type { RouteViewProps } from "./TodaysRoute";
 
 export function PackingList({ route: { stops, products }, query }: RouteViewProps) {

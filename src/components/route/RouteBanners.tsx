@@ -1,4 +1,3 @@
-import { isRouteBanner } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { ScrollView, useWindowDimensions } from "react-native";
 import { useGetNewsInfiniteQuery } from "@/src/api/news";
@@ -10,6 +9,7 @@ import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useRefetchOnReturn } from "@/src/hooks/requests/use-refetch-on-return";
 import { useClock } from "@/src/hooks/use-clock";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
+import { isRouteBanner } from "@/src/utils/route/is-route-banner";
 
 /** One row that scrolls sideways, so that several banners take no more height from the stops. */
 export function RouteBanners() {

@@ -1,4 +1,4 @@
-import { findNextStopIndex, type RouteStop } from "@dawnstand/contract";
+import type { RouteStop } from "@dawnstand/contract";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,6 +11,7 @@ import { NextStopIdContext } from "@/src/context/NextStopIdContext";
 import { useServices } from "@/src/context/ServicesContext";
 import { useDeliveryHandler } from "@/src/hooks/route/use-delivery-handler";
 import { createThemedStyles } from "@/src/hooks/use-theme";
+import { findNextStopIndex } from "@/src/utils/route/route-progress";
 import { NextStopButton } from "./NextStopButton";
 import { StopCard } from "./StopCard";
 import type { RouteViewProps } from "./TodaysRoute";

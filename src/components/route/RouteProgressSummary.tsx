@@ -1,4 +1,4 @@
-import { getRouteProgress, type RouteStop } from "@dawnstand/contract";
+import type { RouteStop } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { FixedRegion } from "@/src/components/ui/FixedRegion";
@@ -6,6 +6,7 @@ import { ProgressBar } from "@/src/components/ui/ProgressBar";
 import { Typography } from "@/src/components/ui/Typography";
 import { useAnnouncement } from "@/src/hooks/ui/use-announcement";
 import { createThemedStyles } from "@/src/hooks/use-theme";
+import { getRouteProgress } from "@/src/utils/route/route-progress";
 
 type Props = { stops: readonly RouteStop[] };
 

@@ -1,5 +1,4 @@
 import {
-  countCopiesByProduct,
   countDaysBetween,
   type CalendarDate,
   type Product,
@@ -13,6 +12,7 @@ import { ToneTag } from "@/src/components/ui/ToneTag";
 import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
+import { countCopiesByProduct } from "@/src/utils/route/packing-list";
 
 const DAYS_PER_WEEK = 7;
 

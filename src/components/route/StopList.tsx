@@ -1,4 +1,3 @@
-import { findNextStopIndex } from "@dawnstand/contract";
 import type { FlashListRef } from "@shopify/flash-list";
 import { useCallback, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
@@ -9,6 +8,7 @@ import { useNextStopScroll } from "@/src/hooks/route/use-next-stop-scroll";
 import { useScrollAnchor } from "@/src/hooks/route/use-scroll-anchor";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { LiveStop } from "@/src/store/outbox/route-overlay";
+import { findNextStopIndex } from "@/src/utils/route/route-progress";
 import { NextStopButton } from "./NextStopButton";
 import { StopRows } from "./StopRows";
 import type { RouteViewProps } from "./TodaysRoute";

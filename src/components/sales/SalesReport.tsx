@@ -1,10 +1,11 @@
-import { sumSalesTotals, type SalesDayCount } from "@dawnstand/contract";
+import type { SalesDayCount } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { useGetSellThroughQuery } from "@/src/api/sales";
 import { QueryDetail } from "@/src/components/requests/QueryDetail";
 import { EmptyView } from "@/src/components/ui/EmptyView";
 import { useSalesSeries } from "@/src/hooks/sales/use-sales-series";
+import { sumSalesTotals } from "@/src/utils/sales/sales-series";
 import { SchemeComparison } from "./SchemeComparison";
 import { SellThroughRanking } from "./SellThroughRanking";
 import { TakingsChart } from "./TakingsChart";

@@ -1,4 +1,3 @@
-import type { SalesPoint } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RoundButton } from "@/src/components/ui/RoundButton";
@@ -8,6 +7,7 @@ import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { capitalizeText } from "@/src/i18n/formatters";
 import { describeSalesCounts } from "@/src/utils/sales/describe-sales-counts";
+import type { SalesPoint } from "@/src/utils/sales/sales-series";
 
 type Props = {
   point: SalesPoint;

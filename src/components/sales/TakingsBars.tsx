@@ -1,6 +1,7 @@
-import { parseCents, type CalendarDate, type SalesPoint } from "@dawnstand/contract";
+import { parseCents, type CalendarDate } from "@dawnstand/contract";
 import { View } from "react-native";
 import { createThemedStyles } from "@/src/hooks/use-theme";
+import type { SalesPoint } from "@/src/utils/sales/sales-series";
 
 type Props = { series: readonly SalesPoint[]; selectedDate: CalendarDate; height: number };
 

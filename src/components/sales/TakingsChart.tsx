@@ -1,4 +1,4 @@
-import { parseCents, serializeCents, sumSalesTotals, type SalesPoint } from "@dawnstand/contract";
+import { parseCents, serializeCents } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type GestureResponderEvent } from "react-native";
@@ -6,6 +6,7 @@ import { Panel } from "@/src/components/ui/Panel";
 import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
+import { sumSalesTotals, type SalesPoint } from "@/src/utils/sales/sales-series";
 import { SelectedDay } from "./SelectedDay";
 import { TakingsBars } from "./TakingsBars";
 

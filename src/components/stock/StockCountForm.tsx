@@ -1,8 +1,8 @@
-import { parseWholeNumber } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { TextField } from "@/src/components/ui/TextField";
+import { parseWholeNumber } from "@/src/utils/parse-whole-number";
 
 type Props = { availableCount: number; onSubmit: (soldCount: number) => void };
 

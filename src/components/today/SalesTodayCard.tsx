@@ -1,4 +1,3 @@
-import { sumSalesTotals } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -14,6 +13,7 @@ import { useToday } from "@/src/hooks/use-clock";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 import { describeSalesCounts } from "@/src/utils/sales/describe-sales-counts";
+import { sumSalesTotals } from "@/src/utils/sales/sales-series";
 
 const CHART_DAY_COUNT = 7;
 

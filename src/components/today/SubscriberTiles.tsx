@@ -1,4 +1,3 @@
-import { getRouteProgress } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { IconName } from "@/src/components/ui/Icon";
@@ -12,6 +11,7 @@ import { useIsLargeText } from "@/src/hooks/ui/use-font-scale";
 import { useToday } from "@/src/hooks/use-clock";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
+import { getRouteProgress } from "@/src/utils/route/route-progress";
 
 const NO_FIGURE = "–";
 

@@ -2,7 +2,6 @@ import {
   checkOrderLine,
   checkOrderLineCount,
   LIMITS,
-  suggestOrderType,
   type OrderErrorCode,
 } from "@dawnstand/contract";
 import { skipToken } from "@reduxjs/toolkit/query/react";
@@ -13,6 +12,7 @@ import { useToday } from "@/src/hooks/use-clock";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
 import { selectCart } from "@/src/store/cart/slice";
 import { useAppSelector } from "@/src/store/hooks";
+import { suggestOrderType } from "@/src/utils/cart/suggest-order-type";
 
 /** Returns the order that the cart would make: its defaults resolved and its rules checked. */
 export function useCartOrder() {

@@ -1,7 +1,8 @@
-import { getDialableNumber, type Subscriber } from "@dawnstand/contract";
+import type { Subscriber } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { useServices } from "@/src/context/ServicesContext";
 import { useToast } from "@/src/hooks/use-toast";
+import { getDialableNumber } from "@/src/utils/complaints/get-dialable-number";
 
 export function useSubscriberCall(subscriber: Subscriber) {
   const { t } = useTranslation();

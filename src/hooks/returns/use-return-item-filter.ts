@@ -1,7 +1,8 @@
-import { type ReturnFormItem, searchProducts } from "@dawnstand/contract";
+import type { ReturnFormItem } from "@dawnstand/contract";
 import { useMemo, useState } from "react";
 import { useToday } from "@/src/hooks/use-clock";
 import { useFilterText } from "@/src/hooks/use-filter-text";
+import { searchProducts } from "@/src/utils/products/search-products";
 
 /** The ids are fixed when the subset is chosen, so that a row does not vanish while it is edited. */
 interface ItemSubset {

@@ -1,6 +1,7 @@
-import { checkReturnQuantity, findBarcodeMatches, type ReturnFormItem } from "@dawnstand/contract";
+import { checkReturnQuantity, type ReturnFormItem } from "@dawnstand/contract";
 import { useRef, useState } from "react";
 import { useToday } from "@/src/hooks/use-clock";
+import { findBarcodeMatches } from "@/src/utils/products/find-barcode-matches";
 import type { ReturnFields } from "./use-return-fields";
 
 interface ScannedCopy {

@@ -1,10 +1,11 @@
-import { buildSalesSeries, sumLogRows, type SalesDayCount } from "@dawnstand/contract";
+import type { SalesDayCount } from "@dawnstand/contract";
 import { weakMapMemoize } from "@reduxjs/toolkit";
 import { useMemo } from "react";
 import { useGetSalesDaysQuery } from "@/src/api/sales";
 import { useOpenLogs } from "@/src/hooks/record-day/use-open-logs";
 import { useToday } from "@/src/hooks/use-clock";
 import type { LiveLog } from "@/src/store/outbox/log-overlay";
+import { buildSalesSeries, sumLogRows } from "@/src/utils/sales/sales-series";
 
 // A sale changes one log, so the others keep their sums.
 const sumLiveRows = weakMapMemoize((rows: LiveLog["rows"]) => sumLogRows([...rows.values()]));

@@ -1,9 +1,10 @@
-import { searchProducts, type CalendarDate, type Product } from "@dawnstand/contract";
+import type { CalendarDate, Product } from "@dawnstand/contract";
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useMemo } from "react";
 import { useSearchProductsInfiniteQuery } from "@/src/api/products";
 import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useDebouncedValue } from "@/src/hooks/use-debounced-value";
+import { searchProducts } from "@/src/utils/products/search-products";
 
 const SEARCH_DELAY_MS = 300;
 

@@ -1,10 +1,12 @@
-import { findBarcodeMatches, searchProducts, type Product } from "@dawnstand/contract";
+import type { Product } from "@dawnstand/contract";
 import { useMemo } from "react";
 import { useSearchProductsInfiniteQuery, type ProductFilter } from "@/src/api/products";
 import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useAssortment } from "@/src/hooks/stock/use-assortment";
 import { useToday } from "@/src/hooks/use-clock";
+import { findBarcodeMatches } from "@/src/utils/products/find-barcode-matches";
+import { searchProducts } from "@/src/utils/products/search-products";
 import type { PagedQueryState } from "@/src/utils/requests/query-state";
 
 /** Searches the point of sale's assortment, which the app keeps on the phone. */

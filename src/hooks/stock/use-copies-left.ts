@@ -1,7 +1,7 @@
-import { hasStockHistory } from "@dawnstand/contract";
 import { useMemo } from "react";
 import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useToday } from "@/src/hooks/use-clock";
+import { hasStockHistory } from "@/src/utils/stock/live-stock";
 import { useStockLookup } from "./use-stock-lookup";
 
 /** Returns the copies left at the selected point of sale. An edition it never had has no entry. */

@@ -1,6 +1,7 @@
-import { applyLiveLogs, type StockLevel, type StockSnapshot } from "@dawnstand/contract";
+import type { StockLevel, StockSnapshot } from "@dawnstand/contract";
 import { useCallback } from "react";
 import { useOpenLogs } from "@/src/hooks/record-day/use-open-logs";
+import { applyLiveLogs } from "@/src/utils/stock/live-stock";
 
 /**
  * Returns a function that brings a fetched snapshot up to date with the phone's daily logs.

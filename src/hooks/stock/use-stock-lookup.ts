@@ -1,5 +1,6 @@
-import { createEmptyStock, type CalendarDate, type StockLevel } from "@dawnstand/contract";
+import type { CalendarDate, StockLevel } from "@dawnstand/contract";
 import { useCallback, useMemo } from "react";
+import { createEmptyStock } from "@/src/utils/stock/live-stock";
 import { useAssortment } from "./use-assortment";
 import { useLiveStock } from "./use-live-stock";
 import { useStockSnapshots } from "./use-stock-snapshots";

@@ -1,9 +1,4 @@
-import {
-  findBarcodeMatches,
-  type CalendarDate,
-  type Page,
-  type Product,
-} from "@dawnstand/contract";
+import type { CalendarDate, Page, Product } from "@dawnstand/contract";
 import { useCallback, useRef, useState } from "react";
 import { useAssortment } from "@/src/hooks/stock/use-assortment";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
@@ -12,6 +7,7 @@ import { recordSale } from "@/src/store/outbox/writes";
 import { sendRequest } from "@/src/store/requests/send-request";
 import { createSerialQueue } from "@/src/utils/create-serial-queue";
 import { playHaptic } from "@/src/utils/play-haptic";
+import { findBarcodeMatches } from "@/src/utils/products/find-barcode-matches";
 import { chooseTillEditions } from "@/src/utils/till/choose-till-editions";
 
 interface TillSale {

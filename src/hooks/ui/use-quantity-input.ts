@@ -1,6 +1,6 @@
-import { parseWholeNumber } from "@dawnstand/contract";
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
 import type { TextInput } from "react-native";
+import { parseWholeNumber } from "@/src/utils/parse-whole-number";
 
 export interface QuantityInputOptions {
   value: number;

@@ -1,10 +1,6 @@
-import {
-  getShortQuantity,
-  LIMITS,
-  type Order,
-  type OrderComplaintInput,
-} from "@dawnstand/contract";
+import { LIMITS, type Order, type OrderComplaintInput } from "@dawnstand/contract";
 import type { TFunction } from "i18next";
+import { getShortQuantity } from "@/src/utils/orders/delivered-quantities";
 import { describeEdition } from "@/src/utils/orders/describe-order";
 
 /** Returns a complaint about every short line. Its text lists as many of them as fit the limit. */

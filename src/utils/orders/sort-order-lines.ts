@@ -1,4 +1,5 @@
-import { getShortQuantity, type Order, type OrderLine } from "@dawnstand/contract";
+import type { Order, OrderLine } from "@dawnstand/contract";
+import { getShortQuantity } from "./delivered-quantities";
 
 /** On a delivered order, puts short lines first and lines with a note next: both need action. */
 export function sortOrderLines({ lines, state }: Pick<Order, "lines" | "state">): OrderLine[] {

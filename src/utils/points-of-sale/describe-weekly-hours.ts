@@ -1,6 +1,7 @@
-import { groupWeeklyHours, type WeekdayRange, type WeeklyHours } from "@dawnstand/contract";
+import type { WeeklyHours } from "@dawnstand/contract";
 import type { TFunction } from "i18next";
 import type { Formatters } from "@/src/i18n/formatters";
+import { groupWeeklyHours, type WeekdayRange } from "./group-weekly-hours";
 
 /** Returns a line for each run of equal days, such as "Mon–Fri" with "05:00–14:00". */
 export function describeWeeklyHours(

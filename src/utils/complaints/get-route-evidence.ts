@@ -1,7 +1,5 @@
-import type { CalendarDate } from "../common/calendar.ts";
-import { listRemainingStops } from "../route-progress/progress.ts";
-import type { RouteStop } from "../route-stops/schemas.ts";
-import type { SubscriberComplaint } from "./schemas.ts";
+import type { CalendarDate, RouteStop, SubscriberComplaint } from "@dawnstand/contract";
+import { listRemainingStops } from "@/src/utils/route/route-progress";
 
 /** What the route of a complaint's `issue_date` records about the missing copy. */
 export type RouteEvidence =

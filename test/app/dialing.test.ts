@@ -1,5 +1,5 @@
-import { getDialableNumber } from "@dawnstand/contract";
 import { describe, expect, it } from "vitest";
+import { getDialableNumber } from "@/src/utils/complaints/get-dialable-number";
 
 describe("getDialableNumber", () => {
   it.each([

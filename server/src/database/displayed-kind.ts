@@ -1,5 +1,4 @@
-import type { CalendarDate } from "../common/calendar.ts";
-import type { Product, ProductKind } from "./schemas.ts";
+import type { CalendarDate, Product, ProductKind } from "@dawnstand/contract";
 
 /** A future edition whose date has come is current; every other kind stays as published. */
 export function getDisplayedKind(

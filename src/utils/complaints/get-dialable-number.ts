@@ -1,4 +1,4 @@
-import { normalizePhoneNumber } from "../common/text.ts";
+import { normalizePhoneNumber } from "@dawnstand/contract";
 
 // In "+44 (0)20 7946 0000", the bracketed trunk prefix is not dialled after the country code.
 const BRACKETED_TRUNK_PREFIX = /(\+\s*\d{1,3}\s*)\(0\)/;

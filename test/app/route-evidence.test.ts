@@ -1,5 +1,5 @@
-import { getRouteEvidence } from "@dawnstand/contract";
 import { describe, expect, it } from "vitest";
+import { getRouteEvidence } from "@/src/utils/complaints/get-route-evidence";
 
 const TODAY = "2027-01-07";
 const DELIVERED_AT = "2027-01-07T05:42:00Z";

@@ -1,5 +1,4 @@
-import type { Clock } from "../common/calendar.ts";
-import type { NewsItem } from "./schemas.ts";
+import type { Clock, NewsItem } from "@dawnstand/contract";
 
 const BANNER_WINDOW_MS = 3 * 24 * 60 * 60 * 1000;
 

@@ -1,4 +1,4 @@
-import type { OrderLine, OrderState } from "./schemas.ts";
+import type { OrderLine, OrderState } from "@dawnstand/contract";
 
 type LineQuantities = Pick<OrderLine, "qty" | "delivered_qty">;
 

@@ -1,5 +1,5 @@
-import { applyLiveLogs, createEmptyStock } from "@dawnstand/contract";
 import { expect, test } from "vitest";
+import { applyLiveLogs, createEmptyStock } from "@/src/utils/stock/live-stock";
 
 const createEntry = (figures) => ({
   pos_id: "station",

@@ -1,5 +1,9 @@
-import { createWeeklyHours, groupWeeklyHours, hasSameHoursEveryDay } from "@dawnstand/contract";
+import { createWeeklyHours } from "@dawnstand/contract";
 import { expect, test } from "vitest";
+import {
+  groupWeeklyHours,
+  hasSameHoursEveryDay,
+} from "@/src/utils/points-of-sale/group-weekly-hours";
 
 const MORNING = { open: "05:00", close: "14:00" };
 const SHORT_MORNING = { open: "05:00", close: "12:00" };

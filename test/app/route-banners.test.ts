@@ -1,5 +1,5 @@
-import { isRouteBanner } from "@dawnstand/contract";
 import { describe, expect, it } from "vitest";
+import { isRouteBanner } from "@/src/utils/route/is-route-banner";
 
 const clock = { now: new Date("2027-01-07T05:00:00Z"), timeZone: "Europe/Madrid" };
 

@@ -1,6 +1,6 @@
-import type { RouteStop } from "../route-stops/schemas.ts";
+import type { RouteStop } from "@dawnstand/contract";
 
-export interface RouteProgress {
+interface RouteProgress {
   stopCount: number;
   deliveredCount: number;
   remainingCopyCount: number;

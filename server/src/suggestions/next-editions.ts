@@ -1,6 +1,4 @@
-import type { CalendarDate } from "../common/calendar.ts";
-import type { Product } from "../products/schemas.ts";
-import type { RepeatOrder } from "./schemas.ts";
+import type { CalendarDate, Product, RepeatOrder } from "@dawnstand/contract";
 
 type Line = RepeatOrder["items"][number];
 

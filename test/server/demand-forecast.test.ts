@@ -1,5 +1,6 @@
-import { addDays, forecastDemand } from "@dawnstand/contract";
+import { addDays } from "@dawnstand/contract";
 import { expect, test } from "vitest";
+import { forecastDemand } from "../../server/src/suggestions/forecast.ts";
 
 const SATURDAY = "2027-01-09";
 

@@ -1,5 +1,4 @@
-import type { CalendarDate } from "../common/calendar.ts";
-import type { Product } from "./schemas.ts";
+import type { CalendarDate, Product } from "@dawnstand/contract";
 
 function compareDescending(a: string, b: string): number {
   if (a === b) return 0;

@@ -1,8 +1,13 @@
-import { addDays, type CalendarDate } from "../common/calendar.ts";
-import { sumAmounts, sumLineAmounts } from "../common/money.ts";
-import { calculateSalesTotal } from "../daily-logs/figures.ts";
-import type { DailyLogRow } from "../daily-logs/schemas.ts";
-import type { SalesDay, SalesTotals } from "./schemas.ts";
+import {
+  addDays,
+  calculateSalesTotal,
+  type CalendarDate,
+  type DailyLogRow,
+  type SalesDay,
+  type SalesTotals,
+  sumAmounts,
+  sumLineAmounts,
+} from "@dawnstand/contract";
 
 export type SalesPoint = SalesTotals & { date: CalendarDate };
 

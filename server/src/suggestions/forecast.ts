@@ -1,10 +1,10 @@
 import {
   addDays,
-  countDaysBetween,
-  getWeekdayIndex,
   type CalendarDate,
-} from "../common/calendar.ts";
-import type { DemandForecast } from "./schemas.ts";
+  countDaysBetween,
+  type DemandForecast,
+  getWeekdayIndex,
+} from "@dawnstand/contract";
 
 /** What one point of sale did with an edition that is no longer on sale. */
 export interface EditionOutcome {

@@ -1,5 +1,6 @@
-import { buildPackingList, findNextStopIndex, getRouteProgress } from "@dawnstand/contract";
 import { describe, expect, it } from "vitest";
+import { buildPackingList } from "@/src/utils/route/packing-list";
+import { findNextStopIndex, getRouteProgress } from "@/src/utils/route/route-progress";
 
 const courier = { id: "courier", title: "Morning Courier" };
 const garden = { id: "garden", title: "Garden Life" };

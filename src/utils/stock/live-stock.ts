@@ -1,8 +1,7 @@
-import type { DailyLogKey, LogFigures } from "../daily-logs/index.ts";
-import type { StockLevel, StockSnapshot } from "./schemas.ts";
+import type { DailyLogKey, LogFigures, StockLevel, StockSnapshot } from "@dawnstand/contract";
 
 /** One product's current figures in one daily log, unsent writes included. */
-export type LiveLogEntry = DailyLogKey & LogFigures;
+type LiveLogEntry = DailyLogKey & LogFigures;
 
 export function createEmptyStock(productId: string): StockSnapshot {
   return {

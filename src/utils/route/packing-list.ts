@@ -1,5 +1,4 @@
-import type { Product } from "../products/schemas.ts";
-import type { RouteStop } from "../route-stops/schemas.ts";
+import type { Product, RouteStop } from "@dawnstand/contract";
 
 const titleCollator = new Intl.Collator();
 

@@ -1,2 +1,0 @@
-export * from "./packing-list.ts";
-export * from "./progress.ts";
