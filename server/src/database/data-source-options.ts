@@ -3,6 +3,7 @@ import { extname, join } from "node:path";
 import { pathToFileURL } from "node:url";
 import pg from "pg";
 import type { DataSourceOptions } from "typeorm";
+import { PostgresNamingStrategy } from "./postgres-naming-strategy.ts";
 
 /** These override the defaults of the database and the role. */
 const SESSION_PARAMETERS = [
@@ -46,6 +47,7 @@ export async function createDataSourceOptions(
     driver: pg,
     applicationName: "dawnstand",
     installExtensions: false,
+    namingStrategy: new PostgresNamingStrategy(),
     entities: await importClasses("entities"),
     migrations: await importClasses("migrations"),
     extra: {

@@ -5,7 +5,8 @@ import { mapMessageRow, type MessageRow } from "../messages/message-rows.ts";
 import { mapProductRow, PRODUCT_COLUMNS, type ProductRow } from "../products/product-rows.ts";
 
 /** `id` is the product's. */
-export interface ComplaintRow extends ProductRow, Omit<SubscriberComplaintEntity, "id"> {
+export interface ComplaintRow
+  extends ProductRow, Omit<SubscriberComplaintEntity, "id" | "subscriber" | "product"> {
   complaint_id: string;
   priority: number;
   subscriber: Subscriber;

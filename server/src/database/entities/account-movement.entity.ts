@@ -1,6 +1,23 @@
-import { Column, Entity, PrimaryGeneratedColumn } from "typeorm";
+import {
+  Check,
+  Column,
+  Entity,
+  Index,
+  JoinColumn,
+  ManyToOne,
+  PrimaryGeneratedColumn,
+} from "typeorm";
+import { OrderEntity } from "./order.entity.ts";
+import { ReturnEntity } from "./return.entity.ts";
+import { VendorEntity } from "./vendor.entity.ts";
 
 @Entity("account_movements")
+@Index("account_movements_by_date", ["vendor_id", "date", "seq"])
+@Index("account_movements_by_order", ["order_id"], { where: "order_id IS NOT NULL" })
+@Index("account_movements_by_return", ["return_id"], { where: "return_id IS NOT NULL" })
+@Check("date_is_in_range", "date BETWEEN '1900-01-01' AND '2999-12-31'")
+@Check("debit_is_not_negative", "debit >= 0 AND debit <> 'NaN'")
+@Check("credit_is_not_negative", "credit >= 0 AND credit <> 'NaN'")
 export class AccountMovementEntity {
   @PrimaryGeneratedColumn("uuid")
   id!: string;
@@ -14,22 +31,48 @@ export class AccountMovementEntity {
   @Column("text")
   concept!: string;
 
-  @Column("numeric")
+  @Column({ type: "numeric", precision: 18, scale: 2, default: 0 })
   debit!: string;
 
-  @Column("numeric")
+  @Column({ type: "numeric", precision: 18, scale: 2, default: 0 })
   credit!: string;
 
-  @Column("text", { nullable: true })
+  @Column({ type: "text", nullable: true })
   receipt_path!: string | null;
 
-  @Column("uuid", { nullable: true })
+  @Column({ type: "uuid", nullable: true })
   order_id!: string | null;
 
-  @Column("uuid", { nullable: true })
+  @Column({ type: "uuid", nullable: true })
   return_id!: string | null;
 
   /** Insertion order. */
-  @Column({ type: "bigint", insert: false, update: false })
+  @Column({ type: "bigint", generated: "identity", insert: false, update: false })
   seq!: string;
+
+  @ManyToOne(() => VendorEntity)
+  @JoinColumn({ name: "vendor_id" })
+  vendor!: VendorEntity;
+
+  @ManyToOne(() => OrderEntity, { onDelete: "SET NULL" })
+  @JoinColumn([
+    {
+      name: "order_id",
+      referencedColumnName: "id",
+      foreignKeyConstraintName: "order_belongs_to_vendor",
+    },
+    { name: "vendor_id", referencedColumnName: "vendor_id" },
+  ])
+  order!: OrderEntity | null;
+
+  @ManyToOne(() => ReturnEntity, (vendorReturn) => vendorReturn.movements)
+  @JoinColumn([
+    {
+      name: "return_id",
+      referencedColumnName: "id",
+      foreignKeyConstraintName: "return_belongs_to_vendor",
+    },
+    { name: "vendor_id", referencedColumnName: "vendor_id" },
+  ])
+  return!: ReturnEntity | null;
 }

@@ -1,6 +1,22 @@
-import { Column, Entity, PrimaryGeneratedColumn } from "typeorm";
+import {
+  Check,
+  Column,
+  Entity,
+  Index,
+  JoinColumn,
+  ManyToOne,
+  PrimaryGeneratedColumn,
+  Unique,
+} from "typeorm";
+import { PointOfSaleEntity } from "./point-of-sale.entity.ts";
+import { ProductEntity } from "./product.entity.ts";
 
 @Entity("daily_logs")
+@Unique("one_log_per_pos_date_and_product", ["pos_id", "date", "product_id"])
+@Index("daily_logs_by_date", ["vendor_id", "date"])
+@Index("daily_logs_by_product", ["vendor_id", "product_id"])
+@Check("counter_sold_is_not_negative", "counter_sold >= 0")
+@Check("subscription_delivered_is_not_negative", "subscription_delivered >= 0")
 export class DailyLogEntity {
   @PrimaryGeneratedColumn("uuid")
   id!: string;
@@ -17,12 +33,27 @@ export class DailyLogEntity {
   @Column("uuid")
   product_id!: string;
 
-  @Column("integer")
+  @Column({ type: "integer", default: 0 })
   counter_sold!: number;
 
-  @Column("integer")
+  @Column({ type: "integer", default: 0 })
   subscription_delivered!: number;
 
-  @Column("timestamptz")
+  @Column({ type: "timestamptz", precision: 3, default: () => "now()" })
   updated_at!: Date;
+
+  @ManyToOne(() => PointOfSaleEntity)
+  @JoinColumn([
+    {
+      name: "vendor_id",
+      referencedColumnName: "vendor_id",
+      foreignKeyConstraintName: "point_of_sale_belongs_to_vendor",
+    },
+    { name: "pos_id", referencedColumnName: "id" },
+  ])
+  point_of_sale!: PointOfSaleEntity;
+
+  @ManyToOne(() => ProductEntity)
+  @JoinColumn({ name: "product_id" })
+  product!: ProductEntity;
 }

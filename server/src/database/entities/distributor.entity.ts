@@ -1,6 +1,7 @@
-import { Column, Entity, PrimaryGeneratedColumn } from "typeorm";
+import { Check, Column, Entity, PrimaryGeneratedColumn } from "typeorm";
 
 @Entity("distributors")
+@Check("currency_is_iso_4217_code", "currency ~ '^[A-Z]{3}$'")
 export class DistributorEntity {
   @PrimaryGeneratedColumn("uuid")
   id!: string;

@@ -1,7 +1,10 @@
 import type { Message } from "@dawnstand/contract";
-import { Column, Entity, PrimaryGeneratedColumn } from "typeorm";
+import { Check, Column, Entity, Index, PrimaryGeneratedColumn } from "typeorm";
 
 @Entity("messages")
+@Index("messages_by_thread", ["thread_id", "sent_at", "seq"])
+@Check("thread_type_is_known", "thread_type IN ('order_complaint', 'subscriber_complaint')")
+@Check("author_is_known", "author IN ('vendor', 'distributor', 'subscriber')")
 export class MessageEntity {
   @PrimaryGeneratedColumn("uuid")
   id!: string;
@@ -9,6 +12,7 @@ export class MessageEntity {
   @Column("text")
   thread_type!: Message["thread_type"];
 
+  /** A complaint in the table that `thread_type` names. Checked by `check_message_thread`. */
   @Column("uuid")
   thread_id!: string;
 
@@ -18,10 +22,10 @@ export class MessageEntity {
   @Column("text")
   body!: string;
 
-  @Column("timestamptz")
+  @Column({ type: "timestamptz", precision: 3, default: () => "now()" })
   sent_at!: Date;
 
   /** Insertion order. */
-  @Column({ type: "bigint", insert: false, update: false })
+  @Column({ type: "bigint", generated: "identity", insert: false, update: false })
   seq!: string;
 }

@@ -1,7 +1,18 @@
 import type { NewsTopic } from "@dawnstand/contract";
-import { Column, Entity, PrimaryGeneratedColumn } from "typeorm";
+import {
+  Check,
+  Column,
+  Entity,
+  Index,
+  JoinColumn,
+  ManyToOne,
+  PrimaryGeneratedColumn,
+} from "typeorm";
+import { DistributorEntity } from "./distributor.entity.ts";
 
 @Entity("news")
+@Index("news_by_date", ["distributor_id", "published_at", "id"])
+@Check("topic_is_known", "topic IN ('product', 'delivery')")
 export class NewsEntity {
   @PrimaryGeneratedColumn("uuid")
   id!: string;
@@ -15,9 +26,13 @@ export class NewsEntity {
   @Column("text")
   title!: string;
 
-  @Column("text")
+  @Column({ type: "text", default: "" })
   body!: string;
 
-  @Column("timestamptz")
+  @Column({ type: "timestamptz", precision: 3, default: () => "now()" })
   published_at!: Date;
+
+  @ManyToOne(() => DistributorEntity)
+  @JoinColumn({ name: "distributor_id" })
+  distributor!: DistributorEntity;
 }

@@ -1,12 +1,42 @@
 import type { Order, OrderState, OrderType } from "@dawnstand/contract";
-import { Column, Entity, PrimaryGeneratedColumn } from "typeorm";
+import {
+  Check,
+  Column,
+  Entity,
+  Index,
+  JoinColumn,
+  ManyToOne,
+  OneToMany,
+  OneToOne,
+  PrimaryGeneratedColumn,
+  Unique,
+} from "typeorm";
+import type { OrderComplaintEntity } from "./order-complaint.entity.ts";
+import type { OrderEventEntity } from "./order-event.entity.ts";
+import type { OrderLineEntity } from "./order-line.entity.ts";
+import type { OrderTotalsEntity } from "./order-totals.entity.ts";
+import { PointOfSaleEntity } from "./point-of-sale.entity.ts";
+import { VendorEntity } from "./vendor.entity.ts";
 
 @Entity("orders")
+@Unique(["id", "vendor_id"])
+@Unique("order_number_is_unique", ["number", "vendor_id"])
+@Index("orders_with_owner", ["id", "vendor_id", "pos_id"], { unique: true })
+@Index("orders_by_creation", ["vendor_id", "created_at", "number"])
+@Index("orders_by_state", ["vendor_id", "state", "created_at", "number"])
+@Index("orders_by_type", ["vendor_id", "type", "created_at", "number"])
+@Index("orders_by_delivery", ["vendor_id", "delivered_at"], { where: "state = 'delivered'" })
+@Check("type_is_known", "type IN ('store', 'replacement', 'future')")
+@Check(
+  "state_is_known",
+  "state IN ('draft', 'submitted', 'accepted', 'dispatched', 'delivered', 'cancelled')",
+)
+@Check("origin_is_known", "origin IN ('vendor', 'allocation')")
 export class OrderEntity {
   @PrimaryGeneratedColumn("uuid")
   id!: string;
 
-  @Column("integer")
+  @Column({ type: "integer", default: () => "generate_order_number()" })
   number!: number;
 
   @Column("uuid")
@@ -15,21 +45,49 @@ export class OrderEntity {
   @Column("uuid")
   pos_id!: string;
 
-  @Column("text")
+  @Column({ type: "text", default: "store" })
   type!: OrderType;
 
-  @Column("text")
+  @Column({ type: "text", default: "draft" })
   state!: OrderState;
 
-  @Column("text")
+  @Column({ type: "text", default: "vendor" })
   origin!: Order["origin"];
 
-  @Column("timestamptz")
+  @Column({ type: "timestamptz", precision: 3, default: () => "now()" })
   created_at!: Date;
 
-  @Column("timestamptz", { nullable: true })
+  @Column({ type: "timestamptz", precision: 3, nullable: true })
   submitted_at!: Date | null;
 
-  @Column("timestamptz", { nullable: true })
+  @Column({ type: "timestamptz", precision: 3, nullable: true })
   delivered_at!: Date | null;
+
+  @ManyToOne(() => VendorEntity)
+  @JoinColumn({ name: "vendor_id" })
+  vendor!: VendorEntity;
+
+  @ManyToOne(() => PointOfSaleEntity)
+  @JoinColumn([
+    {
+      name: "vendor_id",
+      referencedColumnName: "vendor_id",
+      foreignKeyConstraintName: "point_of_sale_belongs_to_vendor",
+    },
+    { name: "pos_id", referencedColumnName: "id" },
+  ])
+  point_of_sale!: PointOfSaleEntity;
+
+  @OneToMany<OrderLineEntity>("OrderLineEntity", (line) => line.order)
+  lines!: OrderLineEntity[];
+
+  @OneToMany<OrderEventEntity>("OrderEventEntity", (event) => event.order)
+  events!: OrderEventEntity[];
+
+  @OneToMany<OrderComplaintEntity>("OrderComplaintEntity", (complaint) => complaint.order)
+  complaints!: OrderComplaintEntity[];
+
+  /** Null until the order has had a line. */
+  @OneToOne<OrderTotalsEntity>("OrderTotalsEntity", (totals) => totals.order)
+  totals!: OrderTotalsEntity | null;
 }

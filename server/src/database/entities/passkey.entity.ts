@@ -1,6 +1,17 @@
-import { Column, Entity, PrimaryGeneratedColumn } from "typeorm";
+import {
+  Column,
+  Entity,
+  Index,
+  JoinColumn,
+  ManyToOne,
+  PrimaryGeneratedColumn,
+  Unique,
+} from "typeorm";
+import { VendorEntity } from "./vendor.entity.ts";
 
 @Entity("passkeys")
+@Unique("passkeys_unique_credential", ["credential_id"])
+@Index("passkeys_by_vendor", ["vendor_id", "created_at", "id"])
 export class PasskeyEntity {
   @PrimaryGeneratedColumn("uuid")
   id!: string;
@@ -12,7 +23,7 @@ export class PasskeyEntity {
   @Column("text")
   email!: string;
 
-  @Column("text")
+  @Column({ type: "text", collation: "C" })
   credential_id!: string;
 
   @Column("bytea")
@@ -21,12 +32,16 @@ export class PasskeyEntity {
   @Column("bigint")
   signature_count!: string;
 
-  @Column("text", { nullable: true })
+  @Column({ type: "text", nullable: true })
   device_name!: string | null;
 
-  @Column("timestamptz", { default: () => "now()" })
+  @Column({ type: "timestamptz", precision: 3, default: () => "now()" })
   created_at!: Date;
 
-  @Column("timestamptz", { nullable: true })
+  @Column({ type: "timestamptz", nullable: true })
   last_used_at!: Date | null;
+
+  @ManyToOne(() => VendorEntity, { createForeignKeyConstraints: false })
+  @JoinColumn({ name: "vendor_id" })
+  vendor!: VendorEntity | null;
 }

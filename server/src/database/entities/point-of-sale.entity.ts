@@ -1,7 +1,20 @@
 import type { WeeklyHours } from "@dawnstand/contract";
-import { Column, Entity, PrimaryGeneratedColumn } from "typeorm";
+import {
+  Check,
+  Column,
+  Entity,
+  JoinColumn,
+  ManyToOne,
+  PrimaryGeneratedColumn,
+  Unique,
+} from "typeorm";
+import { VendorEntity } from "./vendor.entity.ts";
 
 @Entity("points_of_sale")
+@Unique(["vendor_id", "id"])
+@Check("lat_is_in_range", "lat BETWEEN -90 AND 90")
+@Check("lng_is_in_range", "lng BETWEEN -180 AND 180")
+@Check("hours_is_json_object", "jsonb_typeof(hours) = 'object'")
 export class PointOfSaleEntity {
   @PrimaryGeneratedColumn("uuid")
   id!: string;
@@ -15,7 +28,7 @@ export class PointOfSaleEntity {
   @Column("text")
   phone!: string;
 
-  @Column("text", { nullable: true })
+  @Column({ type: "text", nullable: true })
   email!: string | null;
 
   @Column("text")
@@ -27,9 +40,13 @@ export class PointOfSaleEntity {
   @Column("double precision")
   lng!: number;
 
-  @Column("jsonb")
+  @Column({ type: "jsonb", default: {} })
   hours!: Partial<WeeklyHours>;
 
-  @Column("timestamptz")
+  @Column({ type: "timestamptz", precision: 3, default: () => "now()" })
   updated_at!: Date;
+
+  @ManyToOne(() => VendorEntity, (vendor) => vendor.points_of_sale)
+  @JoinColumn({ name: "vendor_id" })
+  vendor!: VendorEntity;
 }

@@ -1,7 +1,41 @@
 import type { ProductKind } from "@dawnstand/contract";
-import { Column, Entity, PrimaryGeneratedColumn } from "typeorm";
+import {
+  Check,
+  Column,
+  Entity,
+  Index,
+  JoinColumn,
+  ManyToOne,
+  PrimaryGeneratedColumn,
+  type ColumnOptions,
+} from "typeorm";
+import { DistributorEntity } from "./distributor.entity.ts";
+
+/** PostgreSQL derives these columns for search. A query loads one only by naming it. */
+const SEARCH_COLUMN: ColumnOptions = {
+  nullable: true,
+  select: false,
+  insert: false,
+  update: false,
+};
 
 @Entity("products")
+@Index("products_by_title", ["distributor_id", "title", "edition_date"])
+@Index("current_products_by_date", ["distributor_id", "edition_date"], {
+  where: "kind IN ('current', 'future')",
+})
+// On (distributor_id, edition_date, id) INCLUDE (kind, search_title).
+@Index("products_by_date", { synchronize: false })
+// On (title_key, edition_date, id) INCLUDE (kind).
+@Index("products_by_title_key", { synchronize: false })
+// On (text_key, edition_date, id) INCLUDE (kind).
+@Index("products_by_text_key", { synchronize: false })
+// On (distributor_id, barcode_main_code) INCLUDE (barcode_add_on, edition_date, kind, id).
+@Index("products_by_barcode", { synchronize: false })
+@Check("title_is_not_blank", "btrim(title) <> ''")
+@Check("edition_date_is_in_range", "edition_date BETWEEN '1900-01-01' AND '2999-12-31'")
+@Check("price_is_not_negative", "price >= 0 AND price <> 'NaN'")
+@Check("kind_is_known", "kind IN ('current', 'replacement', 'future')")
 export class ProductEntity {
   @PrimaryGeneratedColumn("uuid")
   id!: string;
@@ -9,13 +43,13 @@ export class ProductEntity {
   @Column("uuid")
   distributor_id!: string;
 
-  @Column("text")
+  @Column({ type: "text", default: "" })
   barcode!: string;
 
   @Column("text")
   title!: string;
 
-  @Column("text")
+  @Column({ type: "text", default: "" })
   description!: string;
 
   @Column("integer")
@@ -24,15 +58,37 @@ export class ProductEntity {
   @Column("date")
   edition_date!: string;
 
-  @Column("numeric")
+  @Column({ type: "numeric", precision: 10, scale: 2 })
   price!: string;
 
-  @Column("text", { nullable: true })
+  @Column({ type: "text", nullable: true })
   cover_url!: string | null;
 
-  @Column("text")
+  @Column({ type: "text", default: "current" })
   kind!: ProductKind;
 
-  @Column("boolean")
+  @Column({ type: "boolean", default: true })
   orderable!: boolean;
+
+  @Column({ type: "text", ...SEARCH_COLUMN })
+  search_title?: string;
+
+  @Column({ type: "text", ...SEARCH_COLUMN })
+  search_text?: string;
+
+  @Column({ type: "uuid", ...SEARCH_COLUMN })
+  title_key?: string;
+
+  @Column({ type: "uuid", ...SEARCH_COLUMN })
+  text_key?: string;
+
+  @Column({ type: "text", ...SEARCH_COLUMN, collation: "C" })
+  barcode_main_code?: string | null;
+
+  @Column({ type: "text", ...SEARCH_COLUMN, collation: "C" })
+  barcode_add_on?: string | null;
+
+  @ManyToOne(() => DistributorEntity)
+  @JoinColumn({ name: "distributor_id" })
+  distributor!: DistributorEntity;
 }

@@ -1,6 +1,21 @@
-import { Column, Entity, PrimaryGeneratedColumn } from "typeorm";
+import {
+  Check,
+  Column,
+  Entity,
+  Index,
+  JoinColumn,
+  ManyToOne,
+  OneToMany,
+  PrimaryGeneratedColumn,
+} from "typeorm";
+import { DistributorEntity } from "./distributor.entity.ts";
+import type { ReturnEntity } from "./return.entity.ts";
 
 @Entity("return_forms")
+@Index("return_forms_by_deadline", ["distributor_id", "deadline", "id"])
+@Check("deadline_is_finite", "isfinite(deadline)")
+@Check("period_is_in_range", "period_start >= '1900-01-01' AND period_end <= '2999-12-31'")
+@Check("period_end_is_not_before_start", "period_end >= period_start")
 export class ReturnFormEntity {
   @PrimaryGeneratedColumn("uuid")
   id!: string;
@@ -14,9 +29,16 @@ export class ReturnFormEntity {
   @Column("date")
   period_end!: string;
 
-  @Column("uuid", { array: true })
+  @Column({ type: "uuid", array: true })
   product_ids!: string[];
 
-  @Column("timestamptz")
+  @Column({ type: "timestamptz", precision: 3 })
   deadline!: Date;
+
+  @ManyToOne(() => DistributorEntity)
+  @JoinColumn({ name: "distributor_id" })
+  distributor!: DistributorEntity;
+
+  @OneToMany<ReturnEntity>("ReturnEntity", (vendorReturn) => vendorReturn.form)
+  returns!: ReturnEntity[];
 }

@@ -1,26 +1,41 @@
-import { Column, Entity, PrimaryGeneratedColumn } from "typeorm";
+import {
+  Column,
+  Entity,
+  Index,
+  JoinColumn,
+  ManyToOne,
+  PrimaryGeneratedColumn,
+  Unique,
+} from "typeorm";
+import { VendorEntity } from "./vendor.entity.ts";
 
 @Entity("sessions")
+@Unique(["token_hash"])
+@Index("sessions_by_email", ["email", "created_at", "id"])
 export class SessionEntity {
   @PrimaryGeneratedColumn("uuid")
   id!: string;
 
-  @Column("text")
+  @Column({ type: "text", collation: "C" })
   token_hash!: string;
 
   @Column("text")
   email!: string;
 
   /** The vendor that had `email` at sign-in. The token never opens a different one. */
-  @Column("uuid", { nullable: true })
+  @Column({ type: "uuid", nullable: true })
   vendor_id!: string | null;
 
-  @Column("text", { nullable: true })
+  @Column({ type: "text", nullable: true })
   device_name!: string | null;
 
-  @Column("timestamptz", { default: () => "now()" })
+  @Column({ type: "timestamptz", precision: 3, default: () => "now()" })
   created_at!: Date;
 
-  @Column("timestamptz", { default: () => "now()" })
+  @Column({ type: "timestamptz", default: () => "now()" })
   last_used_at!: Date;
+
+  @ManyToOne(() => VendorEntity, { createForeignKeyConstraints: false })
+  @JoinColumn({ name: "vendor_id" })
+  vendor!: VendorEntity | null;
 }

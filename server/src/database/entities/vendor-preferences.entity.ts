@@ -1,5 +1,6 @@
 import type { Language } from "@dawnstand/contract";
-import { Column, Entity, PrimaryColumn } from "typeorm";
+import { Column, Entity, JoinColumn, OneToOne, PrimaryColumn } from "typeorm";
+import { VendorEntity } from "./vendor.entity.ts";
 
 @Entity("vendor_preferences")
 export class VendorPreferencesEntity {
@@ -9,6 +10,12 @@ export class VendorPreferencesEntity {
   @Column("text")
   language!: Language;
 
-  @Column("boolean")
+  @Column({ type: "boolean", default: false })
   complaint_emails!: boolean;
+
+  @OneToOne(() => VendorEntity, (vendor) => vendor.preferences, {
+    createForeignKeyConstraints: false,
+  })
+  @JoinColumn({ name: "vendor_id" })
+  vendor!: VendorEntity | null;
 }

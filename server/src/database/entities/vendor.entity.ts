@@ -1,6 +1,22 @@
-import { Column, Entity, PrimaryGeneratedColumn } from "typeorm";
+import {
+  Check,
+  Column,
+  Entity,
+  Index,
+  JoinColumn,
+  ManyToOne,
+  OneToMany,
+  OneToOne,
+  PrimaryGeneratedColumn,
+} from "typeorm";
+import { DistributorEntity } from "./distributor.entity.ts";
+import type { PointOfSaleEntity } from "./point-of-sale.entity.ts";
+import type { VendorPreferencesEntity } from "./vendor-preferences.entity.ts";
 
 @Entity("vendors")
+@Check("auth_subject_is_email_address", "auth_subject LIKE '%_@_%'")
+// Unique on (normalize_email(auth_subject)).
+@Index("auth_subject_is_unique", { synchronize: false })
 export class VendorEntity {
   @PrimaryGeneratedColumn("uuid")
   id!: string;
@@ -14,9 +30,19 @@ export class VendorEntity {
   @Column("uuid")
   distributor_id!: string;
 
-  @Column("text")
+  @Column({ type: "text", default: "" })
   phone!: string;
 
-  @Column("boolean")
+  @Column({ type: "boolean", default: true })
   active!: boolean;
+
+  @ManyToOne(() => DistributorEntity)
+  @JoinColumn({ name: "distributor_id" })
+  distributor!: DistributorEntity;
+
+  @OneToMany<PointOfSaleEntity>("PointOfSaleEntity", (pointOfSale) => pointOfSale.vendor)
+  points_of_sale!: PointOfSaleEntity[];
+
+  @OneToOne<VendorPreferencesEntity>("VendorPreferencesEntity", (preferences) => preferences.vendor)
+  preferences!: VendorPreferencesEntity | null;
 }

@@ -1,0 +1,16 @@
+import { Column, Entity, Index, PrimaryColumn } from "typeorm";
+
+/** Each distinct title of a catalog. Written by `index_product_texts`. */
+@Entity("product_titles")
+// GIN on (search_title gin_trgm_ops).
+@Index("product_titles_by_trigram", { synchronize: false })
+export class ProductTitleEntity {
+  @PrimaryColumn("uuid")
+  title_key!: string;
+
+  @Column("uuid")
+  distributor_id!: string;
+
+  @Column("text")
+  search_title!: string;
+}
