@@ -1,9 +1,9 @@
 import { spawn, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
-import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 
-export const PROJECT_ROOT = path.resolve(import.meta.dirname, "..");
+// npm runs every script in the root. Jest loads this module, so it cannot use `import.meta`.
+export const PROJECT_ROOT = process.cwd();
 
 const START_TIMEOUT_MS = 180_000;
 const RETRY_INTERVAL_MS = 100;
@@ -34,6 +34,10 @@ export async function runNode(
   await once(child, "exit");
   if (child.exitCode !== 0)
     throw new Error(`node ${args.join(" ")} exited with code ${child.exitCode}`);
+}
+
+export async function stopProcess(child: ChildProcess): Promise<void> {
+  if (child.kill()) await once(child, "exit");
 }
 
 /** Resolves once `url`, which `child` serves, answers with a success status. */

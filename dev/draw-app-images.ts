@@ -1,7 +1,7 @@
 // Draws the icon, the adaptive icon and the splash image into assets/images.
 import { fileURLToPath } from "node:url";
 import { chromium } from "@playwright/test";
-import { findChromium } from "./find-chromium.ts";
+import { findChromium } from "./chromium/find-chromium.ts";
 
 const TERRACOTTA = "#A3432A";
 const APRICOT = "#F29A72";

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { runTool } from "../support/run-tool.ts";
+import { runTool } from "../../dev/run-tool.ts";
 
 /** Returns the names of the native packages that a build of the project in `directory` links. */
 async function listLinkedPackages(directory: string, platform: string) {

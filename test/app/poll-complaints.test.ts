@@ -6,7 +6,7 @@ import {
 } from "@/src/store/complaints/live-complaints";
 import { pollComplaints } from "@/src/store/complaints/poll-complaints";
 import { sessionEnded } from "@/src/store/session/slice";
-import { createComplaintFixture } from "../support/complaint-fixture.ts";
+import { createComplaintFixture } from "../support/scenarios.ts";
 import { launchPhone } from "../support/test-phone.ts";
 import { setUpTestServer } from "../support/test-server.ts";
 

@@ -4,7 +4,7 @@ import {
   HAS_HERMES_COMPILER,
   PLATFORMS,
   readReleaseBundle,
-} from "../support/release-export.ts";
+} from "../../dev/release-export.ts";
 
 const EXPORT_TIMEOUT_MS = 900_000;
 const TOOLING_PATH =

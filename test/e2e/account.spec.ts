@@ -1,6 +1,6 @@
 import { getMonth } from "@dawnstand/contract";
 import { getTestDate } from "../support/back-office.ts";
-import { addReturnableDelivery } from "../support/return-fixtures.ts";
+import { addReturnableDelivery } from "../support/scenarios.ts";
 import { expect, expectAccessible, test } from "./support/fixtures.ts";
 import { downloadPdf } from "./support/pdf-download.ts";
 

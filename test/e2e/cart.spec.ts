@@ -1,6 +1,7 @@
 import { getTestDate } from "../support/back-office.ts";
 import { expect, test } from "./support/fixtures.ts";
-import { addToCart, createCatalog, getVisible, submitCart } from "./support/ordering.ts";
+import { createCatalog } from "../support/scenarios.ts";
+import { addToCart, getVisible, submitCart } from "./support/ordering.ts";
 
 let catalog;
 

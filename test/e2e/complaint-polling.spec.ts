@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures.ts";
-import { addRouteScenario, waitForComplaintPoll } from "./support/route-scenario.ts";
+import { addRouteScenario } from "../support/scenarios.ts";
+import { waitForComplaintPoll } from "./support/route-scenario.ts";
 
 test("an alert over another complaint opens the new one, and Back returns", async ({
   page,

@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures.ts";
-import { addRouteScenario } from "./support/route-scenario.ts";
+import { addRouteScenario } from "../support/scenarios.ts";
 
 async function openThread({ page, app, backOffice }, messageCount = 0) {
   const { vendor, product, subscribers } = await addRouteScenario(backOffice, { stopCount: 1 });

@@ -2,7 +2,7 @@ import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import { PROJECT_ROOT } from "../../dev/child-processes.ts";
 import { expect, expectAccessible, test } from "./support/fixtures.ts";
-import { addFullScenario } from "./support/full-scenario.ts";
+import { addFullScenario } from "../support/scenarios.ts";
 import { getVisible } from "./support/ordering.ts";
 
 const PAPER_COLORS = { light: "rgb(250, 232, 208)", dark: "rgb(31, 21, 18)" };

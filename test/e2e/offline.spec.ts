@@ -1,5 +1,5 @@
 import { getTestDate, getTestInstant } from "../support/back-office.ts";
-import { addRound, readFigures } from "../support/round-fixture.ts";
+import { addRound, readFigures } from "../support/scenarios.ts";
 import { expect, expectAccessible, test as baseTest } from "./support/fixtures.ts";
 import { getOfflinePill, saveCounterFigure, waitUntilPrefetched } from "./support/offline.ts";
 import { getRecordRow } from "./support/stand.ts";

@@ -1,6 +1,7 @@
 import { getTestInstant } from "../support/back-office.ts";
 import { expect, test } from "./support/fixtures.ts";
-import { createCatalog, getVisible } from "./support/ordering.ts";
+import { createCatalog } from "../support/scenarios.ts";
+import { getVisible } from "./support/ordering.ts";
 
 async function openForm({ page, app, backOffice }) {
   const { vendor, addOrder } = await createCatalog(backOffice);

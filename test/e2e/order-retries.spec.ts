@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures.ts";
-import { addToCart, createCatalog, getVisible, submitCart } from "./support/ordering.ts";
+import { createCatalog } from "../support/scenarios.ts";
+import { addToCart, getVisible, submitCart } from "./support/ordering.ts";
 
 let catalog;
 

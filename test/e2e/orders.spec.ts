@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures.ts";
-import { createCatalog, getVisible } from "./support/ordering.ts";
+import { createCatalog } from "../support/scenarios.ts";
+import { getVisible } from "./support/ordering.ts";
 
 test("the list filters by type and state", async ({ page, app, backOffice }) => {
   const { vendor, addOrder } = await createCatalog(backOffice);

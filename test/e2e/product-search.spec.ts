@@ -1,6 +1,7 @@
 import { getTestDate } from "../support/back-office.ts";
 import { expect, test } from "./support/fixtures.ts";
-import { addToCart, createCatalog, getVisible } from "./support/ordering.ts";
+import { createCatalog } from "../support/scenarios.ts";
+import { addToCart, getVisible } from "./support/ordering.ts";
 
 test("a result shows its title, edition, price, kind and the copies left", async ({
   page,

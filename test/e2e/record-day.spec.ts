@@ -1,6 +1,7 @@
 import { getTestDate } from "../support/back-office.ts";
 import { expect, test } from "./support/fixtures.ts";
-import { addStockedStand, getRecordRow, MAGAZINE_BARCODE } from "./support/stand.ts";
+import { addStockedStand, MAGAZINE_BARCODE } from "../support/scenarios.ts";
+import { getRecordRow } from "./support/stand.ts";
 
 test("typed figures change the copies left and the total before they are saved", async ({
   page,

@@ -1,12 +1,8 @@
-import { countActivity, countRedrawnRows, installProbe } from "../../bench/app/page-probe.ts";
+import { countActivity, countRedrawnRows, installProbe } from "../../dev/chromium/page-probe.ts";
 import { expect, test } from "./support/fixtures.ts";
-import {
-  addRouteScenario,
-  getStopRow,
-  getStopToggle,
-  waitForComplaintPoll,
-} from "./support/route-scenario.ts";
-import { addStockedStand, getRecordRow } from "./support/stand.ts";
+import { addRouteScenario, addStockedStand } from "../support/scenarios.ts";
+import { getStopRow, getStopToggle, waitForComplaintPoll } from "./support/route-scenario.ts";
+import { getRecordRow } from "./support/stand.ts";
 
 test.beforeEach(({ page }) => installProbe(page));
 

@@ -1,4 +1,4 @@
-import { createReturnInput } from "../support/return-fixtures.ts";
+import { createReturnInput } from "../support/scenarios.ts";
 import { expect, expectAccessible } from "./support/fixtures.ts";
 import { downloadPdf } from "./support/pdf-download.ts";
 import { getQuantityInput, submitReturn, test } from "./support/return-form.ts";

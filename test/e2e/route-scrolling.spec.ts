@@ -1,10 +1,6 @@
 import { expect, test } from "./support/fixtures.ts";
-import {
-  addRouteScenario,
-  getStopRow,
-  getStopToggle,
-  waitForComplaintPoll,
-} from "./support/route-scenario.ts";
+import { addRouteScenario } from "../support/scenarios.ts";
+import { getStopRow, getStopToggle, waitForComplaintPoll } from "./support/route-scenario.ts";
 
 // Sub-pixel rounding keeps a fully visible row just under a ratio of 1.
 const FULLY_VISIBLE = { ratio: 0.99 };

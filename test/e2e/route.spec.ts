@@ -1,6 +1,7 @@
 import { getTestInstant } from "../support/back-office.ts";
 import { expect, test } from "./support/fixtures.ts";
-import { addRouteScenario, getStopRow, getStopToggle } from "./support/route-scenario.ts";
+import { addRouteScenario } from "../support/scenarios.ts";
+import { getStopRow, getStopToggle } from "./support/route-scenario.ts";
 
 test("a day without stops says that there is no route", async ({ page, app, backOffice }) => {
   const { vendor } = await addRouteScenario(backOffice);

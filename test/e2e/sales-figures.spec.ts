@@ -1,6 +1,6 @@
 import { getTestDate } from "../support/back-office.ts";
 import { expect, expectAccessible, test } from "./support/fixtures.ts";
-import { addStockedStand } from "./support/stand.ts";
+import { addStockedStand } from "../support/scenarios.ts";
 
 test.beforeEach(async ({ page, app, backOffice }) => {
   const { vendor, pos, daily, previousDaily, magazine } = await addStockedStand(backOffice);

@@ -1,6 +1,6 @@
 import { getTestDate } from "../support/back-office.ts";
 import { expect, test } from "./support/fixtures.ts";
-import { addStockedStand } from "./support/stand.ts";
+import { addStockedStand } from "../support/scenarios.ts";
 
 const getStockRow = (page, title) => page.getByTestId("stock-row").filter({ hasText: title });
 

@@ -1,7 +1,8 @@
 import { getStartOfDay } from "@dawnstand/contract";
 import { getTestDate, TEST_TIME_ZONE } from "../support/back-office.ts";
 import { expect, expectAccessible, test } from "./support/fixtures.ts";
-import { addRouteScenario, waitForComplaintPoll } from "./support/route-scenario.ts";
+import { addRouteScenario } from "../support/scenarios.ts";
+import { waitForComplaintPoll } from "./support/route-scenario.ts";
 
 test("an alert on another tab opens the new complaint", async ({ page, app, backOffice }) => {
   const { vendor, product, subscribers } = await addRouteScenario(backOffice, { stopCount: 1 });

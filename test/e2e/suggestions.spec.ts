@@ -1,5 +1,5 @@
 import { getTestDate } from "../support/back-office.ts";
-import { addWeeklyHistory } from "../support/weekly-history.ts";
+import { addWeeklyHistory } from "../support/scenarios.ts";
 import { expect, expectAccessible, test } from "./support/fixtures.ts";
 import { getVisible, submitCart } from "./support/ordering.ts";
 

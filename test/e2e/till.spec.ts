@@ -1,6 +1,6 @@
 import { getTestDate } from "../support/back-office.ts";
 import { expect, test } from "./support/fixtures.ts";
-import { addStockedStand, DAILY_BARCODE, MAGAZINE_BARCODE } from "./support/stand.ts";
+import { addStockedStand, DAILY_BARCODE, MAGAZINE_BARCODE } from "../support/scenarios.ts";
 
 const OTHER_BARCODE = "4006381333931";
 

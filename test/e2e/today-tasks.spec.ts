@@ -1,6 +1,6 @@
 import { getTestInstant } from "../support/back-office.ts";
 import { expect, test } from "./support/fixtures.ts";
-import { addStockedStand } from "./support/stand.ts";
+import { addStockedStand } from "../support/scenarios.ts";
 
 test("a prefilled return is submitted in 3 taps from Today", async ({ page, app, backOffice }) => {
   const { vendor, pos, magazine } = await addStockedStand(backOffice);

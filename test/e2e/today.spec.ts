@@ -1,6 +1,7 @@
 import { getTestDate } from "../support/back-office.ts";
 import { expect, expectAccessible, test } from "./support/fixtures.ts";
-import { addStockedStand, getRecordRow } from "./support/stand.ts";
+import { addStockedStand } from "../support/scenarios.ts";
+import { getRecordRow } from "./support/stand.ts";
 
 test("Today summarises sales, complaints, the route and the news", async ({
   page,

@@ -1,6 +1,7 @@
 import { getTestInstant } from "../support/back-office.ts";
 import { expect, expectAccessible, test } from "./support/fixtures.ts";
-import { addStockedStand, getRecordRow } from "./support/stand.ts";
+import { addStockedStand } from "../support/scenarios.ts";
+import { getRecordRow } from "./support/stand.ts";
 
 const getCounterInput = (page) =>
   getRecordRow(page, "Garden Life").getByTestId("record-counter-input");

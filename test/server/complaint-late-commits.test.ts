@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { afterAll, expect, test } from "vitest";
 import { connectBackOffice } from "../support/back-office.ts";
-import { createComplaintFixture, getItemIds } from "../support/complaint-fixture.ts";
+import { createComplaintFixture, getItemIds } from "../support/scenarios.ts";
 import { setUpTestServer } from "../support/test-server.ts";
 
 const WRITER_COUNT = 8;

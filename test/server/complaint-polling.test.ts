@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { createComplaintFixture, getItemIds } from "../support/complaint-fixture.ts";
+import { createComplaintFixture, getItemIds } from "../support/scenarios.ts";
 import { setUpTestServer } from "../support/test-server.ts";
 
 const server = await setUpTestServer();

@@ -3,7 +3,7 @@ import { productSchema } from "@dawnstand/contract";
 import { afterEach, describe, expect, test, vi } from "vitest";
 import { getTestDate } from "../support/back-office.ts";
 import { countByStatus, sendInParallel } from "../support/http-client.ts";
-import { addRound, readFigures } from "../support/round-fixture.ts";
+import { addRound, readFigures } from "../support/scenarios.ts";
 import { setUpTestServer } from "../support/test-server.ts";
 
 const server = await setUpTestServer();

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { createComplaintFixture } from "../support/complaint-fixture.ts";
+import { createComplaintFixture } from "../support/scenarios.ts";
 import { readAllPages } from "../support/read-all-pages.ts";
 import { setUpTestServer } from "../support/test-server.ts";
 

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { expect, test, vi } from "vitest";
 import { withTransaction } from "../../dev/postgres.ts";
 import { sendInParallel } from "../support/http-client.ts";
-import { createOrderFixture } from "../support/order-fixture.ts";
+import { createOrderFixture } from "../support/scenarios.ts";
 import { setUpTestServer } from "../support/test-server.ts";
 
 const server = await setUpTestServer();

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { getTestDate } from "../support/back-office.ts";
-import { createOrderFixture } from "../support/order-fixture.ts";
+import { createOrderFixture } from "../support/scenarios.ts";
 import { setUpTestServer } from "../support/test-server.ts";
 
 const server = await setUpTestServer();

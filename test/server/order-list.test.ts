@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { getTestInstant } from "../support/back-office.ts";
-import { createOrderFixture } from "../support/order-fixture.ts";
+import { createOrderFixture } from "../support/scenarios.ts";
 import { readAllPages } from "../support/read-all-pages.ts";
 import { setUpTestServer } from "../support/test-server.ts";
 

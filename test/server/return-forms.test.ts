@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { getTestInstant } from "../support/back-office.ts";
-import { createReturnInput, signInWithReturnableDelivery } from "../support/return-fixtures.ts";
+import { createReturnInput, signInWithReturnableDelivery } from "../support/scenarios.ts";
 import { setUpTestServer } from "../support/test-server.ts";
 
 const server = await setUpTestServer();

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { getTestInstant } from "../support/back-office.ts";
 import { readPdfText } from "../support/read-pdf.ts";
-import { createReturnInput, signInWithReturnableDelivery } from "../support/return-fixtures.ts";
+import { createReturnInput, signInWithReturnableDelivery } from "../support/scenarios.ts";
 import { setUpTestServer } from "../support/test-server.ts";
 
 const server = await setUpTestServer();

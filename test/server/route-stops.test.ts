@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { getTestDate, getTestInstant } from "../support/back-office.ts";
 import { countByStatus, sendInParallel } from "../support/http-client.ts";
-import { addRound, readFigures } from "../support/round-fixture.ts";
+import { addRound, readFigures } from "../support/scenarios.ts";
 import { setUpTestServer } from "../support/test-server.ts";
 
 const server = await setUpTestServer();

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 import { getTestDate, getTestInstant } from "../support/back-office.ts";
-import { createComplaintFixture, getItemIds } from "../support/complaint-fixture.ts";
+import { createComplaintFixture, getItemIds } from "../support/scenarios.ts";
 import { setUpTestServer } from "../support/test-server.ts";
 
 const server = await setUpTestServer();

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from "vitest";
 import { getTestDate } from "../support/back-office.ts";
 import { setUpTestServer } from "../support/test-server.ts";
-import { addWeeklyHistory } from "../support/weekly-history.ts";
+import { addWeeklyHistory } from "../support/scenarios.ts";
 
 const server = await setUpTestServer();
 const { backOffice } = server;

@@ -1,7 +1,7 @@
 import { productSchema } from "@dawnstand/contract";
 import { recordSale, saveDailyLog, setDelivered } from "@/src/store/outbox/writes";
 import { getTestDate } from "./back-office.ts";
-import { addRound, readFigures } from "./round-fixture.ts";
+import { addRound, readFigures } from "./scenarios.ts";
 import { launchPhone } from "./test-phone.ts";
 
 /** Returns a signed-in phone that has stored today's route and the kiosk's log. */

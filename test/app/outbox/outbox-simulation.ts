@@ -12,7 +12,7 @@ import {
   handleWrites,
   respondWithError,
 } from "../../support/fault-proxy.ts";
-import { addRound } from "../../support/round-fixture.ts";
+import { addRound } from "../../support/scenarios.ts";
 import { launchPhone } from "../../support/test-phone.ts";
 import { OutboxModel } from "./outbox-model.ts";
 

@@ -1,5 +1,6 @@
 import { expect, test } from "../support/fixtures.ts";
-import { createCatalog, getVisible } from "../support/ordering.ts";
+import { createCatalog } from "../../support/scenarios.ts";
+import { getVisible } from "../support/ordering.ts";
 
 test("Acceptance check 5: a complaint opens its thread, and a second one is refused", async ({
   page,

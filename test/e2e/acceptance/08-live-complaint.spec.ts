@@ -1,5 +1,6 @@
 import { expect, test } from "../support/fixtures.ts";
-import { addRouteScenario, waitForComplaintPoll } from "../support/route-scenario.ts";
+import { addRouteScenario } from "../../support/scenarios.ts";
+import { waitForComplaintPoll } from "../support/route-scenario.ts";
 
 test("Acceptance check 8: a new complaint appears within 5 s with a badge, and a reply makes it answered", async ({
   page,

@@ -1,5 +1,5 @@
 import { expect, test } from "../support/fixtures.ts";
-import { addRouteScenario } from "../support/route-scenario.ts";
+import { addRouteScenario } from "../../support/scenarios.ts";
 
 test("Acceptance check 9: Call is disabled for a subscriber with no phone number", async ({
   page,

@@ -1,5 +1,5 @@
 import { getTestInstant } from "../../support/back-office.ts";
-import { addReturnableDelivery } from "../../support/return-fixtures.ts";
+import { addReturnableDelivery } from "../../support/scenarios.ts";
 import { expect, test } from "../support/fixtures.ts";
 
 test("Acceptance check 11: Submit is disabled past the deadline, and a quantity above the delivered units shows an error", async ({

@@ -1,4 +1,4 @@
-import { addRound, readFigures } from "../../support/round-fixture.ts";
+import { addRound, readFigures } from "../../support/scenarios.ts";
 import { expect, test } from "../support/fixtures.ts";
 import { getOfflinePill, saveCounterFigure, waitUntilPrefetched } from "../support/offline.ts";
 import { getRecordRow } from "../support/stand.ts";

@@ -1,9 +1,9 @@
 import { test as base, expect } from "@playwright/test";
-import { findChromium } from "../../../dev/find-chromium.ts";
+import { findChromium } from "../../../dev/chromium/find-chromium.ts";
 import { createAppDriver, type AppDriver } from "./app-driver.ts";
 import { startBackend, type Backend } from "./backend.ts";
 import { createCameraFeed, type CameraFeed } from "./camera.ts";
-import { createNetwork, type Network } from "./network.ts";
+import { createNetwork, type Network } from "../../../dev/chromium/network.ts";
 import { monitorPages, type PageMonitor } from "./page-monitor.ts";
 
 export { expect };

@@ -1,5 +1,5 @@
 import type { BrowserContext, ConsoleMessage } from "@playwright/test";
-import { isApiUrl } from "./network.ts";
+import { isApiUrl } from "../../../dev/chromium/network.ts";
 
 /** Chromium itself logs each refused or failed request. Tests cause those on purpose. */
 function isExpectedNetworkLog(message: ConsoleMessage) {

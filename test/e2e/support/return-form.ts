@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { addReturnableDelivery } from "../../support/return-fixtures.ts";
+import { addReturnableDelivery } from "../../support/scenarios.ts";
 import { test as baseTest } from "./fixtures.ts";
 
 /** Adds `delivery`: a vendor with 10 delivered copies of "Morning Courier" on an open form. */

@@ -1,10 +1,10 @@
 // Runs in a child process, since Jest cannot load the server's ES modules. It starts the built
 // server with one vendor who has a record of every kind, and stops when the parent disconnects.
 import { startBackend } from "../../e2e/support/backend.ts";
-import { addFullScenario } from "../../e2e/support/full-scenario.ts";
-import { buildServer } from "../../e2e/support/global-setup.ts";
+import { addFullScenario } from "../../support/scenarios.ts";
+import { buildServer } from "../../../dev/server-process.ts";
 
-await buildServer();
+buildServer();
 const backend = await startBackend();
 process.once("disconnect", backend.stop);
 

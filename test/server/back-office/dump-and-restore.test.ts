@@ -2,14 +2,14 @@ import { getToday } from "@dawnstand/contract";
 import { afterAll, expect, test } from "vitest";
 import { MAIN_VENDOR } from "../../../dev/sample-data/accounts.ts";
 import { loadSampleData } from "../../../dev/sample-data/load-sample-data.ts";
-import { dumpDatabase, runPsql } from "../../support/postgres-tools.ts";
+import { dumpDatabase, runPsql } from "./postgres-tools.ts";
 import { createTestDatabase } from "../../support/test-database.ts";
 import { setUpTestServer, startTestServer } from "../../support/test-server.ts";
 
 const now = new Date();
 const original = await setUpTestServer();
 await loadSampleData({ databaseUrl: original.databaseUrl, coverOrigin: original.url, now });
-const { token } = await original.signIn({ auth_subject: MAIN_VENDOR.email });
+const { token } = await original.signInByCode({ auth_subject: MAIN_VENDOR.email });
 
 const restoredDatabase = await createTestDatabase();
 await runPsql(restoredDatabase.url, await dumpDatabase(original.databaseUrl));

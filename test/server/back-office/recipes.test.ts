@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { TEST_TIME_ZONE } from "../../support/back-office.ts";
-import { runPsql } from "../../support/postgres-tools.ts";
+import { runPsql } from "./postgres-tools.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
 
 // The tests follow the page from top to bottom, and each builds on the rows of those before it.
@@ -60,7 +60,7 @@ test.each(["sign_in_codes", "sessions", "passkeys", "passkey_challenges", "idemp
 
 test("an added vendor can sign in", async () => {
   await runAsBackOffice(takeRecipe("Add a distributor and a vendor"));
-  client = await server.signIn({ auth_subject: "marta@example.com" });
+  client = await server.signInByCode({ auth_subject: "marta@example.com" });
   expect(await getBody("/me")).toMatchObject({
     name: "Marta Ibarra",
     distributor: { name: "Harbour Press" },

@@ -3,7 +3,7 @@ import { prepareDevDatabase } from "../../../dev/dev-database.ts";
 import { MAIN_VENDOR } from "../../../dev/sample-data/accounts.ts";
 import { loadSampleData } from "../../../dev/sample-data/load-sample-data.ts";
 import { runMigrations } from "../../../server/src/database/run-migrations.ts";
-import { runDevScript } from "../../support/dev-script.ts";
+import { runDevScript } from "./run-dev-script.ts";
 import { createTestDatabase } from "../../support/test-database.ts";
 import { startTestServer } from "../../support/test-server.ts";
 

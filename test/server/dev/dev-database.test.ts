@@ -2,7 +2,7 @@ import { expect, onTestFinished, test } from "vitest";
 import { prepareDevDatabase } from "../../../dev/dev-database.ts";
 import { findFreePort } from "../../../dev/free-port.ts";
 import { hasDatabase, withConnection } from "../../../dev/postgres.ts";
-import { runDevScript } from "../../support/dev-script.ts";
+import { runDevScript } from "./run-dev-script.ts";
 import { createTestDatabase } from "../../support/test-database.ts";
 
 async function createDatabaseForTest() {

@@ -17,7 +17,7 @@ const addedKiosk = await server.backOffice.addPointOfSale(MAIN_VENDOR, {
 });
 await loadAsOf(now);
 
-const client = await server.signIn({ auth_subject: MAIN_VENDOR.email });
+const client = await server.signInByCode({ auth_subject: MAIN_VENDOR.email });
 const listItems = async (url) => (await client.get(url)).body.items;
 
 test("today's round is under way", async () => {

@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test } from "vitest";
 import { findSignInCode } from "../../../dev/mail-catcher.ts";
 import { countByStatus, createHttpClient } from "../../support/http-client.ts";
-import { setUpServerBuild } from "../../support/server-build.ts";
+import { setUpServerBuild } from "./shipped-server.ts";
 import { startTcpProxy } from "../../support/tcp-proxy.ts";
 import { createTestDatabase } from "../../support/test-database.ts";
 import { setUpTestServer } from "../../support/test-server.ts";

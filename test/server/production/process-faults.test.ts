@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { request } from "node:http";
 import { expect, onTestFinished, test } from "vitest";
 import { createHttpClient } from "../../support/http-client.ts";
-import { setUpServerBuild } from "../../support/server-build.ts";
+import { setUpServerBuild } from "./shipped-server.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
 import { createWriteWorkload } from "./write-workload.ts";
 

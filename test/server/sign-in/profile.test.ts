@@ -21,7 +21,7 @@ test("GET /me returns the vendor with the distributor and the server's time", as
 });
 
 test("GET /me is a 404 for an address with no vendor", async () => {
-  const client = await server.signIn({ auth_subject: "unknown@example.com" });
+  const client = await server.signInByCode({ auth_subject: "unknown@example.com" });
 
   await server.expectRefusal(() => client.get("/me"), { status: 404, code: "not_found" });
 });

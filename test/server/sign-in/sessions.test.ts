@@ -15,16 +15,21 @@ function backdateLastUse(vendor, interval) {
   );
 }
 
+async function signInNewVendor() {
+  const vendor = await server.backOffice.addVendor();
+  return { vendor, client: await server.signInByCode(vendor) };
+}
+
 describe("a token", () => {
   test("expires 30 days after its last use", async () => {
-    const { vendor, client } = await server.signInNewVendor();
+    const { vendor, client } = await signInNewVendor();
     await backdateLastUse(vendor, "30 days");
 
     expect(await getStatus(client)).toBe(401);
   });
 
   test("is renewed by use", async () => {
-    const { vendor, client } = await server.signInNewVendor();
+    const { vendor, client } = await signInNewVendor();
     await backdateLastUse(vendor, "29 days");
     await client.get("/me");
     await backdateLastUse(vendor, "29 days");
@@ -33,7 +38,7 @@ describe("a token", () => {
   });
 
   test("is refused on the first request after sign-out", async () => {
-    const { client } = await server.signInNewVendor();
+    const { client } = await signInNewVendor();
 
     await client.delete("/auth/session");
 
@@ -41,7 +46,7 @@ describe("a token", () => {
   });
 
   test("is refused on the first request after deactivation", async () => {
-    const { vendor, client } = await server.signInNewVendor();
+    const { vendor, client } = await signInNewVendor();
     await client.get("/me");
 
     await backOffice.update("vendors", vendor.id, { active: false });
@@ -50,13 +55,13 @@ describe("a token", () => {
   });
 
   test("with no vendor can sign out", async () => {
-    const client = await server.signIn({ auth_subject: createEmail() });
+    const client = await server.signInByCode({ auth_subject: createEmail() });
 
     expect((await client.delete("/auth/session")).status).toBe(204);
   });
 
   test("no longer opens a vendor whose address has changed", async () => {
-    const { vendor, client } = await server.signInNewVendor();
+    const { vendor, client } = await signInNewVendor();
 
     await backOffice.update("vendors", vendor.id, { auth_subject: createEmail() });
 
@@ -64,7 +69,7 @@ describe("a token", () => {
   });
 
   test("stays refused when the vendor gets its address back", async () => {
-    const { vendor, client } = await server.signInNewVendor();
+    const { vendor, client } = await signInNewVendor();
     await backOffice.update("vendors", vendor.id, { auth_subject: createEmail() });
 
     await backOffice.update("vendors", vendor.id, { auth_subject: vendor.auth_subject });
@@ -73,7 +78,7 @@ describe("a token", () => {
   });
 
   test("survives a change of its address's case", async () => {
-    const { vendor, client } = await server.signInNewVendor();
+    const { vendor, client } = await signInNewVendor();
 
     await backOffice.update("vendors", vendor.id, {
       auth_subject: vendor.auth_subject.toUpperCase(),
@@ -83,7 +88,7 @@ describe("a token", () => {
   });
 
   test("does not open another vendor who is given its address", async () => {
-    const { vendor, client } = await server.signInNewVendor();
+    const { vendor, client } = await signInNewVendor();
     await backOffice.update("vendors", vendor.id, { auth_subject: createEmail() });
 
     await backOffice.addVendor({ auth_subject: vendor.auth_subject });
@@ -92,7 +97,7 @@ describe("a token", () => {
   });
 
   test("resolves to its own vendor among parallel requests", async () => {
-    const accounts = await Promise.all([1, 2, 3].map(() => server.signInNewVendor()));
+    const accounts = await Promise.all([1, 2, 3].map(() => signInNewVendor()));
     const getAccount = (index) => accounts[index % accounts.length];
 
     const responses = await sendInParallel(60, (index) => getAccount(index).client.get("/me"));
@@ -105,8 +110,8 @@ describe("a token", () => {
 describe("the signed-in phones", () => {
   async function signInTwoPhones() {
     const vendor = await backOffice.addVendor();
-    const oldPhone = await server.signIn(vendor, "Old phone");
-    const newPhone = await server.signIn(vendor, "New phone");
+    const oldPhone = await server.signInByCode(vendor, "Old phone");
+    const newPhone = await server.signInByCode(vendor, "New phone");
     return { oldPhone, newPhone };
   }
 
@@ -129,9 +134,9 @@ describe("the signed-in phones", () => {
   });
 
   test("omit an expired session", async () => {
-    const { vendor } = await server.signInNewVendor();
+    const { vendor } = await signInNewVendor();
     await backdateLastUse(vendor, "30 days");
-    const client = await server.signIn(vendor);
+    const client = await server.signInByCode(vendor);
 
     expect((await client.get("/sessions")).body.items).toMatchObject([{ current: true }]);
   });

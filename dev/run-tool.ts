@@ -1,7 +1,7 @@
 import { execFile } from "node:child_process";
 import { join } from "node:path";
 import { promisify } from "node:util";
-import { PROJECT_ROOT } from "../../dev/child-processes.ts";
+import { PROJECT_ROOT } from "./child-processes.ts";
 
 const MAX_OUTPUT_BYTES = 64 * 1024 * 1024;
 

@@ -1,4 +1,4 @@
-import { createCatalog } from "./ordering.ts";
+import { createCatalog } from "./orders.ts";
 
 /** Inserts a vendor with a record of every kind, so that no screen is empty. */
 export async function addFullScenario(backOffice) {

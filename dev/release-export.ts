@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { basename, join } from "node:path";
 import { z } from "zod";
-import { PROJECT_ROOT } from "../../dev/child-processes.ts";
+import { PROJECT_ROOT } from "./child-processes.ts";
 import { runTool } from "./run-tool.ts";
 
 const OUTPUT_DIRECTORY = join(PROJECT_ROOT, ".cache/release");
