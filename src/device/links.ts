@@ -4,7 +4,10 @@ import type { SystemLinks } from "@/src/context/services";
 export const links: SystemLinks = {
   // `canOpenURL` is skipped: it returns false for `tel:` unless the manifest declares the query.
   async openDialer(phoneNumber) {
-    await openURL(`tel:${phoneNumber}`);
+    await openURL(`tel:${phoneNumber}`).catch((error: unknown) => {
+      // Both platforms quote the URL in the message, and the caller logs the error.
+      throw new Error(String(error).replaceAll(phoneNumber, "<phoneNumber>"));
+    });
   },
   openAppSettings: openSettings,
 };

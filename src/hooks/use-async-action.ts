@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 import { parseFailure } from "@/src/api/request-failure";
+import { useServices } from "@/src/context/ServicesContext";
 import { playHaptic } from "@/src/utils/play-haptic";
 
 /**
@@ -9,6 +10,7 @@ import { playHaptic } from "@/src/utils/play-haptic";
 export function useAsyncAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<string | null>,
 ) {
+  const { logger } = useServices();
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
   const [errorCode, setErrorCode] = useState<string | null>(null);
@@ -18,7 +20,11 @@ export function useAsyncAction<Args extends unknown[]>(
     isRunningRef.current = true;
     setIsRunning(true);
     setErrorCode(null);
-    const code = await action(...args).catch((error: unknown) => parseFailure(error).code);
+    const code = await action(...args).catch((error: unknown) => {
+      // A request failure is a plain object, so an Error is unexpected.
+      if (error instanceof Error) logger.logError("An action threw an exception.", error);
+      return parseFailure(error).code;
+    });
     if (code) playHaptic("error");
     isRunningRef.current = false;
     setIsRunning(false);

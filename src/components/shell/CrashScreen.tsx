@@ -1,13 +1,20 @@
 import type { ErrorBoundaryProps } from "expo-router";
+import { useEffect } from "react";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { EmptyView } from "@/src/components/ui/EmptyView";
+import { useServices } from "@/src/context/ServicesContext";
 import { useLocale } from "@/src/hooks/use-locale";
 import { i18n } from "@/src/i18n";
 import { AppearanceProvider } from "./AppearanceProvider";
 import { StandaloneScreen } from "./StandaloneScreen";
 
 /** Replaces the root layout, providers included. The store, and so the outbox, stays mounted. */
-export function CrashScreen({ retry }: ErrorBoundaryProps) {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  const { logger } = useServices();
+  useEffect(() => {
+    logger.logError("Rendering a screen failed.", error);
+  }, [error, logger]);
+
   // A crash in the first render precedes the effect that applies the language.
   const t = i18n.getFixedT(useLocale().locale);
   return (

@@ -6,7 +6,7 @@ import { selectSettings, settingsChanged } from "@/src/store/settings";
 
 /** Keeps the entry's PushGateway, if it has one, registered while the notification setting is on. */
 export function usePushGateway(onMessage: (message: PushMessage) => void): void {
-  const { pushGateway } = useServices();
+  const { logger, pushGateway } = useServices();
   const dispatch = useAppDispatch();
   const isEnabled = useAppSelector((state) => selectSettings(state).pushEnabled);
   const handleMessage = useEffectEvent(onMessage);
@@ -19,11 +19,14 @@ export function usePushGateway(onMessage: (message: PushMessage) => void): void 
     const removeListener = pushGateway.onMessage((message) => handleMessage(message));
     pushGateway.register().then((isGranted) => {
       if (!isGranted) disablePush();
-    }, disablePush);
+    }, (error: unknown) => {
+      logger.logError("Registering the PushGateway failed.", error);
+      disablePush();
+    });
 
     return () => {
       removeListener();
       void pushGateway.unregister();
     };
-  }, [dispatch, isEnabled, pushGateway]);
+  }, [dispatch, isEnabled, logger, pushGateway]);
 }

@@ -6,13 +6,14 @@ import { getDialableNumber } from "@/src/utils/complaints/get-dialable-number";
 
 export function useSubscriberCall(subscriber: Subscriber) {
   const { t } = useTranslation();
-  const { links } = useServices();
+  const { links, logger } = useServices();
   const showToast = useToast();
   const number = getDialableNumber(subscriber.phone);
 
   function startCall() {
     if (number === null) return;
-    links.openDialer(number).catch(() => {
+    links.openDialer(number).catch((error: unknown) => {
+      logger.logError("Opening the dialer failed.", error);
       showToast({ tone: "red", message: t("subscriberComplaints.dialerFailed", { number }) });
     });
   }

@@ -8,7 +8,7 @@ import { sendRequest } from "@/src/store/requests/send-request";
 /** Downloads a PDF in the app's locale and opens it in the share sheet. */
 export function usePdfDownload(request: PdfRequest, onError?: (errorCode: string) => void) {
   const dispatch = useAppDispatch();
-  const { files } = useServices();
+  const { files, logger } = useServices();
   const { locale } = useLocale();
 
   async function sharePdf({ url, params, fileName, title }: PdfRequest): Promise<string | null> {
@@ -19,7 +19,8 @@ export function usePdfDownload(request: PdfRequest, onError?: (errorCode: string
     try {
       await files.sharePdf({ fileName, title, bytes: data });
       return null;
-    } catch {
+    } catch (shareError) {
+      logger.logError("Sharing a PDF failed.", shareError);
       return "share_failed";
     }
   }

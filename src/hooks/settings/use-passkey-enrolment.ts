@@ -8,7 +8,7 @@ import { useToast } from "@/src/hooks/use-toast";
 export function usePasskeyEnrolment(onEnrolled?: () => void) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { createUuid, deviceName, passkeys } = useServices();
+  const { createUuid, deviceName, logger, passkeys } = useServices();
   const [createChallenge] = useCreateEnrolmentChallengeMutation();
   const [createPasskey] = useCreatePasskeyMutation();
 
@@ -17,7 +17,8 @@ export function usePasskeyEnrolment(onEnrolled?: () => void) {
     let credential: PasskeyAttestation | null;
     try {
       credential = await passkeys.createCredential(options);
-    } catch {
+    } catch (error) {
+      logger.logError("Creating a passkey credential failed.", error);
       return "passkey_not_created";
     }
     if (!credential) return null;

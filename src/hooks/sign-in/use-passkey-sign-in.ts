@@ -7,7 +7,7 @@ import { signIn } from "@/src/store/session/thunks";
 
 export function usePasskeySignIn() {
   const dispatch = useAppDispatch();
-  const { deviceName, passkeys } = useServices();
+  const { deviceName, logger, passkeys } = useServices();
   const [createChallenge] = useCreateSignInChallengeMutation();
   const [verifyPasskey] = useVerifyPasskeyMutation();
 
@@ -16,7 +16,8 @@ export function usePasskeySignIn() {
     let credential: PasskeyAssertion | null;
     try {
       credential = await passkeys.getAssertion(options);
-    } catch {
+    } catch (error) {
+      logger.logError("Getting a passkey assertion failed.", error);
       return "passkey_unavailable";
     }
     if (!credential) return null;

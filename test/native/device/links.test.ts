@@ -14,6 +14,12 @@ test("rejects on a device without a dialer", async () => {
   await expect(links.openDialer("4185550100")).rejects.toThrow("Unable to open URL");
 });
 
+test("keeps the phone number out of the dialer's error", async () => {
+  Linking.openURL.mockRejectedValueOnce(new Error("Unable to open URL: tel:+14185550100"));
+
+  await expect(links.openDialer("+14185550100")).rejects.toThrow(/tel:<phoneNumber>$/);
+});
+
 test("opens the app's settings", async () => {
   await links.openAppSettings();
 
