@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SyncAlerts } from "@/src/components/outbox/SyncAlerts";
 import { AppearanceProvider } from "@/src/components/shell/AppearanceProvider";
+import { ClockProvider } from "@/src/components/shell/ClockProvider";
 import { LocalizationProvider } from "@/src/components/shell/LocalizationProvider";
 import { ToastProvider } from "@/src/components/ui/ToastProvider";
 import { useAppFonts } from "@/src/hooks/shell/use-app-fonts";
@@ -33,7 +34,7 @@ export default function RootLayout() {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <AppearanceProvider>
-          <LocalizationProvider>
+          <ClockProvider><LocalizationProvider>
             <ToastProvider>
               <Stack screenOptions={stackOptions}>
                 <Stack.Protected guard={isSignedIn}>
@@ -45,7 +46,7 @@ export default function RootLayout() {
               </Stack>
               <SyncAlerts />
             </ToastProvider>
-          </LocalizationProvider>
+          </LocalizationProvider></ClockProvider>
         </AppearanceProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
