@@ -34,19 +34,21 @@ export default function RootLayout() {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <AppearanceProvider>
-          <ClockProvider><LocalizationProvider>
-            <ToastProvider>
-              <Stack screenOptions={stackOptions}>
-                <Stack.Protected guard={isSignedIn}>
-                  <Stack.Screen name="(tabs)" />
-                </Stack.Protected>
-                <Stack.Protected guard={!isSignedIn}>
-                  <Stack.Screen name="(auth)" />
-                </Stack.Protected>
-              </Stack>
-              <SyncAlerts />
-            </ToastProvider>
-          </LocalizationProvider></ClockProvider>
+          <ClockProvider>
+            <LocalizationProvider>
+              <ToastProvider>
+                <Stack screenOptions={stackOptions}>
+                  <Stack.Protected guard={isSignedIn}>
+                    <Stack.Screen name="(tabs)" />
+                  </Stack.Protected>
+                  <Stack.Protected guard={!isSignedIn}>
+                    <Stack.Screen name="(auth)" />
+                  </Stack.Protected>
+                </Stack>
+                <SyncAlerts />
+              </ToastProvider>
+            </LocalizationProvider>
+          </ClockProvider>
         </AppearanceProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -29,6 +29,7 @@ function HtmlPicker(props: HtmlPickerProps) {
           ...text.numericInput,
           padding: space.lg,
           border: "none",
+          outline: "revert",
           borderRadius: corner.md,
           backgroundColor: color.well,
           color: color.ink,

@@ -17,6 +17,12 @@
       #root {
         display: flex;
       }
+      /* A phone's text field has no intrinsic minimum width and no focus ring. */
+      input,
+      textarea {
+        min-width: 0;
+        outline: none;
+      }
       /*
        * A covered screen keeps its layout, as on a phone. Under the router's `display: none` every
        * row would measure 0 high, and FlashList would render the whole list to fill the viewport.

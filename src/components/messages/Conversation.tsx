@@ -46,7 +46,6 @@ export function Conversation({
     <View key={threadId} style={styles.container}>
       {summary ? (
         <ScrollView
-          tabIndex={0}
           alwaysBounceVertical={false}
           style={[styles.summary, isKeyboardVisible && styles.hidden]}
           contentContainerStyle={styles.summaryContent}

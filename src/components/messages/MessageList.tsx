@@ -81,7 +81,6 @@ export function MessageList({ thread, ...knownMessages }: Props) {
         }
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
-        tabIndex={0}
         contentContainerStyle={styles.content}
         testID="message-list"
       />

@@ -48,7 +48,7 @@ export function AffectedLinesField({ control, order }: Props) {
     <View style={styles.field}>
       <View>
         <GroupTitle title={t("orderComplaints.form.lines")} />
-        <Typography variant="caption" aria-live="polite" style={styles.hint}>
+        <Typography variant="caption" accessibilityLiveRegion="polite" style={styles.hint}>
           {lineIds.length > 0
             ? t("orderComplaints.form.markedCount", { count: lineIds.length })
             : t("orderComplaints.form.noLinesHint")}

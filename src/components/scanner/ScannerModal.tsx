@@ -27,15 +27,9 @@ export function ScannerModal({ visible, title, children, ...scanOptions }: Props
   if (!visible) return null;
 
   const { onClose } = scanOptions;
-  const heading = title ?? t("scanner.title");
   return (
     <FixedRegion>
-      <Modal
-        aria-label={heading}
-        statusBarTranslucent
-        navigationBarTranslucent
-        onRequestClose={onClose}
-      >
+      <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
         <StatusBar style="light" />
         <ThemeContext value={nightTheme}>
           <View
@@ -45,7 +39,7 @@ export function ScannerModal({ visible, title, children, ...scanOptions }: Props
             <View style={styles.content}>
               <View style={styles.header}>
                 <Typography role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
-                  {heading}
+                  {title ?? t("scanner.title")}
                 </Typography>
                 <RoundButton
                   icon="close"

@@ -41,7 +41,6 @@ export function RowList<Item>({
       renderScrollComponent={hasFields ? FieldAwareScrollView : undefined}
       maintainVisibleContentPosition={NO_POSITION_ANCHORING}
       keyboardShouldPersistTaps="handled"
-      tabIndex={0}
       contentContainerStyle={styles.content}
       {...listProps}
     />

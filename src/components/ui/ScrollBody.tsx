@@ -19,7 +19,6 @@ export function ScrollBody({ onRefresh, ...scrollViewProps }: Props) {
   return (
     <FieldAwareScrollView
       {...scrollViewProps}
-      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}

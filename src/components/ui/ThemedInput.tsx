@@ -23,5 +23,5 @@ export function ThemedInput({ style, ...inputProps }: ThemedInputProps) {
 }
 
 const useStyles = createThemedStyles(({ color, text }) => ({
-  input: { ...text.input, minWidth: 0, color: color.ink, outlineStyle: "solid", outlineWidth: 0 },
+  input: { ...text.input, color: color.ink },
 }));

@@ -17,12 +17,15 @@ export function usePushGateway(onMessage: (message: PushMessage) => void): void 
     const disablePush = () => dispatch(settingsChanged({ pushEnabled: false }));
     // A tap that launched the app is emitted during register(), so the listener comes first.
     const removeListener = pushGateway.onMessage((message) => handleMessage(message));
-    pushGateway.register().then((isGranted) => {
-      if (!isGranted) disablePush();
-    }, (error: unknown) => {
-      logger.logError("Registering the PushGateway failed.", error);
-      disablePush();
-    });
+    pushGateway.register().then(
+      (isGranted) => {
+        if (!isGranted) disablePush();
+      },
+      (error: unknown) => {
+        logger.logError("Registering the PushGateway failed.", error);
+        disablePush();
+      },
+    );
 
     return () => {
       removeListener();
