@@ -5,8 +5,11 @@ import { createSerialQueue } from "@/src/utils/create-serial-queue";
 import { startListeners } from "./listeners";
 import { Persistor } from "./persistence/persistor";
 import { createQueryRetention } from "./persistence/query-retention";
+import { StorageQueue } from "./persistence/storage-queue";
+import { storageFailed } from "./persistence/storage-status";
 import { sendRequest } from "./requests/send-request";
 import { rootReducer } from "./root-reducer";
+import { SessionStore } from "./session/session-store";
 import { restoreSession } from "./session/thunks";
 import type {
   AppDispatch,
@@ -19,12 +22,17 @@ import type {
 /** Creates the store and starts restoring the stored session. Imports nothing of React Native. */
 export function createAppStore(services: StoreServices) {
   const getStore = (): StoreAccess => store;
-  const persistor = new Persistor(services, getStore);
+  const storageQueue = new StorageQueue((error) => {
+    services.logger.logError("Failed to write to storage.", error);
+    getStore().dispatch(storageFailed("write"));
+  });
+  const persistor = new Persistor(services, storageQueue, getStore);
   const dependencies: ThunkDependencies = {
     services,
     httpClient: createHttpClient(services.apiUrl),
     sendSessionRequest: (request) => getStore().dispatch(sendRequest(request)),
     persistor,
+    sessionStore: new SessionStore(services, storageQueue, persistor),
     outboxQueue: createSerialQueue(),
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkDependencies>({

@@ -8,7 +8,7 @@ import { startPruning } from "./outbox/pruning";
 import { entryQueued } from "./outbox/slice";
 import { applyDeliveryToLogEdits } from "./record-day/log-drafts";
 import { sendRequest } from "./requests/send-request";
-import { selectVendor, sessionEnded } from "./session/slice";
+import { selectVendor, sessionEnded, vendorRefreshed } from "./session/slice";
 import { refreshVendor } from "./session/thunks";
 import type { AppDispatch, RootState, StartListening } from "./types";
 
@@ -79,12 +79,20 @@ export function startListeners(startListening: StartListening, dispatch: AppDisp
   });
 
   startListening({
+    actionCreator: vendorRefreshed,
+    effect: async (_action, listener) => {
+      const vendor = selectVendor(listener.getState());
+      if (vendor) await listener.extra.sessionStore.saveProfile(vendor);
+    },
+  });
+
+  startListening({
     actionCreator: sessionEnded,
     effect: async ({ payload: reason }, listener) => {
       // Typed input survives a 401 or 403, which the vendor did not ask for.
       const signedOutVendor = reason === null ? selectVendor(listener.getOriginalState()) : null;
       dispatch(api.util.resetApiState());
-      await listener.extra.persistor.deleteSession(signedOutVendor?.id);
+      await listener.extra.sessionStore.deleteSession(signedOutVendor?.id);
     },
   });
 }

@@ -11,6 +11,7 @@ import type { SerialQueue } from "@/src/utils/create-serial-queue";
 import type { createAppStore } from "./create-app-store";
 import type { Persistor } from "./persistence/persistor";
 import type { rootReducer } from "./root-reducer";
+import type { SessionStore } from "./session/session-store";
 
 export interface StoreServices extends Pick<
   Services,
@@ -24,6 +25,7 @@ export interface ThunkDependencies extends ApiDependencies {
   services: StoreServices;
   httpClient: HttpClient;
   persistor: Persistor;
+  sessionStore: SessionStore;
   outboxQueue: SerialQueue;
 }
 

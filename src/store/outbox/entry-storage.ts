@@ -1,4 +1,4 @@
-import { getKeyPrefix, listKeys, removeKeys } from "../persistence/storage-keys";
+import { getKeyPrefix, listKeys, readItem, removeKeys } from "../persistence/storage-keys";
 import { deserializeValue, serializeValue } from "../persistence/versioned-value";
 import type { AppThunk } from "../types";
 import { OUTBOX_ENTRY_FORMAT, type OutboxEntry } from "./entry";
@@ -9,13 +9,13 @@ import { outboxRestored, type OutboxState } from "./slice";
 const getEntryKey = (vendorId: string, id: string) => getKeyPrefix("outbox", vendorId) + id;
 
 export function loadOutbox(vendorId: string): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services: { storage } }) => {
+  return async (dispatch, _getState, { services }) => {
     const prefix = getKeyPrefix("outbox", vendorId);
     const outbox: OutboxState = { entries: [], unreadableIds: [] };
-    const keys = await listKeys(storage, prefix);
+    const keys = await listKeys(services.storage, prefix);
     await Promise.all(
       keys.map(async (key) => {
-        const text = await storage.getItem(key).catch(() => null);
+        const text = await readItem(services, key);
         const entry = deserializeValue(OUTBOX_ENTRY_FORMAT, text);
         if (entry) outbox.entries.push(entry);
         else outbox.unreadableIds.push(key.slice(prefix.length));
@@ -28,12 +28,13 @@ export function loadOutbox(vendorId: string): AppThunk<Promise<void>> {
 
 /** Resolves to false when storage refuses the entry. */
 export function storeEntry(vendorId: string, entry: OutboxEntry): AppThunk<Promise<boolean>> {
-  return async (_dispatch, _getState, { persistor }) => {
+  return async (_dispatch, _getState, { persistor, services }) => {
     try {
       const text = serializeValue(OUTBOX_ENTRY_FORMAT, entry);
       await persistor.writeWithEviction(getEntryKey(vendorId, entry.id), text);
       return true;
-    } catch {
+    } catch (error) {
+      services.logger.logError("Failed to store an outbox entry.", error);
       return false;
     }
   };
@@ -46,7 +47,8 @@ export function deleteStoredEntries(vendorId: string, ids: string[]): AppThunk<P
       const keys = ids.map((id) => getEntryKey(vendorId, id));
       await removeKeys(services.storage, keys);
       return true;
-    } catch {
+    } catch (error) {
+      services.logger.logError("Failed to delete outbox entries.", error);
       return false;
     }
   };

@@ -1,5 +1,4 @@
-import type { KeyValueStorage } from "@/src/context/services";
-import { listKeys, removeKeys } from "./storage-keys";
+import { listKeys, readItem, removeKeys, type StorageServices } from "./storage-keys";
 
 /** At most 750 kB of UTF-8. Android's AsyncStorage cannot read a value of about 2 MB. */
 const CHUNK_LENGTH = 250_000;
@@ -24,13 +23,13 @@ export class ChunkedStorage {
   private readonly chunkCounts = new Map<string, number>();
 
   constructor(
-    private readonly storage: KeyValueStorage,
+    private readonly services: StorageServices,
     private readonly prefix: string,
   ) {}
 
   /** Returns each stored text by name, or null for one with a missing or unreadable chunk. */
   async readAll(): Promise<Map<string, string | null>> {
-    for (const key of await listKeys(this.storage, this.prefix)) {
+    for (const key of await listKeys(this.services.storage, this.prefix)) {
       const [index, ...nameSegments] = key.slice(this.prefix.length).split("/");
       const name = nameSegments.join("/");
       this.chunkCounts.set(name, Math.max(this.chunkCounts.get(name) ?? 0, Number(index) + 1));
@@ -43,21 +42,21 @@ export class ChunkedStorage {
 
   async write(name: string, text: string): Promise<void> {
     const chunks = splitIntoChunks(text);
-    await removeKeys(this.storage, this.getChunkKeys(name).slice(1));
+    await removeKeys(this.services.storage, this.getChunkKeys(name).slice(1));
     this.chunkCounts.set(name, chunks.length);
     for (const [index, chunk] of chunks.entries()) {
-      await this.storage.setItem(this.getChunkKey(name, index), chunk);
+      await this.services.storage.setItem(this.getChunkKey(name, index), chunk);
     }
   }
 
   async remove(name: string): Promise<void> {
-    await removeKeys(this.storage, this.getChunkKeys(name));
+    await removeKeys(this.services.storage, this.getChunkKeys(name));
     this.chunkCounts.delete(name);
   }
 
   private async read(name: string): Promise<string | null> {
     const chunks = await Promise.all(
-      this.getChunkKeys(name).map((key) => this.storage.getItem(key).catch(() => null)),
+      this.getChunkKeys(name).map((key) => readItem(this.services, key)),
     );
     return chunks.includes(null) ? null : chunks.join("");
   }

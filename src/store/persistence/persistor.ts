@@ -1,79 +1,52 @@
-import { getToday, type VendorProfile } from "@dawnstand/contract";
+import { getToday } from "@dawnstand/contract";
 import { api } from "@/src/api/base-api";
-import { createSerialQueue } from "@/src/utils/create-serial-queue";
 import { readClock } from "../clock";
 import { PERSISTED_SLICES } from "../root-reducer";
-import { selectVendor, VENDOR_FORMAT } from "../session/slice";
+import { selectVendor } from "../session/slice";
 import type { RootState, StoreAccess, StoreServices } from "../types";
 import { listCachedQueries, restoreQueries } from "./cached-query";
 import { QueryCache } from "./query-cache";
-import { CACHE_PREFIX, getKeyPrefix, removePrefix, VENDOR_PROFILE_KEY } from "./storage-keys";
-import { storageFailed } from "./storage-status";
-import { deserializeValue, serializeValue } from "./versioned-value";
+import { getKeyPrefix, readItem } from "./storage-keys";
+import type { StorageQueue } from "./storage-queue";
+import { serializeValue } from "./versioned-value";
 
 type Slices = typeof PERSISTED_SLICES;
 
 const DEVICE_SLICES = PERSISTED_SLICES.filter(({ scope }) => scope === "device");
 const VENDOR_SLICES = PERSISTED_SLICES.filter(({ scope }) => scope !== "device");
 
-/** Mirrors the session, the persisted slices and the query cache to storage, one task at a time. */
+/** Mirrors the persisted slices and the query cache to storage. */
 export class Persistor {
-  private readonly enqueue = createSerialQueue();
   private readonly savedStates = new Map<string, unknown>();
   private queryCache: QueryCache | null = null;
   private isSaveScheduled = false;
-  private isFailing = false;
 
   constructor(
     private readonly services: StoreServices,
+    private readonly queue: StorageQueue,
     private readonly getStore: () => StoreAccess,
   ) {}
 
   loadDeviceData(): Promise<void> {
-    return this.enqueue(() => this.loadSlices(DEVICE_SLICES, undefined));
+    return this.queue.enqueue(() => this.loadSlices(DEVICE_SLICES, undefined));
   }
 
   loadVendorData(vendorId: string): Promise<void> {
-    return this.enqueue(async () => {
+    return this.queue.enqueue(async () => {
       const { dispatch, getState } = this.getStore();
       // Drops whatever a late response of the previous session has put into the state.
       dispatch(api.util.resetApiState());
       await this.loadSlices(VENDOR_SLICES, vendorId);
       const readToday = () => getToday(readClock(getState()));
-      this.queryCache = new QueryCache(this.services.storage, vendorId, readToday);
+      this.queryCache = new QueryCache(this.services, vendorId, readToday);
       const queries = await this.queryCache.load();
       dispatch(restoreQueries(getState().api, queries));
     });
   }
 
-  async loadVendorProfile(): Promise<VendorProfile | undefined> {
-    return deserializeValue(VENDOR_FORMAT, await this.services.storage.getItem(VENDOR_PROFILE_KEY));
-  }
-
-  /** The order of the steps ensures that a stored token never meets another vendor's profile. */
-  saveSession(token: string, vendor: VendorProfile): Promise<void> {
-    const { storage, tokenVault } = this.services;
-    return this.enqueue(async () => {
-      this.queryCache = null;
-      await tokenVault.deleteToken();
-      await removePrefix(storage, CACHE_PREFIX);
-      await this.saveVendorProfile(vendor);
-      await tokenVault.saveToken(token);
-    });
-  }
-
-  /** Deletes the token and all cached data, and the typed input of `inputVendorId` if given. */
-  deleteSession(inputVendorId?: string): Promise<boolean> {
-    const { files, storage, tokenVault } = this.services;
-    return this.enqueueReported(async () => {
-      this.queryCache = null;
-      await Promise.all([
-        tokenVault.deleteToken(),
-        removePrefix(storage, CACHE_PREFIX),
-        inputVendorId && removePrefix(storage, getKeyPrefix("input", inputVendorId)),
-        files.deleteSavedFiles(),
-      ]);
-    });
+  /** Stops saving the vendor's data until the next `loadVendorData`. Call it from a queued task. */
+  closeVendorData(): void {
+    this.queryCache = null;
   }
 
   /** Saves the changes of the current task together, after the screen has rendered. */
@@ -81,7 +54,7 @@ export class Persistor {
     if (this.isSaveScheduled) return;
     this.isSaveScheduled = true;
     setTimeout(() => {
-      void this.enqueueReported(() => {
+      void this.queue.enqueueReported(() => {
         this.isSaveScheduled = false;
         return this.saveChanges();
       });
@@ -90,7 +63,7 @@ export class Persistor {
 
   /** Saves everything now, fetch times included. Resolves to false on a storage failure. */
   flush(): Promise<boolean> {
-    return this.enqueueReported(async () => {
+    return this.queue.enqueueReported(async () => {
       await this.saveChanges();
       await this.queryCache?.saveFetchTimes();
     });
@@ -110,23 +83,11 @@ export class Persistor {
     return this.queryCache?.isEvicted(cacheKey) ?? true;
   }
 
-  /** Resolves to false when `task` fails. Only the first failure of a series is reported. */
-  private async enqueueReported(task: () => Promise<void>): Promise<boolean> {
-    try {
-      await this.enqueue(task);
-      this.isFailing = false;
-    } catch {
-      if (!this.isFailing) this.getStore().dispatch(storageFailed("write"));
-      this.isFailing = true;
-    }
-    return !this.isFailing;
-  }
-
   private async loadSlices(slices: Slices, vendorId: string | undefined) {
     const { dispatch, getState } = this.getStore();
     for (const slice of slices) {
       const key = getKeyPrefix(slice.scope, vendorId) + slice.name;
-      const text = await this.services.storage.getItem(key).catch(() => null);
+      const text = await readItem(this.services, key);
       const action = slice.createRestoreAction(text);
       if (action) dispatch(action);
       this.savedStates.set(slice.name, getState()[slice.name]);
@@ -141,7 +102,6 @@ export class Persistor {
     const { queryCache } = this;
     if (!vendor || vendor.id !== queryCache?.vendorId) return;
     await this.saveSlices(VENDOR_SLICES, state, vendor.id);
-    await this.saveIfChanged("vendor", vendor, () => this.saveVendorProfile(vendor));
     await this.saveIfChanged("queries", state.api.queries, () =>
       queryCache.save(listCachedQueries(state.api)),
     );
@@ -155,10 +115,6 @@ export class Persistor {
         this.writeWithEviction(key, serializeValue<unknown>(slice, sliceState)),
       );
     }
-  }
-
-  private saveVendorProfile(vendor: VendorProfile): Promise<void> {
-    return this.writeWithEviction(VENDOR_PROFILE_KEY, serializeValue(VENDOR_FORMAT, vendor));
   }
 
   private async saveIfChanged(name: string, value: unknown, save: () => Promise<void>) {

@@ -1,10 +1,9 @@
 import type { CalendarDate } from "@dawnstand/contract";
 import { z } from "zod";
-import type { KeyValueStorage } from "@/src/context/services";
 import { CACHED_QUERY_FORMAT, type CachedQuery } from "./cached-query";
 import { ChunkedStorage } from "./chunked-storage";
 import { chooseRetained } from "./eviction";
-import { getKeyPrefix } from "./storage-keys";
+import { getKeyPrefix, readItem, type StorageServices } from "./storage-keys";
 import { deserializeValue, serializeValue } from "./versioned-value";
 
 const FETCH_TIMES_FORMAT = { version: 1, schema: z.record(z.string(), z.number()) };
@@ -26,18 +25,18 @@ export class QueryCache {
   private readonly fetchTimesKey: string;
 
   constructor(
-    private readonly storage: KeyValueStorage,
+    private readonly services: StorageServices,
     readonly vendorId: string,
     private readonly readToday: () => CalendarDate,
   ) {
     const prefix = getKeyPrefix("cache", vendorId);
-    this.chunks = new ChunkedStorage(storage, `${prefix}queries/`);
+    this.chunks = new ChunkedStorage(services, `${prefix}queries/`);
     this.fetchTimesKey = `${prefix}fetchTimes`;
   }
 
   /** Returns the stored queries, and deletes those that are corrupt or of another version. */
   async load(): Promise<CachedQuery[]> {
-    const fetchTimesText = await this.storage.getItem(this.fetchTimesKey).catch(() => null);
+    const fetchTimesText = await readItem(this.services, this.fetchTimesKey);
     const fetchTimes = deserializeValue(FETCH_TIMES_FORMAT, fetchTimesText);
     for (const [cacheKey, text] of await this.chunks.readAll()) {
       const query = deserializeValue(CACHED_QUERY_FORMAT, text);
@@ -75,7 +74,8 @@ export class QueryCache {
     const fetchTimes = Object.fromEntries(
       [...this.records].map(([cacheKey, { query }]) => [cacheKey, query.fulfilledTimeStamp]),
     );
-    await this.storage.setItem(this.fetchTimesKey, serializeValue(FETCH_TIMES_FORMAT, fetchTimes));
+    const text = serializeValue(FETCH_TIMES_FORMAT, fetchTimes);
+    await this.services.storage.setItem(this.fetchTimesKey, text);
   }
 
   /** Evicts the stored query of the lowest priority. Returns false when none is left. */

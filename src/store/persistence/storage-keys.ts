@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from "@/src/context/services";
+import type { KeyValueStorage, Services } from "@/src/context/services";
 
 /**
  * The first segment of a storage key, which decides when the value is deleted:
@@ -7,11 +7,25 @@ import type { KeyValueStorage } from "@/src/context/services";
  */
 export type StorageScope = "device" | "cache" | "input" | "outbox";
 
+export type StorageServices = Pick<Services, "logger" | "storage">;
+
 export const CACHE_PREFIX = "cache/";
-export const VENDOR_PROFILE_KEY = `${CACHE_PREFIX}vendor`;
 
 export function getKeyPrefix(scope: StorageScope, vendorId: string | undefined): string {
   return scope === "device" ? "device/" : `${scope}/${vendorId}/`;
+}
+
+/** Resolves to null when the value is missing or unreadable, so that the other values still load. */
+export async function readItem(
+  { logger, storage }: StorageServices,
+  key: string,
+): Promise<string | null> {
+  try {
+    return await storage.getItem(key);
+  } catch (error) {
+    logger.logError("Failed to read a stored value.", error);
+    return null;
+  }
 }
 
 export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {

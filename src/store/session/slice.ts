@@ -1,7 +1,6 @@
-import { vendorProfileSchema, type VendorProfile } from "@dawnstand/contract";
+import type { VendorProfile } from "@dawnstand/contract";
 import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query/react";
-import type { StoredFormat } from "../persistence/versioned-value";
 
 type SignOutReason = "not_a_vendor" | "session_expired";
 
@@ -19,11 +18,6 @@ const initialState: SessionState = {
   token: null,
   vendor: null,
   signOutReason: null,
-};
-
-export const VENDOR_FORMAT: StoredFormat<VendorProfile> = {
-  version: 1,
-  schema: vendorProfileSchema,
 };
 
 export const sessionSlice = createSlice({

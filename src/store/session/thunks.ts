@@ -37,11 +37,10 @@ function startSession(token: string, vendor: VendorProfile): AppThunk<Promise<vo
 
 /** Opens the stored session. The network is needed only when the stored profile is corrupt. */
 export function restoreSession(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { persistor, services }) => {
+  return async (dispatch, getState, { persistor, services, sessionStore }) => {
     try {
       await persistor.loadDeviceData();
-      const token = await services.tokenVault.readToken();
-      const vendor = await persistor.loadVendorProfile();
+      const { token, vendor } = await sessionStore.loadSession();
       if (token === null) {
         // Completes a deletion that was interrupted.
         dispatch(sessionEnded(null));
@@ -51,7 +50,8 @@ export function restoreSession(): AppThunk<Promise<void>> {
       } else {
         await dispatch(signIn(token));
       }
-    } catch {
+    } catch (error) {
+      services.logger.logError("Failed to restore the stored session.", error);
       dispatch(storageFailed("read"));
     }
     if (selectSessionStatus(getState()) === "restoring") dispatch(sessionNotRestored());
@@ -60,7 +60,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
 
 /** Resolves to null once signed in. After a transient failure, `token` can be tried again. */
 export function signIn(token: string): AppThunk<Promise<RequestFailure | null>> {
-  return async (dispatch, _getState, { httpClient, persistor }) => {
+  return async (dispatch, _getState, { httpClient, services, sessionStore }) => {
     const requestedAtMs = Date.now();
     const result = await httpClient<VendorProfile>({ url: "/me" }, token);
     if (isUnregistered(result)) {
@@ -72,10 +72,11 @@ export function signIn(token: string): AppThunk<Promise<RequestFailure | null>> 
 
     dispatch(synchronizeClock(result.data.now, requestedAtMs));
     try {
-      await persistor.saveSession(token, result.data);
+      await sessionStore.saveSession(token, result.data);
       await dispatch(startSession(token, result.data));
       return null;
-    } catch {
+    } catch (error) {
+      services.logger.logError("Failed to store the new session.", error);
       return createClientFailure("storage_failed");
     }
   };

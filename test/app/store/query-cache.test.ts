@@ -1,9 +1,10 @@
 import { describe, expect, test } from "vitest";
 import { api } from "@/src/api/base-api";
 import { productsApi } from "@/src/api/products";
-import { routeStopsApi } from "@/src/store/outbox/route-query";
 import { foregroundChanged } from "@/src/store/connectivity";
+import { routeStopsApi } from "@/src/store/outbox/route-query";
 import { ChunkedStorage } from "@/src/store/persistence/chunked-storage";
+import { createInMemoryLogger } from "../../doubles/in-memory-logger.ts";
 import { createInMemoryStorage } from "../../doubles/in-memory-storage.ts";
 import { getTestDate } from "../../support/back-office.ts";
 import { respondWithError } from "../../support/fault-proxy.ts";
@@ -106,19 +107,20 @@ test("a catalog of 5,000 editions is stored whole, in values under 1 MB", async 
 });
 
 describe("chunked storage", () => {
-  const readBack = async (storage) =>
-    (await new ChunkedStorage(storage, "p/").readAll()).get("a/b");
+  const createChunks = (storage) =>
+    new ChunkedStorage({ storage, logger: createInMemoryLogger() }, "p/");
+  const readBack = async (storage) => (await createChunks(storage).readAll()).get("a/b");
 
   test("keeps an emoji that falls on a chunk boundary", async () => {
     const storage = createInMemoryStorage();
     const text = JSON.stringify("📰".repeat(200_000));
-    await new ChunkedStorage(storage, "p/").write("a/b", text);
+    await createChunks(storage).write("a/b", text);
     expect((await readBack(storage)) === text).toBe(true);
   });
 
   test("leaves no chunk of a longer previous text", async () => {
     const storage = createInMemoryStorage();
-    const chunks = new ChunkedStorage(storage, "p/");
+    const chunks = createChunks(storage);
     await chunks.write("a/b", "1".repeat(600_000));
     await chunks.write("a/b", "2");
     expect(await readBack(storage)).toBe("2");
