@@ -13,10 +13,10 @@ export function isBuildReused(name: "server" | "app"): boolean {
   return process.env.E2E_REUSE?.split(",").includes(name) ?? false;
 }
 
-/** Builds the server for a test stage. `npm run typecheck` checks the types. */
+/** Builds the server for a test stage that runs alone. `npm test` builds it once for all. */
 export function buildServer(): void {
   if (isBuildReused("server")) return;
-  execSync("npm run --silent build -- --noCheck", { stdio: "inherit" });
+  execSync("npm run --silent build", { stdio: "inherit" });
 }
 
 export function migrateDatabase(databaseUrl: string): Promise<void> {
