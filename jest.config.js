@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 /** Packages that publish untranspiled or ES module code, by the start of their name. */
 const TRANSFORMED_PACKAGES = [
   "@expo",
@@ -5,7 +7,6 @@ const TRANSFORMED_PACKAGES = [
   "@react-native",
   "@reduxjs",
   "@rnmapbox",
-  "@shopify/flash-list",
   "expo",
   "immer",
   "react-native",
@@ -14,23 +15,26 @@ const TRANSFORMED_PACKAGES = [
   "uuid",
 ];
 
-function createProject(platform) {
+function createProject(platform, directory) {
   return {
     preset: `jest-expo/${platform}`,
     clearMocks: true,
-    roots: ["<rootDir>/test/native"],
+    roots: [`<rootDir>/${directory}`],
     setupFiles: ["<rootDir>/test/native/support/restrict-to-hermes.ts"],
     setupFilesAfterEnv: ["<rootDir>/test/native/support/mock-native-modules.ts"],
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
-      "/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/",
+      "/node_modules/(expo-router/build|react-native-reanimated/plugin|@react-native/babel-preset)/",
     ],
   };
 }
 
 export default {
-  projects: ["ios", "android"].map(createProject),
-  maxWorkers: 2,
-  // The first render of the app transforms every module.
+  // Only test/native/device holds what differs by platform.
+  projects: [createProject("ios", "test/native"), createProject("android", "test/native/device")],
+  globalSetup: "<rootDir>/test/native/support/global-setup.mjs",
+  globalTeardown: "<rootDir>/test/native/support/global-teardown.mjs",
+  maxWorkers: Math.min(4, Math.ceil(availableParallelism() / 2)),
+  // With an empty cache, the first render of the app transforms every module.
   testTimeout: 300_000,
 };

@@ -2,7 +2,6 @@ import { act, renderHook } from "@testing-library/react-native";
 import * as Location from "expo-location";
 import { usePhoneLocation } from "@/src/hooks/points-of-sale/use-phone-location";
 
-jest.mock("expo-location");
 jest.useFakeTimers();
 
 const onFound = jest.fn();

@@ -2,6 +2,8 @@ import { render, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
 import { RowList } from "@/src/components/ui/RowList";
 
+jest.useFakeTimers();
+
 const LAYOUT_EVENT = { nativeEvent: { layout: { x: 0, y: 0, width: 328, height: 76 } } };
 
 const createList = (items) => (

@@ -1,41 +1,15 @@
-import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
+import { render, screen } from "@testing-library/react-native";
 import { NativeDatePicker, NativeTimePicker } from "@/src/device/pickers/NativePickers";
 import "@/src/i18n";
+import { pickerDialog } from "../support/picker-dialog";
 
-const openAndroidDialog = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation();
-jest.spyOn(DateTimePickerAndroid, "dismiss").mockResolvedValue(true);
-
-const androidDialog = {
-  getOptions: () => openAndroidDialog.mock.lastCall[0],
-  confirm: (instant) => act(() => androidDialog.getOptions().onValueChange({}, instant)),
-  cancel: () => act(() => androidDialog.getOptions().onDismiss()),
-  countOpenings: () => openAndroidDialog.mock.calls.length,
-};
-
-const iosDialog = {
-  getOptions() {
-    const { date, ...props } = screen.getByTestId("picker-input").props;
-    return { ...props, value: date };
-  },
-  confirm(instant) {
-    const event = { nativeEvent: { timestamp: instant.getTime() } };
-    fireEvent(screen.getByTestId("picker-input"), "change", event);
-    fireEvent.press(screen.getByTestId("picker-confirm"));
-  },
-  cancel: () => fireEvent.press(screen.getByTestId("sheet-close")),
-  countOpenings: () => screen.getAllByTestId("picker-input").length,
-};
-
-const dialog = Platform.select({ android: androidDialog, ios: iosDialog });
 const props = { title: "Pick", onConfirm: jest.fn(), onCancel: jest.fn() };
 
 test("the date picker opens on the initial date, within whole-day limits", () => {
   const range = { minimumDate: "2027-01-01", maximumDate: "2027-01-31" };
   render(<NativeDatePicker {...props} {...range} initialValue="2027-01-07" />);
 
-  const { value, minimumDate, maximumDate } = dialog.getOptions();
+  const { value, minimumDate, maximumDate } = pickerDialog.getOptions();
   expect(new Date(value)).toEqual(new Date(2027, 0, 7));
   expect(new Date(minimumDate)).toEqual(new Date(2027, 0, 1));
   expect(new Date(maximumDate)).toEqual(new Date(2027, 0, 31, 23, 59, 59, 999));
@@ -44,7 +18,7 @@ test("the date picker opens on the initial date, within whole-day limits", () =>
 test("the date picker confirms the phone's calendar date", () => {
   render(<NativeDatePicker {...props} initialValue="2027-01-07" />);
 
-  dialog.confirm(new Date(2027, 0, 5, 23, 30));
+  pickerDialog.confirm(new Date(2027, 0, 5, 23, 30));
 
   expect(props.onConfirm.mock.calls).toEqual([["2027-01-05"]]);
 });
@@ -52,7 +26,7 @@ test("the date picker confirms the phone's calendar date", () => {
 test("the time picker opens on the initial time, in UTC", () => {
   render(<NativeTimePicker {...props} initialValue="05:30" />);
 
-  const { value, timeZoneName } = dialog.getOptions();
+  const { value, timeZoneName } = pickerDialog.getOptions();
   expect(new Date(value).toISOString()).toContain("T05:30");
   expect(timeZoneName).toBe("UTC");
 });
@@ -60,7 +34,7 @@ test("the time picker opens on the initial time, in UTC", () => {
 test.each(["00:00", "04:05", "23:59"])("the time picker confirms %s", (time) => {
   render(<NativeTimePicker {...props} initialValue="05:30" />);
 
-  dialog.confirm(new Date(`2000-01-01T${time}:00Z`));
+  pickerDialog.confirm(new Date(`2000-01-01T${time}:00Z`));
 
   expect(props.onConfirm.mock.calls).toEqual([[time]]);
 });
@@ -68,7 +42,7 @@ test.each(["00:00", "04:05", "23:59"])("the time picker confirms %s", (time) => 
 test("a dismissed dialog confirms nothing", () => {
   render(<NativeTimePicker {...props} initialValue="05:30" />);
 
-  dialog.cancel();
+  pickerDialog.cancel();
 
   expect(props.onCancel).toHaveBeenCalledTimes(1);
   expect(props.onConfirm).not.toHaveBeenCalled();
@@ -79,8 +53,8 @@ test("a new callback takes effect without reopening the dialog", () => {
   render(<NativeTimePicker {...props} initialValue="05:30" />);
 
   screen.rerender(<NativeTimePicker {...props} initialValue="05:30" onConfirm={latestOnConfirm} />);
-  dialog.confirm(new Date("2000-01-01T06:00:00Z"));
+  pickerDialog.confirm(new Date("2000-01-01T06:00:00Z"));
 
-  expect(dialog.countOpenings()).toBe(1);
+  expect(pickerDialog.countOpenings()).toBe(1);
   expect(latestOnConfirm).toHaveBeenCalledWith("06:00");
 });

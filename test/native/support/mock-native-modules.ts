@@ -1,13 +1,22 @@
 // Replaces the native side of each library, with the library's own mock where it has one.
 import "@rnmapbox/maps/setup-jest";
-import "react-native-gesture-handler/jestSetup";
-import { NativeModules } from "react-native";
+import { NativeModules, Platform, View } from "react-native";
+
+// Babel would inline this, but expo-router loads untransformed.
+Object.assign(process.env, { EXPO_OS: Platform.OS });
 
 NativeModules.RNMBXModule.setAccessToken.mockImplementation(async (token) => token);
 
 for (const name of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
   NativeModules[`RNC${name}Picker`] = { open: jest.fn(), dismiss: jest.fn() };
 }
+
+// Nothing is laid out here. FlashList measures a phone's screen, and a fixed height for each cell.
+View.prototype.measureLayout = function (_relativeTo, onSuccess) {
+  onSuccess(0, 0, 390, "index" in this.props ? 56 : 844);
+};
+
+jest.mock("@/src/launch/route-modules", () => require("./route-modules"));
 
 jest.mock("@notifee/react-native", () => require("@notifee/react-native/jest-mock"));
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -23,7 +32,10 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+
+// The mocks of these two libraries load hundreds of modules in every test file.
+jest.mock("react-native-gesture-handler", () => ({ GestureHandlerRootView: "View" }));
+jest.mock("react-native-reanimated", () => ({ View: "View", useReducedMotion: () => false }));
 
 jest.mock("react-native-passkeys", () => ({
   isSupported: jest.fn(() => true),
@@ -45,4 +57,25 @@ jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: ()
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
   createURL: (path) => `dawnstand://${path}`,
+  getLinkingURL: jest.fn(() => null),
 }));
+jest.mock("expo-localization", () => ({ useLocales: jest.fn() }));
+jest.mock("expo-location", () => ({
+  Accuracy: {},
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
+}));
+jest.mock("expo-camera", () => {
+  const getPermission = jest.fn();
+  return {
+    CameraView: "CameraView",
+    Camera: { getCameraPermissionsAsync: getPermission },
+    useCameraPermissions: require("expo").createPermissionHook({
+      getMethod: getPermission,
+      requestMethod: getPermission,
+    }),
+  };
+});
+// A real icon is a glyph, which would be part of the text of each row and button.
+jest.mock("@expo/vector-icons/Ionicons", () => "Ionicons");
