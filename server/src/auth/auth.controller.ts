@@ -7,11 +7,11 @@ import {
   type TokenGrant,
 } from "@dawnstand/contract";
 import { Body, Controller, Delete, HttpStatus, Post } from "@nestjs/common";
+import { AllowAnonymous, AllowAnyToken } from "../http/access.ts";
 import { ClientAddress } from "../http/client-address.ts";
+import { CurrentIdentity, type Identity } from "../http/identity.ts";
 import { RespondsWith, RespondsWithNoContent } from "../http/index.ts";
-import type { Identity } from "../sessions/identity-loader.ts";
 import { SessionsService } from "../sessions/sessions.service.ts";
-import { AllowAnonymous, AllowAnyToken, CurrentIdentity } from "./access.ts";
 import { SignInCodesService } from "./sign-in-codes.service.ts";
 
 @Controller("auth")

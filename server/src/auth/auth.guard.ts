@@ -1,12 +1,13 @@
 import { HttpStatus, Injectable, type CanActivate, type ExecutionContext } from "@nestjs/common";
 import { Reflector } from "@nestjs/core";
 import type { FastifyRequest } from "fastify";
+import { AccessLevel } from "../http/access.ts";
 import { HttpError, UnauthorizedError } from "../http/errors.ts";
 import { readIdempotency } from "../http/idempotency.ts";
+import type { Identity } from "../http/identity.ts";
 import { resolveLanguage } from "../http/language.ts";
 import type { VendorScope } from "../http/vendor-scope.ts";
-import { IdentityLoader, type Identity } from "../sessions/identity-loader.ts";
-import { AccessLevel } from "./access.ts";
+import { IdentityLoader } from "../sessions/identity-loader.service.ts";
 import { RequestLimiter } from "./request-limiter.ts";
 
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;

@@ -11,5 +11,6 @@ import { SignInCodesService } from "./sign-in-codes.service.ts";
   imports: [MailModule, SessionsModule],
   controllers: [AuthController],
   providers: [SignInCodesService, RequestLimiter, { provide: APP_GUARD, useClass: AuthGuard }],
+  exports: [SignInCodesService],
 })
 export class AuthModule {}

@@ -2,7 +2,7 @@ import { LIMITS } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { Interval } from "@nestjs/schedule";
 import { EntityManager } from "typeorm";
-import { prepareStatement } from "../database/index.ts";
+import { prepareQuery } from "../database/index.ts";
 import { RateLimitError } from "../http/errors.ts";
 
 const WINDOW_MS = 60_000;
@@ -15,9 +15,13 @@ interface RateWindow {
   unflushedCount: number;
 }
 
-const addToSharedCount = prepareStatement<{ request_count: number; remaining_ms: number }>(`
+// Raw SQL: TypeORM's upsert can only overwrite a column, and this one adds to it.
+const addToSharedCount = prepareQuery<
+  { sessionId: string; remainingMs: number },
+  { request_count: number; remaining_ms: number }
+>(`
   INSERT INTO request_counts AS stored (session_id, request_count, window_ends_at)
-  VALUES ($1, ${REQUESTS_PER_FLUSH}, now() + $2 * interval '1 millisecond')
+  VALUES (:sessionId, ${REQUESTS_PER_FLUSH}, now() + :remainingMs * interval '1 millisecond')
   ON CONFLICT (session_id) DO UPDATE SET
     request_count = excluded.request_count
       + CASE WHEN stored.window_ends_at > now() THEN stored.request_count ELSE 0 END,
@@ -54,7 +58,7 @@ export class RequestLimiter {
     if (window.unflushedCount < REQUESTS_PER_FLUSH) return;
 
     window.unflushedCount = 0;
-    const [shared] = await addToSharedCount(this.manager, [sessionId, remainingMs]);
+    const [shared] = await addToSharedCount(this.manager, { sessionId, remainingMs });
     if (shared && shared.request_count > window.requestCount) {
       window.requestCount = shared.request_count;
       window.endsAtMs = performance.now() + shared.remaining_ms;

@@ -1,9 +1,11 @@
 import { randomBytes, timingSafeEqual } from "node:crypto";
 import type { CodeRequest, CodeVerification, TokenGrant } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
-import { EntityManager } from "typeorm";
+import { EntityManager, IsNull, LessThan } from "typeorm";
+import { SignInCodeEntity } from "../database/entities/sign-in-code.entity.ts";
+import { deleteBatch, NewerThan, OlderThan } from "../database/index.ts";
 import { RuleError } from "../http/index.ts";
-import { Mailer } from "../mail/mailer.ts";
+import { Mailer } from "../mail/mailer.service.ts";
 import { SessionsService } from "../sessions/sessions.service.ts";
 import { generateCode, hashCode } from "./code-hash.ts";
 import { composeSignInMail } from "./sign-in-mail.ts";
@@ -19,18 +21,23 @@ import {
 
 const SALT_BYTES = 16;
 
-// A new code replaces the address's earlier ones, which remain only for the limits to count.
-const SELECT_VALID_CODE_SQL = `
-  SELECT id, salt, code_hash FROM sign_in_codes
-  WHERE id = (SELECT max(id) FROM sign_in_codes WHERE email = $1)
-    AND used_at IS NULL
-    AND wrong_attempt_count < ${MAX_WRONG_ATTEMPTS_PER_CODE}
-    AND created_at > now() - interval '${CODE_LIFETIME_MINUTES} minutes'`;
-
-interface StoredCode {
-  id: string;
-  salt: Buffer;
-  code_hash: Buffer;
+/** A new code replaces the address's earlier ones, which remain only for the limits to count. */
+async function findValidCode(
+  manager: EntityManager,
+  email: string,
+): Promise<SignInCodeEntity | null> {
+  const newestCode = await manager.findOne(SignInCodeEntity, {
+    select: { id: true },
+    where: { email },
+    order: { id: "DESC" },
+  });
+  if (!newestCode) return null;
+  return manager.findOneBy(SignInCodeEntity, {
+    id: newestCode.id,
+    used_at: IsNull(),
+    wrong_attempt_count: LessThan(MAX_WRONG_ATTEMPTS_PER_CODE),
+    created_at: NewerThan(`${CODE_LIFETIME_MINUTES} minutes`),
+  });
 }
 
 /** Never reads `vendors` before a code is verified, so no answer reveals who is a vendor. */
@@ -49,10 +56,7 @@ export class SignInCodesService {
       await this.mailer.sendMail(email, composeSignInMail(language, code));
     } catch (error) {
       // A mail outage must not use up the hourly codes. A code with attempts stays to count them.
-      await this.manager.query(
-        "DELETE FROM sign_in_codes WHERE id = $1 AND wrong_attempt_count = 0",
-        [codeId],
-      );
+      await this.manager.delete(SignInCodeEntity, { id: codeId, wrong_attempt_count: 0 });
       throw error;
     }
   }
@@ -63,6 +67,13 @@ export class SignInCodesService {
     return this.sessions.createSession(email, device_name);
   }
 
+  /** Deletes a batch of the codes that no limit counts any more. Returns true when more may remain. */
+  deleteExpiredCodes(): Promise<boolean> {
+    return deleteBatch(this.manager, SignInCodeEntity, {
+      created_at: OlderThan(WRONG_ATTEMPTS_PER_EMAIL.window),
+    });
+  }
+
   private async storeCode(email: string, code: string, clientAddress: string): Promise<string> {
     const salt = randomBytes(SALT_BYTES);
     const codeHash = await hashCode(code, salt);
@@ -70,12 +81,14 @@ export class SignInCodesService {
       const clientNetwork = await getClientNetwork(manager, clientAddress);
       await enforceSignInLimit(manager, CODES_PER_EMAIL, email);
       await enforceSignInLimit(manager, CODES_PER_CLIENT, clientNetwork);
-      const [{ id }] = await manager.query<[{ id: string }]>(
-        `INSERT INTO sign_in_codes (email, client_network, salt, code_hash)
-         VALUES ($1, $2, $3, $4) RETURNING id`,
-        [email, clientNetwork, salt, codeHash],
-      );
-      return id;
+      const stored = manager.create(SignInCodeEntity, {
+        email,
+        client_network: clientNetwork,
+        salt,
+        code_hash: codeHash,
+      });
+      await manager.insert(SignInCodeEntity, stored);
+      return stored.id;
     });
   }
 
@@ -83,16 +96,12 @@ export class SignInCodesService {
   private consumeCode(email: string, code: string): Promise<boolean> {
     return this.manager.transaction(async (manager) => {
       await enforceSignInLimit(manager, WRONG_ATTEMPTS_PER_EMAIL, email);
-      const [stored] = await manager.query<StoredCode[]>(SELECT_VALID_CODE_SQL, [email]);
+      const stored = await findValidCode(manager, email);
       if (!stored) return false;
 
       const isMatch = timingSafeEqual(await hashCode(code, stored.salt), stored.code_hash);
-      await manager.query(
-        isMatch
-          ? "UPDATE sign_in_codes SET used_at = now() WHERE id = $1"
-          : "UPDATE sign_in_codes SET wrong_attempt_count = wrong_attempt_count + 1 WHERE id = $1",
-        [stored.id],
-      );
+      if (isMatch) await manager.update(SignInCodeEntity, stored.id, { used_at: () => "now()" });
+      else await manager.increment(SignInCodeEntity, { id: stored.id }, "wrong_attempt_count", 1);
       return isMatch;
     });
   }

@@ -1,5 +1,8 @@
+import assert from "node:assert";
 import type { ErrorCode } from "@dawnstand/contract";
 import type { EntityManager } from "typeorm";
+import { SignInCodeEntity } from "../database/entities/sign-in-code.entity.ts";
+import { NewerThan, prepareQuery } from "../database/index.ts";
 import { RateLimitError } from "../http/errors.ts";
 
 export const CODE_LIFETIME_MINUTES = 10;
@@ -42,13 +45,19 @@ export const WRONG_ATTEMPTS_PER_EMAIL: SignInLimit = {
   unit: "wrong codes a day for each e-mail address",
 };
 
+const selectNetwork = prepareQuery<{ address: string }, { network: string }>(
+  "SELECT network(set_masklen(:address::inet, least(masklen(:address::inet), 64)))",
+);
+
+const acquireKeyLock = prepareQuery<{ namespace: string; key: string }>(
+  "SELECT pg_advisory_xact_lock(hashtext(:namespace), hashtext(:key))",
+);
+
 /** Returns an IPv4 address itself, and an IPv6 address's /64, all of which one client controls. */
 export async function getClientNetwork(manager: EntityManager, address: string): Promise<string> {
-  const [{ network }] = await manager.query<[{ network: string }]>(
-    "SELECT network(set_masklen($1::inet, least(masklen($1::inet), 64)))",
-    [address],
-  );
-  return network;
+  const [row] = await selectNetwork(manager, { address });
+  assert(row);
+  return row.network;
 }
 
 /**
@@ -60,17 +69,17 @@ export async function enforceSignInLimit(
   limit: SignInLimit,
   key: string,
 ): Promise<void> {
-  await manager.query("SELECT pg_advisory_xact_lock(hashtext($1), hashtext($2))", [
-    `sign_in_codes.${limit.keyColumn}`,
-    key,
-  ]);
-  const [exceeded] = await manager.query<{ retry_after_seconds: number }[]>(
-    `SELECT date_part('epoch', min(created_at) + $2::interval - now()) AS retry_after_seconds
-     FROM sign_in_codes
-     WHERE ${limit.keyColumn} = $1 AND created_at > now() - $2::interval
-     HAVING sum(${limit.countSql}) >= $3`,
-    [key, limit.window, limit.maximum],
-  );
+  await acquireKeyLock(manager, { namespace: `sign_in_codes.${limit.keyColumn}`, key });
+  const exceeded = await manager
+    .createQueryBuilder(SignInCodeEntity, "code")
+    .select(
+      "date_part('epoch', min(code.created_at) + :window::interval - now())",
+      "retry_after_seconds",
+    )
+    .where({ [limit.keyColumn]: key, created_at: NewerThan(limit.window) })
+    .having(`sum(${limit.countSql}) >= :maximum`)
+    .setParameters({ window: limit.window, maximum: limit.maximum })
+    .getRawOne<{ retry_after_seconds: number }>();
   if (exceeded) {
     const description = `${limit.maximum} ${limit.unit}`;
     throw new RateLimitError(limit.code, description, exceeded.retry_after_seconds);

@@ -1,5 +1,5 @@
 import type { Language } from "@dawnstand/contract";
-import type { Mail } from "../mail/mailer.ts";
+import type { Mail } from "../mail/mailer.service.ts";
 import { CODE_LIFETIME_MINUTES } from "./sign-in-limits.ts";
 
 const TEMPLATES: Record<Language, (code: string) => Mail> = {

@@ -1,5 +1,8 @@
 import { Module } from "@nestjs/common";
+import { AuthModule } from "../auth/auth.module.ts";
+import { PasskeysModule } from "../passkeys/passkeys.module.ts";
+import { SessionsModule } from "../sessions/sessions.module.ts";
 import { CleanupJob } from "./cleanup.job.ts";
 
-@Module({ providers: [CleanupJob] })
+@Module({ imports: [AuthModule, PasskeysModule, SessionsModule], providers: [CleanupJob] })
 export class CleanupModule {}

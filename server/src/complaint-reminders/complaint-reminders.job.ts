@@ -1,15 +1,9 @@
 import { Injectable } from "@nestjs/common";
 import { Interval } from "@nestjs/schedule";
-import { EntityManager } from "typeorm";
 import { BackgroundJob } from "../background-job.ts";
-import { Mailer } from "../mail/mailer.ts";
+import { Mailer } from "../mail/mailer.service.ts";
 import { composeReminderMail } from "./reminder-mail.ts";
-import {
-  deleteObsoleteReminders,
-  deleteReminders,
-  leaseNextReminders,
-  scheduleRetry,
-} from "./reminder-queue.ts";
+import { ReminderQueue } from "./reminder-queue.ts";
 
 const INTERVAL_MS = 5000;
 
@@ -17,7 +11,7 @@ const INTERVAL_MS = 5000;
 @Injectable()
 export class ComplaintRemindersJob extends BackgroundJob {
   constructor(
-    private readonly manager: EntityManager,
+    private readonly queue: ReminderQueue,
     private readonly mailer: Mailer,
   ) {
     super();
@@ -30,8 +24,8 @@ export class ComplaintRemindersJob extends BackgroundJob {
 
   /** Sends one e-mail with all due reminders of one vendor. */
   protected async processBatch(): Promise<boolean> {
-    await deleteObsoleteReminders(this.manager, []);
-    const reminders = await leaseNextReminders(this.manager, []);
+    await this.queue.deleteObsoleteReminders();
+    const reminders = await this.queue.leaseNextReminders();
     if (!reminders[0]) return false;
 
     const { email, language } = reminders[0];
@@ -39,10 +33,10 @@ export class ComplaintRemindersJob extends BackgroundJob {
     try {
       await this.mailer.sendMail(email, composeReminderMail(language, reminders));
     } catch (error) {
-      await scheduleRetry(this.manager, [ids]);
+      await this.queue.scheduleRetry(ids);
       throw error;
     }
-    await deleteReminders(this.manager, [ids]);
+    await this.queue.deleteReminders(ids);
     return true;
   }
 }

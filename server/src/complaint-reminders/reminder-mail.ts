@@ -1,5 +1,5 @@
 import type { Language } from "@dawnstand/contract";
-import type { Mail } from "../mail/mailer.ts";
+import type { Mail } from "../mail/mailer.service.ts";
 import type { Reminder } from "./reminder-queue.ts";
 
 // A subject holds no subscriber's text: it is a header, and it shows on a locked phone.

@@ -1,5 +1,8 @@
 import type { CalendarDate, Language } from "@dawnstand/contract";
-import { prepareStatement } from "../database/index.ts";
+import { Injectable } from "@nestjs/common";
+import { Any, EntityManager, Raw, type SelectQueryBuilder } from "typeorm";
+import { ComplaintReminderEntity } from "../database/entities/complaint-reminder.entity.ts";
+import { deleteBatch } from "../database/index.ts";
 
 export interface Reminder {
   id: string;
@@ -10,44 +13,85 @@ export interface Reminder {
   issue_date: CalendarDate;
 }
 
-// A later row for the same complaint means that it was answered and reopened in between.
-const SENDABLE_REMINDERS_SQL = `
-  SELECT r.id, r.due_at, c.vendor_id, c.subscriber_id, c.product_id, c.issue_date, p.language,
-    normalize_email(v.auth_subject) AS email
-  FROM complaint_reminders r
-  JOIN subscriber_complaints c ON c.id = r.complaint_id AND c.state = 'new'
-  JOIN vendor_preferences p ON p.vendor_id = c.vendor_id AND p.complaint_emails
-  JOIN vendors v ON v.id = c.vendor_id AND v.active
-  WHERE r.due_at <= now()
-    AND NOT EXISTS (
-      SELECT FROM complaint_reminders later
-      WHERE later.complaint_id = r.complaint_id AND later.id > r.id)`;
+const IS_DUE = { due_at: Raw((column) => `${column} <= now()`) };
 
-export const deleteObsoleteReminders = prepareStatement(`
-  DELETE FROM complaint_reminders WHERE id IN (
-    SELECT id FROM complaint_reminders
-    WHERE due_at <= now() AND id NOT IN (SELECT id FROM (${SENDABLE_REMINDERS_SQL}) sendable)
-    LIMIT 10000 FOR UPDATE SKIP LOCKED)`);
+/** The `complaint_reminders` table, which a trigger fills and all server processes drain. */
+@Injectable()
+export class ReminderQueue {
+  constructor(private readonly manager: EntityManager) {}
 
-/**
- * Leases all due reminders of one vendor by moving their `due_at` forward, which hides them from
- * other processes. If this process dies, they become due again when the lease ends.
- */
-export const leaseNextReminders = prepareStatement<Reminder>(`
-  WITH sendable AS (${SENDABLE_REMINDERS_SQL})
-  UPDATE complaint_reminders leased SET due_at = now() + interval '2 minutes'
-  FROM sendable
-  JOIN subscribers ON subscribers.id = sendable.subscriber_id
-  JOIN products ON products.id = sendable.product_id
-  WHERE leased.id = sendable.id AND leased.due_at <= now()
-    AND sendable.vendor_id = (SELECT vendor_id FROM sendable ORDER BY due_at LIMIT 1)
-  RETURNING leased.id, sendable.email, sendable.language, sendable.issue_date,
-    subscribers.name AS subscriber_name, products.title AS product_title`);
+  /** Deletes a batch of the due reminders that will never be sent. */
+  async deleteObsoleteReminders(): Promise<void> {
+    const sendableIds = this.selectSendableReminders().select("reminder.id");
+    await deleteBatch(this.manager, ComplaintReminderEntity, {
+      ...IS_DUE,
+      id: Raw((column) => `${column} NOT IN (${sendableIds.getQuery()})`),
+    });
+  }
 
-export const deleteReminders = prepareStatement(
-  "DELETE FROM complaint_reminders WHERE id = ANY ($1::bigint[])",
-);
+  /**
+   * Leases all due reminders of one vendor by moving their `due_at` forward, which hides them from
+   * other processes. If this process dies, they become due again when the lease ends.
+   */
+  async leaseNextReminders(): Promise<Reminder[]> {
+    const reminders = await this.loadNextReminders();
+    if (reminders.length === 0) return [];
 
-export const scheduleRetry = prepareStatement(`
-  UPDATE complaint_reminders SET due_at = now() + interval '15 seconds'
-  WHERE id = ANY ($1::bigint[])`);
+    // `IS_DUE` excludes the rows that another process has leased since they were loaded.
+    const result = await this.manager.update(
+      ComplaintReminderEntity,
+      { ...IS_DUE, id: Any(reminders.map((reminder) => reminder.id)) },
+      { due_at: () => "now() + interval '2 minutes'" },
+      { returning: ["id"] },
+    );
+    const leasedIds = new Set((result.raw as { id: string }[]).map((row) => row.id));
+    return reminders.filter((reminder) => leasedIds.has(reminder.id));
+  }
+
+  async deleteReminders(ids: string[]): Promise<void> {
+    await this.manager.delete(ComplaintReminderEntity, { id: Any(ids) });
+  }
+
+  async scheduleRetry(ids: string[]): Promise<void> {
+    await this.manager.update(
+      ComplaintReminderEntity,
+      { id: Any(ids) },
+      { due_at: () => "now() + interval '15 seconds'" },
+    );
+  }
+
+  /** Loads the sendable reminders of the vendor that has waited longest. */
+  private loadNextReminders(): Promise<Reminder[]> {
+    const nextVendorId = this.selectSendableReminders()
+      .select("vendor.id")
+      .orderBy("reminder.due_at")
+      .limit(1);
+    return this.selectSendableReminders()
+      .innerJoin("complaint.product", "product")
+      .select("reminder.id", "id")
+      .addSelect("normalize_email(vendor.auth_subject)", "email")
+      .addSelect("preferences.language", "language")
+      .addSelect("subscriber.name", "subscriber_name")
+      .addSelect("product.title", "product_title")
+      .addSelect("complaint.issue_date", "issue_date")
+      .andWhere(`vendor.id = (${nextVendorId.getQuery()})`)
+      .orderBy("reminder.id")
+      .getRawMany<Reminder>();
+  }
+
+  /** The query has no parameters, so that `getQuery()` is a complete subquery. */
+  private selectSendableReminders(): SelectQueryBuilder<ComplaintReminderEntity> {
+    // A later row for the same complaint means that it was answered and reopened in between.
+    const laterReminders = this.manager
+      .createQueryBuilder(ComplaintReminderEntity, "later")
+      .where("later.complaint_id = reminder.complaint_id AND later.id > reminder.id");
+    return this.manager
+      .createQueryBuilder(ComplaintReminderEntity, "reminder")
+      .innerJoin("reminder.complaint", "complaint", "complaint.state = 'new'")
+      .innerJoin("complaint.subscriber", "subscriber")
+      .innerJoin("subscriber.vendor", "vendor", "vendor.active")
+      .innerJoin("vendor.preferences", "preferences", "preferences.complaint_emails")
+      .where(IS_DUE)
+      .andWhere(`NOT EXISTS (${laterReminders.getQuery()})`);
+  }
+}

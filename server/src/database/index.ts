@@ -1,4 +1,6 @@
+export { NewerThan, OlderThan } from "./age-operators.ts";
 export { isUniqueViolation } from "./database-errors.ts";
+export { deleteBatch } from "./delete-batch.ts";
 export { loadNewestFirst } from "./load-newest-first.ts";
 export { loadPage, loadRawPage, sortAscending, sortDescending } from "./load-page.ts";
 export { prepareQuery } from "./prepare-query.ts";

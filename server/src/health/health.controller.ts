@@ -1,7 +1,7 @@
 import { Controller, Get } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { z } from "zod";
-import { AllowAnonymous } from "../auth/access.ts";
+import { AllowAnonymous } from "../http/access.ts";
 import { RespondsWith } from "../http/index.ts";
 
 const healthSchema = z.object({ status: z.literal("ok") });

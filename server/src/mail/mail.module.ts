@@ -1,5 +1,5 @@
 import { Module } from "@nestjs/common";
-import { Mailer } from "./mailer.ts";
+import { Mailer } from "./mailer.service.ts";
 import { SmtpMailer } from "./smtp-mailer.ts";
 
 @Module({ providers: [{ provide: Mailer, useClass: SmtpMailer }], exports: [Mailer] })

@@ -3,7 +3,7 @@ import { createTransport, type Transporter } from "nodemailer";
 import { z } from "zod";
 import { UnavailableError } from "../http/errors.ts";
 import { Settings } from "../settings.ts";
-import type { Mail, Mailer } from "./mailer.ts";
+import type { Mail, Mailer } from "./mailer.service.ts";
 
 // 550, 551 and 553 reject the mailbox itself, and 501 its syntax.
 const rejectedRecipientSchema = z.object({

@@ -1,6 +1,6 @@
 import { Controller, Get } from "@nestjs/common";
 import { z } from "zod";
-import { AllowAnonymous } from "../auth/access.ts";
+import { AllowAnonymous } from "../http/access.ts";
 import { RespondsWith } from "../http/index.ts";
 import { Settings } from "../settings.ts";
 

@@ -1,23 +1,21 @@
 import { randomBytes } from "node:crypto";
 import { decodeClientDataJSON } from "@simplewebauthn/server/helpers";
-import type { EntityManager } from "typeorm";
+import { IsNull, type EntityManager } from "typeorm";
 import { z } from "zod";
-import { prepareStatement } from "../database/index.ts";
+import { PasskeyChallengeEntity } from "../database/entities/passkey-challenge.entity.ts";
+import { NewerThan } from "../database/index.ts";
 import { PasskeyRejectedError } from "./passkey-rejected.error.ts";
 
 export const CHALLENGE_LIFETIME_MS = 5 * 60_000;
-export const CHALLENGE_EXPIRY_CUTOFF_SQL = `now() - interval '${CHALLENGE_LIFETIME_MS} milliseconds'`;
+export const CHALLENGE_LIFETIME = `${CHALLENGE_LIFETIME_MS} milliseconds` as const;
 
-const deleteValidChallenge = prepareStatement(`
-  DELETE FROM passkey_challenges
-  WHERE challenge = $1 AND session_id IS NOT DISTINCT FROM $2
-    AND created_at > ${CHALLENGE_EXPIRY_CUTOFF_SQL}
-  RETURNING challenge`);
+const clientDataSchema = z.object({ challenge: z.base64url() });
 
 function readChallenge(clientDataJson: string): string {
   try {
-    return z.base64url().parse(decodeClientDataJSON(clientDataJson).challenge);
-  } catch {
+    return clientDataSchema.parse(decodeClientDataJSON(clientDataJson)).challenge;
+  } catch (error) {
+    if (!(error instanceof SyntaxError || error instanceof z.ZodError)) throw error;
     throw new PasskeyRejectedError("clientDataJSON holds no base64url challenge");
   }
 }
@@ -28,10 +26,7 @@ export async function issueChallenge(
   sessionId: string | null,
 ): Promise<string> {
   const challenge = randomBytes(32).toString("base64url");
-  await manager.query("INSERT INTO passkey_challenges (challenge, session_id) VALUES ($1, $2)", [
-    challenge,
-    sessionId,
-  ]);
+  await manager.insert(PasskeyChallengeEntity, { challenge, session_id: sessionId });
   return challenge;
 }
 
@@ -42,8 +37,12 @@ export async function consumeChallenge(
   clientDataJson: string,
 ): Promise<string> {
   const challenge = readChallenge(clientDataJson);
-  const deletedRows = await deleteValidChallenge(manager, [challenge, sessionId]);
-  if (deletedRows.length === 0) {
+  const { affected } = await manager.delete(PasskeyChallengeEntity, {
+    challenge,
+    session_id: sessionId ?? IsNull(),
+    created_at: NewerThan(CHALLENGE_LIFETIME),
+  });
+  if (!affected) {
     throw new PasskeyRejectedError("The challenge is unknown, used or expired");
   }
   return challenge;

@@ -7,7 +7,7 @@ import {
   type TokenGrant,
 } from "@dawnstand/contract";
 import { Body, Controller, Post } from "@nestjs/common";
-import { AllowAnonymous } from "../auth/access.ts";
+import { AllowAnonymous } from "../http/access.ts";
 import { RespondsWith } from "../http/index.ts";
 import { PasskeySignInService } from "./passkey-sign-in.service.ts";
 

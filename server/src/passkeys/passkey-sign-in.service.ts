@@ -2,7 +2,6 @@ import type { PasskeyRequestOptions, PasskeyVerification, TokenGrant } from "@da
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { PasskeyEntity } from "../database/entities/passkey.entity.ts";
-import { VendorEntity } from "../database/entities/vendor.entity.ts";
 import { SessionsService } from "../sessions/sessions.service.ts";
 import { consumeChallenge, issueChallenge } from "./challenges.ts";
 import { PasskeyRejectedError } from "./passkey-rejected.error.ts";
@@ -45,7 +44,7 @@ export class PasskeySignInService {
   private findValidPasskey(credentialId: string): Promise<PasskeyEntity | null> {
     return this.manager
       .createQueryBuilder(PasskeyEntity, "passkey")
-      .innerJoin(VendorEntity, "vendor", "vendor.id = passkey.vendor_id")
+      .innerJoin("passkey.vendor", "vendor")
       .where({ credential_id: credentialId })
       .andWhere("normalize_email(vendor.auth_subject) = passkey.email")
       .getOne();

@@ -11,5 +11,6 @@ import { RelyingParty } from "./relying-party.ts";
   imports: [SessionsModule],
   controllers: [PasskeysController, PasskeySignInController, AppAssociationController],
   providers: [PasskeysService, PasskeySignInService, RelyingParty],
+  exports: [PasskeysService],
 })
 export class PasskeysModule {}

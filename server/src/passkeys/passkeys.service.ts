@@ -7,12 +7,25 @@ import type {
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
+import { PasskeyChallengeEntity } from "../database/entities/passkey-challenge.entity.ts";
 import { PasskeyEntity } from "../database/entities/passkey.entity.ts";
-import { loadNewestFirst, isUniqueViolation, WriteTransactions } from "../database/index.ts";
+import {
+  deleteBatch,
+  isUniqueViolation,
+  loadPage,
+  OlderThan,
+  sortDescending,
+  WriteTransactions,
+} from "../database/index.ts";
 import { NotFoundError, type VendorScope } from "../http/index.ts";
-import { consumeChallenge, issueChallenge } from "./challenges.ts";
+import { CHALLENGE_LIFETIME, consumeChallenge, issueChallenge } from "./challenges.ts";
 import { PasskeyRejectedError } from "./passkey-rejected.error.ts";
 import { RelyingParty } from "./relying-party.ts";
+
+const NEWEST_FIRST = [
+  sortDescending("passkey.created_at", "timestamptz"),
+  sortDescending("passkey.id", "uuid"),
+];
 
 function getOwnerColumns(scope: VendorScope) {
   return { vendor_id: scope.vendorId, email: scope.email };
@@ -71,13 +84,20 @@ export class PasskeysService {
     const query = this.manager
       .createQueryBuilder(PasskeyEntity, "passkey")
       .where(getOwnerColumns(scope));
-    return loadNewestFirst(query, "created_at", pageQuery, mapPasskey);
+    return loadPage(query, NEWEST_FIRST, pageQuery, mapPasskey);
   }
 
   deletePasskey(scope: VendorScope, id: string): Promise<void> {
     return this.writes.run(scope, async (manager) => {
       const { affected } = await manager.delete(PasskeyEntity, { ...getOwnerColumns(scope), id });
       if (!affected) throw new NotFoundError();
+    });
+  }
+
+  /** Deletes one batch. Returns true when more may remain. */
+  deleteExpiredChallenges(): Promise<boolean> {
+    return deleteBatch(this.manager, PasskeyChallengeEntity, {
+      created_at: OlderThan(CHALLENGE_LIFETIME),
     });
   }
 }

@@ -6,9 +6,9 @@ import {
 } from "@dawnstand/contract";
 import { Body, Controller, Get, Headers, Put } from "@nestjs/common";
 import { ApiHeader } from "@nestjs/swagger";
-import { AllowAnyToken, CurrentIdentity } from "../auth/access.ts";
+import { AllowAnyToken } from "../http/access.ts";
+import { CurrentIdentity, type Identity } from "../http/identity.ts";
 import { RespondsWith, Scope, type VendorScope } from "../http/index.ts";
-import type { Identity } from "../sessions/identity-loader.ts";
 import { ProfileService } from "./profile.service.ts";
 
 @Controller("me")

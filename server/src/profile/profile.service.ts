@@ -2,22 +2,11 @@ import type { VendorPreferences, VendorProfile } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { VendorPreferencesEntity } from "../database/entities/vendor-preferences.entity.ts";
-import { prepareStatement, WriteTransactions } from "../database/index.ts";
+import { VendorEntity } from "../database/entities/vendor.entity.ts";
+import { WriteTransactions } from "../database/index.ts";
+import type { Identity } from "../http/identity.ts";
 import { NotFoundError, type VendorScope } from "../http/index.ts";
 import { resolveLanguage } from "../http/language.ts";
-import type { Identity } from "../sessions/identity-loader.ts";
-
-type ProfileRow = Omit<VendorProfile, "preferences" | "now"> & { complaint_emails: boolean };
-
-const selectProfile = prepareStatement<ProfileRow>(`
-  SELECT v.id, v.auth_subject, v.name, v.distributor_id, v.phone, v.active,
-    json_build_object('id', d.id, 'name', d.name, 'time_zone', d.time_zone, 'currency', d.currency)
-      AS distributor,
-    coalesce(p.complaint_emails, false) AS complaint_emails
-  FROM vendors v
-  JOIN distributors d ON d.id = v.distributor_id
-  LEFT JOIN vendor_preferences p ON p.vendor_id = v.id
-  WHERE v.id = $1`);
 
 @Injectable()
 export class ProfileService {
@@ -26,16 +15,31 @@ export class ProfileService {
     private readonly writes: WriteTransactions,
   ) {}
 
-  async getProfile({ vendor }: Identity, acceptLanguage?: string): Promise<VendorProfile> {
-    if (!vendor) throw new NotFoundError();
-    const [row] = await selectProfile(this.manager, [vendor.id]);
-    if (!row) throw new NotFoundError();
-
-    const { complaint_emails, ...profile } = row;
-    const language = resolveLanguage(vendor.language, acceptLanguage);
+  async getProfile(identity: Identity, acceptLanguage?: string): Promise<VendorProfile> {
+    if (!identity.vendor) throw new NotFoundError();
+    const { distributor, preferences, ...vendor } = await this.manager
+      .createQueryBuilder(VendorEntity, "vendor")
+      .innerJoinAndSelect("vendor.distributor", "distributor")
+      .leftJoinAndSelect("vendor.preferences", "preferences")
+      .where({ id: identity.vendor.id })
+      .getOneOrFail();
     return {
-      ...profile,
-      preferences: { language, complaint_emails },
+      id: vendor.id,
+      auth_subject: vendor.auth_subject,
+      name: vendor.name,
+      distributor_id: vendor.distributor_id,
+      phone: vendor.phone,
+      active: vendor.active,
+      distributor: {
+        id: distributor.id,
+        name: distributor.name,
+        time_zone: distributor.time_zone,
+        currency: distributor.currency,
+      },
+      preferences: {
+        language: resolveLanguage(identity.vendor.language, acceptLanguage),
+        complaint_emails: preferences?.complaint_emails ?? false,
+      },
       now: new Date().toISOString(),
     };
   }

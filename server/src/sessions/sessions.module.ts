@@ -1,5 +1,5 @@
 import { Module } from "@nestjs/common";
-import { IdentityLoader } from "./identity-loader.ts";
+import { IdentityLoader } from "./identity-loader.service.ts";
 import { SessionsController } from "./sessions.controller.ts";
 import { SessionsService } from "./sessions.service.ts";
 

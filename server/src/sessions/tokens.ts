@@ -1,7 +1,7 @@
 import { hash, randomBytes } from "node:crypto";
 
-/** SQL for the oldest `last_used_at` of a valid token. */
-export const TOKEN_EXPIRY_CUTOFF_SQL = "now() - interval '30 days'";
+/** A token expires this long after its session's `last_used_at`. */
+export const TOKEN_IDLE_TIMEOUT = "30 days";
 
 export function generateToken(): string {
   return randomBytes(32).toString("base64url");

@@ -2,23 +2,9 @@ import type { Language } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import DataLoader from "dataloader";
 import { EntityManager } from "typeorm";
-import { prepareStatement } from "../database/index.ts";
-import { hashToken, TOKEN_EXPIRY_CUTOFF_SQL } from "./tokens.ts";
-
-/** The holder of a valid token. */
-export interface Identity {
-  sessionId: string;
-  email: string;
-  vendor: {
-    id: string;
-    active: boolean;
-    distributorId: string;
-    timeZone: string;
-    currency: string;
-    language: Language | null;
-    complaintVersion: number;
-  } | null;
-}
+import { prepareQuery } from "../database/index.ts";
+import type { Identity } from "../http/identity.ts";
+import { hashToken, TOKEN_IDLE_TIMEOUT } from "./tokens.ts";
 
 interface IdentityRow {
   token_hash: string;
@@ -37,8 +23,9 @@ interface IdentityRow {
 
 const MAX_BATCH_SIZE = 256;
 
+// Raw SQL: the guard runs this for every request, and it is an idle poll's only query.
 // The subquery hides the array's length from the planner, which then reuses one generic plan.
-const selectIdentities = prepareStatement<IdentityRow>(`
+const selectIdentities = prepareQuery<{ tokenHashes: readonly string[] }, IdentityRow>(`
   SELECT s.token_hash, s.id AS session_id, s.email,
     s.last_used_at < now() - interval '5 minutes' AS needs_renewal,
     v.id AS vendor_id, v.active, v.distributor_id, d.time_zone, d.currency,
@@ -48,13 +35,13 @@ const selectIdentities = prepareStatement<IdentityRow>(`
   LEFT JOIN vendors v
     ON normalize_email(v.auth_subject) = s.email AND (s.vendor_id IS NULL OR s.vendor_id = v.id)
   LEFT JOIN distributors d ON d.id = v.distributor_id
-  WHERE s.token_hash = ANY ((SELECT $1::text[])::text[])
-    AND s.last_used_at > ${TOKEN_EXPIRY_CUTOFF_SQL}`);
+  WHERE s.token_hash = ANY ((SELECT :tokenHashes::text[])::text[])
+    AND s.last_used_at > now() - interval '${TOKEN_IDLE_TIMEOUT}'`);
 
 // A locked session is being renewed or deleted already, and waiting for it could deadlock.
-const renewSessions = prepareStatement(`
+const renewSessions = prepareQuery<{ ids: string[] }>(`
   UPDATE sessions SET last_used_at = now()
-  WHERE id IN (SELECT id FROM sessions WHERE id = ANY ($1::uuid[]) FOR UPDATE SKIP LOCKED)`);
+  WHERE id IN (SELECT id FROM sessions WHERE id = ANY (:ids::uuid[]) FOR UPDATE SKIP LOCKED)`);
 
 function mapIdentity(row: IdentityRow): Identity {
   return {
@@ -92,9 +79,9 @@ export class IdentityLoader {
   }
 
   private async loadBatch(tokenHashes: readonly string[]): Promise<(Identity | undefined)[]> {
-    const rows = await selectIdentities(this.manager, [tokenHashes]);
+    const rows = await selectIdentities(this.manager, { tokenHashes });
     const idsToRenew = rows.filter((row) => row.needs_renewal).map((row) => row.session_id);
-    if (idsToRenew.length > 0) await renewSessions(this.manager, [idsToRenew]);
+    if (idsToRenew.length > 0) await renewSessions(this.manager, { ids: idsToRenew });
 
     const identitiesByHash = new Map(rows.map((row) => [row.token_hash, mapIdentity(row)]));
     return tokenHashes.map((tokenHash) => identitiesByHash.get(tokenHash));
