@@ -3,16 +3,17 @@ import { EntityManager } from "typeorm";
 import { HttpError } from "../http/errors.ts";
 import type { Idempotency } from "../http/idempotency.ts";
 import type { VendorScope } from "../http/vendor-scope.ts";
-import { prepareStatement } from "./prepared-statement.ts";
+import { IdempotencyKeyEntity } from "./entities/idempotency-key.entity.ts";
+import { prepareQuery } from "./prepare-query.ts";
 
 // On a conflict with an uncommitted row, this waits for that transaction's commit or rollback.
-const claimKey = prepareStatement(`
-  INSERT INTO idempotency_keys (vendor_id, key, request_hash) VALUES ($1, $2, $3)
+const claimKey = prepareQuery<{ vendorId: string; key: string; requestHash: string }>(`
+  INSERT INTO idempotency_keys (vendor_id, key, request_hash) VALUES (:vendorId, :key, :requestHash)
   ON CONFLICT DO NOTHING
   RETURNING key`);
 
-const storeResponse = prepareStatement(
-  "UPDATE idempotency_keys SET response = $3 WHERE vendor_id = $1 AND key = $2",
+const storeResponse = prepareQuery<{ vendorId: string; key: string; responseJson: string }>(
+  "UPDATE idempotency_keys SET response = :responseJson WHERE vendor_id = :vendorId AND key = :key",
 );
 
 class KeyReusedError extends HttpError {
@@ -28,12 +29,9 @@ async function replayResponse<Response>(
   vendorId: string,
   idempotency: Idempotency,
 ): Promise<Response> {
-  const [stored] = await manager.query<[{ request_hash: string; response: Response }]>(
-    "SELECT request_hash, response FROM idempotency_keys WHERE vendor_id = $1 AND key = $2",
-    [vendorId, idempotency.key],
-  );
+  const stored = await manager.findOneByOrFail(IdempotencyKeyEntity, { vendor_id: vendorId, key: idempotency.key });
   if (stored.request_hash !== idempotency.requestHash) throw new KeyReusedError(stored.response);
-  return stored.response;
+  return stored.response as Response;
 }
 
 @Injectable()
@@ -54,11 +52,11 @@ export class WriteTransactions {
 
     return this.manager.transaction(async (manager) => {
       const { key, requestHash } = idempotency;
-      const claimedRows = await claimKey(manager, [vendorId, key, requestHash]);
+      const claimedRows = await claimKey(manager, { vendorId, key, requestHash });
       if (claimedRows.length === 0) return replayResponse<Response>(manager, vendorId, idempotency);
 
       const response = await write(manager);
-      await storeResponse(manager, [vendorId, key, JSON.stringify(response)]);
+      await storeResponse(manager, { vendorId, key, responseJson: JSON.stringify(response) });
       return response;
     });
   }

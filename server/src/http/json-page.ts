@@ -11,15 +11,15 @@ export interface JsonPageRow {
 }
 
 /**
- * Returns the select list of a `JsonPageRow`. It aggregates up to `limit` + 1 rows, each with a
- * record `item` and a `position` from 1. `limit` and `sortKey` are SQL expressions.
+ * Returns the select list of a `JsonPageRow`. It aggregates up to `:limit` + 1 rows, each with a
+ * record `item` and a `position` from 1. `sortKey` lists SQL expressions.
  */
-export function buildJsonPageColumns(limit: string, sortKey: string): string {
+export function buildJsonPageColumns(sortKey: string): string {
   return `
-    coalesce(json_agg(item ORDER BY position) FILTER (WHERE position <= ${limit}), '[]')::text
+    coalesce(json_agg(item ORDER BY position) FILTER (WHERE position <= :limit), '[]')::text
       AS items_json,
-    CASE WHEN count(*) > ${limit}
-      THEN json_agg(json_build_array(${sortKey})) FILTER (WHERE position = ${limit}) -> 0
+    CASE WHEN count(*) > :limit
+      THEN json_agg(json_build_array(${sortKey})) FILTER (WHERE position = :limit) -> 0
     END AS next_sort_key`;
 }
 

@@ -1,39 +1,21 @@
-import {
-  instantSchema,
-  type Message,
-  type MessageInput,
-  type MessageQuery,
-  type Page,
-  type ThreadKey,
-} from "@dawnstand/contract";
+import type { Message, MessageInput, MessageQuery, Page, ThreadKey } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
-import { z } from "zod";
 import { MessageEntity } from "../database/entities/message.entity.ts";
-import { prepareStatement, WriteTransactions } from "../database/index.ts";
-import { createPage, decodeCursor, NotFoundError, type VendorScope } from "../http/index.ts";
-import { mapMessageRow, type MessageRow } from "./message-rows.ts";
+import { OrderComplaintEntity } from "../database/entities/order-complaint.entity.ts";
+import { SubscriberComplaintEntity } from "../database/entities/subscriber-complaint.entity.ts";
+import { loadPage, sortAscending, sortDescending, WriteTransactions } from "../database/index.ts";
+import { NotFoundError, type VendorScope } from "../http/index.ts";
 
-const sortKeySchema = z.tuple([instantSchema, z.int()]);
-
-const SORT_SQL = {
-  oldest_first: { direction: "ASC", cursorOperator: ">" },
-  newest_first: { direction: "DESC", cursorOperator: "<" },
-} as const;
-
-const selectThreadByType = {
-  order_complaint: prepareStatement(
-    "SELECT FROM order_complaints WHERE id = $1 AND vendor_id = $2",
-  ),
-  subscriber_complaint: prepareStatement(
-    "SELECT FROM subscriber_complaints WHERE id = $1 AND vendor_id = $2",
-  ),
+const THREAD_ENTITIES = {
+  order_complaint: OrderComplaintEntity,
+  subscriber_complaint: SubscriberComplaintEntity,
 };
 
 async function assertOwnThread(manager: EntityManager, scope: VendorScope, thread: ThreadKey) {
-  const selectThread = selectThreadByType[thread.thread_type];
-  const rows = await selectThread(manager, [thread.thread_id, scope.vendorId]);
-  if (rows.length === 0) throw new NotFoundError();
+  const where = { id: thread.thread_id, vendor_id: scope.vendorId };
+  const isOwn = await manager.existsBy<typeof where>(THREAD_ENTITIES[thread.thread_type], where);
+  if (!isOwn) throw new NotFoundError();
 }
 
 @Injectable()
@@ -44,37 +26,35 @@ export class MessagesService {
   ) {}
 
   async listMessages(scope: VendorScope, query: MessageQuery): Promise<Page<Message>> {
-    const { after, limit, sort, ...thread } = query;
-    const { direction, cursorOperator } = SORT_SQL[sort];
-    await assertOwnThread(this.manager, scope, thread);
-
-    const builder = this.manager.createQueryBuilder(MessageEntity, "message").where(thread);
-    const sortKey = decodeCursor(after, sortKeySchema);
-    if (sortKey) {
-      const [sentAt, seq] = sortKey;
-      builder.andWhere(`(sent_at, seq) ${cursorOperator} (:sentAt, :seq)`, {
-        sentAt: new Date(sentAt),
-        seq,
-      });
-    }
-    const rows = await builder
-      .orderBy({ sent_at: direction, seq: direction })
-      .limit(limit + 1)
-      .getMany();
-    return createPage(rows, limit, (row) => [row.sent_at, Number(row.seq)], mapMessageRow);
+    await assertOwnThread(this.manager, scope, query);
+    const messages = this.manager
+      .createQueryBuilder(MessageEntity, "message")
+      .where({ thread_type: query.thread_type, thread_id: query.thread_id });
+    const sortBy = query.sort === "oldest_first" ? sortAscending : sortDescending;
+    const order = [sortBy("message.sent_at", "timestamptz"), sortBy("message.seq", "bigint")];
+    return loadPage(messages, order, query, (message) => this.mapMessage(message));
   }
 
   createMessage(scope: VendorScope, input: MessageInput): Promise<Message> {
     return this.writes.run(scope, async (manager) => {
       await assertOwnThread(manager, scope, input);
+      const { thread_type, thread_id, body } = input;
+      const message = manager.create(MessageEntity, { thread_type, thread_id, author: "vendor", body });
       // The database stamps sent_at, as it does for the back office, so one clock orders a thread.
       // A trigger moves a new subscriber complaint to answered.
-      const [row] = await manager.query<[MessageRow]>(
-        `INSERT INTO messages (thread_type, thread_id, author, body)
-         VALUES ($1, $2, 'vendor', $3) RETURNING *`,
-        [input.thread_type, input.thread_id, input.body],
-      );
-      return mapMessageRow(row);
+      await manager.insert(MessageEntity, message);
+      return this.mapMessage(message);
     });
+  }
+
+  mapMessage(message: MessageEntity): Message {
+    return {
+      id: message.id,
+      thread_type: message.thread_type,
+      thread_id: message.thread_id,
+      author: message.author,
+      body: message.body,
+      sent_at: message.sent_at.toISOString(),
+    };
   }
 }

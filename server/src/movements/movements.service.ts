@@ -23,12 +23,14 @@ export class MovementsService {
 
   /** Returns a `MovementPage` as JSON text. */
   async getMovementPageJson(scope: VendorScope, query: MovementQuery): Promise<string> {
-    const rows = await selectMovementPage(this.manager, [
-      scope.vendorId,
-      query.from ?? "-infinity",
-      ...getUpperBound(query),
-      query.limit,
-    ]);
+    const [boundDate, boundSeq] = getUpperBound(query);
+    const rows = await selectMovementPage(this.manager, {
+      vendorId: scope.vendorId,
+      from: query.from ?? "-infinity",
+      boundDate,
+      boundSeq,
+      limit: query.limit,
+    });
     return serializeJsonPage(rows);
   }
 

@@ -3,91 +3,61 @@ import {
   dateSchema,
   getIssnCode,
   getToday,
-  idSchema,
   type Page,
-  type Product,
   type ProductQuery,
 } from "@dawnstand/contract";
-import type { EntityManager } from "typeorm";
+import { type EntityManager, type FindOptionsWhere, Like } from "typeorm";
 import { z } from "zod";
-import { prepareStatement } from "../database/index.ts";
-import { createPage, decodeCursor, type VendorScope } from "../http/index.ts";
-import { mapProductRow, PRODUCT_COLUMNS, type ProductRow } from "./product-rows.ts";
+import { ProductEntity } from "../database/entities/product.entity.ts";
+import { loadPage, sortAscending, sortDescending } from "../database/index.ts";
+import { decodeCursor, type VendorScope } from "../http/index.ts";
 
-// The cursor keeps the date that the first page was ordered by, so that midnight reorders nothing.
-const cursorSchema = z.object({
-  sortDate: dateSchema,
-  rank: z.int32(),
-  dayDistance: z.int32(),
-  id: idSchema,
-});
+const MATCH_ORDER = [
+  // Carries the first page's date in the cursor, so that midnight reorders nothing.
+  sortAscending("CAST(:sortDate AS date)", "date"),
+  sortAscending("(product.barcode_add_on = :addOn) IS NOT TRUE", "boolean"),
+  sortAscending("product.edition_date > :sortDate", "boolean"),
+  sortAscending("abs(product.edition_date - :sortDate)", "integer"),
+  sortDescending("product.id", "uuid"),
+];
 
-// ":" follows "9" in the column's collation, so the range covers the codes that start with $2.
-const HAS_CODE_PREFIX = `
-  distributor_id = $1 AND barcode_main_code >= $2 AND barcode_main_code < $2 || ':'`;
+const sortDateSchema = z.tuple([dateSchema], z.unknown()).transform(([sortDate]) => sortDate);
 
-const selectAnyMatch = prepareStatement(`
-  SELECT FROM products WHERE ${HAS_CODE_PREFIX} ORDER BY barcode_main_code LIMIT 1`);
-
-// An equal add-on outranks a released edition, which outranks a future one.
-const selectMatches = prepareStatement<ProductRow & { rank: number; day_distance: number }>(`
-  WITH matches AS (
-    SELECT id, abs(edition_date - $4::date) AS day_distance,
-      CASE WHEN barcode_add_on = $3 THEN 0 ELSE 2 END + (edition_date > $4)::integer AS rank
-    FROM products
-    WHERE ${HAS_CODE_PREFIX}
-      AND ($5::text IS NULL OR $5 = get_displayed_kind(kind, edition_date, $4))
-  ), page AS (
-    SELECT * FROM matches
-    WHERE $6::integer IS NULL OR (rank, day_distance) > ($6, $7)
-      OR ((rank, day_distance) = ($6, $7) AND id < $8)
-    ORDER BY rank, day_distance, id DESC LIMIT $9
-  )
-  SELECT ${PRODUCT_COLUMNS}, rank, day_distance FROM page JOIN products USING (id)
-  ORDER BY rank, day_distance, id DESC`);
-
-/** Returns the main code if the catalog has it, else the ISSN if the catalog has that, else null. */
-async function findCatalogPrefix(
+/** Matches the main code if the catalog has it, else the ISSN if the catalog has that. */
+async function findBarcodeFilter(
   manager: EntityManager,
   scope: VendorScope,
   barcode: Barcode,
-): Promise<string | null> {
+): Promise<FindOptionsWhere<ProductEntity> | null> {
   const prefixes = [barcode.mainCode, getIssnCode(barcode)].filter((prefix) => prefix !== null);
   for (const prefix of prefixes) {
-    const rows = await selectAnyMatch(manager, [scope.distributorId, prefix]);
-    if (rows.length > 0) return prefix;
+    const filter = { distributor_id: scope.distributorId, barcode_main_code: Like(`${prefix}%`) };
+    if (await manager.existsBy(ProductEntity, filter)) return filter;
   }
   return null;
 }
 
-/** Lists a barcode's editions in the order of `findBarcodeMatches`; null for an unknown barcode. */
+/**
+ * Returns a page of the ids of a barcode's editions, in the order of `findBarcodeMatches`, or null
+ * for an unknown barcode.
+ */
 export async function searchByBarcode(
   manager: EntityManager,
   scope: VendorScope,
   barcode: Barcode,
   query: ProductQuery,
-): Promise<Page<Product> | null> {
-  const prefix = await findCatalogPrefix(manager, scope, barcode);
-  if (!prefix) return null;
+): Promise<Page<string> | null> {
+  const filter = await findBarcodeFilter(manager, scope, barcode);
+  if (!filter) return null;
 
-  const today = getToday(scope);
-  const cursor = decodeCursor(query.after, cursorSchema);
-  const sortDate = cursor?.sortDate ?? today;
-  const rows = await selectMatches(manager, [
-    scope.distributorId,
-    prefix,
-    barcode.addOn,
-    sortDate,
-    query.kind,
-    cursor?.rank,
-    cursor?.dayDistance,
-    cursor?.id,
-    query.limit + 1,
-  ]);
-  return createPage(
-    rows,
-    query.limit,
-    (row) => ({ sortDate, rank: row.rank, dayDistance: row.day_distance, id: row.id }),
-    (row) => mapProductRow(row, today),
-  );
+  const sortDate = decodeCursor(query.after, sortDateSchema) ?? getToday(scope);
+  const matches = manager
+    .createQueryBuilder(ProductEntity, "product")
+    .select("product.id")
+    .where(filter)
+    .setParameters({ sortDate, addOn: barcode.addOn });
+  if (query.kind) {
+    matches.andWhere("get_displayed_kind(product.kind, product.edition_date, :sortDate) = :kind", { kind: query.kind });
+  }
+  return loadPage(matches, MATCH_ORDER, query, (product) => product.id);
 }

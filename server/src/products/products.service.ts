@@ -1,20 +1,11 @@
-import { getToday, parseBarcode, type Product, type ProductQuery } from "@dawnstand/contract";
+import { type Barcode, getToday, type Page, parseBarcode, type Product, type ProductQuery } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
-import { EntityManager } from "typeorm";
-import {
-  mapProductRow,
-  prepareQuery,
-  PRODUCT_COLUMNS,
-  type ProductRow,
-} from "../database/index.ts";
+import { Any, EntityManager } from "typeorm";
+import { ProductEntity } from "../database/entities/product.entity.ts";
+import { mapProductRow } from "../database/index.ts";
 import { NotFoundError, RuleError, type VendorScope } from "../http/index.ts";
 import { searchByBarcode } from "./barcode-search.ts";
 import { searchByText } from "./text-search.ts";
-
-const selectProducts = prepareQuery<{ productIds: string[]; distributorId: string }, ProductRow>(`
-  SELECT ${PRODUCT_COLUMNS}
-  FROM unnest(:productIds::uuid[]) WITH ORDINALITY AS requested (id, index) JOIN products USING (id)
-  WHERE distributor_id = :distributorId ORDER BY requested.index`);
 
 @Injectable()
 export class ProductsService {
@@ -33,13 +24,13 @@ export class ProductsService {
     if (query.barcode) {
       const barcode = parseBarcode(query.barcode);
       if (!barcode) throw new RuleError("invalid_input", { barcode: "invalid_barcode" });
-      const page = await searchByBarcode(this.manager, scope, barcode, query);
+      const page = await this.loadBarcodePage(scope, barcode, query);
       return JSON.stringify(page ?? { items: [], next: null });
     }
 
     // Text such as "1939-1945" also parses as a barcode, so an unknown one is searched as text.
     const barcode = parseBarcode(query.q ?? "");
-    const page = barcode && (await searchByBarcode(this.manager, scope, barcode, query));
+    const page = barcode && (await this.loadBarcodePage(scope, barcode, query));
     return page ? JSON.stringify(page) : searchByText(this.manager, scope, query);
   }
 
@@ -51,12 +42,11 @@ export class ProductsService {
   ): Promise<Map<string, Product>> {
     const distinctIds = [...new Set(productIds)];
     if (distinctIds.length === 0) return new Map();
-    const rows = await selectProducts(manager, {
-      productIds: distinctIds,
-      distributorId: scope.distributorId,
-    });
+    const entities = await manager.findBy(ProductEntity, { id: Any(distinctIds), distributor_id: scope.distributorId });
+    const entitiesById = new Map(entities.map((entity) => [entity.id, entity]));
+    const orderedEntities = distinctIds.flatMap((id) => entitiesById.get(id) ?? []);
     const today = getToday(scope);
-    return new Map(rows.map((row) => [row.id, mapProductRow(row, today)]));
+    return new Map(orderedEntities.map((entity) => [entity.id, mapProductRow(entity, today)]));
   }
 
   /** Adds `product` to each of `rows`, and omits a row whose product is not in the catalog. */
@@ -79,8 +69,15 @@ export class ProductsService {
     scope: VendorScope,
     lines: readonly { product_id: string }[],
   ): Promise<void> {
-    const productIds = new Set(lines.map((line) => line.product_id));
-    const products = await this.loadProductsById(manager, scope, productIds);
-    if (products.size < productIds.size) throw new NotFoundError();
+    const productIds = [...new Set(lines.map((line) => line.product_id))];
+    const productCount = await manager.countBy(ProductEntity, { id: Any(productIds), distributor_id: scope.distributorId });
+    if (productCount < productIds.length) throw new NotFoundError();
+  }
+
+  private async loadBarcodePage(scope: VendorScope, barcode: Barcode, query: ProductQuery): Promise<Page<Product> | null> {
+    const idPage = await searchByBarcode(this.manager, scope, barcode, query);
+    if (!idPage) return null;
+    const productsById = await this.loadProductsById(this.manager, scope, idPage.items);
+    return { items: [...productsById.values()], next: idPage.next };
   }
 }

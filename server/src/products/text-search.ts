@@ -1,13 +1,15 @@
 import {
+  type CalendarDate,
   dateSchema,
   getSearchWords,
   getToday,
   idSchema,
+  type ProductKind,
   type ProductQuery,
 } from "@dawnstand/contract";
 import type { EntityManager } from "typeorm";
 import { z } from "zod";
-import { prepareStatement } from "../database/index.ts";
+import { prepareQuery } from "../database/index.ts";
 import {
   buildJsonPageColumns,
   decodeCursor,
@@ -17,17 +19,30 @@ import {
 } from "../http/index.ts";
 
 const sortKeySchema = z.tuple([z.literal([0, 1]), dateSchema, idSchema]);
-const FIRST_PAGE_KEY = [0, "infinity", "ffffffff-ffff-ffff-ffff-ffffffffffff"];
+const FIRST_PAGE_KEY = [0, "infinity", "ffffffff-ffff-ffff-ffff-ffffffffffff"] as const;
 
 const TRIGRAM = /[\p{L}\p{N}]{3}/u;
 
-const selectMatches = prepareStatement<JsonPageRow>(`
-  SELECT ${buildJsonPageColumns("$9", "rank, item.edition_date, item.id")}
-  FROM search_products($1, $2, $3, $4, $5, $6, $7, $8, $9 + 1)
+interface SearchParameters {
+  distributorId: string;
+  patterns: string[];
+  trigramPattern: string | null;
+  kind: ProductKind | null;
+  today: CalendarDate;
+  afterRank: number;
+  afterDate: CalendarDate;
+  afterId: string;
+  limit: number;
+}
+
+const selectMatches = prepareQuery<SearchParameters, JsonPageRow>(`
+  SELECT ${buildJsonPageColumns("rank, item.edition_date, item.id")}
+  FROM search_products(:distributorId, :patterns, :trigramPattern, :kind, :today,
+      :afterRank, :afterDate, :afterId, :limit + 1)
     WITH ORDINALITY AS matches (product_id, rank, position),
   LATERAL (
     SELECT id, distributor_id, barcode, title, description, edition, edition_date, price::text,
-      cover_url, get_displayed_kind(kind, edition_date, $5) AS kind, orderable
+      cover_url, get_displayed_kind(kind, edition_date, :today) AS kind, orderable
     FROM products WHERE id = product_id
   ) AS item`);
 
@@ -49,17 +64,19 @@ export async function searchByText(
   scope: VendorScope,
   query: ProductQuery,
 ): Promise<string> {
-  const today = getToday(scope);
   const words = getSearchWords(query.q ?? "");
   const indexableWord = findIndexableWord(words);
-  const rows = await selectMatches(manager, [
-    scope.distributorId,
-    words.map(createLikePattern),
-    indexableWord ? createLikePattern(indexableWord) : null,
-    query.kind ?? null,
-    today,
-    ...(decodeCursor(query.after, sortKeySchema) ?? FIRST_PAGE_KEY),
-    query.limit,
-  ]);
+  const [afterRank, afterDate, afterId] = decodeCursor(query.after, sortKeySchema) ?? FIRST_PAGE_KEY;
+  const rows = await selectMatches(manager, {
+    distributorId: scope.distributorId,
+    patterns: words.map(createLikePattern),
+    trigramPattern: indexableWord ? createLikePattern(indexableWord) : null,
+    kind: query.kind ?? null,
+    today: getToday(scope),
+    afterRank,
+    afterDate,
+    afterId,
+    limit: query.limit,
+  });
   return serializeJsonPage(rows);
 }

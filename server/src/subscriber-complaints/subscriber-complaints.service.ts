@@ -1,59 +1,35 @@
 import {
+  type CalendarDate,
   getToday,
-  idSchema,
-  instantSchema,
-  type OpenComplaintCounts,
   type PageQuery,
   type SubscriberComplaint,
   type SubscriberComplaintPage,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager, Not } from "typeorm";
-import { z } from "zod";
+import { ComplaintVersionEntity } from "../database/entities/complaint-version.entity.ts";
 import { SubscriberComplaintEntity } from "../database/entities/subscriber-complaint.entity.ts";
-import { WriteTransactions } from "../database/index.ts";
-import { createPage, decodeCursor, NotFoundError, type VendorScope } from "../http/index.ts";
-import {
-  mapComplaintRow,
-  selectChangedComplaints,
-  selectComplaint,
-  selectFirstPage,
-  selectOpenComplaints,
-  selectOpenCounts,
-  selectPageAfter,
-  type ComplaintRow,
-} from "./complaint-queries.ts";
-
-const sortKeySchema = z.tuple([z.int32(), instantSchema, idSchema]);
-
-async function loadComplaint(manager: EntityManager, scope: VendorScope, id: string) {
-  const [row] = await selectComplaint(manager, [scope.vendorId, id]);
-  if (!row) throw new NotFoundError();
-  return mapComplaintRow(row, getToday(scope));
-}
+import { loadPage, mapProductRow, WriteTransactions } from "../database/index.ts";
+import type { VendorScope } from "../http/index.ts";
+import { MessagesService } from "../messages/messages.service.ts";
+import { countOpenComplaints, createComplaintQuery, IS_OPEN, LIST_ORDER, type LoadedComplaint } from "./complaint-queries.ts";
 
 @Injectable()
 export class SubscriberComplaintsService {
   constructor(
     private readonly manager: EntityManager,
     private readonly writes: WriteTransactions,
+    private readonly messages: MessagesService,
   ) {}
 
   /** Lists new, then answered, then resolved complaints, each newest first. */
-  async listComplaints(
-    scope: VendorScope,
-    { after, limit }: PageQuery,
-  ): Promise<SubscriberComplaintPage> {
+  async listComplaints(scope: VendorScope, pageQuery: PageQuery): Promise<SubscriberComplaintPage> {
     const today = getToday(scope);
-    const page = createPage(
-      await this.selectPageRows(scope, after, limit + 1),
-      limit,
-      (row) => [row.priority, row.created_at, row.complaint_id],
-      (row) => mapComplaintRow(row, today),
-    );
+    const query = createComplaintQuery(this.manager, scope);
+    const page = await loadPage(query, LIST_ORDER, pageQuery, (complaint) => this.mapComplaint(complaint, today));
     // The guard read the version before these rows, so a poll can repeat a change but not miss one.
     const since = String(scope.complaintVersion);
-    return { ...page, since, counts: await this.countOpenComplaints(scope) };
+    return { ...page, since, counts: await countOpenComplaints(this.manager, scope) };
   }
 
   async listChanges(scope: VendorScope, sinceVersion: number): Promise<SubscriberComplaintPage> {
@@ -61,18 +37,24 @@ export class SubscriberComplaintsService {
     if (sinceVersion === scope.complaintVersion) {
       return { items: [], next: null, since: currentMarker };
     }
+    const query = createComplaintQuery(this.manager, scope);
     if (sinceVersion > scope.complaintVersion) {
       // The marker predates a restore from an older backup, so any open complaint may be unseen.
-      const openRows = await selectOpenComplaints(this.manager, [scope.vendorId]);
-      return this.createChangePage(scope, openRows, currentMarker);
+      for (const { expression, direction } of LIST_ORDER) query.addOrderBy(expression, direction);
+      return this.createChangePage(scope, await query.andWhere(IS_OPEN).getMany(), currentMarker);
     }
-    const rows = await selectChangedComplaints(this.manager, [scope.vendorId, sinceVersion]);
-    const latestVersion = Math.max(scope.complaintVersion, Number(rows[0]?.version ?? 0));
-    return this.createChangePage(scope, rows, String(latestVersion));
+    const { entities, raw } = await query
+      .innerJoin(ComplaintVersionEntity, "change", "change.complaint_id = complaint.id")
+      .addSelect("change.version", "version")
+      .andWhere("change.vendor_id = complaint.vendor_id AND change.version > :sinceVersion", { sinceVersion })
+      .orderBy({ "change.version": "DESC", "complaint.created_at": "DESC" })
+      .getRawAndEntities<{ version: string }>();
+    const latestVersion = Math.max(scope.complaintVersion, Number(raw[0]?.version ?? 0));
+    return this.createChangePage(scope, entities, String(latestVersion));
   }
 
   getComplaint(scope: VendorScope, id: string): Promise<SubscriberComplaint> {
-    return loadComplaint(this.manager, scope, id);
+    return this.loadComplaint(this.manager, scope, id);
   }
 
   resolveComplaint(scope: VendorScope, id: string): Promise<SubscriberComplaint> {
@@ -82,29 +64,34 @@ export class SubscriberComplaintsService {
         { id, vendor_id: scope.vendorId, state: Not("resolved") },
         { state: "resolved" },
       );
-      return loadComplaint(manager, scope, id);
+      return this.loadComplaint(manager, scope, id);
     });
   }
 
-  private selectPageRows(scope: VendorScope, after: string | undefined, rowCount: number) {
-    const sortKey = decodeCursor(after, sortKeySchema);
-    if (!sortKey) return selectFirstPage(this.manager, [scope.vendorId, rowCount]);
-    const [priority, createdAt, id] = sortKey;
-    const values = [scope.vendorId, rowCount, priority, new Date(createdAt), id];
-    return selectPageAfter(this.manager, values);
+  private async loadComplaint(manager: EntityManager, scope: VendorScope, id: string) {
+    const complaint = await createComplaintQuery(manager, scope).andWhere({ id }).getOneOrFail();
+    return this.mapComplaint(complaint, getToday(scope));
   }
 
-  private async createChangePage(scope: VendorScope, rows: ComplaintRow[], since: string) {
+  private async createChangePage(scope: VendorScope, complaints: LoadedComplaint[], since: string) {
     const today = getToday(scope);
-    const items = rows.map((row) => mapComplaintRow(row, today));
-    return { items, next: null, since, counts: await this.countOpenComplaints(scope) };
+    const items = complaints.map((complaint) => this.mapComplaint(complaint, today));
+    return { items, next: null, since, counts: await countOpenComplaints(this.manager, scope) };
   }
 
-  private async countOpenComplaints(scope: VendorScope): Promise<OpenComplaintCounts> {
-    const counts = { new: 0, answered: 0 };
-    for (const row of await selectOpenCounts(this.manager, [scope.vendorId])) {
-      counts[row.state] = row.count;
-    }
-    return counts;
+  private mapComplaint(complaint: LoadedComplaint, today: CalendarDate): SubscriberComplaint {
+    const { id, name, phone, address, lat, lng, note } = complaint.subscriber;
+    return {
+      id: complaint.id,
+      subscriber_id: complaint.subscriber_id,
+      vendor_id: complaint.vendor_id,
+      product_id: complaint.product_id,
+      issue_date: complaint.issue_date,
+      state: complaint.state,
+      created_at: complaint.created_at.toISOString(),
+      subscriber: { id, name, phone, address, lat, lng, note },
+      product: mapProductRow(complaint.product, today),
+      last_message: complaint.last_message ? this.messages.mapMessage(complaint.last_message) : null,
+    };
   }
 }
