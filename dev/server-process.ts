@@ -1,4 +1,5 @@
 import { execSync } from "node:child_process";
+import path from "node:path";
 import { runNode, spawnNode, stopProcess, waitUntilServing } from "./child-processes.ts";
 import { findFreePort } from "./free-port.ts";
 
@@ -27,11 +28,12 @@ export function migrateDatabase(databaseUrl: string): Promise<void> {
 export async function startServerProcess(
   settings: NodeJS.ProcessEnv,
   stdout?: "inherit" | "ignore",
+  checkoutDirectory = ".",
 ) {
   const port = settings.PORT ?? String(await findFreePort());
   const url = `http://127.0.0.1:${port}`;
   const child = spawnNode(
-    ["--max-old-space-size=1536", "server/dist/main.js"],
+    ["--max-old-space-size=1536", path.join(checkoutDirectory, "server/dist/main.js")],
     { ...LOCAL_SETTINGS, ...settings, PORT: port },
     stdout,
   );
