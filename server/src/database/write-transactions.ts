@@ -29,7 +29,10 @@ async function replayResponse<Response>(
   vendorId: string,
   idempotency: Idempotency,
 ): Promise<Response> {
-  const stored = await manager.findOneByOrFail(IdempotencyKeyEntity, { vendor_id: vendorId, key: idempotency.key });
+  const stored = await manager.findOneByOrFail(IdempotencyKeyEntity, {
+    vendor_id: vendorId,
+    key: idempotency.key,
+  });
   if (stored.request_hash !== idempotency.requestHash) throw new KeyReusedError(stored.response);
   return stored.response as Response;
 }

@@ -2,5 +2,9 @@ import { Module } from "@nestjs/common";
 import { MessagesController } from "./messages.controller.ts";
 import { MessagesService } from "./messages.service.ts";
 
-@Module({ controllers: [MessagesController], providers: [MessagesService], exports: [MessagesService] })
+@Module({
+  controllers: [MessagesController],
+  providers: [MessagesService],
+  exports: [MessagesService],
+})
 export class MessagesModule {}

@@ -39,7 +39,12 @@ export class MessagesService {
     return this.writes.run(scope, async (manager) => {
       await assertOwnThread(manager, scope, input);
       const { thread_type, thread_id, body } = input;
-      const message = manager.create(MessageEntity, { thread_type, thread_id, author: "vendor", body });
+      const message = manager.create(MessageEntity, {
+        thread_type,
+        thread_id,
+        author: "vendor",
+        body,
+      });
       // The database stamps sent_at, as it does for the back office, so one clock orders a thread.
       // A trigger moves a new subscriber complaint to answered.
       await manager.insert(MessageEntity, message);

@@ -57,7 +57,9 @@ export async function searchByBarcode(
     .where(filter)
     .setParameters({ sortDate, addOn: barcode.addOn });
   if (query.kind) {
-    matches.andWhere("get_displayed_kind(product.kind, product.edition_date, :sortDate) = :kind", { kind: query.kind });
+    matches.andWhere("get_displayed_kind(product.kind, product.edition_date, :sortDate) = :kind", {
+      kind: query.kind,
+    });
   }
   return loadPage(matches, MATCH_ORDER, query, (product) => product.id);
 }

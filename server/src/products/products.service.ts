@@ -1,4 +1,11 @@
-import { type Barcode, getToday, type Page, parseBarcode, type Product, type ProductQuery } from "@dawnstand/contract";
+import {
+  type Barcode,
+  getToday,
+  type Page,
+  parseBarcode,
+  type Product,
+  type ProductQuery,
+} from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { Any, EntityManager } from "typeorm";
 import { ProductEntity } from "../database/entities/product.entity.ts";
@@ -42,7 +49,10 @@ export class ProductsService {
   ): Promise<Map<string, Product>> {
     const distinctIds = [...new Set(productIds)];
     if (distinctIds.length === 0) return new Map();
-    const entities = await manager.findBy(ProductEntity, { id: Any(distinctIds), distributor_id: scope.distributorId });
+    const entities = await manager.findBy(ProductEntity, {
+      id: Any(distinctIds),
+      distributor_id: scope.distributorId,
+    });
     const entitiesById = new Map(entities.map((entity) => [entity.id, entity]));
     const orderedEntities = distinctIds.flatMap((id) => entitiesById.get(id) ?? []);
     const today = getToday(scope);
@@ -70,11 +80,18 @@ export class ProductsService {
     lines: readonly { product_id: string }[],
   ): Promise<void> {
     const productIds = [...new Set(lines.map((line) => line.product_id))];
-    const productCount = await manager.countBy(ProductEntity, { id: Any(productIds), distributor_id: scope.distributorId });
+    const productCount = await manager.countBy(ProductEntity, {
+      id: Any(productIds),
+      distributor_id: scope.distributorId,
+    });
     if (productCount < productIds.length) throw new NotFoundError();
   }
 
-  private async loadBarcodePage(scope: VendorScope, barcode: Barcode, query: ProductQuery): Promise<Page<Product> | null> {
+  private async loadBarcodePage(
+    scope: VendorScope,
+    barcode: Barcode,
+    query: ProductQuery,
+  ): Promise<Page<Product> | null> {
     const idPage = await searchByBarcode(this.manager, scope, barcode, query);
     if (!idPage) return null;
     const productsById = await this.loadProductsById(this.manager, scope, idPage.items);

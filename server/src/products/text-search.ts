@@ -66,7 +66,8 @@ export async function searchByText(
 ): Promise<string> {
   const words = getSearchWords(query.q ?? "");
   const indexableWord = findIndexableWord(words);
-  const [afterRank, afterDate, afterId] = decodeCursor(query.after, sortKeySchema) ?? FIRST_PAGE_KEY;
+  const [afterRank, afterDate, afterId] =
+    decodeCursor(query.after, sortKeySchema) ?? FIRST_PAGE_KEY;
   const rows = await selectMatches(manager, {
     distributorId: scope.distributorId,
     patterns: words.map(createLikePattern),

@@ -35,12 +35,18 @@ export function createComplaintQuery(
     .where({ vendor_id: scope.vendorId });
 }
 
-const selectOpenCounts = prepareQuery<{ vendorId: string }, { state: keyof OpenComplaintCounts; count: number }>(`
+const selectOpenCounts = prepareQuery<
+  { vendorId: string },
+  { state: keyof OpenComplaintCounts; count: number }
+>(`
   SELECT state, count(*)::int FROM subscriber_complaints AS complaint
   WHERE vendor_id = :vendorId AND ${IS_OPEN}
   GROUP BY state`);
 
-export async function countOpenComplaints(manager: EntityManager, { vendorId }: VendorScope): Promise<OpenComplaintCounts> {
+export async function countOpenComplaints(
+  manager: EntityManager,
+  { vendorId }: VendorScope,
+): Promise<OpenComplaintCounts> {
   const counts = { new: 0, answered: 0 };
   for (const row of await selectOpenCounts(manager, { vendorId })) counts[row.state] = row.count;
   return counts;

@@ -12,7 +12,13 @@ import { SubscriberComplaintEntity } from "../database/entities/subscriber-compl
 import { loadPage, mapProductRow, WriteTransactions } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 import { MessagesService } from "../messages/messages.service.ts";
-import { countOpenComplaints, createComplaintQuery, IS_OPEN, LIST_ORDER, type LoadedComplaint } from "./complaint-queries.ts";
+import {
+  countOpenComplaints,
+  createComplaintQuery,
+  IS_OPEN,
+  LIST_ORDER,
+  type LoadedComplaint,
+} from "./complaint-queries.ts";
 
 @Injectable()
 export class SubscriberComplaintsService {
@@ -26,7 +32,9 @@ export class SubscriberComplaintsService {
   async listComplaints(scope: VendorScope, pageQuery: PageQuery): Promise<SubscriberComplaintPage> {
     const today = getToday(scope);
     const query = createComplaintQuery(this.manager, scope);
-    const page = await loadPage(query, LIST_ORDER, pageQuery, (complaint) => this.mapComplaint(complaint, today));
+    const page = await loadPage(query, LIST_ORDER, pageQuery, (complaint) =>
+      this.mapComplaint(complaint, today),
+    );
     // The guard read the version before these rows, so a poll can repeat a change but not miss one.
     const since = String(scope.complaintVersion);
     return { ...page, since, counts: await countOpenComplaints(this.manager, scope) };
@@ -46,7 +54,9 @@ export class SubscriberComplaintsService {
     const { entities, raw } = await query
       .innerJoin(ComplaintVersionEntity, "change", "change.complaint_id = complaint.id")
       .addSelect("change.version", "version")
-      .andWhere("change.vendor_id = complaint.vendor_id AND change.version > :sinceVersion", { sinceVersion })
+      .andWhere("change.vendor_id = complaint.vendor_id AND change.version > :sinceVersion", {
+        sinceVersion,
+      })
       .orderBy({ "change.version": "DESC", "complaint.created_at": "DESC" })
       .getRawAndEntities<{ version: string }>();
     const latestVersion = Math.max(scope.complaintVersion, Number(raw[0]?.version ?? 0));
@@ -91,7 +101,9 @@ export class SubscriberComplaintsService {
       created_at: complaint.created_at.toISOString(),
       subscriber: { id, name, phone, address, lat, lng, note },
       product: mapProductRow(complaint.product, today),
-      last_message: complaint.last_message ? this.messages.mapMessage(complaint.last_message) : null,
+      last_message: complaint.last_message
+        ? this.messages.mapMessage(complaint.last_message)
+        : null,
     };
   }
 }
