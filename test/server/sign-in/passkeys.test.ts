@@ -59,6 +59,17 @@ describe("enrolment", () => {
     },
   );
 
+  test.each(["not JSON", "null", '{"challenge":7}'])(
+    "is refused with the client data %s",
+    async (clientData) => {
+      const { client } = await server.signInNewVendor();
+      const body = await createSoftwareAuthenticator().buildEnrolment(client);
+      body.credential.response.clientDataJSON = Buffer.from(clientData).toString("base64url");
+
+      await expectRefusal(() => client.post("/passkeys", body), REJECTED);
+    },
+  );
+
   test("is refused with another session's challenge", async () => {
     const [first, second] = [await server.signInNewVendor(), await server.signInNewVendor()];
     const body = await createSoftwareAuthenticator().buildEnrolment(first.client);
