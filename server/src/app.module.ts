@@ -23,6 +23,7 @@ import { Settings } from "./settings.ts";
 import { StockModule } from "./stock/stock.module.ts";
 import { SubscriberComplaintsModule } from "./subscriber-complaints/subscriber-complaints.module.ts";
 import { SuggestionsModule } from "./suggestions/suggestions.module.ts";
+import { TasksModule } from "./tasks/tasks.module.ts";
 
 @Module({
   imports: [
@@ -49,6 +50,7 @@ import { SuggestionsModule } from "./suggestions/suggestions.module.ts";
     StockModule,
     SubscriberComplaintsModule,
     SuggestionsModule,
+    TasksModule,
   ],
 })
 export class AppModule {

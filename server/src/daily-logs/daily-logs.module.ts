@@ -1,6 +1,14 @@
 import { Module } from "@nestjs/common";
+import { PointsOfSaleModule } from "../points-of-sale/points-of-sale.module.ts";
+import { ProductsModule } from "../products/products.module.ts";
 import { DailyLogsController } from "./daily-logs.controller.ts";
 import { DailyLogsService } from "./daily-logs.service.ts";
+import { LogRowsService } from "./log-rows.service.ts";
 
-@Module({ controllers: [DailyLogsController], providers: [DailyLogsService] })
+@Module({
+  imports: [PointsOfSaleModule, ProductsModule],
+  controllers: [DailyLogsController],
+  providers: [DailyLogsService, LogRowsService],
+  exports: [LogRowsService],
+})
 export class DailyLogsModule {}

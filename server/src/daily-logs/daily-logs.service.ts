@@ -3,6 +3,7 @@ import {
   checkLogDate,
   getSaleChanges,
   getSaveChanges,
+  type CalendarDate,
   type DailyLog,
   type DailyLogInput,
   type DailyLogKey,
@@ -11,16 +12,19 @@ import {
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
-import { lockVendorRows, prepareStatement, WriteTransactions } from "../database/index.ts";
+import { lockVendorRows, prepareQuery, WriteTransactions } from "../database/index.ts";
 import { enforceRule, type VendorScope } from "../http/index.ts";
-import { assertOwnPointOfSale } from "../points-of-sale/assert-own-point-of-sale.ts";
-import { assertProductsInCatalog } from "../products/product-rows.ts";
-import { saveLogChanges } from "./log-changes.ts";
-import { loadLogRows } from "./log-rows.ts";
+import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
+import { ProductsService } from "../products/products.service.ts";
+import { LogRowsService } from "./log-rows.service.ts";
 
-const selectSalesByPrice = prepareStatement<{ price: string; counter_sold: number }>(`
+/** Aggregates a day's sales, so that a save's total does not load the whole log. */
+const selectSalesByPrice = prepareQuery<
+  { vendorId: string; posId: string; date: CalendarDate },
+  { price: string; counter_sold: number }
+>(`
   SELECT price, sum(counter_sold)::integer AS counter_sold FROM priced_daily_logs
-  WHERE vendor_id = $1 AND pos_id = $2 AND date = $3 AND counter_sold > 0
+  WHERE vendor_id = :vendorId AND pos_id = :posId AND date = :date AND counter_sold > 0
   GROUP BY price`);
 
 @Injectable()
@@ -28,11 +32,14 @@ export class DailyLogsService {
   constructor(
     private readonly manager: EntityManager,
     private readonly writes: WriteTransactions,
+    private readonly pointsOfSale: PointsOfSaleService,
+    private readonly products: ProductsService,
+    private readonly logRows: LogRowsService,
   ) {}
 
   async getDailyLog(scope: VendorScope, { pos_id, date }: DailyLogKey): Promise<DailyLog> {
-    await assertOwnPointOfSale(this.manager, scope, pos_id);
-    const items = await loadLogRows(this.manager, scope, { date, posId: pos_id });
+    await this.pointsOfSale.assertOwnPointOfSale(this.manager, scope, pos_id);
+    const items = await this.logRows.loadRows(this.manager, scope, { date, posId: pos_id });
     return { pos_id, date, items, next: null, sales_total: calculateSalesTotal(items) };
   }
 
@@ -50,16 +57,24 @@ export class DailyLogsService {
     changes: LogChange[],
   ): Promise<DailyLog> {
     return this.writes.run(scope, async (manager) => {
-      await assertOwnPointOfSale(manager, scope, pos_id);
-      await assertProductsInCatalog(manager, scope, changes);
+      await this.pointsOfSale.assertOwnPointOfSale(manager, scope, pos_id);
+      await this.products.assertProductsInCatalog(manager, scope, changes);
       enforceRule(checkLogDate(date, scope), "date");
 
       await lockVendorRows(manager, scope, "daily_logs");
-      await saveLogChanges(manager, scope, date, changes);
+      await this.logRows.saveChanges(manager, scope, date, changes);
 
       const productIds = changes.map((change) => change.product_id);
-      const items = await loadLogRows(manager, scope, { date, posId: pos_id, productIds });
-      const sales = await selectSalesByPrice(manager, [scope.vendorId, pos_id, date]);
+      const items = await this.logRows.loadRows(manager, scope, {
+        date,
+        posId: pos_id,
+        productIds,
+      });
+      const sales = await selectSalesByPrice(manager, {
+        vendorId: scope.vendorId,
+        posId: pos_id,
+        date,
+      });
       return { pos_id, date, items, next: null, sales_total: calculateSalesTotal(sales) };
     });
   }

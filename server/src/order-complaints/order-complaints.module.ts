@@ -1,6 +1,11 @@
 import { Module } from "@nestjs/common";
+import { OrdersModule } from "../orders/orders.module.ts";
 import { OrderComplaintsController } from "./order-complaints.controller.ts";
 import { OrderComplaintsService } from "./order-complaints.service.ts";
 
-@Module({ controllers: [OrderComplaintsController], providers: [OrderComplaintsService] })
+@Module({
+  imports: [OrdersModule],
+  controllers: [OrderComplaintsController],
+  providers: [OrderComplaintsService],
+})
 export class OrderComplaintsModule {}

@@ -1,40 +1,48 @@
 import { randomUUID } from "node:crypto";
 import {
   checkOrderComplaint,
-  idSchema,
-  instantSchema,
   type OrderComplaint,
   type OrderComplaintInput,
   type OrderComplaintQuery,
   type Page,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
-import { EntityManager } from "typeorm";
-import { z } from "zod";
+import { Any, EntityManager } from "typeorm";
 import { OrderComplaintEntity } from "../database/entities/order-complaint.entity.ts";
-import { OrderEntity } from "../database/entities/order.entity.ts";
-import { isUniqueViolation, WriteTransactions } from "../database/index.ts";
+import { OrderLineEntity } from "../database/entities/order-line.entity.ts";
 import {
-  createPage,
-  decodeCursor,
-  enforceRule,
-  NotFoundError,
-  RuleError,
-  type VendorScope,
-} from "../http/index.ts";
-import { findOpenComplaintId } from "../orders/order-queries.ts";
+  isUniqueViolation,
+  loadPage,
+  sortDescending,
+  WriteTransactions,
+} from "../database/index.ts";
+import { enforceRule, NotFoundError, RuleError, type VendorScope } from "../http/index.ts";
+import { OrdersService } from "../orders/orders.service.ts";
 
-type ComplaintRow = OrderComplaintEntity & { order_number: number };
+const NEWEST_FIRST = [
+  sortDescending("complaint.created_at", "timestamptz"),
+  sortDescending("complaint.id", "uuid"),
+];
 
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
+function createComplaintQuery(manager: EntityManager, scope: VendorScope) {
+  return manager
+    .createQueryBuilder(OrderComplaintEntity, "complaint")
+    .innerJoin("complaint.order", "order")
+    .addSelect("order.number")
+    .where({ vendor_id: scope.vendorId });
+}
 
-const SELECT_COMPLAINTS = `
-  SELECT id, order_id, reason, line_ids, text, state, created_at,
-    (SELECT number FROM orders WHERE orders.id = order_id) AS order_number
-  FROM order_complaints`;
-
-function mapComplaintRow(row: ComplaintRow): OrderComplaint {
-  return { ...row, created_at: row.created_at.toISOString() };
+function mapComplaint(complaint: OrderComplaintEntity): OrderComplaint {
+  return {
+    id: complaint.id,
+    order_id: complaint.order_id,
+    reason: complaint.reason,
+    line_ids: complaint.line_ids,
+    text: complaint.text,
+    state: complaint.state,
+    created_at: complaint.created_at.toISOString(),
+    order_number: complaint.order.number,
+  };
 }
 
 async function loadComplaint(
@@ -42,12 +50,7 @@ async function loadComplaint(
   scope: VendorScope,
   id: string,
 ): Promise<OrderComplaint> {
-  const [row] = await manager.query<ComplaintRow[]>(
-    `${SELECT_COMPLAINTS} WHERE id = $1 AND vendor_id = $2`,
-    [id, scope.vendorId],
-  );
-  if (!row) throw new NotFoundError();
-  return mapComplaintRow(row);
+  return mapComplaint(await createComplaintQuery(manager, scope).andWhere({ id }).getOneOrFail());
 }
 
 /** A line that is not the vendor's is a 404; one from another of the vendor's orders is a 422. */
@@ -57,11 +60,10 @@ async function validateLines(
   orderId: string,
   distinctLineIds: string[],
 ): Promise<void> {
-  const lines = await manager.query<{ order_id: string }[]>(
-    `SELECT order_id FROM order_lines JOIN orders ON orders.id = order_id
-     WHERE order_lines.id = ANY($1) AND orders.vendor_id = $2`,
-    [distinctLineIds, scope.vendorId],
-  );
+  const lines = await manager.findBy(OrderLineEntity, {
+    id: Any(distinctLineIds),
+    order: { vendor_id: scope.vendorId },
+  });
   if (lines.length < distinctLineIds.length) throw new NotFoundError();
   if (lines.some((line) => line.order_id !== orderId)) {
     throw new RuleError("line_not_in_order", { line_ids: "line_not_in_order" });
@@ -73,27 +75,19 @@ export class OrderComplaintsService {
   constructor(
     private readonly manager: EntityManager,
     private readonly writes: WriteTransactions,
+    private readonly orders: OrdersService,
   ) {}
 
   async listComplaints(
     scope: VendorScope,
-    query: OrderComplaintQuery,
+    { order_id, ...pageQuery }: OrderComplaintQuery,
   ): Promise<Page<OrderComplaint>> {
-    if (query.order_id) {
-      await this.manager.findOneByOrFail(OrderEntity, {
-        id: query.order_id,
-        vendor_id: scope.vendorId,
-      });
+    const query = createComplaintQuery(this.manager, scope);
+    if (order_id) {
+      await this.orders.assertOwnOrder(this.manager, scope, order_id);
+      query.andWhere({ order_id });
     }
-    const [createdAt, id] = decodeCursor(query.after, sortKeySchema) ?? [];
-    const rows = await this.manager.query<ComplaintRow[]>(
-      `${SELECT_COMPLAINTS}
-       WHERE vendor_id = $1 AND ($2::uuid IS NULL OR order_id = $2)
-         AND ($3::timestamptz IS NULL OR (created_at, id) < ($3, $4))
-       ORDER BY created_at DESC, id DESC LIMIT $5`,
-      [scope.vendorId, query.order_id, createdAt && new Date(createdAt), id, query.limit + 1],
-    );
-    return createPage(rows, query.limit, (row) => [row.created_at, row.id], mapComplaintRow);
+    return loadPage(query, NEWEST_FIRST, pageQuery, mapComplaint);
   }
 
   getComplaint(scope: VendorScope, id: string): Promise<OrderComplaint> {
@@ -102,14 +96,10 @@ export class OrderComplaintsService {
 
   createComplaint(scope: VendorScope, input: OrderComplaintInput): Promise<OrderComplaint> {
     return this.writes.run(scope, async (manager) => {
-      const order = await manager.findOneByOrFail(OrderEntity, {
-        id: input.order_id,
-        vendor_id: scope.vendorId,
-      });
+      const order = await this.orders.loadOrder(manager, scope, input.order_id);
       const lineIds = [...new Set(input.line_ids)];
       await validateLines(manager, scope, order.id, lineIds);
-      const subject = { ...order, open_complaint_id: await findOpenComplaintId(manager, order.id) };
-      enforceRule(checkOrderComplaint(subject, scope), "order_id");
+      enforceRule(checkOrderComplaint(order, scope), "order_id");
 
       const id = randomUUID();
       try {

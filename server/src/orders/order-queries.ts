@@ -1,7 +1,6 @@
 import {
   getCoverValue,
   getToday,
-  instantSchema,
   OPEN_ORDER_COMPLAINT_STATES,
   type Order,
   type OrderLine,
@@ -9,116 +8,114 @@ import {
   type OrderSummary,
   type Page,
 } from "@dawnstand/contract";
-import { type EntityManager, In } from "typeorm";
-import { z } from "zod";
-import { OrderComplaintEntity } from "../database/entities/order-complaint.entity.ts";
-import { OrderEventEntity } from "../database/entities/order-event.entity.ts";
-import type { OrderEntity } from "../database/entities/order.entity.ts";
-import { createPage, decodeCursor, NotFoundError, type VendorScope } from "../http/index.ts";
-import { mapProductRow, PRODUCT_COLUMNS, type ProductRow } from "../products/product-rows.ts";
+import type { EntityManager } from "typeorm";
+import { OrderLineEntity } from "../database/entities/order-line.entity.ts";
+import { OrderEntity } from "../database/entities/order.entity.ts";
+import { loadPage, mapProductRow, sortDescending } from "../database/index.ts";
+import type { VendorScope } from "../http/index.ts";
 
-type SummaryRow = OrderEntity & Omit<OrderSummary, keyof OrderEntity>;
-type LineRow = ProductRow & Pick<OrderLine, "qty" | "delivered_qty" | "note"> & { line_id: string };
+const FIRST_TITLE_COUNT = 3;
 
-const sortKeySchema = z.tuple([instantSchema, z.int32()]);
+const NEWEST_FIRST = [
+  sortDescending("order.created_at", "timestamptz"),
+  sortDescending("order.number", "integer"),
+];
 
-const SELECT_SUMMARIES = `
-  SELECT id, number, vendor_id, pos_id, type, state, origin, created_at, submitted_at, delivered_at,
-    coalesce(line_count, 0) AS line_count,
-    coalesce(item_count, 0) AS item_count,
-    coalesce(note_count, 0) AS note_count,
-    CASE WHEN state = 'delivered' THEN coalesce(short_count, 0) ELSE 0 END AS short_count,
-    ARRAY(SELECT (SELECT title FROM products WHERE id = product_id) FROM order_lines
-          WHERE order_id = orders.id ORDER BY seq LIMIT 3) AS first_titles
-  FROM orders LEFT JOIN order_totals ON order_totals.order_id = orders.id`;
+function createOrderQuery(manager: EntityManager, scope: VendorScope) {
+  return manager
+    .createQueryBuilder(OrderEntity, "order")
+    .leftJoinAndSelect("order.totals", "totals")
+    .where({ vendor_id: scope.vendorId });
+}
 
-function mapSummaryRow(row: SummaryRow): OrderSummary {
+function mapOrderSummary(order: OrderEntity, firstTitles: string[]): OrderSummary {
+  const { totals } = order;
   return {
-    ...row,
-    created_at: row.created_at.toISOString(),
-    submitted_at: row.submitted_at?.toISOString() ?? null,
-    delivered_at: row.delivered_at?.toISOString() ?? null,
+    id: order.id,
+    number: order.number,
+    vendor_id: order.vendor_id,
+    pos_id: order.pos_id,
+    type: order.type,
+    state: order.state,
+    origin: order.origin,
+    created_at: order.created_at.toISOString(),
+    submitted_at: order.submitted_at?.toISOString() ?? null,
+    delivered_at: order.delivered_at?.toISOString() ?? null,
+    line_count: totals?.line_count ?? 0,
+    item_count: totals?.item_count ?? 0,
+    note_count: totals?.note_count ?? 0,
+    short_count: totals && order.state === "delivered" ? totals.short_count : 0,
+    first_titles: firstTitles,
   };
 }
 
-export async function loadOrderPage(
+export function loadOrderPage(
   manager: EntityManager,
   scope: VendorScope,
-  query: OrderQuery,
+  { type, state, ...pageQuery }: OrderQuery,
 ): Promise<Page<OrderSummary>> {
-  const [createdAt, number] = decodeCursor(query.after, sortKeySchema) ?? [];
-  const rows = await manager.query<SummaryRow[]>(
-    `${SELECT_SUMMARIES}
-     WHERE vendor_id = $1 AND ($2::text IS NULL OR type = $2) AND ($3::text IS NULL OR state = $3)
-       AND ($4::timestamptz IS NULL OR (created_at, number) < ($4, $5))
-     ORDER BY created_at DESC, number DESC LIMIT $6`,
-    [
-      scope.vendorId,
-      query.type,
-      query.state,
-      createdAt && new Date(createdAt),
-      number,
-      query.limit + 1,
-    ],
+  const query = createOrderQuery(manager, scope);
+  if (type) query.andWhere({ type });
+  if (state) query.andWhere({ state });
+
+  const firstTitlesQuery = query
+    .subQuery()
+    .select("product.title")
+    .from(OrderLineEntity, "line")
+    .innerJoin("line.product", "product")
+    .where("line.order_id = order.id")
+    .orderBy("line.seq")
+    .limit(FIRST_TITLE_COUNT);
+  query.addSelect(`ARRAY${firstTitlesQuery.getQuery()}`, "first_titles");
+
+  return loadPage(query, NEWEST_FIRST, pageQuery, (order, row: { first_titles: string[] }) =>
+    mapOrderSummary(order, row.first_titles),
   );
-  return createPage(rows, query.limit, (row) => [row.created_at, row.number], mapSummaryRow);
 }
 
-async function loadLines(
+async function loadOrderLines(
   manager: EntityManager,
   scope: VendorScope,
-  orderId: string,
+  order: OrderEntity,
 ): Promise<OrderLine[]> {
-  const rows = await manager.query<LineRow[]>(
-    `SELECT order_lines.id AS line_id, qty, delivered_qty, note, ${PRODUCT_COLUMNS}
-     FROM order_lines JOIN products ON products.id = product_id
-     WHERE order_id = $1 ORDER BY seq`,
-    [orderId],
-  );
-  const today = getToday(scope);
-  return rows.map((row) => ({
-    id: row.line_id,
-    order_id: orderId,
-    product_id: row.id,
-    qty: row.qty,
-    delivered_qty: row.delivered_qty,
-    note: row.note,
-    product: mapProductRow(row, today),
-  }));
-}
-
-export async function findOpenComplaintId(
-  manager: EntityManager,
-  orderId: string,
-): Promise<string | null> {
-  const complaint = await manager.findOne(OrderComplaintEntity, {
-    select: { id: true },
-    where: { order_id: orderId, state: In(OPEN_ORDER_COMPLAINT_STATES) },
+  const lines = await manager.find(OrderLineEntity, {
+    relations: { product: true },
+    where: { order_id: order.id },
+    order: { seq: "ASC" },
   });
-  return complaint?.id ?? null;
+  const today = getToday(scope);
+  return lines.map((line) => ({
+    id: line.id,
+    order_id: line.order_id,
+    product_id: line.product_id,
+    qty: line.qty,
+    delivered_qty: line.delivered_qty,
+    note: line.note,
+    product: mapProductRow(line.product, today),
+  }));
 }
 
 export async function loadOrder(
   manager: EntityManager,
   scope: VendorScope,
-  orderId: string,
+  id: string,
 ): Promise<Order> {
-  const [row] = await manager.query<SummaryRow[]>(
-    `${SELECT_SUMMARIES} WHERE id = $1 AND vendor_id = $2`,
-    [orderId, scope.vendorId],
-  );
-  if (!row) throw new NotFoundError();
+  const order = await createOrderQuery(manager, scope)
+    .leftJoinAndSelect("order.events", "event")
+    .leftJoinAndSelect("order.complaints", "complaint", "complaint.state = ANY(:openStates)", {
+      openStates: OPEN_ORDER_COMPLAINT_STATES,
+    })
+    .andWhere({ id })
+    .orderBy("event.seq")
+    .getOneOrFail();
 
-  const lines = await loadLines(manager, scope, orderId);
-  const events = await manager.find(OrderEventEntity, {
-    where: { order_id: orderId },
-    order: { seq: "ASC" },
-  });
+  const lines = await loadOrderLines(manager, scope, order);
+  const firstTitles = lines.slice(0, FIRST_TITLE_COUNT).map((line) => line.product.title);
   return {
-    ...mapSummaryRow(row),
+    ...mapOrderSummary(order, firstTitles),
     lines,
-    events: events.map(({ state, at }) => ({ state, at: at.toISOString() })),
+    events: order.events.map(({ state, at }) => ({ state, at: at.toISOString() })),
     cover_value: getCoverValue(lines),
-    open_complaint_id: await findOpenComplaintId(manager, orderId),
+    open_complaint_id: order.complaints[0]?.id ?? null,
   };
 }

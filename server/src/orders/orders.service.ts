@@ -13,10 +13,10 @@ import { EntityManager } from "typeorm";
 import { OrderLineEntity } from "../database/entities/order-line.entity.ts";
 import { OrderEntity } from "../database/entities/order.entity.ts";
 import { WriteTransactions } from "../database/index.ts";
-import { HttpError, type VendorScope } from "../http/index.ts";
+import { HttpError, NotFoundError, type VendorScope } from "../http/index.ts";
 import type { MergedOrderLine } from "./merge-order-lines.ts";
 import { loadOrder, loadOrderPage } from "./order-queries.ts";
-import { validateOrder } from "./validate-order.ts";
+import { OrderValidator } from "./order-validator.ts";
 
 /**
  * Locks the order and checks that its state allows `action`. If the back office is changing the
@@ -60,6 +60,7 @@ export class OrdersService {
   constructor(
     private readonly manager: EntityManager,
     private readonly writes: WriteTransactions,
+    private readonly validator: OrderValidator,
   ) {}
 
   listOrders(scope: VendorScope, query: OrderQuery): Promise<Page<OrderSummary>> {
@@ -71,9 +72,20 @@ export class OrdersService {
     return this.manager.transaction("REPEATABLE READ", (manager) => loadOrder(manager, scope, id));
   }
 
+  /** As `getOrder`, inside the caller's transaction. */
+  loadOrder(manager: EntityManager, scope: VendorScope, id: string): Promise<Order> {
+    return loadOrder(manager, scope, id);
+  }
+
+  /** Throws a 404 unless `id` is one of the vendor's orders. */
+  async assertOwnOrder(manager: EntityManager, scope: VendorScope, id: string): Promise<void> {
+    const isOwn = await manager.existsBy(OrderEntity, { id, vendor_id: scope.vendorId });
+    if (!isOwn) throw new NotFoundError();
+  }
+
   createOrder(scope: VendorScope, input: OrderInput): Promise<Order> {
     return this.writes.run(scope, async (manager) => {
-      const lines = await validateOrder(manager, scope, input);
+      const lines = await this.validator.validateOrder(manager, scope, input);
       const id = randomUUID();
       await manager.insert(OrderEntity, { id, vendor_id: scope.vendorId, ...mapOrderInput(input) });
       await insertLines(manager, id, lines);
@@ -84,7 +96,7 @@ export class OrdersService {
   updateOrder(scope: VendorScope, id: string, input: OrderInput): Promise<Order> {
     return this.writes.run(scope, async (manager) => {
       await lockOrder(manager, scope, id, "edit");
-      const lines = await validateOrder(manager, scope, input);
+      const lines = await this.validator.validateOrder(manager, scope, input);
       await manager.delete(OrderLineEntity, { order_id: id });
       await manager.update(OrderEntity, id, mapOrderInput(input));
       await insertLines(manager, id, lines);
@@ -107,7 +119,7 @@ export class OrdersService {
         order: { seq: "ASC" },
       });
       // The date and the catalog may have changed since the draft was saved.
-      await validateOrder(manager, scope, { pos_id, type, lines });
+      await this.validator.validateOrder(manager, scope, { pos_id, type, lines });
       await manager.update(OrderEntity, id, { state: "submitted" });
       return loadOrder(manager, scope, id);
     });

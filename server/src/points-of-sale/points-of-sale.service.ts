@@ -1,7 +1,5 @@
 import {
   createWeeklyHours,
-  idSchema,
-  isStorableText,
   type Page,
   type PageQuery,
   type PointOfSale,
@@ -9,12 +7,11 @@ import {
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
-import { z } from "zod";
 import { PointOfSaleEntity } from "../database/entities/point-of-sale.entity.ts";
-import { WriteTransactions } from "../database/index.ts";
-import { createPage, decodeCursor, type VendorScope } from "../http/index.ts";
+import { loadPage, sortAscending, WriteTransactions } from "../database/index.ts";
+import { NotFoundError, type VendorScope } from "../http/index.ts";
 
-const sortKeySchema = z.object({ name: z.string().refine(isStorableText), id: idSchema });
+const BY_NAME = [sortAscending("pos.name", "text"), sortAscending("pos.id", "uuid")];
 
 function mapPointOfSale(entity: PointOfSaleEntity): PointOfSale {
   return {
@@ -45,17 +42,21 @@ export class PointsOfSaleService {
     private readonly writes: WriteTransactions,
   ) {}
 
-  async listPointsOfSale(scope: VendorScope, query: PageQuery): Promise<Page<PointOfSale>> {
-    const sortKey = decodeCursor(query.after, sortKeySchema);
-    const builder = this.manager
+  listPointsOfSale(scope: VendorScope, pageQuery: PageQuery): Promise<Page<PointOfSale>> {
+    const query = this.manager
       .createQueryBuilder(PointOfSaleEntity, "pos")
-      .where({ vendor_id: scope.vendorId })
-      .orderBy({ "pos.name": "ASC", "pos.id": "ASC" })
-      .limit(query.limit + 1);
-    if (sortKey) builder.andWhere("(pos.name, pos.id) > (:name, :id)", sortKey);
+      .where({ vendor_id: scope.vendorId });
+    return loadPage(query, BY_NAME, pageQuery, mapPointOfSale);
+  }
 
-    const entities = await builder.getMany();
-    return createPage(entities, query.limit, ({ name, id }) => ({ name, id }), mapPointOfSale);
+  /** Throws a 404 unless `id` is one of the vendor's points of sale. */
+  async assertOwnPointOfSale(
+    manager: EntityManager,
+    scope: VendorScope,
+    id: string,
+  ): Promise<void> {
+    const isOwn = await manager.existsBy(PointOfSaleEntity, { id, vendor_id: scope.vendorId });
+    if (!isOwn) throw new NotFoundError();
   }
 
   getPointOfSale(scope: VendorScope, id: string): Promise<PointOfSale> {

@@ -1,6 +1,7 @@
 import {
   type DocumentQuery,
   getCalendarDate,
+  type MovementRecord,
   type Page,
   type ReturnQuery,
   type ReturnSummary,
@@ -8,11 +9,14 @@ import {
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
+import { ReturnEventEntity } from "../database/entities/return-event.entity.ts";
 import { ReturnEntity } from "../database/entities/return.entity.ts";
-import { loadNewestFirst } from "../database/index.ts";
+import { loadPage, sortDescending } from "../database/index.ts";
 import { RuleError, type VendorScope } from "../http/index.ts";
+import { MovementsService } from "../movements/movements.service.ts";
 import { PdfService } from "../pdf/pdf.service.ts";
-import { loadReturn, loadReturnSummaries } from "./return-rows.ts";
+import { ProductsService } from "../products/products.service.ts";
+import { mapReturnPeriod } from "./map-return-period.ts";
 
 const COLUMNS_WITHOUT_LINES = [
   "id",
@@ -24,24 +28,78 @@ const COLUMNS_WITHOUT_LINES = [
   "created_at",
 ].map((column) => `vendor_return.${column}`);
 
+const NEWEST_FIRST = [
+  sortDescending("vendor_return.created_at", "timestamptz"),
+  sortDescending("vendor_return.id", "uuid"),
+];
+
+/** Selects neither a return's `lines` nor its form's `product_ids`: each can hold thousands. */
+function createReturnQuery(manager: EntityManager, scope: VendorScope) {
+  return manager
+    .createQueryBuilder(ReturnEntity, "vendor_return")
+    .select(COLUMNS_WITHOUT_LINES)
+    .innerJoin("vendor_return.form", "form")
+    .addSelect(["form.period_start", "form.period_end", "form.deadline"])
+    .where({ vendor_id: scope.vendorId });
+}
+
+function mapReturnSummary(entity: ReturnEntity, credits: MovementRecord[]): ReturnSummary {
+  return {
+    id: entity.id,
+    form_id: entity.form_id,
+    vendor_id: entity.vendor_id,
+    lines: entity.lines,
+    copy_count: entity.copy_count,
+    state: entity.state,
+    submitted_at: entity.submitted_at?.toISOString() ?? null,
+    form: mapReturnPeriod(entity.form),
+    credits: credits.filter((movement) => movement.return_id === entity.id),
+  };
+}
+
 @Injectable()
 export class ReturnsService {
   constructor(
     private readonly manager: EntityManager,
+    private readonly movements: MovementsService,
     private readonly pdf: PdfService,
+    private readonly products: ProductsService,
   ) {}
 
   async listReturns(scope: VendorScope, pageQuery: ReturnQuery): Promise<Page<ReturnSummary>> {
-    const query = this.manager
-      .createQueryBuilder(ReturnEntity, "vendor_return")
-      .where({ vendor_id: scope.vendorId });
-    if (pageQuery.omit === "lines") query.select(COLUMNS_WITHOUT_LINES);
-    const page = await loadNewestFirst(query, "created_at", pageQuery, (row) => row);
-    return { ...page, items: await loadReturnSummaries(this.manager, page.items) };
+    const query = createReturnQuery(this.manager, scope);
+    if (pageQuery.omit !== "lines") query.addSelect("vendor_return.lines");
+    const page = await loadPage(query, NEWEST_FIRST, pageQuery, (entity) => entity);
+
+    const returnIds = page.items.map(({ id }) => id);
+    const credits = await this.movements.loadReturnCredits(this.manager, scope, returnIds);
+    return { ...page, items: page.items.map((entity) => mapReturnSummary(entity, credits)) };
   }
 
   getReturn(scope: VendorScope, id: string): Promise<VendorReturn> {
-    return loadReturn(this.manager, scope, id);
+    return this.loadReturn(this.manager, scope, id);
+  }
+
+  /** As `getReturn`, inside the caller's transaction. */
+  async loadReturn(manager: EntityManager, scope: VendorScope, id: string): Promise<VendorReturn> {
+    const entity = await createReturnQuery(manager, scope)
+      .addSelect("vendor_return.lines")
+      .andWhere({ id })
+      .getOneOrFail();
+    // A join would repeat the lines for each event.
+    const events = await manager.find(ReturnEventEntity, {
+      where: { return_id: id },
+      order: { seq: "ASC" },
+    });
+    const credits = await this.movements.loadReturnCredits(manager, scope, [id]);
+    const productIds = entity.lines.map((line) => line.product_id);
+    const products = await this.products.loadProductsById(manager, scope, productIds);
+    return {
+      ...mapReturnSummary(entity, credits),
+      lines: entity.lines,
+      products: [...products.values()],
+      events: events.map(({ state, at }) => ({ state, at: at.toISOString() })),
+    };
   }
 
   async getPackingSlip(scope: VendorScope, id: string, query: DocumentQuery): Promise<Uint8Array> {

@@ -4,21 +4,16 @@ import {
   type SalesQuery,
   salesQuerySchema,
   sellThroughSchema,
-  vendorTasksSchema,
 } from "@dawnstand/contract";
 import { Controller, Get, Query } from "@nestjs/common";
 import { RespondsWith, Scope, type VendorScope } from "../http/index.ts";
 import { SalesService } from "./sales.service.ts";
-import { TasksService } from "./tasks.service.ts";
 
-@Controller()
+@Controller("sales")
 export class SalesController {
-  constructor(
-    private readonly sales: SalesService,
-    private readonly tasks: TasksService,
-  ) {}
+  constructor(private readonly sales: SalesService) {}
 
-  @Get("sales")
+  @Get()
   @RespondsWith(createPageSchema(salesDaySchema))
   listSalesDays(
     @Scope() scope: VendorScope,
@@ -27,18 +22,12 @@ export class SalesController {
     return this.sales.listSalesDays(scope, query);
   }
 
-  @Get("sales/sell-through")
+  @Get("sell-through")
   @RespondsWith(sellThroughSchema)
   getSellThrough(
     @Scope() scope: VendorScope,
     @Query({ schema: salesQuerySchema }) query: SalesQuery,
   ) {
     return this.sales.getSellThrough(scope, query);
-  }
-
-  @Get("tasks")
-  @RespondsWith(vendorTasksSchema)
-  getTasks(@Scope() scope: VendorScope) {
-    return this.tasks.getTasks(scope);
   }
 }

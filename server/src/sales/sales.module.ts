@@ -1,7 +1,11 @@
 import { Module } from "@nestjs/common";
+import { PointsOfSaleModule } from "../points-of-sale/points-of-sale.module.ts";
 import { SalesController } from "./sales.controller.ts";
 import { SalesService } from "./sales.service.ts";
-import { TasksService } from "./tasks.service.ts";
 
-@Module({ controllers: [SalesController], providers: [SalesService, TasksService] })
+@Module({
+  imports: [PointsOfSaleModule],
+  controllers: [SalesController],
+  providers: [SalesService],
+})
 export class SalesModule {}

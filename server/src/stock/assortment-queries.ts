@@ -1,7 +1,6 @@
-import type { AssortmentItem } from "@dawnstand/contract";
-import { prepareStatement } from "../database/index.ts";
-import { PRODUCT_COLUMNS, type ProductRow } from "../products/product-rows.ts";
-import { STOCK_SNAPSHOT } from "./stock-queries.ts";
+import type { AssortmentItem, CalendarDate } from "@dawnstand/contract";
+import { prepareQuery, PRODUCT_COLUMNS, type ProductRow } from "../database/index.ts";
+import { type SnapshotParameters, STOCK_SNAPSHOT } from "./stock-queries.ts";
 
 /** An edition received or logged within this many days is listed even if a later one exists. */
 const RECENT_DAY_COUNT = 7;
@@ -15,40 +14,47 @@ const OTHER_LIMIT = 200;
 /** Bounds the catalog scan when the back office never retires a current edition. */
 const CATALOG_SCAN_LIMIT = 2000;
 
-const IS_CURRENT = "(kind = 'current' OR (kind = 'future' AND edition_date <= $4))";
+const IS_CURRENT = "(kind = 'current' OR (kind = 'future' AND edition_date <= :date))";
 const EDITION_RANK = `row_number() OVER (
-  PARTITION BY title ORDER BY edition_date > $4, abs(edition_date - $4), edition DESC)`;
+  PARTITION BY title ORDER BY edition_date > :date, abs(edition_date - :date), edition DESC)`;
 
-export type AssortmentRow = ProductRow & Omit<AssortmentItem, "product">;
+interface AssortmentParameters extends SnapshotParameters {
+  distributorId: string;
+  date: CalendarDate;
+  /** The first instant of `date`. */
+  dayStart: Date;
+}
 
-/** $1 to $3 are those of `STOCK_SNAPSHOT`, $4 is the date and $5 its first instant. */
-export const selectAssortment = prepareStatement<AssortmentRow>(`
+type AssortmentRow = ProductRow & Omit<AssortmentItem, "product">;
+
+/** Aggregates the route, the deliveries and the logs into one ranking of editions. */
+export const selectAssortment = prepareQuery<AssortmentParameters, AssortmentRow>(`
   WITH routed AS (
-    SELECT DISTINCT unnest(product_ids) AS id FROM route_stops WHERE vendor_id = $1 AND date = $4
+    SELECT DISTINCT unnest(product_ids) AS id FROM route_stops WHERE vendor_id = :vendorId AND date = :date
   ),
   received AS (
     SELECT products.id, ${EDITION_RANK} AS edition_rank, delivered_at
     FROM orders
     JOIN order_lines ON order_lines.order_id = orders.id AND coalesce(delivered_qty, qty) > 0
     JOIN products ON products.id = order_lines.product_id
-    WHERE vendor_id = $1 AND pos_id = $2 AND state = 'delivered'
-      AND delivered_at BETWEEN $5::timestamptz - interval '${DELIVERY_DAY_COUNT} days'
-        AND $5::timestamptz + interval '${RECENT_DAY_COUNT} days'
+    WHERE vendor_id = :vendorId AND pos_id = :posId AND state = 'delivered'
+      AND delivered_at BETWEEN :dayStart::timestamptz - interval '${DELIVERY_DAY_COUNT} days'
+        AND :dayStart::timestamptz + interval '${RECENT_DAY_COUNT} days'
   ),
   logged AS (
     SELECT products.id, distributor_id, title, date, counter_sold,
-      date >= $4 - ${RECENT_DAY_COUNT} AS is_recent
+      date >= :date - ${RECENT_DAY_COUNT} AS is_recent
     FROM daily_logs JOIN products ON products.id = daily_logs.product_id
-    WHERE pos_id = $2 AND date BETWEEN $4 - ${BEST_SELLER_DAY_COUNT} AND $4
+    WHERE pos_id = :posId AND date BETWEEN :date - ${BEST_SELLER_DAY_COUNT} AND :date
       AND counter_sold + subscription_delivered > 0
   ),
   title_sales AS (
-    SELECT title, sum(counter_sold)::integer AS sold FROM logged WHERE date < $4 GROUP BY title
+    SELECT title, sum(counter_sold)::integer AS sold FROM logged WHERE date < :date GROUP BY title
   ),
   carried_ids AS (
     SELECT id FROM routed
     UNION SELECT id FROM received
-      WHERE edition_rank = 1 OR delivered_at >= $5::timestamptz - interval '${RECENT_DAY_COUNT} days'
+      WHERE edition_rank = 1 OR delivered_at >= :dayStart::timestamptz - interval '${RECENT_DAY_COUNT} days'
     UNION SELECT id FROM logged WHERE is_recent
     -- A publication's new edition is on the stand before any delivery of it is recorded.
     UNION SELECT latest.id
@@ -56,7 +62,7 @@ export const selectAssortment = prepareStatement<AssortmentRow>(`
       LATERAL (
         SELECT id, kind, edition_date FROM products
         WHERE distributor_id = publication.distributor_id AND title = publication.title
-          AND edition_date <= $4
+          AND edition_date <= :date
         ORDER BY edition_date DESC LIMIT 1
       ) AS latest
       WHERE ${IS_CURRENT}
@@ -73,7 +79,7 @@ export const selectAssortment = prepareStatement<AssortmentRow>(`
   ),
   current_editions AS (
     SELECT id, title, edition, edition_date FROM products
-    WHERE distributor_id = (SELECT distributor_id FROM vendors WHERE id = $1) AND ${IS_CURRENT}
+    WHERE distributor_id = :distributorId AND ${IS_CURRENT}
     ORDER BY edition_date DESC LIMIT ${CATALOG_SCAN_LIMIT}
   ),
   others AS (

@@ -7,29 +7,31 @@ import {
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
+import { mapProductRow } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
-import { assertOwnPointOfSale } from "../points-of-sale/assert-own-point-of-sale.ts";
-import { mapProductRow } from "../products/product-rows.ts";
+import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
 import { selectAssortment } from "./assortment-queries.ts";
-import { getFirstRecentLogDate } from "./stock.service.ts";
+import { createSnapshotParameters } from "./stock-queries.ts";
 
 @Injectable()
 export class AssortmentService {
-  constructor(private readonly manager: EntityManager) {}
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly pointsOfSale: PointsOfSaleService,
+  ) {}
 
   /**
    * Lists what the point of sale carries (the latest edition of each publication, best sellers
    * first, then its earlier editions), followed by the catalog's other current editions.
    */
   async listAssortment(scope: VendorScope, key: DailyLogKey): Promise<Page<AssortmentItem>> {
-    await assertOwnPointOfSale(this.manager, scope, key.pos_id);
-    const rows = await selectAssortment(this.manager, [
-      scope.vendorId,
-      key.pos_id,
-      getFirstRecentLogDate(scope),
-      key.date,
-      getStartOfDay(key.date, scope.timeZone),
-    ]);
+    await this.pointsOfSale.assertOwnPointOfSale(this.manager, scope, key.pos_id);
+    const rows = await selectAssortment(this.manager, {
+      ...createSnapshotParameters(scope, key.pos_id),
+      distributorId: scope.distributorId,
+      date: key.date,
+      dayStart: getStartOfDay(key.date, scope.timeZone),
+    });
 
     const today = getToday(scope);
     const items = rows.map((row) => ({

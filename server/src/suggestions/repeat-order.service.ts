@@ -1,45 +1,63 @@
-import { getToday, LIMITS, type RepeatOrder } from "@dawnstand/contract";
+import {
+  getToday,
+  LIMITS,
+  type OrderLine,
+  type Product,
+  type RepeatOrder,
+} from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
-import { EntityManager } from "typeorm";
-import { OrderEntity } from "../database/entities/order.entity.ts";
-import { prepareStatement } from "../database/index.ts";
+import { Any, EntityManager, LessThanOrEqual } from "typeorm";
+import { ProductEntity } from "../database/entities/product.entity.ts";
+import { mapProductRow } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
-import { mapProductRow, PRODUCT_COLUMNS, type ProductRow } from "../products/product-rows.ts";
+import { OrdersService } from "../orders/orders.service.ts";
 import { mapToNextEditions } from "./next-editions.ts";
 
-// An allocation can repeat a product and exceed the quantity that a vendor may order.
-const selectOrderedProducts = prepareStatement<ProductRow & { qty: number }>(`
-  SELECT ${PRODUCT_COLUMNS}, least(sum(qty), ${LIMITS.orderLineQuantity})::integer AS qty
-  FROM order_lines JOIN products ON products.id = product_id
-  WHERE order_id = $1 GROUP BY products.id ORDER BY min(seq)`);
+type Line = RepeatOrder["items"][number];
 
-/** Each title's latest released edition and those after it. Parameters: distributor, today, titles. */
-const selectCurrentAndFutureEditions = prepareStatement<ProductRow>(`
-  SELECT ${PRODUCT_COLUMNS} FROM unnest($3::text[]) AS listed (title), LATERAL (
-    SELECT coalesce(max(edition_date), $2) AS first_date FROM products
-    WHERE distributor_id = $1 AND title = listed.title AND edition_date <= $2
-  ) AS released, products
-  WHERE distributor_id = $1 AND products.title = listed.title
-    AND edition_date >= first_date AND orderable
-  ORDER BY edition_date, id`);
+/** An allocation can repeat a product and exceed the quantity that a vendor may order. */
+function mergeLinesByProduct(lines: readonly OrderLine[]): Line[] {
+  const linesByProductId = new Map<string, Line>();
+  for (const { product, qty } of lines) {
+    const totalQty = qty + (linesByProductId.get(product.id)?.qty ?? 0);
+    linesByProductId.set(product.id, {
+      product,
+      qty: Math.min(totalQty, LIMITS.orderLineQuantity),
+    });
+  }
+  return [...linesByProductId.values()];
+}
 
 @Injectable()
 export class RepeatOrderService {
-  constructor(private readonly manager: EntityManager) {}
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly orders: OrdersService,
+  ) {}
 
   async getRepeatOrder(scope: VendorScope, orderId: string): Promise<RepeatOrder> {
-    await this.manager.findOneByOrFail(OrderEntity, { id: orderId, vendor_id: scope.vendorId });
-    const today = getToday(scope);
-    const ordered = await selectOrderedProducts(this.manager, [orderId]);
-    const titles = [...new Set(ordered.map((row) => row.title))];
-    const editions = await selectCurrentAndFutureEditions(this.manager, [
-      scope.distributorId,
-      today,
-      titles,
-    ]);
+    const order = await this.orders.loadOrder(this.manager, scope, orderId);
+    const lines = mergeLinesByProduct(order.lines);
+    const titles = [...new Set(lines.map((line) => line.product.title))];
+    const editions = await this.loadOrderableEditions(scope, titles);
+    return { ...mapToNextEditions(lines, editions, getToday(scope)), next: null };
+  }
 
-    const lines = ordered.map((row) => ({ product: mapProductRow(row, today), qty: row.qty }));
-    const candidates = editions.map((row) => mapProductRow(row, today));
-    return { ...mapToNextEditions(lines, candidates, today), next: null };
+  /** Loads each title's latest released edition and those after it, oldest first. */
+  private async loadOrderableEditions(scope: VendorScope, titles: string[]): Promise<Product[]> {
+    const today = getToday(scope);
+    const query = this.manager.createQueryBuilder(ProductEntity, "product");
+    const latestReleaseQuery = query
+      .subQuery()
+      .select("coalesce(max(released.edition_date), :today)")
+      .from(ProductEntity, "released")
+      .where({ distributor_id: scope.distributorId, edition_date: LessThanOrEqual(today) })
+      .andWhere("released.title = product.title");
+    const editions = await query
+      .where({ distributor_id: scope.distributorId, title: Any(titles), orderable: true })
+      .andWhere(`product.edition_date >= ${latestReleaseQuery.getQuery()}`, { today })
+      .orderBy({ "product.edition_date": "ASC", "product.id": "ASC" })
+      .getMany();
+    return editions.map((edition) => mapProductRow(edition, today));
   }
 }

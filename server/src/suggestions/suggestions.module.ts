@@ -1,9 +1,12 @@
 import { Module } from "@nestjs/common";
+import { OrdersModule } from "../orders/orders.module.ts";
+import { PointsOfSaleModule } from "../points-of-sale/points-of-sale.module.ts";
 import { RepeatOrderService } from "./repeat-order.service.ts";
 import { SuggestionsController } from "./suggestions.controller.ts";
 import { SuggestionsService } from "./suggestions.service.ts";
 
 @Module({
+  imports: [OrdersModule, PointsOfSaleModule],
   controllers: [SuggestionsController],
   providers: [SuggestionsService, RepeatOrderService],
 })

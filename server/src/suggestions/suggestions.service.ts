@@ -1,26 +1,34 @@
 import { getToday, LIMITS, type Page, type Suggestion } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
+import { mapProductRow } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
-import { assertOwnPointOfSale } from "../points-of-sale/assert-own-point-of-sale.ts";
-import { mapProductRow } from "../products/product-rows.ts";
+import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
 import { forecastDemand } from "./forecast.ts";
 import { selectTitleHistories, selectUpcomingEditions } from "./suggestion-queries.ts";
 
 @Injectable()
 export class SuggestionsService {
-  constructor(private readonly manager: EntityManager) {}
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly pointsOfSale: PointsOfSaleService,
+  ) {}
 
   async listSuggestions(scope: VendorScope, posId: string): Promise<Page<Suggestion>> {
-    await assertOwnPointOfSale(this.manager, scope, posId);
+    await this.pointsOfSale.assertOwnPointOfSale(this.manager, scope, posId);
     const today = getToday(scope);
-    const parameters = [scope.vendorId, posId, scope.distributorId, today];
+    const parameters = {
+      vendorId: scope.vendorId,
+      posId,
+      distributorId: scope.distributorId,
+      today,
+    };
     const histories = await selectTitleHistories(this.manager, parameters);
     const historyByTitle = new Map(histories.map(({ title, history }) => [title, history]));
-    const editions = await selectUpcomingEditions(this.manager, [
+    const editions = await selectUpcomingEditions(this.manager, {
       ...parameters,
-      [...historyByTitle.keys()],
-    ]);
+      titles: [...historyByTitle.keys()],
+    });
 
     const items: Suggestion[] = [];
     for (const edition of editions) {

@@ -1,0 +1,27 @@
+import type { CalendarDate, RouteShortfall } from "@dawnstand/contract";
+import { prepareQuery, PRODUCT_COLUMNS, type ProductRow } from "../database/index.ts";
+
+/** Aggregates a day's route by product, and keeps the products that the vendor has too few of. */
+export const selectRouteShortfalls = prepareQuery<
+  { vendorId: string; date: CalendarDate },
+  ProductRow & Omit<RouteShortfall, "date" | "product">
+>(`
+  SELECT ${PRODUCT_COLUMNS}, needed, received, (
+    SELECT (array_agg(orders.id ORDER BY orders.created_at DESC))[1]
+    FROM vendor_order_lines AS line
+    JOIN order_lines ON order_lines.id = line.line_id
+    JOIN orders ON orders.id = line.order_id
+    WHERE line.vendor_id = :vendorId AND line.product_id = products.id
+      AND orders.state IN ('submitted', 'accepted', 'dispatched')
+    HAVING sum(qty) >= needed - received
+  ) AS covering_order_id
+  FROM (
+    SELECT product_id, count(*)::integer AS needed
+    FROM route_stops, unnest(product_ids) AS product_id
+    WHERE vendor_id = :vendorId AND date = :date
+    GROUP BY product_id
+  ) AS demand
+  JOIN products ON products.id = demand.product_id,
+  get_stock_levels(:vendorId, NULL, ARRAY[demand.product_id])
+  WHERE needed > received
+  ORDER BY needed - received DESC, title`);
