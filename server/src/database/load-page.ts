@@ -80,10 +80,6 @@ function restrictToPage<Entity extends ObjectLiteral>(
   return query.limit(limit + 1);
 }
 
-function readSortKey(order: readonly SortColumn[], row: ObjectLiteral): unknown[] {
-  return order.map((_column, index): unknown => row[getSortAlias(index)]);
-}
-
 /**
  * Loads a keyset page of entities. `order` must be unique, and `query` may join only to-one
  * relations. `mapEntity` also receives the raw row, for what `addSelect` computed.
@@ -102,18 +98,7 @@ export async function loadPage<
   return createPage(
     entities.map((entity, index) => ({ entity, row: raw[index] as Row })),
     pageQuery.limit,
-    ({ row }) => readSortKey(order, row),
+    ({ row }) => order.map((_column, index): unknown => row[getSortAlias(index)]),
     ({ entity, row }) => mapEntity(entity, row),
   );
-}
-
-/** As `loadPage`, for a query that selects no entity. Its rows also carry the sort key. */
-export async function loadRawPage<Row extends ObjectLiteral, Item>(
-  query: SelectQueryBuilder<ObjectLiteral>,
-  order: readonly SortColumn[],
-  pageQuery: PageQuery,
-  mapRow: (row: Row) => Item,
-): Promise<Page<Item>> {
-  const rows = await restrictToPage(query, order, pageQuery).getRawMany<Row>();
-  return createPage(rows, pageQuery.limit, (row) => readSortKey(order, row), mapRow);
 }

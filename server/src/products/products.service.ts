@@ -59,20 +59,6 @@ export class ProductsService {
     return new Map(orderedEntities.map((entity) => [entity.id, mapProductRow(entity, today)]));
   }
 
-  /** Adds `product` to each of `rows`, and omits a row whose product is not in the catalog. */
-  async attachProducts<Row extends { product_id: string }>(
-    manager: EntityManager,
-    scope: VendorScope,
-    rows: readonly Row[],
-  ): Promise<(Row & { product: Product })[]> {
-    const productIds = rows.map((row) => row.product_id);
-    const products = await this.loadProductsById(manager, scope, productIds);
-    return rows.flatMap((row) => {
-      const product = products.get(row.product_id);
-      return product ? [{ ...row, product }] : [];
-    });
-  }
-
   /** Throws a 404 unless every product that `lines` names is in the vendor's catalog. */
   async assertProductsInCatalog(
     manager: EntityManager,
