@@ -1,25 +1,11 @@
 import js from "@eslint/js";
+import { createNodeResolver, importX } from "eslint-plugin-import-x";
 import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 import tseslint from "typescript-eslint";
+import { IMPORT_ZONES } from "./eslint.import-zones.js";
 
-const TOOLING_IMPORTS = {
-  regex: "^(@/|(\\.\\.?/)+)(dev|test|bench)/",
-  message: "Shipped code must not import dev/, test/ or bench/.",
-};
-const SERVER_IMPORTS = {
-  regex: "^(@dawnstand/server|(@/|(\\.\\.?/)+)server/)",
-  message: "The app must not import the server. Share code through @dawnstand/contract.",
-};
-const APP_IMPORTS = {
-  regex: "^(@/|(\\.\\./)+(app|src)/)",
-  message: "The server must not import the app. Share code through @dawnstand/contract.",
-};
-const DEVICE_IMPORTS = {
-  regex: "^(@/src/|(\\.\\.?/)+(src/)?)device(/|$)",
-  message: "Only an entry imports src/device/. Read the service from the services context.",
-};
 const NON_CONTRACT_IMPORTS = {
   regex: "^(?!zod$|dayjs(/|$)|\\./|\\.\\./(?!\\.\\./))",
   message: "The contract imports only zod, dayjs and its own files.",
@@ -41,9 +27,16 @@ const MISSING_IN_HERMES = [
 ].map((restriction) => ({ ...restriction, message: "Hermes does not implement it." }));
 const BROWSER_GLOBALS = ["crypto", "document", "localStorage", "location", "navigator", "window"];
 
-function restrictImports(...patterns) {
-  return { "no-restricted-imports": ["error", { patterns }] };
-}
+const DROPPED_ERROR = {
+  selector:
+    "CatchClause[param=null], CallExpression[callee.property.name='catch'] > :function[params.length=0]",
+  message: "Bind the error, then handle, show or log it.",
+};
+const MISPLACED_CONTEXT = {
+  selector:
+    "ImportSpecifier[imported.name='createContext'], MemberExpression[property.name='createContext']",
+  message: "Create React contexts in src/context/.",
+};
 
 export default defineConfig(
   globalIgnores(["**/dist/", "**/.expo/", "**/.cache/", "**/android/", "**/ios/", "test-results/"]),
@@ -55,6 +48,32 @@ export default defineConfig(
     ignores: ["test/**", "vitest.config.ts", "playwright.config.ts"],
     extends: [tseslint.configs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
+  },
+  {
+    plugins: { "import-x": importX },
+    settings: {
+      "import-x/extensions": [".ts", ".tsx", ".js"],
+      // Cheaper than no-cycle's `ignoreExternal`, which classifies each import again for each file.
+      "import-x/ignore": ["/node_modules/", "/dist/"],
+      "import-x/resolver-next": [
+        createNodeResolver({
+          alias: { "@": [import.meta.dirname] },
+          extensions: [".ts", ".tsx", ".js"],
+        }),
+      ],
+    },
+    rules: {
+      "import-x/no-cycle": "error",
+      "import-x/no-restricted-paths": [
+        "error",
+        { basePath: import.meta.dirname, zones: IMPORT_ZONES },
+      ],
+    },
+  },
+  {
+    // Nothing imports these files, and each would cost a walk of most of the import graph.
+    files: ["test/**/*.{test,spec}.{ts,tsx}"],
+    rules: { "import-x/no-cycle": "off" },
   },
   {
     // Metro's configuration files and Jest's module factories are CommonJS.
@@ -71,13 +90,10 @@ export default defineConfig(
     extends: [reactHooks.configs.flat.recommended],
   },
   {
-    files: ["{app,src}/**/*.{ts,tsx}"],
-    rules: restrictImports(TOOLING_IMPORTS, SERVER_IMPORTS, DEVICE_IMPORTS),
+    files: ["index.ts", "{app,src,server/src}/**/*.{ts,tsx}"],
+    rules: { "no-restricted-syntax": ["error", DROPPED_ERROR, MISPLACED_CONTEXT] },
   },
-  {
-    files: ["index.ts", "src/device/**/*.{ts,tsx}"],
-    rules: restrictImports(TOOLING_IMPORTS, SERVER_IMPORTS),
-  },
+  { files: ["src/context/**"], rules: { "no-restricted-syntax": ["error", DROPPED_ERROR] } },
   {
     files: ["{app,src,contract/src}/**/*.{ts,tsx}"],
     rules: {
@@ -85,13 +101,13 @@ export default defineConfig(
       "no-restricted-globals": ["error", ...BROWSER_GLOBALS],
     },
   },
-  { files: ["server/src/**/*.ts"], rules: restrictImports(TOOLING_IMPORTS, APP_IMPORTS) },
   {
     files: ["contract/src/**/*.ts"],
     rules: {
-      ...restrictImports(NON_CONTRACT_IMPORTS),
+      "no-restricted-imports": ["error", { patterns: [NON_CONTRACT_IMPORTS] }],
       "no-restricted-syntax": [
         "error",
+        DROPPED_ERROR,
         {
           selector:
             ":matches(NewExpression[callee.name='Date'], CallExpression[callee.name='dayjs'])[arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
