@@ -12,7 +12,7 @@ import { StandaloneScreen } from "./StandaloneScreen";
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
   const { logger } = useServices();
   useEffect(() => {
-    logger.logError("Rendering a screen failed.", error);
+    logger.logError("Failed to render a screen.", error);
   }, [error, logger]);
 
   // A crash in the first render precedes the effect that applies the language.

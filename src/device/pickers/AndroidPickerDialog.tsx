@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useEffect, useEffectEvent } from "react";
+import { useServices } from "@/src/context/ServicesContext";
 import type { PickerDialogProps } from "./dialog-props";
 
 /**
@@ -8,6 +9,7 @@ import type { PickerDialogProps } from "./dialog-props";
  */
 export function AndroidPickerDialog(props: PickerDialogProps) {
   const { mode, initialInstant, minimumDate, maximumDate, timeZoneName } = props;
+  const { logger } = useServices();
   const onConfirm = useEffectEvent(props.onConfirm);
   const onCancel = useEffectEvent(props.onCancel);
 
@@ -21,7 +23,10 @@ export function AndroidPickerDialog(props: PickerDialogProps) {
       is24Hour: true,
       onValueChange: (_event, instant) => onConfirm(instant),
       onDismiss: () => onCancel(),
-      onError: () => onCancel(),
+      onError: (error) => {
+        logger.logError("Failed to open the picker dialog.", error);
+        onCancel();
+      },
     }),
   );
 

@@ -22,7 +22,7 @@ export function usePushGateway(onMessage: (message: PushMessage) => void): void 
         if (!isGranted) disablePush();
       },
       (error: unknown) => {
-        logger.logError("Registering the PushGateway failed.", error);
+        logger.logError("Failed to register the PushGateway.", error);
         disablePush();
       },
     );

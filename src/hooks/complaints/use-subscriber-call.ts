@@ -13,7 +13,7 @@ export function useSubscriberCall(subscriber: Subscriber) {
   function startCall() {
     if (number === null) return;
     links.openDialer(number).catch((error: unknown) => {
-      logger.logError("Opening the dialer failed.", error);
+      logger.logError("Failed to open the dialer.", error);
       showToast({ tone: "red", message: t("subscriberComplaints.dialerFailed", { number }) });
     });
   }

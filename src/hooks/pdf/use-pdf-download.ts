@@ -20,7 +20,7 @@ export function usePdfDownload(request: PdfRequest, onError?: (errorCode: string
       await files.sharePdf({ fileName, title, bytes: data });
       return null;
     } catch (shareError) {
-      logger.logError("Sharing a PDF failed.", shareError);
+      logger.logError("Failed to share a PDF.", shareError);
       return "share_failed";
     }
   }

@@ -18,7 +18,7 @@ export function usePasskeyEnrolment(onEnrolled?: () => void) {
     try {
       credential = await passkeys.createCredential(options);
     } catch (error) {
-      logger.logError("Creating a passkey credential failed.", error);
+      logger.logError("Failed to create a passkey credential.", error);
       return "passkey_not_created";
     }
     if (!credential) return null;

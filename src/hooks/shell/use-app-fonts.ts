@@ -19,7 +19,7 @@ export function useAppFonts(): boolean {
   });
 
   useEffect(() => {
-    if (error) logger.logError("Loading the fonts failed.", error);
+    if (error) logger.logError("Failed to load the fonts.", error);
   }, [error, logger]);
 
   return isLoaded || error !== null;

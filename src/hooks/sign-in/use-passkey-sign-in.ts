@@ -17,7 +17,7 @@ export function usePasskeySignIn() {
     try {
       credential = await passkeys.getAssertion(options);
     } catch (error) {
-      logger.logError("Getting a passkey assertion failed.", error);
+      logger.logError("Failed to get a passkey assertion.", error);
       return "passkey_unavailable";
     }
     if (!credential) return null;

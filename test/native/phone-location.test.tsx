@@ -1,6 +1,8 @@
 import { act, renderHook } from "@testing-library/react-native";
 import * as Location from "expo-location";
+import { ServicesContext } from "@/src/context/ServicesContext";
 import { usePhoneLocation } from "@/src/hooks/points-of-sale/use-phone-location";
+import { createInMemoryLogger } from "../doubles/in-memory-logger";
 
 jest.useFakeTimers();
 
@@ -11,8 +13,9 @@ beforeEach(() => {
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
 });
 
-async function requestLocationStatus() {
-  const { result } = renderHook(() => usePhoneLocation(onFound));
+async function requestLocationStatus(logger = createInMemoryLogger()) {
+  const wrapper = ({ children }) => <ServicesContext value={{ logger }}>{children}</ServicesContext>;
+  const { result } = renderHook(() => usePhoneLocation(onFound), { wrapper });
   await act(() => Promise.all([result.current.requestLocation(), jest.runAllTimersAsync()]));
   return result.current.status;
 }
@@ -36,6 +39,15 @@ test("is off when location services stay disabled", async () => {
   Location.hasServicesEnabledAsync.mockResolvedValue(false);
 
   expect(await requestLocationStatus()).toBe("off");
+});
+
+test("logs a failed read while location services are enabled", async () => {
+  const logger = createInMemoryLogger();
+  const error = new Error("Current location is unavailable");
+  Location.getCurrentPositionAsync.mockRejectedValue(error);
+
+  expect(await requestLocationStatus(logger)).toBe("not_found");
+  expect(logger.entries).toEqual([{ message: "Failed to read the location.", error }]);
 });
 
 test("times out when no fix arrives", async () => {
