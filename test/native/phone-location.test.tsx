@@ -14,7 +14,9 @@ beforeEach(() => {
 });
 
 async function requestLocationStatus(logger = createInMemoryLogger()) {
-  const wrapper = ({ children }) => <ServicesContext value={{ logger }}>{children}</ServicesContext>;
+  const wrapper = ({ children }) => (
+    <ServicesContext value={{ logger }}>{children}</ServicesContext>
+  );
   const { result } = renderHook(() => usePhoneLocation(onFound), { wrapper });
   await act(() => Promise.all([result.current.requestLocation(), jest.runAllTimersAsync()]));
   return result.current.status;

@@ -9,7 +9,9 @@ import { pickerDialog } from "../support/picker-dialog";
 const props = { title: "Pick", onConfirm: jest.fn(), onCancel: jest.fn() };
 
 function renderPicker(picker, logger = createInMemoryLogger()) {
-  const wrapper = ({ children }) => <ServicesContext value={{ logger }}>{children}</ServicesContext>;
+  const wrapper = ({ children }) => (
+    <ServicesContext value={{ logger }}>{children}</ServicesContext>
+  );
   return render(picker, { wrapper });
 }
 
