@@ -9,6 +9,9 @@ import { settle } from "./clock";
 import { removePhoneListeners } from "./phone-state";
 import { API_URL, discardRequests } from "./transport";
 
+// React captures a stack for each element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 /** Runs the release entry once, and returns the services that it hands to `launchApp`. */
 function loadReleaseServices() {
   process.env.EXPO_PUBLIC_API_URL = API_URL;

@@ -1,4 +1,5 @@
 import { act } from "@testing-library/react-native";
+import { POLL_INTERVAL_MS } from "@/src/utils/requests/start-polling";
 import { deliverRequests } from "./transport";
 
 const STEP_MS = 50;
@@ -33,6 +34,8 @@ export async function advanceTime(durationMs: number) {
   }
   await settle();
 }
+
+export const runPoll = () => advanceTime(POLL_INTERVAL_MS);
 
 beforeEach(() => {
   // PostgreSQL's client and React's `act` need these three.

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Keyboard } from "react-native";
 import { settle } from "./clock";
 import { isKeyboardVisible } from "./phone-state";
@@ -26,8 +26,13 @@ export async function press(target) {
 export async function typeText(target, text: string) {
   const input = getElement(target);
   expect(input).toBeEnabled();
-  moveFocus(input);
+  await act(async () => moveFocus(input));
   await settle(() => fireEvent.changeText(input, text));
+}
+
+export function scrollTo(target, offsetY: number) {
+  const nativeEvent = { contentOffset: { x: 0, y: offsetY } };
+  return settle(() => fireEvent.scroll(getElement(target), { nativeEvent }));
 }
 
 /** Returns all the text inside `target`. */
@@ -64,7 +69,10 @@ export function getRow(testId: string, text: string) {
 beforeEach(() => {
   focusedInput = undefined;
   jest.spyOn(Keyboard, "dismiss").mockImplementation(() => {
-    moveFocus();
-    isKeyboardVisible.set(false);
+    // Both are native events, which arrive after the call.
+    setTimeout(() => {
+      moveFocus();
+      isKeyboardVisible.set(false);
+    });
   });
 });

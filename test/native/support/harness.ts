@@ -2,8 +2,8 @@
 // idle, so a test asserts with `getBy`. `findBy` and `waitFor` deliver no request.
 export { app } from "./app";
 export { backend, backOffice } from "./backend";
-export { advanceTime, settle } from "./clock";
+export { advanceTime, runPoll, settle } from "./clock";
 export { allowConsoleError } from "./console-errors";
-export { getRow, getRows, getText, getTexts, press, typeText } from "./elements";
+export { getRow, getRows, getText, getTexts, press, scrollTo, typeText } from "./elements";
 export { network } from "./network";
 export { getVisibleByType, phone } from "./phone";

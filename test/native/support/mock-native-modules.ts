@@ -1,6 +1,7 @@
 // Replaces the native side of each library, with the library's own mock where it has one.
 import "@rnmapbox/maps/setup-jest";
 import { NativeModules, Platform, View } from "react-native";
+import "./console-errors";
 
 // Babel would inline this, but expo-router loads untransformed.
 Object.assign(process.env, { EXPO_OS: Platform.OS });

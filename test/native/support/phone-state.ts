@@ -32,8 +32,8 @@ function createState(initialValue) {
 
 export const appState = createState("active");
 export const colorScheme = createState("light");
+export const connection = createState({ isConnected: true, isInternetReachable: true });
 export const isCameraGranted = createState(true);
-export const isConnected = createState(true);
 export const isKeyboardVisible = createState(false);
 export const languageTag = createState("en-GB");
 /** `{ latitude, longitude }`, or null while the permission is denied. */
@@ -56,9 +56,8 @@ beforeEach(() => {
     remove: appState.subscribe(listener),
   }));
   NetInfo.addEventListener.mockImplementation((listener) => {
-    const report = (value) => listener({ isConnected: value, isInternetReachable: value });
-    report(isConnected.get());
-    return isConnected.subscribe(report);
+    listener(connection.get());
+    return connection.subscribe(listener);
   });
   useColorScheme.mockImplementation(() => useValue(colorScheme));
   useKeyboardState.mockImplementation((select) =>
