@@ -1,10 +1,15 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
+
+// Each worker's server takes connections from one PostgreSQL.
+const MAX_WORKER_COUNT = 4;
 
 export default defineConfig({
   testDir: "test/e2e",
   globalSetup: "./test/e2e/support/global-setup.ts",
-  // Each worker runs a server and a Chromium of its own.
-  workers: 2,
+  fullyParallel: true,
+  // Each worker runs a server and a Chromium of its own, so it needs two cores.
+  workers: Math.min(Math.ceil(availableParallelism() / 2), MAX_WORKER_COUNT),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),

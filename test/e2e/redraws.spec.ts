@@ -1,21 +1,23 @@
 import { countActivity, countRedrawnRows, installProbe } from "../../dev/chromium/page-probe.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { addRouteScenario, addStockedStand } from "../support/scenarios.ts";
-import { getStopRow, getStopToggle, waitForComplaintPoll } from "./support/route-scenario.ts";
+import { getStopRow, getStopToggle, runComplaintPoll } from "./support/route-scenario.ts";
 import { getRecordRow } from "./support/stand.ts";
 
-test.beforeEach(({ page }) => installProbe(page));
+test.beforeEach(async ({ page }) => {
+  await page.clock.install();
+  await installProbe(page);
+});
 
-/** The first periods can include the launch's own requests, or a change of the minute. */
+/** The first periods can include the launch's own storage writes, or a change of the minute. */
 async function expectIdlePoll(page) {
+  await page.waitForLoadState("networkidle");
   const recordPolls = () =>
     countActivity(page, async () => {
-      await waitForComplaintPoll(page);
-      await waitForComplaintPoll(page);
+      await runComplaintPoll(page);
+      await runComplaintPoll(page);
     });
-  await expect
-    .poll(recordPolls, { timeout: 60_000 })
-    .toEqual({ commitCount: 0, storageWriteCount: 0 });
+  await expect.poll(recordPolls).toEqual({ commitCount: 0, storageWriteCount: 0 });
 }
 
 test("an idle poll renders nothing and writes nothing to storage", async ({

@@ -1,9 +1,12 @@
 import { expect, test } from "./support/fixtures.ts";
 import { addRouteScenario } from "../support/scenarios.ts";
-import { getStopRow, getStopToggle, waitForComplaintPoll } from "./support/route-scenario.ts";
+import { getStopRow, getStopToggle, runComplaintPoll } from "./support/route-scenario.ts";
 
 // Sub-pixel rounding keeps a fully visible row just under a ratio of 1.
 const FULLY_VISIBLE = { ratio: 0.99 };
+const AUTO_SCROLL_DELAY_MS = 1500;
+
+test.beforeEach(({ page }) => page.clock.install());
 
 test("a route of 1,500 stops opens at the next stop", async ({ page, app, backOffice }) => {
   const { vendor } = await addRouteScenario(backOffice, { stopCount: 1500, deliveredCount: 900 });
@@ -23,6 +26,8 @@ test("the list follows the next stop past the end of the screen", async ({
 
   for (let seq = 1; seq <= 8; seq++) {
     await getStopToggle(page, seq).tap();
+    await expect(getStopToggle(page, seq)).toBeChecked();
+    await page.clock.fastForward(AUTO_SCROLL_DELAY_MS);
 
     await expect(getStopRow(page, seq + 1)).toBeInViewport(FULLY_VISIBLE);
   }
@@ -67,10 +72,11 @@ test("losing signal and marking a stop move no toggle", async ({
 test("a new complaint flags its stop and moves no toggle", async ({ page, app, backOffice }) => {
   const { vendor, product, subscribers } = await addRouteScenario(backOffice, { stopCount: 20 });
   await app.signIn(vendor, "/subscribers");
-  await waitForComplaintPoll(page);
+  await page.waitForLoadState("networkidle");
   const boxBefore = await getStopToggle(page, 3).boundingBox();
 
   await backOffice.addSubscriberComplaint(subscribers[0], product);
+  await runComplaintPoll(page);
 
   await expect(getStopRow(page, 1).getByTestId("stop-flag")).toHaveText("Missed today");
   expect(await getStopToggle(page, 3).boundingBox()).toEqual(boxBefore);
@@ -84,7 +90,7 @@ test("a banner that arrives mid-round moves no toggle", async ({
 }) => {
   const { vendor } = await addRouteScenario(backOffice, { stopCount: 40, deliveredCount: 10 });
   await app.signIn(vendor, "/subscribers");
-  await waitForComplaintPoll(page);
+  await page.waitForLoadState("networkidle");
   const boxBefore = await getStopToggle(page, 12).boundingBox();
   await network.enableAirplaneMode();
   await expect(page.getByTestId("offline-pill")).toBeVisible();

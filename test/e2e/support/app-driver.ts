@@ -7,7 +7,7 @@ const TOKEN_STORAGE_KEY = "browser-token-vault";
 /** The steps that many tests share. */
 export function createAppDriver(page: Page, backend: Backend) {
   return {
-    /** Signs in over HTTP, launches the app at `path` and returns a client with the same token. */
+    /** Creates a session, launches the app at `path` and returns a client with the same token. */
     async signIn(vendor, path = "/") {
       const client = await backend.signIn(vendor);
       await page.goto("/api/health");

@@ -1,0 +1,139 @@
+import { screen } from "@testing-library/react-native";
+import { getTestDate } from "../../support/back-office";
+import { createCatalog } from "../../support/scenarios";
+import { app, backOffice, getTexts, network, press, typeText } from "../support/harness";
+import { typeSearchText } from "./steps/clock";
+import { addToCart, submitCart } from "./steps/ordering";
+import { getButton, getRadio } from "./steps/queries";
+
+let catalog;
+
+beforeEach(async () => {
+  catalog = await createCatalog(backOffice);
+});
+
+async function openCartWith(title) {
+  await app.signIn(catalog.vendor, "/search");
+  await addToCart(title);
+}
+
+test.each([
+  { type: "future", dayOffset: 7 },
+  { type: "replacement", dayOffset: -30 },
+])("a cart of $type editions makes a $type order", async ({ type, dayOffset }) => {
+  const edition = { title: "Puzzle Week", kind: type, edition_date: getTestDate(dayOffset) };
+  await backOffice.addProduct(catalog.vendor, edition);
+  await app.signIn(catalog.vendor, "/search");
+  await typeSearchText("search-input", "puzzle");
+  await addToCart("Puzzle Week");
+
+  await submitCart();
+
+  expect(getTexts("order-state")).toEqual(["Submitted"]);
+  expect(await catalog.readOrders()).toMatchObject([{ type }]);
+});
+
+test("a line that does not fit the chosen type is marked", async () => {
+  await openCartWith("Morning Courier");
+
+  await press("cart-type-replacement");
+  expect(screen.getByTestId("cart-line-error")).toHaveTextContent(/dated before today/);
+  expect(screen.getByTestId("cart-review")).toBeDisabled();
+
+  await press("cart-suggested-type-action");
+  expect(screen.getByTestId("cart-review")).toBeEnabled();
+});
+
+test("a quantity that is not a whole number blocks the order", async () => {
+  await openCartWith("Garden Life");
+
+  await typeText("cart-quantity-input", "1.000");
+
+  expect(getTexts("cart-quantity-error")).toEqual(["Enter a whole number"]);
+  expect(screen.getByTestId("cart-review")).toBeDisabled();
+});
+
+test("the order goes to the point of sale chosen in the cart", async () => {
+  const pier = await backOffice.addPointOfSale(catalog.vendor, { name: "West Pier" });
+  await openCartWith("Garden Life");
+
+  await press("cart-destination");
+  await press(getRadio("West Pier"));
+  await submitCart();
+
+  expect(screen.getByTestId("order-overview")).toHaveTextContent(/West Pier/);
+  expect(await catalog.readOrders()).toMatchObject([{ pos_id: pier.id }]);
+});
+
+test("a product withdrawn during the confirmation is marked", async () => {
+  await openCartWith("Garden Life");
+  await press("cart-review");
+
+  await backOffice.update("products", catalog.magazine.id, { orderable: false });
+  await press("order-submit");
+
+  expect(getTexts("order-line-error")).toEqual(["Not available to order"]);
+  expect(await catalog.readOrders()).toEqual([]);
+});
+
+test("offline, the cart survives a restart and says why it cannot be sent", async () => {
+  await openCartWith("Garden Life");
+  await typeText("cart-quantity-input", "12");
+
+  await network.enableAirplaneMode();
+  await app.restart("/cart");
+
+  expect(screen.getByTestId("cart-quantity-input")).toHaveDisplayValue("12");
+  expect(screen.getByTestId("cart-disabled-reason")).toHaveTextContent(/need a connection/);
+});
+
+test("Review order is disabled only while there is no connection", async () => {
+  await openCartWith("Garden Life");
+
+  await network.enableAirplaneMode();
+  expect(screen.getByTestId("cart-review")).toBeDisabled();
+
+  await network.restore();
+  expect(screen.getByTestId("cart-review")).toBeEnabled();
+});
+
+test("a draft reopens in the cart and is submitted as the same order", async () => {
+  await openCartWith("Garden Life");
+  await press(getButton("Save as draft"));
+  expect(getTexts("order-state")).toEqual(["Draft"]);
+
+  await press(getButton("Open in cart"));
+  await typeText("cart-quantity-input", "5");
+  await submitCart();
+
+  expect(getTexts("order-state")).toEqual(["Submitted"]);
+  expect(await catalog.readOrders()).toMatchObject([{ state: "submitted", quantities: [5] }]);
+});
+
+test("a cart whose draft was deleted elsewhere can become a new order", async () => {
+  const draft = await catalog.addOrder({ state: "draft" });
+  await app.signIn(catalog.vendor, `/order/${draft.id}`);
+  await press(getButton("Open in cart"));
+
+  await backOffice.query("DELETE FROM orders WHERE id = $1", [draft.id]);
+  await submitCart();
+  await press(getButton("Make this a new order"));
+
+  expect(getTexts("order-state")).toEqual(["Submitted"]);
+  expect(await catalog.readOrders()).toMatchObject([{ quantities: [20, 10] }]);
+});
+
+test("a reservation note is shown when the order arrives", async () => {
+  await openCartWith("Garden Life");
+  await press("cart-note-add");
+  await typeText("cart-note", "Mrs <b>Núñez");
+  await submitCart();
+
+  const [order] = await catalog.readOrders();
+  await backOffice.update("orders", order.id, { state: "delivered" });
+  await app.restart("/orders");
+  expect(screen.getByTestId("order-row")).toHaveTextContent(/Delivered.*1 reservation/);
+  await press("order-row");
+
+  expect(getTexts("order-line-note")).toEqual(["Set aside: Mrs <b>Núñez"]);
+});

@@ -1,0 +1,125 @@
+import { screen } from "@testing-library/react-native";
+import { createReturnInput } from "../../support/scenarios";
+import {
+  app,
+  backend,
+  backOffice,
+  getTexts,
+  network,
+  phone,
+  press,
+  typeText,
+} from "../support/harness";
+import { restoreApi } from "./steps/clock";
+import { getButton } from "./steps/queries";
+import { addVendorWithDelivery, getQuantityInput, submitReturn } from "./steps/returns";
+
+let delivery;
+
+beforeEach(async () => {
+  delivery = await addVendorWithDelivery();
+});
+
+const openForm = () => app.signIn(delivery.vendor, delivery.formPath);
+
+test("a submitted return moves from the open forms to the vendor's returns", async () => {
+  await app.signIn(delivery.vendor, "/returns");
+  await press("return-form-row");
+  await typeText(getQuantityInput(), "3");
+  await submitReturn();
+  expect(getTexts("return-state")).toEqual(["Submitted"]);
+
+  await press(getButton("Back"));
+  await press(getButton("See your returns"));
+
+  expect(screen.getByTestId("return-row")).toHaveTextContent(/3 copies/);
+});
+
+test("a saved draft can be changed and submitted", async () => {
+  await openForm();
+  await typeText(getQuantityInput(), "3");
+  await press(getButton("Save draft"));
+  expect(screen.getByTestId("toast")).toHaveTextContent(/Draft saved/);
+  expect(await delivery.readReturns()).toMatchObject([{ state: "draft", lines: [{ qty: 3 }] }]);
+
+  await press("return-quantity-increase");
+  await submitReturn();
+
+  expect(await delivery.readReturns()).toMatchObject([{ state: "submitted", lines: [{ qty: 4 }] }]);
+});
+
+test("the form of a submitted return opens as the locked return, with its packing slip", async () => {
+  const otherPhone = await backend.signIn(delivery.vendor);
+  await otherPhone.post("/returns", createReturnInput(delivery.form, delivery.product, 4));
+  await openForm();
+
+  await press(getButton("Packing slip"));
+
+  expect((await phone.readSharedPdf()).text).toContain("Totals 4 €10.00");
+  expect(screen.queryByTestId("return-quantity-input")).not.toBeOnTheScreen();
+});
+
+test("a credited return and its credit link to each other", async () => {
+  const { vendor, form, product } = delivery;
+  const { id } = await backOffice.insert("returns", {
+    vendor_id: vendor.id,
+    form_id: form.id,
+    lines: [{ product_id: product.id, qty: 4 }],
+    state: "credited",
+  });
+  await backOffice.addMovement(vendor, { concept: "Week 1", credit: "7.50", return_id: id });
+  await app.signIn(vendor, "/account");
+
+  await press(getButton(/^Week 1/));
+  await press(getButton("View the return"));
+  expect(getTexts("return-state")).toEqual(["Credited"]);
+
+  await press(getButton(/^Week 1/));
+  expect(screen.getByTestId("movement-sheet")).toHaveTextContent(/€7\.50/);
+});
+
+test("offline, the figures survive a restart and Submit says why it is disabled", async () => {
+  await openForm();
+  await typeText(getQuantityInput(), "7");
+
+  await network.enableAirplaneMode();
+  await app.restart(delivery.formPath);
+
+  expect(getQuantityInput()).toHaveDisplayValue("7");
+  expect(screen.getByTestId("return-submit")).toBeDisabled();
+  expect(screen.getByText(/Returns need a connection/)).toBeOnTheScreen();
+});
+
+test("a correction after a lost response updates the draft that was saved", async () => {
+  await openForm();
+  await typeText(getQuantityInput(), "3");
+  network.dropResponses();
+  await press(getButton("Save draft"));
+  expect(screen.getByTestId("save-failure")).toBeOnTheScreen();
+
+  await typeText(getQuantityInput(), "5");
+  await restoreApi();
+  await submitReturn();
+
+  expect(await delivery.readReturns()).toMatchObject([{ state: "submitted", lines: [{ qty: 5 }] }]);
+});
+
+test("a cap that dropped on the server appears under its field, with the figure kept", async () => {
+  await openForm();
+  await typeText(getQuantityInput(), "10");
+
+  await backOffice.update("order_lines", delivery.order.lines[0].id, { delivered_qty: 8 });
+  await submitReturn();
+
+  expect(screen.getByTestId("return-item-error")).toHaveTextContent(/you can return 8 at most/);
+  expect(getQuantityInput()).toHaveDisplayValue("10");
+});
+
+test("a form that was never opened can be filled in offline", async () => {
+  await app.signIn(delivery.vendor);
+  await network.enableAirplaneMode();
+
+  await press(getButton("Return 10 unsold copies"));
+
+  expect(getQuantityInput()).toHaveDisplayValue("10");
+});

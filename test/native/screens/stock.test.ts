@@ -1,0 +1,74 @@
+import { within } from "@testing-library/react-native";
+import { getTestDate } from "../../support/back-office";
+import { addStockedStand } from "../../support/scenarios";
+import { app, backOffice, getRow, network, press } from "../support/harness";
+import { typeSearchText } from "./steps/clock";
+import { getRadio } from "./steps/queries";
+
+const getStockRow = (title) => getRow("stock-row", title);
+
+let vendor, pos, daily;
+
+beforeEach(async () => {
+  ({ vendor, pos, daily } = await addStockedStand(backOffice));
+});
+
+test("an edition shows its four figures and the copies left", async () => {
+  await backOffice.addDailyLog(pos, daily, { counter_sold: 3, subscription_delivered: 2 });
+  await backOffice.insert("returns", {
+    vendor_id: vendor.id,
+    form_id: (await backOffice.addReturnForm(vendor, [daily])).id,
+    lines: [{ product_id: daily.id, qty: 1 }],
+    state: "submitted",
+  });
+
+  await app.signIn(vendor, "/stock");
+
+  const row = getStockRow("Morning Courier");
+  const figures = within(row).getAllByTestId(/^stock-(received|sold|delivered|returned)$/);
+  expect(figures.flatMap((figure) => figure.children)).toEqual(["20", "3", "2", "1"]);
+  expect(row).toHaveTextContent(/14 left/);
+});
+
+test("the filter switches between a point of sale and the whole vendor", async () => {
+  const otherPos = await backOffice.addPointOfSale(vendor, { name: "Wharf" });
+  await backOffice.addDailyLog(otherPos, daily, { counter_sold: 3 });
+  await app.signIn(vendor, "/stock");
+
+  await press(getRadio("Wharf"));
+  expect(getStockRow("Morning Courier")).toHaveTextContent(/Mismatch: 3 over stock/);
+
+  await press(getRadio(/^All/));
+  expect(getStockRow("Morning Courier")).toHaveTextContent(/17 left/);
+});
+
+test("search finds an edition beyond the loaded pages", async () => {
+  const newerProducts = await backOffice.query(
+    `INSERT INTO products (distributor_id, title, edition, edition_date, price)
+     SELECT $1, 'Title ' || n, 1, $2, 1 FROM generate_series(1, 60) AS n RETURNING id`,
+    [vendor.distributor_id, getTestDate()],
+  );
+  const lines = newerProducts.map(({ id }) => ({ product_id: id, qty: 1 }));
+  await backOffice.addOrder(pos, lines);
+  await app.signIn(vendor, "/stock");
+
+  await typeSearchText("stock-search", "garden");
+
+  expect(getStockRow("Garden Life")).toHaveTextContent(/8 left/);
+});
+
+test("stock includes an unsent sale after an offline restart", async () => {
+  await app.signIn(vendor);
+  await press("today-stock");
+  expect(getStockRow("Garden Life")).toHaveTextContent(/8 left/);
+  await press("screen-back");
+  await press("today-till");
+
+  await network.enableAirplaneMode();
+  await press(getRow("till-sell", "Garden Life"));
+  expect(getRow("till-sell", "Garden Life")).toHaveTextContent(/7 left/);
+  await app.restart();
+  await press("today-stock");
+
+  expect(getStockRow("Garden Life")).toHaveTextContent(/7 left/);
+});
