@@ -47,7 +47,9 @@ export default defineConfig(
     files: ["**/*.{ts,tsx}"],
     ignores: ["test/**", "vitest.config.ts", "playwright.config.ts"],
     extends: [tseslint.configs.recommendedTypeChecked],
-    languageOptions: { parserOptions: { projectService: true } },
+    // TypeScript 7 supplies the types with less CPU. typescript-eslint may change this option in any
+    // release; `projectService: true` runs the same rules on TypeScript 6.
+    languageOptions: { parserOptions: { projectService: { EXPERIMENTAL_backend: "tsgo" } } },
   },
   {
     plugins: { "import-x": importX },
