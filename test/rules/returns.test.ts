@@ -8,7 +8,6 @@ import { describe, expect, it } from "vitest";
 
 const DEADLINE = "2027-01-08T18:00:00.000Z";
 const createClock = (now) => ({ now: new Date(now), timeZone: "Europe/Madrid" });
-const createLine = (productId, qty) => ({ product_id: productId, qty });
 
 describe("return submission", () => {
   it("is open one millisecond before the deadline", () => {
