@@ -1,7 +1,12 @@
 import { countActivity, countRedrawnRows, installProbe } from "../../dev/chromium/page-probe.ts";
 import { expect, test } from "./support/fixtures.ts";
 import { addRouteScenario, addStockedStand } from "../support/scenarios.ts";
-import { getStopRow, getStopToggle, runComplaintPoll } from "./support/route-scenario.ts";
+import {
+  getStopRow,
+  getStopToggle,
+  runComplaintPoll,
+  waitForComplaintPoll,
+} from "./support/route-scenario.ts";
 import { getRecordRow } from "./support/stand.ts";
 
 test.beforeEach(async ({ page }) => {
@@ -11,7 +16,7 @@ test.beforeEach(async ({ page }) => {
 
 /** The first periods can include the launch's own storage writes, or a change of the minute. */
 async function expectIdlePoll(page) {
-  await page.waitForLoadState("networkidle");
+  await waitForComplaintPoll(page);
   const recordPolls = () =>
     countActivity(page, async () => {
       await runComplaintPoll(page);

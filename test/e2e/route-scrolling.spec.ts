@@ -1,6 +1,11 @@
 import { expect, test } from "./support/fixtures.ts";
 import { addRouteScenario } from "../support/scenarios.ts";
-import { getStopRow, getStopToggle, runComplaintPoll } from "./support/route-scenario.ts";
+import {
+  getStopRow,
+  getStopToggle,
+  runComplaintPoll,
+  waitForComplaintPoll,
+} from "./support/route-scenario.ts";
 
 // Sub-pixel rounding keeps a fully visible row just under a ratio of 1.
 const FULLY_VISIBLE = { ratio: 0.99 };
@@ -72,7 +77,7 @@ test("losing signal and marking a stop move no toggle", async ({
 test("a new complaint flags its stop and moves no toggle", async ({ page, app, backOffice }) => {
   const { vendor, product, subscribers } = await addRouteScenario(backOffice, { stopCount: 20 });
   await app.signIn(vendor, "/subscribers");
-  await page.waitForLoadState("networkidle");
+  await waitForComplaintPoll(page);
   const boxBefore = await getStopToggle(page, 3).boundingBox();
 
   await backOffice.addSubscriberComplaint(subscribers[0], product);
@@ -90,7 +95,7 @@ test("a banner that arrives mid-round moves no toggle", async ({
 }) => {
   const { vendor } = await addRouteScenario(backOffice, { stopCount: 40, deliveredCount: 10 });
   await app.signIn(vendor, "/subscribers");
-  await page.waitForLoadState("networkidle");
+  await waitForComplaintPoll(page);
   const boxBefore = await getStopToggle(page, 12).boundingBox();
   await network.enableAirplaneMode();
   await expect(page.getByTestId("offline-pill")).toBeVisible();

@@ -8,6 +8,7 @@ const SCREENS = [
   { path: "/record-day", expectedText: "Sports Daily", colorScheme: "light" },
   { path: "/account", expectedText: "You owe", colorScheme: "light" },
 ];
+const ANIMATION_MS = 1000;
 
 test("captures docs/screenshots.png from the sample data", async ({ page, app, backend }) => {
   await loadSampleData({
@@ -22,8 +23,8 @@ test("captures docs/screenshots.png from the sample data", async ({ page, app, b
     await page.emulateMedia({ colorScheme });
     await app.restart(path);
     await expect(page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-    await page.waitForLoadState("networkidle");
-    const png = await page.screenshot({ animations: "disabled" });
+    await page.waitForTimeout(ANIMATION_MS);
+    const png = await page.screenshot();
     images.push(`<img width="390" src="data:image/png;base64,${png.toString("base64")}">`);
   }
 
