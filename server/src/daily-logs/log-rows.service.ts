@@ -9,11 +9,10 @@ import {
 import { Injectable } from "@nestjs/common";
 import { Any, type EntityManager } from "typeorm";
 import { DailyLogEntity } from "../database/entities/daily-log.entity.ts";
-import { PricedDailyLogEntity } from "../database/entities/priced-daily-log.entity.ts";
-import { ProductEntity } from "../database/entities/product.entity.ts";
 import { mapProductRow } from "../database/index.ts";
 import { enforceRule, type VendorScope } from "../http/index.ts";
 import { checkLogFigures } from "./check-log-figures.ts";
+import { selectLogRows, upsertFigures } from "./log-queries.ts";
 
 type RowKey = Pick<LogChange, "pos_id" | "product_id">;
 
@@ -35,29 +34,25 @@ export class LogRowsService {
     scope: VendorScope,
     { date, posId, productIds }: LogRowFilter,
   ): Promise<DailyLogRow[]> {
-    const query = manager
-      .createQueryBuilder<PricedDailyLogEntity & { product: ProductEntity }>(
-        PricedDailyLogEntity,
-        "log",
-      )
-      .innerJoinAndMapOne("log.product", ProductEntity, "product", "product.id = log.product_id")
-      .where({ vendor_id: scope.vendorId, date })
-      .orderBy({ "product.title": "ASC", "product.edition_date": "DESC", "log.id": "ASC" });
-    if (posId) query.andWhere({ pos_id: posId });
-    if (productIds) query.andWhere({ product_id: Any(productIds) });
-
+    const { vendorId } = scope;
+    const rows = await selectLogRows(manager, {
+      vendorId,
+      date,
+      posId: posId ?? null,
+      productIds: productIds ?? null,
+    });
     const today = getToday(scope);
-    return (await query.getMany()).map((log) => ({
-      id: log.id,
-      vendor_id: log.vendor_id,
-      pos_id: log.pos_id,
-      date: log.date,
-      product_id: log.product_id,
-      counter_sold: log.counter_sold,
-      subscription_delivered: log.subscription_delivered,
-      price: log.price,
-      updated_at: log.updated_at.toISOString(),
-      product: mapProductRow(log.product, today),
+    return rows.map((row) => ({
+      id: row.log_id,
+      vendor_id: vendorId,
+      pos_id: row.pos_id,
+      date,
+      product_id: row.id,
+      counter_sold: row.counter_sold,
+      subscription_delivered: row.subscription_delivered,
+      price: row.day_price,
+      updated_at: row.updated_at.toISOString(),
+      product: mapProductRow(row, today),
     }));
   }
 
@@ -68,10 +63,11 @@ export class LogRowsService {
     date: CalendarDate,
     changes: LogChange[],
   ): Promise<void> {
-    const day = { vendor_id: scope.vendorId, date };
+    const { vendorId, now } = scope;
     const productIds = changes.map((change) => change.product_id);
     const storedRows = await manager.findBy(DailyLogEntity, {
-      ...day,
+      vendor_id: vendorId,
+      date,
       product_id: Any(productIds),
     });
     const storedByKey = new Map(storedRows.map((row) => [serializeKey(row), row]));
@@ -83,10 +79,7 @@ export class LogRowsService {
       enforceRule(checkLogFigures(figures));
       changedByKey.set(key, { pos_id: change.pos_id, product_id: change.product_id, ...figures });
     }
-    await manager.upsert(
-      DailyLogEntity,
-      [...changedByKey.values()].map((row) => ({ ...day, ...row, updated_at: scope.now })),
-      ["pos_id", "date", "product_id"],
-    );
+    const rowsJson = JSON.stringify([...changedByKey.values()]);
+    await upsertFigures(manager, { vendorId, date, now, rowsJson });
   }
 }

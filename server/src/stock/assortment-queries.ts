@@ -59,6 +59,7 @@ export const selectAssortment = prepareQuery<AssortmentParameters, AssortmentRow
     -- A publication's new edition is on the stand before any delivery of it is recorded.
     UNION SELECT latest.id
       FROM (SELECT DISTINCT distributor_id, title FROM logged WHERE is_recent) AS publication,
+      -- Tenfold vendor: the query takes 255 ms with this lateral join, 457 ms with DISTINCT ON.
       LATERAL (
         SELECT id, kind, edition_date FROM products
         WHERE distributor_id = publication.distributor_id AND title = publication.title

@@ -36,10 +36,8 @@ export const STOCK_SNAPSHOT = `
   SELECT to_jsonb(level) || jsonb_build_object('recent_logs', (
     SELECT coalesce(jsonb_agg(log), '[]') FROM (
       SELECT pos_id, date, counter_sold, subscription_delivered FROM daily_logs
-      WHERE vendor_id = :vendorId AND product_id = level.product_id
-      -- Keeps the date filter out of this scan, which must use the product index.
-      OFFSET 0
-    ) AS log WHERE date >= :firstLogDate
+      WHERE vendor_id = :vendorId AND product_id = level.product_id AND date >= :firstLogDate
+    ) AS log
   )) AS stock
   FROM get_stock_levels(:vendorId, :posId, ARRAY[products.id]) AS level
   WHERE received + sold + delivered > 0 OR (:posId IS NULL AND returned > 0)`;
@@ -58,8 +56,8 @@ type StockRow = ProductRow & {
 };
 
 /**
- * `editionFilter` is a condition on `vendor_editions`.
- * `OFFSET 0` fixes the join order, so that stock is computed only until the page is full.
+ * `editionFilter` is a condition on `vendor_editions`. The page is filtered by an aggregate of each
+ * edition, which takes a lateral join that the query builder, and so `loadPage`, cannot express.
  */
 function prepareStockPage<FilterParameters = object>(editionFilter: string) {
   return prepareQuery<StockPageParameters & FilterParameters, StockRow>(`
@@ -70,15 +68,12 @@ function prepareStockPage<FilterParameters = object>(editionFilter: string) {
         AND sort_date <= :afterDate
         AND (sort_date < :afterDate OR (sort_title, product_id) > (:afterTitle, :afterProductId))
       ORDER BY sort_date DESC, sort_title, product_id
-      -- No limit, but one that the planner cannot read makes it follow the index instead of sorting.
-      LIMIT (SELECT NULL::integer)
     ) AS edition,
     LATERAL (
       SELECT ${PRODUCT_COLUMNS}, stock FROM products, LATERAL (${STOCK_SNAPSHOT}) AS snapshot
       WHERE products.id = edition.product_id AND edition.id = (
-        SELECT min(id) FILTER (WHERE ${editionFilter}) FROM vendor_editions
-        WHERE vendor_id = :vendorId AND product_id = edition.product_id)
-      OFFSET 0
+        SELECT min(id) FROM vendor_editions
+        WHERE ${editionFilter} AND vendor_id = :vendorId AND product_id = edition.product_id)
     ) AS item
     ORDER BY sort_date DESC, sort_title, edition.product_id
     LIMIT :rowLimit`);

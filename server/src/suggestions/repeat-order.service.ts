@@ -1,17 +1,11 @@
-import {
-  getToday,
-  LIMITS,
-  type OrderLine,
-  type Product,
-  type RepeatOrder,
-} from "@dawnstand/contract";
+import { getToday, LIMITS, type OrderLine, type RepeatOrder } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
-import { Any, EntityManager, LessThanOrEqual } from "typeorm";
-import { ProductEntity } from "../database/entities/product.entity.ts";
+import { EntityManager } from "typeorm";
 import { mapProductRow } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 import { OrdersService } from "../orders/orders.service.ts";
 import { mapToNextEditions } from "./next-editions.ts";
+import { selectCurrentAndFutureEditions } from "./suggestion-queries.ts";
 
 type Line = RepeatOrder["items"][number];
 
@@ -39,25 +33,14 @@ export class RepeatOrderService {
     const order = await this.orders.loadOrder(this.manager, scope, orderId);
     const lines = mergeLinesByProduct(order.lines);
     const titles = [...new Set(lines.map((line) => line.product.title))];
-    const editions = await this.loadOrderableEditions(scope, titles);
-    return { ...mapToNextEditions(lines, editions, getToday(scope)), next: null };
-  }
-
-  /** Loads each title's latest released edition and those after it, oldest first. */
-  private async loadOrderableEditions(scope: VendorScope, titles: string[]): Promise<Product[]> {
     const today = getToday(scope);
-    const query = this.manager.createQueryBuilder(ProductEntity, "product");
-    const latestReleaseQuery = query
-      .subQuery()
-      .select("coalesce(max(released.edition_date), :today)")
-      .from(ProductEntity, "released")
-      .where({ distributor_id: scope.distributorId, edition_date: LessThanOrEqual(today) })
-      .andWhere("released.title = product.title");
-    const editions = await query
-      .where({ distributor_id: scope.distributorId, title: Any(titles), orderable: true })
-      .andWhere(`product.edition_date >= ${latestReleaseQuery.getQuery()}`, { today })
-      .orderBy({ "product.edition_date": "ASC", "product.id": "ASC" })
-      .getMany();
-    return editions.map((edition) => mapProductRow(edition, today));
+    const { distributorId } = scope;
+    const rows = await selectCurrentAndFutureEditions(this.manager, {
+      distributorId,
+      today,
+      titles,
+    });
+    const editions = rows.map((row) => mapProductRow(row, today));
+    return { ...mapToNextEditions(lines, editions, today), next: null };
   }
 }
