@@ -1,38 +1,48 @@
 import { availableParallelism } from "node:os";
 import { defineConfig } from "vitest/config";
 
-const BUILT_SERVER_TESTS = "test/server/production/{built-server,process-faults}.test.ts";
-// Each worker holds up to about ten PostgreSQL connections, of 100 by default.
+const BUILD_TESTS = [
+  "test/app/release-bundles.test.ts",
+  "test/server/production/{built-server,process-faults}.test.ts",
+];
+// A worker holds about ten PostgreSQL connections. The stages of `npm test` share 100 by default.
 const MAX_WORKER_COUNT = 4;
 
+function defineProject(options) {
+  return {
+    resolve: { alias: { "@": import.meta.dirname } },
+    // The `source` condition resolves the contract to its TypeScript, so it needs no build.
+    ssr: { resolve: { conditions: ["source", "node", "development|production"] } },
+    test: {
+      // Worker threads of the server load their TypeScript outside Vitest.
+      execArgv: ["--conditions=source", "--import", "./test/support/register-worker-typescript.js"],
+      // A worker loads Nest and TypeORM once for all its files, so a file must restore what it fakes.
+      isolate: false,
+      unstubEnvs: true,
+      testTimeout: 60_000,
+      hookTimeout: 120_000,
+      ...options,
+    },
+  };
+}
+
 export default defineConfig({
-  resolve: { alias: { "@": import.meta.dirname } },
-  // The `source` condition resolves the contract to its TypeScript, so most tests need no build.
-  ssr: { resolve: { conditions: ["source", "node", "development|production"] } },
   test: {
     globalSetup: "test/support/global-setup.ts",
-    // Worker threads of the server load their TypeScript outside Vitest.
-    execArgv: ["--conditions=source", "--import", "./test/support/register-worker-typescript.js"],
-    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
-    testTimeout: 60_000,
-    hookTimeout: 120_000,
+    maxWorkers: Math.min(Math.ceil(availableParallelism() / 2), MAX_WORKER_COUNT),
+    silent: "passed-only",
+    // Projects start in the order of their names, so the long release export does not come last.
     projects: [
-      {
-        extends: true,
-        test: {
-          name: "source",
-          include: ["test/{rules,server,app}/**/*.test.ts"],
-          exclude: [BUILT_SERVER_TESTS],
-        },
-      },
-      {
-        extends: true,
-        test: {
-          name: "built",
-          include: [BUILT_SERVER_TESTS],
-          globalSetup: "test/support/build-setup.ts",
-        },
-      },
+      defineProject({
+        name: "build",
+        include: BUILD_TESTS,
+        globalSetup: "test/support/build-setup.ts",
+      }),
+      defineProject({
+        name: "source",
+        include: ["test/{rules,server,app}/**/*.test.ts"],
+        exclude: BUILD_TESTS,
+      }),
     ],
   },
 });

@@ -1,8 +1,12 @@
-import { afterAll, beforeEach, expect, onTestFinished, test } from "vitest";
+import { afterAll, beforeEach, expect, onTestFinished, test, vi } from "vitest";
 import { startMailCatcher } from "../../dev/mail-catcher.ts";
 import { ComplaintRemindersJob } from "../../server/src/complaint-reminders/complaint-reminders.job.ts";
 import { startTcpProxy } from "../support/tcp-proxy.ts";
 import { setUpTestServer, startTestServer } from "../support/test-server.ts";
+
+// The server's timer then fires only when a test advances it.
+vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] });
+afterAll(() => void vi.useRealTimers());
 
 const mailCatcher = await startMailCatcher();
 const smtpProxy = await startTcpProxy(mailCatcher.url);
@@ -20,8 +24,6 @@ function advanceQueue(interval) {
 
 async function runJobAfter(interval) {
   await advanceQueue(interval);
-  // The first call may only join a run that the server's timer began before the update.
-  await runJob();
   await runJob();
 }
 
@@ -35,10 +37,7 @@ async function createVendor(preferences = {}, subscriberColumns = {}) {
     client,
     addComplaint: () =>
       backOffice.addSubscriberComplaint(subscriber, product, { issue_date: "2027-01-07" }),
-    getMails: () =>
-      mailCatcher.mails.filter(
-        (mail) => mail.to === vendor.auth_subject && !/^\d{6}/.test(mail.subject),
-      ),
+    getMails: () => mailCatcher.mails.filter((mail) => mail.to === vendor.auth_subject),
   };
 }
 
@@ -54,12 +53,17 @@ test("no reminder is sent before two minutes", async () => {
 });
 
 test("the server's timer sends a reminder after two minutes", async () => {
-  const { addComplaint, getMails } = await createVendor();
+  const { vendor, addComplaint } = await createVendor();
   await addComplaint();
 
   await advanceQueue("2 minutes");
 
-  await expect.poll(getMails, { timeout: 30_000 }).toHaveLength(1);
+  vi.advanceTimersByTime(5000);
+
+  const mail = await mailCatcher.takeMail(vendor.auth_subject);
+  expect(mail.subject).toBe("A subscriber complaint needs your answer");
+  // Joins the timer's run, so that it does not overlap the next test.
+  await runJob();
 });
 
 test.each([
@@ -105,9 +109,7 @@ test("two servers send each reminder once", async () => {
 
   await Promise.all([runJob(server), runJob(secondServer)]);
 
-  await expect
-    .poll(() => backOffice.query("SELECT id FROM complaint_reminders"), { timeout: 30_000 })
-    .toEqual([]);
+  expect(await backOffice.query("SELECT id FROM complaint_reminders")).toEqual([]);
   expect(vendors.map((vendor) => vendor.getMails().length)).toEqual([1, 1, 1, 1, 1, 1]);
 });
 

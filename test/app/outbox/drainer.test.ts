@@ -10,6 +10,7 @@ import { discardEntries, resendEntry } from "@/src/store/outbox/writes";
 import { selectSessionStatus } from "@/src/store/session/slice";
 import { signOut } from "@/src/store/session/thunks";
 import { getTestDate } from "../../support/back-office.ts";
+import { runWithFastClock } from "../../support/fake-clock.ts";
 import { dropResponse, forwardRequest, respondWithError } from "../../support/fault-proxy.ts";
 import { setUpPhoneOnRound } from "../../support/phone-on-round.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
@@ -65,11 +66,13 @@ test.each([
 test("the back-off timer retries without any other event", async () => {
   const { phone, sellCourier, readStoredCourier } = await setUpPhoneOnRound(server);
   phone.handleRequest = respondWithError(503, "service_unavailable");
-  await sellCourier(1);
-  await phone.dispatch(waitForNextAttempt());
 
-  phone.handleRequest = forwardRequest;
-  await phone.waitUntilDrained();
+  await runWithFastClock(async () => {
+    await sellCourier(1);
+    await phone.dispatch(waitForNextAttempt());
+    phone.handleRequest = forwardRequest;
+    await phone.waitUntilDrained();
+  });
 
   expect(await readStoredCourier()).toEqual([1, 0]);
 });

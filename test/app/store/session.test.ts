@@ -4,6 +4,7 @@ import { selectIsOnline } from "@/src/store/connectivity";
 import { selectSessionStatus, selectSignOutReason, selectVendor } from "@/src/store/session/slice";
 import { refreshVendor, signIn, signOut } from "@/src/store/session/thunks";
 import { selectSettings, settingsChanged } from "@/src/store/settings";
+import { runWithFastClock } from "../../support/fake-clock.ts";
 import { dropRequest, forwardRequest, respondWithError } from "../../support/fault-proxy.ts";
 import { setUpPhoneOnRound } from "../../support/phone-on-round.ts";
 import { launchPhone } from "../../support/test-phone.ts";
@@ -133,11 +134,14 @@ describe("connectivity", () => {
   test("an unanswered request makes the app offline until a health probe succeeds", async () => {
     const { phone } = await setUpPhoneOnRound(server);
     phone.handleRequest = dropRequest;
-    await phone.fetchRoute();
-    expect(phone.select(selectIsOnline)).toBe(false);
 
-    phone.handleRequest = forwardRequest;
-    await phone.waitUntil(selectIsOnline);
+    await runWithFastClock(async () => {
+      await phone.fetchRoute();
+      expect(phone.select(selectIsOnline)).toBe(false);
+      phone.handleRequest = forwardRequest;
+      await phone.waitUntil(selectIsOnline);
+    });
+
     expect(phone.requests.map((request) => request.path)).toContain("/health");
   });
 

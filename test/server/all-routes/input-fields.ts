@@ -1,17 +1,20 @@
 /** A field of a request, with its JSON Schema. `path` is such as `body.lines.0.qty`. */
-interface InputField {
+export interface InputField {
   path: string;
   schema;
+  isRequired: boolean;
 }
 
-function listSchemaFields(schema, path: string): InputField[] {
+function listSchemaFields(schema, path: string, isRequired: boolean): InputField[] {
   // A nullable field lists its own type first.
-  if (schema.anyOf) return listSchemaFields(schema.anyOf[0], path);
+  if (schema.anyOf)
+    return listSchemaFields({ ...schema.anyOf[0], nullable: true }, path, isRequired);
   const children = schema.items ? { 0: schema.items } : (schema.properties ?? {});
+  const requiredKeys = schema.items ? ["0"] : (schema.required ?? []);
   return [
-    { path, schema },
+    { path, schema, isRequired },
     ...Object.entries(children).flatMap(([key, child]) =>
-      listSchemaFields(child, `${path}.${key}`),
+      listSchemaFields(child, `${path}.${key}`, requiredKeys.includes(key)),
     ),
   ];
 }
@@ -25,8 +28,9 @@ export function listInputFields({ parameters = [], requestBody }): InputField[] 
       .map((parameter) => ({
         path: `${parameter.in}.${parameter.name}`,
         schema: parameter.schema,
+        isRequired: parameter.required,
       })),
-    ...(bodySchema ? listSchemaFields(bodySchema, "body") : []),
+    ...(bodySchema ? listSchemaFields(bodySchema, "body", true) : []),
   ];
 }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { subscribe } from "node:diagnostics_channel";
+import { subscribe, unsubscribe } from "node:diagnostics_channel";
 import type { HttpClient } from "../../support/http-client.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
 import type { Account, RequestInput } from "./sample-requests.ts";
@@ -31,13 +31,15 @@ export function sendRequest(
 /** Starts the server, and reads its routes from the router and their schemas from OpenAPI. */
 export async function setUpRouteHarness() {
   const routes: string[] = [];
-  subscribe("fastify.initialization", ({ fastify }) => {
+  function collectRoutes({ fastify }) {
     fastify.addHook("onRoute", ({ method, url }) => {
       // Fastify derives a HEAD route from each GET route, with the same handler.
       if (method !== "HEAD") routes.push(`${method} ${url}`);
     });
-  });
+  }
+  subscribe("fastify.initialization", collectRoutes);
   const server = await setUpTestServer();
+  unsubscribe("fastify.initialization", collectRoutes);
   const { body: document } = await server.anonymous.get("/openapi.json");
 
   function getOperation(route: string) {

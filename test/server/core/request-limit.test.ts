@@ -1,11 +1,15 @@
 import { LIMITS } from "@dawnstand/contract";
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from "vitest";
-import { countByStatus, createHttpClient, sendInParallel } from "../../support/http-client.ts";
+import { countByStatus, sendInParallel } from "../../support/http-client.ts";
 import { setUpTestServer, startTestServer } from "../../support/test-server.ts";
 
 const server = await setUpTestServer();
 
-const sendRequests = (client, count) => sendInParallel(count, () => client.get("/me"));
+/** Injects the requests, which costs a fraction of sending thousands over a socket. */
+function sendRequests({ token }, count, { app } = server) {
+  const request = { url: "/me", headers: { authorization: `Bearer ${token}` } };
+  return sendInParallel(count, async () => ({ status: (await app.inject(request)).statusCode }));
+}
 
 async function signInAndExhaustLimit() {
   const account = await server.signInNewVendor();
@@ -50,7 +54,7 @@ test("two servers share a token's count", async () => {
   await server.backOffice.query("UPDATE request_counts SET window_ends_at = now() + '1 hour'");
   await sendRequests(client, 900);
 
-  const responses = await sendRequests(createHttpClient(secondServer.url, client.token), 300);
+  const responses = await sendRequests(client, 300, secondServer);
 
   expect(countByStatus(responses)).toEqual({ 200: 200, 429: 100 });
 });

@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from "vitest";
+import { createProgram } from "../../../dev/back-office/create-program.ts";
 import { prepareDevDatabase } from "../../../dev/dev-database.ts";
 import { MAIN_VENDOR } from "../../../dev/sample-data/accounts.ts";
 import { loadSampleData } from "../../../dev/sample-data/load-sample-data.ts";
@@ -19,7 +20,7 @@ afterAll(async () => {
   await database.drop();
 });
 
-const runVerb = (...args) => runDevScript(["dev/back-office/cli.ts", ...args], database.url);
+const runVerb = (...args) => createProgram(database.url).parseAsync(args, { from: "user" });
 const getBody = async (url) => (await client.get(url)).body;
 const getFirstItem = async (url) => (await getBody(url)).items[0];
 
@@ -95,8 +96,9 @@ test("post-movement adds a movement", async () => {
   });
 });
 
-test("an unknown vendor is named in the error", async () => {
-  await expect(runVerb("add-complaint", "--vendor", "nobody@example.com")).rejects.toThrow(
+test("the command fails for an unknown vendor and names it", async () => {
+  const args = ["dev/back-office/cli.ts", "add-complaint", "--vendor", "nobody@example.com"];
+  await expect(runDevScript(args, database.url)).rejects.toThrow(
     "No vendor has the e-mail address nobody@example.com",
   );
 });

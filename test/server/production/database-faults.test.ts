@@ -1,4 +1,5 @@
 import { expect, onTestFinished, test } from "vitest";
+import { runWithFastClock } from "../../support/fake-clock.ts";
 import { createHttpClient } from "../../support/http-client.ts";
 import { startTcpProxy } from "../../support/tcp-proxy.ts";
 import { setUpTestServer, startTestServer } from "../../support/test-server.ts";
@@ -58,7 +59,8 @@ test.each(["resetConnections", "hangConnections"])(
 
     proxy[fault]();
     // The first request fails on the pooled connection, and the second on a new one.
-    expect([await getHealth(), await getHealth()]).toMatchObject([UNAVAILABLE, UNAVAILABLE]);
+    const responses = await runWithFastClock(async () => [await getHealth(), await getHealth()]);
+    expect(responses).toMatchObject([UNAVAILABLE, UNAVAILABLE]);
     proxy.forwardNewConnections();
 
     await expect.poll(getHealth, { timeout: 30_000 }).toMatchObject({ status: 200 });

@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { SMTPServer } from "smtp-server";
 import { beforeEach, describe, expect, onTestFinished, test } from "vitest";
+import { runWithFastClock } from "../../support/fake-clock.ts";
 import { countByStatus, sendInParallel } from "../../support/http-client.ts";
 import { startTcpProxy } from "../../support/tcp-proxy.ts";
 import { setUpTestServer, startTestServer } from "../../support/test-server.ts";
@@ -9,8 +10,14 @@ const email = "kiosk@example.com";
 const server = await setUpTestServer();
 
 async function startServerWithSmtp(SMTP_URL) {
-  const overrides = { SMTP_URL, SMTP_TIMEOUT_MS: "3000", LOG_LEVEL: "silent" };
-  const { anonymous, stop } = await startTestServer({ ...server.environment, ...overrides });
+  const { anonymous, stop } = await startTestServer({
+    ...server.environment,
+    SMTP_URL,
+    SMTP_TIMEOUT_MS: "3000",
+    // The fast clock must not time out a query, which would also give a 503.
+    DATABASE_TIMEOUT_MS: "600000",
+    LOG_LEVEL: "silent",
+  });
   onTestFinished(stop);
   return { postCode: () => anonymous.post("/auth/code", { email }) };
 }
@@ -28,7 +35,7 @@ describe.each(["resetConnections", "hangConnections"])("a mail outage (%s)", (fa
     const { proxy, postCode } = await startServerWithSmtpProxy();
     proxy[fault]();
 
-    const responses = await sendInParallel(5, postCode);
+    const responses = await runWithFastClock(() => sendInParallel(5, postCode));
 
     expect(countByStatus(responses)).toEqual({ 503: 5 });
     expect(await server.backOffice.query("SELECT id FROM sign_in_codes")).toEqual([]);
@@ -37,7 +44,7 @@ describe.each(["resetConnections", "hangConnections"])("a mail outage (%s)", (fa
   test("ends without a restart", async () => {
     const { proxy, postCode } = await startServerWithSmtpProxy();
     proxy[fault]();
-    await postCode();
+    await runWithFastClock(postCode);
 
     proxy.forwardNewConnections();
 
