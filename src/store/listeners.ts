@@ -2,6 +2,7 @@ import { setupListeners } from "@reduxjs/toolkit/query/react";
 import { api } from "@/src/api/base-api";
 import { productsApi } from "@/src/api/products";
 import { cartProductsRefreshed } from "./cart/slice";
+import { startCartTextCleanup } from "./cart/typed-quantities";
 import { selectIsForeground, selectIsOnline } from "./connectivity";
 import { startDrainer } from "./outbox/drainer";
 import { startPruning } from "./outbox/pruning";
@@ -41,6 +42,7 @@ export function startListeners(startListening: StartListening, dispatch: AppDisp
   forwardConnectivity(startListening, dispatch);
   startDrainer(startListening);
   startPruning(startListening);
+  startCartTextCleanup(startListening);
 
   startListening({
     actionCreator: entryQueued,

@@ -9,14 +9,15 @@ import { RoundButton } from "@/src/components/ui/RoundButton";
 import { RowList } from "@/src/components/ui/RowList";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { useCartOrder } from "@/src/hooks/cart/use-cart-order";
-import { useFieldValidity } from "@/src/hooks/ui/use-field-validity";
+import { useInvalidFieldIds } from "@/src/hooks/quantities/use-typed-text";
 import { useOpenScreen } from "@/src/hooks/use-open-screen";
+import { CART_FORM_ID } from "@/src/store/cart/typed-quantities";
 
 export default function CartScreen() {
   const { t } = useTranslation();
   const cart = useCartOrder();
   const openSearch = useOpenScreen("search");
-  const { hasInvalidField, reportValidity } = useFieldValidity();
+  const hasInvalidField = useInvalidFieldIds(CART_FORM_ID).length > 0;
 
   if (cart.lines.length === 0) {
     return (
@@ -61,11 +62,7 @@ export default function CartScreen() {
           </>
         }
         renderItem={({ item }) => (
-          <CartLineRow
-            line={item}
-            errorCode={cart.lineErrors.get(item.product.id)}
-            onValidityChange={reportValidity}
-          />
+          <CartLineRow line={item} errorCode={cart.lineErrors.get(item.product.id)} />
         )}
       />
     </ScreenFrame>

@@ -3,25 +3,25 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ProductLine } from "@/src/components/products/ProductLine";
+import { QuantityField } from "@/src/components/quantities/QuantityField";
 import { ErrorCodeNotice } from "@/src/components/requests/ErrorCodeNotice";
 import { Panel } from "@/src/components/ui/Panel";
 import { PillButton } from "@/src/components/ui/PillButton";
-import { QuantityStepper } from "@/src/components/ui/QuantityStepper";
 import { RoundButton } from "@/src/components/ui/RoundButton";
 import { TextField } from "@/src/components/ui/TextField";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { cartLineChanged, cartLineRemoved, type CartLine } from "@/src/store/cart/slice";
+import { CART_FORM_ID } from "@/src/store/cart/typed-quantities";
 import { useAppDispatch } from "@/src/store/hooks";
 import { describeEdition } from "@/src/utils/orders/describe-order";
 
 type Props = {
   line: CartLine;
   errorCode: OrderErrorCode | undefined;
-  onValidityChange: (isValid: boolean) => void;
 };
 
-export const CartLineRow = memo(function CartLineRow({ line, errorCode, onValidityChange }: Props) {
+export const CartLineRow = memo(function CartLineRow({ line, errorCode }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const dispatch = useAppDispatch();
@@ -48,14 +48,14 @@ export const CartLineRow = memo(function CartLineRow({ line, errorCode, onValidi
       <ErrorCodeNotice code={errorCode} testID="cart-line-error" />
       <View style={styles.controls}>
         <View style={styles.stepper}>
-          <QuantityStepper
+          <QuantityField
+            formId={CART_FORM_ID}
+            fieldId={productId}
             label={t("orders.cart.quantity", { name })}
             value={line.qty}
             min={1}
             max={LIMITS.orderLineQuantity}
-            recyclingKey={productId}
             onChange={(qty) => dispatch(cartLineChanged({ productId, qty }))}
-            onValidityChange={onValidityChange}
             testID="cart-quantity"
           />
         </View>

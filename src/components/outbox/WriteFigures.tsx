@@ -5,7 +5,8 @@ import { ProductLine } from "@/src/components/products/ProductLine";
 import { IconDisc } from "@/src/components/ui/IconDisc";
 import { Typography } from "@/src/components/ui/Typography";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import type { DeliveryWrite, OutboxWrite } from "@/src/store/outbox/entry";
+import type { OutboxWrite } from "@/src/store/outbox/kinds";
+import type { DeliveryWrite } from "@/src/store/outbox/kinds/delivery";
 
 type Props = { write: OutboxWrite };
 

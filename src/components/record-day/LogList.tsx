@@ -18,12 +18,11 @@ type Props = {
   logKey: DailyLogKey;
   isReadOnly: boolean;
   searchText: string;
-  onValidityChange: (isValid: boolean) => void;
   /** The controls. They scroll with the rows, which leaves room for the keyboard. */
   children: ReactNode;
 };
 
-export function LogList({ logKey, isReadOnly, searchText, onValidityChange, children }: Props) {
+export function LogList({ logKey, isReadOnly, searchText, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { log, query: logQuery } = useDailyLog(logKey.pos_id, logKey.date);
@@ -59,7 +58,6 @@ export function LogList({ logKey, isReadOnly, searchText, onValidityChange, chil
           onHandCount={level?.on_hand}
           isDaily={assortment.itemsById.get(product.id)?.is_daily ?? false}
           isReadOnly={isReadOnly}
-          onValidityChange={onValidityChange}
         />
       </View>
     );

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SyncStatusTag } from "@/src/components/outbox/SyncStatusTag";
 import { ProductLine } from "@/src/components/products/ProductLine";
+import { QuantityField } from "@/src/components/quantities/QuantityField";
 import { StockCountButton } from "@/src/components/stock/StockCountButton";
 import { CardEdge } from "@/src/components/ui/CardEdge";
 import { Panel } from "@/src/components/ui/Panel";
-import { QuantityStepper } from "@/src/components/ui/QuantityStepper";
 import { Typography } from "@/src/components/ui/Typography";
 import { useDisplayedSyncStatus } from "@/src/hooks/outbox/use-displayed-sync-status";
 import { useIsLargeText } from "@/src/hooks/ui/use-font-scale";
@@ -15,7 +15,7 @@ import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import type { LogRow } from "@/src/store/outbox/log-overlay";
-import { editLogFigure, selectLogEdit } from "@/src/store/record-day/log-drafts";
+import { editLogFigure, getLogFormId, selectLogEdit } from "@/src/store/record-day/log-drafts";
 import { describeCopiesLeft } from "@/src/utils/stock/describe-copies-left";
 import { FigureLabel } from "./FigureLabel";
 
@@ -37,7 +37,6 @@ type Props = {
   onHandCount: number | undefined;
   isDaily: boolean;
   isReadOnly: boolean;
-  onValidityChange: (isValid: boolean) => void;
 };
 
 export const LogRowCard = memo(function LogRowCard(props: Props) {
@@ -98,12 +97,12 @@ export const LogRowCard = memo(function LogRowCard(props: Props) {
               label={t(`sales.${scheme}`)}
               replacedCount={figures[name] === savedFigures[name] ? 0 : savedFigures[name]}
             />
-            <QuantityStepper
+            <QuantityField
+              formId={getLogFormId(logKey)}
+              fieldId={`${product.id}/${name}`}
               label={t(`dailyLogs.recordDay.${scheme}Label`, { title: product.title })}
               value={figures[name]}
               onChange={(value) => setFigure(name, value)}
-              onValidityChange={props.onValidityChange}
-              recyclingKey={recordKey}
               disabled={isReadOnly}
               testID={`record-${scheme}`}
             />

@@ -6,10 +6,11 @@ import { ScannerModal } from "@/src/components/scanner/ScannerModal";
 import { RoundButton } from "@/src/components/ui/RoundButton";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { SearchPill } from "@/src/components/ui/SearchPill";
+import { useInvalidFieldIds } from "@/src/hooks/quantities/use-typed-text";
 import { useLogDate } from "@/src/hooks/record-day/use-log-date";
-import { useFieldValidity } from "@/src/hooks/ui/use-field-validity";
 import { useClock } from "@/src/hooks/use-clock";
 import { useFilterText } from "@/src/hooks/use-filter-text";
+import { getLogFormId } from "@/src/store/record-day/log-drafts";
 import { LogDatePills } from "./LogDatePills";
 import { LogFooter } from "./LogFooter";
 import { LogList } from "./LogList";
@@ -25,7 +26,7 @@ export function RecordDayView({ pointOfSale }: Props) {
   const [searchText, setSearchText] = useState("");
   const filterText = useFilterText(searchText);
   const [isScanning, setIsScanning] = useState(false);
-  const { hasInvalidField, reportValidity } = useFieldValidity();
+  const hasInvalidField = useInvalidFieldIds(getLogFormId(logKey)).length > 0;
 
   return (
     <ScreenFrame
@@ -55,12 +56,7 @@ export function RecordDayView({ pointOfSale }: Props) {
         />
       }
     >
-      <LogList
-        logKey={logKey}
-        isReadOnly={dateError !== null}
-        searchText={filterText}
-        onValidityChange={reportValidity}
-      >
+      <LogList logKey={logKey} isReadOnly={dateError !== null} searchText={filterText}>
         <LogDatePills date={date} onChange={setDate} />
         <SearchPill
           value={searchText}

@@ -5,7 +5,7 @@ import {
   type ReturnFormDetail,
 } from "@dawnstand/contract";
 import { useState } from "react";
-import { useFormState, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -14,6 +14,7 @@ import { ButtonRow } from "@/src/components/ui/ButtonRow";
 import { Notice } from "@/src/components/ui/Notice";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { Typography } from "@/src/components/ui/Typography";
+import { useInvalidFieldIds } from "@/src/hooks/quantities/use-typed-text";
 import type { ReturnFields } from "@/src/hooks/returns/use-return-fields";
 import { useReturnSave } from "@/src/hooks/returns/use-return-save";
 import { useClock } from "@/src/hooks/use-clock";
@@ -31,7 +32,7 @@ type Props = {
 export function ReturnEditorFooter({ form, fields: { control }, onShowInvalid }: Props) {
   const { t } = useTranslation();
   const clock = useClock();
-  const { errors } = useFormState({ control });
+  const invalidTextIds = useInvalidFieldIds(form.id);
   const enteredItems = getEnteredItems(form.items, useWatch({ control, name: "quantities" }));
   const { saveReturn, lastAction, isSaving, isOffline, failure } = useReturnSave(
     form,
@@ -45,7 +46,7 @@ export function ReturnEditorFooter({ form, fields: { control }, onShowInvalid }:
   const overCapIds = enteredItems
     .filter(({ qty, cap }) => checkReturnQuantity(qty, cap))
     .map(({ product }) => product.id);
-  const invalidIds = [...new Set([...overCapIds, ...Object.keys(errors.quantities ?? {})])];
+  const invalidIds = [...new Set([...overCapIds, ...invalidTextIds])];
   const refusalCode = checkReturnSubmission({ deadline: form.deadline, ...totals }, clock);
   const refusal = refusalCode && translateErrorCode(t, refusalCode);
   const isClosed = refusalCode === "deadline_passed";

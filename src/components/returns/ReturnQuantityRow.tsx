@@ -2,7 +2,7 @@ import type { ReturnFormItem } from "@dawnstand/contract";
 import { memo } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { QuantityStepper } from "@/src/components/ui/QuantityStepper";
+import { QuantityField } from "@/src/components/quantities/QuantityField";
 import type { ReturnFields } from "@/src/hooks/returns/use-return-fields";
 import { ReturnItemPanel } from "./ReturnItemPanel";
 
@@ -16,12 +16,12 @@ export const ReturnQuantityRow = memo(function ReturnQuantityRow({ item, fields 
   // The cap is not the stepper's `max`: a quantity above it must stay, with its error, until fixed.
   return (
     <ReturnItemPanel item={item} quantity={quantity} testID="return-item">
-      <QuantityStepper
+      <QuantityField
+        formId={fields.formId}
+        fieldId={id}
         label={t("returns.form.quantity", { title, edition: t("common.edition", { edition }) })}
         value={quantity}
-        recyclingKey={id}
         onChange={(value) => fields.setQuantity(id, value)}
-        onValidityChange={(isValid) => fields.setTextValidity(id, isValid)}
         testID="return-quantity"
       />
     </ReturnItemPanel>

@@ -1,11 +1,7 @@
 import { LIMITS } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import {
-  useQuantityInput,
-  type QuantityError,
-  type QuantityInputOptions,
-} from "@/src/hooks/ui/use-quantity-input";
+import { useQuantityInput, type QuantityInputOptions } from "@/src/hooks/ui/use-quantity-input";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 import { FieldError } from "./FieldError";
 import { Icon } from "./Icon";
@@ -28,12 +24,6 @@ export function QuantityStepper(props: Props) {
   const styles = useStyles();
   const { inputRef, ...input } = useQuantityInput({ ...props, min, max });
 
-  function describeError(error: QuantityError): string {
-    if (error === "notWhole") return t("errorCodes.whole_number");
-    if (error === "belowMin") return t("common.stepper.atLeast", { min });
-    return t("common.stepper.atMost", { max });
-  }
-
   function renderStepButton(direction: "increase" | "decrease") {
     const isIncrease = direction === "increase";
     const isDisabled = disabled || (isIncrease ? value >= max : value <= min);
@@ -53,7 +43,7 @@ export function QuantityStepper(props: Props) {
 
   return (
     <View style={styles.container} testID={testID}>
-      <View style={[styles.pill, input.error && styles.invalid]}>
+      <View style={[styles.pill, input.errorMessage !== null && styles.invalid]}>
         {renderStepButton("decrease")}
         <ThemedInput
           ref={inputRef}
@@ -73,8 +63,8 @@ export function QuantityStepper(props: Props) {
         />
         {renderStepButton("increase")}
       </View>
-      {input.error && (
-        <FieldError message={describeError(input.error)} testID={testID && `${testID}-error`} />
+      {input.errorMessage !== null && (
+        <FieldError message={input.errorMessage} testID={testID && `${testID}-error`} />
       )}
     </View>
   );

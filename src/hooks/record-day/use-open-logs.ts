@@ -4,10 +4,9 @@ import { useMemo } from "react";
 import { shallowEqual } from "react-redux";
 import { useToday } from "@/src/hooks/use-clock";
 import { useAppSelector } from "@/src/store/hooks";
-import type { OutboxWrite } from "@/src/store/outbox/entry";
+import { predictLogChanges, type OutboxWrite } from "@/src/store/outbox/kinds";
 import type { LiveLog } from "@/src/store/outbox/log-overlay";
 import { selectEntries } from "@/src/store/outbox/slice";
-import { predictLogChanges } from "@/src/store/outbox/write-inputs";
 import { useDailyLogs } from "./use-daily-log";
 
 type OpenLog = DailyLogKey & LiveLog;

@@ -19,26 +19,22 @@ export function useReturnFields(form: ReturnFormDetail, isPrefilled: boolean) {
     const { edits } = returnDraft.select(store.getState(), form.id);
     return { quantities: getFormQuantities(form, { isPrefilled, edits }) };
   }, [form, isPrefilled, store]);
-  const { control, getValues, setValue, setError, clearErrors } = useForm<{
+  const { control, getValues, setValue } = useForm<{
     quantities: QuantitiesByProductId;
   }>({
     values,
-    resetOptions: { keepErrors: true },
   });
 
   return useMemo(
     () => ({
+      formId: form.id,
       control,
       getQuantities: () => getValues("quantities"),
       setQuantity: (productId: string, quantity: number) => {
         setValue(`quantities.${productId}`, quantity);
         setDraft((draft) => ({ ...draft, edits: { ...draft.edits, [productId]: quantity } }));
       },
-      setTextValidity: (productId: string, isValid: boolean) => {
-        if (isValid) clearErrors(`quantities.${productId}`);
-        else setError(`quantities.${productId}`, { type: "validate" });
-      },
     }),
-    [clearErrors, control, getValues, setDraft, setError, setValue],
+    [control, form.id, getValues, setDraft, setValue],
   );
 }

@@ -1,52 +1,35 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from "react";
+import { useEffect, useLayoutEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
-import { parseWholeNumber } from "@/src/utils/parse-whole-number";
+import { parseQuantity, type QuantityError, type TypedText } from "@/src/utils/ui/typed-quantity";
 
-export interface QuantityInputOptions {
+/** The parent stores the text, because a list recycles its rows. See `useTypedText`. */
+export interface TypedTextProps {
+  typedText: TypedText | undefined;
+  onTypedTextChange: (typedText: TypedText | undefined) => void;
+  /** Identifies the field in a recycling list. A change removes the focus. */
+  recyclingKey: string;
+}
+
+export interface QuantityInputOptions extends TypedTextProps {
   value: number;
   min: number;
   max: number;
-  /** Identifies the row in a recycling list. A change discards the typed text and the focus. */
-  recyclingKey?: string;
   onChange: (value: number) => void;
-  onValidityChange?: (isValid: boolean) => void;
+  /** Replaces `onChange` for the step buttons. */
+  onStep?: (delta: number) => void;
 }
 
-export type QuantityError = "notWhole" | "belowMin" | "aboveMax";
-
-interface Draft {
-  text: string;
-  error: QuantityError | null;
-  /** The parent's value before the first keystroke. */
-  initialValue: number;
-  /** The value last passed to `onChange`. Any other `value` came from outside. */
-  reportedValue: number;
-  recyclingKey: string | undefined;
-}
-
-function parseQuantity(text: string, min: number, max: number): number | QuantityError {
-  const quantity = text.trim() === "" ? 0 : parseWholeNumber(text);
-  if (quantity === null) return "notWhole";
-  if (quantity < min) return "belowMin";
-  return quantity > max ? "aboveMax" : quantity;
-}
-
-/** Holds the text of a quantity field whose parent stores only valid numbers. */
+/** Connects a quantity field's text to a parent whose `value` is always a valid number. */
 export function useQuantityInput(options: QuantityInputOptions) {
-  const { value, min, max, recyclingKey, onChange, onValidityChange } = options;
-  const [draft, setDraft] = useState<Draft | null>(null);
-  if (draft && (draft.reportedValue !== value || draft.recyclingKey !== recyclingKey)) {
-    setDraft(null);
-  }
-  const error = draft?.error ?? null;
-  const isInvalid = error !== null;
+  const { value, min, max, recyclingKey, onChange, onStep, onTypedTextChange } = options;
+  const { t } = useTranslation();
 
-  // The cleanup keeps the callback of the row that became invalid, which recycling may replace.
-  const reportInvalidText = useEffectEvent(() => {
-    onValidityChange?.(false);
-    return () => onValidityChange?.(true);
-  });
-  useEffect(() => (isInvalid ? reportInvalidText() : undefined), [isInvalid]);
+  // Valid text yields to a value from outside. Invalid text stays until it is corrected.
+  const isCurrent = ({ text, error }: TypedText) =>
+    error !== null || parseQuantity(text, min, max) === value;
+  const typedText =
+    options.typedText && isCurrent(options.typedText) ? options.typedText : undefined;
 
   // A recycled cell keeps its focus, so the next keystroke would change another row.
   const inputRef = useRef<TextInput>(null);
@@ -61,30 +44,36 @@ export function useQuantityInput(options: QuantityInputOptions) {
   });
 
   function changeText(text: string) {
-    const initialValue = draft?.initialValue ?? value;
+    const initialValue = typedText?.initialValue ?? value;
     const result = parseQuantity(text, min, max);
     const isValid = typeof result === "number";
+    onTypedTextChange({ text, error: isValid ? null : result, initialValue });
     // Invalid text restores initialValue: the valid prefix "1" of "1.000" must not be kept.
-    const reportedValue = isValid ? result : initialValue;
-    setDraft({ text, error: isValid ? null : result, initialValue, reportedValue, recyclingKey });
-    if (reportedValue !== value) onChange(reportedValue);
+    onChange(isValid ? result : initialValue);
   }
 
   function stepValue(delta: number) {
-    setDraft(null);
+    onTypedTextChange(undefined);
+    if (onStep) return onStep(delta);
     latestValue.current = Math.min(max, Math.max(min, latestValue.current + delta));
     onChange(latestValue.current);
   }
 
   function finishEditing() {
-    if (!isInvalid) setDraft(null);
+    if (!typedText?.error) onTypedTextChange(undefined);
+  }
+
+  function describeError(error: QuantityError): string {
+    if (error === "notWhole") return t("errorCodes.whole_number");
+    if (error === "belowMin") return t("common.stepper.atLeast", { min });
+    return t("common.stepper.atMost", { max });
   }
 
   return {
     inputRef,
-    text: draft?.text ?? String(value),
-    hasTypedText: draft !== null,
-    error,
+    text: typedText?.text ?? String(value),
+    hasTypedText: typedText !== undefined,
+    errorMessage: typedText?.error ? describeError(typedText.error) : null,
     changeText,
     stepValue,
     finishEditing,

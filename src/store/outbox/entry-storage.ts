@@ -2,6 +2,7 @@ import { getKeyPrefix, listKeys, readItem, removeKeys } from "../persistence/sto
 import { deserializeValue, serializeValue } from "../persistence/versioned-value";
 import type { AppThunk } from "../types";
 import { OUTBOX_ENTRY_FORMAT, type OutboxEntry } from "./entry";
+import { OUTBOX_ENTRY_FORMAT_1 } from "./format-1";
 import { outboxRestored, type OutboxState } from "./slice";
 
 // Each entry has a storage key of its own, so every change to it is one small atomic write.
@@ -16,7 +17,9 @@ export function loadOutbox(vendorId: string): AppThunk<Promise<void>> {
     await Promise.all(
       keys.map(async (key) => {
         const text = await readItem(services, key);
-        const entry = deserializeValue(OUTBOX_ENTRY_FORMAT, text);
+        const entry =
+          deserializeValue(OUTBOX_ENTRY_FORMAT, text) ??
+          deserializeValue(OUTBOX_ENTRY_FORMAT_1, text);
         if (entry) outbox.entries.push(entry);
         else outbox.unreadableIds.push(key.slice(prefix.length));
       }),

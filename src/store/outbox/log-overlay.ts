@@ -12,10 +12,10 @@ import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import { shareStructure } from "@/src/utils/share-structure";
 import type { RootState } from "../types";
 import type { OutboxEntry, SyncStatus } from "./entry";
+import { listProducts, predictLogChanges } from "./kinds";
 import { dailyLogsApi } from "./log-query";
 import { selectEntries } from "./slice";
 import type { Snapshot } from "./snapshots";
-import { listProducts, predictLogChanges } from "./write-inputs";
 
 export interface LogRow extends LogFigures, Pick<DailyLogRow, "product_id" | "product" | "price"> {
   syncStatus: SyncStatus;

@@ -2,11 +2,11 @@ import type { CalendarDate, DeliveryRoute, Product, RouteStop } from "@dawnstand
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import { shareStructure } from "@/src/utils/share-structure";
 import type { RootState } from "../types";
-import type { DeliveryWrite, EntryOutcome, OutboxEntry, SyncStatus } from "./entry";
+import type { EntryOutcome, OutboxEntry, SyncStatus } from "./entry";
+import { predictDelivery, type DeliveryWrite } from "./kinds/delivery";
 import { routeStopsApi } from "./route-query";
 import { selectEntries } from "./slice";
 import type { Snapshot } from "./snapshots";
-import { predictDelivery } from "./write-inputs";
 
 export interface LiveStop extends RouteStop {
   /** Null for an undelivered stop with no write in the outbox. */

@@ -3,9 +3,8 @@ import type { ApiResult } from "@/src/api/http-client";
 import { sendRequest } from "../requests/send-request";
 import type { AppThunk } from "../types";
 import { waitForNextAttempt } from "./drainer";
-import type { OutboxWrite } from "./entry";
+import { predictLogChanges, type OutboxWrite } from "./kinds";
 import { selectNextEntry, selectSentEntries } from "./slice";
-import { predictLogChanges } from "./write-inputs";
 
 /**
  * A response, with the outbox entries that had been sent before it was requested. Every other

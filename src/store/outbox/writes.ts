@@ -3,14 +3,11 @@ import { readClock } from "../clock";
 import { storageFailed } from "../persistence/storage-status";
 import { selectVendor } from "../session/slice";
 import type { AppThunk, RootState } from "../types";
-import {
-  outboxEntrySchema,
-  type OutboxEntry,
-  type OutboxWrite,
-  type SaleWrite,
-  type SaveWrite,
-} from "./entry";
+import { outboxEntrySchema, type OutboxEntry } from "./entry";
 import { deleteStoredEntries, storeEntry } from "./entry-storage";
+import { getWriteKind, type OutboxWrite } from "./kinds";
+import type { SaleWrite } from "./kinds/sale";
+import type { SaveWrite } from "./kinds/save";
 import { selectRoute } from "./route-overlay";
 import {
   entriesRemoved,
@@ -46,7 +43,7 @@ function changeOutbox(change: (vendorId: string) => OutboxThunk): OutboxThunk {
 
 function appendEntry(
   vendorId: string,
-  fields: Pick<OutboxEntry, "id" | "createdAt" | "write">,
+  fields: Pick<OutboxEntry, "id" | "createdAt" | "write" | "request">,
 ): OutboxThunk {
   return async (dispatch, getState) => {
     const sequence = (selectEntries(getState()).at(-1)?.sequence ?? 0) + 1;
@@ -64,7 +61,10 @@ function queueWrite(
   return changeOutbox((vendorId) => (dispatch, getState, { services }) => {
     const createdAt = readClock(getState()).now.toISOString();
     const write = createWrite(getState(), createdAt);
-    return dispatch(appendEntry(vendorId, { id: services.createUuid(), createdAt, write }));
+    const request = getWriteKind(write).createRequest(write);
+    return dispatch(
+      appendEntry(vendorId, { id: services.createUuid(), createdAt, write, request }),
+    );
   });
 }
 

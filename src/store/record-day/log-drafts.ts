@@ -10,10 +10,11 @@ import {
 } from "@dawnstand/contract";
 import { z } from "zod";
 import { defineDraft } from "../drafts";
-import type { DeliveryWrite } from "../outbox/entry";
+import { predictLogChanges } from "../outbox/kinds";
+import type { DeliveryWrite } from "../outbox/kinds/delivery";
 import { selectDailyLog } from "../outbox/log-overlay";
-import { predictLogChanges } from "../outbox/write-inputs";
 import { saveDailyLog } from "../outbox/writes";
+import { clearTypedText } from "../typed-text";
 import type { AppThunk, RootState } from "../types";
 
 /** The figures of one row that were typed and not saved yet. An untouched figure is omitted. */
@@ -29,6 +30,8 @@ const logDrafts = defineDraft(
 );
 
 const NO_EDITS: LogEdit[] = [];
+
+export const getLogFormId = ({ pos_id, date }: DailyLogKey) => `daily-log/${pos_id}/${date}`;
 
 export function isSameLog(left: DailyLogKey, right: DailyLogKey): boolean {
   return left.pos_id === right.pos_id && left.date === right.date;
@@ -66,7 +69,10 @@ function replaceLogEdits(key: DailyLogKey, edits: LogEdit[]): AppThunk {
 }
 
 export function discardLogEdits(key: DailyLogKey): AppThunk {
-  return replaceLogEdits(key, []);
+  return (dispatch) => {
+    dispatch(replaceLogEdits(key, []));
+    dispatch(clearTypedText(getLogFormId(key)));
+  };
 }
 
 /** Setting a figure back to the log's value removes its edit, so that it is not sent. */

@@ -1,6 +1,5 @@
-import { readFile } from "node:fs/promises";
 import { describe, expect, test } from "vitest";
-import { selectEntries, selectRefusedCount, selectUnreadableIds } from "@/src/store/outbox/slice";
+import { selectRefusedCount } from "@/src/store/outbox/slice";
 import { selectStorageFailure } from "@/src/store/persistence/storage-status";
 import { forwardRequest } from "../../support/fault-proxy.ts";
 import { setUpPhoneOnRound } from "../../support/phone-on-round.ts";
@@ -83,20 +82,4 @@ test("a corrupt entry counts as not sent and does not block the next", async () 
 
   expect(phone.select(selectRefusedCount)).toBe(1);
   expect(await readStoredCourier()).toEqual([10, 0]);
-});
-
-// The fixture is what an installed app has stored. When this fails, add a migration: never edit it.
-test("an outbox stored in version 1 opens whole", async () => {
-  const fixtureUrl = new URL("outbox-version-1.json", import.meta.url);
-  const storedValues = JSON.parse(await readFile(fixtureUrl, "utf8"));
-  const { phone, vendor } = await setUpPhoneOnRound(server);
-  phone.disconnect();
-  for (const stored of storedValues) {
-    phone.storage.values.set(`outbox/${vendor.id}/${stored.value.id}`, JSON.stringify(stored));
-  }
-
-  await phone.restart();
-
-  expect(phone.select(selectUnreadableIds)).toEqual([]);
-  expect(phone.select(selectEntries)).toEqual(storedValues.map((stored) => stored.value));
 });

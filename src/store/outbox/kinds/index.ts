@@ -1,0 +1,27 @@
+import { z } from "zod";
+import { deliveryKind, deliveryWriteSchema } from "./delivery";
+import { saleKind, saleWriteSchema } from "./sale";
+import { saveKind, saveWriteSchema } from "./save";
+import type { WriteKind } from "./write-kind";
+
+export const outboxWriteSchema = z.discriminatedUnion("kind", [
+  saveWriteSchema,
+  saleWriteSchema,
+  deliveryWriteSchema,
+]);
+export type OutboxWrite = z.infer<typeof outboxWriteSchema>;
+
+const WRITE_KINDS: { [Write in OutboxWrite as Write["kind"]]: WriteKind<Write> } = {
+  save: saveKind,
+  sale: saleKind,
+  delivery: deliveryKind,
+};
+
+export function getWriteKind(write: OutboxWrite): WriteKind<OutboxWrite> {
+  return WRITE_KINDS[write.kind];
+}
+
+export const predictLogChanges = (write: OutboxWrite) =>
+  getWriteKind(write).predictLogChanges(write);
+
+export const listProducts = (write: OutboxWrite) => getWriteKind(write).listProducts(write);

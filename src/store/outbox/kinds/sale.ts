@@ -1,0 +1,27 @@
+import { getSaleChanges, type SaleInput } from "@dawnstand/contract";
+import { z } from "zod";
+import { storedProductSchema, storedRowsSchema } from "../saved-records";
+import { writeTargetShape, type WriteKind } from "./write-kind";
+
+export const saleWriteSchema = z.object({
+  kind: z.literal("sale"),
+  ...writeTargetShape,
+  product: storedProductSchema,
+  qty: z.number(),
+});
+export type SaleWrite = z.infer<typeof saleWriteSchema>;
+
+function createInput({ posId, date, product, qty }: SaleWrite): SaleInput {
+  return { pos_id: posId, date, product_id: product.id, qty };
+}
+
+export const saleKind: WriteKind<SaleWrite> = {
+  createRequest: (write) => ({
+    method: "POST",
+    url: "/daily-logs/sales",
+    body: createInput(write),
+  }),
+  responseSchema: z.object({ items: storedRowsSchema }).transform(({ items }) => ({ rows: items })),
+  predictLogChanges: (write) => getSaleChanges(createInput(write)),
+  listProducts: (write) => [write.product],
+};
