@@ -28,7 +28,16 @@ describe("findBarcodeMatches", () => {
     ["06541238", "065400000128"],
     ["9771234567003", "9771234567003 07"],
   ])("%s finds %s", (scannedCode, barcode) => {
-    expect(findIndexes([{ barcode }, { barcode: "" }], scannedCode)).toEqual([0]);
+    expect(findIndexes([{ barcode }, { barcode: "", title: "Anchor" }], scannedCode)).toEqual([0]);
+  });
+
+  test("an edition without a barcode is found through its own publication only", () => {
+    const rows = [
+      { publication_id: "north", edition_date: "2026-12-01" },
+      { publication_id: "north", barcode: "" },
+      { publication_id: "south", barcode: "" },
+    ];
+    expect(findIndexes(rows, "9771234567003")).toEqual([1, 0]);
   });
 
   test("an equal add-on goes before the latest edition", () => {

@@ -23,6 +23,16 @@ test("best sellers come first", () => {
   expect(listTiles(items)).toEqual(["Courier 1", "Anchor 1"]);
 });
 
+test("two publications with one title each have a tile", () => {
+  const items = ["north", "south"].map((publication_id, edition) =>
+    createItem("Local News", edition, {
+      product: { title: "Local News", edition, publication_id },
+    }),
+  );
+
+  expect(listTiles(items)).toEqual(["Local News 0", "Local News 1"]);
+});
+
 test("a magazine stays on the edition in stock until the next one arrives", () => {
   const items = [createItem("Garden", 2), createItem("Garden", 1, { stock: IN_STOCK })];
 

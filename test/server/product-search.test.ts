@@ -62,6 +62,7 @@ test("a product has exactly the published columns", async () => {
       {
         id: products[0].id,
         distributor_id: products[0].distributor_id,
+        publication_id: products[0].publication_id,
         barcode: "9771234567003",
         title: "Garden Life",
         description: "",

@@ -3,6 +3,8 @@ import { getTestDate } from "../support/back-office.ts";
 import { setUpTestServer } from "../support/test-server.ts";
 import { addWeeklyHistory } from "../support/scenarios.ts";
 
+const OTHER_ISSN_BARCODE = "9772049363002";
+
 const server = await setUpTestServer();
 const { backOffice } = server;
 let vendor, client, kiosk;
@@ -66,6 +68,13 @@ describe("GET /suggestions", () => {
     expect(await listSuggestions()).toEqual([]);
   });
 
+  test("does not use the history of another publication with the same title", async () => {
+    await addHistory();
+    await addEdition(5, { barcode: OTHER_ISSN_BARCODE });
+    const nextEdition = await addEdition(6);
+    expect(await listSuggestions()).toMatchObject([{ product: { id: nextEdition.id }, qty: 23 }]);
+  });
+
   test("omits an edition that is not orderable", async () => {
     await addHistory();
     await addEdition(6, { orderable: false });
@@ -105,6 +114,19 @@ describe("GET /orders/:id/next-editions", () => {
       [third.id, 5],
       [fourth.id, 8],
     ]);
+  });
+
+  test("skips another publication with the same title", async () => {
+    const ordered = await addEdition(-1);
+    await addEdition(2, { barcode: OTHER_ISSN_BARCODE });
+    const nextEdition = await addEdition(6);
+    expect((await repeatOrderOf([ordered, 12])).lines).toEqual([[nextEdition.id, 12]]);
+  });
+
+  test("follows a publication_code across a change of title", async () => {
+    const ordered = await addEdition(-1, { publication_code: "PW" });
+    const nextEdition = await addEdition(6, { publication_code: "PW", title: "Puzzle Weekly" });
+    expect((await repeatOrderOf([ordered, 12])).lines).toEqual([[nextEdition.id, 12]]);
   });
 
   test("takes the edition on sale when no later one is announced", async () => {

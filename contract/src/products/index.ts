@@ -1,3 +1,4 @@
 export * from "./barcode.ts";
+export * from "./publication.ts";
 export * from "./schemas.ts";
 export * from "./text-search.ts";

@@ -8,10 +8,12 @@ export type ProductErrorCode = "invalid_barcode";
 export const productKindSchema = z.enum(["current", "replacement", "future"]);
 export type ProductKind = z.infer<typeof productKindSchema>;
 
-/** One edition. The editions of a publication share a `title`. */
+/** One edition of a publication. */
 export const productSchema = z.object({
   id: idSchema,
   distributor_id: idSchema,
+  /** The server always sends it. A product that version 1.0 of the app stored has none. */
+  publication_id: idSchema.optional(),
   barcode: z.string(),
   title: z.string(),
   description: z.string(),

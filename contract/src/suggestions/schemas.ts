@@ -19,10 +19,12 @@ export type DemandForecast = z.infer<typeof demandForecastSchema>;
 
 export const suggestionSchema = z.object({
   product: productSchema,
-  /** The forecast's copies, less `already_ordered`. */
+  /** The forecast's copies, less `already_ordered` and `expected_allocation`. */
   qty: z.int(),
   /** Copies on this point of sale's submitted orders and allocations. */
   already_ordered: z.int(),
+  /** The copies usually allocated, or 0 once the allocation of this edition is inserted. */
+  expected_allocation: z.int().default(0),
   forecast: demandForecastSchema,
 });
 export type Suggestion = z.infer<typeof suggestionSchema>;

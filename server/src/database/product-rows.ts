@@ -14,6 +14,7 @@ export function mapProductRow(row: ProductRow, today: CalendarDate): Product {
   return {
     id: row.id,
     distributor_id: row.distributor_id,
+    publication_id: row.publication_id,
     barcode: row.barcode,
     title: row.title,
     description: row.description,

@@ -41,8 +41,8 @@ const selectMatches = prepareQuery<SearchParameters, JsonPageRow>(`
       :afterRank, :afterDate, :afterId, :limit + 1)
     WITH ORDINALITY AS matches (product_id, rank, position),
   LATERAL (
-    SELECT id, distributor_id, barcode, title, description, edition, edition_date, price::text,
-      cover_url, get_displayed_kind(kind, edition_date, :today) AS kind, orderable
+    SELECT id, distributor_id, publication_id, barcode, title, description, edition, edition_date,
+      price::text, cover_url, get_displayed_kind(kind, edition_date, :today) AS kind, orderable
     FROM products WHERE id = product_id
   ) AS item`);
 

@@ -16,7 +16,7 @@ const CATALOG_SCAN_LIMIT = 2000;
 
 const IS_CURRENT = "(kind = 'current' OR (kind = 'future' AND edition_date <= :date))";
 const EDITION_RANK = `row_number() OVER (
-  PARTITION BY title ORDER BY edition_date > :date, abs(edition_date - :date), edition DESC)`;
+  PARTITION BY publication_id ORDER BY edition_date > :date, abs(edition_date - :date), edition DESC)`;
 
 interface AssortmentParameters extends SnapshotParameters {
   distributorId: string;
@@ -42,14 +42,15 @@ export const selectAssortment = prepareQuery<AssortmentParameters, AssortmentRow
         AND :dayStart::timestamptz + interval '${RECENT_DAY_COUNT} days'
   ),
   logged AS (
-    SELECT products.id, distributor_id, title, date, counter_sold,
+    SELECT products.id, publication_id, date, counter_sold,
       date >= :date - ${RECENT_DAY_COUNT} AS is_recent
     FROM daily_logs JOIN products ON products.id = daily_logs.product_id
     WHERE pos_id = :posId AND date BETWEEN :date - ${BEST_SELLER_DAY_COUNT} AND :date
       AND counter_sold + subscription_delivered > 0
   ),
-  title_sales AS (
-    SELECT title, sum(counter_sold)::integer AS sold FROM logged WHERE date < :date GROUP BY title
+  publication_sales AS (
+    SELECT publication_id, sum(counter_sold)::integer AS sold FROM logged
+    WHERE date < :date GROUP BY publication_id
   ),
   carried_ids AS (
     SELECT id FROM routed
@@ -58,12 +59,11 @@ export const selectAssortment = prepareQuery<AssortmentParameters, AssortmentRow
     UNION SELECT id FROM logged WHERE is_recent
     -- A publication's new edition is on the stand before any delivery of it is recorded.
     UNION SELECT latest.id
-      FROM (SELECT DISTINCT distributor_id, title FROM logged WHERE is_recent) AS publication,
+      FROM (SELECT DISTINCT publication_id FROM logged WHERE is_recent) AS publication,
       -- Tenfold vendor: the query takes 255 ms with this lateral join, 457 ms with DISTINCT ON.
       LATERAL (
         SELECT id, kind, edition_date FROM products
-        WHERE distributor_id = publication.distributor_id AND title = publication.title
-          AND edition_date <= :date
+        WHERE publication_id = publication.publication_id AND edition_date <= :date
         ORDER BY edition_date DESC LIMIT 1
       ) AS latest
       WHERE ${IS_CURRENT}
@@ -71,29 +71,30 @@ export const selectAssortment = prepareQuery<AssortmentParameters, AssortmentRow
   carried AS (
     SELECT id, row_number() OVER (
       ORDER BY edition_rank > 1 AND id NOT IN (SELECT id FROM routed),
-        coalesce(sold, 0) DESC, title, edition_rank) AS position
+        coalesce(sold, 0) DESC, title, publication_id, edition_rank) AS position
     FROM (
-      SELECT id, title, ${EDITION_RANK} AS edition_rank FROM carried_ids JOIN products USING (id)
+      SELECT id, publication_id, title, ${EDITION_RANK} AS edition_rank
+      FROM carried_ids JOIN products USING (id)
     ) AS ranked
-    LEFT JOIN title_sales USING (title)
+    LEFT JOIN publication_sales USING (publication_id)
     ORDER BY position LIMIT ${CARRIED_LIMIT}
   ),
   current_editions AS (
-    SELECT id, title, edition, edition_date FROM products
+    SELECT id, publication_id, title, edition, edition_date FROM products
     WHERE distributor_id = :distributorId AND ${IS_CURRENT}
     ORDER BY edition_date DESC LIMIT ${CATALOG_SCAN_LIMIT}
   ),
   others AS (
-    SELECT id, row_number() OVER (ORDER BY edition_rank, title) AS position
+    SELECT id, row_number() OVER (ORDER BY edition_rank, title, id) AS position
     FROM (SELECT id, title, ${EDITION_RANK} AS edition_rank FROM current_editions) AS ranked
     WHERE id NOT IN (SELECT id FROM carried_ids)
     ORDER BY position LIMIT ${OTHER_LIMIT}
   )
-  SELECT ${PRODUCT_COLUMNS}, is_carried, coalesce(title_sales.sold, 0) AS recent_sold,
+  SELECT ${PRODUCT_COLUMNS}, is_carried, coalesce(publication_sales.sold, 0) AS recent_sold,
     (${STOCK_SNAPSHOT}) AS stock,
     EXISTS (
       SELECT FROM products AS neighbor
-      WHERE neighbor.distributor_id = products.distributor_id AND neighbor.title = products.title
+      WHERE neighbor.publication_id = products.publication_id
         AND neighbor.edition_date <> products.edition_date
         AND neighbor.edition_date BETWEEN products.edition_date - ${DAILY_GAP_DAY_COUNT}
           AND products.edition_date + ${DAILY_GAP_DAY_COUNT}
@@ -103,5 +104,5 @@ export const selectAssortment = prepareQuery<AssortmentParameters, AssortmentRow
     UNION ALL SELECT id, position, false FROM others
   ) AS listed
   JOIN products USING (id)
-  LEFT JOIN title_sales USING (title)
+  LEFT JOIN publication_sales USING (publication_id)
   ORDER BY is_carried DESC, position`);

@@ -1,14 +1,8 @@
-import {
-  addDays,
-  type CalendarDate,
-  countDaysBetween,
-  type DemandForecast,
-  getWeekdayIndex,
-} from "@dawnstand/contract";
+import { addDays, type CalendarDate, type DemandForecast } from "@dawnstand/contract";
+import { type DatedEdition, findComparableEditions } from "./comparable-editions.ts";
 
 /** What one point of sale did with an edition that is no longer on sale. */
-export interface EditionOutcome {
-  edition_date: CalendarDate;
+export interface EditionOutcome extends DatedEdition {
   received: number;
   sold: number;
   delivered: number;
@@ -49,15 +43,6 @@ function estimateCounterDemand(outcome: EditionOutcome): number {
   );
 }
 
-/** True when most editions follow the previous one within three days. */
-function isDaily(newestFirst: readonly EditionOutcome[]): boolean {
-  const shortIntervals = newestFirst.filter((outcome, index) => {
-    const previous = newestFirst[index + 1];
-    return previous && countDaysBetween(previous.edition_date, outcome.edition_date) <= 3;
-  });
-  return shortIntervals.length * 2 >= newestFirst.length;
-}
-
 /** The other weekdays show a daily's trend sooner than its one edition a week does. */
 function calculateTrendFactor(
   outcomes: readonly EditionOutcome[],
@@ -81,21 +66,19 @@ export function forecastDemand(
 ): DemandForecast | null {
   const [latest] = history;
   if (!latest) return null;
-  const isWeekdayBased = isDaily(history);
-  const weekdayIndex = getWeekdayIndex(editionDate);
-  const compared = history
-    .filter((outcome) => !isWeekdayBased || getWeekdayIndex(outcome.edition_date) === weekdayIndex)
-    .slice(0, MAX_COMPARED_EDITIONS);
+  const { basis, editions } = findComparableEditions(history, editionDate);
+  const compared = editions.slice(0, MAX_COMPARED_EDITIONS);
   if (compared.length < MIN_COMPARED_EDITIONS) return null;
 
-  const trendFactor = isWeekdayBased ? calculateTrendFactor(history, latest.edition_date) : 1;
+  const trendFactor =
+    basis === "same_weekday" ? calculateTrendFactor(history, latest.edition_date) : 1;
   const meanDemand =
     calculateRecencyWeightedMean(compared.map(estimateCounterDemand)) * trendFactor;
   return {
     // The larger of the last two, so that one half-recorded round does not leave subscribers short.
     subscriber_copies: Math.max(...compared.slice(0, 2).map((outcome) => outcome.delivered)),
     counter_copies: Math.round(meanDemand + SAFETY_STOCK_DEVIATIONS * Math.sqrt(meanDemand)),
-    basis: isWeekdayBased ? "same_weekday" : "latest_editions",
+    basis,
     edition_count: compared.length,
     average_sold: Math.round(calculateMean(compared.map((outcome) => outcome.sold))),
     sell_out_count: compared.filter(isSoldOut).length,

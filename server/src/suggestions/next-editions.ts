@@ -3,7 +3,7 @@ import type { CalendarDate, Product, RepeatOrder } from "@dawnstand/contract";
 type Line = RepeatOrder["items"][number];
 
 /**
- * Maps each line to its publication's next edition. Several editions of one title map to as many
+ * Maps each line to its publication's next edition. Several editions of one map to as many
  * consecutive ones. With none announced, a line takes the latest released edition newer than its own.
  * `orderableEditions` is oldest first.
  */
@@ -21,7 +21,9 @@ export function mapToNextEditions(
 
   for (const { product, qty } of oldestFirst) {
     const newerEditions = [...unusedEditions].filter(
-      (edition) => edition.title === product.title && edition.edition_date > product.edition_date,
+      (edition) =>
+        edition.publication_id === product.publication_id &&
+        edition.edition_date > product.edition_date,
     );
     const nextEdition =
       newerEditions.find((edition) => edition.edition_date > today) ?? newerEditions.pop();

@@ -32,14 +32,9 @@ export class RepeatOrderService {
   async getRepeatOrder(scope: VendorScope, orderId: string): Promise<RepeatOrder> {
     const order = await this.orders.loadOrder(this.manager, scope, orderId);
     const lines = mergeLinesByProduct(order.lines);
-    const titles = [...new Set(lines.map((line) => line.product.title))];
+    const productIds = lines.map((line) => line.product.id);
     const today = getToday(scope);
-    const { distributorId } = scope;
-    const rows = await selectCurrentAndFutureEditions(this.manager, {
-      distributorId,
-      today,
-      titles,
-    });
+    const rows = await selectCurrentAndFutureEditions(this.manager, { productIds, today });
     const editions = rows.map((row) => mapProductRow(row, today));
     return { ...mapToNextEditions(lines, editions, today), next: null };
   }

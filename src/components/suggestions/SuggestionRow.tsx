@@ -13,7 +13,8 @@ import { useAppSelector } from "@/src/store/hooks";
 
 type Props = { suggestion: Suggestion; posId: string };
 
-function describeReason(t: TFunction, { product, forecast, already_ordered }: Suggestion): string {
+function describeReason(t: TFunction, suggestion: Suggestion): string {
+  const { product, forecast, already_ordered, expected_allocation } = suggestion;
   const weekday = WEEKDAYS[getWeekdayIndex(product.edition_date)];
   const period = forecast.basis === "same_weekday" && weekday ? weekday : "edition";
   const periods = t(`suggestions.periods.${period}`);
@@ -26,6 +27,7 @@ function describeReason(t: TFunction, { product, forecast, already_ordered }: Su
       periods,
     }),
     forecast.sell_out_count > 0 && t("suggestions.soldOut", { count: forecast.sell_out_count }),
+    expected_allocation > 0 && t("suggestions.usuallyAllocated", { copies: expected_allocation }),
     already_ordered > 0 && t("suggestions.alreadyOrdered", { copies: already_ordered }),
   ]
     .filter(Boolean)

@@ -1,6 +1,7 @@
 export const suggestions = {
   title: "Suggested orders",
-  explanation: "What your own sales call for, less the orders and allocations already listed.",
+  explanation:
+    "What your own sales call for, less your orders and the copies you are usually sent.",
   rangeLabel: "Editions to show",
   ranges: { tomorrow: "Tomorrow", week: "7 days", all: "All" },
   periods: {
@@ -17,6 +18,7 @@ export const suggestions = {
   averageSold: "Last {{editions}} {{periods}} sold about {{average, number}}",
   soldOut_one: "Sold out once",
   soldOut_other: "Sold out {{count}} times",
+  usuallyAllocated: "You are usually sent {{copies, number}} without ordering",
   alreadyOrdered: "{{copies, number}} already coming",
   add: "Add {{qty}} of {{title}} to the cart",
   inCart: "{{qty}} of {{title}} in the cart",
@@ -29,7 +31,7 @@ export const suggestions = {
   empty: {
     title: "Nothing to suggest",
     message:
-      "A title appears here after you record three of its editions, or three weeks of a daily, unless enough copies are already coming.",
+      "A title appears here after you record three of its editions, or three weeks of a daily, unless your orders and the copies you are usually sent cover it.",
     action: "Search products",
   },
 };

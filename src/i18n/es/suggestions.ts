@@ -2,7 +2,7 @@ import type { suggestions as english } from "../en/suggestions";
 
 export const suggestions: typeof english = {
   title: "Pedidos sugeridos",
-  explanation: "Lo que piden tus ventas, menos los pedidos y las asignaciones que ya figuran.",
+  explanation: "Lo que piden tus ventas, menos tus pedidos y los ejemplares que sueles recibir.",
   rangeLabel: "Números que se muestran",
   ranges: { tomorrow: "Mañana", week: "7 días", all: "Todos" },
   periods: {
@@ -19,6 +19,7 @@ export const suggestions: typeof english = {
   averageSold: "Venta media de {{average, number}} en los últimos {{editions}} {{periods}}",
   soldOut_one: "Se agotó una vez",
   soldOut_other: "Se agotó {{count}} veces",
+  usuallyAllocated: "Sueles recibir {{copies, number}} sin hacer pedido",
   alreadyOrdered: "{{copies, number}} ya en camino",
   add: "Añadir {{qty}} de {{title}} al carrito",
   inCart: "{{qty}} de {{title}} en el carrito",
@@ -31,7 +32,7 @@ export const suggestions: typeof english = {
   empty: {
     title: "Nada que sugerir",
     message:
-      "Un título aparece aquí cuando registras tres de sus números, o tres semanas de un diario, salvo que ya haya bastantes ejemplares en camino.",
+      "Un título aparece aquí cuando registras tres de sus números, o tres semanas de un diario, salvo que basten tus pedidos y los ejemplares que sueles recibir.",
     action: "Buscar productos",
   },
 };

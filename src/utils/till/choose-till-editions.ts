@@ -1,4 +1,4 @@
-import type { AssortmentItem } from "@dawnstand/contract";
+import { type AssortmentItem, getPublicationKey } from "@dawnstand/contract";
 
 const isInStock = (item: AssortmentItem) => (item.stock?.on_hand ?? 0) > 0;
 const isReceived = (item: AssortmentItem) => (item.stock?.received ?? 0) > 0;
@@ -8,12 +8,15 @@ const isReceived = (item: AssortmentItem) => (item.stock?.received ?? 0) > 0;
  * edition first; a magazine stays on an earlier one in stock until the latest has arrived.
  */
 export function chooseTillEditions(items: readonly AssortmentItem[]): AssortmentItem[] {
-  const itemsByTitle = new Map<string, AssortmentItem>();
+  const itemsByPublication = new Map<string, AssortmentItem>();
   for (const item of items) {
-    const chosen = itemsByTitle.get(item.product.title);
+    const publicationKey = getPublicationKey(item.product);
+    const chosen = itemsByPublication.get(publicationKey);
     if (!chosen || (!chosen.is_daily && !isReceived(chosen) && isInStock(item))) {
-      itemsByTitle.set(item.product.title, item);
+      itemsByPublication.set(publicationKey, item);
     }
   }
-  return [...itemsByTitle.values()].sort((left, right) => right.recent_sold - left.recent_sold);
+  return [...itemsByPublication.values()].sort(
+    (left, right) => right.recent_sold - left.recent_sold,
+  );
 }

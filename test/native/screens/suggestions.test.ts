@@ -36,6 +36,20 @@ test("a suggestion gives its reason in one line", async () => {
   );
 });
 
+test("a suggestion names the usual allocation that it leaves out", async () => {
+  await addWeeklyHistory(backOffice, vendor, kiosk, 3);
+  const lines = await backOffice.query(
+    "SELECT product_id, 20 AS qty FROM daily_logs WHERE pos_id = $1",
+    [kiosk.id],
+  );
+  await backOffice.addOrder(kiosk, lines, { origin: "allocation" });
+
+  await app.signIn(vendor, "/suggestions");
+
+  expect(screen.getByText(/You are usually sent 20 without ordering/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Add 3 of Puzzle Week to the cart")).toBeOnTheScreen();
+});
+
 test("one tap fills the cart with the suggested copies", async () => {
   await addWeeklyHistory(backOffice, vendor, kiosk, 3);
   await app.signIn(vendor, "/suggestions");

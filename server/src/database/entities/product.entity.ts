@@ -11,8 +11,8 @@ import {
 } from "typeorm";
 import { DistributorEntity } from "./distributor.entity.ts";
 
-/** PostgreSQL derives these columns for search. A query loads one only by naming it. */
-const SEARCH_COLUMN: ColumnOptions = {
+/** PostgreSQL derives these columns. A query loads one only by naming it. */
+const DERIVED_COLUMN: ColumnOptions = {
   nullable: true,
   select: false,
   insert: false,
@@ -21,6 +21,7 @@ const SEARCH_COLUMN: ColumnOptions = {
 
 @Entity("products")
 @Index("products_by_title", ["distributor_id", "title", "edition_date"])
+@Index("products_by_publication", ["publication_id", "edition_date"])
 @Index("current_products_by_date", ["distributor_id", "edition_date"], {
   where: "kind IN ('current', 'future')",
 })
@@ -70,22 +71,32 @@ export class ProductEntity {
   @Column({ type: "boolean", default: true })
   orderable!: boolean;
 
-  @Column({ type: "text", ...SEARCH_COLUMN })
+  @Column({ type: "text", nullable: true })
+  publication_code!: string | null;
+
+  /** Written by `join_publications`. */
+  @Column({ type: "uuid", ...DERIVED_COLUMN })
+  joined_publication_id?: string | null;
+
+  @Column({ type: "uuid", insert: false, update: false })
+  publication_id!: string;
+
+  @Column({ type: "text", ...DERIVED_COLUMN })
   search_title?: string;
 
-  @Column({ type: "text", ...SEARCH_COLUMN })
+  @Column({ type: "text", ...DERIVED_COLUMN })
   search_text?: string;
 
-  @Column({ type: "uuid", ...SEARCH_COLUMN })
+  @Column({ type: "uuid", ...DERIVED_COLUMN })
   title_key?: string;
 
-  @Column({ type: "uuid", ...SEARCH_COLUMN })
+  @Column({ type: "uuid", ...DERIVED_COLUMN })
   text_key?: string;
 
-  @Column({ type: "text", ...SEARCH_COLUMN, collation: "C" })
+  @Column({ type: "text", ...DERIVED_COLUMN, collation: "C" })
   barcode_main_code?: string | null;
 
-  @Column({ type: "text", ...SEARCH_COLUMN, collation: "C" })
+  @Column({ type: "text", ...DERIVED_COLUMN, collation: "C" })
   barcode_add_on?: string | null;
 
   @ManyToOne(() => DistributorEntity)

@@ -1,0 +1,50 @@
+import type { CalendarDate } from "@dawnstand/contract";
+import { prepareQuery } from "../database/index.ts";
+import { ALLOCATION_HISTORY_LENGTH, type PastAllocation } from "./usual-allocation.ts";
+
+export interface SupplyParameters {
+  vendorId: string;
+  posId: string;
+  publicationIds: string[];
+  today: CalendarDate;
+}
+
+export interface EditionSupply {
+  /** Copies on submitted orders and allocations. */
+  already_ordered: number;
+  /** Copies on allocations alone: null until one is inserted, and 0 if it is cancelled. */
+  allocated: number | null;
+}
+
+/** A subquery that aggregates the `EditionSupply` of the outer `products.id` at `:posId`. */
+export const EDITION_SUPPLY = `
+  SELECT coalesce(sum(copy_count), 0)::integer AS already_ordered,
+    (sum(copy_count) FILTER (WHERE origin = 'allocation'))::integer AS allocated
+  FROM (
+    SELECT origin,
+      CASE WHEN orders.state = 'cancelled' THEN 0 ELSE coalesce(delivered_qty, qty) END AS copy_count
+    FROM vendor_order_lines AS line
+    JOIN order_lines ON order_lines.id = line.line_id
+    JOIN orders ON orders.id = line.order_id
+    WHERE line.vendor_id = :vendorId AND line.product_id = products.id
+      AND orders.pos_id = :posId AND orders.state <> 'draft'
+  ) AS lines`;
+
+/**
+ * What a point of sale was allocated of each publication's released editions, newest first. Today's
+ * edition is left out while its allocation may still be inserted.
+ */
+export const selectAllocationHistories = prepareQuery<
+  SupplyParameters,
+  { publication_id: string; history: PastAllocation[] }
+>(`
+  SELECT publication_id, json_agg(json_build_object(
+    'edition_date', edition_date, 'allocated', coalesce(allocated, 0)
+  ) ORDER BY edition_date DESC) AS history
+  FROM unnest(:publicationIds::uuid[]) AS listed (publication_id), LATERAL (
+    SELECT id, edition_date FROM products
+    WHERE publication_id = listed.publication_id AND edition_date <= :today
+    ORDER BY edition_date DESC LIMIT ${ALLOCATION_HISTORY_LENGTH}
+  ) AS products, LATERAL (${EDITION_SUPPLY}) AS supply
+  WHERE edition_date < :today OR allocated IS NOT NULL
+  GROUP BY publication_id`);

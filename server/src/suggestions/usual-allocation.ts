@@ -1,0 +1,26 @@
+import type { CalendarDate } from "@dawnstand/contract";
+import { type DatedEdition, findComparableEditions } from "./comparable-editions.ts";
+
+export interface PastAllocation extends DatedEdition {
+  allocated: number;
+}
+
+/** The median of three ignores a one-off, and follows a lasting change from its second edition. */
+const COMPARED_EDITION_COUNT = 3;
+/** Enough for each weekday of a daily, with a spare week for days on which it did not appear. */
+export const ALLOCATION_HISTORY_LENGTH = (COMPARED_EDITION_COUNT + 1) * 7;
+
+/**
+ * Returns the copies that a point of sale usually receives without ordering, for a publication's
+ * edition dated `editionDate`. `history` is newest first.
+ */
+export function getUsualAllocation(
+  history: readonly PastAllocation[],
+  editionDate: CalendarDate,
+): number {
+  const copyCounts = findComparableEditions(history, editionDate)
+    .editions.slice(0, COMPARED_EDITION_COUNT)
+    .map((edition) => edition.allocated)
+    .sort((left, right) => left - right);
+  return copyCounts[Math.floor(copyCounts.length / 2)] ?? 0;
+}
