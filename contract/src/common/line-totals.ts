@@ -4,11 +4,17 @@ export function sumQuantities(lines: readonly { qty: number }[]): number {
   return lines.reduce((total, line) => total + line.qty, 0);
 }
 
+interface PricedLine {
+  product: { price: Money };
+  /** Absent from a line that the server has not priced, such as one in the cart. */
+  unit_price?: Money;
+}
+
+export function getUnitPrice(line: PricedLine): Money {
+  return line.unit_price ?? line.product.price;
+}
+
 /** Returns the value of the lines' copies at cover price. */
-export function getCoverValue(lines: readonly { qty: number; product: { price: Money } }[]): Money {
-  return sumLineAmounts(
-    lines,
-    (line) => line.product.price,
-    (line) => line.qty,
-  );
+export function getCoverValue(lines: readonly (PricedLine & { qty: number })[]): Money {
+  return sumLineAmounts(lines, getUnitPrice, (line) => line.qty);
 }

@@ -80,6 +80,13 @@ const orderLineSchema = z.object({
   product_id: idSchema,
   qty: z.int(),
   delivered_qty: z.int().nullable(),
+  /**
+   * Follows `product.price` until the order is delivered, and is then fixed. Absent only from a
+   * response that an earlier release stored.
+   */
+  unit_price: moneySchema.optional(),
+  /** What the vendor pays for a copy, fixed with `unit_price`. Null if it is unknown. */
+  unit_cost: moneySchema.nullable().default(null),
   note: z.string().nullable(),
   product: productSchema,
 });
@@ -88,7 +95,7 @@ export type OrderLine = z.infer<typeof orderLineSchema>;
 export const orderSchema = orderSummarySchema.extend({
   lines: z.array(orderLineSchema),
   events: z.array(z.object({ state: orderStateSchema, at: instantSchema })),
-  /** Copies ordered, at cover price. */
+  /** Copies ordered, at each line's `unit_price`. */
   cover_value: moneySchema,
   open_complaint_id: idSchema.nullable(),
 });

@@ -90,6 +90,8 @@ async function loadOrderLines(
     product_id: line.product_id,
     qty: line.qty,
     delivered_qty: line.delivered_qty,
+    unit_price: line.unit_price,
+    unit_cost: line.unit_cost,
     note: line.note,
     product: mapProductRow(line.product, today),
   }));

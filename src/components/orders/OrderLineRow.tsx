@@ -1,4 +1,9 @@
-import type { OrderErrorCode, OrderLine, OrderState } from "@dawnstand/contract";
+import {
+  getUnitPrice,
+  type OrderErrorCode,
+  type OrderLine,
+  type OrderState,
+} from "@dawnstand/contract";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -13,7 +18,7 @@ import { createThemedStyles } from "@/src/hooks/use-theme";
 import { getDeliveredQuantity, getShortQuantity } from "@/src/utils/orders/delivered-quantities";
 
 type Props = {
-  line: Pick<OrderLine, "product" | "qty" | "delivered_qty" | "note">;
+  line: Pick<OrderLine, "product" | "qty" | "delivered_qty" | "unit_price" | "note">;
   state: OrderState;
   errorCode?: OrderErrorCode;
 };
@@ -30,7 +35,7 @@ export const OrderLineRow = memo(function OrderLineRow({ line, state, errorCode 
   return (
     <Panel isCompact testID="order-line">
       <ProductLine
-        product={line.product}
+        product={{ ...line.product, price: getUnitPrice(line) }}
         detail={formatDate(line.product.edition_date)}
         trailing={
           <View style={styles.quantities}>

@@ -15,6 +15,7 @@ import type { VendorPreferencesEntity } from "./vendor-preferences.entity.ts";
 
 @Entity("vendors")
 @Check("auth_subject_is_email_address", "auth_subject LIKE '%_@_%'")
+@Check("discount_percent_is_in_range", "discount_percent BETWEEN 0 AND 100")
 // Unique on (normalize_email(auth_subject)).
 @Index("auth_subject_is_unique", { synchronize: false })
 export class VendorEntity {
@@ -35,6 +36,9 @@ export class VendorEntity {
 
   @Column({ type: "boolean", default: true })
   active!: boolean;
+
+  @Column({ type: "numeric", nullable: true })
+  discount_percent!: string | null;
 
   @ManyToOne(() => DistributorEntity)
   @JoinColumn({ name: "distributor_id" })
