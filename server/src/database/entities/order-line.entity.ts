@@ -13,7 +13,7 @@ import { ProductEntity } from "./product.entity.ts";
 @Entity("order_lines")
 @Index("order_lines_by_order", ["order_id", "product_id"])
 @Index("order_lines_by_seq", ["order_id", "seq"])
-@Index("order_lines_by_product", ["product_id", "vendor_id"])
+@Index("order_lines_by_product", ["product_id", "order_vendor_id"])
 @Check("qty_is_positive", "qty > 0")
 @Check("delivered_qty_is_not_negative", "delivered_qty >= 0")
 @Check("unit_cost_is_not_negative", "unit_cost >= 0 AND unit_cost <> 'NaN'")
@@ -42,13 +42,13 @@ export class OrderLineEntity {
 
   // `stamp_order_line` fills the next four columns, which are null only during an insert.
   @Column({ type: "uuid", nullable: true })
-  vendor_id!: string;
+  order_vendor_id!: string;
 
   @Column({ type: "uuid", nullable: true })
-  pos_id!: string;
+  order_pos_id!: string;
 
   @Column({ type: "date", nullable: true })
-  edition_date!: string;
+  product_edition_date!: string;
 
   @Column({ type: "numeric", precision: 10, scale: 2, nullable: true })
   unit_price!: string;

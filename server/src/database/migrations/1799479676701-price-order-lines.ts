@@ -17,10 +17,11 @@ export class PriceOrderLines1799479676701 implements MigrationInterface {
       ALTER TABLE vendors ADD discount_percent numeric
         CONSTRAINT discount_percent_is_in_range CHECK (discount_percent BETWEEN 0 AND 100);
 
+      -- The copied columns have a prefix, so that no name in an existing join becomes ambiguous.
       ALTER TABLE order_lines
-        ADD vendor_id uuid,
-        ADD pos_id uuid,
-        ADD edition_date date,
+        ADD order_vendor_id uuid,
+        ADD order_pos_id uuid,
+        ADD product_edition_date date,
         ADD unit_price numeric(10, 2),
         ADD unit_cost numeric(10, 2)
           CONSTRAINT unit_cost_is_not_negative CHECK (unit_cost >= 0 AND unit_cost <> 'NaN'),
@@ -28,9 +29,9 @@ export class PriceOrderLines1799479676701 implements MigrationInterface {
 
       ALTER TABLE order_lines DISABLE TRIGGER update_order_totals_on_update;
       UPDATE order_lines AS line SET
-        vendor_id = orders.vendor_id,
-        pos_id = orders.pos_id,
-        edition_date = products.edition_date,
+        order_vendor_id = orders.vendor_id,
+        order_pos_id = orders.pos_id,
+        product_edition_date = products.edition_date,
         unit_price = coalesce((
           SELECT price FROM past_prices WHERE product_id = products.id AND orders.state = 'delivered'
             AND (orders.delivered_at AT TIME ZONE time_zone)::date BETWEEN first_date AND last_date
@@ -39,7 +40,7 @@ export class PriceOrderLines1799479676701 implements MigrationInterface {
       WHERE orders.id = line.order_id AND products.id = line.product_id;
       ALTER TABLE order_lines ENABLE TRIGGER update_order_totals_on_update;
 
-      CREATE INDEX order_lines_by_product ON order_lines (product_id, vendor_id);
+      CREATE INDEX order_lines_by_product ON order_lines (product_id, order_vendor_id);
 
       CREATE FUNCTION apply_discount(price numeric, discount_percent numeric) RETURNS numeric
         LANGUAGE sql IMMUTABLE PARALLEL SAFE RETURN round(price * (100 - discount_percent) * 0.01, 2);
@@ -51,14 +52,15 @@ export class PriceOrderLines1799479676701 implements MigrationInterface {
         vendor record;
         product record;
       BEGIN
-        SELECT vendor_id, pos_id INTO NEW.vendor_id, NEW.pos_id FROM orders WHERE id = NEW.order_id;
-        SELECT distributor_id, discount_percent INTO vendor FROM vendors WHERE id = NEW.vendor_id;
+        SELECT vendor_id, pos_id INTO NEW.order_vendor_id, NEW.order_pos_id
+        FROM orders WHERE id = NEW.order_id;
+        SELECT distributor_id, discount_percent INTO vendor FROM vendors WHERE id = NEW.order_vendor_id;
         SELECT distributor_id, edition_date, price INTO product FROM products WHERE id = NEW.product_id;
         IF product.distributor_id IS DISTINCT FROM vendor.distributor_id THEN
           PERFORM assert_products_in_catalog(ARRAY[NEW.product_id], vendor.distributor_id);
         END IF;
 
-        NEW.edition_date := product.edition_date;
+        NEW.product_edition_date := product.edition_date;
         IF TG_OP = 'INSERT' THEN NEW.has_explicit_cost := NEW.unit_cost IS NOT NULL; END IF;
         IF NEW.unit_price IS NULL
           OR (NEW.order_id, NEW.product_id) IS DISTINCT FROM (OLD.order_id, OLD.product_id) THEN
@@ -78,7 +80,7 @@ export class PriceOrderLines1799479676701 implements MigrationInterface {
       BEGIN
         NEW.has_explicit_cost := NEW.unit_cost IS NOT NULL;
         NEW.unit_cost := coalesce(NEW.unit_cost, apply_discount(
-          NEW.unit_price, (SELECT discount_percent FROM vendors WHERE id = NEW.vendor_id)));
+          NEW.unit_price, (SELECT discount_percent FROM vendors WHERE id = NEW.order_vendor_id)));
         RETURN NEW;
       END $$;
 
@@ -93,7 +95,7 @@ export class PriceOrderLines1799479676701 implements MigrationInterface {
         WHERE order_id = ANY (order_ids) AND (
           unit_price IS DISTINCT FROM (SELECT price FROM products WHERE id = line.product_id)
           OR NOT has_explicit_cost AND unit_cost IS DISTINCT FROM apply_discount(
-            unit_price, (SELECT discount_percent FROM vendors WHERE id = line.vendor_id)));
+            unit_price, (SELECT discount_percent FROM vendors WHERE id = line.order_vendor_id)));
       END $$;
 
       CREATE FUNCTION reprice_delivered_orders() RETURNS trigger ${TRIGGER_OPTIONS} AS $$
@@ -133,7 +135,7 @@ export class PriceOrderLines1799479676701 implements MigrationInterface {
         EXECUTE FUNCTION reprice_order_lines();
       -- A statement that inserts into both tables can insert a line before its order.
       CREATE TRIGGER reprice_order_lines AFTER INSERT ON order_lines
-        FOR EACH ROW WHEN (NEW.vendor_id IS NULL) EXECUTE FUNCTION reprice_order_lines();
+        FOR EACH ROW WHEN (NEW.order_vendor_id IS NULL) EXECUTE FUNCTION reprice_order_lines();
     `);
   }
 
@@ -141,8 +143,8 @@ export class PriceOrderLines1799479676701 implements MigrationInterface {
     await queryRunner.query(`
       DROP FUNCTION reprice_order_lines, reprice_delivered_orders, reprice_orders, mark_explicit_cost,
         stamp_order_line, apply_discount CASCADE;
-      ALTER TABLE order_lines DROP vendor_id, DROP pos_id, DROP edition_date, DROP unit_price,
-        DROP unit_cost, DROP has_explicit_cost;
+      ALTER TABLE order_lines DROP order_vendor_id, DROP order_pos_id, DROP product_edition_date,
+        DROP unit_price, DROP unit_cost, DROP has_explicit_cost;
       ALTER TABLE vendors DROP discount_percent;
 
       CREATE FUNCTION check_order_line_product() RETURNS trigger LANGUAGE plpgsql AS $$
