@@ -11,8 +11,10 @@ import {
   type CombinedState,
   type EndpointDefinitions,
 } from "@reduxjs/toolkit/query/react";
-import type { ApiRequest, ApiResult } from "./http-client";
+import type { z } from "zod";
+import type { ApiRequest, ApiResult, TypedRequest } from "./http-client";
 import type { RequestFailure } from "./request-failure";
+import { getResponseSchema, type WithResultSchemas } from "./result-schemas";
 
 const TAG_TYPES = [
   "DailyLog",
@@ -54,7 +56,7 @@ export const queriesRestored = createAction("queryCache/restored", prepareAutoBa
 /** What the API needs in the store's extra thunk argument. */
 export interface ApiDependencies {
   /** Sends `request` with the current session's token. Never rejects. */
-  sendSessionRequest: (request: ApiRequest) => Promise<ApiResult<unknown>>;
+  sendSessionRequest: (request: TypedRequest<unknown>) => Promise<ApiResult<unknown>>;
 }
 
 type CacheDispatch = ThunkDispatch<{ api: ApiState }, unknown, UnknownAction>;
@@ -75,10 +77,20 @@ export function cacheAfterSave<Saved>(
   };
 }
 
-const baseQuery: BaseQueryFn<ApiRequest, unknown, RequestFailure> = (request, { extra, signal }) =>
-  (extra as ApiDependencies).sendSessionRequest({ ...request, signal });
+interface EndpointRequest extends ApiRequest {
+  /** Replaces the endpoint's result schema, for a response that the endpoint transforms. */
+  schema?: z.ZodType;
+}
 
-export const api = createApi({
+const baseQuery: BaseQueryFn<EndpointRequest, unknown, RequestFailure> = (
+  request,
+  { endpoint, extra, signal },
+) => {
+  const schema = request.schema ?? getResponseSchema(endpoint);
+  return (extra as ApiDependencies).sendSessionRequest({ ...request, schema, signal });
+};
+
+const baseApi = createApi({
   baseQuery,
   tagTypes: TAG_TYPES,
   // The persisted query cache decides what is evicted.
@@ -91,3 +103,14 @@ export const api = createApi({
   extractRehydrationInfo: (action) => (queriesRestored.match(action) ? action.payload : undefined),
   endpoints: () => ({}),
 });
+
+type EndpointBuilder = Parameters<Parameters<typeof baseApi.injectEndpoints>[0]["endpoints"]>[0];
+
+/** RTK Query's API, narrowed so that an endpoint without a result schema does not compile. */
+interface SchemaCheckedApi extends Omit<typeof baseApi, "injectEndpoints"> {
+  injectEndpoints<Definitions extends EndpointDefinitions>(options: {
+    endpoints: (build: EndpointBuilder) => Definitions & WithResultSchemas<Definitions>;
+  }): ReturnType<typeof baseApi.injectEndpoints<Definitions>>;
+}
+
+export const api = baseApi as SchemaCheckedApi;

@@ -1,9 +1,15 @@
 import { errorBodySchema } from "@dawnstand/contract";
 import axios, { isAxiosError } from "axios";
+import { z } from "zod";
+import type { Services } from "@/src/context/services";
 import { parseJson } from "@/src/utils/parse-json";
 import { createClientFailure, type RequestFailure } from "./request-failure";
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const NO_CONTENT_STATUSES = [202, 204];
+
+/** The body of a 202 or a 204. An empty 200 does not match it. */
+export const noContentSchema = z.null();
 
 export interface ApiRequest {
   url: string;
@@ -15,12 +21,17 @@ export interface ApiRequest {
   signal?: AbortSignal;
 }
 
+export interface TypedRequest<Data> extends ApiRequest {
+  /** Parses the body of a success. A body that it rejects is the failure `invalid_response`. */
+  schema: z.ZodType<Data>;
+}
+
 export type ApiResult<Data> =
   { data: Data; error?: undefined } | { data?: undefined; error: RequestFailure };
 
 /** Sends `request` with `token` as its bearer token. Never rejects. */
 export type HttpClient = <Data>(
-  request: ApiRequest,
+  request: TypedRequest<Data>,
   token: string | null,
 ) => Promise<ApiResult<Data>>;
 
@@ -33,14 +44,18 @@ function decodeErrorBody(body: unknown): unknown {
  * A response without the API's error body comes from a proxy or a captive portal. It counts as no
  * response, so that its status can neither end the session nor refuse a queued write.
  */
-function convertToFailure(error: unknown): RequestFailure {
+function convertToFailure(error: unknown, schema: z.ZodType): RequestFailure {
   const response = isAxiosError<unknown>(error) ? error.response : undefined;
   const body = errorBodySchema.safeParse(decodeErrorBody(response?.data)).data;
   if (!response || !body) return createClientFailure("no_connection");
-  return { status: response.status, code: body.code, errors: body.errors, saved: body.saved };
+  const saved = schema.safeParse(body.saved).data;
+  return { status: response.status, code: body.code, errors: body.errors, saved };
 }
 
-export function createHttpClient(apiUrl: string): HttpClient {
+export function createHttpClient({
+  apiUrl,
+  logger,
+}: Pick<Services, "apiUrl" | "logger">): HttpClient {
   const client = axios.create({
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
@@ -48,10 +63,10 @@ export function createHttpClient(apiUrl: string): HttpClient {
     transitional: { silentJSONParsing: false },
   });
 
-  return async <Data>(request: ApiRequest, token: string | null): Promise<ApiResult<Data>> => {
-    const { body, idempotencyKey, responseType = "json", ...config } = request;
+  return async (request, token) => {
+    const { body, idempotencyKey, responseType = "json", schema, ...config } = request;
     try {
-      const response = await client.request<Data>({
+      const { status, data } = await client.request<unknown>({
         ...config,
         responseType,
         data: body,
@@ -62,9 +77,12 @@ export function createHttpClient(apiUrl: string): HttpClient {
           "Idempotency-Key": idempotencyKey,
         },
       });
-      return { data: response.data };
+      const parsed = schema.safeParse(NO_CONTENT_STATUSES.includes(status) ? null : data);
+      if (parsed.success) return { data: parsed.data };
+      logger.logError("Failed to parse a response.", parsed.error);
+      return { error: createClientFailure("invalid_response") };
     } catch (error) {
-      return { error: convertToFailure(error) };
+      return { error: convertToFailure(error, schema) };
     }
   };
 }

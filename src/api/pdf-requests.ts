@@ -1,5 +1,16 @@
 import { getReturnReference, type MovementRecord } from "@dawnstand/contract";
 import type { TFunction } from "i18next";
+import { z } from "zod";
+
+/** PDF readers accept a header anywhere in this many leading bytes. */
+const HEADER_SEARCH_LENGTH = 1024;
+
+function hasPdfHeader(bytes: ArrayBuffer): boolean {
+  const leadingBytes = new Uint8Array(bytes).subarray(0, HEADER_SEARCH_LENGTH);
+  return String.fromCharCode(...leadingBytes).includes("%PDF-");
+}
+
+export const pdfSchema = z.custom<ArrayBuffer>().refine(hasPdfHeader);
 
 export interface PdfRequest {
   url: string;

@@ -1,6 +1,13 @@
-import { LIMITS, type Page, type PointOfSale, type PointOfSaleInput } from "@dawnstand/contract";
+import {
+  createPageSchema,
+  LIMITS,
+  pointOfSaleSchema,
+  type Page,
+  type PointOfSale,
+  type PointOfSaleInput,
+} from "@dawnstand/contract";
 import { api, cacheAfterSave, type Keyed } from "./base-api";
-import type { ApiRequest, ApiResult } from "./http-client";
+import type { ApiResult, TypedRequest } from "./http-client";
 
 /** Without an `id`, the write creates a point of sale. */
 interface PointOfSaleWrite {
@@ -8,9 +15,11 @@ interface PointOfSaleWrite {
   fields: PointOfSaleInput;
 }
 
+const pageSchema = createPageSchema(pointOfSaleSchema);
+
 /** The selection and the picker need the whole list. */
 async function readEveryPage(
-  sendRequest: (request: ApiRequest) => unknown,
+  sendRequest: (request: TypedRequest<Page<PointOfSale>>) => unknown,
 ): Promise<ApiResult<PointOfSale[]>> {
   const pointsOfSale: PointOfSale[] = [];
   let after: string | null = null;
@@ -18,6 +27,7 @@ async function readEveryPage(
     const { data: page, error } = (await sendRequest({
       url: "/points-of-sale",
       params: { limit: LIMITS.pageSize, after },
+      schema: pageSchema,
     })) as ApiResult<Page<PointOfSale>>;
     if (error) return { error };
     pointsOfSale.push(...page.items);

@@ -2,7 +2,7 @@ import { errorBodySchema } from "@dawnstand/contract";
 import { z } from "zod";
 
 /** Codes that the app produces itself, in addition to the API's. */
-export type ClientErrorCode = "no_connection" | "storage_failed";
+export type ClientErrorCode = "no_connection" | "invalid_response" | "storage_failed";
 
 const requestFailureSchema = errorBodySchema.omit({ message: true }).extend({
   /** The HTTP status, or 0 when there was no response from the API. */

@@ -1,6 +1,7 @@
 import { LIMITS, type Page, type StockItem, type StockSnapshot } from "@dawnstand/contract";
 import { createEmptyStock } from "@/src/utils/stock/live-stock";
 import { api, PAGED } from "./base-api";
+import { getResponseSchema } from "./result-schemas";
 
 const stockApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -16,6 +17,7 @@ const stockApi = api.injectEndpoints({
       query: ({ posId, productIds }) => ({
         url: "/stock",
         params: { pos_id: posId, product_ids: productIds.join(","), limit: LIMITS.pageSize },
+        schema: getResponseSchema("getStock"),
       }),
       transformResponse: ({ items }: Page<StockItem>, _meta, { productIds }) =>
         productIds.map(

@@ -29,7 +29,7 @@ export function createAppStore(services: StoreServices) {
   const persistor = new Persistor(services, storageQueue, getStore);
   const dependencies: ThunkDependencies = {
     services,
-    httpClient: createHttpClient(services.apiUrl),
+    httpClient: createHttpClient(services),
     sendSessionRequest: (request) => getStore().dispatch(sendRequest(request)),
     persistor,
     sessionStore: new SessionStore(services, storageQueue, persistor),

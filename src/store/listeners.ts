@@ -1,3 +1,4 @@
+import { healthSchema } from "@dawnstand/contract";
 import { setupListeners } from "@reduxjs/toolkit/query/react";
 import { api } from "@/src/api/base-api";
 import { productsApi } from "@/src/api/products";
@@ -75,7 +76,7 @@ export function startListeners(startListening: StartListening, dispatch: AppDisp
       listener.cancelActiveListeners();
       while (selectNeedsProbe(listener.getState())) {
         await listener.delay(HEALTH_PROBE_INTERVAL_MS);
-        await dispatch(sendRequest({ url: "/health" }));
+        await dispatch(sendRequest({ url: "/health", schema: healthSchema }));
       }
     },
   });

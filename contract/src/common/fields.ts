@@ -16,7 +16,13 @@ export const monthSchema = z
   .regex(/^\d{4}-(0[1-9]|1[0-2])$/, "invalid_date")
   .refine(isSupportedYear, "invalid_date");
 
-export const instantSchema = z.iso
+/** An instant in a response. The back office can store one of any year. */
+export const instantSchema = z
+  .string()
+  .refine((text) => !Number.isNaN(Date.parse(text)), "invalid_date")
+  .meta({ format: "date-time" });
+
+export const instantInputSchema = z.iso
   .datetime({ offset: true, error: "invalid_date" })
   .refine(isSupportedYear, "invalid_date");
 

@@ -1,6 +1,7 @@
 export * from "./calendar.ts";
 export * from "./errors.ts";
 export * from "./fields.ts";
+export * from "./health.ts";
 export * from "./limits.ts";
 export * from "./line-totals.ts";
 export * from "./money.ts";

@@ -26,9 +26,13 @@ export type OrderComplaintInput = z.infer<typeof orderComplaintInputSchema>;
 export const orderComplaintQuerySchema = pageQuerySchema.extend({ order_id: idSchema.optional() });
 export type OrderComplaintQuery = z.infer<typeof orderComplaintQuerySchema>;
 
-export const orderComplaintSchema = orderComplaintInputSchema.extend({
+export const orderComplaintSchema = z.object({
   id: idSchema,
+  order_id: idSchema,
   order_number: z.int(),
+  reason: orderComplaintReasonSchema,
+  line_ids: z.array(idSchema),
+  text: z.string(),
   state: orderComplaintStateSchema,
   created_at: instantSchema,
 });

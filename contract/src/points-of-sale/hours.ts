@@ -1,6 +1,6 @@
-import type { DayHours, WeeklyHours } from "./schemas.ts";
+import type { Weekday } from "../common/calendar.ts";
 
-/** Returns a week with `hours` on every day. Null means closed. */
-export function createWeeklyHours(hours: DayHours | null): WeeklyHours {
+/** Returns a week in which every day has `hours`. */
+export function createWeeklyHours<Hours>(hours: Hours): Record<Weekday, Hours> {
   return { mon: hours, tue: hours, wed: hours, thu: hours, fri: hours, sat: hours, sun: hours };
 }

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { emailSchema, idSchema, instantSchema, textSchema } from "../common/fields.ts";
 import { LIMITS } from "../common/limits.ts";
 import { normalizePhoneNumber } from "../common/text.ts";
+import { createWeeklyHours } from "./hours.ts";
 
 export type PointOfSaleErrorCode =
   | "name_2_to_80_characters"
@@ -25,15 +26,7 @@ export type DayHours = z.infer<typeof dayHoursSchema>;
 const dayHoursOrClosedSchema = dayHoursSchema.nullable().default(null);
 
 // Strict, so that a misspelled weekday is refused rather than saved as a closed day.
-const weeklyHoursSchema = z.strictObject({
-  mon: dayHoursOrClosedSchema,
-  tue: dayHoursOrClosedSchema,
-  wed: dayHoursOrClosedSchema,
-  thu: dayHoursOrClosedSchema,
-  fri: dayHoursOrClosedSchema,
-  sat: dayHoursOrClosedSchema,
-  sun: dayHoursOrClosedSchema,
-});
+const weeklyHoursSchema = z.strictObject(createWeeklyHours(dayHoursOrClosedSchema));
 export type WeeklyHours = z.infer<typeof weeklyHoursSchema>;
 
 export const pointOfSaleInputSchema = z.object({
@@ -54,9 +47,23 @@ export const pointOfSaleInputSchema = z.object({
 });
 export type PointOfSaleInput = z.infer<typeof pointOfSaleInputSchema>;
 
-export const pointOfSaleSchema = pointOfSaleInputSchema.extend({
+// The column holds any JSON object. A day of another shape reads as closed.
+const storedDayHoursSchema = z
+  .object({ open: z.string(), close: z.string() })
+  .nullable()
+  .catch(null);
+
+/** Has none of the input's limits, which a row that was written in SQL need not meet. */
+export const pointOfSaleSchema = z.object({
   id: idSchema,
   vendor_id: idSchema,
+  name: z.string(),
+  phone: z.string(),
+  email: z.string().nullable(),
+  address: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  hours: z.object(createWeeklyHours(storedDayHoursSchema)),
   updated_at: instantSchema,
 });
 export type PointOfSale = z.infer<typeof pointOfSaleSchema>;

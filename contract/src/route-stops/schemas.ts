@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { dateSchema, idSchema, instantSchema } from "../common/fields.ts";
+import { dateSchema, idSchema, instantInputSchema, instantSchema } from "../common/fields.ts";
 import { createPageSchema } from "../common/pagination.ts";
 import { dailyLogRowSchema } from "../daily-logs/schemas.ts";
 import { productSchema } from "../products/schemas.ts";
@@ -53,7 +53,7 @@ export type DeliveryRoute = z.infer<typeof deliveryRouteSchema>;
 export const deliveryInputSchema = z.object({
   delivered: z.boolean(),
   pos_id: idSchema,
-  at: instantSchema.optional(),
+  at: instantInputSchema.optional(),
 });
 export type DeliveryInput = z.infer<typeof deliveryInputSchema>;
 

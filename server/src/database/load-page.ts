@@ -1,7 +1,7 @@
 import {
   dateSchema,
   idSchema,
-  instantSchema,
+  instantInputSchema,
   isStorableText,
   type Page,
   type PageQuery,
@@ -18,7 +18,7 @@ const CURSOR_VALUE_SCHEMAS = {
   integer: z.int32(),
   text: z.string().refine(isStorableText),
   // The column must have the precision of a `Date`: milliseconds.
-  timestamptz: instantSchema.transform((instant) => new Date(instant)),
+  timestamptz: instantInputSchema.transform((instant) => new Date(instant)),
   uuid: idSchema,
 };
 

@@ -1,10 +1,8 @@
+import { healthSchema, type Health } from "@dawnstand/contract";
 import { Controller, Get } from "@nestjs/common";
 import { EntityManager } from "typeorm";
-import { z } from "zod";
 import { AllowAnonymous } from "../http/access.ts";
 import { RespondsWith } from "../http/index.ts";
-
-const healthSchema = z.object({ status: z.literal("ok") });
 
 @Controller("health")
 export class HealthController {
@@ -13,7 +11,7 @@ export class HealthController {
   @Get()
   @AllowAnonymous()
   @RespondsWith(healthSchema)
-  async checkHealth(): Promise<z.infer<typeof healthSchema>> {
+  async checkHealth(): Promise<Health> {
     await this.manager.query("SELECT 1");
     return { status: "ok" };
   }

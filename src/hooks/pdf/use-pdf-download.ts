@@ -1,4 +1,4 @@
-import type { PdfRequest } from "@/src/api/pdf-requests";
+import { pdfSchema, type PdfRequest } from "@/src/api/pdf-requests";
 import { useServices } from "@/src/context/ServicesContext";
 import { useAsyncAction } from "@/src/hooks/use-async-action";
 import { useLocale } from "@/src/hooks/use-locale";
@@ -13,7 +13,12 @@ export function usePdfDownload(request: PdfRequest, onError?: (errorCode: string
 
   async function sharePdf({ url, params, fileName, title }: PdfRequest): Promise<string | null> {
     const { data, error } = await dispatch(
-      sendRequest<ArrayBuffer>({ url, params: { ...params, locale }, responseType: "arraybuffer" }),
+      sendRequest({
+        url,
+        params: { ...params, locale },
+        responseType: "arraybuffer",
+        schema: pdfSchema,
+      }),
     );
     if (error) return error.code;
     try {

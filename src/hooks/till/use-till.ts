@@ -1,4 +1,9 @@
-import type { CalendarDate, Page, Product } from "@dawnstand/contract";
+import {
+  createPageSchema,
+  productSchema,
+  type CalendarDate,
+  type Product,
+} from "@dawnstand/contract";
 import { useCallback, useRef, useState } from "react";
 import { useAssortment } from "@/src/hooks/stock/use-assortment";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
@@ -9,6 +14,8 @@ import { createSerialQueue } from "@/src/utils/create-serial-queue";
 import { playHaptic } from "@/src/utils/play-haptic";
 import { findBarcodeMatches } from "@/src/utils/products/find-barcode-matches";
 import { chooseTillEditions } from "@/src/utils/till/choose-till-editions";
+
+const productPageSchema = createPageSchema(productSchema);
 
 interface TillSale {
   product: Product;
@@ -62,8 +69,8 @@ export function useTill(posId: string, date: CalendarDate) {
     const matches = findBarcodeMatches(items, barcode, date, getProduct);
     const match = matches.find((item) => tiles.includes(item)) ?? matches[0];
     if (match || !isOnline) return match?.product;
-    const request = { url: "/products", params: { barcode, limit: 1 } };
-    const { data } = await dispatch(sendRequest<Page<Product>>(request));
+    const request = { url: "/products", params: { barcode, limit: 1 }, schema: productPageSchema };
+    const { data } = await dispatch(sendRequest(request));
     return data?.items[0];
   }
 

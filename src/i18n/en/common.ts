@@ -75,6 +75,8 @@ export const common = {
   errors: {
     unknown: "Something went wrong. Try again.",
     no_connection: "Can’t reach the distributor. Check your signal and try again.",
+    invalid_response:
+      "The answer couldn’t be read. If this Wi-Fi has a login page, log in or use mobile data.",
     storage_failed: "This phone’s storage is full or failing. Free some space and try again.",
     invalid_input: "Check the marked fields.",
     unauthorized: "You were signed out. Sign in again to carry on.",

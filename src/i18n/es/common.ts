@@ -77,6 +77,8 @@ export const common: typeof english = {
   errors: {
     unknown: "Algo ha fallado. Inténtalo de nuevo.",
     no_connection: "No hay conexión con la distribuidora. Revisa la señal e inténtalo de nuevo.",
+    invalid_response:
+      "No se pudo leer la respuesta. Si esta wifi tiene página de acceso, entra en ella o usa datos móviles.",
     storage_failed:
       "El almacenamiento del teléfono está lleno o falla. Libera espacio e inténtalo de nuevo.",
     invalid_input: "Revisa los campos marcados.",

@@ -1,4 +1,4 @@
-import type { SubscriberComplaintPage } from "@dawnstand/contract";
+import { subscriberComplaintPageSchema } from "@dawnstand/contract";
 import { api } from "@/src/api/base-api";
 import { sendRequest } from "../requests/send-request";
 import { selectToken } from "../session/slice";
@@ -17,7 +17,12 @@ export function pollComplaints(signal?: AbortSignal): AppThunk<Promise<void>> {
     // Without a marker, the request only obtains one from the plain list.
     const params = since === null ? { limit: 1 } : { since };
     const { data } = await dispatch(
-      sendRequest<SubscriberComplaintPage>({ url: "/subscriber-complaints", params, signal }),
+      sendRequest({
+        url: "/subscriber-complaints",
+        params,
+        schema: subscriberComplaintPageSchema,
+        signal,
+      }),
     );
     if (!data || data.since === since || token !== selectToken(getState())) return;
 

@@ -1,16 +1,19 @@
-import type { Message, Page, ThreadKey } from "@dawnstand/contract";
+import { createPageSchema, messageSchema, type ThreadKey } from "@dawnstand/contract";
 import { api } from "@/src/api/base-api";
 import { getThreadTags, messagesApi } from "@/src/api/messages";
 import { sendRequest } from "../requests/send-request";
 import type { AppThunk } from "../types";
 
+const messagePageSchema = createPageSchema(messageSchema);
+
 /** Refetches `thread` when its latest message is not the cached one. Otherwise dispatches nothing. */
 export function pollThread(thread: ThreadKey, signal: AbortSignal): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { data } = await dispatch(
-      sendRequest<Page<Message>>({
+      sendRequest({
         url: "/messages",
         params: { ...thread, sort: "newest_first", limit: 1 },
+        schema: messagePageSchema,
         signal,
       }),
     );

@@ -1,9 +1,5 @@
 import type { ApiResult } from "@/src/api/http-client";
-import {
-  createClientFailure,
-  isSessionFailure,
-  isTransientFailure,
-} from "@/src/api/request-failure";
+import { isSessionFailure, isTransientFailure } from "@/src/api/request-failure";
 import { sendRequest } from "../requests/send-request";
 import type { AppThunk } from "../types";
 import type { EntryOutcome, OutboxEntry } from "./entry";
@@ -16,14 +12,10 @@ export function sendEntry({
   request,
 }: OutboxEntry): AppThunk<Promise<ApiResult<EntryOutcome>>> {
   return async (dispatch) => {
-    const { data, error } = await dispatch(sendRequest({ ...request, idempotencyKey: id }));
-    if (!error) {
-      // Only the saved records prove that it was the API that answered.
-      const saved = getWriteKind(write).responseSchema.safeParse(data).data;
-      return saved
-        ? { data: { status: "sent", ...saved } }
-        : { error: createClientFailure("no_connection") };
-    }
+    const { data, error } = await dispatch(
+      sendRequest({ ...request, idempotencyKey: id, schema: getWriteKind(write).responseSchema }),
+    );
+    if (!error) return { data: { status: "sent", ...data } };
     if (isTransientFailure(error) || isSessionFailure(error)) return { error };
     const errorCode = Object.values(error.errors)[0] ?? error.code;
     return { data: { status: "not_sent", errorCode } };

@@ -1,4 +1,12 @@
-import type { CalendarDate, DailyLog, DailyLogKey, DeliveryRoute } from "@dawnstand/contract";
+import {
+  dailyLogSchema,
+  deliveryRouteSchema,
+  type CalendarDate,
+  type DailyLog,
+  type DailyLogKey,
+  type DeliveryRoute,
+} from "@dawnstand/contract";
+import type { z } from "zod";
 import type { ApiResult } from "@/src/api/http-client";
 import { sendRequest } from "../requests/send-request";
 import type { AppThunk } from "../types";
@@ -17,18 +25,19 @@ type SnapshotThunk<Data> = AppThunk<Promise<ApiResult<Snapshot<Data>>>>;
 function readSnapshot<Data extends object>(
   url: string,
   params: { date: CalendarDate },
+  schema: z.ZodType<Data>,
 ): SnapshotThunk<Data> {
   return async (dispatch, getState) => {
     const includedEntryIds = selectSentEntries(getState())
       .filter((entry) => entry.write.date === params.date)
       .map((entry) => entry.id);
-    const result = await dispatch(sendRequest<Data>({ url, params }));
+    const result = await dispatch(sendRequest({ url, params, schema }));
     return result.error ? result : { data: { ...result.data, includedEntryIds } };
   };
 }
 
 export function readRoute(date: CalendarDate): SnapshotThunk<DeliveryRoute> {
-  return readSnapshot("/route-stops", { date });
+  return readSnapshot("/route-stops", { date }, deliveryRouteSchema);
 }
 
 function addsToLog(write: OutboxWrite, key: DailyLogKey): boolean {
@@ -47,7 +56,7 @@ function addsToLog(write: OutboxWrite, key: DailyLogKey): boolean {
  */
 export function readDailyLog(key: DailyLogKey): SnapshotThunk<DailyLog> {
   return async (dispatch, getState) => {
-    const result = await dispatch(readSnapshot<DailyLog>("/daily-logs", key));
+    const result = await dispatch(readSnapshot("/daily-logs", key, dailyLogSchema));
     const nextEntry = selectNextEntry(getState());
     if (result.error || !nextEntry || !addsToLog(nextEntry.write, key)) return result;
     const error = await dispatch(waitForNextAttempt());

@@ -2,7 +2,8 @@ import { QueryStatus } from "@reduxjs/toolkit/query/react";
 import { z } from "zod";
 import { queriesRestored, type ApiState } from "@/src/api/base-api";
 import { parseFailure } from "@/src/api/request-failure";
-import type { StoredFormat } from "./versioned-value";
+import { getQueryDataSchema } from "@/src/api/result-schemas";
+import { deserializeValue, type StoredFormat } from "./versioned-value";
 
 const cachedQuerySchema = z.object({
   cacheKey: z.string(),
@@ -14,11 +15,18 @@ const cachedQuerySchema = z.object({
 });
 export type CachedQuery = z.infer<typeof cachedQuerySchema>;
 
-/** Raise the version when a response changes shape: the stored queries are then dropped. */
 export const CACHED_QUERY_FORMAT: StoredFormat<CachedQuery> = {
   version: 1,
   schema: cachedQuerySchema,
 };
+
+/** Returns undefined when `text` is corrupt, or its endpoint's schema rejects its data. */
+export function parseCachedQuery(text: string | null): CachedQuery | undefined {
+  const query = deserializeValue(CACHED_QUERY_FORMAT, text);
+  if (!query) return undefined;
+  const { success, data } = getQueryDataSchema(query.endpointName).safeParse(query.data);
+  return success ? { ...query, data } : undefined;
+}
 
 /** Lists the queries that have data, except those whose record the server no longer has. */
 export function listCachedQueries({ queries, provided }: ApiState): CachedQuery[] {

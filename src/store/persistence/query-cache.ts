@@ -1,6 +1,6 @@
 import type { CalendarDate } from "@dawnstand/contract";
 import { z } from "zod";
-import { CACHED_QUERY_FORMAT, type CachedQuery } from "./cached-query";
+import { CACHED_QUERY_FORMAT, parseCachedQuery, type CachedQuery } from "./cached-query";
 import { ChunkedStorage } from "./chunked-storage";
 import { chooseRetained } from "./eviction";
 import { getKeyPrefix, readItem, type StorageServices } from "./storage-keys";
@@ -34,12 +34,12 @@ export class QueryCache {
     this.fetchTimesKey = `${prefix}fetchTimes`;
   }
 
-  /** Returns the stored queries, and deletes those that are corrupt or of another version. */
+  /** Returns the stored queries, and deletes those that do not parse. */
   async load(): Promise<CachedQuery[]> {
     const fetchTimesText = await readItem(this.services, this.fetchTimesKey);
     const fetchTimes = deserializeValue(FETCH_TIMES_FORMAT, fetchTimesText);
     for (const [cacheKey, text] of await this.chunks.readAll()) {
-      const query = deserializeValue(CACHED_QUERY_FORMAT, text);
+      const query = parseCachedQuery(text);
       if (text === null || query?.cacheKey !== cacheKey) {
         await this.chunks.remove(cacheKey);
         continue;

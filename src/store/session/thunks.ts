@@ -1,5 +1,5 @@
-import type { VendorProfile } from "@dawnstand/contract";
-import type { ApiResult } from "@/src/api/http-client";
+import { vendorProfileSchema, type VendorProfile } from "@dawnstand/contract";
+import { noContentSchema, type ApiResult } from "@/src/api/http-client";
 import { createClientFailure, type RequestFailure } from "@/src/api/request-failure";
 import { synchronizeClock } from "../clock";
 import { loadOutbox } from "../outbox/entry-storage";
@@ -15,6 +15,7 @@ import {
   vendorRefreshed,
 } from "./slice";
 
+const PROFILE_REQUEST = { url: "/me", schema: vendorProfileSchema };
 const NOT_A_VENDOR: RequestFailure = { status: 403, code: "not_a_vendor", errors: {} };
 
 function isUnregistered({ data, error }: ApiResult<VendorProfile>): boolean {
@@ -24,7 +25,7 @@ function isUnregistered({ data, error }: ApiResult<VendorProfile>): boolean {
 /** Asks the server to delete the session. If that fails, the token expires unused. */
 function revokeToken(token: string): AppThunk<Promise<unknown>> {
   return (_dispatch, _getState, { httpClient }) =>
-    httpClient({ url: "/auth/session", method: "DELETE" }, token);
+    httpClient({ url: "/auth/session", method: "DELETE", schema: noContentSchema }, token);
 }
 
 function startSession(token: string, vendor: VendorProfile): AppThunk<Promise<void>> {
@@ -62,7 +63,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
 export function signIn(token: string): AppThunk<Promise<RequestFailure | null>> {
   return async (dispatch, _getState, { httpClient, services, sessionStore }) => {
     const requestedAtMs = Date.now();
-    const result = await httpClient<VendorProfile>({ url: "/me" }, token);
+    const result = await httpClient(PROFILE_REQUEST, token);
     if (isUnregistered(result)) {
       void dispatch(revokeToken(token));
       dispatch(sessionEnded("not_a_vendor"));
@@ -88,7 +89,7 @@ export function refreshVendor(): AppThunk<Promise<void>> {
     const token = selectToken(getState());
     if (token === null) return;
     const requestedAtMs = Date.now();
-    const result = await dispatch(sendRequest<VendorProfile>({ url: "/me" }));
+    const result = await dispatch(sendRequest(PROFILE_REQUEST));
     if (token !== selectToken(getState())) return;
 
     if (isUnregistered(result)) {
