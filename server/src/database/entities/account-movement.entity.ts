@@ -6,16 +6,19 @@ import {
   JoinColumn,
   ManyToOne,
   PrimaryGeneratedColumn,
+  Unique,
 } from "typeorm";
 import { OrderEntity } from "./order.entity.ts";
 import { ReturnEntity } from "./return.entity.ts";
 import { VendorEntity } from "./vendor.entity.ts";
 
 @Entity("account_movements")
+@Unique(["vendor_id", "external_id"])
 @Index("account_movements_by_date", ["vendor_id", "date", "seq"])
 @Index("account_movements_by_order", ["order_id"], { where: "order_id IS NOT NULL" })
 @Index("account_movements_by_return", ["return_id"], { where: "return_id IS NOT NULL" })
 @Check("date_is_in_range", "date BETWEEN '1900-01-01' AND '2999-12-31'")
+@Check("due_date_is_in_range", "due_date BETWEEN '1900-01-01' AND '2999-12-31'")
 @Check("debit_is_not_negative", "debit >= 0 AND debit <> 'NaN'")
 @Check("credit_is_not_negative", "credit >= 0 AND credit <> 'NaN'")
 export class AccountMovementEntity {
@@ -45,6 +48,13 @@ export class AccountMovementEntity {
 
   @Column({ type: "uuid", nullable: true })
   return_id!: string | null;
+
+  /** The back office's own key. */
+  @Column({ type: "text", nullable: true })
+  external_id!: string | null;
+
+  @Column({ type: "date", nullable: true })
+  due_date!: string | null;
 
   /** Insertion order. */
   @Column({ type: "bigint", generated: "identity", insert: false, update: false })

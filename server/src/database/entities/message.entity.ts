@@ -1,7 +1,8 @@
 import type { Message } from "@dawnstand/contract";
-import { Check, Column, Entity, Index, PrimaryGeneratedColumn } from "typeorm";
+import { Check, Column, Entity, Index, PrimaryGeneratedColumn, Unique } from "typeorm";
 
 @Entity("messages")
+@Unique(["thread_id", "external_id"])
 @Index("messages_by_thread", ["thread_id", "sent_at", "seq"])
 @Check("thread_type_is_known", "thread_type IN ('order_complaint', 'subscriber_complaint')")
 @Check("author_is_known", "author IN ('vendor', 'distributor', 'subscriber')")
@@ -24,6 +25,10 @@ export class MessageEntity {
 
   @Column({ type: "timestamptz", precision: 3, default: () => "now()" })
   sent_at!: Date;
+
+  /** The back office's own key. */
+  @Column({ type: "text", nullable: true })
+  external_id!: string | null;
 
   /** Insertion order. */
   @Column({ type: "bigint", generated: "identity", insert: false, update: false })

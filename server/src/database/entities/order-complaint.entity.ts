@@ -45,6 +45,10 @@ export class OrderComplaintEntity {
   @Column({ type: "timestamptz", precision: 3, default: () => "now()" })
   created_at!: Date;
 
+  /** Set by `stamp_complaint_closure`. */
+  @Column({ type: "timestamptz", precision: 3, nullable: true })
+  closed_at!: Date | null;
+
   /** Copied from the order by `stamp_order_complaint_vendor`. */
   @Column({ type: "uuid", insert: false, update: false, nullable: true })
   vendor_id!: string | null;

@@ -20,6 +20,7 @@ import { VendorEntity } from "./vendor.entity.ts";
 
 @Entity("orders")
 @Unique(["id", "vendor_id"])
+@Unique(["vendor_id", "external_id"])
 @Unique("order_number_is_unique", ["number", "vendor_id"])
 @Index("orders_with_owner", ["id", "vendor_id", "pos_id"], { unique: true })
 @Index("orders_by_creation", ["vendor_id", "created_at", "number"])
@@ -32,6 +33,7 @@ import { VendorEntity } from "./vendor.entity.ts";
   "state IN ('draft', 'submitted', 'accepted', 'dispatched', 'delivered', 'cancelled')",
 )
 @Check("origin_is_known", "origin IN ('vendor', 'allocation')")
+@Check("delivery_date_is_in_range", "delivery_date BETWEEN '1900-01-01' AND '2999-12-31'")
 export class OrderEntity {
   @PrimaryGeneratedColumn("uuid")
   id!: string;
@@ -62,6 +64,18 @@ export class OrderEntity {
 
   @Column({ type: "timestamptz", precision: 3, nullable: true })
   delivered_at!: Date | null;
+
+  /** The back office's own key. */
+  @Column({ type: "text", nullable: true })
+  external_id!: string | null;
+
+  /** The day for which the back office has planned the delivery. */
+  @Column({ type: "date", nullable: true })
+  delivery_date!: string | null;
+
+  /** False keeps the order out of `orders_to_bill`. */
+  @Column({ type: "boolean", default: true })
+  billable!: boolean;
 
   @ManyToOne(() => VendorEntity)
   @JoinColumn({ name: "vendor_id" })

@@ -12,6 +12,7 @@ import { VendorEntity } from "./vendor.entity.ts";
 
 @Entity("points_of_sale")
 @Unique(["vendor_id", "id"])
+@Unique("stand_code_is_unique", ["vendor_id", "code"])
 @Check("lat_is_in_range", "lat BETWEEN -90 AND 90")
 @Check("lng_is_in_range", "lng BETWEEN -180 AND 180")
 @Check("hours_is_json_object", "jsonb_typeof(hours) = 'object'")
@@ -21,6 +22,10 @@ export class PointOfSaleEntity {
 
   @Column("uuid")
   vendor_id!: string;
+
+  /** The back office's name for the stand, which the vendor cannot edit. */
+  @Column({ type: "text", default: () => "generate_stand_code()" })
+  code!: string;
 
   @Column("text")
   name!: string;

@@ -11,6 +11,7 @@ import { VendorEntity } from "./vendor.entity.ts";
 
 @Entity("subscribers")
 @Unique(["vendor_id", "id"])
+@Unique(["vendor_id", "external_id"])
 @Check("lat_is_in_range", "lat BETWEEN -90 AND 90")
 @Check("lng_is_in_range", "lng BETWEEN -180 AND 180")
 export class SubscriberEntity {
@@ -37,6 +38,10 @@ export class SubscriberEntity {
 
   @Column({ type: "text", nullable: true })
   note!: string | null;
+
+  /** The back office's own key. */
+  @Column({ type: "text", nullable: true })
+  external_id!: string | null;
 
   @ManyToOne(() => VendorEntity)
   @JoinColumn({ name: "vendor_id" })
