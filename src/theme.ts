@@ -40,6 +40,8 @@ const metrics = {
     touch: 44,
     control: 48,
     toggle: 56,
+    countRow: 56,
+    countField: 72,
     tabBar: 64,
     disc: 36,
     largeDisc: 88,

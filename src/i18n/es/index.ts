@@ -1,5 +1,6 @@
 export { account } from "./account";
 export { common } from "./common";
+export { countList } from "./count-list";
 export { dailyLogs } from "./daily-logs";
 export { maps } from "./maps";
 export { messages } from "./messages";
