@@ -27,6 +27,18 @@ export type ReturnState = z.infer<typeof returnStateSchema>;
 const returnLineSchema = z.object({ product_id: idSchema, qty: copyCountSchema });
 export type ReturnLine = z.infer<typeof returnLineSchema>;
 
+/** One of the figures that add up to a line. */
+export const returnCountSchema = returnLineSchema.extend({
+  /** The stand where the copies were counted. With null, they leave the stands that hold them. */
+  pos_id: idSchema.nullable().default(null),
+  /** Null when the origin is unknown. */
+  source: z
+    .enum(["filled", "ticked", "scanned", "typed"], "invalid_value")
+    .nullable()
+    .default(null),
+});
+export type ReturnCount = z.infer<typeof returnCountSchema>;
+
 const returnPeriodSchema = z.object({
   period_start: dateSchema,
   period_end: dateSchema,

@@ -19,3 +19,10 @@ export async function signInWithReturnableDelivery(server, formColumns = {}) {
 export function createReturnInput(form, product, qty, { submit = true } = {}) {
   return { form_id: form.id, lines: [{ product_id: product.id, qty }], submit };
 }
+
+/** Adds a second stand, which received `qty` copies of the product. */
+export async function addSecondStand(backOffice, { vendor, product }, qty, lineColumns = {}) {
+  const pointOfSale = await backOffice.addPointOfSale(vendor, { name: "Zoo Gate" });
+  await backOffice.addOrder(pointOfSale, [{ product_id: product.id, qty, ...lineColumns }]);
+  return pointOfSale;
+}
