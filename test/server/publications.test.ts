@@ -30,7 +30,7 @@ async function countPublications(...editions) {
 test.each([
   ["one title and ISSN in two price variants", NORTH, NORTH_PRICE_VARIANT],
   ["one title without an ISSN", NO_BARCODE, { barcode: "036000291452" }],
-  ["one title in upper and lower case", NORTH, { ...NO_BARCODE, title: "LOCAL NEWS" }],
+  ["one title in another case and spacing", NORTH, { ...NO_BARCODE, title: "LOCAL  NEWS " }],
   ["one title whose ISSN comes first", NORTH, NO_BARCODE],
   ["one title whose ISSN comes later", NO_BARCODE, NORTH],
   ["one title and ISSN whose code comes later", NORTH, { ...NORTH, publication_code: "LN" }],

@@ -5,6 +5,7 @@ import { setUpServerBuild } from "./shipped-server.ts";
 import { startTcpProxy } from "../../support/tcp-proxy.ts";
 import { createTestDatabase } from "../../support/test-database.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
+import { writeCatalogFile } from "../catalog-import/catalog-files.ts";
 import { createEmail, sendWrongCodes } from "../sign-in/code-helpers.ts";
 
 const { environment, backOffice, mailCatcher, ...server } = await setUpTestServer();
@@ -31,6 +32,20 @@ test("two concurrent migration runs both succeed", async () => {
   const results = await Promise.all([1, 2].map(() => spawnEntry("migrate", database).exit));
 
   expect(results).toMatchObject([{ exitCode: 0 }, { exitCode: 0 }]);
+});
+
+test.each([
+  ["2.40", 0, "1 added, 0 changed, 0 unchanged"],
+  ["free", 1, 'Row 2, column price: "free" is not a number.'],
+])("importing a catalog with the price %s exits with %i", async (price, exitCode, expectedOutput) => {
+  const { id } = await backOffice.addDistributor();
+  const content = `title,edition,edition_date,price\nLa Peña,1,4/3/2027,${price}`;
+  const filePath = await writeCatalogFile(Buffer.from(content, "latin1"));
+  const args = ["--distributor", id, "--encoding=windows-1252", "--date-order=dmy", filePath];
+
+  const result = await spawnEntry("import-catalog", { DATABASE_URL: server.databaseUrl }, args).exit;
+
+  expect(result).toEqual({ exitCode, output: expect.stringContaining(expectedOutput) });
 });
 
 test("a missing setting stops the start with its name", async () => {

@@ -2,7 +2,8 @@ import { Column, Entity, Index, PrimaryColumn } from "typeorm";
 
 /** Each distinct title of a catalog. Written by `index_product_texts`. */
 @Entity("product_titles")
-@Index("product_titles_by_text", ["distributor_id", "search_title"])
+// On (distributor_id, collapse_spaces(search_title)).
+@Index("product_titles_by_text", { synchronize: false })
 // GIN on (search_title gin_trgm_ops).
 @Index("product_titles_by_trigram", { synchronize: false })
 export class ProductTitleEntity {
