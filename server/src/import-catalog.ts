@@ -18,7 +18,9 @@ await new Command("npm run import-catalog --")
       const filePath = resolve(process.env.INIT_CWD ?? "", file);
       const databaseUrl = readDatabaseUrl(process.env);
       const counts = await importCatalog(databaseUrl, filePath, options, console.error);
-      console.log(`${counts.added} added, ${counts.changed} changed, ${counts.unchanged} unchanged`);
+      console.log(
+        `${counts.added} added, ${counts.changed} changed, ${counts.unchanged} unchanged`,
+      );
     }),
   )
   .parseAsync();

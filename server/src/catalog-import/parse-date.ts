@@ -24,7 +24,11 @@ const MONTH_NAMES = Array.from({ length: 12 }, (_, monthIndex) =>
 
 /** Returns the fields of a date in lower case, separated by single spaces. */
 function normalizeDateText(text: string): string {
-  return text.normalize("NFKC").toLowerCase().replace(MIDNIGHT_SUFFIX, "").replace(/[\s/.,-]+/g, " ");
+  return text
+    .normalize("NFKC")
+    .toLowerCase()
+    .replace(MIDNIGHT_SUFFIX, "")
+    .replace(/[\s/.,-]+/g, " ");
 }
 
 /** Returns 0 for text that is neither a number nor at least three letters of a month's name. */
@@ -35,7 +39,8 @@ function getMonthNumber(month: string): number {
 }
 
 function readDate(fields: string, order: DateOrder): CalendarDate | undefined {
-  const match = YEAR_FIRST.exec(fields) ?? UNSEPARATED.exec(fields) ?? YEAR_LAST[order].exec(fields);
+  const match =
+    YEAR_FIRST.exec(fields) ?? UNSEPARATED.exec(fields) ?? YEAR_LAST[order].exec(fields);
   if (!match?.groups) return undefined;
   const { year = "", month = "", day = "" } = match.groups;
   const monthDigits = String(getMonthNumber(month)).padStart(2, "0");
@@ -45,7 +50,9 @@ function readDate(fields: string, order: DateOrder): CalendarDate | undefined {
 
 /** Returns the one order that the all-numeric dates of `cells` prove, or else both. */
 function inferDateOrders(cells: readonly string[]): readonly DateOrder[] {
-  const numericDates = [...new Set(cells)].map(normalizeDateText).filter((fields) => /^[\d ]+$/.test(fields));
+  const numericDates = [...new Set(cells)]
+    .map(normalizeDateText)
+    .filter((fields) => /^[\d ]+$/.test(fields));
   const provenOrders = new Set(
     numericDates.flatMap((fields) => {
       const validOrders = DATE_ORDERS.filter((order) => readDate(fields, order));

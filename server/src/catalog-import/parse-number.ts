@@ -54,7 +54,8 @@ export function createPriceParser(currency: string): (text: string) => Money {
   const symbol = getCurrencySymbol(currency);
   return (text) => {
     const digits = text.normalize("NFKC").replace(currency, "").replace(symbol, "").trim();
-    if (/\p{Sc}/u.test(digits)) throw new CellError(`is not in ${currency}, the distributor's currency.`);
+    if (/\p{Sc}/u.test(digits))
+      throw new CellError(`is not in ${currency}, the distributor's currency.`);
     if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(digits)) throw createAmbiguousMarkError();
     const amount = parseNumber(digits);
     if (amount > MAX_PRICE) throw new CellError(`is above ${MAX_PRICE}.`);

@@ -31,7 +31,10 @@ function parseWithSchema<Value>(schema: z.ZodType<Value>, text: string, expected
 }
 
 function parseText(text: string, maxLength: number = LIMITS.messageLength): string {
-  const normalized = text.normalize("NFC").replace(/\r\n?/g, "\n").replace(/[^\S\n]+/g, " ");
+  const normalized = text
+    .normalize("NFC")
+    .replace(/\r\n?/g, "\n")
+    .replace(/[^\S\n]+/g, " ");
   if (normalized.length > maxLength) throw new CellError(`is longer than ${maxLength} characters.`);
   if (/(?!\n)\p{Cc}/u.test(normalized)) throw new CellError("contains a control character.");
   return normalized;

@@ -20,7 +20,13 @@ interface ChangePlan {
   duplicateIds: string[];
 }
 
-const IDENTIFYING_COLUMNS = ["title", "barcode", "publication_code", "edition", "edition_date"] as const;
+const IDENTIFYING_COLUMNS = [
+  "title",
+  "barcode",
+  "publication_code",
+  "edition",
+  "edition_date",
+] as const;
 
 function groupBy<Item>(items: readonly Item[], getKey: (item: Item) => string) {
   const groups = new Map<string, [Item, ...Item[]]>();
@@ -37,12 +43,18 @@ function getEditionKey({ publication_id, edition, edition_date }: StoredProduct)
   return `${publication_id} ${edition} ${edition_date}`;
 }
 
-function listDifferingColumns(values: Partial<ColumnValues>, other: Partial<ColumnValues>): Column[] {
+function listDifferingColumns(
+  values: Partial<ColumnValues>,
+  other: Partial<ColumnValues>,
+): Column[] {
   return COLUMNS.filter((column) => column in values && values[column] !== other[column]);
 }
 
 /** Matches a row to a product only if its identifying values, as written, name one publication. */
-export function matchRows(rows: readonly CatalogRow[], products: readonly StoredProduct[]): MatchedRow[] {
+export function matchRows(
+  rows: readonly CatalogRow[],
+  products: readonly StoredProduct[],
+): MatchedRow[] {
   const columns = IDENTIFYING_COLUMNS.filter((column) => rows.some((row) => column in row.values));
   const getKey = (values: Partial<ColumnValues>) =>
     JSON.stringify(columns.map((column) => values[column]));
@@ -70,7 +82,10 @@ function listConflicts([firstRow, ...laterRows]: [CatalogRow, ...CatalogRow[]]):
  * Decides what each edition of the file changes. `products` includes the inserted rows, with the
  * publication that the database gave them. Throws if two rows disagree about one edition.
  */
-export function planChanges(rows: readonly MatchedRow[], products: readonly StoredProduct[]): ChangePlan {
+export function planChanges(
+  rows: readonly MatchedRow[],
+  products: readonly StoredProduct[],
+): ChangePlan {
   const editionKeysById = new Map(products.map((product) => [product.id, getEditionKey(product)]));
   const rowsByEdition = groupBy(rows, ({ productId, rowNumber }) => {
     const editionKey = editionKeysById.get(productId);

@@ -27,7 +27,9 @@ async function readText(filePath: string, encoding: string): Promise<string> {
   const stats = await stat(filePath);
   if (!stats.isFile()) throw new Error(`${filePath} is not a regular file.`);
   if (stats.size > MAX_FILE_MEGABYTES * 1_000_000) {
-    throw new Error(`The file is larger than ${MAX_FILE_MEGABYTES} MB. Split it into smaller ones.`);
+    throw new Error(
+      `The file is larger than ${MAX_FILE_MEGABYTES} MB. Split it into smaller ones.`,
+    );
   }
   // Node 20's TextDecoder reads windows-1252 as Latin-1, which loses "€" and curly quotes.
   const text = iconv.decode(await readFile(filePath), encoding);

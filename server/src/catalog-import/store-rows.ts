@@ -19,7 +19,11 @@ export async function storeRows(
   rows: readonly CatalogRow[],
   onProgress: ProgressListener,
 ): Promise<ImportCounts> {
-  async function writeBatches(query: typeof insertProducts, products: { title: string }[], label: string) {
+  async function writeBatches(
+    query: typeof insertProducts,
+    products: { title: string }[],
+    label: string,
+  ) {
     // Each statement's triggers read every edition of its titles, so a title should be in few batches.
     products.sort((left, right) => left.title.localeCompare(right.title));
     for (let offset = 0; offset < products.length; offset += BATCH_SIZE) {
@@ -34,7 +38,12 @@ export async function storeRows(
   const matchedRows = matchRows(rows, await selectProducts(manager, filter));
   const newProducts = matchedRows
     .filter((row) => row.isInserted)
-    .map((row) => ({ ...DEFAULT_VALUES, ...row.values, id: row.productId, distributor_id: distributorId }));
+    .map((row) => ({
+      ...DEFAULT_VALUES,
+      ...row.values,
+      id: row.productId,
+      distributor_id: distributorId,
+    }));
   await writeBatches(insertProducts, newProducts, "Writing");
 
   const plan = planChanges(matchedRows, await selectProducts(manager, filter));

@@ -23,11 +23,9 @@ export const EDITION_SUPPLY = `
   FROM (
     SELECT origin,
       CASE WHEN orders.state = 'cancelled' THEN 0 ELSE coalesce(delivered_qty, qty) END AS copy_count
-    FROM vendor_order_lines AS line
-    JOIN order_lines ON order_lines.id = line.line_id
-    JOIN orders ON orders.id = line.order_id
-    WHERE line.vendor_id = :vendorId AND line.product_id = products.id
-      AND orders.pos_id = :posId AND orders.state <> 'draft'
+    FROM order_lines JOIN orders ON orders.id = order_id
+    WHERE product_id = products.id AND order_vendor_id = :vendorId AND order_pos_id = :posId
+      AND orders.state <> 'draft'
   ) AS lines`;
 
 /**

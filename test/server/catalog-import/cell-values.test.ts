@@ -100,5 +100,7 @@ test("dateOrder decides an ambiguous date and a two-digit year", () => {
 });
 
 test("a date that contradicts dateOrder is refused", () => {
-  expect(() => parseColumn("edition_date", ["17/03/2027"], { dateOrder: "mdy" })).toThrow("in mdy order");
+  expect(() => parseColumn("edition_date", ["17/03/2027"], { dateOrder: "mdy" })).toThrow(
+    "in mdy order",
+  );
 });

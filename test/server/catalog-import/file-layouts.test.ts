@@ -19,12 +19,24 @@ test.each([
   ["tabs", `${HEADER}\n${ROW}`.replaceAll(",", "\t")],
   ["tabs and an empty first column", `,${HEADER}\n,${ROW}`.replaceAll(",", "\t")],
   ["a byte order mark and mixed line ends", `\uFEFF${HEADER}\r\n${ROW}\r\r\n\n`],
-  ["quotes and spaces", '"title", "edition", "edition_date", "price"\n" La Peña ", "77", "2027-03-17", "2,40"'],
-  ["reordered and respelled headings", "PRICE,Edition Date ,Edition,Title\n2.40,2027-03-17,77,La Peña"],
-  ["rows above the header", `sep=,\n"Releases; week 11, 2027"\nTitle,Spring list\n\n${HEADER}\n${ROW}`],
+  [
+    "quotes and spaces",
+    '"title", "edition", "edition_date", "price"\n" La Peña ", "77", "2027-03-17", "2,40"',
+  ],
+  [
+    "reordered and respelled headings",
+    "PRICE,Edition Date ,Edition,Title\n2.40,2027-03-17,77,La Peña",
+  ],
+  [
+    "rows above the header",
+    `sep=,\n"Releases; week 11, 2027"\nTitle,Spring list\n\n${HEADER}\n${ROW}`,
+  ],
   ["blank rows", `${HEADER}\n,,,\n   \n${ROW}\n,,,,,,\n`],
   ["extra columns", `Supplier,${HEADER},\nNorte,${ROW},urgent`],
-  ["decomposed accents and a no-break space", `${HEADER}\n${ROW.normalize("NFD").replace(" ", "\u00A0")}`],
+  [
+    "decomposed accents and a no-break space",
+    `${HEADER}\n${ROW.normalize("NFD").replace(" ", "\u00A0")}`,
+  ],
 ])("a file with %s gives the clean result", async (_name, content) => {
   expect(await readValues(content)).toEqual([VALUES]);
 });
@@ -35,7 +47,11 @@ test.each([
   ["no rows", `${HEADER}\n,,,`, "no rows below its header"],
   ["a missing column", "\ntitle,edition,price\nA,1,2", "Row 2, column edition_date: missing"],
   ["a repeated column", `${HEADER},Price\n${ROW},3`, "Row 1, column price: repeated"],
-  ["an unquoted decimal comma", `${HEADER}\nA,1,2027-03-17,2,40`, "Row 2, column 5: the header has only 4"],
+  [
+    "an unquoted decimal comma",
+    `${HEADER}\nA,1,2027-03-17,2,40`,
+    "Row 2, column 5: the header has only 4",
+  ],
   ["an unclosed quote", `${HEADER}\n"${ROW}\n"B",1,2027-03-17,2`, /Quote.* line 3/],
   ["a totals row", `${HEADER}\n\n${ROW}\nTotal,,,2.40`, 'Row 4, column edition: "" is blank'],
   ["another encoding", Buffer.from(`${HEADER}\n${ROW}`, "latin1"), /not UTF-8.*line 2.*--encoding/],

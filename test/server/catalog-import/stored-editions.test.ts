@@ -16,7 +16,10 @@ beforeEach(async () => {
   ({ vendor, client } = await server.signInNewVendor());
 });
 
-async function importRows(rows, { databaseUrl = server.databaseUrl, onProgress = () => {}, ...options } = {}) {
+async function importRows(
+  rows,
+  { databaseUrl = server.databaseUrl, onProgress = () => {}, ...options } = {},
+) {
   const columns = Object.keys(rows[0]);
   const lines = [columns, ...rows.map((row) => columns.map((column) => row[column]))];
   const filePath = await writeCatalogFile(lines.map((cells) => cells.join(",")).join("\n"));
@@ -25,9 +28,10 @@ async function importRows(rows, { databaseUrl = server.databaseUrl, onProgress =
 }
 
 const listProducts = () =>
-  backOffice.query("SELECT * FROM products WHERE distributor_id = $1 ORDER BY edition_date, barcode", [
-    vendor.distributor_id,
-  ]);
+  backOffice.query(
+    "SELECT * FROM products WHERE distributor_id = $1 ORDER BY edition_date, barcode",
+    [vendor.distributor_id],
+  );
 
 test("a new edition takes the defaults of the columns that the file lacks", async () => {
   await importRows([EDITION]);
@@ -52,7 +56,11 @@ test.each([
   ["a missing code", NORTH, { ...NORTH, publication_code: "LN" }],
   ["its title's spelling", { ...NORTH, title: "LOCAL NEWS " }, NORTH],
   ["a description, with a blank cell", NORTH, { ...NORTH, description: "" }],
-  ["the title and ISSN under a code", { ...NORTH, publication_code: "LN" }, { ...SOUTH, title: "Town News", publication_code: "LN" }],
+  [
+    "the title and ISSN under a code",
+    { ...NORTH, publication_code: "LN" },
+    { ...SOUTH, title: "Town News", publication_code: "LN" },
+  ],
 ])("a row corrects %s in place", async (_name, storedValues, row) => {
   const { id } = await backOffice.addProduct(vendor, storedValues);
 
@@ -94,7 +102,9 @@ test("an edition that SQL stored twice is corrected twice, but not its price var
 test("a number that restarts in another year is another edition", async () => {
   await importRows([EDITION]);
 
-  expect(await importRows([{ ...EDITION, edition_date: "2028-03-17" }])).toMatchObject({ added: 1 });
+  expect(await importRows([{ ...EDITION, edition_date: "2028-03-17" }])).toMatchObject({
+    added: 1,
+  });
 });
 
 test("a repeated row is loaded once", async () => {
@@ -136,9 +146,14 @@ test("progress names the ignored columns and the rows written", async () => {
   expect(messages).toEqual(["Rows read: 1", "Columns ignored: EAN", "Writing: 1 of 1"]);
 });
 
-test.each(["Harbour Press", "00000000-0000-0000-0000-000000000000"])("distributor %s is refused", async (distributor) => {
-  await expect(importRows([NORTH], { distributor })).rejects.toThrow("not the id of any distributor");
-});
+test.each(["Harbour Press", "00000000-0000-0000-0000-000000000000"])(
+  "distributor %s is refused",
+  async (distributor) => {
+    await expect(importRows([NORTH], { distributor })).rejects.toThrow(
+      "not the id of any distributor",
+    );
+  },
+);
 
 test("a role with grants on products and distributors alone can import", async () => {
   const url = new URL(server.databaseUrl);
@@ -148,7 +163,9 @@ test("a role with grants on products and distributors alone can import", async (
     CREATE ROLE ${url.username} LOGIN PASSWORD '${url.password}';
     GRANT SELECT ON distributors TO ${url.username};
     GRANT SELECT, INSERT, UPDATE, DELETE ON products TO ${url.username}`);
-  onTestFinished(() => backOffice.query(`DROP OWNED BY ${url.username}; DROP ROLE ${url.username}`));
+  onTestFinished(() =>
+    backOffice.query(`DROP OWNED BY ${url.username}; DROP ROLE ${url.username}`),
+  );
   await backOffice.addProduct(vendor, { ...EDITION, barcode: "", price: "1.00" });
 
   const counts = await importRows([NORTH, { ...NORTH, edition: 6 }], { databaseUrl: url.href });

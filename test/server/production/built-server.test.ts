@@ -37,16 +37,20 @@ test("two concurrent migration runs both succeed", async () => {
 test.each([
   ["2.40", 0, "1 added, 0 changed, 0 unchanged"],
   ["free", 1, 'Row 2, column price: "free" is not a number.'],
-])("importing a catalog with the price %s exits with %i", async (price, exitCode, expectedOutput) => {
-  const { id } = await backOffice.addDistributor();
-  const content = `title,edition,edition_date,price\nLa Peña,1,4/3/2027,${price}`;
-  const filePath = await writeCatalogFile(Buffer.from(content, "latin1"));
-  const args = ["--distributor", id, "--encoding=windows-1252", "--date-order=dmy", filePath];
+])(
+  "importing a catalog with the price %s exits with %i",
+  async (price, exitCode, expectedOutput) => {
+    const { id } = await backOffice.addDistributor();
+    const content = `title,edition,edition_date,price\nLa Peña,1,4/3/2027,${price}`;
+    const filePath = await writeCatalogFile(Buffer.from(content, "latin1"));
+    const args = ["--distributor", id, "--encoding=windows-1252", "--date-order=dmy", filePath];
 
-  const result = await spawnEntry("import-catalog", { DATABASE_URL: server.databaseUrl }, args).exit;
+    const result = await spawnEntry("import-catalog", { DATABASE_URL: server.databaseUrl }, args)
+      .exit;
 
-  expect(result).toEqual({ exitCode, output: expect.stringContaining(expectedOutput) });
-});
+    expect(result).toEqual({ exitCode, output: expect.stringContaining(expectedOutput) });
+  },
+);
 
 test("a missing setting stops the start with its name", async () => {
   const result = await spawnEntry("main", { ...environment, SMTP_URL: undefined }).exit;

@@ -42,7 +42,11 @@ export async function setUpServerBuild() {
   const buildDirectory = await copyBuild(temporaryDirectory);
 
   /** Runs a built entry point. The process is killed when the current test finishes. */
-  function spawnEntry(entry: "main" | "migrate" | "import-catalog", env: Environment, args: string[] = []) {
+  function spawnEntry(
+    entry: "main" | "migrate" | "import-catalog",
+    env: Environment,
+    args: string[] = [],
+  ) {
     const child = spawn(process.execPath, [`server/dist/${entry}.js`, ...args], {
       cwd: buildDirectory,
       env,
