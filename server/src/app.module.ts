@@ -6,6 +6,7 @@ import { ComplaintRemindersModule } from "./complaint-reminders/complaint-remind
 import { DailyLogsModule } from "./daily-logs/daily-logs.module.ts";
 import { DatabaseModule } from "./database/database.module.ts";
 import { HealthModule } from "./health/health.module.ts";
+import { IdempotencyKeysModule } from "./idempotency-keys/idempotency-keys.module.ts";
 import { MessagesModule } from "./messages/messages.module.ts";
 import { MovementsModule } from "./movements/movements.module.ts";
 import { NewsModule } from "./news/news.module.ts";
@@ -37,6 +38,7 @@ import { TasksModule } from "./tasks/tasks.module.ts";
     CleanupModule,
     ComplaintRemindersModule,
     DailyLogsModule,
+    IdempotencyKeysModule,
     MessagesModule,
     MovementsModule,
     NewsModule,

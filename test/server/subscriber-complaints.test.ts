@@ -119,3 +119,33 @@ describe("state changes", () => {
     expect(await getState(complaint)).toBe("new");
   });
 });
+
+describe("resolving with seen_message_ids", () => {
+  async function createThread() {
+    const { client, addComplaint } = await createComplaintFixture(server);
+    const complaint = await addComplaint();
+    const seen = await backOffice.addMessage(complaint);
+    const resolveComplaint = () =>
+      client.post(`/subscriber-complaints/${complaint.id}/resolve`, {
+        seen_message_ids: [seen.id],
+      });
+    return { complaint, resolveComplaint };
+  }
+
+  test.each([
+    ["a newer", {}],
+    ["a backdated", { sent_at: getTestInstant(-1) }],
+  ])("is refused after %s message of the subscriber", async (_description, columns) => {
+    const { complaint, resolveComplaint } = await createThread();
+    await backOffice.addMessage(complaint, columns);
+
+    await server.expectRefusal(resolveComplaint, { code: "unseen_message" });
+  });
+
+  test("succeeds after another phone's reply", async () => {
+    const { complaint, resolveComplaint } = await createThread();
+    await backOffice.addMessage(complaint, { author: "vendor" });
+
+    expect((await resolveComplaint()).body.state).toBe("resolved");
+  });
+});

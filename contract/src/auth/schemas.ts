@@ -42,6 +42,9 @@ export const vendorPreferencesSchema = z.object({
 });
 export type VendorPreferences = z.infer<typeof vendorPreferencesSchema>;
 
+export const preferenceChangesSchema = vendorPreferencesSchema.partial();
+export type PreferenceChanges = z.infer<typeof preferenceChangesSchema>;
+
 export const vendorProfileSchema = z.object({
   id: idSchema,
   auth_subject: z.string(),

@@ -8,6 +8,8 @@ export type CommonErrorCode =
   | "body_over_256_kb"
   | "too_many_requests"
   | "idempotency_key_reused"
+  | "idempotency_key_retired"
+  | "changed_elsewhere"
   | "service_unavailable"
   | "internal_error"
   | "required"
@@ -35,7 +37,7 @@ export const errorBodySchema = z.object({
   code: z.string(),
   message: z.string(),
   errors: z.record(z.string(), z.string()),
-  /** With `idempotency_key_reused`: the record that the key's first request saved. */
+  /** The saved record that the request conflicts with, as for `changed_elsewhere`. */
   saved: z.unknown().optional(),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;

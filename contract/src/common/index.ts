@@ -7,3 +7,4 @@ export * from "./line-totals.ts";
 export * from "./money.ts";
 export * from "./pagination.ts";
 export * from "./text.ts";
+export * from "./writes.ts";

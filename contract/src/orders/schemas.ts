@@ -2,6 +2,7 @@ import { z } from "zod";
 import { idSchema, instantSchema, moneySchema, textSchema } from "../common/fields.ts";
 import { LIMITS } from "../common/limits.ts";
 import { pageQuerySchema } from "../common/pagination.ts";
+import { expectedVersionSchema, versionSchema } from "../common/writes.ts";
 import { productSchema } from "../products/schemas.ts";
 
 export type OrderErrorCode =
@@ -45,6 +46,9 @@ export const orderInputSchema = z.object({
 });
 export type OrderInput = z.infer<typeof orderInputSchema>;
 
+export const orderUpdateSchema = orderInputSchema.extend({ version: expectedVersionSchema });
+export type OrderUpdate = z.infer<typeof orderUpdateSchema>;
+
 export const orderQuerySchema = pageQuerySchema.extend({
   type: orderTypeSchema.optional(),
   state: orderStateSchema.optional(),
@@ -54,6 +58,7 @@ export type OrderQuery = z.infer<typeof orderQuerySchema>;
 export const orderSummarySchema = z.object({
   id: idSchema,
   number: z.int(),
+  version: versionSchema,
   vendor_id: idSchema,
   pos_id: idSchema,
   type: orderTypeSchema,

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { emailSchema, idSchema, instantSchema, textSchema } from "../common/fields.ts";
 import { LIMITS } from "../common/limits.ts";
 import { normalizePhoneNumber } from "../common/text.ts";
+import { expectedVersionSchema, versionSchema } from "../common/writes.ts";
 import { createWeeklyHours } from "./hours.ts";
 
 export type PointOfSaleErrorCode =
@@ -47,6 +48,11 @@ export const pointOfSaleInputSchema = z.object({
 });
 export type PointOfSaleInput = z.infer<typeof pointOfSaleInputSchema>;
 
+export const pointOfSaleUpdateSchema = pointOfSaleInputSchema.extend({
+  version: expectedVersionSchema,
+});
+export type PointOfSaleUpdate = z.infer<typeof pointOfSaleUpdateSchema>;
+
 // The column holds any JSON object. A day of another shape reads as closed.
 const storedDayHoursSchema = z
   .object({ open: z.string(), close: z.string() })
@@ -64,6 +70,7 @@ export const pointOfSaleSchema = z.object({
   lat: z.number(),
   lng: z.number(),
   hours: z.object(createWeeklyHours(storedDayHoursSchema)),
+  version: versionSchema,
   updated_at: instantSchema,
 });
 export type PointOfSale = z.infer<typeof pointOfSaleSchema>;

@@ -1,9 +1,12 @@
 import { z } from "zod";
 import { dateSchema, idSchema, instantSchema } from "../common/fields.ts";
+import { LIMITS } from "../common/limits.ts";
 import { createPageSchema, pageQuerySchema } from "../common/pagination.ts";
 import { messageSchema } from "../messages/schemas.ts";
 import { productSchema } from "../products/schemas.ts";
 import { subscriberSchema } from "../route-stops/schemas.ts";
+
+export type SubscriberComplaintErrorCode = "unseen_message";
 
 const subscriberComplaintStateSchema = z.enum(["new", "answered", "resolved"]);
 export type SubscriberComplaintState = z.infer<typeof subscriberComplaintStateSchema>;
@@ -21,6 +24,14 @@ export const subscriberComplaintSchema = z.object({
   last_message: messageSchema.nullable(),
 });
 export type SubscriberComplaint = z.infer<typeof subscriberComplaintSchema>;
+
+export const complaintResolutionSchema = z
+  .object({
+    /** When present, it must hold the subscriber's most recently stored message. */
+    seen_message_ids: z.array(idSchema).max(LIMITS.rowsPerSave, "max_2000_rows").optional(),
+  })
+  .default({});
+export type ComplaintResolution = z.infer<typeof complaintResolutionSchema>;
 
 export const subscriberComplaintQuerySchema = pageQuerySchema.extend({
   since: z

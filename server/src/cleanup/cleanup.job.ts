@@ -1,3 +1,4 @@
+import { IDEMPOTENCY_KEY_LIFETIME_DAYS } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { Interval } from "@nestjs/schedule";
 import { EntityManager, Raw } from "typeorm";
@@ -32,7 +33,9 @@ export class CleanupJob extends BackgroundJob {
       await this.sessions.deleteExpiredSessions(),
       await this.codes.deleteExpiredCodes(),
       await this.passkeys.deleteExpiredChallenges(),
-      await deleteBatch(this.manager, IdempotencyKeyEntity, { created_at: OlderThan("30 days") }),
+      await deleteBatch(this.manager, IdempotencyKeyEntity, {
+        created_at: OlderThan(`${IDEMPOTENCY_KEY_LIFETIME_DAYS} days`),
+      }),
       await deleteBatch(this.manager, RequestCountEntity, {
         window_ends_at: Raw((column) => `${column} <= now()`),
       }),

@@ -1,6 +1,7 @@
-import { HttpStatus, Injectable } from "@nestjs/common";
+import type { Settlement } from "@dawnstand/contract";
+import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
-import { HttpError } from "../http/errors.ts";
+import { ConflictError, RuleError } from "../http/errors.ts";
 import type { Idempotency } from "../http/idempotency.ts";
 import type { VendorScope } from "../http/vendor-scope.ts";
 import { IdempotencyKeyEntity } from "./entities/idempotency-key.entity.ts";
@@ -16,13 +17,8 @@ const storeResponse = prepareQuery<{ vendorId: string; key: string; responseJson
   "UPDATE idempotency_keys SET response = :responseJson WHERE vendor_id = :vendorId AND key = :key",
 );
 
-class KeyReusedError extends HttpError {
-  constructor(saved: unknown) {
-    const message = "The Idempotency-Key belongs to another request, whose record is in `saved`.";
-    super(HttpStatus.UNPROCESSABLE_ENTITY, "idempotency_key_reused", message);
-    this.body.saved = saved;
-  }
-}
+/** Claims a key that was settled before its write arrived. No request has this hash. */
+const RETIRED_HASH = "retired";
 
 async function replayResponse<Response>(
   manager: EntityManager,
@@ -33,7 +29,10 @@ async function replayResponse<Response>(
     vendor_id: vendorId,
     key: idempotency.key,
   });
-  if (stored.request_hash !== idempotency.requestHash) throw new KeyReusedError(stored.response);
+  if (stored.request_hash === RETIRED_HASH) throw new RuleError("idempotency_key_retired");
+  if (stored.request_hash !== idempotency.requestHash) {
+    throw new ConflictError("idempotency_key_reused", stored.response);
+  }
   return stored.response as Response;
 }
 
@@ -62,5 +61,18 @@ export class WriteTransactions {
       await storeResponse(manager, { vendorId, key, responseJson: JSON.stringify(response) });
       return response;
     });
+  }
+
+  /**
+   * Reports whether the write with `key` was saved, after waiting for it if it is running. An unused
+   * key is retired, so that a request still on the network cannot falsify the answer.
+   */
+  async settleKey({ vendorId }: VendorScope, key: string): Promise<Settlement> {
+    await claimKey(this.manager, { vendorId, key, requestHash: RETIRED_HASH });
+    const stored = await this.manager.findOneByOrFail(IdempotencyKeyEntity, {
+      vendor_id: vendorId,
+      key,
+    });
+    return { is_saved: stored.request_hash !== RETIRED_HASH, response: stored.response };
   }
 }

@@ -35,6 +35,26 @@ export function enforceRule(code: ErrorCode | null, fieldPath?: string): void {
   if (code) throw new RuleError(code, fieldPath ? { [fieldPath]: code } : {});
 }
 
+/** 422: the request conflicts with the record `saved`, which the client receives. */
+export class ConflictError extends RuleError {
+  constructor(code: ErrorCode, saved: unknown, errors: FieldErrors = {}) {
+    super(code, errors);
+    this.body.saved = saved;
+  }
+}
+
+/** Throws a 422 `changed_elsewhere` when `expectedVersion` is stale. Lock the row first. */
+export async function assertVersion(
+  lockedRow: { version: number },
+  expectedVersion: number | undefined,
+  loadRecord: () => Promise<unknown>,
+): Promise<void> {
+  if (expectedVersion === undefined || expectedVersion === lockedRow.version) return;
+  throw new ConflictError("changed_elsewhere", await loadRecord(), {
+    version: "changed_elsewhere",
+  });
+}
+
 /** 404: the record is unknown or belongs to another vendor. */
 export class NotFoundError extends HttpError {
   constructor() {

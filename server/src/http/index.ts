@@ -1,4 +1,11 @@
-export { enforceRule, HttpError, NotFoundError, RuleError } from "./errors.ts";
+export {
+  assertVersion,
+  ConflictError,
+  enforceRule,
+  HttpError,
+  NotFoundError,
+  RuleError,
+} from "./errors.ts";
 export { buildJsonPageColumns, type JsonPageRow, serializeJsonPage } from "./json-page.ts";
 export {
   RespondsWith,

@@ -33,6 +33,7 @@ function mapOrderSummary(order: OrderEntity, firstTitles: string[]): OrderSummar
   return {
     id: order.id,
     number: order.number,
+    version: order.version,
     vendor_id: order.vendor_id,
     pos_id: order.pos_id,
     type: order.type,

@@ -10,6 +10,8 @@ import {
   orderSchema,
   type OrderSummary,
   orderSummarySchema,
+  type OrderUpdate,
+  orderUpdateSchema,
   type Page,
 } from "@dawnstand/contract";
 import { Body, Controller, Delete, Get, HttpStatus, Param, Post, Put, Query } from "@nestjs/common";
@@ -52,7 +54,7 @@ export class OrdersController {
   updateOrder(
     @Scope() scope: VendorScope,
     @Param({ schema: idParamsSchema }) { id }: IdParams,
-    @Body({ schema: orderInputSchema }) body: OrderInput,
+    @Body({ schema: orderUpdateSchema }) body: OrderUpdate,
   ): Promise<Order> {
     return this.orders.updateOrder(scope, id, body);
   }

@@ -6,6 +6,7 @@ import {
   type OrderInput,
   type OrderQuery,
   type OrderSummary,
+  type OrderUpdate,
   type Page,
 } from "@dawnstand/contract";
 import { HttpStatus, Injectable } from "@nestjs/common";
@@ -13,7 +14,7 @@ import { EntityManager } from "typeorm";
 import { OrderLineEntity } from "../database/entities/order-line.entity.ts";
 import { OrderEntity } from "../database/entities/order.entity.ts";
 import { WriteTransactions } from "../database/index.ts";
-import { HttpError, NotFoundError, type VendorScope } from "../http/index.ts";
+import { assertVersion, HttpError, NotFoundError, type VendorScope } from "../http/index.ts";
 import type { MergedOrderLine } from "./merge-order-lines.ts";
 import { loadOrder, loadOrderPage } from "./order-queries.ts";
 import { OrderValidator } from "./order-validator.ts";
@@ -93,9 +94,10 @@ export class OrdersService {
     });
   }
 
-  updateOrder(scope: VendorScope, id: string, input: OrderInput): Promise<Order> {
+  updateOrder(scope: VendorScope, id: string, input: OrderUpdate): Promise<Order> {
     return this.writes.run(scope, async (manager) => {
-      await lockOrder(manager, scope, id, "edit");
+      const order = await lockOrder(manager, scope, id, "edit");
+      await assertVersion(order, input.version, () => loadOrder(manager, scope, id));
       const lines = await this.validator.validateOrder(manager, scope, input);
       await manager.delete(OrderLineEntity, { order_id: id });
       await manager.update(OrderEntity, id, mapOrderInput(input));

@@ -4,9 +4,11 @@ import {
   pageQuerySchema,
   pointOfSaleInputSchema,
   pointOfSaleSchema,
+  pointOfSaleUpdateSchema,
   type IdParams,
   type PageQuery,
   type PointOfSaleInput,
+  type PointOfSaleUpdate,
 } from "@dawnstand/contract";
 import { Body, Controller, Get, HttpStatus, Param, Post, Put, Query } from "@nestjs/common";
 import { RespondsWith, Scope, type VendorScope } from "../http/index.ts";
@@ -45,7 +47,7 @@ export class PointsOfSaleController {
   updatePointOfSale(
     @Scope() scope: VendorScope,
     @Param({ schema: idParamsSchema }) { id }: IdParams,
-    @Body({ schema: pointOfSaleInputSchema }) body: PointOfSaleInput,
+    @Body({ schema: pointOfSaleUpdateSchema }) body: PointOfSaleUpdate,
   ) {
     return this.pointsOfSale.updatePointOfSale(scope, id, body);
   }

@@ -4,12 +4,13 @@ import {
   type PageQuery,
   type PointOfSale,
   type PointOfSaleInput,
+  type PointOfSaleUpdate,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { PointOfSaleEntity } from "../database/entities/point-of-sale.entity.ts";
 import { loadPage, sortAscending, WriteTransactions } from "../database/index.ts";
-import { NotFoundError, type VendorScope } from "../http/index.ts";
+import { assertVersion, NotFoundError, type VendorScope } from "../http/index.ts";
 
 const BY_NAME = [sortAscending("pos.name", "text"), sortAscending("pos.id", "uuid")];
 
@@ -25,6 +26,7 @@ function mapPointOfSale(entity: PointOfSaleEntity): PointOfSale {
     lng: entity.lng,
     // A row that the back office inserted may omit closed days.
     hours: { ...createWeeklyHours(null), ...entity.hours },
+    version: entity.version,
     updated_at: entity.updated_at.toISOString(),
   };
 }
@@ -71,13 +73,18 @@ export class PointsOfSaleService {
     });
   }
 
-  updatePointOfSale(scope: VendorScope, id: string, input: PointOfSaleInput): Promise<PointOfSale> {
+  updatePointOfSale(
+    scope: VendorScope,
+    id: string,
+    { version, ...fields }: PointOfSaleUpdate,
+  ): Promise<PointOfSale> {
     return this.writes.run(scope, async (manager) => {
-      await manager.update(
-        PointOfSaleEntity,
-        { id, vendor_id: scope.vendorId },
-        { ...input, updated_at: () => "now()" },
-      );
+      const stored = await manager.findOneOrFail(PointOfSaleEntity, {
+        where: { id, vendor_id: scope.vendorId },
+        lock: { mode: "for_no_key_update" },
+      });
+      await assertVersion(stored, version, () => loadPointOfSale(manager, scope, id));
+      await manager.update(PointOfSaleEntity, id, { ...fields, updated_at: () => "now()" });
       return loadPointOfSale(manager, scope, id);
     });
   }

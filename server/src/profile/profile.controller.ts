@@ -1,6 +1,8 @@
 import {
+  preferenceChangesSchema,
   vendorPreferencesSchema,
   vendorProfileSchema,
+  type PreferenceChanges,
   type VendorPreferences,
   type VendorProfile,
 } from "@dawnstand/contract";
@@ -30,7 +32,7 @@ export class ProfileController {
   @RespondsWith(vendorPreferencesSchema)
   savePreferences(
     @Scope() scope: VendorScope,
-    @Body({ schema: vendorPreferencesSchema }) body: VendorPreferences,
+    @Body({ schema: preferenceChangesSchema }) body: PreferenceChanges,
   ): Promise<VendorPreferences> {
     return this.profiles.savePreferences(scope, body);
   }

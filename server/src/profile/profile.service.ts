@@ -1,4 +1,4 @@
-import type { VendorPreferences, VendorProfile } from "@dawnstand/contract";
+import type { PreferenceChanges, VendorPreferences, VendorProfile } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { VendorPreferencesEntity } from "../database/entities/vendor-preferences.entity.ts";
@@ -44,11 +44,19 @@ export class ProfileService {
     };
   }
 
-  savePreferences(scope: VendorScope, preferences: VendorPreferences): Promise<VendorPreferences> {
+  /** A preference that `changes` omits keeps its value. */
+  savePreferences(scope: VendorScope, changes: PreferenceChanges): Promise<VendorPreferences> {
     return this.writes.run(scope, async (manager) => {
-      const row = { ...preferences, vendor_id: scope.vendorId };
-      await manager.upsert(VendorPreferencesEntity, row, ["vendor_id"]);
-      return preferences;
+      const owner = { vendor_id: scope.vendorId };
+      await manager
+        .createQueryBuilder()
+        .insert()
+        .into(VendorPreferencesEntity)
+        .values({ ...owner, language: scope.language, ...changes })
+        .orUpdate(Object.keys({ ...owner, ...changes }), ["vendor_id"])
+        .execute();
+      const saved = await manager.findOneByOrFail(VendorPreferencesEntity, owner);
+      return { language: saved.language, complaint_emails: saved.complaint_emails };
     });
   }
 }

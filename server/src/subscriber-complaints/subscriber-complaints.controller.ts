@@ -1,14 +1,17 @@
 import {
+  complaintResolutionSchema,
   idParamsSchema,
   subscriberComplaintPageSchema,
   subscriberComplaintQuerySchema,
   subscriberComplaintSchema,
+  type ComplaintResolution,
   type IdParams,
   type SubscriberComplaint,
   type SubscriberComplaintPage,
   type SubscriberComplaintQuery,
 } from "@dawnstand/contract";
-import { Controller, Get, Param, Post, Query } from "@nestjs/common";
+import { Body, Controller, Get, Param, Post, Query } from "@nestjs/common";
+import { ApiBody } from "@nestjs/swagger";
 import { RespondsWith, Scope, type VendorScope } from "../http/index.ts";
 import { SubscriberComplaintsService } from "./subscriber-complaints.service.ts";
 
@@ -37,11 +40,13 @@ export class SubscriberComplaintsController {
   }
 
   @Post(":id/resolve")
+  @ApiBody({ required: false })
   @RespondsWith(subscriberComplaintSchema)
   resolveComplaint(
     @Scope() scope: VendorScope,
     @Param({ schema: idParamsSchema }) { id }: IdParams,
+    @Body({ schema: complaintResolutionSchema }) body: ComplaintResolution,
   ): Promise<SubscriberComplaint> {
-    return this.complaints.resolveComplaint(scope, id);
+    return this.complaints.resolveComplaint(scope, id, body.seen_message_ids);
   }
 }

@@ -8,9 +8,10 @@ import {
 import { Injectable } from "@nestjs/common";
 import { EntityManager, Not } from "typeorm";
 import { ComplaintVersionEntity } from "../database/entities/complaint-version.entity.ts";
+import { MessageEntity } from "../database/entities/message.entity.ts";
 import { SubscriberComplaintEntity } from "../database/entities/subscriber-complaint.entity.ts";
 import { loadPage, mapProductRow, WriteTransactions } from "../database/index.ts";
-import type { VendorScope } from "../http/index.ts";
+import { RuleError, type VendorScope } from "../http/index.ts";
 import { MessagesService } from "../messages/messages.service.ts";
 import {
   countOpenComplaints,
@@ -19,6 +20,15 @@ import {
   LIST_ORDER,
   type LoadedComplaint,
 } from "./complaint-queries.ts";
+
+async function assertMessagesSeen(manager: EntityManager, complaintId: string, seenIds: string[]) {
+  // By insertion order, since the back office can backdate `sent_at`.
+  const latest = await manager.findOne(MessageEntity, {
+    where: { thread_type: "subscriber_complaint", thread_id: complaintId, author: "subscriber" },
+    order: { seq: "DESC" },
+  });
+  if (latest && !seenIds.includes(latest.id)) throw new RuleError("unseen_message");
+}
 
 @Injectable()
 export class SubscriberComplaintsService {
@@ -67,13 +77,19 @@ export class SubscriberComplaintsService {
     return this.loadComplaint(this.manager, scope, id);
   }
 
-  resolveComplaint(scope: VendorScope, id: string): Promise<SubscriberComplaint> {
+  resolveComplaint(
+    scope: VendorScope,
+    id: string,
+    seenMessageIds: string[] | undefined,
+  ): Promise<SubscriberComplaint> {
     return this.writes.run(scope, async (manager) => {
-      await manager.update(
+      const { affected } = await manager.update(
         SubscriberComplaintEntity,
         { id, vendor_id: scope.vendorId, state: Not("resolved") },
         { state: "resolved" },
       );
+      // After the update, which waits for a transaction that is reopening the complaint.
+      if (affected && seenMessageIds) await assertMessagesSeen(manager, id, seenMessageIds);
       return this.loadComplaint(manager, scope, id);
     });
   }

@@ -85,6 +85,8 @@ export const common = {
     body_over_256_kb: "That is too much to send at once (256 KB at most).",
     too_many_requests: "Too many requests. Wait a minute and try again.",
     idempotency_key_reused: "An earlier version of this was already saved.",
+    idempotency_key_retired: "The distributor didn’t receive it. Try again.",
+    changed_elsewhere: "This was changed on another phone or by the distributor.",
     service_unavailable: "The distributor’s service is down for a moment. Try again shortly.",
     internal_error: "Something went wrong at the distributor. Try again.",
     required: "Fill this in",

@@ -54,4 +54,5 @@ export const subscriberComplaints = {
     tomorrow: { label: "Tomorrow, first thing", body: "I will bring it tomorrow, first thing." },
     apology: { label: "Sorry about that", body: "Sorry about that. Thank you for telling me." },
   },
+  errors: { unseen_message: "The subscriber has just written. Read the message first." },
 };

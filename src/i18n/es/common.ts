@@ -88,6 +88,8 @@ export const common: typeof english = {
     body_over_256_kb: "Es demasiado para un solo envío (256 KB como máximo).",
     too_many_requests: "Demasiadas solicitudes. Espera un minuto e inténtalo de nuevo.",
     idempotency_key_reused: "Ya se guardó una versión anterior.",
+    idempotency_key_retired: "La distribuidora no lo recibió. Inténtalo de nuevo.",
+    changed_elsewhere: "Esto se ha cambiado en otro teléfono o en la distribuidora.",
     service_unavailable: "El servicio de la distribuidora no responde. Inténtalo en un momento.",
     internal_error: "Algo ha fallado en la distribuidora. Inténtalo de nuevo.",
     required: "Completa este campo",

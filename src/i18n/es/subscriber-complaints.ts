@@ -56,4 +56,5 @@ export const subscriberComplaints: typeof english = {
     tomorrow: { label: "Mañana a primera hora", body: "Se lo llevo mañana a primera hora." },
     apology: { label: "Disculpe", body: "Disculpe las molestias. Gracias por avisarme." },
   },
+  errors: { unseen_message: "El abonado acaba de escribir. Lee antes su mensaje." },
 };

@@ -16,6 +16,8 @@ const ANONYMOUS_ROUTES = [
   "POST /auth/passkey/verify",
 ];
 const ANY_TOKEN_ROUTES = ["GET /me", "DELETE /auth/session"];
+/** Uuids that select no record, so another vendor's is merely unknown. */
+const OPAQUE_ID_PATHS = ["path.key", "body.seen_message_ids.0"];
 
 const tokenSamples = SAMPLE_REQUESTS.filter(([route]) => !ANONYMOUS_ROUTES.includes(route));
 const vendorSamples = tokenSamples.filter(([route]) => !ANY_TOKEN_ROUTES.includes(route));
@@ -31,7 +33,10 @@ const sameDistributorAccount = {
 
 function listIdPaths(route) {
   const fields = listInputFields(getOperation(route));
-  return fields.filter(({ schema }) => schema.format === "uuid").map(({ path }) => path);
+  return fields
+    .filter(({ schema }) => schema.format === "uuid")
+    .map(({ path }) => path)
+    .filter((path) => !OPAQUE_ID_PATHS.includes(path));
 }
 
 /** Lists each sample once for every id in it, with that id replaced by `otherAccount`'s. */

@@ -30,7 +30,7 @@ export function listInputFields({ parameters = [], requestBody }): InputField[] 
         schema: parameter.schema,
         isRequired: parameter.required,
       })),
-    ...(bodySchema ? listSchemaFields(bodySchema, "body", true) : []),
+    ...(bodySchema ? listSchemaFields(bodySchema, "body", requestBody.required) : []),
   ];
 }
 

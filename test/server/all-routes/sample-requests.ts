@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { createSoftwareAuthenticator } from "../../doubles/software-authenticator.ts";
 import { getTestDate, getTestInstant } from "../../support/back-office.ts";
 import type { HttpClient } from "../../support/http-client.ts";
@@ -70,6 +71,7 @@ export const SAMPLE_REQUESTS: [route: string, buildInput: BuildInput][] = [
   ["DELETE /auth/session", () => ({})],
   ["GET /me", () => ({})],
   ["PUT /me/preferences", () => ({ body: { language: "es", complaint_emails: false } })],
+  ["POST /idempotency-keys/:key/settle", () => ({ path: { key: randomUUID() } })],
   ["GET /sessions", () => ({})],
   ["DELETE /sessions/:id", ({ session }) => buildPath(session)],
   ["GET /passkeys", () => ({})],

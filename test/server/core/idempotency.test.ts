@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
+import { withTransaction } from "../../../dev/postgres.ts";
 import { sendInParallel } from "../../support/http-client.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
 
@@ -123,5 +124,65 @@ test("a key that is not a UUID is refused", async () => {
 
   await server.expectRefusal(() => client.post("/orders", order, { idempotencyKey: "1" }), {
     errors: { "Idempotency-Key": "invalid_id" },
+  });
+});
+
+describe("settling a key", () => {
+  const settleKey = async (client, key) =>
+    (await client.post(`/idempotency-keys/${key}/settle`)).body;
+
+  const waitForBlockedQueries = (expectedCount) =>
+    vi.waitUntil(
+      async () => {
+        const rows = await backOffice.query(
+          "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+        );
+        return rows.length === expectedCount;
+      },
+      { timeout: 20_000, interval: 5 },
+    );
+
+  test("returns the response of a saved write", async () => {
+    const { client, order, idempotencyKey } = await createVendor();
+    const { body } = await client.post("/orders", order, { idempotencyKey });
+
+    expect(await settleKey(client, idempotencyKey)).toEqual({ is_saved: true, response: body });
+  });
+
+  test("refuses the write that arrives after it", async () => {
+    const { client, order, idempotencyKey } = await createVendor();
+
+    expect(await settleKey(client, idempotencyKey)).toEqual({ is_saved: false, response: null });
+
+    await server.expectRefusal(() => client.post("/orders", order, { idempotencyKey }), {
+      code: "idempotency_key_retired",
+    });
+  });
+
+  test("waits for a write that is running", async () => {
+    const { client, order, idempotencyKey } = await createVendor();
+    const { id } = (await client.post("/orders", order)).body;
+    let cancellation, settlement;
+
+    await withTransaction(server.databaseUrl, async (connection) => {
+      await connection.query("SELECT FROM orders WHERE id = $1 FOR UPDATE", [id]);
+      cancellation = client.post(`/orders/${id}/cancel`, undefined, { idempotencyKey });
+      await waitForBlockedQueries(1);
+      settlement = settleKey(client, idempotencyKey);
+      await waitForBlockedQueries(2);
+    });
+
+    expect(await settlement).toEqual({ is_saved: true, response: (await cancellation).body });
+  });
+
+  test("reveals nothing of another vendor's write", async () => {
+    const [owner, other] = [await createVendor(), await createVendor()];
+    const { idempotencyKey } = owner;
+    await owner.client.post("/orders", owner.order, { idempotencyKey });
+
+    expect(await settleKey(other.client, idempotencyKey)).toEqual({
+      is_saved: false,
+      response: null,
+    });
   });
 });

@@ -51,3 +51,21 @@ test("PUT /me/preferences replaces the saved preferences", async () => {
   const profile = await client.get("/me", { headers: { "accept-language": "en" } });
   expect(profile.body.preferences).toEqual(preferences);
 });
+
+test("a preference that is saved alone keeps the other phone's", async () => {
+  const { vendor, client } = await server.signInNewVendor();
+  await client.put("/me/preferences", { complaint_emails: true });
+
+  const { body } = await (await server.signIn(vendor)).put("/me/preferences", { language: "es" });
+
+  expect(body).toEqual({ language: "es", complaint_emails: true });
+});
+
+test("a first save without a language keeps that of Accept-Language", async () => {
+  const { client } = await server.signInNewVendor();
+  const headers = { "accept-language": "es" };
+
+  const { body } = await client.put("/me/preferences", { complaint_emails: true }, { headers });
+
+  expect(body.language).toBe("es");
+});

@@ -77,6 +77,10 @@ export class OrderEntity {
   @Column({ type: "boolean", default: true })
   billable!: boolean;
 
+  /** Raised by triggers. */
+  @Column({ type: "integer", default: 1, insert: false, update: false })
+  version!: number;
+
   @ManyToOne(() => VendorEntity)
   @JoinColumn({ name: "vendor_id" })
   vendor!: VendorEntity;

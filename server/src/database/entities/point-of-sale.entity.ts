@@ -51,6 +51,10 @@ export class PointOfSaleEntity {
   @Column({ type: "timestamptz", precision: 3, default: () => "now()" })
   updated_at!: Date;
 
+  /** Raised by triggers. */
+  @Column({ type: "integer", default: 1, insert: false, update: false })
+  version!: number;
+
   @ManyToOne(() => VendorEntity, (vendor) => vendor.points_of_sale)
   @JoinColumn({ name: "vendor_id" })
   vendor!: VendorEntity;

@@ -68,6 +68,10 @@ export class ReturnEntity {
   @Column({ type: "timestamptz", precision: 3, default: () => "now()" })
   created_at!: Date;
 
+  /** Raised by triggers. */
+  @Column({ type: "integer", default: 1, insert: false, update: false })
+  version!: number;
+
   @ManyToOne(() => ReturnFormEntity, (form) => form.returns)
   @JoinColumn({ name: "form_id" })
   form!: ReturnFormEntity;
