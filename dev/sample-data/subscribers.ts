@@ -1,6 +1,7 @@
 import { addDays, type CalendarDate } from "@dawnstand/contract";
 import { fakerEN_GB, fakerES } from "@faker-js/faker";
 import type { SampleKiosk, SampleVendor } from "./accounts.ts";
+import { getVisitInstant, loadDeliveryMarks, MISSED_STOP_SEQ } from "./delivery-marks.ts";
 import type { Edition } from "./editions.ts";
 import { listDates, type LoadContext } from "./load-context.ts";
 import { getSeededFraction, getSeededId, getSeededInteger, pickSeeded } from "./seeded-random.ts";
@@ -37,6 +38,8 @@ const SECOND_TITLES = [
   "Garden Life",
 ];
 const STOPS_PER_STREET = 6;
+const NEW_SUBSCRIBER_INDEX = 33;
+const DROPPED_SUBSCRIBER_INDEX = 47;
 
 export type SampleSubscriber = ReturnType<typeof listSubscribers>[number];
 
@@ -68,6 +71,11 @@ export function listSubscribers(vendor: SampleVendor, kiosk: SampleKiosk) {
   });
 }
 
+/** One subscription began three days ago, and another ended then. */
+function isSubscribed(index: number, date: CalendarDate, today: CalendarDate): boolean {
+  return index !== (date < addDays(today, -3) ? NEW_SUBSCRIBER_INDEX : DROPPED_SUBSCRIBER_INDEX);
+}
+
 /** Returns the subscribers already served on `date`. Today's round is under way. */
 export function listServedSubscribers(
   subscribers: SampleSubscriber[],
@@ -75,7 +83,11 @@ export function listServedSubscribers(
   today: CalendarDate,
 ): SampleSubscriber[] {
   if (date > today) return [];
-  return date < today ? subscribers : subscribers.slice(0, Math.round(subscribers.length * 0.65));
+  const visitedCount = Math.round(subscribers.length * 0.65);
+  const isServedToday = (seq: number) => seq <= visitedCount && seq !== MISSED_STOP_SEQ;
+  return subscribers.filter(
+    (_, index) => isSubscribed(index, date, today) && (date < today || isServedToday(index + 1)),
+  );
 }
 
 export function countSubscriptions(subscribers: SampleSubscriber[], edition: Edition): number {
@@ -96,7 +108,8 @@ export async function loadRoutes(
   const stops = listDates(context.firstDate, addDays(today, 1)).flatMap((date) => {
     const released = editions.filter((edition) => edition.date === date);
     const served = listServedSubscribers(subscribers, date, today);
-    return subscribers.map((subscriber, index) => {
+    return subscribers.flatMap((subscriber, index) => {
+      if (!isSubscribed(index, date, today)) return [];
       const productIds = released
         .filter((edition) => subscriber.titles.includes(edition.publication.title))
         .map((edition) => edition.id);
@@ -109,9 +122,7 @@ export async function loadRoutes(
         seq: index + 1,
         product_ids: productIds,
         delivered,
-        delivered_at: delivered ? context.getPastInstant(date, 4.75 + index / 35) : null,
-        counted_pos_id: delivered ? kiosk.id : null,
-        counted_product_ids: delivered ? productIds : [],
+        delivered_at: delivered ? getVisitInstant(context, date, index + 1) : null,
       };
     });
   });
@@ -121,5 +132,7 @@ export async function loadRoutes(
        AND date NOT IN (SELECT date FROM daily_logs WHERE vendor_id = route_stops.vendor_id)`,
     [stops.map((stop) => stop.id)],
   );
-  await context.insertNewRows("route_stops", stops);
+  const newIds = new Set((await context.insertNewRows("route_stops", stops)).map(({ id }) => id));
+  const newStops = stops.filter(({ id }) => newIds.has(id));
+  await loadDeliveryMarks(context, kiosk, newStops);
 }

@@ -10,6 +10,7 @@ import { startPruning } from "./outbox/pruning";
 import { entryQueued } from "./outbox/slice";
 import { applyDeliveryToLogEdits } from "./record-day/log-drafts";
 import { sendRequest } from "./requests/send-request";
+import { startDeliveryListeners } from "./route/delivery-listeners";
 import { selectVendor, sessionEnded, vendorRefreshed } from "./session/slice";
 import { refreshVendor } from "./session/thunks";
 import type { AppDispatch, RootState, StartListening } from "./types";
@@ -42,6 +43,7 @@ function forwardConnectivity(startListening: StartListening, dispatch: AppDispat
 export function startListeners(startListening: StartListening, dispatch: AppDispatch): void {
   forwardConnectivity(startListening, dispatch);
   startDrainer(startListening);
+  startDeliveryListeners(startListening);
   startPruning(startListening);
   startCartTextCleanup(startListening);
 

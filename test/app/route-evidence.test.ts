@@ -1,15 +1,11 @@
 import { describe, expect, it } from "vitest";
 import { getRouteEvidence } from "@/src/utils/complaints/get-route-evidence";
+import { createStop } from "../support/create-stop.ts";
 
 const TODAY = "2027-01-07";
 const DELIVERED_AT = "2027-01-07T05:42:00Z";
 const complaint = { subscriber_id: "okafor", product_id: "courier", issue_date: TODAY };
-const matchingStop = {
-  subscriber_id: "okafor",
-  product_ids: ["courier"],
-  delivered: false,
-  delivered_at: null,
-};
+const matchingStop = createStop();
 const otherStop = { ...matchingStop, subscriber_id: "moreno" };
 const markDelivered = (stop) => ({ ...stop, delivered: true, delivered_at: DELIVERED_AT });
 
@@ -46,6 +42,29 @@ describe("getRouteEvidence", () => {
     const stops = [markDelivered({ ...matchingStop, product_ids: ["garden"] })];
 
     expect(getRouteEvidence(complaint, stops, TODAY).kind).toBe("not_on_route");
+  });
+
+  it("reports a title that was added after the mark as still owed", () => {
+    const stop = createStop({
+      product_ids: ["garden", "courier"],
+      counted_product_ids: ["garden"],
+    });
+
+    expect(getRouteEvidence(complaint, [stop], TODAY).kind).toBe("owed");
+  });
+
+  it("reports a marked copy as delivered, though the stop no longer lists it", () => {
+    const mark = { counted_product_ids: ["courier"], counted_at: DELIVERED_AT };
+    const stop = createStop({ product_ids: ["garden"], ...mark });
+
+    expect(getRouteEvidence(complaint, [stop], TODAY).deliveredAt).toBe(DELIVERED_AT);
+  });
+
+  it("returns the time of the trip that brought the copy", () => {
+    const firstTripAt = "2027-01-07T04:50:00Z";
+    const stop = markDelivered(createStop({ earlier_times: { courier: firstTripAt } }));
+
+    expect(getRouteEvidence(complaint, [stop], TODAY).deliveredAt).toBe(firstTripAt);
   });
 
   it("prefers the undelivered one of two matching stops", () => {

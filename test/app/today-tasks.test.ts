@@ -71,7 +71,7 @@ test("a shortfall goes once every stop with that edition is delivered", () => {
   const shortfalls = [createShortfall("courier"), createShortfall("sports")];
   const stops = [
     { delivered: true, product_ids: ["courier", "sports"] },
-    { delivered: false, product_ids: ["sports"] },
+    { delivered: false, product_ids: ["sports"], counted_product_ids: [] },
   ];
 
   expect(listOpenShortfalls(shortfalls, stops)).toEqual([createShortfall("sports")]);

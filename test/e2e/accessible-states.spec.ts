@@ -139,10 +139,12 @@ test("a scanned return with a choice of editions", async ({ page, app, backOffic
 });
 
 test("an entry under Not sent", async ({ page, app, backOffice }) => {
-  const { vendor, firstStop } = await addRound(backOffice);
+  const { vendor, subscriber, firstStop } = await addRound(backOffice);
   await app.signIn(vendor, "/subscribers");
   await expect(page.getByText("Counts toward Harbour Kiosk")).toBeVisible();
-  await backOffice.update("route_stops", firstStop.id, { date: getTestDate(-2) });
+  await expect(page.getByTestId("stop-toggle")).toHaveCount(2);
+  await backOffice.query("DELETE FROM route_stops WHERE id = $1", [firstStop.id]);
+  await backOffice.query("DELETE FROM subscribers WHERE id = $1", [subscriber.id]);
 
   await page.getByTestId("stop-toggle").first().tap();
   await page.getByRole("button", { name: "A change was not sent" }).tap();

@@ -4,7 +4,7 @@ import { expect, test } from "../e2e/support/fixtures.ts";
 
 const SCREENS = [
   { path: "/", expectedText: "Needs you today", colorScheme: "light" },
-  { path: "/subscribers", expectedText: "31 of 48 delivered", colorScheme: "dark" },
+  { path: "/subscribers", expectedText: "30 of 47 delivered", colorScheme: "dark" },
   { path: "/record-day", expectedText: "Sports Daily", colorScheme: "light" },
   { path: "/account", expectedText: "You owe", colorScheme: "light" },
 ];

@@ -2,10 +2,12 @@ import {
   deliveryInputSchema,
   deliveryRouteSchema,
   idParamsSchema,
+  roundSchema,
   routeQuerySchema,
   savedDeliverySchema,
   type DeliveryInput,
   type IdParams,
+  type Round,
   type RouteQuery,
 } from "@dawnstand/contract";
 import { Body, Controller, Get, Param, Put, Query } from "@nestjs/common";
@@ -20,6 +22,12 @@ export class RouteStopsController {
   @RespondsWith(deliveryRouteSchema)
   getRoute(@Scope() scope: VendorScope, @Query({ schema: routeQuerySchema }) query: RouteQuery) {
     return this.routeStops.getRoute(scope, query);
+  }
+
+  @Put("round")
+  @RespondsWith(roundSchema)
+  saveRound(@Scope() scope: VendorScope, @Body({ schema: roundSchema }) body: Round) {
+    return this.routeStops.saveRound(scope, body);
   }
 
   @Put(":id/delivery")

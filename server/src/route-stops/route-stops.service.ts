@@ -4,18 +4,26 @@ import {
   getToday,
   type DeliveryInput,
   type DeliveryRoute,
+  type Round,
   type RouteQuery,
+  type RouteStop,
   type SavedDelivery,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { LogRowsService } from "../daily-logs/log-rows.service.ts";
-import { RouteStopEntity } from "../database/entities/route-stop.entity.ts";
+import { RoundEntity } from "../database/entities/round.entity.ts";
 import { lockVendorRows, WriteTransactions } from "../database/index.ts";
-import { enforceRule, NotFoundError, type VendorScope } from "../http/index.ts";
+import { enforceRule, type VendorScope } from "../http/index.ts";
 import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
 import { ProductsService } from "../products/products.service.ts";
-import { loadStops } from "./stop-rows.ts";
+import { resolveSubscriberDay } from "./resolve-subscriber-day.ts";
+import { saveMark } from "./save-mark.ts";
+import { selectRoundSummary } from "./select-round-summary.ts";
+import { loadStops, mapStop } from "./stop-rows.ts";
+import { lockTappedStop } from "./tapped-stop.ts";
+
+const listProductIds = (stop: RouteStop) => [...stop.product_ids, ...stop.counted_product_ids];
 
 @Injectable()
 export class RouteStopsService {
@@ -28,36 +36,54 @@ export class RouteStopsService {
   ) {}
 
   async getRoute(scope: VendorScope, query: RouteQuery): Promise<DeliveryRoute> {
-    const items = await loadStops(this.manager, scope, { date: query.date ?? getToday(scope) });
-    const productIds = items.flatMap((stop) => [...stop.product_ids, ...stop.counted_product_ids]);
-    const products = await this.products.loadProductsById(this.manager, scope, productIds);
-    return { items, next: null, products: [...products.values()] };
+    const { manager } = this;
+    const date = query.date ?? getToday(scope);
+    const stops = await loadStops(manager, scope, { date });
+    const items = stops.map(mapStop).filter((stop) => !stop.is_removed || stop.delivered);
+    const productIds = items.flatMap(listProductIds);
+    const products = await this.products.loadProductsById(manager, scope, productIds);
+    const [summary] = await selectRoundSummary(manager, { vendorId: scope.vendorId, date });
+    return {
+      items,
+      next: null,
+      products: [...products.values()],
+      pos_id: summary?.pos_id ?? null,
+      changes: summary?.changes ?? [],
+    };
   }
 
   setDelivery(scope: VendorScope, id: string, input: DeliveryInput): Promise<SavedDelivery> {
     return this.writes.run(scope, async (manager) => {
       await this.pointsOfSale.assertOwnPointOfSale(manager, scope, input.pos_id);
-      // Locked before the stop is read, so that of two parallel toggles only one is a change.
-      await lockVendorRows(manager, scope, "daily_logs");
-      const [stop] = await loadStops(manager, scope, { id });
-      if (!stop) throw new NotFoundError();
-      enforceRule(checkLogDate(stop.date, scope));
+      const day = await resolveSubscriberDay(manager, scope, id, input);
+      const { date } = day;
+      enforceRule(checkLogDate(date, scope));
 
-      // An array has no foreign key, so the back office can delete a product that a stop lists.
-      const products = await this.products.loadProductsById(manager, scope, stop.product_ids);
-      const product_ids = stop.product_ids.filter((productId) => products.has(productId));
-      const effect = getDeliveryEffect({ ...stop, product_ids }, input, scope.now);
+      // In this order, a tap that waits for the back office does not delay the vendor's sales.
+      const stop = await lockTappedStop(manager, scope, day, { ...input, id });
+      await lockVendorRows(manager, scope, "daily_logs");
+
+      const effect = getDeliveryEffect(stop, input, scope.now);
+      const savedStop = { ...stop, ...effect?.delivery };
+      const productIds = [stop, savedStop].flatMap(listProductIds);
       if (effect) {
-        await manager.update(RouteStopEntity, { id, vendor_id: scope.vendorId }, effect.delivery);
-        await this.logRows.saveChanges(manager, scope, stop.date, effect.logChanges);
+        await saveMark(manager, savedStop, id);
+        // An array has no foreign key, so the back office can delete a product that a stop lists.
+        const products = await this.products.loadProductsById(manager, scope, productIds);
+        const changes = effect.logChanges.filter((change) => products.has(change.product_id));
+        await this.logRows.saveChanges(manager, scope, date, changes);
       }
 
-      const productIds = [...product_ids, ...stop.counted_product_ids];
-      const dailyLogs = await this.logRows.loadRows(manager, scope, {
-        date: stop.date,
-        productIds,
-      });
-      return { ...stop, ...effect?.delivery, daily_logs: dailyLogs };
+      const dailyLogs = await this.logRows.loadRows(manager, scope, { date, productIds });
+      return { ...mapStop(savedStop), daily_logs: dailyLogs };
+    });
+  }
+
+  saveRound(scope: VendorScope, { pos_id }: Round): Promise<Round> {
+    return this.writes.run(scope, async (manager) => {
+      await this.pointsOfSale.assertOwnPointOfSale(manager, scope, pos_id);
+      await manager.upsert(RoundEntity, { vendor_id: scope.vendorId, pos_id }, ["vendor_id"]);
+      return { pos_id };
     });
   }
 }

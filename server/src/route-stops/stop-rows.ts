@@ -11,9 +11,28 @@ import type { VendorScope } from "../http/index.ts";
 
 const RECENT_COMPLAINT_DAY_COUNT = 7;
 
-type StopRow = Omit<RouteStop, "delivered_at"> & { delivered_at: Date | null };
+export interface SubscriberDay {
+  date: CalendarDate;
+  subscriberId: string;
+}
 
-/** Hot path. Usual vendor: reading the route takes 12 ms, against 20 ms through entities. */
+/** A stop with its mark, or a mark whose stop was removed. */
+export interface StoredStop extends RouteStop {
+  mark_id: string | null;
+  tapped_stop_ids: string[];
+}
+
+type InstantField = "delivered_at" | "counted_at" | "marked_at" | "reason_at";
+type StopRow = Omit<StoredStop, InstantField> & Record<InstantField, Date | null>;
+
+/** A removed stop keeps its id, unless the back office gave that row to another subscriber or date. */
+const REMOVED_STOP_ID = `CASE
+  WHEN EXISTS (SELECT FROM route_stops WHERE id = mark.tapped_stop_ids[1] OFFSET 0) OR EXISTS (
+    SELECT FROM delivery_marks WHERE vendor_id = mark.vendor_id AND date = mark.date
+      AND id <> mark.id AND tapped_stop_ids[1] = mark.tapped_stop_ids[1])
+  THEN mark.id ELSE mark.tapped_stop_ids[1] END`;
+
+/** Hot path, and a full join, which TypeORM cannot express. */
 function prepareStopQuery<Filter>(condition: string) {
   return prepareQuery<Filter & { vendorId: string; complaintsSince: Date }, StopRow>(`
     WITH recent_complaints AS (
@@ -21,37 +40,66 @@ function prepareStopQuery<Filter>(condition: string) {
       WHERE vendor_id = :vendorId AND created_at >= :complaintsSince
       GROUP BY subscriber_id
     )
-    SELECT stop.id, stop.vendor_id, stop.date, stop.seq, stop.subscriber_id, stop.product_ids,
-      stop.delivered, stop.delivered_at, stop.counted_pos_id, stop.counted_product_ids,
+    SELECT coalesce(stop.id, ${REMOVED_STOP_ID}) AS id, subscriber.vendor_id,
+      coalesce(stop.date, mark.date) AS date, coalesce(stop.seq, mark.seq) AS seq,
+      subscriber.id AS subscriber_id,
+      coalesce(product_ids, listed_product_ids) AS product_ids,
+      delivered IS TRUE AS delivered, delivered_at, stop.id IS NULL AS is_removed,
+      mark.id AS mark_id, coalesce(tapped_stop_ids, '{}') AS tapped_stop_ids,
+      counted_pos_id, coalesce(counted_product_ids, '{}') AS counted_product_ids, counted_at,
+      coalesce(earlier_times, '{}') AS earlier_times, marked_at,
+      reason, mark.note, reason_at, coalesce(reason_product_ids, '{}') AS reason_product_ids,
       json_build_object(
         'id', subscriber.id, 'name', subscriber.name, 'phone', subscriber.phone,
         'address', subscriber.address, 'lat', subscriber.lat, 'lng', subscriber.lng,
         'note', subscriber.note) AS subscriber,
       recent_complaints.issue_date AS recent_complaint_date
-    FROM route_stops AS stop
+    FROM (SELECT * FROM route_stops WHERE vendor_id = :vendorId AND ${condition}) AS stop
+    FULL JOIN (SELECT * FROM delivery_marks WHERE vendor_id = :vendorId AND ${condition}) AS mark
+      ON mark.stop_id = stop.id
     JOIN subscribers AS subscriber
-      ON subscriber.vendor_id = stop.vendor_id AND subscriber.id = stop.subscriber_id
-    LEFT JOIN recent_complaints ON recent_complaints.subscriber_id = stop.subscriber_id
-    WHERE stop.vendor_id = :vendorId AND ${condition}
-    ORDER BY stop.seq, stop.id`);
+      ON subscriber.id = coalesce(stop.subscriber_id, mark.subscriber_id)
+    LEFT JOIN recent_complaints ON recent_complaints.subscriber_id = subscriber.id
+    ORDER BY seq, id`);
 }
 
-const selectStopsById = prepareStopQuery<{ id: string }>("stop.id = :id");
-const selectStopsByDate = prepareStopQuery<{ date: CalendarDate }>("stop.date = :date");
+const selectRouteStops = prepareStopQuery<{ date: CalendarDate }>("date = :date");
+const selectSubscriberStops = prepareStopQuery<SubscriberDay>(
+  "date = :date AND subscriber_id = :subscriberId",
+);
 
 export async function loadStops(
   manager: EntityManager,
   scope: VendorScope,
-  filter: { id: string } | { date: CalendarDate },
-): Promise<RouteStop[]> {
+  filter: SubscriberDay | { date: CalendarDate },
+): Promise<StoredStop[]> {
   const firstComplaintDate = addDays(getToday(scope), -RECENT_COMPLAINT_DAY_COUNT);
   const parameters = {
     vendorId: scope.vendorId,
     complaintsSince: getStartOfDay(firstComplaintDate, scope.timeZone),
   };
   const rows =
-    "id" in filter
-      ? await selectStopsById(manager, { ...parameters, ...filter })
-      : await selectStopsByDate(manager, { ...parameters, ...filter });
-  return rows.map((row) => ({ ...row, delivered_at: row.delivered_at?.toISOString() ?? null }));
+    "subscriberId" in filter
+      ? await selectSubscriberStops(manager, { ...parameters, ...filter })
+      : await selectRouteStops(manager, { ...parameters, ...filter });
+  return rows.map((row) => ({
+    ...row,
+    delivered_at: row.delivered_at?.toISOString() ?? null,
+    counted_at: row.counted_at?.toISOString() ?? null,
+    marked_at: row.marked_at?.toISOString() ?? null,
+    reason_at: row.reason_at?.toISOString() ?? null,
+  }));
+}
+
+/** A removed stop owes nothing, so its delivered copies are all of its products. */
+function settleRemovedStop(stop: RouteStop): RouteStop {
+  if (!stop.is_removed || stop.counted_pos_id === null) return stop;
+  const { counted_product_ids: product_ids, counted_at: delivered_at } = stop;
+  return { ...stop, product_ids, delivered: true, delivered_at };
+}
+
+/** Builds the wire stop. A reason explains owed copies, so a delivered stop shows none. */
+export function mapStop({ mark_id, tapped_stop_ids, ...fields }: StoredStop): RouteStop {
+  const stop = settleRemovedStop(fields);
+  return stop.delivered && stop.reason ? { ...stop, reason: null, note: null } : stop;
 }

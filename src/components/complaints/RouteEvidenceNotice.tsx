@@ -13,6 +13,8 @@ import { getRouteEvidence, type RouteEvidence } from "@/src/utils/complaints/get
 
 const APPEARANCE_BY_KIND: Record<RouteEvidence["kind"], { tone: Tone; icon?: IconName }> = {
   delivered: { tone: "green" },
+  missed: { tone: "amber" },
+  owed: { tone: "amber" },
   upcoming: { tone: "blue", icon: "bicycle-outline" },
   scheduled: { tone: "blue", icon: "calendar-outline" },
   not_marked: { tone: "amber" },
@@ -39,6 +41,9 @@ export function RouteEvidenceNotice({ complaint }: Props) {
         key: date === complaint.issue_date ? "deliveredAt" : "deliveredOn",
         values,
       } as const;
+    }
+    if (evidence.kind === "missed") {
+      return { key: evidence.reason, values: { time: formatTime(evidence.reportedAt) } };
     }
     if (evidence.kind === "upcoming") {
       const count = evidence.precedingStopCount;
@@ -68,6 +73,7 @@ export function RouteEvidenceNotice({ complaint }: Props) {
     <Notice
       {...APPEARANCE_BY_KIND[evidence.kind]}
       text={t(`subscriberComplaints.evidence.${key}`, values)}
+      detail={(evidence.kind === "missed" && evidence.note) || undefined}
       action={{
         label: t("subscriberComplaints.draftReply"),
         onPress: () => dispatch(appendToReply(complaint.id, reply)),

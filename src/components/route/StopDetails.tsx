@@ -1,4 +1,5 @@
 import {
+  countCopiesById,
   countDaysBetween,
   type CalendarDate,
   type Product,
@@ -12,7 +13,6 @@ import { ToneTag } from "@/src/components/ui/ToneTag";
 import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { countCopiesByProduct } from "@/src/utils/route/packing-list";
 
 const DAYS_PER_WEEK = 7;
 
@@ -25,7 +25,7 @@ export function StopDetails({ stop, products }: Props) {
   const { delivered, subscriber, recent_complaint_date: complaintDate } = stop;
   const textColor = delivered ? "softInk" : "ink";
 
-  const productLabels = [...countCopiesByProduct([stop])].map(([productId, count]) => {
+  const productLabels = [...countCopiesById(stop.product_ids)].map(([productId, count]) => {
     const title = products.find((product) => product.id === productId)?.title ?? "";
     return count === 1 ? title : t("route.stop.productCopies", { count, title });
   });

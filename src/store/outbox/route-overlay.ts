@@ -1,6 +1,17 @@
-import type { CalendarDate, DeliveryRoute, Product, RouteStop } from "@dawnstand/contract";
+import {
+  createShownStop,
+  findCurrentStop,
+  LIMITS,
+  type CalendarDate,
+  type DeliveryRoute,
+  type Product,
+  type RouteChange,
+  type RouteStop,
+  type ShownStop,
+} from "@dawnstand/contract";
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import { shareStructure } from "@/src/utils/share-structure";
+import { selectVendor } from "../session/slice";
 import type { RootState } from "../types";
 import type { EntryOutcome, OutboxEntry, SyncStatus } from "./entry";
 import { predictDelivery, type DeliveryWrite } from "./kinds/delivery";
@@ -11,18 +22,54 @@ import type { Snapshot } from "./snapshots";
 export interface LiveStop extends RouteStop {
   /** Null for an undelivered stop with no write in the outbox. */
   syncStatus: SyncStatus | null;
+  change: RouteChange["kind"] | null;
+  /** All of the subscriber's stops, which a tap sends to tell this one from the others. */
+  shownStops: ShownStop[];
 }
 
 export interface LiveRoute {
   stops: LiveStop[];
   products: Product[];
+  /** The point of sale that the round leaves from. */
+  posId: string | null;
+  droppedSubscribers: RouteChange["subscriber"][];
+}
+
+/** Identifies a stop as it was when tapped. */
+type StopReference = Pick<DeliveryWrite, "subscriberId" | "shownStops"> & { stop: { id: string } };
+
+/** Returns the one of `stops` that the referenced stop has become, unless it was removed. */
+export function findTappedStop(
+  stops: readonly LiveStop[],
+  { stop: { id }, subscriberId, shownStops }: StopReference,
+): LiveStop | undefined {
+  if (!shownStops) return stops.find((stop) => stop.id === id);
+  const subscriberStops = stops.filter((stop) => stop.subscriber_id === subscriberId);
+  return (
+    subscriberStops.find((stop) => stop.id === id) ??
+    findCurrentStop(id, shownStops, subscriberStops)
+  );
 }
 
 // Both are memoised, so that a toggle on a long route builds only its own stop.
-const createLiveStop = weakMapMemoize((stop: RouteStop): LiveStop => ({
-  ...stop,
-  syncStatus: stop.delivered ? "sent" : null,
-}));
+const createSavedRoute = weakMapMemoize((route: DeliveryRoute): LiveRoute => {
+  const changes = new Map(route.changes.map(({ subscriber, kind }) => [subscriber.id, kind]));
+  const shownStopsBySubscriber = new Map<string, ShownStop[]>();
+  const stops = route.items.map((stop): LiveStop => {
+    const earlierStops = shownStopsBySubscriber.get(stop.subscriber_id) ?? [];
+    const shownStops = earlierStops.length < LIMITS.shownStopCount ? earlierStops : [];
+    shownStops.push(createShownStop(stop));
+    shownStopsBySubscriber.set(stop.subscriber_id, shownStops);
+    const change = changes.get(stop.subscriber_id) ?? null;
+    return { ...stop, syncStatus: stop.delivered ? "sent" : null, change, shownStops };
+  });
+  const droppedSubscribers = route.changes
+    .filter(
+      ({ kind, subscriber }) => kind === "dropped" && !shownStopsBySubscriber.has(subscriber.id),
+    )
+    .map(({ subscriber }) => subscriber);
+  return { stops, products: route.products, posId: route.pos_id, droppedSubscribers };
+});
 
 const applyWrite = weakMapMemoize(
   (stop: LiveStop, write: DeliveryWrite, outcome: EntryOutcome): LiveStop => ({
@@ -33,22 +80,77 @@ const applyWrite = weakMapMemoize(
   }),
 );
 
-function overlayEntries(snapshot: Snapshot<DeliveryRoute>, entries: OutboxEntry[]): LiveRoute {
+/** Rebuilds a stop that left the route before the server received its mark. */
+function createRemovedStop(write: DeliveryWrite, vendorId: string): LiveStop | undefined {
+  const { stop, date, subscriberId, shownStops } = write;
+  const shownStop = shownStops?.find(({ id }) => id === stop.id);
+  if (!subscriberId || !shownStops || !shownStop) return undefined;
+  return {
+    ...stop,
+    vendor_id: vendorId,
+    date,
+    seq: shownStop.seq,
+    subscriber_id: subscriberId,
+    subscriber: {
+      ...stop.subscriber,
+      id: subscriberId,
+      phone: null,
+      lat: null,
+      lng: null,
+      note: null,
+    },
+    is_removed: true,
+    recent_complaint_date: null,
+    syncStatus: null,
+    change: null,
+    shownStops,
+  };
+}
+
+const indexStops = weakMapMemoize(
+  (stops: readonly LiveStop[]) => new Map(stops.map(({ id }, index) => [id, index])),
+);
+
+function overlayEntries(
+  snapshot: Snapshot<DeliveryRoute>,
+  entries: OutboxEntry[],
+  date: CalendarDate,
+  vendorId: string,
+): LiveRoute {
+  const route = createSavedRoute(snapshot);
   const includedIds = new Set(snapshot.includedEntryIds);
-  const stopsById = new Map(snapshot.items.map((stop) => [stop.id, createLiveStop(stop)]));
-  for (const { id, write, outcome } of entries) {
-    if (write.kind !== "delivery" || includedIds.has(id)) continue;
-    const stop = stopsById.get(write.stop.id);
-    if (stop) stopsById.set(stop.id, applyWrite(stop, write, outcome));
+  const indexesById = indexStops(route.stops);
+  const stops = [...route.stops];
+
+  function findIndex(write: DeliveryWrite): number {
+    // Each tap lays the whole backlog over the route again, so the usual case is a look-up.
+    const index = indexesById.get(write.stop.id);
+    if (index !== undefined && stops[index]?.subscriber_id === write.subscriberId) return index;
+    const stop = findTappedStop(stops, write);
+    return stop ? stops.indexOf(stop) : stops.length;
   }
-  return { stops: [...stopsById.values()], products: snapshot.products };
+
+  for (const { id, write, outcome } of entries) {
+    if (write.kind !== "delivery" || write.date !== date || includedIds.has(id)) continue;
+    const index = findIndex(write);
+    const stop = stops[index] ?? createRemovedStop(write, vendorId);
+    if (stop) stops[index] = applyWrite(stop, write, outcome);
+  }
+  if (stops.length > route.stops.length) stops.sort((left, right) => left.seq - right.seq);
+  return { ...route, stops };
 }
 
 const getRouteSelector = weakMapMemoize((date: CalendarDate) => {
   const selectQuery = routeStopsApi.endpoints.getRoute.select(date);
   return createSelector(
-    [(state: RootState) => selectQuery(state).data, selectEntries],
-    shareStructure((snapshot, entries) => snapshot && overlayEntries(snapshot, entries)),
+    [
+      (state: RootState) => selectQuery(state).data,
+      selectEntries,
+      (state: RootState) => selectVendor(state)?.id,
+    ],
+    shareStructure((snapshot, entries, vendorId) =>
+      snapshot && vendorId ? overlayEntries(snapshot, entries, date, vendorId) : undefined,
+    ),
   );
 });
 

@@ -7,6 +7,8 @@ export const storedProductSchema = productSchema.extend({ edition_date: z.string
 export const storedRowsSchema = z.array(dailyLogRowSchema.extend({ product: storedProductSchema }));
 export const storedDeliverySchema = stopDeliverySchema.extend({
   delivered_at: z.string().nullable(),
+  product_ids: z.array(z.string()).optional(),
+  is_removed: z.boolean().optional(),
 });
 
 /** What the server answered to a write. It stays in the entry until a stored read includes it. */

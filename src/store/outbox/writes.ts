@@ -1,6 +1,6 @@
-import type { RouteStop } from "@dawnstand/contract";
 import { readClock } from "../clock";
 import { storageFailed } from "../persistence/storage-status";
+import { createDeliveryWrite, type DeliveryRequest } from "../route/create-delivery-write";
 import { selectVendor } from "../session/slice";
 import type { AppThunk, RootState } from "../types";
 import { outboxEntrySchema, type OutboxEntry } from "./entry";
@@ -8,7 +8,6 @@ import { deleteStoredEntries, storeEntry } from "./entry-storage";
 import { getWriteKind, type OutboxWrite } from "./kinds";
 import type { SaleWrite } from "./kinds/sale";
 import type { SaveWrite } from "./kinds/save";
-import { selectRoute } from "./route-overlay";
 import {
   entriesRemoved,
   entryQueued,
@@ -22,11 +21,6 @@ type OutboxThunk = AppThunk<Promise<boolean>>;
 
 type SaveRequest = Omit<SaveWrite, "kind">;
 type SaleRequest = Omit<SaleWrite, "kind">;
-interface DeliveryRequest {
-  stop: RouteStop;
-  delivered: boolean;
-  posId: string;
-}
 
 /** Runs `change` after every earlier change, so that entries are stored in the order of the taps. */
 function changeOutbox(change: (vendorId: string) => OutboxThunk): OutboxThunk {
@@ -76,15 +70,8 @@ export function recordSale(request: SaleRequest): OutboxThunk {
   return queueWrite(() => ({ kind: "sale", ...request }));
 }
 
-export function setDelivered({ stop: tappedStop, delivered, posId }: DeliveryRequest): OutboxThunk {
-  return queueWrite((state, tappedAt) => {
-    const route = selectRoute(state, tappedStop.date);
-    // The row may have been tapped again before it showed the previous tap.
-    const stop = route?.stops.find(({ id }) => id === tappedStop.id) ?? tappedStop;
-    const productIds = [...stop.product_ids, ...stop.counted_product_ids];
-    const products = route?.products.filter(({ id }) => productIds.includes(id)) ?? [];
-    return { kind: "delivery", posId, date: stop.date, delivered, tappedAt, stop, products };
-  });
+export function setDelivered(request: DeliveryRequest): OutboxThunk {
+  return queueWrite((state, now) => createDeliveryWrite(state, request, now));
 }
 
 /** Moves a refused entry to the end of the queue. A refusal leaves its idempotency key unused. */

@@ -1,10 +1,19 @@
-import type { CalendarDate, RouteStop, SubscriberComplaint } from "@dawnstand/contract";
-import { listRemainingStops } from "@/src/utils/route/route-progress";
+import {
+  listOwedCopies,
+  type CalendarDate,
+  type MissReason,
+  type RouteStop,
+  type SubscriberComplaint,
+} from "@dawnstand/contract";
+import { listPendingStops } from "@/src/utils/route/route-progress";
+import { listDeliveredCopies } from "@/src/utils/route/stop-status";
 
 /** What the route of a complaint's `issue_date` records about the missing copy. */
 export type RouteEvidence =
   | { kind: "delivered"; deliveredAt: string | null }
+  | { kind: "missed"; reason: MissReason; note: string | null; reportedAt: string }
   | { kind: "upcoming"; precedingStopCount: number }
+  | { kind: "owed" }
   | { kind: "scheduled" }
   | { kind: "not_marked" }
   | { kind: "not_on_route" };
@@ -15,20 +24,22 @@ export function getRouteEvidence(
   stops: readonly RouteStop[],
   today: CalendarDate,
 ): RouteEvidence {
-  const carriesCopy = (stop: RouteStop) =>
-    stop.subscriber_id === complaint.subscriber_id &&
-    stop.product_ids.includes(complaint.product_id);
+  const { product_id: productId, issue_date: date } = complaint;
+  const subscriberStops = stops.filter((stop) => stop.subscriber_id === complaint.subscriber_id);
 
-  // An undelivered stop takes precedence: with two matching stops, it explains the complaint.
-  const precedingStopCount = listRemainingStops(stops).findIndex(carriesCopy);
-  if (precedingStopCount >= 0) {
-    if (complaint.issue_date < today) return { kind: "not_marked" };
-    if (complaint.issue_date > today) return { kind: "scheduled" };
-    return { kind: "upcoming", precedingStopCount };
+  // An owed copy takes precedence: where another was delivered, it explains the complaint.
+  const owingStop = subscriberStops.find((stop) => listOwedCopies(stop).includes(productId));
+  if (owingStop) {
+    const { reason, note, reason_at: reportedAt } = owingStop;
+    if (reason && reportedAt) return { kind: "missed", reason, note, reportedAt };
+    if (date < today) return { kind: "not_marked" };
+    if (date > today) return { kind: "scheduled" };
+    const precedingStopCount = listPendingStops(stops).indexOf(owingStop);
+    return precedingStopCount < 0 ? { kind: "owed" } : { kind: "upcoming", precedingStopCount };
   }
 
-  const deliveredStop = stops.find(carriesCopy);
-  return deliveredStop
-    ? { kind: "delivered", deliveredAt: deliveredStop.delivered_at }
-    : { kind: "not_on_route" };
+  const stop = subscriberStops.find((each) => listDeliveredCopies(each).includes(productId));
+  if (!stop) return { kind: "not_on_route" };
+  const deliveredAt = stop.earlier_times[productId] ?? stop.counted_at ?? stop.delivered_at;
+  return { kind: "delivered", deliveredAt };
 }

@@ -1,4 +1,10 @@
-import type { Product, RouteStop } from "@dawnstand/contract";
+import {
+  countCopiesById,
+  listOwedCopies,
+  mergeCopies,
+  type Product,
+  type RouteStop,
+} from "@dawnstand/contract";
 
 const titleCollator = new Intl.Collator();
 
@@ -8,24 +14,15 @@ export interface PackingListLine {
   remainingCopyCount: number;
 }
 
-/** Maps a product id to its copies over `stops`. A product listed twice on a stop is two copies. */
-export function countCopiesByProduct(
-  stops: readonly Pick<RouteStop, "product_ids">[],
-): Map<string, number> {
-  const copyCounts = new Map<string, number>();
-  for (const productId of stops.flatMap((stop) => stop.product_ids)) {
-    copyCounts.set(productId, (copyCounts.get(productId) ?? 0) + 1);
-  }
-  return copyCounts;
-}
-
 /** Returns a line for each of the route's `products`, the most copies still to deliver first. */
 export function buildPackingList(
   stops: readonly RouteStop[],
   products: readonly Product[],
 ): PackingListLine[] {
-  const totalCounts = countCopiesByProduct(stops);
-  const remainingCounts = countCopiesByProduct(stops.filter((stop) => !stop.delivered));
+  const totalCounts = countCopiesById(
+    stops.flatMap((stop) => mergeCopies(stop.product_ids, stop.counted_product_ids)),
+  );
+  const remainingCounts = countCopiesById(stops.flatMap(listOwedCopies));
   return products
     .map((product) => ({
       product,

@@ -1,26 +1,30 @@
-import type { RouteStop } from "@dawnstand/contract";
+import { listOwedCopies, type RouteStop } from "@dawnstand/contract";
+import { getStopStatus, isStillOwed } from "./stop-status";
 
 interface RouteProgress {
   stopCount: number;
   deliveredCount: number;
+  stillOwedCount: number;
   remainingCopyCount: number;
 }
 
 export function getRouteProgress(stops: readonly RouteStop[]): RouteProgress {
-  const remainingStops = stops.filter((stop) => !stop.delivered);
+  const statuses = stops.map(getStopStatus);
   return {
-    stopCount: stops.length,
-    deliveredCount: stops.length - remainingStops.length,
-    remainingCopyCount: remainingStops.reduce((sum, stop) => sum + stop.product_ids.length, 0),
+    stopCount: statuses.filter((status) => status !== "withdrawn").length,
+    deliveredCount: statuses.filter((status) => status === "delivered").length,
+    stillOwedCount: stops.filter(isStillOwed).length,
+    remainingCopyCount: stops.flatMap(listOwedCopies).length,
   };
 }
 
-function findLatestDeliveryIndex(stops: readonly RouteStop[]): number {
+function findLatestVisitIndex(stops: readonly RouteStop[]): number {
   let latestIndex = -1;
   let latestTimeMs = 0;
   stops.forEach((stop, index) => {
-    const timeMs = stop.delivered_at ? Date.parse(stop.delivered_at) : 0;
-    if (stop.delivered && timeMs >= latestTimeMs) {
+    const visitedAt = stop.delivered_at ?? stop.reason_at ?? stop.counted_at;
+    const timeMs = visitedAt ? Date.parse(visitedAt) : 0;
+    if (getStopStatus(stop) !== "pending" && timeMs >= latestTimeMs) {
       latestIndex = index;
       latestTimeMs = timeMs;
     }
@@ -29,18 +33,18 @@ function findLatestDeliveryIndex(stops: readonly RouteStop[]): number {
 }
 
 /**
- * Returns the undelivered stops in the order that the vendor will reach them: onward from the
- * latest delivery, then the skipped ones. A skipped stop therefore does not remain the next stop.
+ * Returns the pending stops in the order that the vendor will reach them: onward from the latest
+ * visit, then the skipped ones. A skipped stop therefore does not remain the next stop.
  */
-export function listRemainingStops<Stop extends RouteStop>(stops: readonly Stop[]): Stop[] {
-  const startIndex = findLatestDeliveryIndex(stops) + 1;
+export function listPendingStops<Stop extends RouteStop>(stops: readonly Stop[]): Stop[] {
+  const startIndex = findLatestVisitIndex(stops) + 1;
   return [...stops.slice(startIndex), ...stops.slice(0, startIndex)].filter(
-    (stop) => !stop.delivered,
+    (stop) => getStopStatus(stop) === "pending",
   );
 }
 
-/** Returns -1 when every stop is delivered. */
+/** Returns -1 when no stop is pending. */
 export function findNextStopIndex(stops: readonly RouteStop[]): number {
-  const [nextStop] = listRemainingStops(stops);
+  const [nextStop] = listPendingStops(stops);
   return nextStop ? stops.indexOf(nextStop) : -1;
 }

@@ -6,6 +6,7 @@ import {
   getComplaintLastDay,
   getStartOfDay,
   getToday,
+  listOwedCopies,
   type Clock,
   type DailyLogKey,
   type DeliveryShortage,
@@ -51,7 +52,7 @@ function listDeadlineTasks({ returnForms, shortages }: TaskSources, clock: Clock
 }
 
 /**
- * A shortfall stops mattering once every stop with that edition is delivered.
+ * A shortfall stops mattering once no stop is owed that edition.
  * `stops` is undefined while the route is not loaded.
  */
 export function listOpenShortfalls(
@@ -59,8 +60,7 @@ export function listOpenShortfalls(
   stops: readonly RouteStop[] | undefined,
 ): RouteShortfall[] {
   return shortfalls.filter(
-    ({ product }) =>
-      stops?.some((stop) => !stop.delivered && stop.product_ids.includes(product.id)) ?? true,
+    ({ product }) => stops?.some((stop) => listOwedCopies(stop).includes(product.id)) ?? true,
   );
 }
 

@@ -22,7 +22,12 @@ const listItems = async (url) => (await client.get(url)).body.items;
 
 test("today's round is under way", async () => {
   const stops = await listItems(`/route-stops?date=${today}`);
-  expect([stops.filter((stop) => stop.delivered).length, stops.length]).toEqual([31, 48]);
+  expect([stops.filter((stop) => stop.delivered).length, stops.length]).toEqual([30, 47]);
+});
+
+test("one door of today's round was missed", async () => {
+  const stops = await listItems(`/route-stops?date=${today}`);
+  expect(stops.flatMap((stop) => stop.reason ?? [])).toEqual(["no_access"]);
 });
 
 test("today has sales", async () => {

@@ -18,6 +18,16 @@ export async function addRound(backOffice, vendorColumns = {}) {
   return { vendor, kiosk, stall, courier, sports, subscriber, neighbour, firstStop, secondStop };
 }
 
+/** Deletes the vendor's stops and inserts them again under new ids. `connection` has `query`. */
+export function republishRoute(connection, vendor) {
+  return connection.query(
+    `WITH deleted AS (DELETE FROM route_stops WHERE vendor_id = $1 RETURNING *)
+     INSERT INTO route_stops (vendor_id, date, seq, subscriber_id, product_ids)
+     SELECT vendor_id, date, seq, subscriber_id, product_ids FROM deleted`,
+    [vendor.id],
+  );
+}
+
 /** Returns the stored `[counter_sold, subscription_delivered]` by title, summed over all days. */
 export async function readFigures(backOffice, pointOfSale) {
   const rows = await backOffice.query(

@@ -1,9 +1,9 @@
 import { Column, Entity, Index, JoinColumn, ManyToOne, PrimaryGeneratedColumn } from "typeorm";
-import { PointOfSaleEntity } from "./point-of-sale.entity.ts";
 import { SubscriberEntity } from "./subscriber.entity.ts";
 
 @Entity("route_stops")
 @Index("route_stops_by_date", ["vendor_id", "date", "seq", "id"])
+@Index("route_stops_by_subscriber", ["subscriber_id", "date"])
 export class RouteStopEntity {
   @PrimaryGeneratedColumn("uuid")
   id!: string;
@@ -29,12 +29,6 @@ export class RouteStopEntity {
   @Column({ type: "timestamptz", precision: 3, nullable: true })
   delivered_at!: Date | null;
 
-  @Column({ type: "uuid", nullable: true })
-  counted_pos_id!: string | null;
-
-  @Column({ type: "uuid", array: true, default: [] })
-  counted_product_ids!: string[];
-
   @ManyToOne(() => SubscriberEntity)
   @JoinColumn([
     {
@@ -45,8 +39,4 @@ export class RouteStopEntity {
     { name: "subscriber_id", referencedColumnName: "id" },
   ])
   subscriber!: SubscriberEntity;
-
-  @ManyToOne(() => PointOfSaleEntity)
-  @JoinColumn({ name: "counted_pos_id" })
-  counted_point_of_sale!: PointOfSaleEntity | null;
 }

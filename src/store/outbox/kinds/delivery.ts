@@ -1,7 +1,14 @@
-import { getDeliveryEffect, type DeliveryEffect, type DeliveryInput } from "@dawnstand/contract";
+import {
+  getDeliveryEffect,
+  missReasonSchema,
+  type DeliveryEffect,
+  type DeliveryInput,
+} from "@dawnstand/contract";
 import { z } from "zod";
 import { storedDeliverySchema, storedProductSchema, storedRowsSchema } from "../saved-records";
 import { writeTargetShape, type WriteKind } from "./write-kind";
+
+const idsSchema = z.array(z.string());
 
 export const deliveryWriteSchema = z.object({
   kind: z.literal("delivery"),
@@ -11,15 +18,33 @@ export const deliveryWriteSchema = z.object({
   /** The stop as the vendor saw it before the tap. */
   stop: storedDeliverySchema.extend({
     id: z.string(),
-    product_ids: z.array(z.string()),
+    product_ids: idsSchema,
     subscriber: z.object({ name: z.string(), address: z.string() }),
   }),
   products: z.array(storedProductSchema),
+  // An entry of format 1 has none of the following, which `DeliveryInput` describes.
+  subscriberId: z.string().optional(),
+  productIds: idsSchema.optional(),
+  reason: missReasonSchema.nullish(),
+  note: z.string().nullish(),
+  shownStops: z
+    .array(z.object({ id: z.string(), seq: z.number(), product_ids: idsSchema }))
+    .optional(),
 });
 export type DeliveryWrite = z.infer<typeof deliveryWriteSchema>;
 
-function createInput({ delivered, posId, tappedAt }: DeliveryWrite): DeliveryInput {
-  return { delivered, pos_id: posId, at: tappedAt };
+function createInput(write: DeliveryWrite): DeliveryInput {
+  return {
+    delivered: write.delivered,
+    pos_id: write.posId,
+    at: write.tappedAt,
+    date: write.date,
+    subscriber_id: write.subscriberId,
+    product_ids: write.productIds,
+    reason: write.reason,
+    note: write.note,
+    shown_stops: write.shownStops,
+  };
 }
 
 /** Predicts what the server will do when `write` reaches `stop`. */

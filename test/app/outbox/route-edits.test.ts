@@ -1,0 +1,103 @@
+import { describe, expect, test } from "vitest";
+import { clockSlice } from "@/src/store/clock";
+import { routeStopsApi } from "@/src/store/outbox/route-query";
+import { selectRefusedCount } from "@/src/store/outbox/slice";
+import { setDelivered } from "@/src/store/outbox/writes";
+import { deliverStops, undoDeliveries } from "@/src/store/route/deliveries";
+import { getTestDate } from "../../support/back-office.ts";
+import { forwardRequest, handleWrites, respondWithError } from "../../support/fault-proxy.ts";
+import { setUpPhoneOnRound } from "../../support/phone-on-round.ts";
+import { republishRoute } from "../../support/scenarios.ts";
+import { setUpTestServer } from "../../support/test-server.ts";
+
+const server = await setUpTestServer();
+const { backOffice } = server;
+
+const listTicks = (phone) => phone.getRoute().stops.map((stop) => stop.delivered);
+
+describe("a waiting mark", () => {
+  async function setUpWaitingMark() {
+    const round = await setUpPhoneOnRound(server);
+    round.phone.handleRequest = handleWrites(respondWithError(503, "service_unavailable"));
+    await round.toggleStop(0, true);
+    return round;
+  }
+
+  test("shows on the republished stop", async () => {
+    const { phone, vendor } = await setUpWaitingMark();
+    await republishRoute(backOffice, vendor);
+    await phone.fetchRoute();
+    expect(listTicks(phone)).toEqual([true, false]);
+  });
+
+  test("keeps its stop listed when that row goes to another subscriber", async () => {
+    const { phone, firstStop, subscriber, neighbour } = await setUpWaitingMark();
+    await backOffice.update("route_stops", firstStop.id, { subscriber_id: neighbour.id });
+    await phone.fetchRoute();
+    expect(phone.getRoute().stops.filter((stop) => stop.delivered)).toMatchObject([
+      { subscriber_id: subscriber.id, is_removed: true },
+    ]);
+  });
+});
+
+test("a tap records its card, though a newer route has just been read", async () => {
+  const { phone, kiosk, courier, secondStop, readStoredCourier } = await setUpPhoneOnRound(server);
+  const stop = phone.getRoute().stops[1];
+  await backOffice.update("route_stops", secondStop.id, { product_ids: Array(5).fill(courier.id) });
+  await phone.fetchRoute();
+
+  await phone.dispatch(setDelivered({ stop, posId: kiosk.id, delivered: true }));
+  await phone.waitUntilDrained();
+
+  expect(await readStoredCourier()).toEqual([0, 2]);
+});
+
+test("an answer that reveals an added title reloads the route", async () => {
+  const { phone, vendor, firstStop, toggleStop } = await setUpPhoneOnRound(server);
+  await phone.dispatch(routeStopsApi.endpoints.getRoute.initiate(getTestDate()));
+  const magazine = await backOffice.addProduct(vendor, { title: "Garden Life" });
+  const product_ids = [...firstStop.product_ids, magazine.id];
+  await backOffice.update("route_stops", firstStop.id, { product_ids });
+
+  await toggleStop(0, true);
+  await phone.waitUntil(() => phone.getRoute().products.length === 3);
+
+  expect(phone.getRoute().stops[0]).toMatchObject({ product_ids, delivered: false });
+});
+
+test("an undo follows its mark, though the clock was set back in between", async () => {
+  const { phone, toggleStop, readStoredCourier } = await setUpPhoneOnRound(server);
+  await toggleStop(0, true);
+  phone.dispatch(clockSlice.actions.offsetMeasured(-60_000));
+  await toggleStop(0, false);
+  await phone.waitUntilDrained();
+  expect(await readStoredCourier()).toEqual([0, 0]);
+});
+
+test("a saved tap discards the refused taps of its own stop only", async () => {
+  const { phone, vendor, toggleStop } = await setUpPhoneOnRound(server);
+  phone.handleRequest = handleWrites(respondWithError(422, "day_in_future"));
+  await toggleStop(0, true);
+  await toggleStop(1, true);
+  await phone.waitUntilDrained();
+  phone.handleRequest = forwardRequest;
+  await republishRoute(backOffice, vendor);
+  await phone.fetchRoute();
+
+  await toggleStop(0, true);
+  await phone.waitUntil((state) => selectRefusedCount(state) < 2);
+
+  expect(phone.getRoute().stops.map((stop) => stop.syncStatus)).toEqual(["sent", "not_sent"]);
+});
+
+test("undoing several deliveries spares a stop that another phone has marked since", async () => {
+  const { phone, client, kiosk, firstStop } = await setUpPhoneOnRound(server);
+  const deliveries = await phone.dispatch(deliverStops(phone.getRoute().stops, kiosk.id, []));
+  await phone.waitUntilDrained();
+  await client.put(`/route-stops/${firstStop.id}/delivery`, { delivered: true, pos_id: kiosk.id });
+  await phone.fetchRoute();
+
+  await phone.dispatch(undoDeliveries(deliveries, kiosk.id));
+
+  expect(listTicks(phone)).toEqual([true, false]);
+});
