@@ -7,8 +7,7 @@ import { startCartTextCleanup } from "./cart/typed-quantities";
 import { selectIsForeground, selectIsOnline } from "./connectivity";
 import { startDrainer } from "./outbox/drainer";
 import { startPruning } from "./outbox/pruning";
-import { entryQueued } from "./outbox/slice";
-import { applyDeliveryToLogEdits } from "./record-day/log-drafts";
+import { startLogDraftListeners } from "./record-day/draft-listeners";
 import { sendRequest } from "./requests/send-request";
 import { startDeliveryListeners } from "./route/delivery-listeners";
 import { selectVendor, sessionEnded, vendorRefreshed } from "./session/slice";
@@ -46,13 +45,7 @@ export function startListeners(startListening: StartListening, dispatch: AppDisp
   startDeliveryListeners(startListening);
   startPruning(startListening);
   startCartTextCleanup(startListening);
-
-  startListening({
-    actionCreator: entryQueued,
-    effect: ({ payload: { write } }) => {
-      if (write.kind === "delivery") dispatch(applyDeliveryToLogEdits(write));
-    },
-  });
+  startLogDraftListeners(startListening);
 
   // Only a new response updates the cart: a cached one can be older than the cart's own copies.
   startListening({

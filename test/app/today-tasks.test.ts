@@ -21,7 +21,9 @@ const createShortfall = (id, fields = {}) => ({
 function listTaskIds(sources) {
   const noSources = {
     refusedCount: 0,
+    questionCount: 0,
     unsavedLogs: [],
+    unsavedCounts: [],
     returnForms: [],
     shortages: [],
     reservations: [],

@@ -54,7 +54,7 @@ describe("GET /daily-logs", () => {
     }));
     await backOffice.insertMany(
       "products",
-      editions.map((edition) => productSchema.parse(edition)),
+      editions.map((edition) => productSchema.omit({ publication_id: true }).parse(edition)),
     );
     await saveRows(editions.map(({ id }) => ({ product_id: id, counter_sold: 1 })));
     expect((await readLog()).items).toHaveLength(250);

@@ -1,5 +1,6 @@
 import { productSchema } from "@dawnstand/contract";
-import { recordSale, saveDailyLog, setDelivered } from "@/src/store/outbox/writes";
+import { recordSale, setDelivered } from "@/src/store/outbox/writes";
+import { logDraft, typeLogTotal } from "@/src/store/record-day/log-drafts";
 import { getTestDate } from "./back-office.ts";
 import { addRound, readFigures } from "./scenarios.ts";
 import { launchPhone } from "./test-phone.ts";
@@ -13,6 +14,7 @@ export async function setUpPhoneOnRound(server) {
   await phone.flushStorage();
 
   const posId = round.kiosk.id;
+  const logKey = { pos_id: posId, date: getTestDate() };
   const product = productSchema.parse(round.courier);
   return {
     ...round,
@@ -20,8 +22,14 @@ export async function setUpPhoneOnRound(server) {
     client,
     sellCourier: (qty, date = getTestDate()) =>
       phone.dispatch(recordSale({ posId, date, product, qty })),
-    saveCourier: (figures) =>
-      phone.dispatch(saveDailyLog({ posId, date: getTestDate(), rows: [{ product, ...figures }] })),
+    sellCourierElsewhere: (qty) =>
+      client.post("/daily-logs/sales", { ...logKey, product_id: product.id, qty }),
+    saveCourier(totals) {
+      for (const [field, total] of Object.entries(totals)) {
+        phone.dispatch(typeLogTotal(logKey, product, field, total));
+      }
+      return phone.dispatch(logDraft.saveEdits(logKey));
+    },
     toggleStop: (index, delivered) =>
       phone.dispatch(setDelivered({ stop: phone.getRoute().stops[index], delivered, posId })),
     getCourierRow: () => phone.getLog(round.kiosk).rows.get(product.id),

@@ -25,6 +25,7 @@ export const SCREENS = {
     getPath: () => "/enter-code?email=vendor@example.com",
     isSignedOut: true,
   },
+  "/figure-questions": { testId: "empty-view" },
   "/more": { testId: "more-vendor" },
   "/news": { testId: "news-row" },
   "/news/[id]": { testId: "news-article", getPath: ({ news }) => `/news/${news.id}` },

@@ -3,6 +3,7 @@ import {
   copyCountSchema,
   dateSchema,
   idSchema,
+  instantInputSchema,
   instantSchema,
   moneySchema,
 } from "../common/fields.ts";
@@ -15,12 +16,45 @@ export type DailyLogErrorCode = "day_locked" | "day_in_future" | "duplicate_prod
 export const dailyLogKeySchema = z.object({ pos_id: idSchema, date: dateSchema });
 export type DailyLogKey = z.infer<typeof dailyLogKeySchema>;
 
-/** An omitted figure keeps its stored value. */
-export const dailyLogRowInputSchema = z.object({
-  product_id: idSchema,
-  counter_sold: copyCountSchema.optional(),
-  subscription_delivered: copyCountSchema.optional(),
+export const LOG_FIELDS = ["counter_sold", "subscription_delivered"] as const;
+export const logFieldSchema = z.enum(LOG_FIELDS, "invalid_value");
+export type LogField = z.infer<typeof logFieldSchema>;
+
+/** A negative `qty` takes copies back. `at` is the time of the tap, by default now. */
+const tapShape = {
+  qty: z
+    .int("whole_number")
+    .min(-LIMITS.copyCount, "max_99999_copies")
+    .max(LIMITS.copyCount, "max_99999_copies"),
+  at: instantInputSchema.optional(),
+};
+
+/** Marks a row's `counter_sold` as the sales up to `at`, derived from the copies on the shelf. */
+const shelfCountInputSchema = z.object({
+  expected_to_sell: z.int("whole_number"),
+  at: instantInputSchema.optional(),
 });
+export type ShelfCountInput = z.infer<typeof shelfCountInputSchema>;
+
+/** An omitted figure keeps its stored value. An expected one is what the vendor saw. */
+const dailyLogRowInputSchema = z
+  .object({
+    product_id: idSchema,
+    counter_sold: copyCountSchema.optional(),
+    subscription_delivered: copyCountSchema.optional(),
+    expected_counter_sold: z.int("whole_number").min(0, "whole_number").optional(),
+    expected_subscription_delivered: z.int("whole_number").min(0, "whole_number").optional(),
+    shelf_count: shelfCountInputSchema.optional(),
+    /** Added in order, after the totals. */
+    taps: z
+      .array(z.object({ field: logFieldSchema, ...tapShape }))
+      .max(LIMITS.rowsPerSave, "max_2000_rows")
+      .optional(),
+  })
+  .refine((row) => !row.shelf_count || row.counter_sold !== undefined, {
+    error: "required",
+    path: ["counter_sold"],
+  });
 
 export const dailyLogInputSchema = dailyLogKeySchema.extend({
   rows: z
@@ -33,14 +67,8 @@ export const dailyLogInputSchema = dailyLogKeySchema.extend({
 });
 export type DailyLogInput = z.infer<typeof dailyLogInputSchema>;
 
-/** Adds `qty` to `counter_sold`. A negative `qty` undoes a sale. */
-export const saleInputSchema = dailyLogKeySchema.extend({
-  product_id: idSchema,
-  qty: z
-    .int("whole_number")
-    .min(-LIMITS.copyCount, "max_99999_copies")
-    .max(LIMITS.copyCount, "max_99999_copies"),
-});
+/** Adds `qty` to `counter_sold`, unless the shelf was counted after `at`. */
+export const saleInputSchema = dailyLogKeySchema.extend({ product_id: idSchema, ...tapShape });
 export type SaleInput = z.infer<typeof saleInputSchema>;
 
 export const dailyLogRowSchema = dailyLogKeySchema.extend({
@@ -62,3 +90,21 @@ export const dailyLogSchema = createPageSchema(dailyLogRowSchema).extend({
   sales_total: moneySchema,
 });
 export type DailyLog = z.infer<typeof dailyLogSchema>;
+
+/** A total or count that was not saved. `stored` is the figure that stays. */
+export const logConflictSchema = z.object({
+  product_id: idSchema,
+  field: logFieldSchema,
+  stored: z.int(),
+  /** For a shelf count: the stored `to_sell`, and the sales tapped after the count. */
+  shelf: z.object({ to_sell: z.int(), sold_since: z.int() }).optional(),
+});
+export type LogConflict = z.infer<typeof logConflictSchema>;
+
+/** The defaults cover the replayed answer to a request that an older server applied. */
+export const savedDailyLogSchema = dailyLogSchema.extend({
+  conflicts: z.array(logConflictSchema).default([]),
+  /** The rows that were left out because their product no longer exists. */
+  deleted_product_ids: z.array(idSchema).default([]),
+});
+export type SavedDailyLog = z.infer<typeof savedDailyLogSchema>;

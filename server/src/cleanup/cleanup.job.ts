@@ -5,6 +5,7 @@ import { EntityManager, Raw } from "typeorm";
 import { SignInCodesService } from "../auth/sign-in-codes.service.ts";
 import { BackgroundJob } from "../background-job.ts";
 import { IdempotencyKeyEntity } from "../database/entities/idempotency-key.entity.ts";
+import { RecentSaleEntity } from "../database/entities/recent-sale.entity.ts";
 import { RequestCountEntity } from "../database/entities/request-count.entity.ts";
 import { deleteBatch, OlderThan } from "../database/index.ts";
 import { PasskeysService } from "../passkeys/passkeys.service.ts";
@@ -36,6 +37,8 @@ export class CleanupJob extends BackgroundJob {
       await deleteBatch(this.manager, IdempotencyKeyEntity, {
         created_at: OlderThan(`${IDEMPOTENCY_KEY_LIFETIME_DAYS} days`),
       }),
+      // No count can follow a sale by this long: its day is locked by then.
+      await deleteBatch(this.manager, RecentSaleEntity, { tapped_at: OlderThan("3 days") }),
       await deleteBatch(this.manager, RequestCountEntity, {
         window_ends_at: Raw((column) => `${column} <= now()`),
       }),

@@ -3,6 +3,7 @@ import {
   dailyLogKeySchema,
   dailyLogSchema,
   saleInputSchema,
+  savedDailyLogSchema,
   type DailyLogInput,
   type DailyLogKey,
   type SaleInput,
@@ -22,7 +23,7 @@ export class DailyLogsController {
   }
 
   @Put()
-  @RespondsWith(dailyLogSchema)
+  @RespondsWith(savedDailyLogSchema)
   saveDailyLog(
     @Scope() scope: VendorScope,
     @Body({ schema: dailyLogInputSchema }) body: DailyLogInput,

@@ -7,13 +7,14 @@ import {
   type DailyLog,
   type DailyLogInput,
   type DailyLogKey,
-  type LogChange,
   type SaleInput,
+  type SavedDailyLog,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
-import { EntityManager } from "typeorm";
+import { Any, EntityManager } from "typeorm";
+import { ProductEntity } from "../database/entities/product.entity.ts";
 import { lockVendorRows, prepareQuery, WriteTransactions } from "../database/index.ts";
-import { enforceRule, type VendorScope } from "../http/index.ts";
+import { enforceRule, NotFoundError, type VendorScope } from "../http/index.ts";
 import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
 import { ProductsService } from "../products/products.service.ts";
 import { LogRowsService } from "./log-rows.service.ts";
@@ -26,6 +27,25 @@ const selectSalesByPrice = prepareQuery<
   SELECT price, sum(counter_sold)::integer AS counter_sold FROM priced_daily_logs
   WHERE vendor_id = :vendorId AND pos_id = :posId AND date = :date AND counter_sold > 0
   GROUP BY price`);
+
+/** Throws a 404 when a row names another distributor's product, or when no row's product exists. */
+async function findDeletedProductIds(
+  manager: EntityManager,
+  scope: VendorScope,
+  { rows }: DailyLogInput,
+): Promise<Set<string>> {
+  const productIds = rows.map((row) => row.product_id);
+  const products = await manager.find(ProductEntity, {
+    select: { id: true, distributor_id: true },
+    where: { id: Any(productIds) },
+  });
+  const hasForeignProduct = products.some(
+    (product) => product.distributor_id !== scope.distributorId,
+  );
+  if (hasForeignProduct || (rows.length > 0 && products.length === 0)) throw new NotFoundError();
+  const existingIds = new Set(products.map((product) => product.id));
+  return new Set(productIds.filter((id) => !existingIds.has(id)));
+}
 
 @Injectable()
 export class DailyLogsService {
@@ -43,39 +63,56 @@ export class DailyLogsService {
     return { pos_id, date, items, next: null, sales_total: calculateSalesTotal(items) };
   }
 
-  saveDailyLog(scope: VendorScope, input: DailyLogInput): Promise<DailyLog> {
-    return this.changeDailyLog(scope, input, getSaveChanges(input));
+  saveDailyLog(scope: VendorScope, input: DailyLogInput): Promise<SavedDailyLog> {
+    return this.writes.run(scope, async (manager) => {
+      const deletedIds = await findDeletedProductIds(manager, scope, input);
+      await this.lockDailyLog(manager, scope, input);
+
+      const rows = input.rows.filter((row) => !deletedIds.has(row.product_id));
+      const requestedChanges = getSaveChanges({ ...input, rows });
+      const conflicts = await this.logRows.saveChanges(
+        manager,
+        scope,
+        input.date,
+        requestedChanges,
+      );
+      return {
+        ...(await this.loadSavedRows(manager, scope, input, rows)),
+        conflicts,
+        deleted_product_ids: [...deletedIds],
+      };
+    });
   }
 
   recordSale(scope: VendorScope, input: SaleInput): Promise<DailyLog> {
-    return this.changeDailyLog(scope, input, getSaleChanges(input));
+    return this.writes.run(scope, async (manager) => {
+      await this.products.assertProductsInCatalog(manager, scope, [input]);
+      await this.lockDailyLog(manager, scope, input);
+      await this.logRows.saveChanges(manager, scope, input.date, getSaleChanges(input));
+      return this.loadSavedRows(manager, scope, input, [input]);
+    });
   }
 
-  private changeDailyLog(
+  /** Throws unless the log is the vendor's and still editable. */
+  private async lockDailyLog(manager: EntityManager, scope: VendorScope, key: DailyLogKey) {
+    await this.pointsOfSale.assertOwnPointOfSale(manager, scope, key.pos_id);
+    enforceRule(checkLogDate(key.date, scope), "date");
+    await lockVendorRows(manager, scope, "daily_logs");
+  }
+
+  private async loadSavedRows(
+    manager: EntityManager,
     scope: VendorScope,
     { pos_id, date }: DailyLogKey,
-    changes: LogChange[],
+    rows: { product_id: string }[],
   ): Promise<DailyLog> {
-    return this.writes.run(scope, async (manager) => {
-      await this.pointsOfSale.assertOwnPointOfSale(manager, scope, pos_id);
-      await this.products.assertProductsInCatalog(manager, scope, changes);
-      enforceRule(checkLogDate(date, scope), "date");
-
-      await lockVendorRows(manager, scope, "daily_logs");
-      await this.logRows.saveChanges(manager, scope, date, changes);
-
-      const productIds = changes.map((change) => change.product_id);
-      const items = await this.logRows.loadRows(manager, scope, {
-        date,
-        posId: pos_id,
-        productIds,
-      });
-      const sales = await selectSalesByPrice(manager, {
-        vendorId: scope.vendorId,
-        posId: pos_id,
-        date,
-      });
-      return { pos_id, date, items, next: null, sales_total: calculateSalesTotal(sales) };
+    const productIds = rows.map((row) => row.product_id);
+    const items = await this.logRows.loadRows(manager, scope, { date, posId: pos_id, productIds });
+    const sales = await selectSalesByPrice(manager, {
+      vendorId: scope.vendorId,
+      posId: pos_id,
+      date,
     });
+    return { pos_id, date, items, next: null, sales_total: calculateSalesTotal(sales) };
   }
 }

@@ -29,12 +29,36 @@ export const selectLogRows = prepareQuery<
     AND (:productIds::uuid[] IS NULL OR log.product_id = ANY(:productIds))
   ORDER BY products.title, products.edition_date DESC, log.id`);
 
-export const upsertFigures = prepareQuery<VendorDay & { now: Date; rowsJson: string }>(`
-  INSERT INTO daily_logs (vendor_id, date, updated_at,
-    pos_id, product_id, counter_sold, subscription_delivered)
-  SELECT :vendorId, :date, :now, figures.* FROM json_to_recordset(:rowsJson)
-    AS figures (pos_id uuid, product_id uuid, counter_sold integer, subscription_delivered integer)
-  ON CONFLICT (pos_id, date, product_id) DO UPDATE SET
-    counter_sold = excluded.counter_sold,
-    subscription_delivered = excluded.subscription_delivered,
-    updated_at = excluded.updated_at`);
+export const upsertFigures = prepareQuery<
+  VendorDay & { now: Date; rowsJson: string; salesJson: string }
+>(`
+  WITH saved AS (
+    INSERT INTO daily_logs (vendor_id, date, updated_at,
+      pos_id, product_id, counter_sold, subscription_delivered, counted_at)
+    SELECT :vendorId, :date, :now, figures.* FROM json_to_recordset(:rowsJson) AS figures (
+      pos_id uuid, product_id uuid, counter_sold integer, subscription_delivered integer,
+      counted_at timestamptz)
+    ON CONFLICT (pos_id, date, product_id) DO UPDATE SET
+      counter_sold = excluded.counter_sold,
+      subscription_delivered = excluded.subscription_delivered,
+      counted_at = greatest(daily_logs.counted_at, excluded.counted_at),
+      updated_at = excluded.updated_at
+    RETURNING id, pos_id, product_id
+  )
+  INSERT INTO recent_sales (log_id, qty, tapped_at)
+  SELECT saved.id, qty, tapped_at FROM json_to_recordset(:salesJson)
+    AS sale (pos_id uuid, product_id uuid, qty integer, tapped_at timestamptz)
+  JOIN saved USING (pos_id, product_id)`);
+
+/** Aggregates the sales tapped after each count. A product without a log row yields no row. */
+export const selectSalesSinceCounts = prepareQuery<
+  VendorDay & { posId: string; countsJson: string },
+  { product_id: string; counter_sold: number; sold_since: number }
+>(`
+  SELECT product_id, counter_sold, (
+    SELECT coalesce(sum(qty), 0)::integer FROM recent_sales
+    WHERE log_id = log.id AND tapped_at > shelf_count.counted_at
+  ) AS sold_since
+  FROM json_to_recordset(:countsJson) AS shelf_count (product_id uuid, counted_at timestamptz)
+  JOIN daily_logs AS log USING (product_id)
+  WHERE vendor_id = :vendorId AND pos_id = :posId AND date = :date`);

@@ -1,20 +1,18 @@
 import {
-  applyLogChange,
+  addDays,
   getToday,
   type CalendarDate,
   type DailyLogRow,
   type LogChange,
-  type LogFigures,
+  type LogConflict,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
-import { Any, type EntityManager } from "typeorm";
+import { Any, MoreThanOrEqual, type EntityManager } from "typeorm";
 import { DailyLogEntity } from "../database/entities/daily-log.entity.ts";
 import { mapProductRow } from "../database/index.ts";
-import { enforceRule, type VendorScope } from "../http/index.ts";
-import { checkLogFigures } from "./check-log-figures.ts";
+import type { VendorScope } from "../http/index.ts";
+import { applyLogChanges } from "./apply-log-changes.ts";
 import { selectLogRows, upsertFigures } from "./log-queries.ts";
-
-type RowKey = Pick<LogChange, "pos_id" | "product_id">;
 
 interface LogRowFilter {
   date: CalendarDate;
@@ -23,8 +21,6 @@ interface LogRowFilter {
   /** Omit for every product. */
   productIds?: string[];
 }
-
-const serializeKey = ({ pos_id, product_id }: RowKey) => `${pos_id}/${product_id}`;
 
 /** Reads and changes log rows inside the caller's transaction. */
 @Injectable()
@@ -62,24 +58,17 @@ export class LogRowsService {
     scope: VendorScope,
     date: CalendarDate,
     changes: LogChange[],
-  ): Promise<void> {
+  ): Promise<LogConflict[]> {
     const { vendorId, now } = scope;
     const productIds = changes.map((change) => change.product_id);
     const storedRows = await manager.findBy(DailyLogEntity, {
       vendor_id: vendorId,
-      date,
+      date: MoreThanOrEqual(addDays(date, -1)),
       product_id: Any(productIds),
     });
-    const storedByKey = new Map(storedRows.map((row) => [serializeKey(row), row]));
-
-    const changedByKey = new Map<string, RowKey & LogFigures>();
-    for (const change of changes) {
-      const key = serializeKey(change);
-      const figures = applyLogChange(changedByKey.get(key) ?? storedByKey.get(key), change);
-      enforceRule(checkLogFigures(figures));
-      changedByKey.set(key, { pos_id: change.pos_id, product_id: change.product_id, ...figures });
-    }
-    const rowsJson = JSON.stringify([...changedByKey.values()]);
-    await upsertFigures(manager, { vendorId, date, now, rowsJson });
+    const { rows, sales, conflicts } = applyLogChanges(storedRows, date, changes, now);
+    const [rowsJson, salesJson] = [JSON.stringify(rows), JSON.stringify(sales)];
+    await upsertFigures(manager, { vendorId, date, now, rowsJson, salesJson });
+    return conflicts;
   }
 }

@@ -7,6 +7,7 @@ import { Typography } from "@/src/components/ui/Typography";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { OutboxWrite } from "@/src/store/outbox/kinds";
 import type { DeliveryWrite } from "@/src/store/outbox/kinds/delivery";
+import { describeSaveRow } from "./describe-save-row";
 
 type Props = { write: OutboxWrite };
 
@@ -19,33 +20,25 @@ export function WriteFigures({ write }: Props) {
     case "sale": {
       const key = write.qty < 0 ? "outbox.figures.saleUndone" : "outbox.figures.sold";
       return (
-        <ProductFigures
-          product={write.product}
-          figures={[t(key, { count: Math.abs(write.qty) })]}
-        />
+        <ProductFigures product={write.product} figures={t(key, { count: Math.abs(write.qty) })} />
       );
     }
     case "save":
-      return write.rows.map(
-        ({ product, counter_sold: sold, subscription_delivered: delivered }) => (
-          <ProductFigures
-            key={product.id}
-            product={product}
-            figures={[
-              sold !== undefined && t("outbox.figures.counter", { count: sold }),
-              delivered !== undefined && t("outbox.figures.subscription", { count: delivered }),
-            ]}
-          />
-        ),
-      );
+      return write.rows.map((row) => (
+        <ProductFigures
+          key={row.product.id}
+          product={row.product}
+          figures={describeSaveRow(t, row)}
+        />
+      ));
   }
 }
 
-function ProductFigures({ product, figures }: { product: Product; figures: (string | false)[] }) {
+function ProductFigures({ product, figures }: { product: Product; figures: string }) {
   return (
     <ProductLine product={product}>
       <Typography variant="strong" color="accent" testID="not-sent-figures">
-        {figures.filter(Boolean).join(" · ")}
+        {figures}
       </Typography>
     </ProductLine>
   );

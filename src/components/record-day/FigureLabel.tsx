@@ -6,12 +6,14 @@ import { createThemedStyles } from "@/src/hooks/use-theme";
 
 type Props = {
   label: string;
-  /** The stored figure that an unsaved one will replace, or 0 for none. */
+  /** The stored figure that a typed total differs from, or 0 for none. */
   replacedCount: number;
+  /** The sum of the unsaved taps. */
+  addedCount: number;
 };
 
-/** Shows what a save would overwrite, since another phone may have sold copies meanwhile. */
-export function FigureLabel({ label, replacedCount }: Props) {
+/** Shows what a save will do to the stored figure: replace it or add to it. */
+export function FigureLabel({ label, replacedCount, addedCount }: Props) {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
   const styles = useStyles();
@@ -30,6 +32,11 @@ export function FigureLabel({ label, replacedCount }: Props) {
             {formatCount(replacedCount)}
           </Typography>
         </View>
+      )}
+      {addedCount !== 0 && (
+        <Typography variant="micro" color="accent" testID="record-added">
+          {(addedCount > 0 ? "+" : "−") + formatCount(Math.abs(addedCount))}
+        </Typography>
       )}
     </View>
   );

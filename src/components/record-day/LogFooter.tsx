@@ -1,60 +1,36 @@
 import type { DailyLogKey } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { FieldError } from "@/src/components/ui/FieldError";
-import { LeaveSheet } from "@/src/components/ui/LeaveSheet";
-import { PillButton } from "@/src/components/ui/PillButton";
-import { useIsOnline } from "@/src/hooks/use-connectivity";
-import { useLeaveGuard } from "@/src/hooks/use-leave-guard";
-import { useToast } from "@/src/hooks/use-toast";
-import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
+import { useAppSelector } from "@/src/store/hooks";
 import { selectDailyLog } from "@/src/store/outbox/log-overlay";
-import {
-  discardLogEdits,
-  saveLogEdits,
-  selectEditedSalesTotal,
-  selectLogEdits,
-} from "@/src/store/record-day/log-drafts";
+import { logDraft, selectEditedSalesTotal } from "@/src/store/record-day/log-drafts";
 import { CounterTotal } from "./CounterTotal";
+import { SaveEditsButton } from "./SaveEditsButton";
 
-type Props = { logKey: DailyLogKey; isReadOnly: boolean; hasInvalidField: boolean };
+type Props = { logKey: DailyLogKey; isReadOnly: boolean; onShowRow: (productId: string) => void };
 
-export function LogFooter({ logKey, isReadOnly, hasInvalidField }: Props) {
+export function LogFooter({ logKey, isReadOnly, onShowRow }: Props) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const showToast = useToast();
-  const isOnline = useIsOnline();
   const total = useAppSelector((state) => {
     if (!isReadOnly) return selectEditedSalesTotal(state, logKey);
     const log = selectDailyLog(state, logKey);
     return log.isLoaded ? log.salesTotal : undefined;
   });
-  const hasEdits = useAppSelector((state) => selectLogEdits(state, logKey).length > 0);
-  const { leavePrompt } = useLeaveGuard(!isReadOnly && (hasEdits || hasInvalidField), () =>
-    dispatch(discardLogEdits(logKey)),
-  );
-
-  async function saveEdits() {
-    const isStored = await dispatch(saveLogEdits(logKey));
-    if (!isStored) return;
-    showToast({
-      message: t(isOnline ? "dailyLogs.recordDay.saved" : "dailyLogs.recordDay.savedOffline"),
-    });
-  }
+  const invalidId = useAppSelector((state) => logDraft.selectInvalidProductId(state, logKey));
 
   return (
     <>
       <CounterTotal total={total} testID="record-total">
         {!isReadOnly && (
-          <PillButton
-            label={t("common.save")}
-            disabled={!hasEdits || hasInvalidField}
-            onPress={() => void saveEdits()}
+          <SaveEditsButton
+            draft={logDraft}
+            logKey={logKey}
+            onShowRow={onShowRow}
             testID="record-save"
           />
         )}
       </CounterTotal>
-      {hasInvalidField && <FieldError message={t("dailyLogs.recordDay.invalidField")} />}
-      <LeaveSheet {...leavePrompt} />
+      {invalidId && !isReadOnly && <FieldError message={t("dailyLogs.recordDay.invalidField")} />}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import type { DailyLogKey, Product } from "@dawnstand/contract";
-import type { FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, type ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { QueryList } from "@/src/components/requests/QueryList";
@@ -11,6 +10,7 @@ import { useDailyLog } from "@/src/hooks/record-day/use-daily-log";
 import { useLogProducts } from "@/src/hooks/record-day/use-log-products";
 import { useCatalogMatches } from "@/src/hooks/search/use-catalog-matches";
 import { useStockLookup } from "@/src/hooks/stock/use-stock-lookup";
+import { useRowReveal, type RevealRequest } from "@/src/hooks/ui/use-row-reveal";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { LogRowCard } from "./LogRowCard";
 
@@ -18,11 +18,12 @@ type Props = {
   logKey: DailyLogKey;
   isReadOnly: boolean;
   searchText: string;
+  revealRequest: RevealRequest | undefined;
   /** The controls. They scroll with the rows, which leaves room for the keyboard. */
   children: ReactNode;
 };
 
-export function LogList({ logKey, isReadOnly, searchText, children }: Props) {
+export function LogList({ logKey, isReadOnly, searchText, revealRequest, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { log, query: logQuery } = useDailyLog(logKey.pos_id, logKey.date);
@@ -32,16 +33,15 @@ export function LogList({ logKey, isReadOnly, searchText, children }: Props) {
     searchText,
     logKey.date,
   );
-  const getLevel = useStockLookup(
-    isReadOnly ? undefined : logKey.pos_id,
-    logKey.date,
-    products.map((product) => product.id),
-  );
+  const productIds = products.map((product) => product.id);
+  const getLevel = useStockLookup(isReadOnly ? undefined : logKey.pos_id, logKey.date, productIds);
   const listQuery = isReadOnly ? logQuery : assortment.query;
 
+  const listRef = useRowReveal<Product>(productIds, searchText ? undefined : revealRequest);
   // A scan changes the search text while the list may be scrolled down.
-  const listRef = useRef<FlashListRef<Product>>(null);
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [searchText]);
+  useEffect(() => {
+    if (searchText) listRef.current?.scrollToTop({ animated: false });
+  }, [listRef, searchText]);
 
   function renderRow({ item: product }: { item: Product }) {
     const level = getLevel(product.id);

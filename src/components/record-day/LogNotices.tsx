@@ -1,13 +1,16 @@
 import type { CalendarDate, DailyLogErrorCode, DailyLogKey } from "@dawnstand/contract";
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/src/components/ui/Notice";
 import { useToday } from "@/src/hooks/use-clock";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
-import { useAppDispatch } from "@/src/store/hooks";
-import { discardLogEdits } from "@/src/store/record-day/log-drafts";
+import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
+import { selectQuestionCount } from "@/src/store/outbox/questions";
+import type { EditDraft } from "@/src/store/record-day/edit-draft";
 
 type Props = {
+  draft: EditDraft;
   logKey: DailyLogKey;
   /** Why the log is read-only. */
   dateError: DailyLogErrorCode | null;
@@ -15,11 +18,12 @@ type Props = {
   onDateChange: (date: CalendarDate) => void;
 };
 
-export function LogNotices({ logKey, dateError, unsavedDates, onDateChange }: Props) {
+export function LogNotices({ draft, logKey, dateError, unsavedDates, onDateChange }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const dispatch = useAppDispatch();
   const today = useToday();
+  const questionCount = useAppSelector(selectQuestionCount);
   const otherUnsavedDate = unsavedDates.find((date) => date !== logKey.date);
 
   return (
@@ -38,13 +42,21 @@ export function LogNotices({ logKey, dateError, unsavedDates, onDateChange }: Pr
           text={t("dailyLogs.recordDay.unsavedAtCutoff")}
           action={{
             label: t("dailyLogs.recordDay.discard"),
-            onPress: () => dispatch(discardLogEdits(logKey)),
+            onPress: () => dispatch(draft.discardEdits(logKey)),
           }}
           testID="record-unsaved-at-cutoff"
         />
       )}
       {!dateError && logKey.date < today && (
         <Notice tone="blue" icon="time-outline" text={t("dailyLogs.recordDay.editableUntil")} />
+      )}
+      {questionCount > 0 && (
+        <Notice
+          tone="amber"
+          text={t("figureQuestions.task", { count: questionCount })}
+          onPress={() => router.navigate("/figure-questions")}
+          testID="record-questions"
+        />
       )}
       {otherUnsavedDate && (
         <Notice

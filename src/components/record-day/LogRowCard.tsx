@@ -5,7 +5,6 @@ import { View } from "react-native";
 import { SyncStatusTag } from "@/src/components/outbox/SyncStatusTag";
 import { ProductLine } from "@/src/components/products/ProductLine";
 import { QuantityField } from "@/src/components/quantities/QuantityField";
-import { StockCountButton } from "@/src/components/stock/StockCountButton";
 import { CardEdge } from "@/src/components/ui/CardEdge";
 import { Panel } from "@/src/components/ui/Panel";
 import { Typography } from "@/src/components/ui/Typography";
@@ -15,7 +14,16 @@ import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import type { LogRow } from "@/src/store/outbox/log-overlay";
-import { editLogFigure, getLogFormId, selectLogEdit } from "@/src/store/record-day/log-drafts";
+import { selectQuestions } from "@/src/store/outbox/questions";
+import { isSameLog } from "@/src/store/record-day/edit-draft";
+import {
+  getEditedFigure,
+  getLogFieldId,
+  logDraft,
+  sumTaps,
+  tapLogFigure,
+  typeLogTotal,
+} from "@/src/store/record-day/log-drafts";
 import { describeCopiesLeft } from "@/src/utils/stock/describe-copies-left";
 import { FigureLabel } from "./FigureLabel";
 
@@ -46,38 +54,35 @@ export const LogRowCard = memo(function LogRowCard(props: Props) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const dispatch = useAppDispatch();
-  const edit = useAppSelector((state) => selectLogEdit(state, logKey, product.id));
+  const edit = useAppSelector((state) => logDraft.selectEdit(state, logKey, product.id));
+  const hasQuestion = useAppSelector((state) =>
+    selectQuestions(state).some(
+      (question) => isSameLog(question.logKey, logKey) && question.row.product.id === product.id,
+    ),
+  );
 
   const recordKey = `${logKey.date}/${product.id}`;
   const syncStatus = useDisplayedSyncStatus(row?.syncStatus ?? null, recordKey);
 
   const savedFigures = row ?? NO_FIGURES;
-  const figures = { ...savedFigures, ...edit };
+  const figures = {
+    counter_sold: getEditedFigure(row, edit, "counter_sold"),
+    subscription_delivered: getEditedFigure(row, edit, "subscription_delivered"),
+  };
   const copiesLeft =
     onHandCount === undefined ? 0 : onHandCount + countCopies(savedFigures) - countCopies(figures);
-  const status = edit ? "unsaved" : syncStatus;
+  const savedStatus = hasQuestion ? "question" : syncStatus;
+  const status = edit ? "unsaved" : savedStatus;
   const details = [
     isDaily && product.edition_date !== logKey.date && formatDate(product.edition_date),
     receivedCount > 0 && copiesLeft >= 0 && describeCopiesLeft(t, copiesLeft),
   ];
-  const setFigure = (name: keyof LogFigures, value: number) =>
-    dispatch(editLogFigure(logKey, product, name, value));
 
   return (
     <Panel isCompact testID="record-row">
       <ProductLine
         product={{ ...product, price: row?.price ?? product.price }}
         detail={details.filter(Boolean).join(" · ")}
-        action={
-          isDaily &&
-          receivedCount > 0 && (
-            <StockCountButton
-              title={product.title}
-              availableCount={copiesLeft + figures.counter_sold}
-              onCount={(soldCount) => setFigure("counter_sold", soldCount)}
-            />
-          )
-        }
       >
         {copiesLeft < 0 && (
           <Typography variant="micro" color="amber" style={styles.mismatch}>
@@ -95,14 +100,16 @@ export const LogRowCard = memo(function LogRowCard(props: Props) {
           <View key={name} style={[styles.field, isLargeText && styles.fullWidth]}>
             <FigureLabel
               label={t(`sales.${scheme}`)}
-              replacedCount={figures[name] === savedFigures[name] ? 0 : savedFigures[name]}
+              replacedCount={edit?.[name] === undefined ? 0 : savedFigures[name]}
+              addedCount={sumTaps(edit, name)}
             />
             <QuantityField
-              formId={getLogFormId(logKey)}
-              fieldId={`${product.id}/${name}`}
+              formId={logDraft.getFormId(logKey)}
+              fieldId={getLogFieldId(product.id, name)}
               label={t(`dailyLogs.recordDay.${scheme}Label`, { title: product.title })}
               value={figures[name]}
-              onChange={(value) => setFigure(name, value)}
+              onChange={(total) => dispatch(typeLogTotal(logKey, product, name, total))}
+              onStep={(qty) => dispatch(tapLogFigure(logKey, product, name, qty))}
               disabled={isReadOnly}
               testID={`record-${scheme}`}
             />

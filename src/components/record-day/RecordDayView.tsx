@@ -2,15 +2,17 @@ import { checkLogDate, type PointOfSale } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { ScannerModal } from "@/src/components/scanner/ScannerModal";
 import { RoundButton } from "@/src/components/ui/RoundButton";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { SearchPill } from "@/src/components/ui/SearchPill";
-import { useInvalidFieldIds } from "@/src/hooks/quantities/use-typed-text";
 import { useLogDate } from "@/src/hooks/record-day/use-log-date";
+import type { RevealRequest } from "@/src/hooks/ui/use-row-reveal";
 import { useClock } from "@/src/hooks/use-clock";
 import { useFilterText } from "@/src/hooks/use-filter-text";
-import { getLogFormId } from "@/src/store/record-day/log-drafts";
+import { createThemedStyles } from "@/src/hooks/use-theme";
+import { logDraft } from "@/src/store/record-day/log-drafts";
 import { LogDatePills } from "./LogDatePills";
 import { LogFooter } from "./LogFooter";
 import { LogList } from "./LogList";
@@ -20,13 +22,19 @@ type Props = { pointOfSale: PointOfSale };
 
 export function RecordDayView({ pointOfSale }: Props) {
   const { t } = useTranslation();
-  const { date, setDate, unsavedDates } = useLogDate(pointOfSale.id);
+  const styles = useStyles();
+  const { date, setDate, unsavedDates } = useLogDate(logDraft, pointOfSale.id);
   const logKey = useMemo(() => ({ pos_id: pointOfSale.id, date }), [pointOfSale.id, date]);
   const dateError = checkLogDate(date, useClock());
   const [searchText, setSearchText] = useState("");
   const filterText = useFilterText(searchText);
   const [isScanning, setIsScanning] = useState(false);
-  const hasInvalidField = useInvalidFieldIds(getLogFormId(logKey)).length > 0;
+  const [revealRequest, setRevealRequest] = useState<RevealRequest>();
+
+  function showRow(productId: string) {
+    setSearchText("");
+    setRevealRequest({ rowId: productId });
+  }
 
   return (
     <ScreenFrame
@@ -48,23 +56,27 @@ export function RecordDayView({ pointOfSale }: Props) {
           />
         </>
       }
-      footer={
-        <LogFooter
-          logKey={logKey}
-          isReadOnly={dateError !== null}
-          hasInvalidField={hasInvalidField}
-        />
-      }
+      footer={<LogFooter logKey={logKey} isReadOnly={dateError !== null} onShowRow={showRow} />}
     >
-      <LogList logKey={logKey} isReadOnly={dateError !== null} searchText={filterText}>
+      <LogList
+        logKey={logKey}
+        isReadOnly={dateError !== null}
+        searchText={filterText}
+        revealRequest={revealRequest}
+      >
         <LogDatePills date={date} onChange={setDate} />
-        <SearchPill
-          value={searchText}
-          onChangeText={setSearchText}
-          placeholder={t("stock.search")}
-          testID="record-search"
-        />
+        <View style={styles.controls}>
+          <View style={styles.search}>
+            <SearchPill
+              value={searchText}
+              onChangeText={setSearchText}
+              placeholder={t("stock.search")}
+              testID="record-search"
+            />
+          </View>
+        </View>
         <LogNotices
+          draft={logDraft}
           logKey={logKey}
           dateError={dateError}
           unsavedDates={unsavedDates}
@@ -79,3 +91,8 @@ export function RecordDayView({ pointOfSale }: Props) {
     </ScreenFrame>
   );
 }
+
+const useStyles = createThemedStyles(({ space }) => ({
+  controls: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm },
+  search: { flex: 1, minWidth: "55%" },
+}));

@@ -6,6 +6,8 @@ import { PillButton } from "@/src/components/ui/PillButton";
 import { useOutboxCounts } from "@/src/hooks/outbox/use-outbox-counts";
 import { useUnsavedLogs } from "@/src/hooks/record-day/use-unsaved-logs";
 import { useAppDispatch } from "@/src/store/hooks";
+import { countDraft } from "@/src/store/record-day/count-drafts";
+import { logDraft } from "@/src/store/record-day/log-drafts";
 import { signOut } from "@/src/store/session/thunks";
 
 export function SignOutButton() {
@@ -13,7 +15,7 @@ export function SignOutButton() {
   const dispatch = useAppDispatch();
   const { waitingCount, refusedCount } = useOutboxCounts();
   const [isConfirming, setIsConfirming] = useState(false);
-  const hasUnsavedLogs = useUnsavedLogs().length > 0;
+  const hasUnsavedLogs = useUnsavedLogs(logDraft).length + useUnsavedLogs(countDraft).length > 0;
   const unsentCount = waitingCount + refusedCount;
   const hasWarning = unsentCount > 0 || hasUnsavedLogs;
 

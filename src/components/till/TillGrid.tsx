@@ -15,7 +15,7 @@ import { useGetDailyLogQuery } from "@/src/store/outbox/log-query";
 import { chooseTillEditions } from "@/src/utils/till/choose-till-editions";
 import { LiveTillTile, TillFiguresProvider } from "./TillFigures";
 
-type Props = { posId: string; date: CalendarDate; onSell: Till["sellCopies"] };
+type Props = { posId: string; date: CalendarDate; onSell: Till["sellCopy"] };
 
 /** Shows one edition of each publication. A search covers every edition. */
 export const TillGrid = memo(function TillGrid({ posId, date, onSell }: Props) {

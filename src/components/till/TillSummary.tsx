@@ -20,17 +20,12 @@ const FAILURE_KEYS = {
 type Props = { till: Till; logKey: DailyLogKey };
 
 export function TillSummary({ till, logKey }: Props) {
-  const { lastSale, failure } = till;
+  const { lastSold, failure } = till;
   const { t } = useTranslation();
   const styles = useStyles();
   const log = useAppSelector((state) => selectDailyLog(state, logKey));
-  const row = lastSale && log.rows.get(lastSale.product.id);
-  const lastSaleText =
-    lastSale &&
-    t(lastSale.qty > 0 ? "dailyLogs.till.added" : "dailyLogs.till.removed", {
-      quantity: Math.abs(lastSale.qty),
-      title: lastSale.product.title,
-    });
+  const row = lastSold && log.rows.get(lastSold.id);
+  const lastSaleText = lastSold && t("dailyLogs.till.added", { title: lastSold.title });
   useAnnouncement(row && `${lastSaleText}, ${t("sales.soldCount", { count: row.counter_sold })}`);
 
   return (
@@ -38,7 +33,7 @@ export function TillSummary({ till, logKey }: Props) {
       {failure && <Notice tone="red" text={t(FAILURE_KEYS[failure])} testID="till-failure" />}
       <View style={styles.lastSale}>
         <Typography
-          variant={lastSale ? "label" : "caption"}
+          variant={lastSold ? "label" : "caption"}
           numberOfLines={1}
           style={styles.text}
           testID="till-last-sale"
@@ -52,7 +47,7 @@ export function TillSummary({ till, logKey }: Props) {
           label={t("dailyLogs.till.undo")}
           icon="arrow-undo-outline"
           variant="outline"
-          disabled={!lastSale}
+          disabled={!lastSold}
           onPress={() => void till.undoLastSale()}
           testID="till-undo"
         />

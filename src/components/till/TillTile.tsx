@@ -2,7 +2,6 @@ import type { Product } from "@dawnstand/contract";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { StockCountButton } from "@/src/components/stock/StockCountButton";
 import { CoverTile } from "@/src/components/ui/CoverTile";
 import { Panel } from "@/src/components/ui/Panel";
 import { Typography } from "@/src/components/ui/Typography";
@@ -16,7 +15,7 @@ type Props = {
   receivedCount: number;
   copiesLeft: number;
   isDaily: boolean;
-  onSell: (product: Product, qty: number) => Promise<void>;
+  onSell: (product: Product) => Promise<void>;
 };
 
 export const TillTile = memo(function TillTile(props: Props) {
@@ -24,17 +23,10 @@ export const TillTile = memo(function TillTile(props: Props) {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormatters();
   const styles = useStyles();
-  const isCountable = isDaily && receivedCount > 0;
 
-  // The count button is a sibling of the tile, since a button cannot contain another.
   return (
     <View style={styles.fill} testID="till-tile">
-      <Panel
-        isCompact
-        onPress={() => void onSell(product, 1)}
-        style={styles.fill}
-        testID="till-sell"
-      >
+      <Panel isCompact onPress={() => void onSell(product)} style={styles.fill} testID="till-sell">
         <View style={styles.top}>
           <CoverTile title={product.title} coverUrl={product.cover_url} />
           <View style={styles.figures}>
@@ -48,7 +40,7 @@ export const TillTile = memo(function TillTile(props: Props) {
           <Typography variant="strong" numberOfLines={2}>
             {product.title}
           </Typography>
-          <View style={[styles.details, isCountable && styles.besideButton]}>
+          <View style={styles.details}>
             <Typography variant="caption">
               {isDaily
                 ? formatDate(product.edition_date)
@@ -62,24 +54,13 @@ export const TillTile = memo(function TillTile(props: Props) {
           </View>
         </View>
       </Panel>
-      {isCountable && (
-        <View style={styles.countButton}>
-          <StockCountButton
-            title={product.title}
-            availableCount={copiesLeft + soldCount}
-            onCount={(countedSales) => void onSell(product, countedSales - soldCount)}
-          />
-        </View>
-      )}
     </View>
   );
 });
 
-const useStyles = createThemedStyles(({ size, space }) => ({
+const useStyles = createThemedStyles(({ space }) => ({
   fill: { flexGrow: 1 },
   top: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm },
   figures: { flexGrow: 1, alignItems: "flex-end" },
   details: { marginTop: "auto", paddingTop: space.xs },
-  besideButton: { paddingRight: size.touch },
-  countButton: { position: "absolute", right: space.sm, bottom: space.sm },
 }));

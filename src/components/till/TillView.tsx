@@ -33,7 +33,7 @@ export function TillView({ pointOfSale, date }: Props) {
       }
       footer={!isScanning && summary}
     >
-      <TillGrid posId={pointOfSale.id} date={date} onSell={till.sellCopies} />
+      <TillGrid posId={pointOfSale.id} date={date} onSell={till.sellCopy} />
       <ScannerModal
         visible={isScanning}
         continuous
@@ -43,7 +43,7 @@ export function TillView({ pointOfSale, date }: Props) {
       >
         {summary}
       </ScannerModal>
-      <UnsavedFiguresSheet logKey={logKey} />
+      <UnsavedFiguresSheet logKey={logKey} purpose="sell" />
     </ScreenFrame>
   );
 }

@@ -3,26 +3,28 @@ import { router, useIsFocused } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
-import { saveLogEdits, selectLogEdits } from "@/src/store/record-day/log-drafts";
+import { logDraft } from "@/src/store/record-day/log-drafts";
 
-type Props = { logKey: DailyLogKey };
+type Props = { logKey: DailyLogKey; purpose: "sell" | "count" };
 
-/** A counter figure that is saved later would overwrite the till's sales, so it is saved first. */
-export function UnsavedFiguresSheet({ logKey }: Props) {
+/** The screen's figures leave out Record day's unsaved ones, so those are saved first. */
+export function UnsavedFiguresSheet({ logKey, purpose }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  const hasEdits = useAppSelector((state) => selectLogEdits(state, logKey).length > 0);
+  const hasEdits = useAppSelector((state) => logDraft.selectEdits(state, logKey).length > 0);
+  const invalidId = useAppSelector((state) => logDraft.selectInvalidProductId(state, logKey));
 
   return (
     <ConfirmSheet
       isOpen={isFocused && hasEdits}
-      title={t("dailyLogs.till.unsaved.title")}
-      message={t("dailyLogs.till.unsaved.message")}
-      confirmLabel={t("dailyLogs.till.unsaved.save")}
-      cancelLabel={t("dailyLogs.till.unsaved.review")}
-      onConfirm={() => void dispatch(saveLogEdits(logKey))}
-      onCancel={() => router.dismissTo("/record-day")}
+      title={t("dailyLogs.unsaved.title")}
+      message={t(`dailyLogs.unsaved.${purpose}.message`)}
+      confirmLabel={t(`dailyLogs.unsaved.${purpose}.save`)}
+      cancelLabel={t("dailyLogs.unsaved.review")}
+      disabledReason={invalidId && t("dailyLogs.recordDay.invalidField")}
+      onConfirm={() => void dispatch(logDraft.saveEdits(logKey))}
+      onCancel={() => router.dismissTo({ pathname: "/record-day", params: { date: logKey.date } })}
     />
   );
 }

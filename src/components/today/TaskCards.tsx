@@ -29,7 +29,7 @@ export function NotSentTask({ count }: { count: number }) {
   );
 }
 
-export function UnsavedLogTask({ logKey }: { logKey: DailyLogKey }) {
+export function UnsavedLogTask({ logKey, isCount }: { logKey: DailyLogKey; isCount: boolean }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { pointsOfSale, selectPointOfSale } = useSelectedPointOfSale();
@@ -37,7 +37,8 @@ export function UnsavedLogTask({ logKey }: { logKey: DailyLogKey }) {
 
   function openLog() {
     selectPointOfSale(logKey.pos_id);
-    router.navigate({ pathname: "/record-day", params: { date: logKey.date } });
+    const pathname = "/record-day";
+    router.navigate({ pathname, params: { date: logKey.date } });
   }
 
   if (!pointOfSale) return null;
@@ -45,7 +46,7 @@ export function UnsavedLogTask({ logKey }: { logKey: DailyLogKey }) {
     <TaskCard
       icon="create-outline"
       iconTone="amber"
-      title={t("today.tasks.unsavedLog")}
+      title={t(isCount ? "today.tasks.unsavedCount" : "today.tasks.unsavedLog")}
       subtitle={`${pointOfSale.name} · ${formatDate(logKey.date, "compact")}`}
       onPress={openLog}
       testID="task-unsaved-log"

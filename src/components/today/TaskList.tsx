@@ -1,6 +1,7 @@
 import type { Clock } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { QuestionTask } from "@/src/components/figure-questions/QuestionTask";
 import { useTodayTasks } from "@/src/hooks/today/use-today-tasks";
 import { useClock } from "@/src/hooks/use-clock";
 import type { TodayTask } from "@/src/utils/today/list-today-tasks";
@@ -20,8 +21,17 @@ function renderTask(task: TodayTask, clock: Clock) {
   switch (task.kind) {
     case "not-sent":
       return <NotSentTask key={task.id} count={task.count} />;
+    case "figure-questions":
+      return <QuestionTask key={task.id} />;
     case "unsaved-log":
-      return <UnsavedLogTask key={task.id} logKey={task.logKey} />;
+    case "unsaved-count":
+      return (
+        <UnsavedLogTask
+          key={task.id}
+          logKey={task.logKey}
+          isCount={task.kind === "unsaved-count"}
+        />
+      );
     case "route":
       return <RouteTask key={task.id} shortfall={task.shortfall} />;
     case "reservation":

@@ -2,14 +2,15 @@ import { dateSchema, type CalendarDate } from "@dawnstand/contract";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useToday } from "@/src/hooks/use-clock";
+import type { EditDraft } from "@/src/store/record-day/edit-draft";
 import { useUnsavedLogs } from "./use-unsaved-logs";
 
-/** Holds the date that Record day shows. At midnight it follows today unless figures are unsaved. */
-export function useLogDate(posId: string) {
+/** Holds the date of the log on screen. At midnight it follows today unless `draft` has edits. */
+export function useLogDate(draft: EditDraft, posId: string) {
   const today = useToday();
   const params = useLocalSearchParams<{ date?: string }>();
   const [date, setDate] = useState<CalendarDate>(dateSchema.safeParse(params.date).data ?? today);
-  const unsavedDates = useUnsavedLogs()
+  const unsavedDates = useUnsavedLogs(draft)
     .filter((key) => key.pos_id === posId)
     .map((key) => key.date);
 

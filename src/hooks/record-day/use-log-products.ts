@@ -4,7 +4,7 @@ import { shallowEqual } from "react-redux";
 import { useAssortment } from "@/src/hooks/stock/use-assortment";
 import { useAppSelector } from "@/src/store/hooks";
 import { selectDailyLog } from "@/src/store/outbox/log-overlay";
-import { selectLogEdits } from "@/src/store/record-day/log-drafts";
+import { logDraft } from "@/src/store/record-day/log-drafts";
 
 // Hermes creates a collator for every `localeCompare` call.
 const collator = new Intl.Collator();
@@ -42,7 +42,7 @@ export function useLogProducts(key: DailyLogKey, isReadOnly: boolean, hasSearchT
 
   const unlistedProducts = useAppSelector((state) => {
     if (isAssortmentPending) return [];
-    const rows = [...selectLogEdits(state, key), ...selectDailyLog(state, key).rows.values()];
+    const rows = [...logDraft.selectEdits(state, key), ...selectDailyLog(state, key).rows.values()];
     const productsById = new Map(rows.map(({ product }) => [product.id, product]));
     return [...productsById.values()].filter(({ id }) => !itemsById.has(id)).sort(compareByTitle);
   }, shallowEqual);

@@ -1,6 +1,6 @@
 import type { DailyLogKey } from "@dawnstand/contract";
 import { useAppSelector } from "@/src/store/hooks";
-import { isSameLog, selectUnsavedLogs } from "@/src/store/record-day/log-drafts";
+import { isSameLog, type EditDraft } from "@/src/store/record-day/edit-draft";
 
 function areSameLogs(previous: DailyLogKey[], next: DailyLogKey[]): boolean {
   return (
@@ -9,7 +9,7 @@ function areSameLogs(previous: DailyLogKey[], next: DailyLogKey[]): boolean {
   );
 }
 
-/** Returns the logs that have unsaved figures. Further edits to those logs cause no re-render. */
-export function useUnsavedLogs(): DailyLogKey[] {
-  return useAppSelector(selectUnsavedLogs, areSameLogs);
+/** Returns the logs that have edits in `draft`. Further edits to those logs cause no re-render. */
+export function useUnsavedLogs(draft: EditDraft): DailyLogKey[] {
+  return useAppSelector(draft.selectLogKeys, areSameLogs);
 }

@@ -17,12 +17,6 @@ import { chooseTillEditions } from "@/src/utils/till/choose-till-editions";
 
 const productPageSchema = createPageSchema(productSchema);
 
-interface TillSale {
-  product: Product;
-  /** Negative when a count of the copies left lowered the sales. */
-  qty: number;
-}
-
 type TillFailure = "unknown_code" | "storage_failed";
 
 const getProduct = ({ product }: { product: Product }) => product;
@@ -34,34 +28,30 @@ export function useTill(posId: string, date: CalendarDate) {
   const { items = [] } = useAssortment(posId, date);
   // Taps run in order, so an undo takes back the latest sale even before that one is displayed.
   const [enqueue] = useState(createSerialQueue);
-  const undoStack = useRef<TillSale[]>([]);
-  const [lastSale, setLastSale] = useState<TillSale>();
+  const undoStack = useRef<Product[]>([]);
+  const [lastSold, setLastSold] = useState<Product>();
   const [failure, setFailure] = useState<TillFailure | null>(null);
 
   const storeSale = useCallback(
-    async (sale: TillSale, nextUndoStack: TillSale[]) => {
-      const isStored = await dispatch(recordSale({ posId, date, ...sale }));
+    async (product: Product, qty: number, nextUndoStack: Product[]) => {
+      const isStored = await dispatch(recordSale({ posId, date, product, qty }));
       setFailure(isStored ? null : "storage_failed");
       if (!isStored) return;
       undoStack.current = nextUndoStack;
-      setLastSale(nextUndoStack.at(-1));
+      setLastSold(nextUndoStack.at(-1));
     },
     [dispatch, posId, date],
   );
 
-  const sellCopies = useCallback(
-    (product: Product, qty: number) =>
-      enqueue(async () => {
-        const sale = { product, qty };
-        if (qty !== 0) await storeSale(sale, [...undoStack.current, sale]);
-      }),
+  const sellCopy = useCallback(
+    (product: Product) => enqueue(() => storeSale(product, 1, [...undoStack.current, product])),
     [enqueue, storeSale],
   );
 
   const undoLastSale = () =>
     enqueue(async () => {
-      const sale = undoStack.current.at(-1);
-      if (sale) await storeSale({ ...sale, qty: -sale.qty }, undoStack.current.slice(0, -1));
+      const product = undoStack.current.at(-1);
+      if (product) await storeSale(product, -1, undoStack.current.slice(0, -1));
     });
 
   async function findScannedProduct(barcode: string): Promise<Product | undefined> {
@@ -76,12 +66,12 @@ export function useTill(posId: string, date: CalendarDate) {
 
   async function sellByBarcode(barcode: string) {
     const product = await findScannedProduct(barcode);
-    if (product) return sellCopies(product, 1);
+    if (product) return sellCopy(product);
     setFailure("unknown_code");
     playHaptic("error");
   }
 
-  return { lastSale, failure, sellCopies, sellByBarcode, undoLastSale };
+  return { lastSold, failure, sellCopy, sellByBarcode, undoLastSale };
 }
 
 export type Till = ReturnType<typeof useTill>;

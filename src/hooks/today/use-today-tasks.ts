@@ -6,8 +6,11 @@ import { useUnsavedLogs } from "@/src/hooks/record-day/use-unsaved-logs";
 import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useToday } from "@/src/hooks/use-clock";
 import { useAppSelector } from "@/src/store/hooks";
+import { selectQuestionCount } from "@/src/store/outbox/questions";
 import { selectRoute } from "@/src/store/outbox/route-overlay";
 import { selectRefusedCount } from "@/src/store/outbox/slice";
+import { countDraft } from "@/src/store/record-day/count-drafts";
+import { logDraft } from "@/src/store/record-day/log-drafts";
 import {
   listOpenShortfalls,
   listTodayTasks,
@@ -18,7 +21,9 @@ import {
 export function useTodayTasks(clock: Clock): TodayTask[] {
   const today = useToday();
   const refusedCount = useAppSelector(selectRefusedCount);
-  const unsavedLogs = useUnsavedLogs();
+  const questionCount = useAppSelector(selectQuestionCount);
+  const unsavedLogs = useUnsavedLogs(logDraft);
+  const unsavedCounts = useUnsavedLogs(countDraft);
   const returnForms = usePageItems(useGetReturnFormsInfiniteQuery().currentData);
   const { currentData: vendorTasks } = useGetTasksQuery();
   const routeShortfalls = useAppSelector(
@@ -30,7 +35,9 @@ export function useTodayTasks(clock: Clock): TodayTask[] {
   return listTodayTasks(
     {
       refusedCount,
+      questionCount,
       unsavedLogs,
+      unsavedCounts,
       returnForms,
       shortages: vendorTasks?.shortages ?? [],
       reservations: vendorTasks?.reservations ?? [],

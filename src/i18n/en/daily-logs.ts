@@ -1,7 +1,13 @@
 export const dailyLogs = {
   counterTotal: "Counter total",
   scan: "Scan a barcode",
-  status: { unsaved: "Not saved", waiting: "Waiting", sent: "Sent", not_sent: "Not sent" },
+  status: {
+    unsaved: "Not saved",
+    question: "Check",
+    waiting: "Waiting",
+    sent: "Sent",
+    not_sent: "Not sent",
+  },
   recordDay: {
     title: "Record day",
     date: "Day",
@@ -25,14 +31,19 @@ export const dailyLogs = {
     hint: "Tap or scan a title to sell one copy.",
     scan: "Sell by scanning",
     sellingAt: "Selling at {{name}}",
-    added: "+{{quantity, number}} {{title}}",
-    removed: "−{{quantity, number}} {{title}}",
+    added: "+1 {{title}}",
     undo: "Undo",
-    unsaved: {
-      title: "Save today’s figures first",
+  },
+  unsaved: {
+    title: "Save your figures first",
+    review: "Check the figures",
+    sell: {
       message: "You typed figures in Record day. The till adds its sales to the saved ones.",
       save: "Save and sell",
-      review: "Check the figures",
+    },
+    count: {
+      message: "You typed figures in Record day. A count starts from the saved ones.",
+      save: "Save and count",
     },
   },
   empty: {

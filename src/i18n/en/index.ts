@@ -2,6 +2,7 @@ export { account } from "./account";
 export { common } from "./common";
 export { countList } from "./count-list";
 export { dailyLogs } from "./daily-logs";
+export { figureQuestions } from "./figure-questions";
 export { maps } from "./maps";
 export { messages } from "./messages";
 export { news } from "./news";

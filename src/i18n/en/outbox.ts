@@ -18,6 +18,9 @@ export const outbox = {
   figures: {
     counter: "Counter {{count, number}}",
     subscription: "Subscription {{count, number}}",
+    added: "{{scheme}} +{{quantity, number}}",
+    removed: "{{scheme}} −{{quantity, number}}",
+    counted: "Counted {{left, number}} left",
     sold_one: "{{count, number}} copy sold",
     sold_other: "{{count, number}} copies sold",
     saleUndone_one: "{{count, number}} sale undone",

@@ -21,14 +21,4 @@ export const stock = {
     action: "Order copies",
   },
   noMatch: { title: "No such title in stock", message: "Check the spelling or try fewer words." },
-  count: {
-    open: "Count what is left of {{title}}",
-    label: "How many copies are left?",
-    hint: "Include the copies that you still have to deliver to subscribers.",
-    tooMany_one: "At most {{count, number}} copy can be left",
-    tooMany_other: "At most {{count, number}} copies can be left",
-    submit: "Work out the sales",
-    submitSold_one: "Record {{count, number}} sold",
-    submitSold_other: "Record {{count, number}} sold",
-  },
 };

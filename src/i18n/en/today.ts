@@ -22,6 +22,7 @@ export const today = {
     notSent_other: "{{count, number}} changes were not sent",
     notSentHint: "See why and send again",
     unsavedLog: "Figures typed but not saved",
+    unsavedCount: "Shelf count not saved",
     reservation_one: "Set aside {{count, number}} reservation",
     reservation_other: "Set aside {{count, number}} reservations",
     reservationHint: "Order {{number}} has arrived",

@@ -3,7 +3,13 @@ import type { dailyLogs as english } from "../en/daily-logs";
 export const dailyLogs: typeof english = {
   counterTotal: "Total mostrador",
   scan: "Escanear un código de barras",
-  status: { unsaved: "Sin guardar", waiting: "En espera", sent: "Enviado", not_sent: "Sin enviar" },
+  status: {
+    unsaved: "Sin guardar",
+    question: "Revisar",
+    waiting: "En espera",
+    sent: "Enviado",
+    not_sent: "Sin enviar",
+  },
   recordDay: {
     title: "Registrar día",
     date: "Día",
@@ -26,14 +32,19 @@ export const dailyLogs: typeof english = {
     hint: "Toca o escanea un título para vender uno.",
     scan: "Vender con el escáner",
     sellingAt: "Vendiendo en {{name}}",
-    added: "+{{quantity, number}} {{title}}",
-    removed: "−{{quantity, number}} {{title}}",
+    added: "+1 {{title}}",
     undo: "Deshacer",
-    unsaved: {
-      title: "Guarda antes las cifras de hoy",
+  },
+  unsaved: {
+    title: "Guarda antes tus cifras",
+    review: "Revisar las cifras",
+    sell: {
       message: "Has escrito cifras en Registrar día. La caja suma sus ventas a las guardadas.",
       save: "Guardar y vender",
-      review: "Revisar las cifras",
+    },
+    count: {
+      message: "Has escrito cifras en Registrar día. El recuento parte de las guardadas.",
+      save: "Guardar y contar",
     },
   },
   empty: {

@@ -20,6 +20,9 @@ export const outbox: typeof english = {
   figures: {
     counter: "Mostrador {{count, number}}",
     subscription: "Abonados {{count, number}}",
+    added: "{{scheme}} +{{quantity, number}}",
+    removed: "{{scheme}} −{{quantity, number}}",
+    counted: "Recuento: {{left, number}} sin vender",
     sold_one: "{{count, number}} ejemplar vendido",
     sold_other: "{{count, number}} ejemplares vendidos",
     saleUndone_one: "{{count, number}} venta anulada",

@@ -26,14 +26,4 @@ export const stock: typeof english = {
     title: "No tienes ese título",
     message: "Revisa cómo está escrito o prueba con menos palabras.",
   },
-  count: {
-    open: "Contar lo que queda de {{title}}",
-    label: "¿Cuántos ejemplares quedan?",
-    hint: "Incluye los que aún tienes que repartir a los abonados.",
-    tooMany_one: "Como mucho puede quedar {{count, number}} ejemplar",
-    tooMany_other: "Como mucho pueden quedar {{count, number}} ejemplares",
-    submit: "Calcular las ventas",
-    submitSold_one: "Registrar {{count, number}} vendido",
-    submitSold_other: "Registrar {{count, number}} vendidos",
-  },
 };

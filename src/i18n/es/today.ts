@@ -27,6 +27,7 @@ export const today: typeof english = {
     notSent_other: "{{count, number}} cambios no se enviaron",
     notSentHint: "Mira el motivo y vuelve a enviar",
     unsavedLog: "Cifras escritas sin guardar",
+    unsavedCount: "Recuento sin guardar",
     reservation_one: "Aparta {{count, number}} reserva",
     reservation_other: "Aparta {{count, number}} reservas",
     reservationHint: "Ha llegado el pedido {{number}}",

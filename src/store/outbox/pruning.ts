@@ -6,6 +6,7 @@ import type { RootState, StartListening } from "../types";
 import type { OutboxEntry } from "./entry";
 import { deleteStoredEntries } from "./entry-storage";
 import { dailyLogsApi } from "./log-query";
+import { isNeededByQuestions, selectQuestions } from "./questions";
 import { routeStopsApi } from "./route-query";
 import { entriesRemoved, selectSentEntries } from "./slice";
 
@@ -25,14 +26,22 @@ function isIncludedInReads(state: RootState, { id, write, outcome }: OutboxEntry
   return queries.every((query) => query.data?.includedEntryIds.includes(id));
 }
 
+function selectSettledEntries(state: RootState): OutboxEntry[] {
+  const questions = selectQuestions(state);
+  return selectSentEntries(state).filter((entry) => !isNeededByQuestions(entry, questions));
+}
+
 function findRedundantIds(state: RootState): string[] {
   const oldestDate = addDays(getToday(readClock(state)), -RETENTION_DAY_COUNT);
-  return selectSentEntries(state)
+  return selectSettledEntries(state)
     .filter((entry) => entry.write.date < oldestDate || isIncludedInReads(state, entry))
     .map((entry) => entry.id);
 }
 
-/** Deletes sent entries once the stored cache holds their records, and when the session ends. */
+/**
+ * Deletes sent entries once the stored cache holds their records, and when the session ends.
+ * An open question keeps its entries.
+ */
 export function startPruning(startListening: StartListening): void {
   startListening({
     matcher: isAnyOf(getDailyLog.matchFulfilled, getRoute.matchFulfilled),
@@ -49,7 +58,7 @@ export function startPruning(startListening: StartListening): void {
     actionCreator: sessionEnded,
     effect: async (_action, { dispatch, getOriginalState }) => {
       const vendor = selectVendor(getOriginalState());
-      const ids = selectSentEntries(getOriginalState()).map((entry) => entry.id);
+      const ids = selectSettledEntries(getOriginalState()).map((entry) => entry.id);
       if (vendor) await dispatch(deleteStoredEntries(vendor.id, ids));
     },
   });

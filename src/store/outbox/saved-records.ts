@@ -1,4 +1,9 @@
-import { dailyLogRowSchema, productSchema, stopDeliverySchema } from "@dawnstand/contract";
+import {
+  dailyLogRowSchema,
+  logConflictSchema,
+  productSchema,
+  stopDeliverySchema,
+} from "@dawnstand/contract";
 import { z } from "zod";
 
 // Figures and dates have no limits here: a value out of range must not make an entry unreadable.
@@ -15,5 +20,8 @@ export const storedDeliverySchema = stopDeliverySchema.extend({
 export const savedRecordsSchema = z.object({
   rows: storedRowsSchema,
   delivery: storedDeliverySchema.nullish(),
+  /** Each of these, and of `deletedProductIds`, is a question until the vendor answers it. */
+  conflicts: z.array(logConflictSchema).optional(),
+  deletedProductIds: z.array(z.string()).optional(),
 });
 export type SavedRecords = z.infer<typeof savedRecordsSchema>;

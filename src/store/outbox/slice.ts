@@ -17,6 +17,10 @@ function filterByStatus(entries: OutboxEntry[], status: SyncStatus): OutboxEntry
   return entries.filter((entry) => entry.outcome.status === status);
 }
 
+function replaceEntry(state: OutboxState, { payload }: PayloadAction<OutboxEntry>): void {
+  state.entries = readEntries(state).map((entry) => (entry.id === payload.id ? payload : entry));
+}
+
 export const outboxSlice = createSlice({
   name: "outbox",
   initialState,
@@ -26,11 +30,8 @@ export const outboxSlice = createSlice({
     entryQueued(state, { payload }: PayloadAction<OutboxEntry>) {
       state.entries = [...readEntries(state).filter(({ id }) => id !== payload.id), payload];
     },
-    entryAnswered(state, { payload }: PayloadAction<OutboxEntry>) {
-      state.entries = readEntries(state).map((entry) =>
-        entry.id === payload.id ? payload : entry,
-      );
-    },
+    entryAnswered: replaceEntry,
+    entryUpdated: replaceEntry,
     entriesRemoved(state, { payload: ids }: PayloadAction<string[]>) {
       const removedIds = new Set(ids);
       state.entries = readEntries(state).filter(({ id }) => !removedIds.has(id));
@@ -51,7 +52,8 @@ export const outboxSlice = createSlice({
   },
 });
 
-export const { outboxRestored, entryQueued, entryAnswered, entriesRemoved } = outboxSlice.actions;
+export const { outboxRestored, entryQueued, entryAnswered, entryUpdated, entriesRemoved } =
+  outboxSlice.actions;
 export const {
   selectEntries,
   selectUnreadableIds,

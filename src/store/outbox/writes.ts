@@ -7,10 +7,11 @@ import { outboxEntrySchema, type OutboxEntry } from "./entry";
 import { deleteStoredEntries, storeEntry } from "./entry-storage";
 import { getWriteKind, type OutboxWrite } from "./kinds";
 import type { SaleWrite } from "./kinds/sale";
-import type { SaveWrite } from "./kinds/save";
+import type { SavedRecords } from "./saved-records";
 import {
   entriesRemoved,
   entryQueued,
+  entryUpdated,
   selectEntries,
   selectRefusedEntries,
   selectUnreadableIds,
@@ -19,8 +20,7 @@ import {
 /** Resolves to true once the change is in storage. A storage failure is reported to the vendor. */
 type OutboxThunk = AppThunk<Promise<boolean>>;
 
-type SaveRequest = Omit<SaveWrite, "kind">;
-type SaleRequest = Omit<SaleWrite, "kind">;
+type SaleRequest = Omit<SaleWrite, "kind" | "tappedAt">;
 
 /** Runs `change` after every earlier change, so that entries are stored in the order of the taps. */
 function changeOutbox(change: (vendorId: string) => OutboxThunk): OutboxThunk {
@@ -49,12 +49,14 @@ function appendEntry(
   };
 }
 
-function queueWrite(
-  createWrite: (state: RootState, createdAt: string) => OutboxWrite,
+/** `createWrite` sees the state after every earlier write. It returns null to queue nothing. */
+export function queueWrite(
+  createWrite: (state: RootState, createdAt: string) => OutboxWrite | null,
 ): OutboxThunk {
-  return changeOutbox((vendorId) => (dispatch, getState, { services }) => {
+  return changeOutbox((vendorId) => async (dispatch, getState, { services }) => {
     const createdAt = readClock(getState()).now.toISOString();
     const write = createWrite(getState(), createdAt);
+    if (!write) return true;
     const request = getWriteKind(write).createRequest(write);
     return dispatch(
       appendEntry(vendorId, { id: services.createUuid(), createdAt, write, request }),
@@ -62,16 +64,27 @@ function queueWrite(
   });
 }
 
-export function saveDailyLog(request: SaveRequest): OutboxThunk {
-  return queueWrite(() => ({ kind: "save", ...request }));
-}
-
 export function recordSale(request: SaleRequest): OutboxThunk {
-  return queueWrite(() => ({ kind: "sale", ...request }));
+  return queueWrite((_state, tappedAt) => ({ kind: "sale", ...request, tappedAt }));
 }
 
 export function setDelivered(request: DeliveryRequest): OutboxThunk {
   return queueWrite((state, now) => createDeliveryWrite(state, request, now));
+}
+
+/** Changes the records in the outcome of the sent entry `id`. */
+export function updateSavedRecords(
+  id: string,
+  getChanges: (records: SavedRecords) => Partial<SavedRecords>,
+): OutboxThunk {
+  return changeOutbox((vendorId) => async (dispatch, getState) => {
+    const entry = selectEntries(getState()).find((candidate) => candidate.id === id);
+    if (entry?.outcome.status !== "sent") return true;
+    const updatedEntry = { ...entry, outcome: { ...entry.outcome, ...getChanges(entry.outcome) } };
+    const isStored = await dispatch(storeEntry(vendorId, updatedEntry));
+    if (isStored) dispatch(entryUpdated(updatedEntry));
+    return isStored;
+  });
 }
 
 /** Moves a refused entry to the end of the queue. A refusal leaves its idempotency key unused. */

@@ -1,123 +1,144 @@
 import {
   calculateSalesTotal,
-  dailyLogKeySchema,
-  dailyLogRowInputSchema,
-  productSchema,
+  LIMITS,
+  LOG_FIELDS,
   type DailyLogKey,
+  type LogField,
   type LogFigures,
   type Money,
   type Product,
 } from "@dawnstand/contract";
-import { z } from "zod";
-import { defineDraft } from "../drafts";
-import { predictLogChanges } from "../outbox/kinds";
-import type { DeliveryWrite } from "../outbox/kinds/delivery";
+import { readClock } from "../clock";
+import type { SaveRow } from "../outbox/kinds/save";
 import { selectDailyLog } from "../outbox/log-overlay";
-import { saveDailyLog } from "../outbox/writes";
-import { clearTypedText } from "../typed-text";
+import { selectTypedText } from "../typed-text";
 import type { AppThunk, RootState } from "../types";
+import { defineEditDraft } from "./edit-draft";
 
-/** The figures of one row that were typed and not saved yet. An untouched figure is omitted. */
-const logEditSchema = dailyLogRowInputSchema
-  .omit({ product_id: true })
-  .extend({ product: productSchema });
-type LogEdit = z.infer<typeof logEditSchema>;
-
-const logDrafts = defineDraft(
-  "daily-logs",
-  z.array(dailyLogKeySchema.extend({ edits: z.array(logEditSchema) })),
-  [],
-);
-
-const NO_EDITS: LogEdit[] = [];
-
-export const getLogFormId = ({ pos_id, date }: DailyLogKey) => `daily-log/${pos_id}/${date}`;
-
-export function isSameLog(left: DailyLogKey, right: DailyLogKey): boolean {
-  return left.pos_id === right.pos_id && left.date === right.date;
+export function selectLoggedFigure(
+  state: RootState,
+  key: DailyLogKey,
+  productId: string,
+  field: LogField,
+): number {
+  return selectDailyLog(state, key).rows.get(productId)?.[field] ?? 0;
 }
 
-export function selectUnsavedLogs(state: RootState): DailyLogKey[] {
-  return logDrafts.select(state);
+/** Gives each total that lacks an expected figure the one on screen. */
+function addExpectedFigures(edit: SaveRow, state: RootState, key: DailyLogKey): SaveRow {
+  const row = { ...edit };
+  for (const field of LOG_FIELDS) {
+    if (row[field] === undefined) continue;
+    row[`expected_${field}`] ??= selectLoggedFigure(state, key, edit.product.id, field);
+  }
+  return row;
 }
 
-export function selectLogEdits(state: RootState, key: DailyLogKey): LogEdit[] {
-  return logDrafts.select(state).find((draft) => isSameLog(draft, key))?.edits ?? NO_EDITS;
+/** Record day's edits. A figure has a typed total, or taps, or neither. */
+export const logDraft = defineEditDraft("daily-logs", { prepareRow: addExpectedFigures });
+
+export const getLogFieldId = (productId: string, field: LogField) => `${productId}/${field}`;
+
+function hasInvalidText(state: RootState, key: DailyLogKey, productId: string): boolean {
+  const formId = logDraft.getFormId(key);
+  return LOG_FIELDS.some(
+    (field) => selectTypedText(state, formId, getLogFieldId(productId, field))?.error,
+  );
 }
 
-export function selectLogEdit(state: RootState, key: DailyLogKey, productId: string) {
-  return selectLogEdits(state, key).find((edit) => edit.product.id === productId);
+export function sumTaps(edit: SaveRow | undefined, field: LogField): number {
+  return (edit?.taps ?? []).reduce((sum, tap) => sum + (tap.field === field ? tap.qty : 0), 0);
+}
+
+/** Returns the figure that Record day shows: the typed total, or the logged figure and the taps. */
+export function getEditedFigure(
+  logged: LogFigures | undefined,
+  edit: SaveRow | undefined,
+  field: LogField,
+): number {
+  return edit?.[field] ?? Math.max(0, (logged?.[field] ?? 0) + sumTaps(edit, field));
 }
 
 /** Returns the sales total that the log will have once its edits are saved. */
 export function selectEditedSalesTotal(state: RootState, key: DailyLogKey): Money {
-  const rows = new Map<string, { counter_sold: number; price: Money }>(
-    selectDailyLog(state, key).rows,
-  );
-  for (const { product, counter_sold } of selectLogEdits(state, key)) {
-    if (counter_sold === undefined) continue;
-    rows.set(product.id, { counter_sold, price: rows.get(product.id)?.price ?? product.price });
+  const loggedRows = selectDailyLog(state, key).rows;
+  const rows = new Map<string, { counter_sold: number; price: Money }>(loggedRows);
+  for (const edit of logDraft.selectEdits(state, key)) {
+    const logged = loggedRows.get(edit.product.id);
+    const counter_sold = getEditedFigure(logged, edit, "counter_sold");
+    rows.set(edit.product.id, { counter_sold, price: logged?.price ?? edit.product.price });
   }
   return calculateSalesTotal([...rows.values()]);
 }
 
-function replaceLogEdits(key: DailyLogKey, edits: LogEdit[]): AppThunk {
-  return logDrafts.set((drafts) => {
-    const otherDrafts = drafts.filter((draft) => !isSameLog(draft, key));
-    return edits.length > 0 ? [...otherDrafts, { ...key, edits }] : otherDrafts;
-  });
-}
-
-export function discardLogEdits(key: DailyLogKey): AppThunk {
-  return (dispatch) => {
-    dispatch(replaceLogEdits(key, []));
-    dispatch(clearTypedText(getLogFormId(key)));
+/** A row with invalid text keeps its edit even if empty, so that it stays listed and unsaved. */
+function storeEdit(key: DailyLogKey, edit: SaveRow): AppThunk {
+  return (dispatch, getState) => {
+    const { product, taps = [] } = edit;
+    const hasFigure = taps.length > 0 || LOG_FIELDS.some((field) => edit[field] !== undefined);
+    const isKept = hasFigure || hasInvalidText(getState(), key, product.id);
+    dispatch(logDraft.setEdit(key, product.id, isKept ? edit : null));
   };
 }
 
-/** Setting a figure back to the log's value removes its edit, so that it is not sent. */
-export function editLogFigure(
+/** A total replaces the figure's taps. One that equals the logged figure is not sent. */
+export function typeLogTotal(
   key: DailyLogKey,
   product: Product,
-  name: keyof LogFigures,
-  value: number,
+  field: LogField,
+  total: number,
 ): AppThunk {
   return (dispatch, getState) => {
-    const edits = selectLogEdits(getState(), key);
-    const loggedValue = selectDailyLog(getState(), key).rows.get(product.id)?.[name] ?? 0;
-    const previousEdit = selectLogEdit(getState(), key, product.id);
-    const edit: LogEdit = { ...previousEdit, product, [name]: value };
-    if (value === loggedValue) delete edit[name];
-
-    const otherEdits = edits.filter((other) => other !== previousEdit);
-    const hasFigure = edit.counter_sold !== undefined || edit.subscription_delivered !== undefined;
-    dispatch(replaceLogEdits(key, hasFigure ? [...otherEdits, edit] : otherEdits));
-  };
-}
-
-/** Adds a stop's copies to the unsaved figures, whose save would otherwise overwrite them. */
-export function applyDeliveryToLogEdits(write: DeliveryWrite): AppThunk {
-  return (dispatch, getState) => {
-    for (const change of predictLogChanges(write)) {
-      const key = { pos_id: change.pos_id, date: write.date };
-      const edit = selectLogEdit(getState(), key, change.product_id);
-      if (edit?.subscription_delivered === undefined) continue;
-      const value = Math.max(0, edit.subscription_delivered + (change.subscription_delivered ?? 0));
-      dispatch(editLogFigure(key, edit.product, "subscription_delivered", value));
+    const previous = logDraft.selectEdit(getState(), key, product.id);
+    const taps = previous?.taps?.filter((tap) => tap.field !== field);
+    const edit: SaveRow = { ...previous, product, taps, [field]: total };
+    if (total === selectLoggedFigure(getState(), key, product.id, field)) {
+      delete edit[field];
+      delete edit[`expected_${field}`];
     }
+    dispatch(storeEdit(key, addExpectedFigures(edit, getState(), key)));
   };
 }
 
-/** Resolves to false, and keeps the edits, when the outbox could not store them. */
-export function saveLogEdits(key: DailyLogKey): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState) => {
-    const rows = selectLogEdits(getState(), key);
-    if (rows.length === 0) return true;
-    const isStored = await dispatch(saveDailyLog({ posId: key.pos_id, date: key.date, rows }));
-    if (!isStored) return false;
+/** Adds `qty` to a figure. A tap takes back the previous one if that was its opposite. */
+export function tapLogFigure(
+  key: DailyLogKey,
+  product: Product,
+  field: LogField,
+  qty: number,
+): AppThunk {
+  return (dispatch, getState) => {
+    const edit = logDraft.selectEdit(getState(), key, product.id);
+    const logged = selectDailyLog(getState(), key).rows.get(product.id);
+    const figure = getEditedFigure(logged, edit, field) + qty;
+    if (figure < 0 || figure > LIMITS.copyCount) return;
+    if (edit?.[field] !== undefined) return dispatch(typeLogTotal(key, product, field, figure));
 
-    const laterEdits = selectLogEdits(getState(), key).filter((edit) => !rows.includes(edit));
-    dispatch(replaceLogEdits(key, laterEdits));
-    return true;
+    const previousTaps = edit?.taps ?? [];
+    const lastTap = previousTaps.filter((tap) => tap.field === field).at(-1);
+    const taps =
+      lastTap?.qty === -qty
+        ? previousTaps.filter((tap) => tap !== lastTap)
+        : [...previousTaps, { field, qty, at: readClock(getState()).now.toISOString() }];
+    dispatch(storeEdit(key, { ...edit, product, taps }));
+  };
+}
+
+/** Adds this phone's own later copies to an unsaved total, which would otherwise conflict. */
+export function addToUnsavedTotal(
+  key: DailyLogKey,
+  productId: string,
+  field: LogField,
+  qty: number,
+): AppThunk {
+  return (dispatch, getState) => {
+    const previous = logDraft.selectEdit(getState(), key, productId);
+    if (previous?.[field] === undefined) return;
+    const edit = { ...previous };
+    for (const name of [field, `expected_${field}`] as const) {
+      const figure = edit[name];
+      if (figure !== undefined) edit[name] = Math.max(0, figure + qty);
+    }
+    dispatch(storeEdit(key, edit));
   };
 }

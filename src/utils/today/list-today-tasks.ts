@@ -18,7 +18,8 @@ import {
 
 export type TodayTask = { id: string } & (
   | { kind: "not-sent"; count: number }
-  | { kind: "unsaved-log"; logKey: DailyLogKey }
+  | { kind: "figure-questions" }
+  | { kind: "unsaved-log" | "unsaved-count"; logKey: DailyLogKey }
   | { kind: "route"; shortfall: RouteShortfall }
   | { kind: "reservation"; delivery: ReservedDelivery }
   | { kind: "return"; form: ReturnForm }
@@ -27,7 +28,9 @@ export type TodayTask = { id: string } & (
 
 interface TaskSources {
   refusedCount: number;
+  questionCount: number;
   unsavedLogs: readonly DailyLogKey[];
+  unsavedCounts: readonly DailyLogKey[];
   returnForms: readonly ReturnForm[];
   shortages: readonly DeliveryShortage[];
   reservations: readonly ReservedDelivery[];
@@ -64,6 +67,10 @@ export function listOpenShortfalls(
   );
 }
 
+function createUnsavedTask(kind: "unsaved-log" | "unsaved-count", logKey: DailyLogKey): TodayTask {
+  return { kind, id: `${kind}/${logKey.pos_id}/${logKey.date}`, logKey };
+}
+
 function createRouteTask(shortfall: RouteShortfall): TodayTask {
   return { kind: "route", id: shortfall.product.id, shortfall };
 }
@@ -78,14 +85,14 @@ export function listTodayTasks(sources: TaskSources, clock: Clock): TodayTask[] 
   if (sources.refusedCount > 0) {
     unsentTasks.push({ kind: "not-sent", id: "not-sent", count: sources.refusedCount });
   }
-  for (const logKey of sources.unsavedLogs) {
-    unsentTasks.push({ kind: "unsaved-log", id: `${logKey.pos_id}/${logKey.date}`, logKey });
-  }
+  if (sources.questionCount > 0) unsentTasks.push({ kind: "figure-questions", id: "questions" });
 
   const today = getToday(clock);
   const shortfalls = sources.routeShortfalls.filter(({ date }) => date === today);
   return [
     ...unsentTasks,
+    ...sources.unsavedLogs.map((logKey) => createUnsavedTask("unsaved-log", logKey)),
+    ...sources.unsavedCounts.map((logKey) => createUnsavedTask("unsaved-count", logKey)),
     ...shortfalls.filter((shortfall) => !shortfall.covering_order_id).map(createRouteTask),
     ...listDeadlineTasks(sources, clock),
     ...sources.reservations.map(createReservationTask),

@@ -37,7 +37,8 @@ test("A with a lost response, a refused B, then C: A once, B not sent, C sent", 
 test("writes made offline are sent in order after a restart", async () => {
   const { phone, sellCourier, saveCourier, readStoredCourier } = await setUpPhoneOnRound(server);
   phone.disconnect();
-  await Promise.all([sellCourier(4), saveCourier({ counter_sold: 20 }), sellCourier(1)]);
+  await sellCourier(4);
+  await Promise.all([saveCourier({ counter_sold: 20 }), sellCourier(1)]);
 
   phone.kill();
   phone.handleRequest = forwardRequest;

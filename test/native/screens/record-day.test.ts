@@ -11,7 +11,7 @@ import {
   press,
   typeText,
 } from "../support/harness";
-import { typeSearchText } from "./steps/clock";
+import { runSearchDebounce, typeSearchText } from "./steps/clock";
 import { getRecordElement } from "./steps/queries";
 
 const getCounterInput = (title) => getRecordElement(title, "record-counter-input");
@@ -44,8 +44,23 @@ test.each(["0,25", "1.000", "-1"])("the quantity %s cannot be saved", async (tex
   }
 
   expect(getTexts("record-counter-error")).toEqual(["Enter a whole number"]);
-  expect(screen.getByTestId("record-save")).toBeDisabled();
   expect(getTexts("record-total")).toEqual(["€10.00"]);
+  await press("record-save");
+  expect(await stand.readLogRows()).toMatchObject([{ counter_sold: 4, subscription_delivered: 0 }]);
+});
+
+test("Save leads to invalid text that a search has hidden", async () => {
+  await openRecordDay();
+  await typeText(getCounterInput("Morning Courier"), "25.");
+  await typeSearchText("record-search", "garden");
+  await typeText(getCounterInput("Garden Life"), "3");
+
+  await press("record-save");
+  await runSearchDebounce();
+
+  expect(getCounterInput("Morning Courier")).toHaveDisplayValue("25.");
+  expect(getTexts("record-counter-error")).toEqual(["Enter a whole number"]);
+  expect(await stand.readLogRows()).toEqual([]);
 });
 
 test("saving counter sales keeps the deliveries logged meanwhile", async () => {

@@ -123,7 +123,18 @@ export const SAMPLE_REQUESTS: [route: string, buildInput: BuildInput][] = [
   [
     "PUT /daily-logs",
     ({ pointOfSale, catalog: { product } }) => ({
-      body: { pos_id: pointOfSale.id, date, rows: [{ product_id: product.id, counter_sold: 6 }] },
+      body: {
+        pos_id: pointOfSale.id,
+        date,
+        rows: [
+          {
+            product_id: product.id,
+            counter_sold: 6,
+            shelf_count: { expected_to_sell: 0 },
+            taps: [{ field: "counter_sold", qty: 1 }],
+          },
+        ],
+      },
     }),
   ],
   [

@@ -42,6 +42,10 @@ export class DailyLogEntity {
   @Column({ type: "timestamptz", precision: 3, default: () => "now()" })
   updated_at!: Date;
 
+  /** The latest shelf count. It includes every sale that was tapped before it. */
+  @Column({ type: "timestamptz", precision: 3, nullable: true })
+  counted_at!: Date | null;
+
   @ManyToOne(() => PointOfSaleEntity)
   @JoinColumn([
     {

@@ -8,11 +8,13 @@ export const saleWriteSchema = z.object({
   ...writeTargetShape,
   product: storedProductSchema,
   qty: z.number(),
+  /** Absent in an entry of format 1. */
+  tappedAt: z.string().optional(),
 });
 export type SaleWrite = z.infer<typeof saleWriteSchema>;
 
-function createInput({ posId, date, product, qty }: SaleWrite): SaleInput {
-  return { pos_id: posId, date, product_id: product.id, qty };
+function createInput({ posId, date, product, qty, tappedAt }: SaleWrite): SaleInput {
+  return { pos_id: posId, date, product_id: product.id, qty, at: tappedAt };
 }
 
 export const saleKind: WriteKind<SaleWrite> = {

@@ -5,12 +5,13 @@ import { OutboxModel } from "./model.ts";
 import { figuresSubject } from "./subjects/figures.ts";
 import { networkSubject } from "./subjects/network.ts";
 import { routeSubject } from "./subjects/route.ts";
+import { totalsSubject } from "./subjects/totals.ts";
 
 /**
  * A subject is `{commands, setUp(world), expectDatabase(world), expectScreen(phone)}`; only
  * `commands` is required.
  */
-const SUBJECTS = [figuresSubject, routeSubject, networkSubject];
+const SUBJECTS = [figuresSubject, totalsSubject, routeSubject, networkSubject];
 const COMMANDS = SUBJECTS.flatMap((subject) => subject.commands);
 
 export const commandArbitrary = fc.oneof(

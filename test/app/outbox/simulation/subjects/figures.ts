@@ -1,47 +1,64 @@
-import { productSchema } from "@dawnstand/contract";
 import fc from "fast-check";
 import { expect } from "vitest";
-import { recordSale, saveDailyLog } from "@/src/store/outbox/writes";
+import { recordSale } from "@/src/store/outbox/writes";
+import { logDraft, tapLogFigure } from "@/src/store/record-day/log-drafts";
 import { getTestDate } from "../../../../support/back-office.ts";
-import { defineCommand, mostlyZero, zeroOrOne } from "../define-command.ts";
-import { addCopies, FIGURE_NAMES, getFigures } from "../log-model.ts";
+import { defineCommand } from "../define-command.ts";
+import { addCopies, addSale, FIGURE_NAMES, getFigures } from "../log-model.ts";
+import { getRow, getShownFigures, rowFields, takeUniqueTimeMs } from "../log-rows.ts";
 
-const rowFields = { posIndex: mostlyZero, productIndex: zeroOrOne };
-
-function getRow({ world, index }, { posIndex, productIndex }) {
-  const products = [world.ownProducts[index], world.round.courier];
-  const product = productSchema.parse(products[productIndex]);
-  return { posId: world.pointsOfSale[posIndex].id, product };
-}
-
-function saveTotal(phone, { field, total, ...indexes }) {
-  const { posId, product } = getRow(phone, indexes);
-  const rows = [{ product, [field]: total }];
-  return phone.queueWrite(saveDailyLog({ posId, date: getTestDate(), rows }), {
-    apply: (state) => (getFigures(state, posId, product.id)[field] = total),
-  });
-}
-
-function sellCopies(phone, { qty, isDayLocked, ...indexes }) {
-  const { posId, product } = getRow(phone, indexes);
+async function sellCopies(phone, { qty, isDayLocked, ...rowValues }) {
+  const { posId, product, productId } = getRow(phone, rowValues);
   const date = getTestDate(isDayLocked ? -2 : 0);
-  return phone.queueWrite(recordSale({ posId, date, product, qty }), {
-    apply: (state) => addCopies(state, posId, product.id, "counter_sold", qty),
+  const tappedAtMs = await takeUniqueTimeMs();
+  await phone.queueWrite(recordSale({ posId, date, product, qty }), {
+    apply: (state) => addSale(state, { posId, productId, qty, tappedAtMs }),
     isRefused: isDayLocked,
   });
 }
 
-const totalFields = { ...rowFields, field: fc.constantFrom(...FIGURE_NAMES), total: fc.nat(9) };
+async function tapAndSave(phone, { field, qty, ...rowValues }) {
+  const { posId, product, productId, logKey } = getRow(phone, rowValues);
+  const tappedAtMs = await takeUniqueTimeMs();
+  if (getShownFigures(phone, { posId, productId })[field] + qty < 0) return;
+  phone.app.dispatch(tapLogFigure(logKey, product, field, qty));
+  await phone.queueWrite(logDraft.saveEdits(logKey), {
+    apply: (state) =>
+      field === "counter_sold"
+        ? addSale(state, { posId, productId, qty, tappedAtMs })
+        : addCopies(state, posId, productId, field, qty),
+  });
+}
+
+/** Compares two readings of the database, so it holds whatever the model's rules say. */
+function expectOnlyChosenDecreases(previousFigures, storedFigures, choices) {
+  for (const [key, figures] of Object.entries(previousFigures)) {
+    for (const field of FIGURE_NAMES) {
+      if ((storedFigures[key]?.[field] ?? 0) >= figures[field]) continue;
+      const isChosen = choices.some(
+        ({ seen = figures[field], ...choice }) =>
+          choice.key === key && choice.field === field && seen === figures[field],
+      );
+      expect(isChosen, `${field} of ${key} fell without a vendor's choice`).toBe(true);
+    }
+  }
+}
+
 const saleFields = {
   ...rowFields,
   qty: fc.constantFrom(1, 2, 5, -1, -3),
   isDayLocked: fc.nat(7).map((value) => value === 7),
 };
+const tapFields = {
+  ...rowFields,
+  field: fc.constantFrom(...FIGURE_NAMES),
+  qty: fc.constantFrom(1, 1, -1),
+};
 
 export const figuresSubject = {
   commands: [
-    defineCommand("saveTotal", 2, totalFields, saveTotal),
     defineCommand("sellCopies", 6, saleFields, sellCopies),
+    defineCommand("tapAndSave", 2, tapFields, tapAndSave),
   ],
   async setUp(world) {
     const { backOffice, round, model } = world;
@@ -50,28 +67,35 @@ export const figuresSubject = {
       await backOffice.addProduct(round.vendor, { edition: 2 }),
       await backOffice.addProduct(round.vendor, { edition: 3 }),
     ];
-    model.state.figures = {};
+    world.magazine = await backOffice.addProduct(round.vendor, { title: "Garden Life" });
+    world.previousFigures = {};
+    Object.assign(model.state, { figures: {}, shelves: {}, choices: [] });
   },
-  async expectDatabase({ backOffice, round, model }) {
+  async expectDatabase(world) {
+    const { backOffice, round, model } = world;
     const rows = await backOffice.query(
       `SELECT pos_id || '/' || product_id AS key, counter_sold, subscription_delivered
        FROM daily_logs WHERE vendor_id = $1 AND counter_sold + subscription_delivered > 0`,
       [round.vendor.id],
     );
-    const stored = rows.map(({ key, ...figures }) => [key, figures]);
-    const expected = Object.entries(model.state.figures).filter(([, figures]) =>
+    const storedFigures = Object.fromEntries(rows.map(({ key, ...figures }) => [key, figures]));
+    expectOnlyChosenDecreases(world.previousFigures, storedFigures, model.state.choices.splice(0));
+    world.previousFigures = storedFigures;
+
+    const expectedEntries = Object.entries(model.state.figures).filter(([, figures]) =>
       Object.values(figures).some(Boolean),
     );
-    expect(Object.fromEntries(stored)).toEqual(Object.fromEntries(expected));
+    expect(storedFigures).toEqual(Object.fromEntries(expectedEntries));
   },
-  expectScreen({ app, index, world }) {
+  expectScreen(phone) {
+    const { app, index, world } = phone;
     const predictedState = world.model.predictState(index);
     const productId = world.ownProducts[index].id;
-    for (const pointOfSale of world.pointsOfSale) {
-      const { isLoaded, rows } = app.getLog(pointOfSale);
-      if (!isLoaded) continue;
-      const row = rows.get(productId) ?? { counter_sold: 0, subscription_delivered: 0 };
-      expect(row).toMatchObject(getFigures(predictedState, pointOfSale.id, productId));
+    for (const { id: posId } of world.pointsOfSale) {
+      if (!app.getLog({ id: posId }).isLoaded) continue;
+      expect(getShownFigures(phone, { posId, productId })).toMatchObject(
+        getFigures(predictedState, posId, productId),
+      );
     }
   },
 };

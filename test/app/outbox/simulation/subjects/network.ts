@@ -47,7 +47,7 @@ async function expireSession(phone) {
 
 export const networkSubject = {
   commands: [
-    defineCommand("deliverWrite", 8, {}, deliverWrite),
+    defineCommand("deliverWrite", 18, { phoneIndex: fc.constantFrom(0, 0, 1) }, deliverWrite),
     defineCommand("loseResponse", 5, {}, loseResponse),
     defineCommand("failRequest", 2, { isDropped: fc.boolean() }, failRequest),
     defineCommand("refreshScreens", 4, {}, refreshScreens),

@@ -1,0 +1,75 @@
+import {
+  applyLogChange,
+  LIMITS,
+  listLogConflicts,
+  type CalendarDate,
+  type LogChange,
+  type LogConflict,
+  type LogFigures,
+} from "@dawnstand/contract";
+import type { DailyLogEntity } from "../database/entities/daily-log.entity.ts";
+import { enforceRule } from "../http/index.ts";
+
+type RowKey = Pick<LogChange, "pos_id" | "product_id">;
+
+const serializeKey = ({ pos_id, product_id }: RowKey) => `${pos_id}/${product_id}`;
+
+function checkLogFigures(figures: LogFigures): "max_99999_copies" | null {
+  const largestFigure = Math.max(figures.counter_sold, figures.subscription_delivered);
+  return largestFigure > LIMITS.copyCount ? "max_99999_copies" : null;
+}
+
+/** Returns the instant that a client reported, or `now` when it is omitted or in the future. */
+export function clampToNow(instant: string | undefined, now: Date): Date {
+  return instant === undefined || new Date(instant) > now ? now : new Date(instant);
+}
+
+/** Maps each row key to its latest shelf count, on whichever day that was recorded. */
+function indexCountTimes(storedRows: DailyLogEntity[]): Map<string, number> {
+  const countTimes = new Map<string, number>();
+  for (const { counted_at, ...row } of storedRows) {
+    if (!counted_at) continue;
+    const key = serializeKey(row);
+    countTimes.set(key, Math.max(counted_at.getTime(), countTimes.get(key) ?? -Infinity));
+  }
+  return countTimes;
+}
+
+/**
+ * Applies `changes` in order to the logs of `date`, and returns what to store. `storedRows` includes
+ * the adjacent days, because a shelf count includes the earlier sales of either open day.
+ */
+export function applyLogChanges(
+  storedRows: DailyLogEntity[],
+  date: CalendarDate,
+  changes: LogChange[],
+  now: Date,
+) {
+  const dayRows = storedRows.filter((row) => row.date === date);
+  const storedByKey = new Map(dayRows.map((row) => [serializeKey(row), row]));
+  const countTimes = indexCountTimes(storedRows);
+  const changedByKey = new Map<string, RowKey & LogFigures & { counted_at?: Date }>();
+  const sales: (RowKey & { qty: number; tapped_at: Date })[] = [];
+  const conflicts: LogConflict[] = [];
+
+  for (const change of changes) {
+    const { pos_id, product_id, shelfCount } = change;
+    const key = serializeKey(change);
+    const previous = changedByKey.get(key) ?? storedByKey.get(key);
+    const tappedAt = clampToNow(change.tappedAt, now);
+    const isTap = change.operation === "add";
+    const isCounted = isTap && tappedAt.getTime() < (countTimes.get(key) ?? -Infinity);
+
+    const figures = applyLogChange(previous, isCounted ? { ...change, counter_sold: 0 } : change);
+    enforceRule(checkLogFigures(figures));
+    conflicts.push(...listLogConflicts(previous, change));
+
+    const qty = figures.counter_sold - (previous?.counter_sold ?? 0);
+    if (isTap && qty !== 0) sales.push({ pos_id, product_id, qty, tapped_at: tappedAt });
+    const countedAt = shelfCount
+      ? clampToNow(shelfCount.at, now)
+      : changedByKey.get(key)?.counted_at;
+    changedByKey.set(key, { pos_id, product_id, ...figures, counted_at: countedAt });
+  }
+  return { rows: [...changedByKey.values()], sales, conflicts };
+}
