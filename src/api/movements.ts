@@ -1,9 +1,9 @@
-import type { MovementPage, MovementQuery } from "@dawnstand/contract";
-import { api, PAGED } from "./base-api";
+import type { Money, MovementPage, MovementQuery } from "@dawnstand/contract";
+import { api, PAGED, type ApiState } from "./base-api";
 
 type MovementRange = Pick<MovementQuery, "from" | "to">;
 
-export const { useGetMovementsInfiniteQuery } = api.injectEndpoints({
+const movementsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getMovements: build.infiniteQuery<MovementPage, MovementRange, string | null>({
       infiniteQueryOptions: PAGED,
@@ -15,3 +15,14 @@ export const { useGetMovementsInfiniteQuery } = api.injectEndpoints({
     }),
   }),
 });
+
+/** Every page of every range has the whole account's balance. Returns the one that was read last. */
+export function selectBalance(state: { api: ApiState }): Money | undefined {
+  const [latestQuery] = movementsApi.util
+    .selectEntriesForEndpoint(state, "getMovements")
+    .filter((query) => query.data)
+    .sort((a, b) => (b.fulfilledTimeStamp ?? 0) - (a.fulfilledTimeStamp ?? 0));
+  return latestQuery?.data?.pages.at(-1)?.balance;
+}
+
+export const { useGetMovementsInfiniteQuery } = movementsApi;

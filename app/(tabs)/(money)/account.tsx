@@ -1,7 +1,7 @@
 import type { Movement } from "@dawnstand/contract";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useGetMovementsInfiniteQuery } from "@/src/api/movements";
+import { selectBalance } from "@/src/api/movements";
 import { AccountActions } from "@/src/components/account/AccountActions";
 import { BalancePanel } from "@/src/components/account/BalancePanel";
 import { MovementFilterPills } from "@/src/components/account/MovementFilterPills";
@@ -10,8 +10,9 @@ import { MovementSheet } from "@/src/components/account/MovementSheet";
 import { QueryList } from "@/src/components/requests/QueryList";
 import type { EmptyViewProps } from "@/src/components/ui/EmptyView";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
-import { usePageItems } from "@/src/hooks/requests/use-page-items";
+import { useMovements } from "@/src/hooks/account/use-movements";
 import { useToday } from "@/src/hooks/use-clock";
+import { useAppSelector } from "@/src/store/hooks";
 import { ALL_MOVEMENTS, getFilterRange } from "@/src/utils/account/movement-filter";
 
 export default function AccountScreen() {
@@ -19,10 +20,8 @@ export default function AccountScreen() {
   const [filter, setFilter] = useState(ALL_MOVEMENTS);
   const [openMovement, setOpenMovement] = useState<ListedMovement | null>(null);
   const range = getFilterRange(filter, useToday());
-  const query = useGetMovementsInfiniteQuery(range ?? {});
-  const movements = usePageItems(query.currentData);
-  // Every range has the same balance, so the previous range's stays while a new one loads.
-  const balance = query.data?.pages[0]?.balance;
+  const { query, movements } = useMovements(range);
+  const balance = useAppSelector(selectBalance);
 
   const renderMovement = useCallback(
     ({ item }: { item: Movement }) => <MovementRow movement={item} onPress={setOpenMovement} />,

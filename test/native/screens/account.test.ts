@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { getTestDate } from "../../support/back-office.ts";
+import { forwardRequest, respondWithError } from "../../support/fault-proxy.ts";
 import { addReturnableDelivery } from "../../support/scenarios.ts";
 import {
   allowConsoleError,
@@ -90,6 +91,37 @@ test("the account is shown from the cache after an offline restart", async () =>
   expect(getTexts("movement-row")).toHaveLength(2);
 });
 
+test("offline, a range that was cached earlier shows the latest balance", async () => {
+  await openAccount();
+  await backOffice.addMovement(vendor, { debit: "20.00" });
+  await press(screen.getByRole("radio", { name: "This month" }));
+  await network.enableAirplaneMode();
+
+  await press(screen.getByRole("radio", { name: "All" }));
+  expect(getText("account-balance")).toBe("€50.00");
+
+  await app.restart("/account");
+  expect(getText("account-balance")).toBe("€50.00");
+});
+
+test("running balances join after a movement is backdated between two pages", async () => {
+  const client = await openAccount();
+  network.interceptApi("/movements", async ({ path }) => {
+    const { status, body } = await client.get(`${path}${path.includes("?") ? "&" : "?"}limit=1`);
+    return { status, body: JSON.stringify(body) };
+  });
+  network.interceptApi("/movements?after=", respondWithError(503, "service_unavailable"));
+  await app.restart("/account");
+  expect(getTexts("movement-balance")).toEqual(["Balance €70.00"]);
+  await backOffice.addMovement(vendor, { date: `${LAST_MONTH}-20`, debit: "5.00" });
+  network.interceptApi("/movements?after=", forwardRequest);
+
+  await press("list-next-page");
+
+  expect(getTexts("movement-balance")).toEqual(["Balance €65.00", "Balance €95.00", "Balance €100.00"]);
+  expect(getText("account-balance")).toBe("€65.00");
+});
+
 describe("the share sheet", () => {
   test("gets a month's summary, downloaded with the token only in a header", async () => {
     const { token } = await openAccount();
@@ -119,6 +151,17 @@ describe("the share sheet", () => {
     await press(screen.getByLabelText("Download receipt: Invoice 7"));
 
     expect(getText("toast")).toContain("file for this receipt is missing");
+    expect(shareAsync).not.toHaveBeenCalled();
+  });
+
+  test("stays closed when a Wi-Fi login page answers", async () => {
+    allowConsoleError(/Failed to parse a response/);
+    await openAccount();
+    network.interceptApi("/movements/", () => ({ status: 200, body: "<html>Log in</html>" }));
+
+    await press(screen.getByLabelText("Download receipt: Weekly supply"));
+
+    expect(getText("toast")).toContain("If this Wi-Fi has a login page");
     expect(shareAsync).not.toHaveBeenCalled();
   });
 
