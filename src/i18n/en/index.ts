@@ -18,6 +18,7 @@ export { scanner } from "./scanner";
 export { settings } from "./settings";
 export { signIn } from "./sign-in";
 export { stock } from "./stock";
+export { storage } from "./storage";
 export { subscriberComplaints } from "./subscriber-complaints";
 export { suggestions } from "./suggestions";
 export { today } from "./today";

@@ -1,4 +1,5 @@
-import { getKeyPrefix, listKeys, readItem, removeKeys } from "../persistence/storage-keys";
+import { readItem } from "../persistence/read-item";
+import { getKeyPrefix, listKeys, removeKeys } from "../persistence/storage-keys";
 import { deserializeValue, serializeValue } from "../persistence/versioned-value";
 import type { AppThunk } from "../types";
 import { OUTBOX_ENTRY_FORMAT, type OutboxEntry } from "./entry";
@@ -9,6 +10,7 @@ import { outboxRestored, type OutboxState } from "./slice";
 
 const getEntryKey = (vendorId: string, id: string) => getKeyPrefix("outbox", vendorId) + id;
 
+/** Rejects when storage cannot read an entry, which the later ones must not overtake. */
 export function loadOutbox(vendorId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     const prefix = getKeyPrefix("outbox", vendorId);

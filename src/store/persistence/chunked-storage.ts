@@ -1,4 +1,5 @@
-import { listKeys, readItem, removeKeys, type StorageServices } from "./storage-keys";
+import { readOptionalItem } from "./read-item";
+import { listKeys, removeKeys, type StorageServices } from "./storage-keys";
 
 /** At most 750 kB of UTF-8. Android's AsyncStorage cannot read a value of about 2 MB. */
 const CHUNK_LENGTH = 250_000;
@@ -27,8 +28,8 @@ export class ChunkedStorage {
     private readonly prefix: string,
   ) {}
 
-  /** Returns each stored text by name, or null for one with a missing or unreadable chunk. */
-  async readAll(): Promise<Map<string, string | null>> {
+  /** Returns each text by name: null for a missing chunk and undefined for an unreadable one. */
+  async readAll(): Promise<Map<string, string | null | undefined>> {
     for (const key of await listKeys(this.services.storage, this.prefix)) {
       const [index, ...nameSegments] = key.slice(this.prefix.length).split("/");
       const name = nameSegments.join("/");
@@ -54,10 +55,11 @@ export class ChunkedStorage {
     this.chunkCounts.delete(name);
   }
 
-  private async read(name: string): Promise<string | null> {
+  private async read(name: string): Promise<string | null | undefined> {
     const chunks = await Promise.all(
-      this.getChunkKeys(name).map((key) => readItem(this.services, key)),
+      this.getChunkKeys(name).map((key) => readOptionalItem(this.services, key)),
     );
+    if (chunks.includes(undefined)) return undefined;
     return chunks.includes(null) ? null : chunks.join("");
   }
 

@@ -6,7 +6,8 @@ import { selectVendor } from "../session/slice";
 import type { RootState, StoreAccess, StoreServices } from "../types";
 import { listCachedQueries, restoreQueries } from "./cached-query";
 import { QueryCache } from "./query-cache";
-import { getKeyPrefix, readItem } from "./storage-keys";
+import { readItem } from "./read-item";
+import { getKeyPrefix } from "./storage-keys";
 import type { StorageQueue } from "./storage-queue";
 import { serializeValue } from "./versioned-value";
 
@@ -109,6 +110,8 @@ export class Persistor {
 
   private async saveSlices(slices: Slices, state: RootState, vendorId: string | undefined) {
     for (const slice of slices) {
+      // A slice that has not been read would overwrite its stored value with the initial state.
+      if (!this.savedStates.has(slice.name)) continue;
       const sliceState = state[slice.name];
       const key = getKeyPrefix(slice.scope, vendorId) + slice.name;
       await this.saveIfChanged(slice.name, sliceState, () =>

@@ -3,7 +3,8 @@ import { z } from "zod";
 import { CACHED_QUERY_FORMAT, parseCachedQuery, type CachedQuery } from "./cached-query";
 import { ChunkedStorage } from "./chunked-storage";
 import { chooseRetained } from "./eviction";
-import { getKeyPrefix, readItem, type StorageServices } from "./storage-keys";
+import { readOptionalItem } from "./read-item";
+import { getKeyPrefix, type StorageServices } from "./storage-keys";
 import { deserializeValue, serializeValue } from "./versioned-value";
 
 const FETCH_TIMES_FORMAT = { version: 1, schema: z.record(z.string(), z.number()) };
@@ -36,9 +37,11 @@ export class QueryCache {
 
   /** Returns the stored queries, and deletes those that do not parse. */
   async load(): Promise<CachedQuery[]> {
-    const fetchTimesText = await readItem(this.services, this.fetchTimesKey);
-    const fetchTimes = deserializeValue(FETCH_TIMES_FORMAT, fetchTimesText);
+    const fetchTimesText = await readOptionalItem(this.services, this.fetchTimesKey);
+    const fetchTimes = deserializeValue(FETCH_TIMES_FORMAT, fetchTimesText ?? null);
     for (const [cacheKey, text] of await this.chunks.readAll()) {
+      // An unreadable query stays in storage for the next launch.
+      if (text === undefined) continue;
       const query = parseCachedQuery(text);
       if (text === null || query?.cacheKey !== cacheKey) {
         await this.chunks.remove(cacheKey);

@@ -15,19 +15,6 @@ export function getKeyPrefix(scope: StorageScope, vendorId: string | undefined):
   return scope === "device" ? "device/" : `${scope}/${vendorId}/`;
 }
 
-/** Resolves to null when the value is missing or unreadable, so that the other values still load. */
-export async function readItem(
-  { logger, storage }: StorageServices,
-  key: string,
-): Promise<string | null> {
-  try {
-    return await storage.getItem(key);
-  } catch (error) {
-    logger.logError("Failed to read a stored value.", error);
-    return null;
-  }
-}
-
 export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }

@@ -1,5 +1,6 @@
 import { vendorProfileSchema, type VendorProfile } from "@dawnstand/contract";
 import type { Persistor } from "../persistence/persistor";
+import { readItem } from "../persistence/read-item";
 import { CACHE_PREFIX, getKeyPrefix, removePrefix } from "../persistence/storage-keys";
 import type { StorageQueue } from "../persistence/storage-queue";
 import {
@@ -29,9 +30,8 @@ export class SessionStore {
   ) {}
 
   async loadSession(): Promise<StoredSession> {
-    const { storage, tokenVault } = this.services;
-    const token = await tokenVault.readToken();
-    this.savedProfile = deserializeValue(PROFILE_FORMAT, await storage.getItem(PROFILE_KEY));
+    const token = await this.services.tokenVault.readToken();
+    this.savedProfile = deserializeValue(PROFILE_FORMAT, await readItem(this.services, PROFILE_KEY));
     return { token, vendor: this.savedProfile };
   }
 

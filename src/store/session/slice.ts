@@ -11,6 +11,8 @@ interface SessionState {
   vendor: VendorProfile | null;
   /** Null after the vendor's own sign-out. */
   signOutReason: SignOutReason | null;
+  /** The storage key whose value kept the stored session from being restored. */
+  unreadableKey: string | null;
 }
 
 const initialState: SessionState = {
@@ -18,6 +20,7 @@ const initialState: SessionState = {
   token: null,
   vendor: null,
   signOutReason: null,
+  unreadableKey: null,
 };
 
 export const sessionSlice = createSlice({
@@ -27,15 +30,16 @@ export const sessionSlice = createSlice({
     sessionStarted: (
       _state,
       action: PayloadAction<{ token: string; vendor: VendorProfile }>,
-    ): SessionState => ({ status: "signed_in", signOutReason: null, ...action.payload }),
+    ): SessionState => ({ ...initialState, status: "signed_in", ...action.payload }),
     sessionEnded(state, action: PayloadAction<SignOutReason | null>) {
       state.status = "signed_out";
       state.token = null;
       state.signOutReason = action.payload;
     },
     /** Unlike `sessionEnded`, this deletes nothing: the next launch may be able to restore. */
-    sessionNotRestored(state) {
+    sessionNotRestored(state, action: PayloadAction<{ unreadableKey: string | null }>) {
       state.status = "signed_out";
+      state.unreadableKey = action.payload.unreadableKey;
     },
     vendorRefreshed(state, action: PayloadAction<VendorProfile>) {
       // `now` differs in every response. Ignoring it keeps an unchanged profile's identity.
@@ -51,6 +55,7 @@ export const sessionSlice = createSlice({
     selectSessionStatus: (state) => state.status,
     selectSignOutReason: (state) => state.signOutReason,
     selectToken: (state) => state.token,
+    selectUnreadableKey: (state) => state.unreadableKey,
     selectVendor: (state) => (state.status === "signed_in" ? state.vendor : null),
   },
 });
@@ -62,5 +67,5 @@ export const {
   vendorRefreshed,
   signOutReasonCleared,
 } = sessionSlice.actions;
-export const { selectSessionStatus, selectSignOutReason, selectToken, selectVendor } =
+export const { selectSessionStatus, selectSignOutReason, selectToken, selectUnreadableKey, selectVendor } =
   sessionSlice.selectors;

@@ -3,6 +3,7 @@ import { noContentSchema, type ApiResult } from "@/src/api/http-client";
 import { createClientFailure, type RequestFailure } from "@/src/api/request-failure";
 import { synchronizeClock } from "../clock";
 import { loadOutbox } from "../outbox/entry-storage";
+import { UnreadableItemError } from "../persistence/read-item";
 import { storageFailed } from "../persistence/storage-status";
 import { sendRequest } from "../requests/send-request";
 import type { AppThunk } from "../types";
@@ -52,10 +53,29 @@ export function restoreSession(): AppThunk<Promise<void>> {
         await dispatch(signIn(token));
       }
     } catch (error) {
+      if (error instanceof UnreadableItemError) {
+        dispatch(sessionNotRestored({ unreadableKey: error.key }));
+        return;
+      }
       services.logger.logError("Failed to restore the stored session.", error);
       dispatch(storageFailed("read"));
     }
-    if (selectSessionStatus(getState()) === "restoring") dispatch(sessionNotRestored());
+    if (selectSessionStatus(getState()) !== "signed_in") {
+      dispatch(sessionNotRestored({ unreadableKey: null }));
+    }
+  };
+}
+
+/** Deletes the value under `key`, which has stopped the launch, and restores the rest. */
+export function discardUnreadableItem(key: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    try {
+      await services.storage.removeItem(key);
+    } catch (error) {
+      services.logger.logError("Failed to delete an unreadable value.", error);
+      dispatch(storageFailed("write"));
+    }
+    await dispatch(restoreSession());
   };
 }
 

@@ -13,14 +13,11 @@ function failStorage(storage, methodName, keyPrefix) {
     key.startsWith(keyPrefix) ? Promise.reject(error) : method(key, text);
 }
 
-test.each([
-  ["cache/vendor", "Failed to restore the stored session."],
-  ["device/settings", "Failed to read a stored value."],
-])("an unreadable %s is logged at launch", async (key, message) => {
+test("an unreadable value is logged at launch", async () => {
   const { phone } = await setUpPhoneOnRound(server);
-  failStorage(phone.storage, "getItem", key);
+  failStorage(phone.storage, "getItem", "device/settings");
   await phone.restart();
-  expect(phone.logger.entries).toContainEqual({ message, error });
+  expect(phone.logger.entries).toContainEqual({ message: "Failed to read a stored value.", error });
 });
 
 test("a session that cannot be stored is logged", async () => {

@@ -5,13 +5,14 @@ import { OutboxModel } from "./model.ts";
 import { figuresSubject } from "./subjects/figures.ts";
 import { networkSubject } from "./subjects/network.ts";
 import { routeSubject } from "./subjects/route.ts";
+import { storageSubject } from "./subjects/storage.ts";
 import { totalsSubject } from "./subjects/totals.ts";
 
 /**
  * A subject is `{commands, setUp(world), expectDatabase(world), expectScreen(phone)}`; only
  * `commands` is required.
  */
-const SUBJECTS = [figuresSubject, totalsSubject, routeSubject, networkSubject];
+const SUBJECTS = [figuresSubject, totalsSubject, routeSubject, networkSubject, storageSubject];
 const COMMANDS = SUBJECTS.flatMap((subject) => subject.commands);
 
 export const commandArbitrary = fc.oneof(
