@@ -40,7 +40,7 @@ export default defineConfig({
       }),
       defineProject({
         name: "source",
-        include: ["test/{rules,server,app}/**/*.test.ts"],
+        include: ["test/{rules,server,app,upgrade}/**/*.test.ts"],
         exclude: BUILD_TESTS,
       }),
     ],

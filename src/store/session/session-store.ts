@@ -31,7 +31,10 @@ export class SessionStore {
 
   async loadSession(): Promise<StoredSession> {
     const token = await this.services.tokenVault.readToken();
-    this.savedProfile = deserializeValue(PROFILE_FORMAT, await readItem(this.services, PROFILE_KEY));
+    this.savedProfile = deserializeValue(
+      PROFILE_FORMAT,
+      await readItem(this.services, PROFILE_KEY),
+    );
     return { token, vendor: this.savedProfile };
   }
 

@@ -67,5 +67,10 @@ export const {
   vendorRefreshed,
   signOutReasonCleared,
 } = sessionSlice.actions;
-export const { selectSessionStatus, selectSignOutReason, selectToken, selectUnreadableKey, selectVendor } =
-  sessionSlice.selectors;
+export const {
+  selectSessionStatus,
+  selectSignOutReason,
+  selectToken,
+  selectUnreadableKey,
+  selectVendor,
+} = sessionSlice.selectors;

@@ -26,7 +26,8 @@ async function setUpStoredWork() {
 
 describe.each(["device/settings", "cache/vendor", "/drafts", "outbox/"])("%s", (keyPart) => {
   const findKey = (phone) => phone.storage.listKeys("").find((key) => key.includes(keyPart));
-  const listStoredWork = (phone) => [...phone.storage.values].filter(([key]) => !key.endsWith("/fetchTimes"));
+  const listStoredWork = (phone) =>
+    [...phone.storage.values].filter(([key]) => !key.endsWith("/fetchTimes"));
   const selectWork = (state) => [state.settings, state.drafts, selectEntries(state)];
 
   test("opens after one failed read", async () => {

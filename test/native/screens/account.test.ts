@@ -118,7 +118,11 @@ test("running balances join after a movement is backdated between two pages", as
 
   await press("list-next-page");
 
-  expect(getTexts("movement-balance")).toEqual(["Balance €65.00", "Balance €95.00", "Balance €100.00"]);
+  expect(getTexts("movement-balance")).toEqual([
+    "Balance €65.00",
+    "Balance €95.00",
+    "Balance €100.00",
+  ]);
   expect(getText("account-balance")).toBe("€65.00");
 });
 

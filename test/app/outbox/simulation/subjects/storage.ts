@@ -21,7 +21,12 @@ async function runWithFullStorage({ app }, action) {
 
 function sellWithFullStorage(phone) {
   const { kiosk, courier } = phone.world.round;
-  const sale = { posId: kiosk.id, date: getTestDate(), product: productSchema.parse(courier), qty: 1 };
+  const sale = {
+    posId: kiosk.id,
+    date: getTestDate(),
+    product: productSchema.parse(courier),
+    qty: 1,
+  };
   return runWithFullStorage(phone, async () => {
     expect(await phone.app.dispatch(recordSale(sale))).toBe(false);
   });
@@ -52,6 +57,11 @@ export const storageSubject = {
   commands: [
     defineCommand("sellWithFullStorage", 1, {}, sellWithFullStorage),
     defineCommand("deliverWithFullStorage", 1, {}, deliverWithFullStorage),
-    defineCommand("launchWithUnreadableEntry", 2, { isTransient: fc.boolean() }, launchWithUnreadableEntry),
+    defineCommand(
+      "launchWithUnreadableEntry",
+      2,
+      { isTransient: fc.boolean() },
+      launchWithUnreadableEntry,
+    ),
   ],
 };
