@@ -1,54 +1,108 @@
-import { expect, test } from "vitest";
-import { applyLiveLogs, createEmptyStock } from "@/src/utils/stock/live-stock";
+import { describe, expect, test } from "vitest";
+import { getLiveSellThrough } from "@/src/utils/sales/live-sell-through";
+import { createEmptyStock, getCopiesLeft, getLiveStockLevel } from "@/src/utils/stock/live-stock";
 
-const createEntry = (figures) => ({
+const TODAY = "2027-01-07";
+
+const fetchedLog = {
   pos_id: "station",
-  date: "2027-01-07",
-  counter_sold: 0,
+  date: TODAY,
+  counter_sold: 5,
   subscription_delivered: 0,
-  ...figures,
-});
-
+  updated_at: "2027-01-07T06:00:00.000Z",
+};
 const snapshot = {
   ...createEmptyStock("courier"),
   received: 20,
   sold: 5,
-  on_hand: 15,
-  vendor_on_hand: 18,
-  recent_logs: [createEntry({ counter_sold: 5 })],
+  recent_logs: [fetchedLog],
 };
 
-test("a log that the snapshot already includes is not counted twice", () => {
-  const level = applyLiveLogs(snapshot, "station", [createEntry({ counter_sold: 5 })]);
+/** By default, the fetched log with a write waiting. */
+function createOpenLog({ isLoaded = true, ...fields }) {
+  const row = { ...fetchedLog, syncStatus: "waiting", ...fields };
+  return { pos_id: row.pos_id, date: row.date, isLoaded, rows: new Map([["courier", row]]) };
+}
 
-  expect(level).toMatchObject({ sold: 5, on_hand: 15 });
+function getLevel(logFields, { posId = "station", round, fetched = snapshot } = {}) {
+  return getLiveStockLevel(fetched, posId, { openLogs: [createOpenLog(logFields)], round });
+}
+
+test("a log that the snapshot already includes is not counted twice", () => {
+  expect(getLevel({ counter_sold: 5 })).toMatchObject({ sold: 5, on_hand: 15 });
 });
 
 test("a changed log replaces its earlier figures", () => {
-  const entry = createEntry({ counter_sold: 2, subscription_delivered: 7 });
+  const level = getLevel({ counter_sold: 2, subscription_delivered: 7 });
 
-  expect(applyLiveLogs(snapshot, "station", [entry])).toMatchObject({
-    sold: 2,
-    delivered: 7,
-    on_hand: 11,
-  });
+  expect(level).toMatchObject({ sold: 2, delivered: 7, on_hand: 11 });
 });
 
 test("a log of a day after the snapshot is added", () => {
-  const entry = createEntry({ date: "2027-01-08", counter_sold: 4 });
-
-  expect(applyLiveLogs(snapshot, "station", [entry])).toMatchObject({ sold: 9, on_hand: 11 });
+  expect(getLevel({ date: "2027-01-08", counter_sold: 4 })).toMatchObject({ sold: 9, on_hand: 11 });
 });
 
-test("another point of sale's log lowers stock only through the vendor's total", () => {
-  const entry = createEntry({ pos_id: "harbour", counter_sold: 6 });
+test("a cached row that is older than the snapshot's does not hide another phone's sales", () => {
+  const row = { counter_sold: 1, syncStatus: "sent", updated_at: "2027-01-07T05:00:00.000Z" };
 
-  expect(applyLiveLogs(snapshot, "station", [entry])).toMatchObject({ sold: 5, on_hand: 12 });
+  expect(getLevel(row)).toMatchObject({ sold: 5 });
+});
+
+test("writes to a log that was never read add to the snapshot's figures", () => {
+  const row = {
+    isLoaded: false,
+    updated_at: undefined,
+    counter_sold: 0,
+    subscription_delivered: 2,
+  };
+
+  expect(getLevel(row)).toMatchObject({ sold: 5, delivered: 2 });
+});
+
+test("another point of sale's log does not change this one's stock", () => {
+  expect(getLevel({ pos_id: "harbour", counter_sold: 60 })).toMatchObject({ sold: 5, on_hand: 15 });
 });
 
 test("the whole vendor's stock includes every log and keeps its returns", () => {
-  const vendorSnapshot = { ...snapshot, returned: 3, on_hand: 12, vendor_on_hand: 12 };
-  const entry = createEntry({ pos_id: "harbour", counter_sold: 6 });
+  const options = { posId: null, fetched: { ...snapshot, returned: 3 } };
 
-  expect(applyLiveLogs(vendorSnapshot, null, [entry])).toMatchObject({ sold: 11, on_hand: 6 });
+  expect(getLevel({ pos_id: "harbour", counter_sold: 6 }, options)).toMatchObject({
+    sold: 11,
+    on_hand: 6,
+  });
+});
+
+describe("with 8 copies on today's round", () => {
+  const round = { date: TODAY, posId: "station", copyCounts: new Map([["courier", 8]]) };
+
+  test("an unsent mark lowers the owed copies and leaves to_sell as it was", () => {
+    expect(getLevel({ subscription_delivered: 3 }, { round })).toMatchObject({
+      owed: 5,
+      to_sell: 7,
+    });
+  });
+
+  test("nothing is owed at a point of sale that the round does not leave from", () => {
+    expect(getLevel({}, { round: { ...round, posId: "harbour" } })).toMatchObject({ to_sell: 15 });
+  });
+
+  test("without a cached route, the fetched owed copies are used", () => {
+    const level = getLevel({ subscription_delivered: 3 }, { fetched: { ...snapshot, owed: 8 } });
+
+    expect(level).toMatchObject({ owed: 5, to_sell: 7 });
+  });
+
+  test("selling an owed copy leaves none, and is not a mismatch", () => {
+    const level = getLevel({ counter_sold: 13 }, { round });
+
+    expect([level.to_sell, getCopiesLeft(level)]).toEqual([-1, 0]);
+  });
+});
+
+test("unsent sales raise an edition's sell-through to at most what it received", () => {
+  const publication = { received: 50, sold: 25, open_editions: [snapshot] };
+
+  const item = getLiveSellThrough(publication, null, [createOpenLog({ counter_sold: 99 })]);
+
+  expect(item).toEqual({ received: 50, sold: 40 });
 });

@@ -8,9 +8,9 @@ const { backOffice } = server;
 async function setUpVendor() {
   const { vendor, client } = await server.signInNewVendor();
   const pos = await backOffice.addPointOfSale(vendor);
-  async function addSoldEdition(title, dayOffset, receivedCount, figures) {
+  async function addSoldEdition(title, dayOffset, receivedCount, figures, columns = {}) {
     const date = getTestDate(dayOffset);
-    const product = await backOffice.addProduct(vendor, { title, edition_date: date });
+    const product = await backOffice.addProduct(vendor, { title, edition_date: date, ...columns });
     await backOffice.addOrder(pos, [{ product_id: product.id, qty: receivedCount }]);
     await backOffice.addDailyLog(pos, product, { date, ...figures });
   }
@@ -94,7 +94,11 @@ test("sell-through ignores today's editions and those before the range", async (
   await addSoldEdition("Courier", 0, 10, { counter_sold: 1 });
   await addSoldEdition("Courier", -7, 10, { counter_sold: 1 });
 
-  expect((await client.get("/sales/sell-through?days=7")).body).toEqual({ best: [], worst: [] });
+  expect((await client.get("/sales/sell-through?days=7")).body).toEqual({
+    best: [],
+    worst: [],
+    publications: [],
+  });
 });
 
 test("a stock mismatch does not raise sell-through above 100%", async () => {
@@ -104,4 +108,15 @@ test("a stock mismatch does not raise sell-through above 100%", async () => {
   expect((await client.get("/sales/sell-through")).body.best).toMatchObject([
     { received: 10, sold: 10 },
   ]);
+});
+
+test("two publications that share a title are ranked apart", async () => {
+  const { client, addSoldEdition } = await setUpVendor();
+  await addSoldEdition("Local News", -1, 10, { counter_sold: 9 }, { barcode: "9771234567003" });
+  await addSoldEdition("Local News", -1, 10, { counter_sold: 2 }, { barcode: "9772049363002" });
+
+  expect((await client.get("/sales/sell-through")).body).toMatchObject({
+    best: [{ received: 10, sold: 9 }],
+    worst: [{ received: 10, sold: 2 }],
+  });
 });

@@ -18,6 +18,7 @@ async function readSourceRows(vendorId) {
     ),
     logs: await selectRows("SELECT * FROM daily_logs WHERE vendor_id = $1 ORDER BY updated_at"),
     returns: await selectRows("SELECT * FROM returns WHERE vendor_id = $1 ORDER BY created_at"),
+    shares: await selectRows("SELECT * FROM return_shares WHERE vendor_id = $1"),
   };
 }
 
@@ -26,16 +27,14 @@ function recountStock(rows, productId, posId?) {
   const deliveredLines = rows.lines.filter((line) => line.state === "delivered" && isCounted(line));
   const returnLines = rows.returns
     .filter((vendorReturn) => vendorReturn.state !== "draft")
-    .flatMap((vendorReturn) => vendorReturn.lines)
+    .flatMap((vendorReturn) => vendorReturn.submitted_lines)
     .filter((line) => line.product_id === productId);
 
   const received = sumBy(deliveredLines, (line) => line.delivered_qty ?? line.qty);
   const sold = sumBy(rows.logs.filter(isCounted), (log) => log.counter_sold);
   const delivered = sumBy(rows.logs.filter(isCounted), (log) => log.subscription_delivered);
-  const returned = sumBy(returnLines, (line) => line.qty);
-  const onHand = posId
-    ? Math.min(received - sold - delivered, recountStock(rows, productId).on_hand)
-    : received - sold - delivered - returned;
+  const returned = sumBy(posId ? rows.shares.filter(isCounted) : returnLines, (line) => line.qty);
+  const onHand = received - sold - delivered - returned;
   return { product_id: productId, received, sold, delivered, returned, on_hand: onHand };
 }
 
@@ -121,10 +120,7 @@ test("stock equals a plain recount after any sequence of writes", async () => {
         const { body } = await client.get(posId ? `/stock?pos_id=${posId}` : "/stock");
         const expectedLevels = products
           .map((product) => recountStock(rows, product.id, posId))
-          .filter(
-            (level) =>
-              level.received || level.sold || level.delivered || (!posId && level.returned),
-          );
+          .filter((level) => level.received || level.sold || level.delivered || level.returned);
         expect(body.items).toMatchObject(expectedLevels);
       }
     }),

@@ -10,6 +10,7 @@ import { LIMITS } from "../common/limits.ts";
 import { pageQuerySchema } from "../common/pagination.ts";
 import { movementRecordSchema } from "../movements/schemas.ts";
 import { productSchema } from "../products/schemas.ts";
+import { holdingSchema } from "../stock/schemas.ts";
 
 export type ReturnErrorCode =
   | "over_delivered_copies"
@@ -56,6 +57,8 @@ export const returnFormSchema = returnPeriodSchema.extend({
   /** The vendor's unsold copies of the form's products, and their value at cover price. */
   unsold_count: z.int(),
   unsold_value: moneySchema,
+  /** The stock behind the unsold figures, to which the app applies its outbox. */
+  holdings: z.array(holdingSchema).default([]),
 });
 export type ReturnForm = z.infer<typeof returnFormSchema>;
 
@@ -64,6 +67,8 @@ const returnFormItemSchema = z.object({
   /** Copies delivered to the vendor, less those on submitted, checked or credited returns. */
   cap: z.int(),
   unsold: z.int(),
+  /** The points of sale that have unsold copies. They add up to `unsold`. */
+  stands: z.array(z.object({ pos_id: idSchema, unsold: z.int() })).default([]),
 });
 export type ReturnFormItem = z.infer<typeof returnFormItemSchema>;
 

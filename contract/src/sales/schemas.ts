@@ -2,6 +2,7 @@ import { z } from "zod";
 import { dateSchema, idSchema, instantSchema, moneySchema } from "../common/fields.ts";
 import { dailyLogKeySchema } from "../daily-logs/schemas.ts";
 import { productSchema } from "../products/schemas.ts";
+import { loggedEditionSchema } from "../stock/schemas.ts";
 
 export const SALES_DAY_COUNTS = [7, 30, 90] as const;
 export type SalesDayCount = (typeof SALES_DAY_COUNTS)[number];
@@ -28,6 +29,7 @@ export type SalesDay = z.infer<typeof salesDaySchema>;
 
 /** One publication, summed over its editions dated in the range and before today. */
 const sellThroughItemSchema = z.object({
+  publication_id: idSchema,
   title: z.string(),
   cover_url: z.string().nullable(),
   received: z.int(),
@@ -36,9 +38,16 @@ const sellThroughItemSchema = z.object({
 });
 export type SellThroughItem = z.infer<typeof sellThroughItemSchema>;
 
+const sellThroughPublicationSchema = sellThroughItemSchema.extend({
+  /** The editions whose sales can still change. Their `sold` can exceed their `received`. */
+  open_editions: z.array(loggedEditionSchema.extend({ received: z.int(), sold: z.int() })),
+});
+export type SellThroughPublication = z.infer<typeof sellThroughPublicationSchema>;
+
 export const sellThroughSchema = z.object({
   best: z.array(sellThroughItemSchema),
   worst: z.array(sellThroughItemSchema),
+  publications: z.array(sellThroughPublicationSchema),
 });
 export type SellThrough = z.infer<typeof sellThroughSchema>;
 

@@ -1,29 +1,53 @@
 import { z } from "zod";
-import { idSchema } from "../common/fields.ts";
+import { idSchema, instantSchema } from "../common/fields.ts";
 import { pageQuerySchema } from "../common/pagination.ts";
 import { dailyLogKeySchema } from "../daily-logs/schemas.ts";
 import { productIdListSchema, productSchema } from "../products/schemas.ts";
 
-const stockLevelSchema = z.object({
+/** One edition's copies at one point of sale, or the sum of all of a vendor's. */
+const stockCountsSchema = z.object({
   product_id: idSchema,
   received: z.int(),
   sold: z.int(),
   delivered: z.int(),
-  /** Always the whole vendor's figure: a return has no point of sale. */
   returned: z.int(),
-  /** Negative when more copies were logged than received. Never above `vendor_on_hand`. */
+  /** Still to deliver on today's round. It and `to_sell` default for an earlier release's cache. */
+  owed: z.int().default(0),
+});
+export type StockCounts = z.infer<typeof stockCountsSchema>;
+
+const stockLevelSchema = stockCountsSchema.extend({
+  /** Negative when more copies were logged than received. */
   on_hand: z.int(),
-  vendor_on_hand: z.int(),
+  /** `on_hand` less `owed`. It can be negative. */
+  to_sell: z.int().default(0),
 });
 export type StockLevel = z.infer<typeof stockLevelSchema>;
 
+const recentLogSchema = dailyLogKeySchema.extend({
+  counter_sold: z.int(),
+  subscription_delivered: z.int(),
+  updated_at: instantSchema.optional(),
+});
+export type RecentLog = z.infer<typeof recentLogSchema>;
+
+/** Lets the app bring a figure that derives from daily logs up to date with its outbox. */
+export const loggedEditionSchema = z.object({
+  product_id: idSchema,
+  /** The edition's rows, at every point of sale, in the daily logs that may still change. */
+  recent_logs: z.array(recentLogSchema),
+});
+export type LoggedEdition = z.infer<typeof loggedEditionSchema>;
+
 const stockSnapshotSchema = stockLevelSchema.extend({
-  /** The share of `sold` and `delivered` that comes from daily logs which may still change. */
-  recent_logs: z.array(
-    dailyLogKeySchema.extend({ counter_sold: z.int(), subscription_delivered: z.int() }),
-  ),
+  ...loggedEditionSchema.shape,
+  vendor_on_hand: z.int(),
 });
 export type StockSnapshot = z.infer<typeof stockSnapshotSchema>;
+
+/** One edition at one point of sale, with only that point of sale's `recent_logs`. */
+export const holdingSchema = loggedEditionSchema.extend({ pos_id: idSchema, on_hand: z.int() });
+export type Holding = z.infer<typeof holdingSchema>;
 
 export const stockItemSchema = stockSnapshotSchema.extend({ product: productSchema });
 export type StockItem = z.infer<typeof stockItemSchema>;

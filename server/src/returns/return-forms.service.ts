@@ -1,10 +1,12 @@
 import {
   getReturnTotals,
+  type Holding,
   type Page,
   type PageQuery,
   type ReturnForm,
   type ReturnFormDetail,
   type ReturnFormItem,
+  sumUnsoldCopies,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager, MoreThan } from "typeorm";
@@ -14,7 +16,7 @@ import type { VendorScope } from "../http/index.ts";
 import { ProductsService } from "../products/products.service.ts";
 import { StockService } from "../stock/stock.service.ts";
 import { mapReturnPeriod } from "./map-return-period.ts";
-import { getReturnCap, getUnsoldCopies } from "./return-rules.ts";
+import { getReturnCap } from "./return-rules.ts";
 
 /** A form that closed without a submitted return stays listed this long, to show that it closed. */
 const MISSED_FORM_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
@@ -36,7 +38,8 @@ function getFormItems(
   );
 }
 
-function mapForm(form: ReturnFormEntity, items: ReturnFormItem[]): ReturnForm {
+function mapForm(form: ReturnFormEntity, items: ReturnFormItem[], holdings: Holding[]): ReturnForm {
+  const productIds = new Set(form.product_ids);
   const [vendorReturn] = form.returns;
   const unsold = getReturnTotals(items.map(({ product, unsold }) => ({ product, qty: unsold })));
   return {
@@ -48,6 +51,7 @@ function mapForm(form: ReturnFormEntity, items: ReturnFormItem[]): ReturnForm {
     return_state: vendorReturn?.state ?? null,
     unsold_count: unsold.copyCount,
     unsold_value: unsold.coverValue,
+    holdings: holdings.filter((holding) => productIds.has(holding.product_id)),
   };
 }
 
@@ -70,8 +74,12 @@ export class ReturnFormsService {
     const page = await loadPage(query, OPEN_FORMS_FIRST, pageQuery, (form) => form);
 
     const productIds = page.items.flatMap((form) => form.product_ids);
-    const items = await this.loadItems(scope, productIds);
-    return { ...page, items: page.items.map((form) => mapForm(form, getFormItems(form, items))) };
+    const holdings = await this.stock.listHoldings(scope, productIds);
+    const items = await this.loadItems(scope, productIds, holdings);
+    return {
+      ...page,
+      items: page.items.map((form) => mapForm(form, getFormItems(form, items), holdings)),
+    };
   }
 
   async getForm(scope: VendorScope, id: string): Promise<ReturnFormDetail> {
@@ -79,8 +87,9 @@ export class ReturnFormsService {
       .addSelect("vendor_return.lines")
       .andWhere({ id })
       .getOneOrFail();
-    const items = getFormItems(form, await this.loadItems(scope, form.product_ids));
-    return { ...mapForm(form, items), items, return_lines: form.returns[0]?.lines ?? [] };
+    const holdings = await this.stock.listHoldings(scope, form.product_ids);
+    const items = getFormItems(form, await this.loadItems(scope, form.product_ids, holdings));
+    return { ...mapForm(form, items, holdings), items, return_lines: form.returns[0]?.lines ?? [] };
   }
 
   /** Each form's `returns` holds only the vendor's own, of which there is at most one. */
@@ -94,16 +103,22 @@ export class ReturnFormsService {
       .where({ distributor_id: distributorId });
   }
 
-  private async loadItems(scope: VendorScope, productIds: string[]): Promise<ItemsByProductId> {
+  private async loadItems(
+    scope: VendorScope,
+    productIds: string[],
+    holdings: Holding[],
+  ): Promise<ItemsByProductId> {
     const [products, levels] = await Promise.all([
       this.products.loadProductsById(this.manager, scope, productIds),
       this.stock.loadStockLevels(this.manager, scope, productIds),
     ]);
+    const unsoldByProductId = sumUnsoldCopies(holdings);
     const items = new Map<string, ReturnFormItem>();
     for (const [productId, level] of levels) {
       const product = products.get(productId);
       if (!product) continue;
-      items.set(productId, { product, cap: getReturnCap(level), unsold: getUnsoldCopies(level) });
+      const { unsold = 0, stands = [] } = unsoldByProductId.get(productId) ?? {};
+      items.set(productId, { product, cap: getReturnCap(level), unsold, stands });
     }
     return items;
   }

@@ -1,7 +1,6 @@
 import {
   checkReturnQuantity,
   type FieldErrors,
-  LIMITS,
   type ReturnLine,
   type StockLevel,
   sumQuantitiesByProduct,
@@ -9,10 +8,6 @@ import {
 
 export function getReturnCap(level: Pick<StockLevel, "received" | "returned">): number {
   return Math.max(0, level.received - level.returned);
-}
-
-export function getUnsoldCopies(level: Pick<StockLevel, "on_hand">): number {
-  return Math.min(Math.max(0, level.on_hand), LIMITS.copyCount);
 }
 
 /** Lines that repeat a product count together. `capsByProductId` holds the form's products. */

@@ -3,17 +3,18 @@ import {
   type CalendarDate,
   getToday,
   type Page,
+  rankSellThrough,
   type SalesDay,
   type SalesQuery,
   type SellThrough,
-  type SellThroughItem,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { prepareQuery } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
-import { rankSellThrough } from "./rank-sell-through.ts";
+import { StockService } from "../stock/stock.service.ts";
+import { type OrderedEdition, sumPublications } from "./sum-publications.ts";
 
 interface SalesPeriod {
   vendorId: string;
@@ -36,26 +37,22 @@ const selectSalesDays = prepareQuery<SalesPeriod, SalesDay>(`
   GROUP BY date, pos_id
   ORDER BY date, pos_id`);
 
-/** Aggregates stock by title. Today's editions are excluded: they have not had a day to sell. */
-const selectSellThrough = prepareQuery<SalesPeriod, SellThroughItem>(`
-  SELECT title,
-    (array_agg(cover_url ORDER BY edition_date DESC))[1] AS cover_url,
-    sum(received)::integer AS received,
-    sum(least(sold + delivered, received))::integer AS sold
-  FROM get_stock_levels(:vendorId, :posId, ARRAY(
-    SELECT product_id FROM vendor_editions
-    WHERE vendor_id = :vendorId AND sort_date >= :firstDate AND sort_date < :today
-  )) AS level
-  JOIN products ON products.id = level.product_id
-  WHERE received > 0
-  GROUP BY title
-  ORDER BY title`);
+/** The ordered editions, newest first. Today's are excluded: they have not had a day to sell. */
+const selectOrderedEditions = prepareQuery<SalesPeriod, OrderedEdition>(`
+  SELECT id, publication_id, title, cover_url FROM products
+  WHERE id = ANY(ARRAY(
+    SELECT product_id FROM order_lines
+    WHERE order_pos_id = ANY(ARRAY(
+      SELECT id FROM points_of_sale WHERE vendor_id = :vendorId AND (:posId::uuid IS NULL OR id = :posId)
+    )) AND product_edition_date >= :firstDate AND product_edition_date < :today))
+  ORDER BY edition_date DESC, id`);
 
 @Injectable()
 export class SalesService {
   constructor(
     private readonly manager: EntityManager,
     private readonly pointsOfSale: PointsOfSaleService,
+    private readonly stock: StockService,
   ) {}
 
   /** Returns one item for each point of sale and date that has a log. */
@@ -65,8 +62,13 @@ export class SalesService {
   }
 
   async getSellThrough(scope: VendorScope, query: SalesQuery): Promise<SellThrough> {
-    const items = await selectSellThrough(this.manager, await this.resolvePeriod(scope, query));
-    return rankSellThrough(items);
+    const period = await this.resolvePeriod(scope, query);
+    const editions = await selectOrderedEditions(this.manager, period);
+    const productIds = editions.map((edition) => edition.id);
+    const levels = await this.stock.loadStockLevels(this.manager, scope, productIds, period.posId);
+    const publications = sumPublications(editions, levels);
+    const items = publications.map(({ open_editions: _openEditions, ...item }) => item);
+    return { ...rankSellThrough(items), publications };
   }
 
   private async resolvePeriod(scope: VendorScope, query: SalesQuery): Promise<SalesPeriod> {

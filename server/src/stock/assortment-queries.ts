@@ -1,6 +1,5 @@
 import type { AssortmentItem, CalendarDate } from "@dawnstand/contract";
 import { prepareQuery, PRODUCT_COLUMNS, type ProductRow } from "../database/index.ts";
-import { type SnapshotParameters, STOCK_SNAPSHOT } from "./stock-queries.ts";
 
 /** An edition received or logged within this many days is listed even if a later one exists. */
 const RECENT_DAY_COUNT = 7;
@@ -18,14 +17,16 @@ const IS_CURRENT = "(kind = 'current' OR (kind = 'future' AND edition_date <= :d
 const EDITION_RANK = `row_number() OVER (
   PARTITION BY publication_id ORDER BY edition_date > :date, abs(edition_date - :date), edition DESC)`;
 
-interface AssortmentParameters extends SnapshotParameters {
+interface AssortmentParameters {
+  vendorId: string;
+  posId: string;
   distributorId: string;
   date: CalendarDate;
   /** The first instant of `date`. */
   dayStart: Date;
 }
 
-type AssortmentRow = ProductRow & Omit<AssortmentItem, "product">;
+type AssortmentRow = ProductRow & Omit<AssortmentItem, "product" | "stock">;
 
 /** Aggregates the route, the deliveries and the logs into one ranking of editions. */
 export const selectAssortment = prepareQuery<AssortmentParameters, AssortmentRow>(`
@@ -91,7 +92,6 @@ export const selectAssortment = prepareQuery<AssortmentParameters, AssortmentRow
     ORDER BY position LIMIT ${OTHER_LIMIT}
   )
   SELECT ${PRODUCT_COLUMNS}, is_carried, coalesce(publication_sales.sold, 0) AS recent_sold,
-    (${STOCK_SNAPSHOT}) AS stock,
     EXISTS (
       SELECT FROM products AS neighbor
       WHERE neighbor.publication_id = products.publication_id

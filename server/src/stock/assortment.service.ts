@@ -3,6 +3,7 @@ import {
   type DailyLogKey,
   getStartOfDay,
   getToday,
+  hasStockHistory,
   type Page,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
@@ -11,13 +12,14 @@ import { mapProductRow } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
 import { selectAssortment } from "./assortment-queries.ts";
-import { createSnapshotParameters } from "./stock-queries.ts";
+import { StockService } from "./stock.service.ts";
 
 @Injectable()
 export class AssortmentService {
   constructor(
     private readonly manager: EntityManager,
     private readonly pointsOfSale: PointsOfSaleService,
+    private readonly stock: StockService,
   ) {}
 
   /**
@@ -27,20 +29,26 @@ export class AssortmentService {
   async listAssortment(scope: VendorScope, key: DailyLogKey): Promise<Page<AssortmentItem>> {
     await this.pointsOfSale.assertOwnPointOfSale(this.manager, scope, key.pos_id);
     const rows = await selectAssortment(this.manager, {
-      ...createSnapshotParameters(scope, key.pos_id),
+      vendorId: scope.vendorId,
+      posId: key.pos_id,
       distributorId: scope.distributorId,
       date: key.date,
       dayStart: getStartOfDay(key.date, scope.timeZone),
     });
+    const productIds = rows.map((row) => row.id);
+    const levels = await this.stock.loadStockLevels(this.manager, scope, productIds, key.pos_id);
 
     const today = getToday(scope);
-    const items = rows.map((row) => ({
-      product: mapProductRow(row, today),
-      is_carried: row.is_carried,
-      is_daily: row.is_daily,
-      recent_sold: row.recent_sold,
-      stock: row.stock,
-    }));
+    const items = rows.map((row) => {
+      const level = levels.get(row.id);
+      return {
+        product: mapProductRow(row, today),
+        is_carried: row.is_carried,
+        is_daily: row.is_daily,
+        recent_sold: row.recent_sold,
+        stock: level && hasStockHistory(level) ? level : null,
+      };
+    });
     return { items, next: null };
   }
 }

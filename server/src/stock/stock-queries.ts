@@ -1,86 +1,79 @@
-import {
-  addDays,
-  type CalendarDate,
-  getToday,
-  type StockLevel,
-  type StockSnapshot,
-} from "@dawnstand/contract";
+import type { CalendarDate, Holding, StockSnapshot } from "@dawnstand/contract";
 import { prepareQuery, PRODUCT_COLUMNS, type ProductRow } from "../database/index.ts";
-import type { VendorScope } from "../http/index.ts";
 
-export interface SnapshotParameters {
+interface StockOwner {
   vendorId: string;
   /** Null for the whole vendor. */
   posId: string | null;
+}
+
+export interface LoggedProducts {
+  vendorId: string;
+  productIds: readonly string[];
   /** The first date of `recent_logs`. */
   firstLogDate: CalendarDate;
 }
 
-export function createSnapshotParameters(scope: VendorScope, posId?: string): SnapshotParameters {
-  // One day before the open logs, for a phone whose midnight comes after the server's.
-  const firstLogDate = addDays(getToday(scope), -2);
-  return { vendorId: scope.vendorId, posId: posId ?? null, firstLogDate };
-}
-
-/** Aggregates the whole vendor's stock of each product. */
-export const selectStockLevels = prepareQuery<
-  { vendorId: string; productIds: readonly string[] },
-  StockLevel
->("SELECT * FROM get_stock_levels(:vendorId, NULL, :productIds)");
-
 /**
- * A subquery that aggregates the `StockSnapshot` of the outer query's `products.id` as `stock`. It
- * takes `SnapshotParameters`, and yields no row for an edition without history.
+ * The `recent_logs` of the outer query's `level.product_id`. They are in the levels' statement so
+ * that both come from one snapshot. The subquery is not correlated, and so runs once.
  */
-export const STOCK_SNAPSHOT = `
-  SELECT to_jsonb(level) || jsonb_build_object('recent_logs', (
-    SELECT coalesce(jsonb_agg(log), '[]') FROM (
-      SELECT pos_id, date, counter_sold, subscription_delivered FROM daily_logs
-      WHERE vendor_id = :vendorId AND product_id = level.product_id AND date >= :firstLogDate
-    ) AS log
-  )) AS stock
-  FROM get_stock_levels(:vendorId, :posId, ARRAY[products.id]) AS level
-  WHERE received + sold + delivered > 0 OR (:posId IS NULL AND returned > 0)`;
+const RECENT_LOGS = `coalesce((
+  SELECT jsonb_object_agg(product_id, logs) FROM (
+    SELECT product_id, jsonb_agg(jsonb_build_object(
+      'pos_id', pos_id, 'date', date, 'counter_sold', counter_sold,
+      'subscription_delivered', subscription_delivered,
+      'updated_at', to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))) AS logs
+    FROM daily_logs
+    WHERE vendor_id = :vendorId AND date >= :firstLogDate AND product_id = ANY(:productIds)
+    GROUP BY product_id
+  ) AS logged
+) -> level.product_id::text, '[]') AS recent_logs`;
 
-interface StockPageParameters extends SnapshotParameters {
+export const selectStockLevels = prepareQuery<
+  LoggedProducts & StockOwner,
+  Omit<StockSnapshot, "owed" | "to_sell">
+>(`SELECT level.*, ${RECENT_LOGS} FROM get_stock_levels(:vendorId, :posId, :productIds) AS level`);
+
+export const selectHoldings = prepareQuery<LoggedProducts, Holding>(`
+  SELECT product_id, pos_id, on_hand, ${RECENT_LOGS}
+  FROM get_stock_by_pos(:vendorId, :productIds) AS level`);
+
+/** Aggregates a day's route by product. Each row has the same `pos_id`, that of the round. */
+export const selectRouteCopies = prepareQuery<
+  { vendorId: string; date: CalendarDate },
+  { product_id: string; copy_count: number; pos_id: string | null }
+>(`
+  SELECT product_id, count(*)::integer AS copy_count, (SELECT get_round_pos_id(:vendorId)) AS pos_id
+  FROM (
+    SELECT product_ids FROM route_stops WHERE vendor_id = :vendorId AND date = :date
+    -- A stop that was removed after its mark stays on the route, as its copies stay in the log.
+    UNION ALL SELECT counted_product_ids FROM delivery_marks
+    WHERE vendor_id = :vendorId AND date = :date AND stop_id IS NULL
+  ) AS stops, unnest(product_ids) AS product_id
+  GROUP BY product_id`);
+
+interface StockPageParameters extends StockOwner {
   afterDate: CalendarDate;
   afterTitle: string | null;
   afterProductId: string | null;
   rowLimit: number;
 }
 
-type StockRow = ProductRow & {
-  stock: StockSnapshot;
-  sort_date: CalendarDate;
-  sort_title: string;
-};
-
-/**
- * `editionFilter` is a condition on `vendor_editions`. The page is filtered by an aggregate of each
- * edition, which takes a lateral join that the query builder, and so `loadPage`, cannot express.
- */
-function prepareStockPage<FilterParameters = object>(editionFilter: string) {
-  return prepareQuery<StockPageParameters & FilterParameters, StockRow>(`
-    SELECT item.*, sort_date, sort_title
-    FROM (
-      SELECT id, product_id, sort_date, sort_title FROM vendor_editions
-      WHERE ${editionFilter}
-        AND sort_date <= :afterDate
-        AND (sort_date < :afterDate OR (sort_title, product_id) > (:afterTitle, :afterProductId))
-      ORDER BY sort_date DESC, sort_title, product_id
-    ) AS edition,
-    LATERAL (
-      SELECT ${PRODUCT_COLUMNS}, stock FROM products, LATERAL (${STOCK_SNAPSHOT}) AS snapshot
-      WHERE products.id = edition.product_id AND edition.id = (
-        SELECT min(id) FROM vendor_editions
-        WHERE ${editionFilter} AND vendor_id = :vendorId AND product_id = edition.product_id)
-    ) AS item
-    ORDER BY sort_date DESC, sort_title, edition.product_id
+/** Not `loadPage`, because `productIdsSql` itself takes the cursor's date and the row limit. */
+function prepareStockPage<FilterParameters = object>(productIdsSql: string) {
+  return prepareQuery<StockPageParameters & FilterParameters, ProductRow & { sort_title: string }>(`
+    SELECT ${PRODUCT_COLUMNS}, sort_title FROM products, left(title, 40) AS sort_title
+    WHERE id = ANY(ARRAY(${productIdsSql})) AND (edition_date < :afterDate
+      OR edition_date = :afterDate AND (sort_title, id) > (:afterTitle, :afterProductId))
+    ORDER BY edition_date DESC, sort_title, id
     LIMIT :rowLimit`);
 }
 
-export const selectStockPage = prepareStockPage("vendor_id = :vendorId");
-export const selectStockPageOfPos = prepareStockPage("pos_id = :posId");
-export const selectStockPageOfProducts = prepareStockPage<{ productIds: string[] }>(
-  "vendor_id = :vendorId AND product_id = ANY(:productIds)",
+export const selectStockPage = prepareStockPage(
+  "SELECT list_stocked_products(:vendorId, :posId, :afterDate, :rowLimit)",
 );
+
+export const selectStockPageOfProducts = prepareStockPage<{ productIds: string[] }>(`
+  SELECT product_id FROM get_stock_levels(:vendorId, :posId, :productIds)
+  WHERE received + sold + delivered + returned > 0`);

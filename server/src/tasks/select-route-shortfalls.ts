@@ -8,10 +8,8 @@ export const selectRouteShortfalls = prepareQuery<
 >(`
   SELECT ${PRODUCT_COLUMNS}, needed, received, (
     SELECT (array_agg(orders.id ORDER BY orders.created_at DESC))[1]
-    FROM vendor_order_lines AS line
-    JOIN order_lines ON order_lines.id = line.line_id
-    JOIN orders ON orders.id = line.order_id
-    WHERE line.vendor_id = :vendorId AND line.product_id = products.id
+    FROM order_lines AS line JOIN orders ON orders.id = line.order_id
+    WHERE line.order_vendor_id = :vendorId AND line.product_id = products.id
       AND orders.state IN ('submitted', 'accepted', 'dispatched')
     HAVING sum(qty) >= needed - received
   ) AS covering_order_id

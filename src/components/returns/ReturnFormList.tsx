@@ -5,6 +5,7 @@ import { QueryList } from "@/src/components/requests/QueryList";
 import { ToneTag } from "@/src/components/ui/ToneTag";
 import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useReturnDeadline } from "@/src/hooks/returns/use-return-deadline";
+import { useLiveReturnForms } from "@/src/hooks/stock/use-live-return-forms";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { ReturnPeriodRow } from "./ReturnPeriodRow";
 import { ReturnStateTag } from "./ReturnStateTag";
@@ -16,7 +17,7 @@ const renderForm = ({ item }: { item: ReturnForm }) => <ReturnFormRow form={item
 export function ReturnFormList({ onShowReturns }: Props) {
   const { t } = useTranslation();
   const query = useGetReturnFormsInfiniteQuery();
-  const forms = usePageItems(query.currentData);
+  const forms = useLiveReturnForms(usePageItems(query.currentData));
   return (
     <QueryList
       query={query}

@@ -37,7 +37,7 @@ export function SalesReport({ posId, dayCount }: Props) {
       <>
         <TakingsChart key={dayCount} series={series} />
         <SchemeComparison totals={totals} />
-        <SellThroughRanking query={sellThroughQuery} />
+        <SellThroughRanking query={sellThroughQuery} posId={posId} />
       </>
     );
   }

@@ -6,6 +6,7 @@ import { CoverTile } from "@/src/components/ui/CoverTile";
 import { RowGroup } from "@/src/components/ui/RowGroup";
 import { ToneTag } from "@/src/components/ui/ToneTag";
 import { Typography } from "@/src/components/ui/Typography";
+import { useSellThroughRanking } from "@/src/hooks/sales/use-sell-through-ranking";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { Tone } from "@/src/theme";
@@ -16,11 +17,11 @@ const GROUPS = [
   { name: "worst", tone: "amber" },
 ] as const;
 
-type Props = { query: QueryState<SellThrough> };
+type Props = { query: QueryState<SellThrough>; posId: string | undefined };
 
-export function SellThroughRanking({ query }: Props) {
+export function SellThroughRanking({ query, posId }: Props) {
   const { t } = useTranslation();
-  const ranking = query.currentData;
+  const ranking = useSellThroughRanking(query.currentData, posId);
   if (!ranking) return <QueryFallback query={query} />;
 
   const groups = GROUPS.filter(({ name }) => ranking[name].length > 0);
@@ -29,7 +30,7 @@ export function SellThroughRanking({ query }: Props) {
       {groups.map(({ name, tone }) => (
         <RowGroup key={name} title={t(`sales.sellThrough.${name}`)} testID={`sales-${name}`}>
           {ranking[name].map((item) => (
-            <SellThroughRow key={item.title} item={item} tone={tone} />
+            <SellThroughRow key={item.publication_id} item={item} tone={tone} />
           ))}
         </RowGroup>
       ))}

@@ -1,8 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { QueryList } from "@/src/components/requests/QueryList";
-import { Typography } from "@/src/components/ui/Typography";
-import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useLiveStock } from "@/src/hooks/stock/use-live-stock";
 import { useStockItems } from "@/src/hooks/stock/use-stock-items";
 import { describeEmptyAssortment } from "./describe-empty-assortment";
@@ -12,10 +10,8 @@ type Props = { posId: string | undefined; searchText: string };
 
 export function StockList({ posId, searchText }: Props) {
   const { t } = useTranslation();
-  const { pointsOfSale } = useSelectedPointOfSale();
   const { items, query, isSearching } = useStockItems(posId, searchText);
   const getLiveLevel = useLiveStock(posId);
-  const isOneOfSeveral = posId !== undefined && pointsOfSale.length > 1;
 
   function describeEmptyList() {
     if (isSearching) return describeEmptyAssortment(t, searchText, isSearching);
@@ -40,10 +36,6 @@ export function StockList({ posId, searchText }: Props) {
       items={items}
       keyExtractor={(item) => item.product_id}
       renderItem={({ item }) => <StockRow {...getLiveLevel(item)} product={item.product} />}
-      header={
-        isOneOfSeveral &&
-        items.length > 0 && <Typography variant="caption">{t("stock.sharedReturns")}</Typography>
-      }
       empty={describeEmptyList()}
     />
   );

@@ -10,6 +10,7 @@ import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { describeCopiesLeft } from "@/src/utils/stock/describe-copies-left";
+import { getCopiesLeft } from "@/src/utils/stock/live-stock";
 
 const FIGURE_NAMES = ["received", "sold", "delivered", "returned"] as const;
 
@@ -20,7 +21,7 @@ export const StockRow = memo(function StockRow({ product, ...level }: Props) {
   const { t } = useTranslation();
   const { formatCount, formatDate } = useFormatters();
   const styles = useStyles();
-  const copiesLeft = describeCopiesLeft(t, level.on_hand);
+  const copiesLeft = describeCopiesLeft(t, getCopiesLeft(level));
   const isMismatch = level.on_hand < 0;
 
   return (
@@ -29,7 +30,7 @@ export const StockRow = memo(function StockRow({ product, ...level }: Props) {
         product={product}
         detail={formatDate(product.edition_date)}
         trailing={
-          !isMismatch && <ToneTag tone={level.on_hand > 0 ? "green" : "grey"} label={copiesLeft} />
+          !isMismatch && <ToneTag tone={level.to_sell > 0 ? "green" : "grey"} label={copiesLeft} />
         }
       />
       <View style={styles.figures}>
@@ -42,6 +43,14 @@ export const StockRow = memo(function StockRow({ product, ...level }: Props) {
           </View>
         ))}
       </View>
+      {level.owed > 0 && (
+        <Notice
+          tone="blue"
+          icon="bicycle-outline"
+          text={t("stock.owed", { count: level.owed })}
+          testID="stock-owed"
+        />
+      )}
       {isMismatch && <Notice tone="amber" text={`${copiesLeft}. ${t("stock.mismatchHint")}`} />}
     </Panel>
   );

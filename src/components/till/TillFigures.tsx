@@ -3,6 +3,7 @@ import { use, type ComponentProps, type ReactNode } from "react";
 import { TileFiguresContext, type TileFigures } from "@/src/context/TileFiguresContext";
 import { useDailyLog } from "@/src/hooks/record-day/use-daily-log";
 import { useStockLookup } from "@/src/hooks/stock/use-stock-lookup";
+import { getCopiesLeft } from "@/src/utils/stock/live-stock";
 import { TillTile } from "./TillTile";
 
 type Props = {
@@ -23,7 +24,7 @@ export function TillFiguresProvider({ posId, date, products, children }: Props) 
     return {
       soldCount: log.rows.get(productId)?.counter_sold ?? 0,
       receivedCount: level?.received ?? 0,
-      copiesLeft: level?.on_hand ?? 0,
+      copiesLeft: level ? getCopiesLeft(level) : 0,
     };
   }
 

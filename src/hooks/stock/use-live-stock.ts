@@ -1,22 +1,22 @@
 import type { StockLevel, StockSnapshot } from "@dawnstand/contract";
 import { useCallback } from "react";
-import { useOpenLogs } from "@/src/hooks/record-day/use-open-logs";
-import { applyLiveLogs } from "@/src/utils/stock/live-stock";
+import { useToday } from "@/src/hooks/use-clock";
+import { useAppSelector } from "@/src/store/hooks";
+import { routeStopsApi } from "@/src/store/outbox/route-query";
+import { selectLocalStockState } from "@/src/store/stock/local-stock";
+import { getLiveStockLevel } from "@/src/utils/stock/live-stock";
 
 /**
- * Returns a function that brings a fetched snapshot up to date with the phone's daily logs.
+ * Returns a function that brings a fetched snapshot up to date with the phone's logs and round.
  * `posId` is the point of sale that the snapshots describe, or undefined for the whole vendor.
  */
 export function useLiveStock(posId: string | undefined): (snapshot: StockSnapshot) => StockLevel {
-  const openLogs = useOpenLogs(posId);
+  const today = useToday();
+  // The owed copies come from the route, so it is refetched together with the snapshots.
+  routeStopsApi.endpoints.getRoute.useQuerySubscription(today);
+  const localState = useAppSelector((state) => selectLocalStockState(state, today));
   return useCallback(
-    (snapshot) => {
-      const entries = openLogs.flatMap(({ pos_id, date, rows }) => {
-        const row = rows.get(snapshot.product_id);
-        return row ? { pos_id, date, ...row } : [];
-      });
-      return applyLiveLogs(snapshot, posId ?? null, entries);
-    },
-    [openLogs, posId],
+    (snapshot) => getLiveStockLevel(snapshot, posId ?? null, localState),
+    [localState, posId],
   );
 }

@@ -1,10 +1,9 @@
-import type { StockItem } from "@dawnstand/contract";
+import { hasStockHistory, type StockItem } from "@dawnstand/contract";
 import { useMemo } from "react";
 import { useGetStockInfiniteQuery } from "@/src/api/stock";
 import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useCatalogMatches } from "@/src/hooks/search/use-catalog-matches";
 import { useToday } from "@/src/hooks/use-clock";
-import { hasStockHistory } from "@/src/utils/stock/live-stock";
 import { useStockSnapshots } from "./use-stock-snapshots";
 
 /** Returns the stock screen's rows. A search also finds the editions beyond the loaded pages. */

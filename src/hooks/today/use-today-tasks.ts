@@ -4,6 +4,7 @@ import { useGetReturnFormsInfiniteQuery } from "@/src/api/return-forms";
 import { useGetTasksQuery } from "@/src/api/sales";
 import { useUnsavedLogs } from "@/src/hooks/record-day/use-unsaved-logs";
 import { usePageItems } from "@/src/hooks/requests/use-page-items";
+import { useLiveReturnForms } from "@/src/hooks/stock/use-live-return-forms";
 import { useToday } from "@/src/hooks/use-clock";
 import { useAppSelector } from "@/src/store/hooks";
 import { selectQuestionCount } from "@/src/store/outbox/questions";
@@ -24,7 +25,8 @@ export function useTodayTasks(clock: Clock): TodayTask[] {
   const questionCount = useAppSelector(selectQuestionCount);
   const unsavedLogs = useUnsavedLogs(logDraft);
   const unsavedCounts = useUnsavedLogs(countDraft);
-  const returnForms = usePageItems(useGetReturnFormsInfiniteQuery().currentData);
+  const fetchedForms = usePageItems(useGetReturnFormsInfiniteQuery().currentData);
+  const returnForms = useLiveReturnForms(fetchedForms);
   const { currentData: vendorTasks } = useGetTasksQuery();
   const routeShortfalls = useAppSelector(
     (state) =>

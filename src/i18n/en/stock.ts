@@ -14,7 +14,8 @@ export const stock = {
     delivered: "Delivered",
     returned: "Returned",
   },
-  sharedReturns: "Returns count for all your points of sale together.",
+  owed_one: "Today's round still needs {{count, number}} copy.",
+  owed_other: "Today's round still needs {{count, number}} copies.",
   empty: {
     title: "Nothing in stock yet",
     message: "Each edition appears here once it is delivered or you record a sale of it.",

@@ -16,7 +16,8 @@ export const stock: typeof english = {
     delivered: "Repartidos",
     returned: "Devueltos",
   },
-  sharedReturns: "Las devoluciones cuentan para todos tus puntos de venta en conjunto.",
+  owed_one: "El reparto de hoy aún necesita {{count, number}} ejemplar.",
+  owed_other: "El reparto de hoy aún necesita {{count, number}} ejemplares.",
   empty: {
     title: "Aún no hay existencias",
     message: "Cada número aparece aquí cuando lo recibes o registras una venta.",

@@ -19,6 +19,8 @@ import type { Snapshot } from "./snapshots";
 
 export interface LogRow extends LogFigures, Pick<DailyLogRow, "product_id" | "product" | "price"> {
   syncStatus: SyncStatus;
+  /** When the server last changed the row. Absent if the row comes only from the outbox. */
+  updated_at?: string;
 }
 
 export interface LiveLog {
@@ -39,6 +41,7 @@ const createSavedRow = weakMapMemoize((row: DailyLogRow): LogRow => ({
   counter_sold: row.counter_sold,
   subscription_delivered: row.subscription_delivered,
   syncStatus: "sent",
+  updated_at: row.updated_at,
 }));
 
 const listChanges = weakMapMemoize(({ write }: OutboxEntry, posId: string) => {

@@ -1,51 +1,52 @@
-import type { DailyLogKey, LogFigures, StockLevel, StockSnapshot } from "@dawnstand/contract";
+import {
+  calculateStockLevel,
+  countOwedCopies,
+  type RoundDemand,
+  type StockLevel,
+  type StockSnapshot,
+} from "@dawnstand/contract";
+import { applyOpenLogs, type OpenLog } from "./open-logs";
 
-/** One product's current figures in one daily log, unsent writes included. */
-type LiveLogEntry = DailyLogKey & LogFigures;
+/** What the phone knows that a fetched stock figure may not include. */
+export interface LocalStockState {
+  openLogs: readonly OpenLog[];
+  /** Undefined while today's route is not cached. */
+  round: RoundDemand | undefined;
+}
 
 export function createEmptyStock(productId: string): StockSnapshot {
-  return {
+  const counts = {
     product_id: productId,
     received: 0,
     sold: 0,
     delivered: 0,
     returned: 0,
-    on_hand: 0,
-    vendor_on_hand: 0,
-    recent_logs: [],
+    owed: 0,
   };
+  return { ...calculateStockLevel(counts), vendor_on_hand: 0, recent_logs: [] };
 }
 
-/**
- * Replaces what `snapshot` counted from each log in `liveEntries` with that log's current figures.
- * The result does not depend on whether the snapshot was read before or after a write was sent.
- * `posId` is the point of sale that the snapshot describes, or null for the whole vendor.
- */
-export function applyLiveLogs(
+/** `posId` is the point of sale that `snapshot` describes, or null for the whole vendor. */
+export function getLiveStockLevel(
   snapshot: StockSnapshot,
   posId: string | null,
-  liveEntries: readonly LiveLogEntry[],
+  { openLogs, round }: LocalStockState,
 ): StockLevel {
-  const { recent_logs: recentLogs, ...level } = snapshot;
-
-  for (const entry of liveEntries) {
-    const counted = recentLogs.find(
-      (log) => log.pos_id === entry.pos_id && log.date === entry.date,
-    );
-    const soldChange = entry.counter_sold - (counted?.counter_sold ?? 0);
-    const deliveredChange = entry.subscription_delivered - (counted?.subscription_delivered ?? 0);
-    level.vendor_on_hand -= soldChange + deliveredChange;
-    if (posId === null || entry.pos_id === posId) {
-      level.sold += soldChange;
-      level.delivered += deliveredChange;
-    }
-  }
-
-  const unsoldCount = level.received - level.sold - level.delivered;
-  return { ...level, on_hand: Math.min(unsoldCount, level.vendor_on_hand) };
+  const { product_id, received, returned } = snapshot;
+  const { recentLogs, soldChange, deliveredChange } = applyOpenLogs(snapshot, posId, openLogs);
+  return calculateStockLevel({
+    product_id,
+    received,
+    sold: snapshot.sold + soldChange,
+    delivered: snapshot.delivered + deliveredChange,
+    returned,
+    owed: round
+      ? countOwedCopies({ product_id, recent_logs: recentLogs }, posId, round)
+      : Math.max(0, snapshot.owed - Math.max(0, deliveredChange)),
+  });
 }
 
-/** An edition with no delivery and no logged copy has no stock figure, not a figure of 0. */
-export function hasStockHistory(level: StockLevel): boolean {
-  return level.received > 0 || level.sold > 0 || level.delivered > 0;
+/** Returns the copies to show as left. Only a mismatch is negative, not a round that lacks copies. */
+export function getCopiesLeft(level: StockLevel): number {
+  return level.on_hand < 0 ? level.on_hand : Math.max(0, level.to_sell);
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { getTestDate } from "../../support/back-office.ts";
 import { addStockedStand } from "../../support/scenarios.ts";
-import { app, backOffice, getText, press } from "../support/harness";
+import { app, backOffice, getRow, getText, network, press } from "../support/harness";
 
 beforeEach(async () => {
   const { vendor, pos, daily, previousDaily, magazine } = await addStockedStand(backOffice);
@@ -59,4 +59,16 @@ test("counter copies are set against subscription copies", () => {
 test("publications are ranked by sell-through", () => {
   expect(getText("sales-best")).toMatch(/Morning Courier.*80%/);
   expect(getText("sales-worst")).toMatch(/Garden Life.*25%/);
+});
+
+test("sell-through includes an unsent sale", async () => {
+  await press("screen-back");
+  await press("today-till");
+  await network.enableAirplaneMode();
+  await press(getRow("till-sell", "Garden Life"));
+  await press("screen-back");
+
+  await press("today-chart");
+
+  expect(getText("sales-worst")).toMatch(/Garden Life.*3 of 8/);
 });

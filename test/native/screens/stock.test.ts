@@ -1,16 +1,16 @@
 import { within } from "@testing-library/react-native";
 import { getTestDate } from "../../support/back-office";
 import { addStockedStand } from "../../support/scenarios";
-import { app, backOffice, getRow, network, press } from "../support/harness";
+import { app, backOffice, getRow, getText, network, press } from "../support/harness";
 import { typeSearchText } from "./steps/clock";
 import { getRadio } from "./steps/queries";
 
 const getStockRow = (title) => getRow("stock-row", title);
 
-let vendor, pos, daily;
+let vendor, pos, daily, magazine;
 
 beforeEach(async () => {
-  ({ vendor, pos, daily } = await addStockedStand(backOffice));
+  ({ vendor, pos, daily, magazine } = await addStockedStand(backOffice));
 });
 
 test("an edition shows its four figures and the copies left", async () => {
@@ -71,4 +71,38 @@ test("stock includes an unsent sale after an offline restart", async () => {
   await press("today-stock");
 
   expect(getStockRow("Garden Life")).toHaveTextContent(/7 left/);
+});
+
+test("the copies left exclude those that today's round still needs", async () => {
+  await backOffice.addRouteStop(await backOffice.addSubscriber(vendor), Array(5).fill(daily));
+  await app.signIn(vendor);
+
+  await press("today-stock");
+  expect(getStockRow("Morning Courier")).toHaveTextContent(/15 left.*still needs 5 copies/);
+
+  await press("screen-back");
+  await press("today-till");
+  expect(getRow("till-sell", "Morning Courier")).toHaveTextContent(/15 left/);
+});
+
+describe("after 3 of 8 copies are sold offline", () => {
+  beforeEach(async () => {
+    await backOffice.addReturnForm(vendor, [magazine]);
+    await app.signIn(vendor);
+    await press("today-till");
+    await network.enableAirplaneMode();
+    for (let saleCount = 0; saleCount < 3; saleCount += 1)
+      await press(getRow("till-sell", "Garden Life"));
+    await press("screen-back");
+  });
+
+  test("Today's return card offers the other 5", () => {
+    expect(getText("today-tasks")).toMatch(/5 unsold.*€29\.50/);
+  });
+
+  test("the return form expects the other 5", async () => {
+    await press("task-return");
+
+    expect(getQuantityInput()).toHaveDisplayValue("5");
+  });
 });

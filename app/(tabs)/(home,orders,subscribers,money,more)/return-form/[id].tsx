@@ -7,15 +7,13 @@ import { QueryFallback } from "@/src/components/requests/QueryFallback";
 import { ReturnEditor } from "@/src/components/returns/ReturnEditor";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { ScrollBody } from "@/src/components/ui/ScrollBody";
-import { useRefetchOnOutboxDrain } from "@/src/hooks/outbox/use-refetch-on-outbox-drain";
+import { useLiveReturnForm } from "@/src/hooks/stock/use-live-return-forms";
 
 export default function ReturnFormScreen() {
   const { t } = useTranslation();
   const { id, prefill } = useLocalSearchParams<{ id: string; prefill?: string }>();
   const query = useGetReturnFormQuery(id);
-  const form = query.currentData;
-  // Sales that were still in the outbox change the unsold copies.
-  useRefetchOnOutboxDrain(query.refetch);
+  const form = useLiveReturnForm(query.currentData);
 
   if (!form || isNotFound(query.error)) {
     return (

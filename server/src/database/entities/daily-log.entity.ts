@@ -14,7 +14,8 @@ import { ProductEntity } from "./product.entity.ts";
 @Entity("daily_logs")
 @Unique("one_log_per_pos_date_and_product", ["pos_id", "date", "product_id"])
 @Index("daily_logs_by_date", ["vendor_id", "date"])
-@Index("daily_logs_by_product", ["vendor_id", "product_id"])
+@Index("daily_logs_by_product", ["product_id", "vendor_id"])
+@Index("daily_logs_by_edition_date", ["pos_id", "product_edition_date"])
 @Check("counter_sold_is_not_negative", "counter_sold >= 0")
 @Check("subscription_delivered_is_not_negative", "subscription_delivered >= 0")
 export class DailyLogEntity {
@@ -45,6 +46,10 @@ export class DailyLogEntity {
   /** The latest shelf count. It includes every sale that was tapped before it. */
   @Column({ type: "timestamptz", precision: 3, nullable: true })
   counted_at!: Date | null;
+
+  /** Written by `stamp_edition_date`. */
+  @Column({ type: "date", nullable: true })
+  product_edition_date!: string | null;
 
   @ManyToOne(() => PointOfSaleEntity)
   @JoinColumn([

@@ -14,6 +14,7 @@ import { ProductEntity } from "./product.entity.ts";
 @Index("order_lines_by_order", ["order_id", "product_id"])
 @Index("order_lines_by_seq", ["order_id", "seq"])
 @Index("order_lines_by_product", ["product_id", "order_vendor_id"])
+@Index("order_lines_by_edition_date", ["order_pos_id", "product_edition_date"])
 @Check("qty_is_positive", "qty > 0")
 @Check("delivered_qty_is_not_negative", "delivered_qty >= 0")
 @Check("unit_cost_is_not_negative", "unit_cost >= 0 AND unit_cost <> 'NaN'")
@@ -63,6 +64,18 @@ export class OrderLineEntity {
   @ManyToOne(() => OrderEntity, (order) => order.lines, { onDelete: "CASCADE" })
   @JoinColumn({ name: "order_id" })
   order!: OrderEntity;
+
+  /** `order` again. This key carries a change of its point of sale into the line. */
+  @ManyToOne(() => OrderEntity, { onUpdate: "CASCADE", onDelete: "CASCADE" })
+  @JoinColumn([
+    {
+      name: "order_id",
+      referencedColumnName: "id",
+      foreignKeyConstraintName: "pos_matches_order",
+    },
+    { name: "order_pos_id", referencedColumnName: "pos_id" },
+  ])
+  order_with_pos!: OrderEntity;
 
   @ManyToOne(() => ProductEntity)
   @JoinColumn({ name: "product_id" })

@@ -22,7 +22,7 @@ import { VendorEntity } from "./vendor.entity.ts";
 @Unique(["id", "vendor_id"])
 @Unique(["vendor_id", "external_id"])
 @Unique("order_number_is_unique", ["number", "vendor_id"])
-@Index("orders_with_owner", ["id", "vendor_id", "pos_id"], { unique: true })
+@Index("orders_with_pos", ["id", "pos_id"], { unique: true })
 @Index("orders_by_creation", ["vendor_id", "created_at", "number"])
 @Index("orders_by_state", ["vendor_id", "state", "created_at", "number"])
 @Index("orders_by_type", ["vendor_id", "type", "created_at", "number"])

@@ -4,6 +4,7 @@ import { ReturnEntity } from "./return.entity.ts";
 /** The copies that a submitted return takes from one stand. Written by `record_return_lines`. */
 @Entity("return_shares")
 @Index("return_shares_by_product", ["product_id", "vendor_id"])
+@Index("return_shares_by_edition_date", ["pos_id", "product_edition_date"])
 export class ReturnShareEntity {
   @PrimaryColumn("uuid")
   return_id!: string;
@@ -27,6 +28,10 @@ export class ReturnShareEntity {
   /** What stock subtracts. PostgreSQL derives it: `submitted_qty - kept_qty`. */
   @Column({ type: "integer", insert: false, update: false })
   qty!: number;
+
+  /** Written by `stamp_edition_date`. */
+  @Column({ type: "date", nullable: true })
+  product_edition_date!: string | null;
 
   @ManyToOne(() => ReturnEntity, { onDelete: "CASCADE" })
   @JoinColumn({ name: "return_id" })

@@ -13,6 +13,7 @@ import { SubscriberEntity } from "./subscriber.entity.ts";
 
 @Entity("subscriber_complaints")
 @Index("subscriber_complaints_by_creation", ["vendor_id", "created_at", "id"])
+@Index("subscriber_complaints_by_product", ["product_id"])
 // On (vendor_id, get_complaint_priority(state), created_at, id).
 @Index("subscriber_complaints_by_priority", { synchronize: false })
 @Check("issue_date_is_in_range", "issue_date BETWEEN '1900-01-01' AND '2999-12-31'")

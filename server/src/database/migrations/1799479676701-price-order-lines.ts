@@ -73,7 +73,8 @@ export class PriceOrderLines1799479676701 implements MigrationInterface {
       END $$;
 
       DROP FUNCTION check_order_line_product CASCADE;
-      CREATE TRIGGER stamp_order_line BEFORE INSERT OR UPDATE OF order_id, product_id, unit_price
+      CREATE TRIGGER stamp_order_line
+        BEFORE INSERT OR UPDATE OF order_id, order_pos_id, product_id, unit_price
         ON order_lines FOR EACH ROW EXECUTE FUNCTION stamp_order_line();
 
       CREATE FUNCTION mark_explicit_cost() RETURNS trigger ${TRIGGER_OPTIONS} AS $$

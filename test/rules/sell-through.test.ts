@@ -1,5 +1,5 @@
+import { rankSellThrough } from "@dawnstand/contract";
 import { describe, expect, test } from "vitest";
-import { rankSellThrough } from "../../server/src/sales/rank-sell-through.ts";
 
 describe("rankSellThrough", () => {
   function rankSoldCounts(soldCounts) {

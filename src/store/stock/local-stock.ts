@@ -1,0 +1,42 @@
+import { addDays, type CalendarDate, type RoundDemand } from "@dawnstand/contract";
+import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
+import { pointsOfSaleApi } from "@/src/api/points-of-sale";
+import type { LocalStockState } from "@/src/utils/stock/live-stock";
+import type { OpenLog } from "@/src/utils/stock/open-logs";
+import { selectDailyLog, type LiveLog } from "../outbox/log-overlay";
+import { selectRoute } from "../outbox/route-overlay";
+import type { RootState } from "../types";
+
+const selectPointsOfSale = pointsOfSaleApi.endpoints.getPointsOfSale.select();
+
+// Both are memoised, so that the list keeps its identity until one of its logs changes.
+const createOpenLog = weakMapMemoize(
+  (log: LiveLog, posId: string, date: CalendarDate): OpenLog => ({ ...log, pos_id: posId, date }),
+);
+const createLogList = weakMapMemoize((...logs: OpenLog[]) => logs);
+
+/** Returns yesterday's and today's log of every point of sale. `Prefetcher` keeps them cached. */
+export function selectOpenLogs(state: RootState, today: CalendarDate): OpenLog[] {
+  const dates = [addDays(today, -1), today];
+  const logs = (selectPointsOfSale(state).data ?? []).flatMap(({ id }) =>
+    dates.map((date) => createOpenLog(selectDailyLog(state, { pos_id: id, date }), id, date)),
+  );
+  return createLogList(...logs);
+}
+
+const selectRoundDemand = createSelector(
+  [selectRoute, (_state: RootState, date: CalendarDate) => date],
+  (route, date): RoundDemand | undefined => {
+    if (!route) return undefined;
+    const copyCounts = new Map<string, number>();
+    for (const productId of route.stops.flatMap((stop) => stop.product_ids)) {
+      copyCounts.set(productId, (copyCounts.get(productId) ?? 0) + 1);
+    }
+    return { date, posId: route.posId, copyCounts };
+  },
+);
+
+export const selectLocalStockState = createSelector(
+  [selectOpenLogs, selectRoundDemand],
+  (openLogs, round): LocalStockState => ({ openLogs, round }),
+);
