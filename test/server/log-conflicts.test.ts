@@ -102,6 +102,31 @@ describe("a shelf count", () => {
     expect(await countDaily(14)).toMatchObject({ items: [{ counter_sold: 6 }], conflicts: [] });
   });
 
+  test("does not take the sales made after it for its own", async () => {
+    const { countDaily, sellDaily } = await setUpStand();
+    await sellDaily(6, { at: getMinutesAgo(1) });
+    expect((await countDaily(14)).conflicts).toMatchObject([
+      { stored: 6, shelf: { to_sell: 14, sold_since: 6 } },
+    ]);
+  });
+
+  test("conflicts with a delivery that the phone did not know of", async () => {
+    const { pos, daily, countDaily } = await setUpStand();
+    await backOffice.addOrder(pos, [{ product_id: daily.id, qty: 10 }]);
+    expect(await countDaily(14)).toMatchObject({
+      items: [{ counter_sold: 0 }],
+      conflicts: [{ stored: 0, shelf: { to_sell: 30 } }],
+    });
+  });
+
+  test("that was not saved includes no late sale", async () => {
+    const { countDaily, sellDaily, readDaily } = await setUpStand();
+    await sellDaily(1, { at: getMinutesAgo(30) });
+    await countDaily(14);
+    await sellDaily(1, { at: getMinutesAgo(20) });
+    expect(await readDaily()).toEqual([2, 0]);
+  });
+
   test("dated in the future does not include the next sales", async () => {
     const { saveDaily, sellDaily, readDaily } = await setUpStand();
     const shelf_count = { expected_to_sell: 20, at: getMinutesAgo(-60) };

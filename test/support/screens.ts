@@ -64,6 +64,7 @@ export const SCREENS = {
   "/settings": { testId: "settings-language" },
   "/settings/passkeys": { testId: "empty-view" },
   "/settings/phones": { testId: "session-row" },
+  "/shelf-count": { testId: "shelf-row" },
   "/sign-in": { testId: "sign-in-email", isSignedOut: true },
   "/stock": { testId: "stock-row" },
   "/subscribers": { testId: "stop-row" },

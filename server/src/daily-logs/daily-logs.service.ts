@@ -18,6 +18,7 @@ import { enforceRule, NotFoundError, type VendorScope } from "../http/index.ts";
 import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
 import { ProductsService } from "../products/products.service.ts";
 import { LogRowsService } from "./log-rows.service.ts";
+import { ShelfCountsService } from "./shelf-counts.service.ts";
 
 /** Aggregates a day's sales, so that a save's total does not load the whole log. */
 const selectSalesByPrice = prepareQuery<
@@ -55,6 +56,7 @@ export class DailyLogsService {
     private readonly pointsOfSale: PointsOfSaleService,
     private readonly products: ProductsService,
     private readonly logRows: LogRowsService,
+    private readonly shelfCounts: ShelfCountsService,
   ) {}
 
   async getDailyLog(scope: VendorScope, { pos_id, date }: DailyLogKey): Promise<DailyLog> {
@@ -70,15 +72,11 @@ export class DailyLogsService {
 
       const rows = input.rows.filter((row) => !deletedIds.has(row.product_id));
       const requestedChanges = getSaveChanges({ ...input, rows });
-      const conflicts = await this.logRows.saveChanges(
-        manager,
-        scope,
-        input.date,
-        requestedChanges,
-      );
+      const counts = await this.shelfCounts.resolveCounts(manager, scope, input, requestedChanges);
+      const conflicts = await this.logRows.saveChanges(manager, scope, input.date, counts.changes);
       return {
         ...(await this.loadSavedRows(manager, scope, input, rows)),
-        conflicts,
+        conflicts: [...counts.conflicts, ...conflicts],
         deleted_product_ids: [...deletedIds],
       };
     });

@@ -4,6 +4,7 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ScannerModal } from "@/src/components/scanner/ScannerModal";
+import { PillButton } from "@/src/components/ui/PillButton";
 import { RoundButton } from "@/src/components/ui/RoundButton";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { SearchPill } from "@/src/components/ui/SearchPill";
@@ -74,6 +75,17 @@ export function RecordDayView({ pointOfSale }: Props) {
               testID="record-search"
             />
           </View>
+          {dateError === null && (
+            <PillButton
+              label={t("shelfCount.open")}
+              aria-label={t("shelfCount.title")}
+              icon="albums-outline"
+              variant="outline"
+              isCompact
+              onPress={() => router.navigate({ pathname: "/shelf-count", params: { date } })}
+              testID="record-count"
+            />
+          )}
         </View>
         <LogNotices
           draft={logDraft}

@@ -10,6 +10,12 @@ export function StandLinks() {
     <TodaySection title={t("settings.more.standGroup")}>
       <RowGroup>
         <MenuRow
+          title={t("shelfCount.title")}
+          icon="albums-outline"
+          onPress={() => router.navigate("/shelf-count")}
+          testID="today-shelf-count"
+        />
+        <MenuRow
           title={t("stock.title")}
           icon="layers-outline"
           onPress={() => router.navigate("/stock")}

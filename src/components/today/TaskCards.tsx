@@ -37,7 +37,7 @@ export function UnsavedLogTask({ logKey, isCount }: { logKey: DailyLogKey; isCou
 
   function openLog() {
     selectPointOfSale(logKey.pos_id);
-    const pathname = "/record-day";
+    const pathname = isCount ? "/shelf-count" : "/record-day";
     router.navigate({ pathname, params: { date: logKey.date } });
   }
 

@@ -16,6 +16,7 @@ export { route } from "./route";
 export { sales } from "./sales";
 export { scanner } from "./scanner";
 export { settings } from "./settings";
+export { shelfCount } from "./shelf-count";
 export { signIn } from "./sign-in";
 export { stock } from "./stock";
 export { storage } from "./storage";

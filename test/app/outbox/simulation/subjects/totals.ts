@@ -93,7 +93,7 @@ const totalFields = { ...commonFields, ...rowFields, field: fc.constantFrom(...F
 export const totalsSubject = {
   commands: [
     defineCommand("typeTotal", 3, totalFields, typeTotal),
-    defineCommand("countMagazine", 0, { ...commonFields, posIndex: mostlyZero }, countMagazine),
+    defineCommand("countMagazine", 3, { ...commonFields, posIndex: mostlyZero }, countMagazine),
     defineCommand("answerQuestion", 4, { choiceIndex: fc.constantFrom(0, 0, 1) }, answerQuestion),
   ],
   async setUp(world) {
