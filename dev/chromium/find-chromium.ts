@@ -1,7 +1,8 @@
 import { existsSync } from "node:fs";
 import { delimiter, join } from "node:path";
 
-const PROGRAM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell comes first, because it starts no browser interface for each context.
+const PROGRAM_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 /** Returns `CHROMIUM_PATH`, or else the first Chromium on `PATH`. */
 export function findChromium(): string {

@@ -16,7 +16,7 @@ import { getRecordRow } from "./support/stand.ts";
 const TAPPED_STATES = {
   "the date range sheet": {
     path: "/account",
-    taps: ["account-range-dates"],
+    taps: ["account-range-custom"],
     testId: "range-apply",
   },
   "the summary sheet": { path: "/account", taps: ["account-summary"], testId: /^summary-month/ },

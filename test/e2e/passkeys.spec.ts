@@ -66,7 +66,9 @@ test("a second passkey on the same phone is refused with the reason", async ({
   app,
   backOffice,
   page,
+  pageMonitor,
 }) => {
+  pageMonitor.allowError(/Failed to create a passkey credential/);
   await app.signIn(await backOffice.addVendor(), "/settings/passkeys");
   await addPasskey(page);
   await page.getByRole("button", { name: "Add a passkey" }).click();

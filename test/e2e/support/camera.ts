@@ -48,6 +48,8 @@ export async function createCameraFeed() {
   return {
     chromiumArgs: [
       "--use-fake-device-for-media-stream",
+      // The headless shell opens no camera without it.
+      "--use-fake-ui-for-media-stream",
       `--use-file-for-fake-video-capture=${clipPath}`,
     ],
     /** `barcode` is an EAN-13, a UPC-A or a UPC-E, with a valid check digit. */
