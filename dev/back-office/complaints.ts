@@ -1,8 +1,21 @@
-import { insertRows } from "../postgres.ts";
+import { randomUUID } from "node:crypto";
 import { queryFirstRow, type BackOfficeContext } from "./context.ts";
+import { runRecipe } from "./run-recipe.ts";
 
-function findOpenOrderComplaint({ client, vendorId }: BackOfficeContext) {
-  return queryFirstRow<{ id: string; number: number }>(
+interface ComplaintSubject {
+  name: string;
+  subscriber: string;
+  date: string;
+  publication: string;
+  edition_date: string;
+}
+
+/** Writes in the latest open order complaint and moves it to `state`. */
+export async function answerOrderComplaint(
+  { client, vendorId }: BackOfficeContext,
+  { text, state }: { text: string; state: "in_review" | "resolved" | "rejected" },
+): Promise<string> {
+  const { id, number } = await queryFirstRow<{ id: string; number: number }>(
     client,
     `SELECT complaint.id, number FROM order_complaints complaint JOIN orders ON orders.id = order_id
      WHERE orders.vendor_id = $1 AND complaint.state IN ('open', 'in_review')
@@ -10,55 +23,52 @@ function findOpenOrderComplaint({ client, vendorId }: BackOfficeContext) {
     [vendorId],
     "The vendor has no open order complaint",
   );
+  await runRecipe(client, "Answer", [
+    { thread_type: "order_complaint", thread_id: id, reference: randomUUID(), body: text, state },
+  ]);
+  return `The complaint about order ${number} is ${state}`;
 }
 
-/** Writes in the latest open order complaint and moves it to `state`. */
-export async function answerOrderComplaint(
-  context: BackOfficeContext,
-  answer: { text: string; state: "in_review" | "resolved" | "rejected" },
+async function passOnMessage(
+  { client, vendorEmail }: BackOfficeContext,
+  { name, ...subject }: ComplaintSubject,
+  body: string,
 ): Promise<string> {
-  const { id, number } = await findOpenOrderComplaint(context);
-  await insertRows(context.client, "messages", [
-    { thread_type: "order_complaint", thread_id: id, author: "distributor", body: answer.text },
+  await runRecipe(client, "Pass on subscribers' messages", [
+    { ...subject, vendor: vendorEmail, reference: randomUUID(), body },
   ]);
-  await context.client.query("UPDATE order_complaints SET state = $2 WHERE id = $1", [
-    id,
-    answer.state,
-  ]);
-  return `The complaint about order ${number} is ${answer.state}`;
+  return `${name} wrote: ${body}`;
 }
 
 /** Writes as the subscriber in the latest subscriber complaint, which reopens it. */
 export async function addSubscriberMessage(
-  { client, vendorId }: BackOfficeContext,
+  context: BackOfficeContext,
   { text }: { text: string },
 ): Promise<string> {
-  const { id, name } = await queryFirstRow<{ id: string; name: string }>(
-    client,
-    `SELECT complaint.id, name FROM subscriber_complaints complaint
-     JOIN subscribers ON subscribers.id = subscriber_id
+  const subject = await queryFirstRow<ComplaintSubject>(
+    context.client,
+    `SELECT name, external_id AS subscriber, issue_date AS date, product_id AS publication, edition_date
+     FROM subscriber_complaints complaint
+     JOIN subscribers ON subscribers.id = subscriber_id JOIN products ON products.id = product_id
      WHERE complaint.vendor_id = $1 ORDER BY created_at DESC LIMIT 1`,
-    [vendorId],
+    [context.vendorId],
     "The vendor has no subscriber complaint",
   );
-  await insertRows(client, "messages", [
-    { thread_type: "subscriber_complaint", thread_id: id, author: "subscriber", body: text },
-  ]);
-  return `${name} wrote: ${text}`;
+  return passOnMessage(context, subject, text);
 }
 
 export async function addSubscriberComplaint(
   context: BackOfficeContext,
-  message: { text: string },
+  { text }: { text: string },
 ): Promise<string> {
-  await queryFirstRow(
+  const subject = await queryFirstRow<ComplaintSubject>(
     context.client,
-    `INSERT INTO subscriber_complaints (vendor_id, subscriber_id, product_id, issue_date)
-     SELECT vendor_id, subscriber_id, product_ids[1], date FROM route_stops
-     WHERE vendor_id = $1 AND date = $2 ORDER BY random() LIMIT 1
-     RETURNING id`,
+    `SELECT name, external_id AS subscriber, date, products.id AS publication, edition_date
+     FROM route_stops stop
+     JOIN subscribers ON subscribers.id = subscriber_id JOIN products ON products.id = product_ids[1]
+     WHERE stop.vendor_id = $1 AND date = $2 ORDER BY random() LIMIT 1`,
     [context.vendorId, context.today],
     `The vendor has no route stop on ${context.today}`,
   );
-  return addSubscriberMessage(context, message);
+  return passOnMessage(context, subject, text);
 }

@@ -5,7 +5,9 @@ import type { SqlClient } from "../postgres.ts";
 export interface BackOfficeContext {
   client: SqlClient;
   vendorId: string;
-  distributorId: string;
+  vendorEmail: string;
+  distributorName: string;
+  timeZone: string;
   today: CalendarDate;
 }
 
@@ -27,8 +29,8 @@ export async function createBackOfficeContext(
 ): Promise<BackOfficeContext> {
   const vendor = await queryFirstRow<Omit<BackOfficeContext, "client">>(
     client,
-    `SELECT vendors.id AS "vendorId", distributor_id AS "distributorId",
-            (now() AT TIME ZONE time_zone)::date AS today
+    `SELECT vendors.id AS "vendorId", auth_subject AS "vendorEmail", get_today(vendors.id) AS today,
+            distributors.name AS "distributorName", time_zone AS "timeZone"
      FROM vendors JOIN distributors ON distributors.id = distributor_id
      WHERE normalize_email(auth_subject) = normalize_email($1)`,
     [email],

@@ -17,7 +17,7 @@ import { checkReturn, creditReturn, publishReturnForm } from "./returns.ts";
 export function createProgram(databaseUrl: string): Command {
   const program = new Command()
     .name("npm run back-office --")
-    .description("Acts as the distributor's back office, by SQL, on the dev database")
+    .description("Runs the recipes of docs/back-office.md on the dev database")
     .option("--vendor <email>", "the vendor to act on", MAIN_VENDOR.email);
 
   /** Returns a command action that runs `verb` in one transaction and prints its summary. */

@@ -1,10 +1,14 @@
-import { insertRows } from "../postgres.ts";
 import type { BackOfficeContext } from "./context.ts";
+import { formatLocalTime } from "./local-time.ts";
+import { runRecipe } from "./run-recipe.ts";
 
 export async function publishNews(
-  { client, distributorId }: BackOfficeContext,
+  { client, distributorName, timeZone }: BackOfficeContext,
   { topic, title, body }: { topic: string; title: string; body: string },
 ): Promise<string> {
-  await insertRows(client, "news", [{ distributor_id: distributorId, topic, title, body }]);
+  const localTime = formatLocalTime(new Date(), timeZone);
+  await runRecipe(client, "Publish news", [
+    { distributor: distributorName, published_at: localTime, topic, title, body },
+  ]);
   return `Published ${topic} news: ${title}`;
 }

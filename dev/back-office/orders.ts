@@ -1,57 +1,73 @@
-import { postMissingMovements } from "./account.ts";
+import { randomUUID } from "node:crypto";
+import type { SqlClient } from "../postgres.ts";
 import { queryFirstRow, type BackOfficeContext } from "./context.ts";
+import { runRecipe } from "./run-recipe.ts";
 
-/** Moves an order to its next state. On delivery, its first line comes `short` copies short. */
+/** Packs every line of the order, the first one `shortCount` copies short. */
+export async function listPackedLines(client: SqlClient, orderId: string, shortCount: number) {
+  const { rows } = await client.query<{ id: string; qty: number }>(
+    "SELECT id, qty FROM order_lines WHERE order_id = $1 ORDER BY seq",
+    [orderId],
+  );
+  return rows.map(({ id, qty }, index) => ({
+    line_id: id,
+    packed: index === 0 ? Math.max(qty - shortCount, 0) : qty,
+  }));
+}
+
+async function deliverAndBill(client: SqlClient): Promise<void> {
+  await runRecipe(client, "Deliver");
+  await runRecipe(client, "Bill");
+}
+
+/** Runs the recipe that moves an order on. On delivery, its first line comes `short` copies short. */
 export async function advanceOrder(
-  { client, vendorId }: BackOfficeContext,
+  { client, vendorId, today }: BackOfficeContext,
   options: { order?: string; short: string },
 ): Promise<string> {
-  const order = await queryFirstRow<{ id: string; number: number; state: string }>(
+  const { id, number, state } = await queryFirstRow<{ id: string; number: number; state: string }>(
     client,
-    `UPDATE orders SET state = CASE state
-       WHEN 'submitted' THEN 'accepted' WHEN 'accepted' THEN 'dispatched' ELSE 'delivered' END
-     WHERE id = (SELECT id FROM orders
-                 WHERE vendor_id = $1 AND number = coalesce($2, number)
-                   AND state IN ('submitted', 'accepted', 'dispatched')
-                 ORDER BY number DESC LIMIT 1 FOR UPDATE)
-     RETURNING id, number, state`,
-    [vendorId, options.order],
+    `SELECT id, number, state FROM orders
+     WHERE vendor_id = $1 AND number = coalesce($2, number) AND coalesce(delivery_date, $3) <= $3
+       AND state IN ('submitted', 'accepted', 'dispatched')
+     ORDER BY number DESC LIMIT 1 FOR UPDATE`,
+    [vendorId, options.order, today],
     "No submitted, accepted or dispatched order matches",
   );
-  if (order.state === "delivered") {
-    await client.query(
-      `UPDATE order_lines SET delivered_qty = greatest(qty - $2, 0)
-       WHERE id = (SELECT id FROM order_lines WHERE order_id = $1 ORDER BY seq LIMIT 1)`,
-      [order.id, options.short],
-    );
-    await postMissingMovements(client, vendorId);
+  if (state === "submitted") {
+    await runRecipe(client, "Pick");
+    return `Order ${number} is accepted, with every other submitted order`;
   }
-  return `Order ${order.number} is ${order.state}`;
+  if (state === "accepted") {
+    await runRecipe(client, "Dispatch", await listPackedLines(client, id, 0));
+    return `Order ${number} is dispatched`;
+  }
+  await runRecipe(client, "Dispatch", await listPackedLines(client, id, Number(options.short)));
+  await deliverAndBill(client);
+  return `Order ${number} is delivered, with every other dispatched order`;
 }
 
 export async function allocateCopies(
-  { client, vendorId, distributorId, today }: BackOfficeContext,
-  options: { title: string; copies: string },
+  { client, vendorId, vendorEmail, today }: BackOfficeContext,
+  { title, copies }: { title: string; copies: string },
 ): Promise<string> {
-  const order = await queryFirstRow<{ id: string; number: number }>(
+  const stand = await queryFirstRow<{ stand: string }>(
     client,
-    `INSERT INTO orders (vendor_id, pos_id, origin, state)
-     SELECT vendor_id, id, 'allocation', 'delivered' FROM points_of_sale
-     WHERE vendor_id = $1 ORDER BY name LIMIT 1
-     RETURNING id, number`,
+    "SELECT code AS stand FROM points_of_sale WHERE vendor_id = $1 ORDER BY name",
     [vendorId],
     "The vendor has no point of sale",
   );
-  await queryFirstRow(
+  const edition = await queryFirstRow<{ publication: string; edition_date: string }>(
     client,
-    `INSERT INTO order_lines (order_id, product_id, qty)
-     SELECT $1, id, $2 FROM products
-     WHERE distributor_id = $3 AND lower(title) = lower($4) AND edition_date <= $5
-     ORDER BY edition_date DESC LIMIT 1
-     RETURNING id`,
-    [order.id, options.copies, distributorId, options.title, today],
-    `No released edition has the title "${options.title}"`,
+    `SELECT products.id AS publication, edition_date FROM products JOIN vendors USING (distributor_id)
+     WHERE vendors.id = $1 AND lower(title) = lower($2) AND edition_date <= $3
+     ORDER BY edition_date DESC LIMIT 1`,
+    [vendorId, title, today],
+    `No released edition has the title "${title}"`,
   );
-  await postMissingMovements(client, vendorId);
-  return `Order ${order.number} delivered ${options.copies} copies of ${options.title}`;
+  await runRecipe(client, "Allocate copies", [
+    { date: today, extra_run: randomUUID(), vendor: vendorEmail, ...stand, ...edition, copies },
+  ]);
+  await deliverAndBill(client);
+  return `Delivered ${copies} copies of ${title}, with every other dispatched order`;
 }

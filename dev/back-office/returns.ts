@@ -1,47 +1,48 @@
-import { postMissingMovements } from "./account.ts";
+import { addDays } from "@dawnstand/contract";
 import { queryFirstRow, type BackOfficeContext } from "./context.ts";
+import { formatLocalTime } from "./local-time.ts";
+import { runRecipe } from "./run-recipe.ts";
+
+const HOUR_MS = 60 * 60 * 1000;
 
 export async function publishReturnForm(
-  { client, distributorId, today }: BackOfficeContext,
+  { client, distributorName, timeZone, today }: BackOfficeContext,
   { hours }: { hours: string },
 ): Promise<string> {
-  const { productCount } = await queryFirstRow<{ productCount: number }>(
-    client,
-    `INSERT INTO return_forms (distributor_id, period_start, period_end, product_ids, deadline)
-     SELECT $1, $2::date - 7, $2::date - 1, array_agg(id ORDER BY title, edition_date),
-            now() + $3 * interval '1 hour'
-     FROM products WHERE distributor_id = $1 AND edition_date BETWEEN $2::date - 7 AND $2::date - 1
-     HAVING count(*) > 0
-     RETURNING cardinality(product_ids) AS "productCount"`,
-    [distributorId, today, hours],
-    `No edition is dated in the 7 days before ${today}`,
-  );
-  return `Published a return form of ${productCount} editions, open for ${hours} hours`;
+  await runRecipe(client, "Publish return forms", [
+    {
+      distributor: distributorName,
+      period_start: addDays(today, -7),
+      period_end: addDays(today, -1),
+      deadline: formatLocalTime(new Date(Date.now() + Number(hours) * HOUR_MS), timeZone),
+    },
+  ]);
+  return `The return form of the last 7 days is open for ${hours} hours`;
 }
 
-async function advanceLatestReturn(
-  { client, vendorId }: BackOfficeContext,
-  previousState: string,
-  state: string,
-): Promise<string> {
+async function findLatestReturnId({ client, vendorId }: BackOfficeContext, state: string) {
   const { id } = await queryFirstRow<{ id: string }>(
     client,
-    `UPDATE returns SET state = $3
-     WHERE id = (SELECT id FROM returns WHERE vendor_id = $1 AND state = $2
-                 ORDER BY submitted_at DESC LIMIT 1)
-     RETURNING id`,
-    [vendorId, previousState, state],
-    `The vendor has no ${previousState} return`,
+    "SELECT id FROM returns WHERE vendor_id = $1 AND state = $2 ORDER BY submitted_at DESC",
+    [vendorId, state],
+    `The vendor has no ${state} return`,
   );
-  return `Return ${id} is ${state}`;
+  return id;
 }
 
-export function checkReturn(context: BackOfficeContext): Promise<string> {
-  return advanceLatestReturn(context, "submitted", "checked");
+export async function checkReturn(context: BackOfficeContext): Promise<string> {
+  const id = await findLatestReturnId(context, "submitted");
+  const lines = await runRecipe<{ return_id: string }>(context.client, "List returns to count");
+  const countedLines = lines.filter((line) => line.return_id === id);
+  await runRecipe(context.client, "Check returns", countedLines);
+  return `Return ${id} is checked`;
 }
 
 export async function creditReturn(context: BackOfficeContext): Promise<string> {
-  const summary = await advanceLatestReturn(context, "checked", "credited");
-  await postMissingMovements(context.client, context.vendorId);
-  return summary;
+  const id = await findLatestReturnId(context, "checked");
+  const uncredited = await runRecipe<{ return_id: string }>(context.client, "Credit returns");
+  if (uncredited.some((row) => row.return_id === id)) {
+    throw new Error(`Return ${id} has copies whose unit_cost is unknown`);
+  }
+  return `Return ${id} is credited, with every other checked return`;
 }

@@ -1,4 +1,5 @@
 import { WEEKDAYS } from "@dawnstand/contract";
+import { runRecipe } from "../back-office/run-recipe.ts";
 import { insertRows, type SqlClient } from "../postgres.ts";
 import { getSeededId } from "./seeded-random.ts";
 
@@ -35,6 +36,7 @@ export interface SampleVendor {
   summary: string;
   distributor: SampleDistributor;
   active: boolean;
+  discountPercent: number;
   /** The first one supplies the delivery route. */
   kiosks: SampleKiosk[];
   subscriberCount: number;
@@ -47,7 +49,13 @@ function createKiosk(kiosk: Omit<SampleKiosk, "id">): SampleKiosk {
 function createVendor(
   vendor: Pick<SampleVendor, "email" | "name" | "summary"> & Partial<SampleVendor>,
 ): SampleVendor {
-  const defaults = { distributor: MAIN_DISTRIBUTOR, active: true, kiosks: [], subscriberCount: 0 };
+  const defaults = {
+    distributor: MAIN_DISTRIBUTOR,
+    active: true,
+    discountPercent: 25,
+    kiosks: [],
+    subscriberCount: 0,
+  };
   return { id: getSeededId("vendor", vendor.email), ...defaults, ...vendor };
 }
 
@@ -92,6 +100,7 @@ export const SAMPLE_VENDORS = [
     name: "Lucía Andrade",
     summary: "a second distributor, in another time zone and currency",
     distributor: SECOND_DISTRIBUTOR,
+    discountPercent: 22.5,
     subscriberCount: 12,
     kiosks: [
       createKiosk({
@@ -105,17 +114,24 @@ export const SAMPLE_VENDORS = [
   }),
 ];
 
+/** Accounts are inserted under seeded ids, from which the rest of the sample data is derived. */
 export async function loadAccounts(client: SqlClient): Promise<void> {
   const hours = Object.fromEntries(
     WEEKDAYS.map((day) => [day, { open: "05:30", close: day === "sun" ? "14:00" : "20:00" }]),
   );
-  const vendors = SAMPLE_VENDORS.map(({ id, email, name, distributor, active }, index) => ({
+  const vendors = SAMPLE_VENDORS.map(({ id, email, name, distributor }) => ({
     id,
     name,
-    active,
     auth_subject: email,
     distributor_id: distributor.id,
+  }));
+  const vendorTerms = SAMPLE_VENDORS.map((vendor, index) => ({
+    distributor: vendor.distributor.name,
+    vendor: vendor.email,
+    name: vendor.name,
     phone: `+1202555010${index}`,
+    discount_percent: vendor.discountPercent,
+    active: vendor.active,
   }));
   const pointsOfSale = SAMPLE_VENDORS.flatMap((vendor) =>
     vendor.kiosks.map(({ id, name, address, lat, lng }, index) => ({
@@ -135,4 +151,5 @@ export async function loadAccounts(client: SqlClient): Promise<void> {
   });
   await insertRows(client, "vendors", vendors, { skipExisting: true });
   await insertRows(client, "points_of_sale", pointsOfSale, { skipExisting: true });
+  await runRecipe(client, "Add or update vendors", vendorTerms);
 }

@@ -6,7 +6,7 @@ import { getSeededId } from "./seeded-random.ts";
 /** Today's door that could not be delivered. Its subscriber has complained. */
 export const MISSED_STOP_SEQ = 10;
 
-interface SampleStop {
+export interface SampleStop {
   id: string;
   vendor_id: string;
   subscriber_id: string;
@@ -14,10 +14,6 @@ interface SampleStop {
   seq: number;
   product_ids: string[];
   delivered: boolean;
-}
-
-export function getVisitInstant(context: LoadContext, date: CalendarDate, seq: number): Date {
-  return context.getPastInstant(date, 4.75 + seq / 35);
 }
 
 /** Adds what the vendor's taps would have recorded for `stops`. */
@@ -32,7 +28,7 @@ export async function loadDeliveryMarks(
         delivered || (date === context.today && seq === MISSED_STOP_SEQ),
     )
     .map(({ id, vendor_id, subscriber_id, date, seq, product_ids, delivered }) => {
-      const visitedAt = getVisitInstant(context, date, seq);
+      const visitedAt = context.getPastInstant(date, 4.75 + seq / 35);
       return {
         id: getSeededId(id, "mark"),
         vendor_id,
@@ -52,6 +48,10 @@ export async function loadDeliveryMarks(
       };
     });
   await context.insertNewRows("delivery_marks", marks);
+  // A trigger copies delivered_at from the marks.
+  await context.client.query("UPDATE route_stops SET delivered = true WHERE id = ANY ($1)", [
+    stops.filter((stop) => stop.delivered).map((stop) => stop.id),
+  ]);
   const rounds = marks.slice(0, 1).map(({ vendor_id }) => ({ vendor_id, pos_id: kiosk.id }));
   await context.insertNewRows("rounds", rounds);
 }

@@ -1,20 +1,15 @@
 import { withTransaction } from "../postgres.ts";
-import {
-  loadAccounts,
-  MAIN_DISTRIBUTOR,
-  SAMPLE_VENDORS,
-  SECOND_DISTRIBUTOR,
-  type SampleVendor,
-} from "./accounts.ts";
-import { listEditions, loadEditions, type Edition } from "./editions.ts";
+import { loadAccounts, MAIN_DISTRIBUTOR, SAMPLE_VENDORS, SECOND_DISTRIBUTOR } from "./accounts.ts";
+import { listEditions, loadEditions } from "./editions.ts";
 import { createLoadContext, type LoadContext } from "./load-context.ts";
-import { loadMovements } from "./movements.ts";
+import { loadPayments } from "./movements.ts";
 import { loadNews } from "./news.ts";
 import { loadOrderComplaint, loadOrders } from "./orders.ts";
-import { listReturnForms, loadReturn, type SampleReturnForm } from "./returns.ts";
+import { loadReturnForms, loadReturns } from "./returns.ts";
+import { loadRoutes } from "./routes.ts";
 import { loadSubscriberComplaints } from "./subscriber-complaints.ts";
-import { listSubscribers, loadRoutes } from "./subscribers.ts";
-import { loadDailyLogs } from "./trade.ts";
+import { listSubscribers } from "./subscribers.ts";
+import { isMainKiosk, loadDailyLogs, type KioskTrade } from "./trade.ts";
 
 interface SampleDataOptions {
   databaseUrl: string;
@@ -23,34 +18,33 @@ interface SampleDataOptions {
   now: Date;
 }
 
-async function loadVendorHistory(
-  context: LoadContext,
-  vendor: SampleVendor,
-  editions: Edition[],
-  forms: SampleReturnForm[],
-): Promise<void> {
+/** Loads what one distributor publishes, and returns the kiosks that it supplies. */
+async function loadDistributor(context: LoadContext, coverOrigin: string): Promise<KioskTrade[]> {
+  const editions = listEditions(context);
   const stocked = editions.filter(
     ({ publication, date }) => publication.demand > 0 && date <= context.today,
   );
-  const trades = vendor.kiosks.map((kiosk, index) => ({
-    vendor,
-    kiosk,
-    editions: stocked,
-    subscribers: index === 0 ? listSubscribers(vendor, kiosk) : [],
-  }));
-  const [mainTrade] = trades;
-  if (!mainTrade) return;
-
-  await loadRoutes(context, mainTrade.kiosk, mainTrade.subscribers, editions);
-  await loadOrders(context, trades);
-  for (const trade of trades) await loadDailyLogs(context, trade);
-  await loadOrderComplaint(context, mainTrade);
-  await loadSubscriberComplaints(context, mainTrade);
-  for (const form of forms) await loadReturn(context, vendor, form);
-  await loadMovements(context, vendor);
+  const vendors = SAMPLE_VENDORS.filter((vendor) => vendor.distributor === context.distributor);
+  const trades = vendors.flatMap((vendor) =>
+    vendor.kiosks.map((kiosk, index) => ({
+      context,
+      vendor,
+      kiosk,
+      editions: stocked,
+      subscribers: index === 0 ? listSubscribers(vendor, kiosk) : [],
+    })),
+  );
+  await loadEditions(context, editions, coverOrigin);
+  await loadNews(context);
+  await loadReturnForms(context);
+  for (const trade of trades.filter(isMainKiosk)) await loadRoutes(trade, editions);
+  return trades;
 }
 
-/** Adds the sample rows that are missing up to `now`, and keeps what was entered in the app. */
+/**
+ * Adds the sample rows that are missing up to `now`, and keeps what was entered in the app.
+ * The back office's part is done by the recipes of docs/back-office.md.
+ */
 export async function loadSampleData({
   databaseUrl,
   coverOrigin,
@@ -58,16 +52,20 @@ export async function loadSampleData({
 }: SampleDataOptions): Promise<void> {
   await withTransaction(databaseUrl, async (client) => {
     await loadAccounts(client);
+    const trades: KioskTrade[] = [];
     for (const distributor of [MAIN_DISTRIBUTOR, SECOND_DISTRIBUTOR]) {
       const context = createLoadContext(client, distributor, now);
-      const editions = listEditions(context);
-      const forms = listReturnForms(context, editions);
-      await loadEditions(context, editions, coverOrigin);
-      await loadNews(context);
-      await context.insertNewRows("return_forms", forms);
-      for (const vendor of SAMPLE_VENDORS.filter((sample) => sample.distributor === distributor)) {
-        await loadVendorHistory(context, vendor, editions, forms);
-      }
+      trades.push(...(await loadDistributor(context, coverOrigin)));
+    }
+    const mainTrades = trades.filter(isMainKiosk);
+
+    await loadOrders(client, trades);
+    for (const trade of trades) await loadDailyLogs(trade);
+    await loadReturns(client, mainTrades);
+    for (const trade of mainTrades) {
+      await loadOrderComplaint(trade);
+      await loadSubscriberComplaints(trade);
+      await loadPayments(trade);
     }
     await client.query("ANALYZE");
   });

@@ -1,24 +1,24 @@
 import { getWeekdayIndex } from "@dawnstand/contract";
-import { postMissingMovements } from "../back-office/account.ts";
-import type { SampleVendor } from "./accounts.ts";
-import { listDates, type LoadContext } from "./load-context.ts";
-import { getSeededId } from "./seeded-random.ts";
+import { runRecipe } from "../back-office/run-recipe.ts";
+import { listDates } from "./load-context.ts";
+import type { KioskTrade } from "./trade.ts";
 
-/** Bills deliveries, credits returns, and has the vendor pay the debt in fifties each Monday. */
-export async function loadMovements(context: LoadContext, vendor: SampleVendor): Promise<void> {
-  const { client } = context;
-  await postMissingMovements(client, vendor.id);
-  const mondays = listDates(context.firstDate, context.today).filter(
-    (date) => getWeekdayIndex(date) === 0,
-  );
+/** The vendor pays the debt in fifties each Monday. */
+export async function loadPayments({ context, vendor }: KioskTrade): Promise<void> {
+  const { client, firstDate, today } = context;
+  const mondays = listDates(firstDate, today).filter((date) => getWeekdayIndex(date) === 0);
+  const concept = "Bank transfer";
   for (const date of mondays) {
-    await client.query(
-      `INSERT INTO account_movements (id, vendor_id, date, concept, credit)
-       SELECT $1, $2, $3, 'Bank transfer', floor(sum(debit - credit) / 50) * 50
-       FROM account_movements WHERE vendor_id = $2 AND date < $3
+    const { rows } = await client.query<{ credit: string }>(
+      `SELECT floor(sum(debit - credit) / 50) * 50 AS credit
+       FROM account_movements WHERE vendor_id = $1 AND date < $2
        HAVING sum(debit - credit) >= 50
-       ON CONFLICT DO NOTHING`,
-      [getSeededId(vendor.id, "transfer", date), vendor.id, date],
+         AND NOT EXISTS (SELECT FROM account_movements WHERE (vendor_id, date, concept) = ($1, $2, $3))`,
+      [vendor.id, date, concept],
     );
+    if (!rows[0]) continue;
+    await runRecipe(client, "Post movements", [
+      { vendor: vendor.email, reference: `bank-${date}`, date, concept, ...rows[0] },
+    ]);
   }
 }

@@ -1,6 +1,7 @@
 import { addDays, countDaysBetween } from "@dawnstand/contract";
+import { formatLocalTime } from "../back-office/local-time.ts";
+import { runRecipe } from "../back-office/run-recipe.ts";
 import { listDates, type LoadContext } from "./load-context.ts";
-import { getSeededId } from "./seeded-random.ts";
 
 // Topics alternate, so the last three days always hold a banner for the route.
 const NEWS_ITEMS = [
@@ -54,10 +55,9 @@ const NEWS_ITEMS = [
 export async function loadNews(context: LoadContext): Promise<void> {
   const { distributor, today } = context;
   const rows = listDates(addDays(today, 1 - NEWS_ITEMS.length), today).map((date) => ({
-    id: getSeededId(distributor.id, "news", date),
-    distributor_id: distributor.id,
-    published_at: context.getPastInstant(date, 4),
+    distributor: distributor.name,
+    published_at: formatLocalTime(context.getPastInstant(date, 4), distributor.time_zone),
     ...NEWS_ITEMS[countDaysBetween("2020-01-01", date) % NEWS_ITEMS.length],
   }));
-  await context.insertNewRows("news", rows);
+  await runRecipe(context.client, "Publish news", rows);
 }

@@ -1,76 +1,111 @@
-import { addDays, getWeekdayIndex } from "@dawnstand/contract";
-import type { SampleVendor } from "./accounts.ts";
-import type { Edition } from "./editions.ts";
+import { addDays, getWeekdayIndex, type CalendarDate } from "@dawnstand/contract";
+import { runRecipe } from "../back-office/run-recipe.ts";
+import type { SqlClient } from "../postgres.ts";
 import { listDates, type LoadContext } from "./load-context.ts";
 import { getSeededId } from "./seeded-random.ts";
+import type { KioskTrade } from "./trade.ts";
 
 // Days after a form's period ends. Last week's form is therefore always still to be filled in.
-const SUBMISSION_DAY_OFFSET = 7;
-const BACK_OFFICE_STEPS = [
-  { previousState: "submitted", state: "checked", dayOffset: 10 },
-  { previousState: "checked", state: "credited", dayOffset: 15 },
-];
+const DAY_OFFSETS = { submitted: 7, checked: 10, credited: 15 };
 
-export type SampleReturnForm = ReturnType<typeof listReturnForms>[number];
-
-/** Returns one form a week, for the editions that went off sale in that week. */
-export function listReturnForms(context: LoadContext, editions: Edition[]) {
-  const sundays = listDates(addDays(context.firstDate, 6), addDays(context.today, -1)).filter(
-    (date) => getWeekdayIndex(date) === 6,
-  );
-  return sundays.map((periodEnd) => {
-    const periodStart = addDays(periodEnd, -6);
-    return {
-      id: getSeededId(context.distributor.id, "form", periodEnd),
-      distributor_id: context.distributor.id,
-      period_start: periodStart,
-      period_end: periodEnd,
-      product_ids: editions
-        .filter(({ lastSaleDate }) => lastSaleDate >= periodStart && lastSaleDate <= periodEnd)
-        .map((edition) => edition.id),
-      deadline: context.getInstant(addDays(periodEnd, SUBMISSION_DAY_OFFSET + 1), 12),
-    };
-  });
+interface SampleReturn {
+  id: string;
+  trade: KioskTrade;
+  periodEnd: CalendarDate;
 }
 
-export async function loadReturn(
-  context: LoadContext,
-  vendor: SampleVendor,
-  form: SampleReturnForm,
-): Promise<void> {
-  const { client, today } = context;
-  const submissionDate = addDays(form.period_end, SUBMISSION_DAY_OFFSET);
-  if (submissionDate >= today) return;
-
-  const id = getSeededId(vendor.id, "return", form.id);
-  const { rows: lines } = await client.query(
-    "SELECT product_id, on_hand AS qty FROM get_stock_levels($1, NULL, $2) WHERE on_hand > 0",
-    [vendor.id, form.product_ids],
+function listPeriodEnds({ firstDate, today }: LoadContext): CalendarDate[] {
+  return listDates(addDays(firstDate, 6), addDays(today, -1)).filter(
+    (date) => getWeekdayIndex(date) === 6,
   );
-  await context.insertNewRows("returns", [
-    {
-      id,
-      lines,
-      form_id: form.id,
-      vendor_id: vendor.id,
-      state: "submitted",
-      created_at: context.getInstant(submissionDate, 13),
-      submitted_at: context.getInstant(submissionDate, 13),
-    },
-  ]);
+}
 
-  for (const { previousState, state, dayOffset } of BACK_OFFICE_STEPS) {
-    const date = addDays(form.period_end, dayOffset);
-    if (date >= today) return;
-    await client.query("UPDATE returns SET state = $2 WHERE id = $1 AND state = $3", [
-      id,
-      state,
-      previousState,
-    ]);
+export async function loadReturnForms(context: LoadContext): Promise<void> {
+  const rows = listPeriodEnds(context).map((periodEnd) => ({
+    distributor: context.distributor.name,
+    period_start: addDays(periodEnd, -6),
+    period_end: periodEnd,
+    deadline: `${addDays(periodEnd, DAY_OFFSETS.submitted + 1)} 12:00`,
+  }));
+  await runRecipe(context.client, "Publish return forms", rows);
+}
+
+function isDue({ trade, periodEnd }: SampleReturn, state: keyof typeof DAY_OFFSETS): boolean {
+  return addDays(periodEnd, DAY_OFFSETS[state]) < trade.context.today;
+}
+
+async function submitReturn({ id, trade, periodEnd }: SampleReturn): Promise<void> {
+  const { context, vendor } = trade;
+  await context.client.query(
+    `INSERT INTO returns (id, vendor_id, form_id, state, created_at, submitted_at, lines)
+     SELECT $1, vendors.id, form.id, 'submitted', $4, $4, (
+       SELECT coalesce(jsonb_agg(jsonb_build_object('product_id', product_id, 'qty', on_hand)), '[]')
+       FROM get_stock_levels(vendors.id, NULL, product_ids) WHERE on_hand > 0)
+     FROM return_forms AS form JOIN vendors USING (distributor_id)
+     WHERE vendors.id = $2 AND period_end = $3
+     ON CONFLICT DO NOTHING`,
+    [id, vendor.id, periodEnd, context.getInstant(addDays(periodEnd, DAY_OFFSETS.submitted), 13)],
+  );
+}
+
+/** Counts one copy fewer than was sent of each return's first line. */
+async function checkReturns(client: SqlClient, returns: SampleReturn[]): Promise<void> {
+  const lines = await runRecipe<{ return_id: string; title: string; sent: number }>(
+    client,
+    "List returns to count",
+  );
+  const countedLines = returns.flatMap(({ id }) => {
+    const [first, ...others] = lines.filter((line) => line.return_id === id);
+    if (!first) return [];
+    const note = `One copy of ${first.title} came without its cover.`;
+    return [{ ...first, counted: first.sent - 1, note }, ...others];
+  });
+  await runRecipe(client, "Check returns", countedLines);
+}
+
+/** The recipes stamp the time of this transaction. This replaces it with the day of each step. */
+async function backdateReturn({ id, trade, periodEnd }: SampleReturn): Promise<void> {
+  const { client, getInstant } = trade.context;
+  for (const state of ["checked", "credited"] as const) {
     await client.query("UPDATE return_events SET at = $3 WHERE return_id = $1 AND state = $2", [
       id,
       state,
-      context.getInstant(date, 11),
+      getInstant(addDays(periodEnd, DAY_OFFSETS[state]), 11),
     ]);
   }
+  await client.query("UPDATE account_movements SET date = $2 WHERE return_id = $1", [
+    id,
+    addDays(periodEnd, DAY_OFFSETS.credited),
+  ]);
+  await client.query(
+    "UPDATE returns SET is_check_unread = false WHERE id = $1 AND state = 'credited'",
+    [id],
+  );
+}
+
+/** `trades` has one kiosk of each vendor. */
+export async function loadReturns(client: SqlClient, trades: KioskTrade[]): Promise<void> {
+  const { rows: credited } = await client.query<{ id: string }>(
+    "SELECT id FROM returns WHERE state = 'credited'",
+  );
+  const returns = trades
+    .flatMap((trade) =>
+      listPeriodEnds(trade.context).map((periodEnd) => ({
+        id: getSeededId(trade.vendor.id, "return", periodEnd),
+        trade,
+        periodEnd,
+      })),
+    )
+    .filter((sample) => isDue(sample, "submitted") && !credited.some(({ id }) => id === sample.id));
+  for (const sample of returns) await submitReturn(sample);
+
+  // Crediting covers every checked return, so those that stay checked are counted afterwards.
+  const toCredit = returns.filter((sample) => isDue(sample, "credited"));
+  const toCheck = returns.filter((sample) => isDue(sample, "checked"));
+  if (toCredit.length > 0) {
+    await checkReturns(client, toCredit);
+    await runRecipe(client, "Credit returns");
+  }
+  await checkReturns(client, toCheck);
+  for (const sample of toCheck) await backdateReturn(sample);
 }

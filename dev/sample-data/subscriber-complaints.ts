@@ -1,6 +1,6 @@
 import { addDays } from "@dawnstand/contract";
-import type { LoadContext } from "./load-context.ts";
-import { getSeededId } from "./seeded-random.ts";
+import { queryFirstRow } from "../back-office/context.ts";
+import { runRecipe } from "../back-office/run-recipe.ts";
 import type { KioskTrade } from "./trade.ts";
 
 // The subscriber writes first; the vendor and the subscriber then alternate.
@@ -43,48 +43,64 @@ const THREADS = [
   },
 ];
 
-export async function loadSubscriberComplaints(
-  context: LoadContext,
-  trade: KioskTrade,
+const COMPLAINTS_OF_DATE =
+  "SELECT id FROM subscriber_complaints WHERE vendor_id = $1 AND issue_date = $2";
+
+async function loadThread(
+  { context, vendor, subscribers }: KioskTrade,
+  { dayOffset, stopIndex, state, bodies }: (typeof THREADS)[number],
 ): Promise<void> {
   const { client, today } = context;
+  const date = addDays(today, dayOffset);
+  const subscriber = subscribers[stopIndex];
+  const { rows: loaded } = await client.query(COMPLAINTS_OF_DATE, [vendor.id, date]);
+  if (!subscriber || loaded.length > 0) return;
+
+  const subject = {
+    vendor: vendor.email,
+    subscriber: subscriber.row.subscriber,
+    date,
+    publication: subscriber.titles[0],
+    edition_date: date,
+  };
+  const messages = bodies.map((body, index) => ({
+    body,
+    author: index % 2 === 0 ? "subscriber" : "vendor",
+    sent_at: context.getPastInstant(date, 7.25 + index / 12),
+  }));
+  const calls = messages
+    .filter(({ author }) => author === "subscriber")
+    .map(({ body }, index) => ({ ...subject, reference: `call-${index + 1}`, body }));
+  await runRecipe(client, "Pass on subscribers' messages", calls);
+
+  const { id } = await queryFirstRow<{ id: string }>(
+    client,
+    COMPLAINTS_OF_DATE,
+    [vendor.id, date],
+    `No complaint with issue_date ${date} was opened`,
+  );
+  const replies = messages
+    .filter(({ author }) => author === "vendor")
+    .map((message) => ({ ...message, thread_type: "subscriber_complaint", thread_id: id }));
+  await context.insertNewRows("messages", replies);
+  await client.query(
+    `UPDATE messages SET sent_at = sample.sent_at FROM jsonb_populate_recordset(NULL::messages, $2) sample
+     WHERE messages.thread_id = $1 AND messages.body = sample.body`,
+    [id, JSON.stringify(messages)],
+  );
+  await client.query("UPDATE subscriber_complaints SET state = $2, created_at = $3 WHERE id = $1", [
+    id,
+    state,
+    messages[0]?.sent_at,
+  ]);
+}
+
+export async function loadSubscriberComplaints(trade: KioskTrade): Promise<void> {
+  const { client, today } = trade.context;
   await client.query(
     `UPDATE subscriber_complaints SET state = 'resolved'
      WHERE vendor_id = $1 AND issue_date < $2 AND state <> 'resolved'`,
     [trade.vendor.id, addDays(today, -2)],
   );
-  for (const { dayOffset, stopIndex, state, bodies } of THREADS) {
-    const date = addDays(today, dayOffset);
-    const subscriber = trade.subscribers[stopIndex];
-    const edition = trade.editions.find(
-      (candidate) =>
-        candidate.date === date && candidate.publication.title === subscriber?.titles[0],
-    );
-    if (!subscriber || !edition) continue;
-
-    const [complaint] = await context.insertNewRows("subscriber_complaints", [
-      {
-        id: getSeededId(trade.vendor.id, "complaint", date),
-        vendor_id: trade.vendor.id,
-        subscriber_id: subscriber.row.id,
-        product_id: edition.id,
-        issue_date: date,
-        created_at: context.getPastInstant(date, 7.25),
-      },
-    ]);
-    if (!complaint) continue;
-
-    const messages = bodies.map((body, index) => ({
-      thread_type: "subscriber_complaint",
-      thread_id: complaint.id,
-      author: index % 2 === 0 ? "subscriber" : "vendor",
-      body,
-      sent_at: context.getPastInstant(date, 7.25 + index / 12),
-    }));
-    await context.insertNewRows("messages", messages);
-    await client.query("UPDATE subscriber_complaints SET state = $2 WHERE id = $1", [
-      complaint.id,
-      state,
-    ]);
-  }
+  for (const thread of THREADS) await loadThread(trade, thread);
 }

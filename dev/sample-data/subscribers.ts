@@ -1,9 +1,8 @@
 import { addDays, type CalendarDate } from "@dawnstand/contract";
 import { fakerEN_GB, fakerES } from "@faker-js/faker";
 import type { SampleKiosk, SampleVendor } from "./accounts.ts";
-import { getVisitInstant, loadDeliveryMarks, MISSED_STOP_SEQ } from "./delivery-marks.ts";
+import { MISSED_STOP_SEQ } from "./delivery-marks.ts";
 import type { Edition } from "./editions.ts";
-import { listDates, type LoadContext } from "./load-context.ts";
 import { getSeededFraction, getSeededId, getSeededInteger, pickSeeded } from "./seeded-random.ts";
 
 const STREETS = [
@@ -56,8 +55,8 @@ export function listSubscribers(vendor: SampleVendor, kiosk: SampleKiosk) {
     const titles = [pickSeeded(FIRST_TITLES, id, "first")];
     if (getSeededFraction(id, "second") < 0.4) titles.push(pickSeeded(SECOND_TITLES, id));
     const row = {
-      id,
-      vendor_id: vendor.id,
+      vendor: vendor.email,
+      subscriber: `C-${1001 + index}`,
       name: `${faker.person.firstName()} ${faker.person.lastName().split(" ")[0]}`,
       phone: index % 7 === 4 ? null : `(202) 555-01${20 + index}`,
       address: `${doorIndex * 6 + getSeededInteger(1, 5, id, "door")} ${STREETS[streetIndex]}`,
@@ -72,7 +71,7 @@ export function listSubscribers(vendor: SampleVendor, kiosk: SampleKiosk) {
 }
 
 /** One subscription began three days ago, and another ended then. */
-function isSubscribed(index: number, date: CalendarDate, today: CalendarDate): boolean {
+export function isSubscribed(index: number, date: CalendarDate, today: CalendarDate): boolean {
   return index !== (date < addDays(today, -3) ? NEW_SUBSCRIBER_INDEX : DROPPED_SUBSCRIBER_INDEX);
 }
 
@@ -92,47 +91,4 @@ export function listServedSubscribers(
 
 export function countSubscriptions(subscribers: SampleSubscriber[], edition: Edition): number {
   return subscribers.filter(({ titles }) => titles.includes(edition.publication.title)).length;
-}
-
-export async function loadRoutes(
-  context: LoadContext,
-  kiosk: SampleKiosk,
-  subscribers: SampleSubscriber[],
-  editions: Edition[],
-): Promise<void> {
-  const { client, today } = context;
-  await context.insertNewRows(
-    "subscribers",
-    subscribers.map(({ row }) => row),
-  );
-  const stops = listDates(context.firstDate, addDays(today, 1)).flatMap((date) => {
-    const released = editions.filter((edition) => edition.date === date);
-    const served = listServedSubscribers(subscribers, date, today);
-    return subscribers.flatMap((subscriber, index) => {
-      if (!isSubscribed(index, date, today)) return [];
-      const productIds = released
-        .filter((edition) => subscriber.titles.includes(edition.publication.title))
-        .map((edition) => edition.id);
-      const delivered = served.includes(subscriber);
-      return {
-        id: getSeededId(subscriber.row.id, "stop", date),
-        vendor_id: subscriber.row.vendor_id,
-        subscriber_id: subscriber.row.id,
-        date,
-        seq: index + 1,
-        product_ids: productIds,
-        delivered,
-        delivered_at: delivered ? getVisitInstant(context, date, index + 1) : null,
-      };
-    });
-  });
-  // An earlier load left its "tomorrow" undelivered. Unless that day has a log, it is redone.
-  await client.query(
-    `DELETE FROM route_stops WHERE id = ANY ($1)
-       AND date NOT IN (SELECT date FROM daily_logs WHERE vendor_id = route_stops.vendor_id)`,
-    [stops.map((stop) => stop.id)],
-  );
-  const newIds = new Set((await context.insertNewRows("route_stops", stops)).map(({ id }) => id));
-  const newStops = stops.filter(({ id }) => newIds.has(id));
-  await loadDeliveryMarks(context, kiosk, newStops);
 }

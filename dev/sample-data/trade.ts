@@ -9,10 +9,15 @@ const WEEKDAY_FACTORS = [1.05, 0.85, 0.85, 0.9, 1, 1.25, 1.45];
 
 /** One kiosk, the released editions that it stocks and the subscribers that it supplies. */
 export interface KioskTrade {
+  context: LoadContext;
   vendor: SampleVendor;
   kiosk: SampleKiosk;
   editions: Edition[];
   subscribers: SampleSubscriber[];
+}
+
+export function isMainKiosk({ vendor, kiosk }: KioskTrade): boolean {
+  return kiosk === vendor.kiosks[0];
 }
 
 function getExpectedDemand(kiosk: SampleKiosk, { publication, date }: Edition): number {
@@ -39,9 +44,9 @@ function countCopiesSold(kiosk: SampleKiosk, edition: Edition, dayCount: number)
   return Math.min(Math.round(demand * elapsedShare ** 0.6), countCounterCopies(kiosk, edition));
 }
 
-export async function loadDailyLogs(context: LoadContext, trade: KioskTrade): Promise<void> {
+export async function loadDailyLogs(trade: KioskTrade): Promise<void> {
+  const { context, vendor, kiosk, subscribers } = trade;
   const { today } = context;
-  const { vendor, kiosk, subscribers } = trade;
   const rows = trade.editions.flatMap((edition) => {
     const lastDate = edition.lastSaleDate < today ? edition.lastSaleDate : today;
     return listDates(edition.date, lastDate).map((date, dayIndex) => {

@@ -7,7 +7,7 @@ const execFileAsync = promisify(execFile);
 export function runPsql(databaseUrl, script, workingDirectory?) {
   const execution = execFileAsync(
     "psql",
-    ["-X", "-q", "-v", "ON_ERROR_STOP=1", "-d", databaseUrl],
+    ["-X", "-q", "--csv", "-v", "ON_ERROR_STOP=1", "-d", databaseUrl],
     { cwd: workingDirectory },
   );
   execution.child.stdin.end(script);

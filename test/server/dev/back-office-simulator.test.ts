@@ -1,3 +1,4 @@
+import { addDays, getToday } from "@dawnstand/contract";
 import { afterAll, expect, test } from "vitest";
 import { createProgram } from "../../../dev/back-office/create-program.ts";
 import { prepareDevDatabase } from "../../../dev/dev-database.ts";
@@ -5,6 +6,7 @@ import { MAIN_VENDOR } from "../../../dev/sample-data/accounts.ts";
 import { loadSampleData } from "../../../dev/sample-data/load-sample-data.ts";
 import { runMigrations } from "../../../server/src/database/run-migrations.ts";
 import { runDevScript } from "./run-dev-script.ts";
+import { getTestInstant } from "../../support/back-office.ts";
 import { createTestDatabase } from "../../support/test-database.ts";
 import { startTestServer } from "../../support/test-server.ts";
 
@@ -67,15 +69,20 @@ test("publish-news heads the feed", async () => {
   expect(await getFirstItem("/news")).toMatchObject({ topic: "delivery", title: "Bridge closed" });
 });
 
-test("publish-form adds a return form", async () => {
-  const formCount = (await getBody("/return-forms")).items.length;
-  await runVerb("publish-form");
-  expect((await getBody("/return-forms")).items).toHaveLength(formCount + 1);
+test("publish-form opens a return form that ends yesterday", async () => {
+  const today = getToday({ now: new Date(), timeZone: MAIN_VENDOR.distributor.time_zone });
+  await runVerb("publish-form", "--hours", "1000");
+  const { items } = await getBody("/return-forms");
+  expect(items.filter((form) => form.deadline > getTestInstant(40))).toMatchObject([
+    { period_end: addDays(today, -1) },
+  ]);
 });
 
-test("check-return and credit-return refund 75% of the cover price", async () => {
+test("check-return and credit-return refund the cover price less the vendor's discount", async () => {
   const vendor = await getBody("/me");
   const product = await server.backOffice.addProduct(vendor, { price: "2.00" });
+  const pointOfSale = await getFirstItem("/points-of-sale");
+  await server.backOffice.addOrder(pointOfSale, [{ product_id: product.id, qty: 4 }]);
   const form = await server.backOffice.addReturnForm(vendor, [product]);
   const { id } = await server.backOffice.insert("returns", {
     form_id: form.id,

@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { MAIN_VENDOR } from "../../../dev/sample-data/accounts.ts";
 import { loadSampleData } from "../../../dev/sample-data/load-sample-data.ts";
 import { getTestInstant } from "../../support/back-office.ts";
+import { getTableChecksums } from "../../support/table-checksums.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
 
 // The data is loaded as of a week ago and then again now, as after a week away from the project.
@@ -56,8 +57,29 @@ test("a later load keeps what was entered in the app", async () => {
   expect((await client.get(`/points-of-sale/${addedKiosk.id}`)).status).toBe(200);
 });
 
-test("a second load on the same day leaves the account as it was", async () => {
-  const expected = await listItems("/movements");
+test("every delivery is billed on its own day, at the vendor's discount", async () => {
+  const bills = await server.backOffice.query(
+    `SELECT DISTINCT date = (delivered_at AT TIME ZONE $2)::date AS is_on_delivery_day, debit = (
+       SELECT sum(coalesce(delivered_qty, qty) * round(unit_price * 0.75, 2))
+       FROM order_lines WHERE order_id = orders.id) AS is_discounted
+     FROM orders LEFT JOIN account_movements ON order_id = orders.id
+     WHERE orders.vendor_id = $1 AND state = 'delivered'`,
+    [MAIN_VENDOR.id, MAIN_VENDOR.distributor.time_zone],
+  );
+  expect(bills).toEqual([{ is_on_delivery_day: true, is_discounted: true }]);
+});
+
+test("each allocation was delivered on its date", async () => {
+  const delays = await server.backOffice.query(
+    `SELECT DISTINCT (delivered_at AT TIME ZONE $2)::date - delivery_date AS day_count
+     FROM orders WHERE vendor_id = $1 AND origin = 'allocation'`,
+    [MAIN_VENDOR.id, MAIN_VENDOR.distributor.time_zone],
+  );
+  expect(delays).toEqual([{ day_count: 0 }]);
+});
+
+test("a second load on the same day changes nothing", async () => {
+  const expected = await getTableChecksums(server.backOffice);
   await loadAsOf(now);
-  expect(await listItems("/movements")).toEqual(expected);
+  expect(await getTableChecksums(server.backOffice)).toEqual(expected);
 });

@@ -1,65 +1,21 @@
-import { randomBytes } from "node:crypto";
-import { mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
-import { afterAll, beforeAll, expect, test } from "vitest";
-import { TEST_TIME_ZONE } from "../../support/back-office.ts";
-import { runPsql } from "./postgres-tools.ts";
+import { expect, test } from "vitest";
+import { readManual } from "../../../dev/back-office/manual.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
+import { RELEASED_MANUAL_URL, setUpManualRunner } from "./manual-runner.ts";
 
 // The tests follow the page from top to bottom, and each builds on the rows of those before it.
 
 const server = await setUpTestServer();
-const workingDirectory = await mkdtemp(path.join(tmpdir(), "dawnstand-recipes-"));
-// Roles are shared by all databases of a PostgreSQL server.
-const roleName = `back_office_${randomBytes(6).toString("hex")}`;
-const page = (await readFile("docs/back-office.md", "utf8"))
-  .replaceAll("back_office", roleName)
-  .replace("Europe/Madrid", TEST_TIME_ZONE);
+const { runFile, unusedHeadings } = await setUpManualRunner(server, RELEASED_MANUAL_URL);
+const selectVendor = readManual(RELEASED_MANUAL_URL).getRecipe("Select the vendor").sql;
 
-const findCodeBlock = (text, language) =>
-  text.match(new RegExp(`\`\`\`${language}\n([^]*?)\`\`\``))?.[1];
-const recipesByHeading = new Map(
-  page
-    .split(/^#+ /m)
-    .map((section) => [section.split("\n")[0], findCodeBlock(section, "sql")])
-    .filter(([, sql]) => sql),
-);
-const unusedHeadings = new Set(recipesByHeading.keys());
-
-function takeRecipe(heading) {
-  expect(recipesByHeading.has(heading), heading).toBe(true);
-  unusedHeadings.delete(heading);
-  return recipesByHeading.get(heading);
-}
-
-const runAsBackOffice = (sql) =>
-  runPsql(server.databaseUrl, `SET ROLE ${roleName};\n${sql}`, workingDirectory);
-const runRecipe = (heading) =>
-  runAsBackOffice(takeRecipe("Select the vendor") + takeRecipe(heading));
+const runRecipe = (heading) => runFile(heading, undefined, selectVendor);
 const getBody = async (url) => (await client.get(url)).body;
 
 let client, courier, order;
 
-beforeAll(async () => {
-  await writeFile(path.join(workingDirectory, "catalog.csv"), findCodeBlock(page, "csv"));
-  await runPsql(server.databaseUrl, takeRecipe("The role"));
-});
-
-afterAll(async () => {
-  await server.backOffice.query(`DROP OWNED BY ${roleName}; DROP ROLE ${roleName}`);
-  await rm(workingDirectory, { recursive: true });
-});
-
-test.each(["sign_in_codes", "sessions", "passkeys", "passkey_challenges", "idempotency_keys"])(
-  "the role cannot read %s",
-  async (table) => {
-    await expect(runAsBackOffice(`SELECT * FROM ${table};`)).rejects.toThrow("permission denied");
-  },
-);
-
 test("an added vendor can sign in", async () => {
-  await runAsBackOffice(takeRecipe("Add a distributor and a vendor"));
+  await runFile("Add a distributor and a vendor");
   client = await server.signInByCode({ auth_subject: "marta@example.com" });
   expect(await getBody("/me")).toMatchObject({
     name: "Marta Ibarra",
@@ -153,6 +109,6 @@ test("a return on a published form is credited to the account", async () => {
   expect(await getBody("/movements")).toMatchObject({ balance: "-7.50" });
 });
 
-test("every recipe on the page was run", () => {
-  expect([...unusedHeadings]).toEqual([]);
+test("every other recipe on the page was run", () => {
+  expect([...unusedHeadings]).toEqual(["Select the vendor"]);
 });
