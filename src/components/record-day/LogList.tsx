@@ -44,7 +44,6 @@ export function LogList({ logKey, isReadOnly, searchText, revealRequest, childre
   }, [listRef, searchText]);
 
   function renderRow({ item: product }: { item: Product }) {
-    const level = getLevel(product.id);
     return (
       <View style={styles.cell}>
         {!searchText && product.id === assortment.firstOtherId && (
@@ -54,8 +53,7 @@ export function LogList({ logKey, isReadOnly, searchText, revealRequest, childre
           logKey={logKey}
           product={product}
           row={log.rows.get(product.id)}
-          receivedCount={level?.received ?? 0}
-          onHandCount={level?.on_hand}
+          level={getLevel(product.id)}
           isDaily={assortment.itemsById.get(product.id)?.is_daily ?? false}
           isReadOnly={isReadOnly}
         />

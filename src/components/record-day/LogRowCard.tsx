@@ -1,4 +1,4 @@
-import type { DailyLogKey, LogFigures, Product } from "@dawnstand/contract";
+import type { DailyLogKey, LogFigures, Product, StockLevel } from "@dawnstand/contract";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -25,6 +25,7 @@ import {
   typeLogTotal,
 } from "@/src/store/record-day/log-drafts";
 import { describeCopiesLeft } from "@/src/utils/stock/describe-copies-left";
+import { addLoggedCopies, getCopiesLeft } from "@/src/utils/stock/live-stock";
 import { FigureLabel } from "./FigureLabel";
 
 const FIELDS = [
@@ -34,21 +35,18 @@ const FIELDS = [
 
 const NO_FIGURES: LogFigures = { counter_sold: 0, subscription_delivered: 0 };
 
-const countCopies = (figures: LogFigures) => figures.counter_sold + figures.subscription_delivered;
-
 type Props = {
   logKey: DailyLogKey;
   product: Product;
   row: LogRow | undefined;
-  receivedCount: number;
   /** The stock without this row's unsaved figures, or undefined when it is unknown. */
-  onHandCount: number | undefined;
+  level: StockLevel | undefined;
   isDaily: boolean;
   isReadOnly: boolean;
 };
 
 export const LogRowCard = memo(function LogRowCard(props: Props) {
-  const { logKey, product, row, receivedCount, onHandCount, isDaily, isReadOnly } = props;
+  const { logKey, product, row, level, isDaily, isReadOnly } = props;
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const styles = useStyles();
@@ -69,13 +67,14 @@ export const LogRowCard = memo(function LogRowCard(props: Props) {
     counter_sold: getEditedFigure(row, edit, "counter_sold"),
     subscription_delivered: getEditedFigure(row, edit, "subscription_delivered"),
   };
-  const copiesLeft =
-    onHandCount === undefined ? 0 : onHandCount + countCopies(savedFigures) - countCopies(figures);
+  const soldChange = figures.counter_sold - savedFigures.counter_sold;
+  const deliveredChange = figures.subscription_delivered - savedFigures.subscription_delivered;
+  const copiesLeft = level ? getCopiesLeft(addLoggedCopies(level, soldChange, deliveredChange)) : 0;
   const savedStatus = hasQuestion ? "question" : syncStatus;
   const status = edit ? "unsaved" : savedStatus;
   const details = [
     isDaily && product.edition_date !== logKey.date && formatDate(product.edition_date),
-    receivedCount > 0 && copiesLeft >= 0 && describeCopiesLeft(t, copiesLeft),
+    level && level.received > 0 && copiesLeft >= 0 && describeCopiesLeft(t, copiesLeft),
   ];
 
   return (

@@ -35,7 +35,7 @@ export function StockList({ posId, searchText }: Props) {
       query={query}
       items={items}
       keyExtractor={(item) => item.product_id}
-      renderItem={({ item }) => <StockRow {...getLiveLevel(item)} product={item.product} />}
+      renderItem={({ item }) => <StockRow product={item.product} level={getLiveLevel(item)} />}
       empty={describeEmptyList()}
     />
   );

@@ -14,10 +14,9 @@ import { getCopiesLeft } from "@/src/utils/stock/live-stock";
 
 const FIGURE_NAMES = ["received", "sold", "delivered", "returned"] as const;
 
-// The level's fields are separate props, so that `memo` compares them by value.
-type Props = StockLevel & { product: Product };
+type Props = { product: Product; level: StockLevel };
 
-export const StockRow = memo(function StockRow({ product, ...level }: Props) {
+export const StockRow = memo(function StockRow({ product, level }: Props) {
   const { t } = useTranslation();
   const { formatCount, formatDate } = useFormatters();
   const styles = useStyles();

@@ -2,9 +2,11 @@ import {
   calculateStockLevel,
   countOwedCopies,
   type RoundDemand,
+  type StockCounts,
   type StockLevel,
   type StockSnapshot,
 } from "@dawnstand/contract";
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import { applyOpenLogs, type OpenLog } from "./open-logs";
 
 /** What the phone knows that a fetched stock figure may not include. */
@@ -26,24 +28,37 @@ export function createEmptyStock(productId: string): StockSnapshot {
   return { ...calculateStockLevel(counts), vendor_on_hand: 0, recent_logs: [] };
 }
 
+/** For use without the route, which alone tells if a lower figure makes a finished round owe again. */
+function estimateOwedCopies({ owed }: StockCounts, deliveredChange: number): number {
+  return owed === 0 ? 0 : Math.max(0, owed - deliveredChange);
+}
+
+/** Memoised, so that an unchanged level keeps its identity and its row is not drawn again. */
+export const addLoggedCopies = weakMapMemoize(
+  (
+    counts: StockCounts,
+    soldChange: number,
+    deliveredChange: number,
+    owed: number = estimateOwedCopies(counts, deliveredChange),
+  ): StockLevel =>
+    calculateStockLevel({
+      ...counts,
+      sold: counts.sold + soldChange,
+      delivered: counts.delivered + deliveredChange,
+      owed,
+    }),
+);
+
 /** `posId` is the point of sale that `snapshot` describes, or null for the whole vendor. */
 export function getLiveStockLevel(
   snapshot: StockSnapshot,
   posId: string | null,
   { openLogs, round }: LocalStockState,
 ): StockLevel {
-  const { product_id, received, returned } = snapshot;
   const { recentLogs, soldChange, deliveredChange } = applyOpenLogs(snapshot, posId, openLogs);
-  return calculateStockLevel({
-    product_id,
-    received,
-    sold: snapshot.sold + soldChange,
-    delivered: snapshot.delivered + deliveredChange,
-    returned,
-    owed: round
-      ? countOwedCopies({ product_id, recent_logs: recentLogs }, posId, round)
-      : Math.max(0, snapshot.owed - Math.max(0, deliveredChange)),
-  });
+  const edition = { product_id: snapshot.product_id, recent_logs: recentLogs };
+  const owed = round && countOwedCopies(edition, posId, round);
+  return addLoggedCopies(snapshot, soldChange, deliveredChange, owed);
 }
 
 /** Returns the copies to show as left. Only a mismatch is negative, not a round that lacks copies. */

@@ -115,3 +115,13 @@ test("a recent order opens offline without having been opened before", async () 
     ["Garden Life", "Morning Courier"].map(expect.stringContaining),
   );
 });
+
+test("a delivered order shows the prices of its delivery, not today's", async () => {
+  const order = await addOrder();
+  await backOffice.update("products", order.lines[0].product_id, { price: "9.00" });
+
+  await app.signIn(vendor, `/order/${order.id}`);
+
+  expect(getTexts("order-line")).toContainEqual(expect.stringContaining("€2.50"));
+  expect(screen.getByTestId("order-totals")).toHaveTextContent(/€109\.00/);
+});

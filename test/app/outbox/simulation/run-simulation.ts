@@ -5,6 +5,7 @@ import { OutboxModel } from "./model.ts";
 import { figuresSubject } from "./subjects/figures.ts";
 import { networkSubject } from "./subjects/network.ts";
 import { routeSubject } from "./subjects/route.ts";
+import { stockSubject } from "./subjects/stock.ts";
 import { storageSubject } from "./subjects/storage.ts";
 import { totalsSubject } from "./subjects/totals.ts";
 
@@ -12,7 +13,14 @@ import { totalsSubject } from "./subjects/totals.ts";
  * A subject is `{commands, setUp(world), expectDatabase(world), expectScreen(phone)}`; only
  * `commands` is required.
  */
-const SUBJECTS = [figuresSubject, totalsSubject, routeSubject, networkSubject, storageSubject];
+const SUBJECTS = [
+  figuresSubject,
+  totalsSubject,
+  routeSubject,
+  stockSubject,
+  networkSubject,
+  storageSubject,
+];
 const COMMANDS = SUBJECTS.flatMap((subject) => subject.commands);
 
 export const commandArbitrary = fc.oneof(
