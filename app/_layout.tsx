@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SyncAlerts } from "@/src/components/outbox/SyncAlerts";
+import { WriteAlerts } from "@/src/components/requests/WriteAlerts";
 import { AppearanceProvider } from "@/src/components/shell/AppearanceProvider";
 import { ClockProvider } from "@/src/components/shell/ClockProvider";
 import { LocalizationProvider } from "@/src/components/shell/LocalizationProvider";
@@ -37,6 +38,8 @@ export default function RootLayout() {
           <ClockProvider>
             <LocalizationProvider>
               <ToastProvider>
+                {/* Subscribes before the screens, so that a screen's own toast replaces its one. */}
+                <WriteAlerts />
                 <Stack screenOptions={stackOptions}>
                   <Stack.Protected guard={isSignedIn}>
                     <Stack.Screen name="(tabs)" />

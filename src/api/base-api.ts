@@ -1,15 +1,11 @@
 import type { Page } from "@dawnstand/contract";
-import {
-  createAction,
-  prepareAutoBatched,
-  type ThunkDispatch,
-  type UnknownAction,
-} from "@reduxjs/toolkit";
+import { createAction, prepareAutoBatched } from "@reduxjs/toolkit";
 import {
   createApi,
   type BaseQueryFn,
   type CombinedState,
   type EndpointDefinitions,
+  type TagDescription,
 } from "@reduxjs/toolkit/query/react";
 import type { z } from "zod";
 import type { ApiRequest, ApiResult, TypedRequest } from "./http-client";
@@ -37,13 +33,9 @@ const TAG_TYPES = [
   "Tasks",
 ] as const;
 
-export type ApiState = CombinedState<EndpointDefinitions, (typeof TAG_TYPES)[number], "api">;
+export type CacheTag = TagDescription<(typeof TAG_TYPES)[number]>;
 
-/** The argument of a mutation. `useOnlineWrite` supplies the key. */
-export interface Keyed<Input> {
-  input: Input;
-  idempotencyKey: string;
-}
+export type ApiState = CombinedState<EndpointDefinitions, (typeof TAG_TYPES)[number], "api">;
 
 /** The `infiniteQueryOptions` of a list that answers `{items, next}`. */
 export const PAGED = {
@@ -57,24 +49,6 @@ export const queriesRestored = createAction("queryCache/restored", prepareAutoBa
 export interface ApiDependencies {
   /** Sends `request` with the current session's token. Never rejects. */
   sendSessionRequest: (request: TypedRequest<unknown>) => Promise<ApiResult<unknown>>;
-}
-
-type CacheDispatch = ThunkDispatch<{ api: ApiState }, unknown, UnknownAction>;
-
-/**
- * Builds an `onQueryStarted` that passes a mutation's response to `cacheRecord`, so that the record
- * shows even if the connection drops before the refetch. The mutation's caller shows a failure.
- */
-export function cacheAfterSave<Saved>(
-  cacheRecord: (saved: Saved, dispatch: CacheDispatch) => void,
-) {
-  return async (
-    _request: unknown,
-    lifecycle: { dispatch: CacheDispatch; queryFulfilled: Promise<{ data: Saved }> },
-  ): Promise<void> => {
-    const [result] = await Promise.allSettled([lifecycle.queryFulfilled]);
-    if (result.status === "fulfilled") cacheRecord(result.value.data, lifecycle.dispatch);
-  };
 }
 
 interface EndpointRequest extends ApiRequest {

@@ -1,5 +1,5 @@
-import type { Message, MessageInput, Page, ThreadKey } from "@dawnstand/contract";
-import { api, PAGED, type Keyed } from "./base-api";
+import type { Message, Page, ThreadKey } from "@dawnstand/contract";
+import { api, PAGED } from "./base-api";
 
 export const messagesApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -10,15 +10,6 @@ export const messagesApi = api.injectEndpoints({
         params: { ...queryArg, sort: "newest_first", after: pageParam },
       }),
       providesTags: (_result, _error, thread) => [{ type: "Message", id: thread.thread_id }],
-    }),
-    createMessage: build.mutation<Message, Keyed<MessageInput>>({
-      query: ({ input, idempotencyKey }) => ({
-        url: "/messages",
-        method: "POST",
-        body: input,
-        idempotencyKey,
-      }),
-      invalidatesTags: (message) => (message ? getThreadTags(message) : []),
     }),
   }),
 });
@@ -36,4 +27,4 @@ export function appendCachedMessage(thread: ThreadKey, message: Message) {
   });
 }
 
-export const { useCreateMessageMutation, useGetMessagesInfiniteQuery } = messagesApi;
+export const { useGetMessagesInfiniteQuery } = messagesApi;

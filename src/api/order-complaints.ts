@@ -1,5 +1,5 @@
-import type { OrderComplaint, OrderComplaintInput, Page } from "@dawnstand/contract";
-import { api, PAGED, type Keyed } from "./base-api";
+import type { OrderComplaint, Page } from "@dawnstand/contract";
+import { api, PAGED } from "./base-api";
 
 type ComplaintFilter = { order_id?: string };
 
@@ -17,15 +17,6 @@ export const orderComplaintsApi = api.injectEndpoints({
       query: (id) => ({ url: `/order-complaints/${encodeURIComponent(id)}` }),
       providesTags: ["OrderComplaint"],
     }),
-    createOrderComplaint: build.mutation<OrderComplaint, Keyed<OrderComplaintInput>>({
-      query: ({ input, idempotencyKey }) => ({
-        url: "/order-complaints",
-        method: "POST",
-        body: input,
-        idempotencyKey,
-      }),
-      invalidatesTags: ["Order", "OrderComplaint", "Tasks"],
-    }),
   }),
 });
 
@@ -35,8 +26,4 @@ export function cacheOrderComplaint(complaint: OrderComplaint) {
   ]);
 }
 
-export const {
-  useCreateOrderComplaintMutation,
-  useGetOrderComplaintQuery,
-  useGetOrderComplaintsInfiniteQuery,
-} = orderComplaintsApi;
+export const { useGetOrderComplaintQuery, useGetOrderComplaintsInfiniteQuery } = orderComplaintsApi;

@@ -1,5 +1,5 @@
 import type { Page, Passkey, PasskeyCreationOptions, PasskeyEnrolment } from "@dawnstand/contract";
-import { api, PAGED, type Keyed } from "./base-api";
+import { api, PAGED } from "./base-api";
 
 const passkeysApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -11,19 +11,11 @@ const passkeysApi = api.injectEndpoints({
     createEnrolmentChallenge: build.mutation<PasskeyCreationOptions, void>({
       query: () => ({ url: "/passkeys/options", method: "POST" }),
     }),
-    createPasskey: build.mutation<Passkey, Keyed<PasskeyEnrolment>>({
+    createPasskey: build.mutation<Passkey, { input: PasskeyEnrolment; idempotencyKey: string }>({
       query: ({ input, idempotencyKey }) => ({
         url: "/passkeys",
         method: "POST",
         body: input,
-        idempotencyKey,
-      }),
-      invalidatesTags: ["Passkey"],
-    }),
-    deletePasskey: build.mutation<unknown, Keyed<string>>({
-      query: ({ input, idempotencyKey }) => ({
-        url: `/passkeys/${input}`,
-        method: "DELETE",
         idempotencyKey,
       }),
       invalidatesTags: ["Passkey"],
@@ -34,6 +26,5 @@ const passkeysApi = api.injectEndpoints({
 export const {
   useCreateEnrolmentChallengeMutation,
   useCreatePasskeyMutation,
-  useDeletePasskeyMutation,
   useGetPasskeysInfiniteQuery,
 } = passkeysApi;

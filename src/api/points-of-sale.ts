@@ -4,16 +4,9 @@ import {
   pointOfSaleSchema,
   type Page,
   type PointOfSale,
-  type PointOfSaleInput,
 } from "@dawnstand/contract";
-import { api, cacheAfterSave, type Keyed } from "./base-api";
+import { api } from "./base-api";
 import type { ApiResult, TypedRequest } from "./http-client";
-
-/** Without an `id`, the write creates a point of sale. */
-interface PointOfSaleWrite {
-  id?: string;
-  fields: PointOfSaleInput;
-}
 
 const pageSchema = createPageSchema(pointOfSaleSchema);
 
@@ -42,26 +35,15 @@ export const pointsOfSaleApi = api.injectEndpoints({
       queryFn: (_argument, _api, _options, baseQuery) => readEveryPage(baseQuery),
       providesTags: ["PointOfSale"],
     }),
-
-    savePointOfSale: build.mutation<PointOfSale, Keyed<PointOfSaleWrite>>({
-      query: ({ input: { id, fields }, idempotencyKey }) => ({
-        url: id ? `/points-of-sale/${id}` : "/points-of-sale",
-        method: id ? "PUT" : "POST",
-        body: fields,
-        idempotencyKey,
-      }),
-      onQueryStarted: cacheAfterSave<PointOfSale>((saved, dispatch) => {
-        dispatch(
-          pointsOfSaleApi.util.updateQueryData("getPointsOfSale", undefined, (pointsOfSale) => {
-            const index = pointsOfSale.findIndex(({ id }) => id === saved.id);
-            if (index === -1) pointsOfSale.push(saved);
-            else pointsOfSale[index] = saved;
-          }),
-        );
-      }),
-      invalidatesTags: ["PointOfSale"],
-    }),
   }),
 });
 
-export const { useGetPointsOfSaleQuery, useSavePointOfSaleMutation } = pointsOfSaleApi;
+export function cachePointOfSale(pointOfSale: PointOfSale) {
+  return pointsOfSaleApi.util.updateQueryData("getPointsOfSale", undefined, (pointsOfSale) => {
+    const index = pointsOfSale.findIndex(({ id }) => id === pointOfSale.id);
+    if (index === -1) pointsOfSale.push(pointOfSale);
+    else pointsOfSale[index] = pointOfSale;
+  });
+}
+
+export const { useGetPointsOfSaleQuery } = pointsOfSaleApi;

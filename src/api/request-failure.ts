@@ -1,8 +1,9 @@
-import { errorBodySchema } from "@dawnstand/contract";
+import { errorBodySchema, type ErrorCode } from "@dawnstand/contract";
 import { z } from "zod";
 
 /** Codes that the app produces itself, in addition to the API's. */
-export type ClientErrorCode = "no_connection" | "invalid_response" | "storage_failed";
+export type ClientErrorCode =
+  "no_connection" | "not_confirmed" | "invalid_response" | "storage_failed";
 
 const requestFailureSchema = errorBodySchema.omit({ message: true }).extend({
   /** The HTTP status, or 0 when there was no response from the API. */
@@ -10,7 +11,7 @@ const requestFailureSchema = errorBodySchema.omit({ message: true }).extend({
 });
 export type RequestFailure = z.infer<typeof requestFailureSchema>;
 
-export function createClientFailure(code: ClientErrorCode | "internal_error"): RequestFailure {
+export function createClientFailure(code: ClientErrorCode | ErrorCode): RequestFailure {
   return { status: 0, code, errors: {} };
 }
 
@@ -26,6 +27,11 @@ export function isNotFound(error: unknown): boolean {
 
 export function isSessionFailure({ status }: RequestFailure): boolean {
   return status === 401 || status === 403;
+}
+
+/** True when a write may have been saved although its request failed. */
+export function isResultUnknown({ status }: RequestFailure): boolean {
+  return status === 0 || status >= 500;
 }
 
 /** True when the same request may succeed later. */

@@ -26,7 +26,6 @@ import {
   subscriberComplaintSchema,
   suggestionSchema,
   tokenGrantSchema,
-  vendorPreferencesSchema,
   vendorReturnSchema,
   vendorTasksSchema,
 } from "@dawnstand/contract";
@@ -57,15 +56,9 @@ const PAGE_SCHEMAS = {
 
 /** The result of each other query and of each mutation. */
 const RESULT_SCHEMAS = {
-  cancelOrder: orderSchema,
   createEnrolmentChallenge: passkeyCreationOptionsSchema,
-  createMessage: messageSchema,
-  createOrderComplaint: orderComplaintSchema,
   createPasskey: passkeySchema,
   createSignInChallenge: passkeyRequestOptionsSchema,
-  deleteOrder: noContentSchema,
-  deletePasskey: noContentSchema,
-  deleteSession: noContentSchema,
   getAssortment: createPageSchema(assortmentItemSchema),
   getCartProducts: createPageSchema(productSchema),
   getDailyLog: dailyLogSchema.extend(snapshotShape),
@@ -84,11 +77,6 @@ const RESULT_SCHEMAS = {
   getSuggestions: createPageSchema(suggestionSchema),
   getTasks: vendorTasksSchema,
   requestCode: noContentSchema,
-  resolveSubscriberComplaint: subscriberComplaintSchema,
-  saveOrder: orderSchema,
-  savePointOfSale: pointOfSaleSchema,
-  saveReturn: vendorReturnSchema,
-  updatePreferences: vendorPreferencesSchema,
   verifyCode: tokenGrantSchema,
   verifyPasskey: tokenGrantSchema,
 };

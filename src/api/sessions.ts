@@ -1,5 +1,5 @@
 import type { Page, Session } from "@dawnstand/contract";
-import { api, PAGED, type Keyed } from "./base-api";
+import { api, PAGED } from "./base-api";
 
 const sessionsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -8,15 +8,7 @@ const sessionsApi = api.injectEndpoints({
       query: ({ pageParam }) => ({ url: "/sessions", params: { after: pageParam } }),
       providesTags: ["Session"],
     }),
-    deleteSession: build.mutation<unknown, Keyed<string>>({
-      query: ({ input, idempotencyKey }) => ({
-        url: `/sessions/${input}`,
-        method: "DELETE",
-        idempotencyKey,
-      }),
-      invalidatesTags: ["Session"],
-    }),
   }),
 });
 
-export const { useDeleteSessionMutation, useGetSessionsInfiniteQuery } = sessionsApi;
+export const { useGetSessionsInfiniteQuery } = sessionsApi;

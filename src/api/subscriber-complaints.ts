@@ -1,5 +1,5 @@
 import type { SubscriberComplaint, SubscriberComplaintPage } from "@dawnstand/contract";
-import { api, PAGED, type Keyed } from "./base-api";
+import { api, PAGED } from "./base-api";
 
 export const subscriberComplaintsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -12,22 +12,11 @@ export const subscriberComplaintsApi = api.injectEndpoints({
       query: (id) => ({ url: `/subscriber-complaints/${encodeURIComponent(id)}` }),
       providesTags: ["SubscriberComplaint"],
     }),
-    resolveSubscriberComplaint: build.mutation<SubscriberComplaint, Keyed<string>>({
-      query: ({ input: id, idempotencyKey }) => ({
-        url: `/subscriber-complaints/${id}/resolve`,
-        method: "POST",
-        idempotencyKey,
-      }),
-      invalidatesTags: (complaint) => (complaint ? ["SubscriberComplaint"] : []),
-    }),
   }),
 });
 
 export const selectComplaintList =
   subscriberComplaintsApi.endpoints.getSubscriberComplaints.select();
 
-export const {
-  useGetSubscriberComplaintQuery,
-  useGetSubscriberComplaintsInfiniteQuery,
-  useResolveSubscriberComplaintMutation,
-} = subscriberComplaintsApi;
+export const { useGetSubscriberComplaintQuery, useGetSubscriberComplaintsInfiniteQuery } =
+  subscriberComplaintsApi;

@@ -1,7 +1,7 @@
 import { configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
 import { api } from "@/src/api/base-api";
 import { createHttpClient } from "@/src/api/http-client";
-import { createSerialQueue } from "@/src/utils/create-serial-queue";
+import { createNamedQueues, createSerialQueue } from "@/src/utils/create-serial-queue";
 import { startListeners } from "./listeners";
 import { Persistor } from "./persistence/persistor";
 import { createQueryRetention } from "./persistence/query-retention";
@@ -34,6 +34,7 @@ export function createAppStore(services: StoreServices) {
     persistor,
     sessionStore: new SessionStore(services, storageQueue, persistor),
     outboxQueue: createSerialQueue(),
+    getWriteQueue: createNamedQueues(),
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkDependencies>({
     extra: dependencies,

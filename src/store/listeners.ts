@@ -2,6 +2,7 @@ import { healthSchema } from "@dawnstand/contract";
 import { setupListeners } from "@reduxjs/toolkit/query/react";
 import { api } from "@/src/api/base-api";
 import { productsApi } from "@/src/api/products";
+import { startCartDestination } from "./cart/destination";
 import { cartProductsRefreshed } from "./cart/slice";
 import { startCartTextCleanup } from "./cart/typed-quantities";
 import { selectIsForeground, selectIsOnline } from "./connectivity";
@@ -10,6 +11,7 @@ import { startPruning } from "./outbox/pruning";
 import { startLogDraftListeners } from "./record-day/draft-listeners";
 import { sendRequest } from "./requests/send-request";
 import { startDeliveryListeners } from "./route/delivery-listeners";
+import { startWriteSettler } from "./requests/write-settler";
 import { selectVendor, sessionEnded, vendorRefreshed } from "./session/slice";
 import { refreshVendor } from "./session/thunks";
 import type { AppDispatch, RootState, StartListening } from "./types";
@@ -44,6 +46,8 @@ export function startListeners(startListening: StartListening, dispatch: AppDisp
   startDrainer(startListening);
   startDeliveryListeners(startListening);
   startPruning(startListening);
+  startWriteSettler(startListening);
+  startCartDestination(startListening);
   startCartTextCleanup(startListening);
   startLogDraftListeners(startListening);
 

@@ -8,12 +8,13 @@ import { draftsPersistence, draftsSlice } from "./drafts";
 import { outboxSlice } from "./outbox/slice";
 import { storageStatusSlice } from "./persistence/storage-status";
 import { selectionPersistence, selectionSlice } from "./points-of-sale/selection";
+import { pendingWritesPersistence, pendingWritesSlice } from "./requests/pending-writes";
 import { sessionSlice } from "./session/slice";
 import { settingsPersistence, settingsSlice } from "./settings";
 
 /**
- * In write order. The drafts hold the cart's idempotency key, so they follow the cart: an
- * interruption must not leave a submitted cart without its key.
+ * In write order. The pending writes follow the cart and the drafts: an interruption must not leave
+ * input that was sent without its idempotency key.
  */
 export const PERSISTED_SLICES = [
   settingsPersistence,
@@ -21,6 +22,7 @@ export const PERSISTED_SLICES = [
   selectionPersistence,
   cartPersistence,
   draftsPersistence,
+  pendingWritesPersistence,
   liveComplaintsPersistence,
 ];
 
@@ -32,6 +34,7 @@ const combinedReducer = combineSlices(
   draftsSlice,
   liveComplaintsSlice,
   outboxSlice,
+  pendingWritesSlice,
   selectionSlice,
   sessionSlice,
   settingsSlice,

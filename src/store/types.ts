@@ -27,6 +27,7 @@ export interface ThunkDependencies extends ApiDependencies {
   persistor: Persistor;
   sessionStore: SessionStore;
   outboxQueue: SerialQueue;
+  getWriteQueue: (kindName: string) => SerialQueue;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;

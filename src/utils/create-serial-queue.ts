@@ -9,3 +9,13 @@ export function createSerialQueue(): SerialQueue {
     return result;
   };
 }
+
+/** Returns a function that gives each name a queue of its own. */
+export function createNamedQueues(): (name: string) => SerialQueue {
+  const queues = new Map<string, SerialQueue>();
+  return (name) => {
+    const queue = queues.get(name) ?? createSerialQueue();
+    queues.set(name, queue);
+    return queue;
+  };
+}

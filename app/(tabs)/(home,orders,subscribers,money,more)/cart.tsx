@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { CartDestination } from "@/src/components/cart/CartDestination";
 import { CartFooter } from "@/src/components/cart/CartFooter";
@@ -9,15 +10,17 @@ import { RoundButton } from "@/src/components/ui/RoundButton";
 import { RowList } from "@/src/components/ui/RowList";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { useCartOrder } from "@/src/hooks/cart/use-cart-order";
-import { useInvalidFieldIds } from "@/src/hooks/quantities/use-typed-text";
+import { useRowReveal, type RevealRequest } from "@/src/hooks/ui/use-row-reveal";
 import { useOpenScreen } from "@/src/hooks/use-open-screen";
-import { CART_FORM_ID } from "@/src/store/cart/typed-quantities";
+import type { CartLine } from "@/src/utils/cart/cart-lines";
 
 export default function CartScreen() {
   const { t } = useTranslation();
   const cart = useCartOrder();
   const openSearch = useOpenScreen("search");
-  const hasInvalidField = useInvalidFieldIds(CART_FORM_ID).length > 0;
+  const [revealRequest, setRevealRequest] = useState<RevealRequest>();
+  const productIds = cart.lines.map((line) => line.product.id);
+  const listRef = useRowReveal<CartLine>(productIds, revealRequest);
 
   if (cart.lines.length === 0) {
     return (
@@ -46,15 +49,17 @@ export default function CartScreen() {
           />
         </>
       }
-      footer={<CartFooter cart={cart} hasInvalidQuantity={hasInvalidField} />}
+      footer={<CartFooter cart={cart} onRevealLine={(rowId) => setRevealRequest({ rowId })} />}
       testID="cart-screen"
     >
       <RowList
         // An added line is the first, so the list starts at the top again.
         key={cart.lines[0]?.product.id}
+        ref={listRef}
         items={cart.lines}
         keyExtractor={(line) => line.product.id}
         hasFields
+        testID="cart-lines"
         header={
           <>
             <CartDestination pointOfSale={cart.pointOfSale} />

@@ -36,7 +36,9 @@ export default function ConfirmOrderScreen() {
             label={t("orders.confirm.submit")}
             icon="paper-plane-outline"
             isBusy={save.isSaving}
-            disabledReason={save.disabledReason}
+            disabledReason={
+              cart.invalidQuantityId ? t("orders.cart.fixLines") : save.disabledReason
+            }
             onPress={save.saveCart}
             testID="order-submit"
           />

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { PointOfSalePicker } from "@/src/components/points-of-sale/PointOfSalePicker";
 import { MenuRow } from "@/src/components/ui/MenuRow";
 import { RowGroup } from "@/src/components/ui/RowGroup";
+import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { cartPointOfSaleSelected } from "@/src/store/cart/slice";
 import { useAppDispatch } from "@/src/store/hooks";
 
@@ -14,6 +15,11 @@ export function CartDestination({ pointOfSale }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const hasPointsOfSale = useSelectedPointOfSale().pointsOfSale.length > 0;
+  // A draft from another phone can name a point of sale that the cached list lacks.
+  const missingTitle = t(
+    hasPointsOfSale ? "orders.cart.otherPointOfSale" : "pointsOfSale.empty.title",
+  );
 
   return (
     <>
@@ -21,10 +27,10 @@ export function CartDestination({ pointOfSale }: Props) {
         <MenuRow
           icon="storefront-outline"
           tone={pointOfSale ? undefined : "amber"}
-          title={pointOfSale?.name ?? t("pointsOfSale.empty.title")}
+          title={pointOfSale?.name ?? missingTitle}
           subtitle={pointOfSale?.address}
           onPress={() =>
-            pointOfSale ? setIsPickerOpen(true) : router.navigate("/points-of-sale/new")
+            hasPointsOfSale ? setIsPickerOpen(true) : router.navigate("/points-of-sale/new")
           }
           testID="cart-destination"
         />

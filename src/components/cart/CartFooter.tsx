@@ -8,16 +8,20 @@ import type { CartOrder } from "@/src/hooks/cart/use-cart-order";
 import { useCartSave } from "@/src/hooks/cart/use-cart-save";
 import { CartSaveStatus } from "./CartSaveStatus";
 
-type Props = { cart: CartOrder; hasInvalidQuantity: boolean };
+type Props = { cart: CartOrder; onRevealLine: (productId: string) => void };
 
-export function CartFooter({ cart, hasInvalidQuantity }: Props) {
+export function CartFooter({ cart, onRevealLine }: Props) {
   const { t } = useTranslation();
   const save = useCartSave(cart, { submit: false });
-  const disabledReason = hasInvalidQuantity ? t("orders.cart.fixLines") : save.disabledReason;
+  const { disabledReason } = save;
+  const { invalidQuantityId } = cart;
+  const hint = invalidQuantityId ? t("orders.cart.fixLines") : disabledReason;
+  // The line may be scrolled out of view, so both buttons stay enabled and lead to it.
+  const revealInvalidLine = invalidQuantityId ? () => onRevealLine(invalidQuantityId) : undefined;
 
   return (
     <>
-      {!hasInvalidQuantity && <CartSaveStatus cart={cart} save={save} />}
+      {!invalidQuantityId && <CartSaveStatus cart={cart} save={save} />}
       <OrderTotals lines={cart.lines} />
       <ButtonRow>
         <PillButton
@@ -26,20 +30,20 @@ export function CartFooter({ cart, hasInvalidQuantity }: Props) {
           isCompact
           isBusy={save.isSaving}
           disabled={disabledReason !== null}
-          onPress={save.saveCart}
+          onPress={revealInvalidLine ?? save.saveCart}
           testID="cart-save-draft"
         />
         <PillButton
           label={t("orders.cart.review")}
           isCompact
           disabled={disabledReason !== null || save.isSaving}
-          onPress={() => router.navigate("/confirm-order")}
+          onPress={revealInvalidLine ?? (() => router.navigate("/confirm-order"))}
           testID="cart-review"
         />
       </ButtonRow>
-      {disabledReason !== null && (
+      {hint !== null && (
         <Typography variant="caption" align="center" testID="cart-disabled-reason">
-          {disabledReason}
+          {hint}
         </Typography>
       )}
     </>

@@ -11,9 +11,10 @@ import { RoundButton } from "@/src/components/ui/RoundButton";
 import { TextField } from "@/src/components/ui/TextField";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { cartLineChanged, cartLineRemoved, type CartLine } from "@/src/store/cart/slice";
+import { cartLineChanged, cartLineRemoved } from "@/src/store/cart/slice";
 import { CART_FORM_ID } from "@/src/store/cart/typed-quantities";
 import { useAppDispatch } from "@/src/store/hooks";
+import type { CartLine } from "@/src/utils/cart/cart-lines";
 import { describeEdition } from "@/src/utils/orders/describe-order";
 
 type Props = {

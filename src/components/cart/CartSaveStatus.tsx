@@ -1,4 +1,6 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { ConflictSheet } from "@/src/components/requests/ConflictSheet";
 import { SaveFailureNotice } from "@/src/components/requests/SaveFailureNotice";
 import { Notice } from "@/src/components/ui/Notice";
 import type { CartOrder } from "@/src/hooks/cart/use-cart-order";
@@ -10,17 +12,19 @@ type Props = { cart: CartOrder; save: CartSave };
 /** Explains a save that did not finish, and offers the way forward. */
 export function CartSaveStatus({ cart, save }: Props) {
   const { t } = useTranslation();
-  const { failure } = save;
+  const { conflictPrompt, earlierOrder, failure } = save;
 
-  if (cart.earlierOrder) {
+  if (conflictPrompt) return <ConflictSheet {...conflictPrompt} />;
+  if (earlierOrder) {
     return (
       <>
         <Notice
           tone="amber"
-          text={t("orders.earlierOrder.title", { number: cart.earlierOrder.number })}
+          text={t("orders.earlierOrder.title", { number: earlierOrder.number })}
+          onPress={() => router.navigate(`/order/${earlierOrder.id}`)}
           testID="cart-earlier-order"
         />
-        <EarlierOrderSheet order={cart.earlierOrder} save={save} />
+        <EarlierOrderSheet reference={earlierOrder} cart={cart} save={save} />
       </>
     );
   }
@@ -29,7 +33,7 @@ export function CartSaveStatus({ cart, save }: Props) {
       <Notice
         tone="red"
         text={t("orders.cart.draftUnavailable", { number: cart.draft.number })}
-        action={{ label: t("orders.cart.unlinkDraft"), onPress: save.saveAsNewOrder }}
+        action={{ label: t("orders.cart.unlinkDraft"), onPress: () => save.saveAsNewOrder() }}
         testID="cart-draft-unavailable"
       />
     );

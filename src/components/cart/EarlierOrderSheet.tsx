@@ -1,54 +1,84 @@
+import { checkOrderAction } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
-import { useCancelOrderMutation } from "@/src/api/orders";
-import { ErrorCodeNotice } from "@/src/components/requests/ErrorCodeNotice";
+import { useGetOrderQuery } from "@/src/api/orders";
+import { QueryFallback } from "@/src/components/requests/QueryFallback";
+import { SaveFailureNotice } from "@/src/components/requests/SaveFailureNotice";
 import { BottomSheet } from "@/src/components/ui/BottomSheet";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { Typography } from "@/src/components/ui/Typography";
+import type { CartOrder } from "@/src/hooks/cart/use-cart-order";
 import type { CartSave } from "@/src/hooks/cart/use-cart-save";
 import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
 import type { OrderReference } from "@/src/store/cart/slice";
+import { orderCancellationWrite } from "@/src/store/orders/order-writes";
+import { groupLinesByProduct, listUnorderedLines } from "@/src/utils/cart/cart-lines";
+import { CartLineSummary } from "./CartLineSummary";
 
-type Props = { order: OrderReference; save: CartSave };
+type Props = { reference: OrderReference; cart: CartOrder; save: CartSave };
 
-/** Lets the vendor choose between an order that was already submitted and the changed cart. */
-export function EarlierOrderSheet({ order, save }: Props) {
+/** Shows the order that was already submitted from the cart, and offers only what it lacks. */
+export function EarlierOrderSheet({ reference: { id, number }, cart, save }: Props) {
   const { t } = useTranslation();
-  const [cancelOrder] = useCancelOrderMutation();
-  const cancellation = useOnlineWrite(cancelOrder);
+  const query = useGetOrderQuery(id);
+  const cancellation = useOnlineWrite(orderCancellationWrite, id);
+  const order = query.currentData;
+  const orderedLines = [...groupLinesByProduct(order?.lines ?? []).values()];
+  const newLines = listUnorderedLines(cart.lines, order?.pos_id === cart.posId ? orderedLines : []);
 
   async function replaceOrder() {
-    const outcome = await cancellation.submit(order.id);
+    const outcome = await cancellation.submitOnce(id);
     if (outcome.status === "saved") save.saveAsNewOrder();
   }
 
   return (
     <BottomSheet
       isOpen={save.isChoosingOrder}
-      title={t("orders.earlierOrder.title", { number: order.number })}
+      title={t("orders.earlierOrder.title", { number })}
       onClose={save.closeOrderChoice}
       testID="earlier-order-sheet"
     >
       <Typography color="softInk">{t("orders.earlierOrder.message")}</Typography>
-      <ErrorCodeNotice code={cancellation.failure?.code} />
-      <PillButton
-        label={t("orders.earlierOrder.replace")}
-        isBusy={cancellation.isSaving}
-        onPress={() => void replaceOrder()}
-        testID="earlier-order-replace"
-      />
+      {!order && <QueryFallback query={query} shape="detail" />}
+      {order && (
+        <CartLineSummary
+          title={t("orders.earlierOrder.ordered")}
+          lines={orderedLines}
+          testID="earlier-order-lines"
+        />
+      )}
+      {order && newLines.length > 0 && (
+        <>
+          <CartLineSummary
+            title={t("orders.earlierOrder.notOrdered")}
+            lines={newLines}
+            testID="earlier-order-new-lines"
+          />
+          <PillButton
+            label={t("orders.earlierOrder.keepBoth")}
+            disabled={cancellation.isSaving}
+            disabledReason={save.disabledReason}
+            onPress={() => save.saveAsNewOrder(newLines)}
+            testID="earlier-order-keep-both"
+          />
+        </>
+      )}
+      <SaveFailureNotice error={cancellation.failure} />
+      {order && checkOrderAction(order.state, "cancel") === null && (
+        <PillButton
+          label={t("orders.earlierOrder.replace")}
+          variant="outline"
+          isBusy={cancellation.isSaving}
+          disabled={save.disabledReason !== null}
+          onPress={() => void replaceOrder()}
+          testID="earlier-order-replace"
+        />
+      )}
       <PillButton
         label={t("orders.earlierOrder.keep")}
-        variant="outline"
-        disabled={cancellation.isSaving}
-        onPress={() => save.leaveCart(order.id)}
-        testID="earlier-order-keep"
-      />
-      <PillButton
-        label={t("orders.earlierOrder.keepBoth")}
         variant="text"
         disabled={cancellation.isSaving}
-        onPress={save.saveAsNewOrder}
-        testID="earlier-order-keep-both"
+        onPress={() => save.leaveCart(id)}
+        testID="earlier-order-keep"
       />
     </BottomSheet>
   );

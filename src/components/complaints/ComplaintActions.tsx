@@ -1,32 +1,29 @@
 import type { SubscriberComplaint } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
-import { useResolveSubscriberComplaintMutation } from "@/src/api/subscriber-complaints";
 import { SaveFailureNotice } from "@/src/components/requests/SaveFailureNotice";
 import { ButtonRow } from "@/src/components/ui/ButtonRow";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { useSubscriberCall } from "@/src/hooks/complaints/use-subscriber-call";
 import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
 import { useAnnouncement } from "@/src/hooks/ui/use-announcement";
-import { updateCachedComplaints } from "@/src/store/complaints/cached-complaints";
-import { useAppDispatch } from "@/src/store/hooks";
+import { resolutionWrite, selectSeenMessageIds } from "@/src/store/complaints/resolution-write";
+import { useAppStore } from "@/src/store/hooks";
 import { playHaptic } from "@/src/utils/play-haptic";
 
 type Props = { complaint: SubscriberComplaint };
 
 export function ComplaintActions({ complaint }: Props) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { canCall, startCall } = useSubscriberCall(complaint.subscriber);
-  const [triggerResolve] = useResolveSubscriberComplaintMutation();
-  const write = useOnlineWrite(triggerResolve);
+  const write = useOnlineWrite(resolutionWrite, complaint.id, () => playHaptic("success"));
   const isOpen = complaint.state !== "resolved";
   useAnnouncement(isOpen ? null : t("subscriberComplaints.resolved"));
 
-  async function resolveComplaint() {
-    const outcome = await write.submit(complaint.id);
-    if (outcome.status !== "saved") return;
-    dispatch(updateCachedComplaints([outcome.record]));
-    playHaptic("success");
+  function resolveComplaint() {
+    // Read at the tap: the vendor has not seen a message that arrives while the action is queued.
+    const seenMessageIds = selectSeenMessageIds(store.getState(), complaint);
+    void write.submit(() => ({ id: complaint.id, seen_message_ids: seenMessageIds }));
   }
 
   return (

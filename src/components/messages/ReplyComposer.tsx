@@ -1,7 +1,6 @@
 import { messageTextSchema, type ThreadKey } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { appendCachedMessage, useCreateMessageMutation } from "@/src/api/messages";
 import { SaveFailureNotice } from "@/src/components/requests/SaveFailureNotice";
 import { FieldError } from "@/src/components/ui/FieldError";
 import { FooterBar } from "@/src/components/ui/FooterBar";
@@ -10,31 +9,27 @@ import { Typography } from "@/src/components/ui/Typography";
 import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
 import { useDraft } from "@/src/hooks/use-draft";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { useToast } from "@/src/hooks/use-toast";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
-import { useAppDispatch } from "@/src/store/hooks";
-import { removeSentText, replyDraft } from "@/src/store/messages/reply-draft";
+import { useAppStore } from "@/src/store/hooks";
+import { replyDraft } from "@/src/store/messages/reply-draft";
+import { replyWrite } from "@/src/store/messages/reply-write";
 import { ReplyInput } from "./ReplyInput";
 
 type Props = { thread: ThreadKey };
 
 export function ReplyComposer({ thread }: Props) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const store = useAppStore();
   const styles = useStyles();
   const [text, setText] = useDraft(replyDraft, thread.thread_id);
-  const [createMessage] = useCreateMessageMutation();
-  const write = useOnlineWrite(createMessage, `reply:${thread.thread_id}`);
+  const write = useOnlineWrite(replyWrite, thread.thread_id);
   const errorCode = messageTextSchema.safeParse(text).error?.issues[0]?.message;
 
-  async function sendReply() {
-    const outcome = await write.submit({ ...thread, body: text.trim() });
-    if (outcome.status === "failed" || outcome.status === "ignored") return;
-    dispatch(appendCachedMessage(thread, outcome.record));
-    if (outcome.status === "saved") dispatch(removeSentText(thread.thread_id, text));
-    else showToast({ tone: "amber", message: t("messages.earlierVersionSent") });
+  function buildReply() {
+    const body = replyDraft.select(store.getState(), thread.thread_id).trim();
+    return body ? { ...thread, body } : null;
   }
+  const sendReply = () => void write.submit(buildReply);
 
   function renderStatus() {
     // An empty reply only disables the button.
@@ -63,7 +58,7 @@ export function ReplyComposer({ thread }: Props) {
           variant="accent"
           isBusy={write.isSaving}
           disabled={write.isOffline || errorCode !== undefined}
-          onPress={() => void sendReply()}
+          onPress={sendReply}
           testID="message-send"
         />
       </View>

@@ -2,15 +2,14 @@ import type { Order } from "@dawnstand/contract";
 import { router, useNavigation } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDeleteOrderMutation } from "@/src/api/orders";
 import { ButtonRow } from "@/src/components/ui/ButtonRow";
 import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { Typography } from "@/src/components/ui/Typography";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
-import { useToast } from "@/src/hooks/use-toast";
 import { cartCleared, cartDraftOpened, selectCart } from "@/src/store/cart/slice";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
+import { orderDeletionWrite } from "@/src/store/orders/order-writes";
 import { OrderActionButton } from "./OrderActionButton";
 
 type Props = { order: Order };
@@ -19,10 +18,8 @@ export function DraftActions({ order }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const showToast = useToast();
   const isOnline = useIsOnline();
   const cart = useAppSelector(selectCart);
-  const [deleteOrder] = useDeleteOrderMutation();
   const [isConfirmingReplace, setIsConfirmingReplace] = useState(false);
   const isInCart = cart.draft?.id === order.id;
   const hasOtherLines = !isInCart && cart.lines.length > 0;
@@ -36,7 +33,6 @@ export function DraftActions({ order }: Props) {
 
   function leaveDeletedDraft() {
     if (isInCart) dispatch(cartCleared());
-    showToast({ message: t("orders.draft.deleted") });
     if (navigation.isFocused()) router.back();
   }
 
@@ -45,7 +41,7 @@ export function DraftActions({ order }: Props) {
       <ButtonRow>
         <OrderActionButton
           orderId={order.id}
-          mutation={deleteOrder}
+          kind={orderDeletionWrite}
           label={t("common.delete")}
           confirmation={{
             title: t("orders.draft.deleteTitle", { number: order.number }),

@@ -7,24 +7,27 @@ import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
 import { useToast } from "@/src/hooks/use-toast";
-import type { WriteTrigger } from "@/src/store/requests/online-write";
+import type { OnlineWrite } from "@/src/store/requests/online-write";
 
-type Props<Saved> = {
+type Props = {
   orderId: string;
-  mutation: WriteTrigger<string, Saved>;
+  kind: OnlineWrite<string>;
   label: string;
   confirmation: { title: string; message: string; cancelLabel?: string };
-  onSaved: (record: Saved) => void;
+  onSaved?: () => void;
   testID: string;
 };
 
 /** A destructive action on an order, which runs after a confirmation. */
-export function OrderActionButton<Saved>(props: Props<Saved>) {
-  const { orderId, mutation, label, confirmation, onSaved, testID } = props;
+export function OrderActionButton(props: Props) {
+  const { orderId, kind, label, confirmation, onSaved, testID } = props;
   const { t } = useTranslation();
   const showToast = useToast();
-  const write = useOnlineWrite(mutation);
   const [isConfirming, setIsConfirming] = useState(false);
+  const write = useOnlineWrite(kind, orderId, () => {
+    setIsConfirming(false);
+    onSaved?.();
+  });
 
   function closeSheet() {
     setIsConfirming(false);
@@ -32,11 +35,8 @@ export function OrderActionButton<Saved>(props: Props<Saved>) {
   }
 
   async function runAction() {
-    const outcome = await write.submit(orderId);
-    if (outcome.status === "saved") {
-      closeSheet();
-      onSaved(outcome.record);
-    } else if (outcome.status === "failed" && !isTransientFailure(outcome.failure)) {
+    const outcome = await write.submitOnce(orderId);
+    if (outcome.status === "failed" && !isTransientFailure(outcome.failure)) {
       // The order's state changed first. The screen under the sheet shows the new one.
       closeSheet();
       showToast({ tone: "red", message: describeFailure(t, outcome.failure) });

@@ -7,7 +7,6 @@ import {
 } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useCancelOrderMutation } from "@/src/api/orders";
 import { OrderAgainButton } from "@/src/components/suggestions/OrderAgainButton";
 import { ButtonRow } from "@/src/components/ui/ButtonRow";
 import { PillButton } from "@/src/components/ui/PillButton";
@@ -15,8 +14,8 @@ import { Typography } from "@/src/components/ui/Typography";
 import { useClock } from "@/src/hooks/use-clock";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { useToast } from "@/src/hooks/use-toast";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
+import { orderCancellationWrite } from "@/src/store/orders/order-writes";
 import { OrderActionButton } from "./OrderActionButton";
 
 type Props = { order: Order };
@@ -25,10 +24,8 @@ type Props = { order: Order };
 export function OrderActions({ order }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const showToast = useToast();
   const clock = useClock();
   const isOnline = useIsOnline();
-  const [cancelOrder] = useCancelOrderMutation();
   const canCancel = checkOrderAction(order.state, "cancel") === null;
   const complaintError = checkOrderComplaint(order, clock);
 
@@ -50,16 +47,13 @@ export function OrderActions({ order }: Props) {
         {canCancel && (
           <OrderActionButton
             orderId={order.id}
-            mutation={cancelOrder}
+            kind={orderCancellationWrite}
             label={t("orders.cancel.action")}
             confirmation={{
               title: t("orders.cancel.title", { number: order.number }),
               message: t("orders.cancel.message"),
               cancelLabel: t("orders.cancel.keep"),
             }}
-            onSaved={() =>
-              showToast({ message: t("orders.cancel.done", { number: order.number }) })
-            }
             testID="order-cancel"
           />
         )}

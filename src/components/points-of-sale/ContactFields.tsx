@@ -1,10 +1,8 @@
 import { useTranslation } from "react-i18next";
 import type { TextInputProps } from "react-native";
 import { FormTextField } from "@/src/components/ui/FormTextField";
-import type {
-  PointOfSaleFormApi,
-  PointOfSaleValues,
-} from "@/src/hooks/points-of-sale/use-point-of-sale-form";
+import type { PointOfSaleFormApi } from "@/src/hooks/points-of-sale/use-point-of-sale-form";
+import type { PointOfSaleValues } from "@/src/utils/points-of-sale/point-of-sale-fields";
 
 type Props = { form: PointOfSaleFormApi };
 

@@ -12,10 +12,7 @@ import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-
 import { useAnnouncement } from "@/src/hooks/ui/use-announcement";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
-import type { Coordinates } from "@/src/utils/maps/coordinates";
-
-/** About one metre. */
-const DISPLAYED_DECIMALS = 5;
+import { formatDegrees, type Coordinates } from "@/src/utils/maps/coordinates";
 
 type Props = { form: PointOfSaleFormApi };
 
@@ -56,8 +53,8 @@ export function PinField({ form: { control } }: Props) {
       <Typography variant="caption" testID="pos-pin-caption">
         {pin
           ? t("pointsOfSale.pin.position", {
-              latitude: pin.lat.toFixed(DISPLAYED_DECIMALS),
-              longitude: pin.lng.toFixed(DISPLAYED_DECIMALS),
+              latitude: formatDegrees(pin.lat),
+              longitude: formatDegrees(pin.lng),
             })
           : t("pointsOfSale.pin.hint")}
       </Typography>

@@ -1,10 +1,11 @@
-import type { PointOfSale, PointOfSaleInput } from "@dawnstand/contract";
+import type { PointOfSale } from "@dawnstand/contract";
 import { router, useNavigation } from "expo-router";
 import { useRef } from "react";
 import type { FieldErrors } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { ConflictSheet } from "@/src/components/requests/ConflictSheet";
 import { QueryOfflinePill } from "@/src/components/requests/QueryOfflinePill";
 import { SaveFailureNotice } from "@/src/components/requests/SaveFailureNotice";
 import { LeaveSheet } from "@/src/components/ui/LeaveSheet";
@@ -12,14 +13,11 @@ import { PillButton } from "@/src/components/ui/PillButton";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { ScrollBody } from "@/src/components/ui/ScrollBody";
 import { SectionHeading } from "@/src/components/ui/SectionHeading";
-import {
-  usePointOfSaleForm,
-  type PointOfSaleValues,
-} from "@/src/hooks/points-of-sale/use-point-of-sale-form";
+import { usePointOfSaleForm } from "@/src/hooks/points-of-sale/use-point-of-sale-form";
 import { useLeaveGuard } from "@/src/hooks/use-leave-guard";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { useToast } from "@/src/hooks/use-toast";
 import { playHaptic } from "@/src/utils/play-haptic";
+import type { PointOfSaleValues } from "@/src/utils/points-of-sale/point-of-sale-fields";
 import type { QueryState } from "@/src/utils/requests/query-state";
 import { ContactFields } from "./ContactFields";
 import { HoursField } from "./HoursField";
@@ -36,16 +34,12 @@ export function PointOfSaleForm({ title, pointOfSale, query }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const showToast = useToast();
-  const { form, write, saveFields } = usePointOfSaleForm(pointOfSale);
+  const { form, write, saveForm } = usePointOfSaleForm(pointOfSale, leaveForm);
   const { leavePrompt, allowLeave } = useLeaveGuard(form.formState.isDirty);
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const sectionOffsets = useRef({ pin: 0, hours: 0 });
 
-  async function saveAndLeave(fields: PointOfSaleInput) {
-    const saved = await saveFields(fields);
-    if (!saved) return;
-    showToast({ message: t("pointsOfSale.saved") });
+  function leaveForm() {
     // The vendor may have left the screen during a slow request.
     if (!navigation.isFocused()) return;
     allowLeave();
@@ -63,7 +57,7 @@ export function PointOfSaleForm({ title, pointOfSale, query }: Props) {
   }
 
   function submitForm() {
-    void form.handleSubmit(saveAndLeave, revealFirstError)();
+    void form.handleSubmit(saveForm, revealFirstError)();
   }
 
   const footer = (
@@ -99,6 +93,7 @@ export function PointOfSaleForm({ title, pointOfSale, query }: Props) {
           <HoursField form={form} />
         </View>
       </ScrollBody>
+      {write.conflictPrompt && <ConflictSheet {...write.conflictPrompt} />}
       <LeaveSheet {...leavePrompt} />
     </ScreenFrame>
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { describeFailure } from "@/src/api/describe-failure";
+import { parseFailure } from "@/src/api/request-failure";
 import { Notice } from "@/src/components/ui/Notice";
 
 type Props = { error: unknown; onRetry?: () => unknown; testID?: string };
@@ -7,10 +8,12 @@ type Props = { error: unknown; onRetry?: () => unknown; testID?: string };
 export function SaveFailureNotice({ error, onRetry, testID = "save-failure" }: Props) {
   const { t } = useTranslation();
   if (!error) return null;
+  const isUnconfirmed = parseFailure(error).code === "not_confirmed";
+  const reason = describeFailure(t, error);
   return (
     <Notice
-      tone="red"
-      text={t("common.saveFailure", { reason: describeFailure(t, error) })}
+      tone={isUnconfirmed ? "amber" : "red"}
+      text={isUnconfirmed ? reason : t("common.saveFailure", { reason })}
       action={onRetry && { label: t("common.retry"), onPress: onRetry }}
       testID={testID}
     />

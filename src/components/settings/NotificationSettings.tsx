@@ -4,9 +4,10 @@ import { SaveFailureNotice } from "@/src/components/requests/SaveFailureNotice";
 import { RowGroup } from "@/src/components/ui/RowGroup";
 import { SwitchRow } from "@/src/components/ui/SwitchRow";
 import { useServices } from "@/src/context/ServicesContext";
-import { useSavePreferences } from "@/src/hooks/settings/use-save-preferences";
+import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
 import { useVendor } from "@/src/hooks/use-vendor";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
+import { preferenceWrite } from "@/src/store/session/preference-write";
 import { selectSettings, settingsChanged } from "@/src/store/settings";
 
 export function NotificationSettings() {
@@ -15,12 +16,12 @@ export function NotificationSettings() {
   const { pushGateway } = useServices();
   const { pushEnabled } = useAppSelector(selectSettings);
   const { preferences } = useVendor();
-  const save = useSavePreferences();
+  const save = useOnlineWrite(preferenceWrite, "complaint_emails");
   const [requestedValue, setRequestedValue] = useState(preferences.complaint_emails);
 
   function saveComplaintEmails(isEnabled: boolean) {
     setRequestedValue(isEnabled);
-    void save.submit({ complaint_emails: isEnabled });
+    void save.submit(() => ({ complaint_emails: isEnabled }));
   }
 
   return (

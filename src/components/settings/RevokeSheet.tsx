@@ -1,33 +1,23 @@
 import { useTranslation } from "react-i18next";
-import { ErrorCodeNotice } from "@/src/components/requests/ErrorCodeNotice";
+import { SaveFailureNotice } from "@/src/components/requests/SaveFailureNotice";
 import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
 import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
-import { useToast } from "@/src/hooks/use-toast";
-import type { WriteTrigger } from "@/src/store/requests/online-write";
+import type { OnlineWrite } from "@/src/store/requests/online-write";
 
 type Props = {
   credentialId: string;
-  deleteCredential: WriteTrigger<string, unknown>;
+  kind: OnlineWrite<string>;
   title: string;
   message: string;
   confirmLabel: string;
-  successMessage: string;
   onClose: () => void;
 };
 
 /** Confirms and performs the deletion of a passkey or a session. It is open while mounted. */
 export function RevokeSheet(props: Props) {
-  const { credentialId, deleteCredential, successMessage, onClose, ...texts } = props;
+  const { credentialId, kind, onClose, ...texts } = props;
   const { t } = useTranslation();
-  const showToast = useToast();
-  const write = useOnlineWrite(deleteCredential);
-
-  async function revokeCredential() {
-    const outcome = await write.submit(credentialId);
-    if (outcome.status !== "saved") return;
-    onClose();
-    showToast({ message: successMessage });
-  }
+  const write = useOnlineWrite(kind, credentialId, onClose);
 
   return (
     <ConfirmSheet
@@ -36,10 +26,10 @@ export function RevokeSheet(props: Props) {
       isDestructive
       isBusy={write.isSaving}
       disabledReason={write.isOffline ? t("common.needsConnection") : null}
-      onConfirm={() => void revokeCredential()}
+      onConfirm={() => void write.submitOnce(credentialId)}
       onCancel={onClose}
     >
-      <ErrorCodeNotice code={write.failure?.code} />
+      <SaveFailureNotice error={write.failure} />
     </ConfirmSheet>
   );
 }

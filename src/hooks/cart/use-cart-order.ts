@@ -8,9 +8,11 @@ import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useTranslation } from "react-i18next";
 import { useGetCartProductsQuery } from "@/src/api/products";
 import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
+import { useInvalidFieldIds } from "@/src/hooks/quantities/use-typed-text";
 import { useToday } from "@/src/hooks/use-clock";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
 import { selectCart } from "@/src/store/cart/slice";
+import { CART_FORM_ID } from "@/src/store/cart/typed-quantities";
 import { useAppSelector } from "@/src/store/hooks";
 import { suggestOrderType } from "@/src/utils/cart/suggest-order-type";
 
@@ -19,7 +21,8 @@ export function useCartOrder() {
   const { t } = useTranslation();
   const today = useToday();
   const cart = useAppSelector(selectCart);
-  const selection = useSelectedPointOfSale();
+  const { pointsOfSale } = useSelectedPointOfSale();
+  const invalidQuantityIds = useInvalidFieldIds(CART_FORM_ID);
 
   const products = cart.lines.map((line) => line.product);
   const productIds = products.slice(0, LIMITS.pageSize).map(({ id }) => id);
@@ -27,8 +30,7 @@ export function useCartOrder() {
 
   const suggestedType = suggestOrderType(products, today);
   const type = cart.type ?? suggestedType;
-  const pointOfSale =
-    selection.pointsOfSale.find(({ id }) => id === cart.posId) ?? selection.pointOfSale;
+  const pointOfSale = pointsOfSale.find(({ id }) => id === cart.posId);
 
   const lineErrors = new Map<string, OrderErrorCode>();
   for (const product of products) {
@@ -49,6 +51,8 @@ export function useCartOrder() {
     suggestedType,
     pointOfSale,
     lineErrors,
+    /** The product of the first line whose typed quantity is not valid. */
+    invalidQuantityId: products.find(({ id }) => invalidQuantityIds.includes(id))?.id,
     invalidReason: getInvalidReason(),
   };
 }

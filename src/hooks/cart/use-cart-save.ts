@@ -2,17 +2,19 @@ import type { Order } from "@dawnstand/contract";
 import { router, useNavigation } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useSaveOrderMutation } from "@/src/api/orders";
-import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
-import { useToast } from "@/src/hooks/use-toast";
+import { useVersionedSave } from "@/src/hooks/requests/use-versioned-save";
+import { isCartSavedAs, readCartEdit, selectOverlappingOrder } from "@/src/store/cart/cart-order";
+import { buildOrderSave, CART_WRITE_ID, cartWrite } from "@/src/store/cart/cart-write";
 import {
   cartCleared,
-  cartOrderLinked,
+  cartDraftRebased,
   cartOrderUnlinked,
   selectCart,
-  selectCartFingerprint,
 } from "@/src/store/cart/slice";
 import { useAppSelector, useAppStore } from "@/src/store/hooks";
+import type { SavedWrite } from "@/src/store/requests/online-write";
+import { getOrderFields, type CartLine } from "@/src/utils/cart/cart-lines";
+import { useCartConflictText } from "./use-cart-conflict-text";
 import type { CartOrder } from "./use-cart-order";
 
 /** Saves the cart as a draft, or submits it, and then opens the order. */
@@ -20,15 +22,11 @@ export function useCartSave(cart: CartOrder, { submit }: { submit: boolean }) {
   const { t } = useTranslation();
   const store = useAppStore();
   const navigation = useNavigation();
-  const showToast = useToast();
-  const [saveOrder] = useSaveOrderMutation();
-  const write = useOnlineWrite(saveOrder, `cart:${cart.generation}`);
-  const fingerprint = useAppSelector(selectCartFingerprint);
+  const earlierOrder = useAppSelector(selectOverlappingOrder);
   const [isChoosingOrder, setIsChoosingOrder] = useState(false);
 
-  // The vendor can replace or edit the cart during a request. These compare it with the one sent.
+  // The vendor can start another cart during a request.
   const isCartReplaced = () => selectCart(store.getState()).generation !== cart.generation;
-  const isCartEdited = () => selectCartFingerprint(store.getState()) !== fingerprint;
 
   function leaveCart(orderId: string) {
     store.dispatch(cartCleared());
@@ -38,49 +36,45 @@ export function useCartSave(cart: CartOrder, { submit }: { submit: boolean }) {
     router.navigate(`/order/${orderId}`);
   }
 
-  function finishSave(order: Order) {
-    const messageKey = submit ? "orders.confirm.submitted" : "orders.cart.draftSaved";
-    showToast({ message: t(messageKey, { number: order.number }) });
-    if (isCartReplaced()) return;
-    if (isCartEdited()) store.dispatch(cartOrderLinked(order));
-    else leaveCart(order.id);
+  function finishSave({ record, wasUnconfirmed }: SavedWrite<Order>) {
+    const state = store.getState();
+    // A draft that is confirmed late stays in the cart, where a submission may be waiting for it.
+    const isFinished =
+      record.state === "draft"
+        ? !wasUnconfirmed && isCartSavedAs(state, record)
+        : selectCart(state).lines.length === 0;
+    if (isFinished) leaveCart(record.id);
   }
 
-  async function sendOrder(draftId: string | undefined): Promise<void> {
-    if (!cart.pointOfSale) return;
-    const lines = cart.lines.map(({ product, qty, note }) => ({
-      product_id: product.id,
-      qty,
-      note,
-    }));
-    const order = { pos_id: cart.pointOfSale.id, type: cart.type, lines, submit };
-    const outcome = await write.submit({ draftId, order });
-    if (outcome.status === "saved") finishSave(outcome.record);
-    if (outcome.status !== "already_saved" || isCartReplaced()) return;
+  const write = useVersionedSave(cartWrite, CART_WRITE_ID, {
+    getFields: getOrderFields,
+    readEdit: () => (isCartReplaced() ? null : readCartEdit(store.getState())),
+    rebase: (order, incomingKeys) => store.dispatch(cartDraftRebased({ order, incomingKeys })),
+    describeConflict: useCartConflictText(),
+    onSaved: finishSave,
+  });
 
-    // An attempt whose response was lost saved other input. Only a draft can take the changes.
-    store.dispatch(cartOrderLinked(outcome.record));
-    if (outcome.record.state === "draft") await sendOrder(outcome.record.id);
-    else setIsChoosingOrder(true);
+  async function saveCart() {
+    const { status } = await write.submit(() =>
+      isCartReplaced() ? null : buildOrderSave(store.getState(), submit),
+    );
+    setIsChoosingOrder(status === "skipped" && selectOverlappingOrder(store.getState()) !== null);
   }
 
-  function saveCart() {
-    if (cart.earlierOrder) setIsChoosingOrder(true);
-    else void sendOrder(cart.draft?.id);
-  }
-
-  function saveAsNewOrder() {
-    setIsChoosingOrder(false);
-    store.dispatch(cartOrderUnlinked());
-    void sendOrder(undefined);
+  /** Omit `lines` for the whole cart. */
+  function saveAsNewOrder(lines?: CartLine[]) {
+    store.dispatch(cartOrderUnlinked(lines));
+    void saveCart();
   }
 
   return {
-    saveCart,
+    saveCart: () => void saveCart(),
     saveAsNewOrder,
     leaveCart,
+    earlierOrder,
     isChoosingOrder,
     closeOrderChoice: () => setIsChoosingOrder(false),
+    conflictPrompt: write.conflictPrompt,
     isSaving: write.isSaving,
     failure: write.failure,
     disabledReason: cart.invalidReason ?? (write.isOffline ? t("orders.cart.offline") : null),

@@ -8,7 +8,6 @@ import {
   type NewCartLine,
 } from "@/src/store/cart/slice";
 import { useAppStore } from "@/src/store/hooks";
-import { selectSelectedPosId } from "@/src/store/points-of-sale/selection";
 
 /**
  * Returns a function that puts `lines` in the cart for the point of sale `posId`. It refuses, and
@@ -22,8 +21,7 @@ export function useFillCart() {
   return useCallback(
     (posId: string, lines: NewCartLine[]): boolean => {
       const cart = selectCart(store.getState());
-      const destinationId = cart.posId ?? selectSelectedPosId(store.getState());
-      if (cart.lines.length > 0 && destinationId !== posId) {
+      if (cart.lines.length > 0 && cart.posId !== posId) {
         showToast({ tone: "amber", message: t("suggestions.cartInUse") });
         return false;
       }

@@ -6,13 +6,23 @@ import {
   type PointOfSaleInput,
 } from "@dawnstand/contract";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useRef } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useForm, type FieldPath, type UseFormReturn } from "react-hook-form";
-import type { z } from "zod";
-import { useSavePointOfSaleMutation } from "@/src/api/points-of-sale";
-import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
+import { useTranslation } from "react-i18next";
+import { useServices } from "@/src/context/ServicesContext";
+import { useVersionedSave } from "@/src/hooks/requests/use-versioned-save";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { useToast } from "@/src/hooks/use-toast";
+import { pointOfSaleWrite } from "@/src/store/points-of-sale/point-of-sale-write";
+import { describePointOfSaleField } from "@/src/utils/points-of-sale/describe-point-of-sale-field";
+import {
+  copyPointOfSaleFields,
+  getFormValues,
+  getPointOfSaleFields,
+  type PointOfSaleValues,
+} from "@/src/utils/points-of-sale/point-of-sale-fields";
+import { areFieldsEqual, planMerge } from "@/src/utils/requests/merge-fields";
 
-export type PointOfSaleValues = z.input<typeof pointOfSaleInputSchema>;
 export type PointOfSaleFormApi = UseFormReturn<PointOfSaleValues, unknown, PointOfSaleInput>;
 
 export const DEFAULT_DAY_HOURS = { open: "06:00", close: "14:00" };
@@ -33,46 +43,80 @@ const FIELD_PATHS: FieldPath<PointOfSaleValues>[] = [
   ...WEEKDAYS.flatMap((day) => [`hours.${day}.open`, `hours.${day}.close`] as const),
 ];
 
-function getValues({ name, phone, email, address, lat, lng, hours }: PointOfSale) {
-  return { name, phone, email: email ?? "", address, lat, lng, hours };
-}
+const REBASE_OPTIONS = { keepErrors: true, keepFieldsRef: true, keepIsSubmitted: true };
 
-/** Edits `pointOfSale`, or a new one when it is undefined. */
-export function usePointOfSaleForm(pointOfSale: PointOfSale | undefined) {
+const getFields = (record: PointOfSale | PointOfSaleInput) =>
+  getPointOfSaleFields(getFormValues(record));
+
+/** Edits `pointOfSale`, or a new one when it is undefined. `onSaved` runs once all input is saved. */
+export function usePointOfSaleForm(pointOfSale: PointOfSale | undefined, onSaved: () => void) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const showToast = useToast();
   const form = useForm<PointOfSaleValues, unknown, PointOfSaleInput>({
     resolver: zodResolver(pointOfSaleInputSchema),
-    defaultValues: NEW_VALUES,
-    // A refresh of a stale cached record updates only the fields that the vendor has not edited.
-    values: pointOfSale && getValues(pointOfSale),
-    resetOptions: { keepDirtyValues: true, keepDirty: true },
+    defaultValues: pointOfSale ? getFormValues(pointOfSale) : NEW_VALUES,
   });
-  const [savePointOfSale] = useSavePointOfSaleMutation();
-  const write = useOnlineWrite(savePointOfSale);
-  const recordId = useRef(pointOfSale?.id);
+  const base = useRef(pointOfSale);
+  // The input ends with the form, so the write of an earlier form is a change from elsewhere.
+  const [writeId] = useState(useServices().createUuid);
 
-  /** Returns the saved record, or null when it was not saved. */
-  async function saveFields(fields: PointOfSaleInput): Promise<PointOfSale | null> {
-    const outcome = await write.submit({ id: recordId.current, fields });
-    switch (outcome.status) {
-      case "saved":
-        // The form stays open in an unselected tab, where another save must update this record.
-        recordId.current = outcome.record.id;
-        form.reset(getValues(outcome.record), { keepDirtyValues: false, keepDirty: false });
-        return outcome.record;
-      case "already_saved":
-        // The response to an earlier attempt was lost: update its record rather than add another.
-        recordId.current = outcome.record.id;
-        return saveFields(fields);
-      case "failed":
-        for (const path of FIELD_PATHS) {
-          const message = outcome.failure.errors[path];
-          if (message) form.setError(path, { message });
-        }
-        return null;
-      case "ignored":
-        return null;
-    }
+  function readEdit() {
+    return {
+      base: base.current ? getFields(base.current) : null,
+      fields: getPointOfSaleFields(form.getValues()),
+    };
   }
 
-  return { form, write, saveFields };
+  function rebase(stored: PointOfSale, incomingKeys: string[]) {
+    const values = copyPointOfSaleFields(form.getValues(), getFormValues(stored), incomingKeys);
+    base.current = stored;
+    form.reset(getFormValues(stored), REBASE_OPTIONS);
+    form.reset(values, { ...REBASE_OPTIONS, keepDefaultValues: true });
+  }
+
+  function describeConflict(key: string, stored: PointOfSale) {
+    const mine = describePointOfSaleField(t, formatters, form.getValues(), key);
+    const theirs = describePointOfSaleField(t, formatters, getFormValues(stored), key);
+    return { label: mine.label, mine: mine.text, theirs: theirs.text };
+  }
+
+  function finishSave(written: PointOfSale) {
+    const input = pointOfSaleInputSchema.safeParse(form.getValues()).data;
+    const isAllSaved = input && areFieldsEqual(getFields(input), getFields(written));
+    rebase(written, isAllSaved ? Object.keys(getFields(written)) : []);
+    if (isAllSaved) onSaved();
+    else showToast({ tone: "amber", message: t("pointsOfSale.savedEarlier") });
+  }
+
+  const write = useVersionedSave(pointOfSaleWrite, writeId, {
+    getFields,
+    readEdit,
+    rebase,
+    describeConflict,
+    onSaved: ({ written }) => finishSave(written),
+  });
+
+  // A conflict leaves the base stale, so that the next save asks about it.
+  const followRefresh = useEffectEvent((refreshed: PointOfSale) => {
+    if (base.current && refreshed.version <= base.current.version) return;
+    const { incomingKeys, conflictKeys } = planMerge(readEdit(), getFields(refreshed));
+    if (conflictKeys.length === 0) rebase(refreshed, incomingKeys);
+  });
+  const isWritePending = write.isSaving || write.isUnconfirmed;
+  useEffect(() => {
+    if (pointOfSale && !isWritePending) followRefresh(pointOfSale);
+  }, [pointOfSale, isWritePending]);
+
+  const { setError } = form;
+  const fieldErrors = write.failure?.errors;
+  useEffect(() => {
+    for (const path of FIELD_PATHS) {
+      const message = fieldErrors?.[path];
+      if (message) setError(path, { message });
+    }
+  }, [fieldErrors, setError]);
+
+  const saveForm = () => write.submit(() => ({ base: base.current, values: form.getValues() }));
+  return { form, write, saveForm };
 }

@@ -6,5 +6,4 @@ export const messages = {
   placeholder: "Write a reply",
   send: "Send reply",
   needsConnection: "Replies need a connection. Your text is kept.",
-  earlierVersionSent: "Your earlier text had already gone. Send this one too if you need to.",
 };

@@ -77,6 +77,8 @@ export const orders = {
     editingDraft: "Editing draft {{number}}",
     deliverTo: "Deliver to",
     needsPointOfSale: "An order needs a point of sale",
+    otherPointOfSale: "Another point of sale",
+    lineRemoved: "Not in the order",
     suggestedType: "Suggested: {{type}}",
     useSuggestedType: "Use it",
     addProducts: "Add products",
@@ -111,9 +113,11 @@ export const orders = {
   earlierOrder: {
     title: "Order {{number}} did go through",
     message: "It reached the distributor before your latest changes, so it doesn’t include them.",
+    ordered: "Already ordered",
+    notOrdered: "Not ordered yet",
     replace: "Cancel it and use my changes",
     keep: "Keep it and drop my changes",
-    keepBoth: "Keep it and make another order",
+    keepBoth: "Make another order for the rest",
   },
   errors: {
     quantity_1_to_999: "Order from 1 to 999 copies",

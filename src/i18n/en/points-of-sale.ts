@@ -5,6 +5,7 @@ export const pointsOfSale = {
   editTitle: "Edit point of sale",
   selected: "Selected",
   saved: "Point of sale saved",
+  savedEarlier: "Saved without your latest changes. Tap Save to add them.",
   empty: {
     title: "No points of sale yet – add one",
     message: "Your orders and sales belong to a kiosk, stand or shop.",

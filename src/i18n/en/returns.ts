@@ -37,7 +37,6 @@ export const returns = {
     saveDraft: "Save draft",
     draftSaved: "Draft saved",
     submitted: "Return submitted",
-    alreadySubmitted: "This return had already gone through, without your last changes.",
     filter: {
       label: "Titles shown",
       all: "All titles",

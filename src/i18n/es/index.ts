@@ -23,3 +23,4 @@ export { storage } from "./storage";
 export { subscriberComplaints } from "./subscriber-complaints";
 export { suggestions } from "./suggestions";
 export { today } from "./today";
+export { writes } from "./writes";

@@ -8,5 +8,4 @@ export const messages: typeof english = {
   placeholder: "Escribe una respuesta",
   send: "Enviar respuesta",
   needsConnection: "Para responder necesitas conexión. Tu texto se guarda.",
-  earlierVersionSent: "Tu texto anterior ya se había enviado. Envía también este si hace falta.",
 };

@@ -80,6 +80,8 @@ export const orders: typeof english = {
     editingDraft: "Editando el borrador {{number}}",
     deliverTo: "Entregar en",
     needsPointOfSale: "El pedido necesita un punto de venta",
+    otherPointOfSale: "Otro punto de venta",
+    lineRemoved: "Fuera del pedido",
     suggestedType: "Sugerencia: {{type}}",
     useSuggestedType: "Usar",
     addProducts: "Añadir productos",
@@ -114,9 +116,11 @@ export const orders: typeof english = {
   earlierOrder: {
     title: "El pedido {{number}} sí se envió",
     message: "Llegó a la distribuidora antes de tus últimos cambios, así que no los incluye.",
+    ordered: "Ya pedido",
+    notOrdered: "Aún sin pedir",
     replace: "Anularlo y usar mis cambios",
     keep: "Mantenerlo sin mis cambios",
-    keepBoth: "Mantenerlo y hacer otro pedido",
+    keepBoth: "Hacer otro pedido con el resto",
   },
   errors: {
     quantity_1_to_999: "Pide entre 1 y 999 ejemplares",

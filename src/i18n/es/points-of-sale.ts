@@ -7,6 +7,7 @@ export const pointsOfSale: typeof english = {
   editTitle: "Editar punto de venta",
   selected: "En uso",
   saved: "Punto de venta guardado",
+  savedEarlier: "Se guardó sin tus últimos cambios. Toca Guardar para añadirlos.",
   empty: {
     title: "Aún no hay puntos de venta: añade uno",
     message: "Tus pedidos y tus ventas pertenecen a un quiosco, un puesto o una tienda.",

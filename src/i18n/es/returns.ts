@@ -39,7 +39,6 @@ export const returns: typeof english = {
     saveDraft: "Guardar borrador",
     draftSaved: "Borrador guardado",
     submitted: "Devolución enviada",
-    alreadySubmitted: "Esta devolución ya se había enviado, sin tus últimos cambios.",
     filter: {
       label: "Títulos mostrados",
       all: "Todos",

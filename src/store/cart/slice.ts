@@ -1,40 +1,46 @@
 import {
   LIMITS,
   orderTypeSchema,
-  productSchema,
+  versionSchema,
   type Order,
   type OrderType,
   type Product,
 } from "@dawnstand/contract";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
+import {
+  cartLineSchema,
+  getOrderFields,
+  groupLinesByProduct,
+  type CartLine,
+} from "@/src/utils/cart/cart-lines";
 import { definePersistence } from "../persistence/slice-persistence";
 import type { RootState } from "../types";
 
-const cartLineSchema = z.object({
-  product: productSchema,
-  qty: z.int(),
-  /** Null until the vendor opens the line's note field. */
-  note: z.string().nullable(),
-});
-export type CartLine = z.infer<typeof cartLineSchema>;
-
 const orderReferenceSchema = z.object({ id: z.string(), number: z.int() });
 export type OrderReference = z.infer<typeof orderReferenceSchema>;
+
+const draftReferenceSchema = orderReferenceSchema.extend({
+  version: versionSchema,
+  /** The draft's fields at that version. Null in a cart that version 1.0.0 stored. */
+  base: z.record(z.string(), z.unknown()).nullable().default(null),
+});
 
 const cartSchema = z.object({
   /** The most recently added line is first. */
   lines: z.array(cartLineSchema),
   /** Null follows the suggested type. */
   type: orderTypeSchema.nullable(),
-  /** Null follows the app's selected point of sale. */
+  /** Set with the first line; see `startCartDestination`. */
   posId: z.string().nullable(),
   /** The draft order that saving this cart updates. */
-  draft: orderReferenceSchema.nullable(),
+  draft: draftReferenceSchema.nullable(),
   /** An order that was submitted from this cart before its latest changes. */
   earlierOrder: orderReferenceSchema.nullable(),
-  /** Increases when the cart starts a different order, which needs its own idempotency key. */
+  /** Increases when the cart starts a different order. */
   generation: z.int(),
+  /** The generation that was sent last. */
+  sentGeneration: z.int().nullable().default(null),
 });
 type Cart = z.infer<typeof cartSchema>;
 
@@ -47,6 +53,7 @@ const initialState: Cart = {
   draft: null,
   earlierOrder: null,
   generation: 0,
+  sentGeneration: null,
 };
 
 export const cartPersistence = definePersistence({
@@ -58,6 +65,15 @@ export const cartPersistence = definePersistence({
 
 function createNextCart(cart: Cart): Cart {
   return { ...initialState, generation: cart.generation + 1 };
+}
+
+function createDraftReference(order: Order): Cart["draft"] {
+  return {
+    id: order.id,
+    number: order.number,
+    version: order.version,
+    base: getOrderFields(order),
+  };
 }
 
 function findLine(cart: Cart, productId: string): CartLine | undefined {
@@ -97,7 +113,9 @@ export const cartSlice = createSlice({
     },
     cartLineRemoved(cart, { payload: productId }: PayloadAction<string>) {
       const lines = cart.lines.filter((line) => line.product.id !== productId);
-      return lines.length > 0 ? { ...cart, lines } : createNextCart(cart);
+      if (lines.length > 0) return { ...cart, lines };
+      // The earlier order still has its copies when a line is added again.
+      return { ...createNextCart(cart), earlierOrder: cart.earlierOrder };
     },
     /** A requested product that the catalog no longer has becomes not orderable. */
     cartProductsRefreshed(
@@ -116,21 +134,43 @@ export const cartSlice = createSlice({
     cartPointOfSaleSelected(cart, { payload }: PayloadAction<string>) {
       cart.posId = payload;
     },
-    /** Records an order that holds an earlier version of this cart. */
-    cartOrderLinked(cart, { payload: { id, number, state } }: PayloadAction<Order>) {
-      cart.draft = state === "draft" ? { id, number } : null;
-      cart.earlierOrder = state === "draft" ? null : { id, number };
+    cartSent(cart) {
+      cart.sentGeneration = cart.generation;
     },
-    cartOrderUnlinked(cart) {
+    /** Makes `order` the draft that the cart updates, and copies its fields `incomingKeys`. */
+    cartDraftRebased(cart, action: PayloadAction<{ order: Order; incomingKeys: string[] }>) {
+      const { order, incomingKeys } = action.payload;
+      const storedLines = groupLinesByProduct(order.lines);
+      const lines = new Map(cart.lines.map((line) => [line.product.id, line]));
+      for (const key of incomingKeys) {
+        const storedLine = storedLines.get(key);
+        if (key === "pos_id") cart.posId = order.pos_id;
+        else if (key === "type") cart.type = order.type;
+        else if (storedLine) lines.set(key, storedLine);
+        else lines.delete(key);
+      }
+      cart.lines = [...lines.values()];
+      cart.type ??= order.type;
+      cart.draft = createDraftReference(order);
+      cart.earlierOrder = null;
+    },
+    /** Records a submitted order that differs from the cart as it is now. */
+    cartOrderSubmitted(cart, { payload: { id, number } }: PayloadAction<Order>) {
+      cart.draft = null;
+      cart.earlierOrder = { id, number };
+    },
+    /** Makes the cart a new order, of the given lines if there are any. */
+    cartOrderUnlinked(cart, { payload: lines }: PayloadAction<CartLine[] | undefined>) {
+      cart.lines = lines ?? cart.lines;
       cart.draft = null;
       cart.earlierOrder = null;
     },
     cartDraftOpened: (cart, { payload: order }: PayloadAction<Order>) => ({
       ...createNextCart(cart),
-      lines: order.lines.map(({ product, qty, note }) => ({ product, qty, note })),
+      lines: [...groupLinesByProduct(order.lines).values()],
       type: order.type,
       posId: order.pos_id,
-      draft: { id: order.id, number: order.number },
+      draft: createDraftReference(order),
     }),
     cartCleared: createNextCart,
   },
@@ -142,14 +182,16 @@ export const cartSlice = createSlice({
 export const {
   cartCleared,
   cartDraftOpened,
+  cartDraftRebased,
   cartLineChanged,
   cartLineRemoved,
   cartLinesAdded,
   cartLinesSet,
-  cartOrderLinked,
+  cartOrderSubmitted,
   cartOrderUnlinked,
   cartPointOfSaleSelected,
   cartProductsRefreshed,
+  cartSent,
   cartTypeSelected,
 } = cartSlice.actions;
 
@@ -158,9 +200,3 @@ export const selectCartLines = (state: RootState): CartLine[] => state.cart.line
 export const selectCartLineCount = (state: RootState): number => state.cart.lines.length;
 export const selectCartQuantity = (state: RootState, productId: string): number =>
   findLine(state.cart, productId)?.qty ?? 0;
-
-/** Returns a string that changes with the vendor's input, but not with a product refresh. */
-export function selectCartFingerprint({ cart }: RootState): string {
-  const lines = cart.lines.map(({ product, qty, note }) => [product.id, qty, note]);
-  return JSON.stringify([cart.type, cart.posId, lines]);
-}

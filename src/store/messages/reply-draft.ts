@@ -16,7 +16,7 @@ export function appendToReply(threadId: string, sentence: string): AppThunk {
 /** Removes `sentText` from the draft and keeps whatever was typed during the request. */
 export function removeSentText(threadId: string, sentText: string): AppThunk {
   return (dispatch, getState) => {
-    const text = replyDraft.select(getState(), threadId);
+    const text = replyDraft.select(getState(), threadId).trimStart();
     if (!text.startsWith(sentText)) return;
     const remainder = text.slice(sentText.length).trimStart();
     dispatch(remainder ? replyDraft.set(remainder, threadId) : replyDraft.clear(threadId));

@@ -1,46 +1,34 @@
-import { z } from "zod";
-import type { Keyed } from "@/src/api/base-api";
-import { parseFailure, type RequestFailure } from "@/src/api/request-failure";
-import { defineDraft } from "../drafts";
+import type { TFunction } from "i18next";
+import type { z } from "zod";
+import type { CacheTag } from "@/src/api/base-api";
+import type { ApiRequest } from "@/src/api/http-client";
 import type { AppThunk } from "../types";
 
-export type WriteTrigger<Input, Saved> = (request: Keyed<Input>) => { unwrap(): Promise<Saved> };
-
-export type WriteOutcome<Saved> =
-  | { status: "saved"; record: Saved }
-  /** An earlier attempt, whose response was lost, saved `record`. The current input is not saved. */
-  | { status: "already_saved"; record: Saved }
-  | { status: "failed"; failure: RequestFailure };
-
-const idempotencyKeyDraft = defineDraft("idempotency-key", z.string().nullable(), null);
-
-/** `saved` is the response of the first request with the same key, so it has the same type. */
-function hasSavedRecord<Saved>(
-  failure: RequestFailure,
-): failure is RequestFailure & { saved: Saved } {
-  return failure.code === "idempotency_key_reused" && failure.saved !== undefined;
+export interface SavedWrite<Saved> {
+  /** The record as the write left it. */
+  written: Saved;
+  /** The record as it is now. It can be newer than `written` only if `wasUnconfirmed`. */
+  record: Saved;
+  /** True when the response was lost, and the result was requested later. */
+  wasUnconfirmed: boolean;
 }
 
-/** Sends `input` with the idempotency key of `scope`, which lasts until a save is confirmed. */
-export function submitWrite<Input, Saved>(
-  trigger: WriteTrigger<Input, Saved>,
-  input: Input,
-  scope: string,
-): AppThunk<Promise<WriteOutcome<Saved>>> {
-  return async (dispatch, getState, { persistor, services }) => {
-    const idempotencyKey = idempotencyKeyDraft.select(getState(), scope) ?? services.createUuid();
-    dispatch(idempotencyKeyDraft.set(idempotencyKey, scope));
-    // The key must be stored before the server can see it.
-    await persistor.flush();
-    try {
-      const record = await trigger({ input, idempotencyKey }).unwrap();
-      dispatch(idempotencyKeyDraft.clear(scope));
-      return { status: "saved", record };
-    } catch (error) {
-      const failure = parseFailure(error);
-      if (!hasSavedRecord<Saved>(failure)) return { status: "failed", failure };
-      dispatch(idempotencyKeyDraft.clear(scope));
-      return { status: "already_saved", record: failure.saved };
-    }
-  };
+/** A kind of write that needs a connection. List each one in `write-kinds.ts`. */
+export interface OnlineWrite<Input = never, Saved = unknown> {
+  /** Stored with a pending write, so it must not change. */
+  name: string;
+  createRequest: (input: Input) => ApiRequest;
+  schema: z.ZodType<Saved>;
+  /** Returns the queries to refetch. `record` is undefined after a refusal. */
+  getTags(record: Saved | undefined): readonly CacheTag[];
+  /** For a record that can change between a lost response and its settlement. */
+  getRecordUrl?(written: Saved): string;
+  /** Runs before each request. Its changes are stored with the idempotency key. */
+  prepareSend?: AppThunk;
+  /** Updates the cache and the stored input. It also runs after a restart, with no screen open. */
+  applySaved?(saved: SavedWrite<Saved>): AppThunk;
+  /** Returns the toast for a save. */
+  describeSaved?(t: TFunction, saved: SavedWrite<Saved>): string;
+  /** Returns the toast for an unconfirmed write that proves not to be saved. */
+  describeNotSaved?: (t: TFunction) => string;
 }

@@ -1,7 +1,11 @@
-import type { WeeklyHours } from "@dawnstand/contract";
+import type { DayHours, WeeklyHours } from "@dawnstand/contract";
 import type { TFunction } from "i18next";
 import type { Formatters } from "@/src/i18n/formatters";
 import { groupWeeklyHours, type WeekdayRange } from "./group-weekly-hours";
+
+export function describeDayHours(t: TFunction, hours: DayHours | null): string {
+  return hours ? `${hours.open}–${hours.close}` : t("pointsOfSale.hours.closed");
+}
 
 /** Returns a line for each run of equal days, such as "Mon–Fri" with "05:00–14:00". */
 export function describeWeeklyHours(
@@ -17,8 +21,6 @@ export function describeWeeklyHours(
 
   return groupWeeklyHours(weeklyHours).map((range) => ({
     days: describeDays(range),
-    times: range.hours
-      ? `${range.hours.open}–${range.hours.close}`
-      : t("pointsOfSale.hours.closed"),
+    times: describeDayHours(t, range.hours),
   }));
 }

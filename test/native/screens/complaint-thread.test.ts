@@ -9,9 +9,11 @@ import {
   network,
   phone,
   press,
+  runPoll,
   scrollTo,
   typeText,
 } from "../support/harness";
+import { loseResponse } from "./steps/writes";
 
 let complaint;
 
@@ -28,6 +30,10 @@ const getInput = () => screen.getByLabelText("Write a reply");
 const getSendButton = () => screen.getByLabelText("Send reply");
 const readMessages = () =>
   backOffice.query("SELECT body FROM messages WHERE thread_id = $1", [complaint.id]);
+const readState = async () =>
+  (
+    await backOffice.query("SELECT state FROM subscriber_complaints WHERE id = $1", [complaint.id])
+  )[0].state;
 
 test("a quick reply is sent with two taps", async () => {
   await openThread();
@@ -71,18 +77,56 @@ test("offline, Send is disabled with a reason and the text is kept", async () =>
   expect(getInput()).toHaveDisplayValue("On my way");
 });
 
+test("a quick reply whose response was lost is sent again as a second message", async () => {
+  async function sendQuickReply() {
+    await press(screen.getByRole("button", { name: "On my way with a copy" }));
+    await press(getSendButton());
+  }
+  await openThread();
+  await loseResponse("/messages", sendQuickReply);
+  await network.restore();
+  expect(screen.queryByTestId("save-failure")).not.toBeOnTheScreen();
+
+  await sendQuickReply();
+
+  expect(await readMessages()).toHaveLength(2);
+});
+
 test("a retry after a lost response sends the reply once", async () => {
   await openThread();
   await typeText(getInput(), "On my way");
-  network.dropResponses("/messages");
-  await press(getSendButton());
-  expect(screen.getByTestId("save-failure")).toBeOnTheScreen();
-  await network.restore();
+  await loseResponse("/messages", () => press(getSendButton()));
+  network.holdRequests("/idempotency-keys");
 
   await press("save-failure-action");
+  await network.restore();
 
   expect(getInput()).toHaveDisplayValue("");
   expect(await readMessages()).toEqual([{ body: "On my way" }]);
+});
+
+test("a reopened complaint is resolved again after a lost response", async () => {
+  await openThread(1);
+  await loseResponse(`/subscriber-complaints/${complaint.id}`, () => press("complaint-resolve"));
+  await backOffice.addMessage(complaint, { body: "Still nothing." });
+  await network.restore();
+  await runPoll();
+  expect(getText("complaint-state")).toBe("New");
+
+  await press("complaint-resolve");
+
+  expect(await readState()).toBe("resolved");
+});
+
+test("Resolve leaves a complaint new whose latest message was not on screen", async () => {
+  await openThread(1);
+  await backOffice.addMessage(complaint, { body: "Still nothing." });
+
+  await press("complaint-resolve");
+
+  expect(await readState()).toBe("new");
+  expect(getText("save-failure")).toContain("The subscriber has just written");
+  expect(getTexts("message-bubble").at(-1)).toContain("Still nothing.");
 });
 
 test("an unanswered reply times out after 15 s and keeps its text", async () => {

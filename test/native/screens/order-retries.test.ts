@@ -1,9 +1,18 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createCatalog } from "../../support/scenarios";
-import { app, backOffice, getTexts, network, press, settle, typeText } from "../support/harness";
-import { restoreApi } from "./steps/clock";
+import {
+  app,
+  backOffice,
+  getText,
+  getTexts,
+  network,
+  press,
+  settle,
+  typeText,
+} from "../support/harness";
 import { addToCart, submitCart } from "./steps/ordering";
 import { getButton } from "./steps/queries";
+import { loseResponse } from "./steps/writes";
 
 let catalog;
 
@@ -12,14 +21,6 @@ beforeEach(async () => {
   await app.signIn(catalog.vendor, "/search");
   await addToCart("Garden Life");
 });
-
-/** Runs `saveCart`, which the server handles although its response never arrives. */
-async function loseResponse(saveCart) {
-  network.dropResponses("/orders");
-  await saveCart();
-  expect(screen.getByTestId("save-failure")).toBeOnTheScreen();
-  await restoreApi();
-}
 
 async function correctQuantity() {
   await press(getButton("Back"));
@@ -44,53 +45,125 @@ test("a double tap makes one order", async () => {
   await expectSubmittedOrders([{ quantities: [1] }]);
 });
 
-test("a retry after a lost response makes one order", async () => {
-  await loseResponse(submitCart);
+test("an order that never arrived is reported and can be retried", async () => {
+  network.cutApi("/orders");
+  await submitCart();
+  await network.restore();
+  expect(getText("save-failure")).toMatch(/^Not saved/);
 
   await press(getButton("Retry"));
 
   await expectSubmittedOrders([{ quantities: [1] }]);
 });
 
-test("a retry after a lost response and a restart makes one order", async () => {
-  await loseResponse(submitCart);
-
-  await app.restart("/cart");
-  await submitCart();
-
-  await expectSubmittedOrders([{ quantities: [1] }]);
-});
-
 test("submitting after a draft's lost response submits that draft", async () => {
-  await loseResponse(() => press("cart-save-draft"));
-
+  await loseResponse("/orders", () => press("cart-save-draft"));
   await typeText("cart-quantity-input", "5");
+  await network.restore();
+
   await submitCart();
 
   await expectSubmittedOrders([{ quantities: [5] }]);
 });
 
-test("a correction after a lost response can replace the saved order", async () => {
-  await loseResponse(submitCart);
-  await correctQuantity();
-  await submitCart();
+describe("after a submission's lost response", () => {
+  beforeEach(() => loseResponse("/orders", submitCart));
 
-  await press("earlier-order-replace");
+  async function submitCorrection() {
+    await correctQuantity();
+    await network.restore();
+    await submitCart();
+  }
 
-  await expectSubmittedOrders([
-    { state: "cancelled", quantities: [1] },
-    { state: "submitted", quantities: [5] },
-  ]);
-});
+  async function addProduct(title) {
+    await app.navigate("/search");
+    await addToCart(title);
+  }
 
-test("a correction after a lost response can be dropped", async () => {
-  await loseResponse(submitCart);
-  await correctQuantity();
-  await submitCart();
+  test("the order opens on reconnection", async () => {
+    await network.restore();
 
-  await press("earlier-order-keep");
+    await expectSubmittedOrders([{ quantities: [1] }]);
+  });
 
-  await expectSubmittedOrders([{ quantities: [1] }]);
+  test("the order is reported on another screen after a restart", async () => {
+    await app.kill();
+    await network.restore();
+
+    await app.launch();
+
+    expect(getText("toast")).toMatch(/^Order \d+ submitted$/);
+  });
+
+  test("the same cart makes a new order once the first is cancelled", async () => {
+    const [order] = await catalog.readOrders();
+    await backOffice.update("orders", order.id, { state: "cancelled" });
+    await network.restore();
+
+    await press("order-submit");
+
+    await expectSubmittedOrders([{ state: "cancelled" }, { state: "submitted" }]);
+  });
+
+  test("a line that is removed and added again is not ordered twice", async () => {
+    await press(getButton("Back"));
+    await press("cart-line-remove");
+    await addProduct("Garden Life");
+
+    await network.restore();
+
+    await expectSubmittedOrders([{ quantities: [1] }]);
+  });
+
+  test("a line that is added again after the reconnection shows the first order", async () => {
+    await press(getButton("Back"));
+    await press("cart-line-remove");
+    await network.restore();
+    await addProduct("Garden Life");
+
+    await submitCart();
+
+    expect(getText("earlier-order-lines")).toContain("Garden Life");
+    expect(screen.queryByTestId("earlier-order-keep-both")).not.toBeOnTheScreen();
+  });
+
+  test("another order takes only the added title", async () => {
+    await addProduct("Morning Courier");
+    await network.restore();
+    await submitCart();
+
+    await press("earlier-order-keep-both");
+
+    expect(getTexts("order-line")).toEqual([expect.stringContaining("Morning Courier")]);
+    await expectSubmittedOrders([{ quantities: [1] }, { quantities: [1] }]);
+  });
+
+  test("another order takes only the added copies", async () => {
+    await submitCorrection();
+
+    await press("earlier-order-keep-both");
+
+    await expectSubmittedOrders([{ quantities: [1] }, { quantities: [4] }]);
+  });
+
+  test("a correction can replace the saved order", async () => {
+    await submitCorrection();
+
+    await press("earlier-order-replace");
+
+    await expectSubmittedOrders([
+      { state: "cancelled", quantities: [1] },
+      { state: "submitted", quantities: [5] },
+    ]);
+  });
+
+  test("a correction can be dropped", async () => {
+    await submitCorrection();
+
+    await press("earlier-order-keep");
+
+    await expectSubmittedOrders([{ quantities: [1] }]);
+  });
 });
 
 test("a change made during a slow submit stays in the cart", async () => {

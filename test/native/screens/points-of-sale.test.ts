@@ -14,6 +14,7 @@ import {
   settle,
   typeText,
 } from "../support/harness";
+import { loseResponse } from "./steps/writes";
 
 let vendor;
 
@@ -114,12 +115,10 @@ describe("a new point of sale", () => {
   test("is updated, not duplicated, by a correction after a lost response", async () => {
     await fillContactFields("Harbor Kiosk");
     await dragPin();
-    network.dropResponses("/points-of-sale");
-    await press("pos-save");
-    expect(screen.getByTestId("save-failure")).toBeOnTheScreen();
+    await loseResponse("/points-of-sale", () => press("pos-save"));
 
-    await network.restore();
     await typeText("pos-name", "Harbour Kiosk");
+    await network.restore();
     await saveForm();
 
     expect(await readPointsOfSale()).toMatchObject([{ name: "Harbour Kiosk" }]);
@@ -195,6 +194,48 @@ describe("an existing point of sale", () => {
     await saveForm();
 
     expect(getText("pos-row")).toContain("Every day04:30–14:00");
+  });
+
+  test("keeps another field and another weekday that were changed elsewhere", async () => {
+    await typeText("pos-name", "Harbour Kiosk");
+    await press(screen.getByRole("switch", { name: "Same every day" }));
+    await press(screen.getByRole("checkbox", { name: "Open on Sunday" }));
+    const hours = { ...pointOfSale.hours, mon: null };
+    await backOffice.update("points_of_sale", pointOfSale.id, { address: "9 Mill Road", hours });
+
+    await saveForm();
+
+    expect(await readPointsOfSale()).toMatchObject([
+      { name: "Harbour Kiosk", address: "9 Mill Road", hours: { ...hours, sun: null } },
+    ]);
+  });
+
+  test("asks about a field that both sides changed, also after a refresh", async () => {
+    await network.enableAirplaneMode();
+    await typeText("pos-name", "Harbour Kiosk");
+    await typeText("pos-address", "9 Mill Road");
+    await backOffice.update("points_of_sale", pointOfSale.id, { name: "Pier Kiosk" });
+    await network.restore();
+
+    await press("pos-save");
+    expect(getText("conflict")).toMatch(/Name.*Harbour Kiosk.*Pier Kiosk/);
+    await press("conflict-theirs");
+    await press("conflict-confirm");
+
+    expect(await readPointsOfSale()).toMatchObject([
+      { name: "Pier Kiosk", address: "9 Mill Road" },
+    ]);
+  });
+
+  test("still asks before discarding input that a refresh was merged with", async () => {
+    await network.enableAirplaneMode();
+    await typeText("pos-name", "Harbour Kiosk");
+    await backOffice.update("points_of_sale", pointOfSale.id, { address: "9 Mill Road" });
+    await network.restore();
+
+    await press(screen.getByLabelText("Back"));
+
+    expect(screen.getByText("Leave without saving?")).toBeOnTheScreen();
   });
 
   test("merges a change from elsewhere with what was typed offline", async () => {

@@ -72,9 +72,9 @@ describe("in the release", () => {
   test("a failed save of the e-mail switch can be retried", async () => {
     network.cutApi("/me/preferences");
     await press(getEmailSwitch());
+    await network.restore();
     expect(getText("save-failure")).toContain("Not saved");
 
-    await network.restore();
     await press(screen.getByRole("button", { name: "Retry" }));
 
     expect(await readPreferences()).toMatchObject({ complaint_emails: true });
@@ -90,6 +90,24 @@ describe("in the release", () => {
     await press(getEmailSwitch());
 
     expect(await readPreferences()).toMatchObject({ complaint_emails: false });
+  });
+
+  test("a new language keeps the e-mail switch that another phone saved", async () => {
+    await client.put("/me/preferences", { complaint_emails: true });
+
+    await chooseOption("Español");
+
+    expect(await readPreferences()).toEqual({ language: "es", complaint_emails: true });
+  });
+
+  test("a new language keeps the e-mail switch that is being saved", async () => {
+    network.holdRequests("/me/preferences");
+    await press(getEmailSwitch());
+    await chooseOption("Español");
+
+    await network.restore();
+
+    expect(await readPreferences()).toEqual({ language: "es", complaint_emails: true });
   });
 
   test("there is no push switch", () => {

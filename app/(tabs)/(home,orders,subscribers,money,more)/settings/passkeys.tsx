@@ -1,7 +1,7 @@
 import type { Passkey } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDeletePasskeyMutation, useGetPasskeysInfiniteQuery } from "@/src/api/passkeys";
+import { useGetPasskeysInfiniteQuery } from "@/src/api/passkeys";
 import { QueryList } from "@/src/components/requests/QueryList";
 import { AddPasskeyButton } from "@/src/components/settings/AddPasskeyButton";
 import { CredentialRow } from "@/src/components/settings/CredentialRow";
@@ -10,13 +10,13 @@ import { RoundButton } from "@/src/components/ui/RoundButton";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useFormatters } from "@/src/hooks/use-formatters";
+import { passkeyDeletionWrite } from "@/src/store/session/credential-writes";
 
 export default function PasskeysScreen() {
   const { t } = useTranslation();
   const { formatInstantDate } = useFormatters();
   const query = useGetPasskeysInfiniteQuery();
   const passkeys = usePageItems(query.currentData);
-  const [deletePasskey] = useDeletePasskeyMutation();
   const [passkeyToRemove, setPasskeyToRemove] = useState<Passkey | null>(null);
   const getName = (passkey: Passkey) => passkey.device_name || t("settings.passkeys.unnamed");
 
@@ -54,11 +54,10 @@ export default function PasskeysScreen() {
       {passkeyToRemove && (
         <RevokeSheet
           credentialId={passkeyToRemove.id}
-          deleteCredential={deletePasskey}
+          kind={passkeyDeletionWrite}
           title={t("settings.passkeys.removeTitle")}
           message={t("settings.passkeys.removeMessage", { name: getName(passkeyToRemove) })}
           confirmLabel={t("common.remove")}
-          successMessage={t("settings.passkeys.removed")}
           onClose={() => setPasskeyToRemove(null)}
         />
       )}

@@ -1,7 +1,7 @@
 import type { Session } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDeleteSessionMutation, useGetSessionsInfiniteQuery } from "@/src/api/sessions";
+import { useGetSessionsInfiniteQuery } from "@/src/api/sessions";
 import { QueryList } from "@/src/components/requests/QueryList";
 import { CredentialRow } from "@/src/components/settings/CredentialRow";
 import { RevokeSheet } from "@/src/components/settings/RevokeSheet";
@@ -11,13 +11,13 @@ import { ToneTag } from "@/src/components/ui/ToneTag";
 import { Typography } from "@/src/components/ui/Typography";
 import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useFormatters } from "@/src/hooks/use-formatters";
+import { sessionDeletionWrite } from "@/src/store/session/credential-writes";
 
 export default function PhonesScreen() {
   const { t } = useTranslation();
   const { formatInstantDate } = useFormatters();
   const query = useGetSessionsInfiniteQuery();
   const sessions = usePageItems(query.currentData);
-  const [deleteSession] = useDeleteSessionMutation();
   const [sessionToEnd, setSessionToEnd] = useState<Session | null>(null);
   const getName = (session: Session) => session.device_name || t("settings.phones.unnamed");
 
@@ -56,11 +56,10 @@ export default function PhonesScreen() {
       {sessionToEnd && (
         <RevokeSheet
           credentialId={sessionToEnd.id}
-          deleteCredential={deleteSession}
+          kind={sessionDeletionWrite}
           title={t("settings.phones.signOutTitle")}
           message={t("settings.phones.signOutMessage", { name: getName(sessionToEnd) })}
           confirmLabel={t("settings.signOut.action")}
-          successMessage={t("settings.phones.signedOut")}
           onClose={() => setSessionToEnd(null)}
         />
       )}

@@ -1,0 +1,25 @@
+import { cartWrite } from "../cart/cart-write";
+import { resolutionWrite } from "../complaints/resolution-write";
+import { replyWrite } from "../messages/reply-write";
+import { orderComplaintWrite } from "../order-complaints/order-complaint-write";
+import { orderCancellationWrite, orderDeletionWrite } from "../orders/order-writes";
+import { pointOfSaleWrite } from "../points-of-sale/point-of-sale-write";
+import { returnWrite } from "../returns/return-write";
+import { passkeyDeletionWrite, sessionDeletionWrite } from "../session/credential-writes";
+import { preferenceWrite } from "../session/preference-write";
+import type { OnlineWrite } from "./online-write";
+
+/** The kinds whose unconfirmed writes are settled in the background. */
+export const ONLINE_WRITES: OnlineWrite[] = [
+  cartWrite,
+  orderCancellationWrite,
+  orderComplaintWrite,
+  orderDeletionWrite,
+  passkeyDeletionWrite,
+  pointOfSaleWrite,
+  preferenceWrite,
+  replyWrite,
+  resolutionWrite,
+  returnWrite,
+  sessionDeletionWrite,
+];
