@@ -2,7 +2,7 @@ import type { StorageServices } from "./storage-keys";
 
 const READ_ATTEMPT_COUNT = 2;
 
-/** The message omits `key`, because logs may leave the phone. */
+/** Do not log it: `key` holds the vendor's id. Each failed read has been logged already. */
 export class UnreadableItemError extends Error {
   constructor(readonly key: string) {
     super(`storage.getItem failed ${READ_ATTEMPT_COUNT} times for one key`);

@@ -50,7 +50,9 @@ export function restoreSession(): AppThunk<Promise<void>> {
         await dispatch(startSession(token, vendor));
         void dispatch(refreshVendor());
       } else {
-        await dispatch(signIn(token));
+        const failure = await dispatch(signIn(token));
+        // `signIn` has recorded which value is unreadable.
+        if (failure?.code === "storage_failed") return;
       }
     } catch (error) {
       if (error instanceof UnreadableItemError) {
@@ -97,7 +99,9 @@ export function signIn(token: string): AppThunk<Promise<RequestFailure | null>> 
       await dispatch(startSession(token, result.data));
       return null;
     } catch (error) {
-      services.logger.logError("Failed to store the new session.", error);
+      const unreadableKey = error instanceof UnreadableItemError ? error.key : null;
+      if (!unreadableKey) services.logger.logError("Failed to store the new session.", error);
+      dispatch(sessionNotRestored({ unreadableKey }));
       return createClientFailure("storage_failed");
     }
   };
