@@ -1,6 +1,6 @@
 import type { CalendarDate } from "@dawnstand/contract";
 import { prepareQuery } from "../database/prepare-query.ts";
-import { COLUMNS, type ColumnValues } from "./columns.ts";
+import { type Column, COLUMNS, type ColumnValues } from "./columns.ts";
 
 // Rows travel as one JSON parameter, because TypeORM binds each value and updates row by row.
 
@@ -24,9 +24,10 @@ export const insertProducts = prepareQuery<{ json: string }>(`
   INSERT INTO products (id, distributor_id, ${COLUMN_LIST})
   SELECT id, distributor_id, ${COLUMN_LIST} FROM jsonb_populate_recordset(NULL::products, :json)`);
 
-/** A column that an element of `json` lacks keeps its stored value. */
-export const updateProducts = prepareQuery<{ json: string }>(`
-  UPDATE products
-  SET (${COLUMN_LIST}) = (SELECT ${COLUMN_LIST} FROM jsonb_populate_record(products, change))
-  FROM jsonb_array_elements(:json) AS change
-  WHERE products.id = (change ->> 'id')::uuid`);
+/** Setting only `columns` spares PostgreSQL recomputing the search data of the others. */
+export function prepareProductUpdate(columns: readonly Column[]) {
+  return prepareQuery<{ json: string }>(`
+    UPDATE products SET ${columns.map((column) => `${column} = change.${column}`).join(", ")}
+    FROM jsonb_populate_recordset(NULL::products, :json) AS change
+    WHERE products.id = change.id`);
+}

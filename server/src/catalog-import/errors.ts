@@ -13,6 +13,6 @@ export class InvalidRowsError extends Error {
     const lines = problems.map(
       ({ rowNumber, column, cause }) => `Row ${rowNumber}, column ${column}: ${cause}`,
     );
-    super([...lines, "Nothing was loaded."].join("\n"));
+    super(["Nothing was loaded. Correct these rows and run the command again.", ...lines].join("\n"));
   }
 }

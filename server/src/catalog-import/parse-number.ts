@@ -12,7 +12,7 @@ const EXPONENT_NUMBER = /^(?<units>\d)(?:[.,](?<fraction>\d+))?e(?<exponent>[+-]
 
 /** Reads a decimal point or comma, thousands marks and an exponent. `1.500` is read as 1500. */
 export function parseNumber(text: string): number {
-  if (/^[-−]/.test(text)) throw new CellError("is negative.");
+  if (/^[-−]\d/.test(text)) throw new CellError("is negative.");
   const match = GROUPED_NUMBER.exec(text) ?? PLAIN_NUMBER.exec(text) ?? EXPONENT_NUMBER.exec(text);
   if (!match?.groups) throw new CellError("is not a number.");
   const { units = "", fraction = "", exponent = "0" } = match.groups;

@@ -16,6 +16,7 @@ export interface MatchedRow extends CatalogRow {
 interface ChangePlan {
   counts: ImportCounts;
   updates: (CatalogRow["values"] & { id: string })[];
+  updatedColumns: Column[];
   /** Inserted products whose edition was already stored, or is on an earlier row. */
   duplicateIds: string[];
 }
@@ -60,11 +61,10 @@ export function matchRows(
     JSON.stringify(columns.map((column) => values[column]));
   const productsByKey = groupBy(products, getKey);
 
-  return rows.map((row) => {
-    const [product, ...others] = productsByKey.get(getKey(row.values)) ?? [];
-    return product && others.every((other) => other.publication_id === product.publication_id)
-      ? { ...row, productId: product.id, isInserted: false }
-      : { ...row, productId: randomUUID(), isInserted: true };
+  return rows.map(({ rowNumber, values }) => {
+    const [product, ...others] = productsByKey.get(getKey(values)) ?? [];
+    const isMatch = product && others.every((other) => other.publication_id === product.publication_id);
+    return { rowNumber, values, productId: isMatch ? product.id : randomUUID(), isInserted: !isMatch };
   });
 }
 
@@ -100,6 +100,7 @@ export function planChanges(
   const storedByEdition = groupBy(storedProducts, getEditionKey);
   const addedIds = new Set<string>();
   const updates: ChangePlan["updates"] = [];
+  const updatedColumns = new Set<Column>();
   let changedCount = 0;
 
   for (const [editionKey, [{ productId, values }]] of rowsByEdition) {
@@ -110,17 +111,19 @@ export function planChanges(
     }
     // SQL can store an edition twice. A copy with another barcode is a variant with its own price.
     const { barcode } = candidates.find(({ id }) => id === productId) ?? candidates[0];
-    const outdatedProducts = candidates.filter(
-      (product) => product.barcode === barcode && listDifferingColumns(values, product).length > 0,
-    );
-    updates.push(...outdatedProducts.map(({ id }) => ({ ...values, id })));
-    if (outdatedProducts.length > 0) changedCount += 1;
+    const copies = candidates.filter((product) => product.barcode === barcode);
+    const differingColumns = copies.flatMap((product) => listDifferingColumns(values, product));
+    if (differingColumns.length === 0) continue;
+    changedCount += 1;
+    updates.push(...copies.map(({ id }) => ({ id, ...values })));
+    for (const column of differingColumns) updatedColumns.add(column);
   }
 
   const unchangedCount = rowsByEdition.size - addedIds.size - changedCount;
   return {
     counts: { added: addedIds.size, changed: changedCount, unchanged: unchangedCount },
     updates,
+    updatedColumns: [...updatedColumns],
     duplicateIds: [...insertedIds].filter((id) => !addedIds.has(id)),
   };
 }

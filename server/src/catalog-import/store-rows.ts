@@ -1,6 +1,6 @@
 import { Any, type EntityManager } from "typeorm";
 import { ProductEntity } from "../database/entities/product.entity.ts";
-import { insertProducts, lockCatalog, selectProducts, updateProducts } from "./catalog-queries.ts";
+import { insertProducts, lockCatalog, prepareProductUpdate, selectProducts } from "./catalog-queries.ts";
 import { type CatalogRow, DEFAULT_VALUES } from "./columns.ts";
 import { type ImportCounts, matchRows, planChanges } from "./plan-changes.ts";
 
@@ -35,19 +35,21 @@ export async function storeRows(
 
   await lockCatalog(manager, { distributorId });
   const filter = { distributorId, dates: [...new Set(rows.map((row) => row.values.edition_date))] };
-  const matchedRows = matchRows(rows, await selectProducts(manager, filter));
+  const storedProducts = await selectProducts(manager, filter);
+  const matchedRows = matchRows(rows, storedProducts);
   const newProducts = matchedRows
     .filter((row) => row.isInserted)
     .map((row) => ({
-      ...DEFAULT_VALUES,
-      ...row.values,
       id: row.productId,
       distributor_id: distributorId,
+      ...DEFAULT_VALUES,
+      ...row.values,
     }));
   await writeBatches(insertProducts, newProducts, "Writing");
 
-  const plan = planChanges(matchedRows, await selectProducts(manager, filter));
+  const products = newProducts.length > 0 ? await selectProducts(manager, filter) : storedProducts;
+  const plan = planChanges(matchedRows, products);
   await manager.delete(ProductEntity, { id: Any(plan.duplicateIds) });
-  await writeBatches(updateProducts, plan.updates, "Correcting");
+  await writeBatches(prepareProductUpdate(plan.updatedColumns), plan.updates, "Correcting");
   return plan.counts;
 }
