@@ -13,6 +13,8 @@ export class InvalidRowsError extends Error {
     const lines = problems.map(
       ({ rowNumber, column, cause }) => `Row ${rowNumber}, column ${column}: ${cause}`,
     );
-    super(["Nothing was loaded. Correct these rows and run the command again.", ...lines].join("\n"));
+    super(
+      ["Nothing was loaded. Correct these rows and run the command again.", ...lines].join("\n"),
+    );
   }
 }

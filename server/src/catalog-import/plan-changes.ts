@@ -63,8 +63,14 @@ export function matchRows(
 
   return rows.map(({ rowNumber, values }) => {
     const [product, ...others] = productsByKey.get(getKey(values)) ?? [];
-    const isMatch = product && others.every((other) => other.publication_id === product.publication_id);
-    return { rowNumber, values, productId: isMatch ? product.id : randomUUID(), isInserted: !isMatch };
+    const isMatch =
+      product && others.every((other) => other.publication_id === product.publication_id);
+    return {
+      rowNumber,
+      values,
+      productId: isMatch ? product.id : randomUUID(),
+      isInserted: !isMatch,
+    };
   });
 }
 

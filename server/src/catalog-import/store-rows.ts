@@ -1,6 +1,11 @@
 import { Any, type EntityManager } from "typeorm";
 import { ProductEntity } from "../database/entities/product.entity.ts";
-import { insertProducts, lockCatalog, prepareProductUpdate, selectProducts } from "./catalog-queries.ts";
+import {
+  insertProducts,
+  lockCatalog,
+  prepareProductUpdate,
+  selectProducts,
+} from "./catalog-queries.ts";
 import { type CatalogRow, DEFAULT_VALUES } from "./columns.ts";
 import { type ImportCounts, matchRows, planChanges } from "./plan-changes.ts";
 
