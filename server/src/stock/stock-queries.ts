@@ -23,7 +23,8 @@ const RECENT_LOGS = `coalesce((
     SELECT product_id, jsonb_agg(jsonb_build_object(
       'pos_id', pos_id, 'date', date, 'counter_sold', counter_sold,
       'subscription_delivered', subscription_delivered,
-      'updated_at', to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))) AS logs
+      'updated_at', to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+    ) ORDER BY date, pos_id) AS logs
     FROM daily_logs
     WHERE vendor_id = :vendorId AND date >= :firstLogDate AND product_id = ANY(:productIds)
     GROUP BY product_id
