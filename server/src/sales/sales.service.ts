@@ -67,7 +67,13 @@ export class SalesService {
     const productIds = editions.map((edition) => edition.id);
     const levels = await this.stock.loadStockLevels(this.manager, scope, productIds, period.posId);
     const publications = sumPublications(editions, levels);
-    const items = publications.map(({ open_editions: _openEditions, ...item }) => item);
+    const items = publications.map(({ publication_id, title, cover_url, received, sold }) => ({
+      publication_id,
+      title,
+      cover_url,
+      received,
+      sold,
+    }));
     return { ...rankSellThrough(items), publications };
   }
 

@@ -15,7 +15,9 @@ import { ProductEntity } from "./product.entity.ts";
 @Unique("one_log_per_pos_date_and_product", ["pos_id", "date", "product_id"])
 @Index("daily_logs_by_date", ["vendor_id", "date"])
 @Index("daily_logs_by_product", ["product_id", "vendor_id"])
-@Index("daily_logs_by_edition_date", ["pos_id", "product_edition_date"])
+@Index("daily_logs_by_edition_date", ["pos_id", "product_edition_date"], {
+  where: "product_edition_date IS NOT NULL",
+})
 @Check("counter_sold_is_not_negative", "counter_sold >= 0")
 @Check("subscription_delivered_is_not_negative", "subscription_delivered >= 0")
 export class DailyLogEntity {

@@ -14,7 +14,9 @@ import { ProductEntity } from "./product.entity.ts";
 @Index("order_lines_by_order", ["order_id", "product_id"])
 @Index("order_lines_by_seq", ["order_id", "seq"])
 @Index("order_lines_by_product", ["product_id", "order_vendor_id"])
-@Index("order_lines_by_edition_date", ["order_pos_id", "product_edition_date"])
+@Index("order_lines_by_edition_date", ["order_pos_id", "product_edition_date"], {
+  where: "product_edition_date IS NOT NULL",
+})
 @Check("qty_is_positive", "qty > 0")
 @Check("delivered_qty_is_not_negative", "delivered_qty >= 0")
 @Check("unit_cost_is_not_negative", "unit_cost >= 0 AND unit_cost <> 'NaN'")

@@ -4,7 +4,9 @@ import { ReturnEntity } from "./return.entity.ts";
 /** The copies that a submitted return takes from one stand. Written by `record_return_lines`. */
 @Entity("return_shares")
 @Index("return_shares_by_product", ["product_id", "vendor_id"])
-@Index("return_shares_by_edition_date", ["pos_id", "product_edition_date"])
+@Index("return_shares_by_edition_date", ["pos_id", "product_edition_date"], {
+  where: "product_edition_date IS NOT NULL",
+})
 export class ReturnShareEntity {
   @PrimaryColumn("uuid")
   return_id!: string;

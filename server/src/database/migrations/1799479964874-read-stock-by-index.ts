@@ -9,11 +9,16 @@ const TRIGGER_OPTIONS = `LANGUAGE plpgsql SECURITY DEFINER
 const sumAtPos = (column: string) =>
   `coalesce(sum(${column}) FILTER (WHERE for_pos_id IS NULL OR pos_id = for_pos_id), 0)::integer`;
 
+/** Partial, so that no query without a condition on the date reads a stand's whole history by it. */
+const indexEditionDate = (table: string, posColumn: string) => `
+  CREATE INDEX ${table}_by_edition_date ON ${table} (${posColumn}, product_edition_date)
+    WHERE product_edition_date IS NOT NULL;`;
+
 /** Lets an index list the editions of a source of stock by date, without a join. */
 const addEditionDate = (table: string) => `
   ALTER TABLE ${table} ADD product_edition_date date;
   UPDATE ${table} SET product_edition_date = edition_date FROM products WHERE products.id = product_id;
-  CREATE INDEX ${table}_by_edition_date ON ${table} (pos_id, product_edition_date);
+  ${indexEditionDate(table, "pos_id")}
   CREATE TRIGGER stamp_edition_date BEFORE INSERT OR UPDATE OF product_id ON ${table}
     FOR EACH ROW EXECUTE FUNCTION stamp_edition_date();`;
 
@@ -31,7 +36,7 @@ export class ReadStockByIndex1799479964874 implements MigrationInterface {
       ALTER TABLE order_lines ADD CONSTRAINT pos_matches_order
         FOREIGN KEY (order_id, order_pos_id) REFERENCES orders (id, pos_id)
         ON UPDATE CASCADE ON DELETE CASCADE;
-      CREATE INDEX order_lines_by_edition_date ON order_lines (order_pos_id, product_edition_date);
+      ${indexEditionDate("order_lines", "order_pos_id")}
 
       CREATE FUNCTION stamp_edition_date() RETURNS trigger ${TRIGGER_OPTIONS} AS $$
       BEGIN
@@ -120,9 +125,11 @@ export class ReadStockByIndex1799479964874 implements MigrationInterface {
         row_count integer;
       BEGIN
         WHILE listed_date IS NOT NULL AND min_count > 0 LOOP
-          RETURN QUERY SELECT product_id FROM stock_entries
-            WHERE pos_id = ANY (pos_ids) AND edition_date = listed_date
-            GROUP BY product_id HAVING sum(greatest(received, sold, delivered, returned)) > 0;
+          -- With sorting off, only the index by edition date can serve an ordered range.
+          RETURN QUERY SELECT product_id FROM unnest(pos_ids) AS id, LATERAL (
+            SELECT * FROM stock_entries
+            WHERE pos_id = id AND edition_date BETWEEN listed_date AND listed_date ORDER BY edition_date
+          ) AS entry GROUP BY product_id HAVING sum(greatest(received, sold, delivered, returned)) > 0;
           GET DIAGNOSTICS row_count = ROW_COUNT;
           IF listed_date < last_date THEN min_count := min_count - row_count; END IF;
           SELECT max((
