@@ -31,6 +31,7 @@ const TAPPED_STATES = {
     taps: ["subscribers-section-complaints"],
     testId: "complaint-row",
   },
+  "the stop sheet": { path: "/route-map", taps: ["stop-open"], testId: "stop-save" },
   "a point of sale with daily hours and errors": {
     path: "/points-of-sale/new",
     taps: ["hours-same-every-day", "hours-sun-toggle", "pos-save"],

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
+import { CurrentRoute } from "@/src/components/route/CurrentRoute";
 import { RouteMapView } from "@/src/components/route/RouteMapView";
-import { TodaysRoute } from "@/src/components/route/TodaysRoute";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { useRouteSubtitle } from "@/src/hooks/route/use-route-subtitle";
 
@@ -9,7 +9,7 @@ export default function RouteMapScreen() {
   const subtitle = useRouteSubtitle();
   return (
     <ScreenFrame title={t("route.map.title")} subtitle={subtitle} testID="route-map-screen">
-      <TodaysRoute>{(props) => <RouteMapView {...props} />}</TodaysRoute>
+      <CurrentRoute>{(props) => <RouteMapView {...props} />}</CurrentRoute>
     </ScreenFrame>
   );
 }

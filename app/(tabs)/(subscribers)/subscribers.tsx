@@ -1,17 +1,19 @@
 import { router, useLocalSearchParams } from "expo-router";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ComplaintList } from "@/src/components/complaints/ComplaintList";
+import { CurrentRoute } from "@/src/components/route/CurrentRoute";
+import { RoundView } from "@/src/components/route/RoundView";
 import { RouteBanners } from "@/src/components/route/RouteBanners";
 import { RouteHeaderButtons } from "@/src/components/route/RouteHeaderButtons";
-import { RouteProgressSummary } from "@/src/components/route/RouteProgressSummary";
-import { StopList } from "@/src/components/route/StopList";
-import { TodaysRoute } from "@/src/components/route/TodaysRoute";
+import { UndoDeliveriesNotice } from "@/src/components/route/UndoDeliveriesNotice";
 import { ScreenControls } from "@/src/components/ui/ScreenControls";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { SegmentPills } from "@/src/components/ui/SegmentPills";
 import { useComplaintCounts } from "@/src/hooks/complaints/use-complaint-counts";
 import type { SubscribersSection } from "@/src/hooks/complaints/use-subscribers-navigation";
 import { useRouteSubtitle } from "@/src/hooks/route/use-route-subtitle";
+import type { UndoableDelivery } from "@/src/store/route/deliveries";
 
 const showSection = (section: SubscribersSection) => router.setParams({ section });
 
@@ -20,6 +22,7 @@ export default function SubscribersScreen() {
   const isRoute = useLocalSearchParams<{ section?: SubscribersSection }>().section !== "complaints";
   const { newCount, openCount } = useComplaintCounts();
   const routeSubtitle = useRouteSubtitle();
+  const [deliveries, setDeliveries] = useState<UndoableDelivery[]>([]);
   const complaintsLabel =
     openCount > 0
       ? t("subscriberComplaints.sectionWithCount", { count: openCount })
@@ -30,7 +33,7 @@ export default function SubscribersScreen() {
       title={t("common.tabs.subscribers")}
       subtitle={isRoute ? routeSubtitle : t("subscriberComplaints.newCount", { count: newCount })}
       isTabRoot
-      actions={isRoute && <RouteHeaderButtons />}
+      actions={isRoute && <RouteHeaderButtons onRestMarked={setDeliveries} />}
       testID="subscribers-screen"
     >
       <ScreenControls>
@@ -48,14 +51,8 @@ export default function SubscribersScreen() {
       {isRoute ? (
         <>
           <RouteBanners />
-          <TodaysRoute>
-            {({ route, query }) => (
-              <>
-                <RouteProgressSummary stops={route.stops} />
-                <StopList route={route} query={query} />
-              </>
-            )}
-          </TodaysRoute>
+          <UndoDeliveriesNotice deliveries={deliveries} onUndone={() => setDeliveries([])} />
+          <CurrentRoute>{(props) => <RoundView {...props} />}</CurrentRoute>
         </>
       ) : (
         <ComplaintList onShowRoute={() => showSection("route")} />

@@ -44,8 +44,11 @@ export const ComplaintRow = memo(function ComplaintRow({ complaint, now }: Props
           <ComplaintStateTag state={state} />
         </View>
         <View style={lineStyle}>
-          <Typography variant="caption" numberOfLines={1} style={styles.flexible}>
+          <Typography variant="caption" numberOfLines={1} style={styles.title}>
             {product.title}
+          </Typography>
+          <Typography variant="caption" style={styles.edition}>
+            {t("common.edition", { edition: product.edition })}
           </Typography>
           <Typography variant="caption" style={styles.time}>
             {formatTimeAgo(lastMessage?.sent_at ?? complaint.created_at, now)}
@@ -65,5 +68,7 @@ const useStyles = createThemedStyles(({ space }) => ({
   line: { flexDirection: "row", alignItems: "center", columnGap: space.sm },
   wrapping: { flexWrap: "wrap" },
   flexible: { flexGrow: 1, flexShrink: 1 },
+  title: { flexShrink: 1 },
+  edition: { flexGrow: 1, flexShrink: 0 },
   time: { flexShrink: 0 },
 }));

@@ -7,6 +7,7 @@ import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { capitalizeText } from "@/src/i18n/formatters";
+import { describeEdition } from "@/src/utils/route/describe-copies";
 import { ComplaintActions } from "./ComplaintActions";
 import { RouteEvidenceNotice } from "./RouteEvidenceNotice";
 
@@ -24,11 +25,16 @@ export function ComplaintSummary({ complaint }: Props) {
         <CoverTile title={product.title} coverUrl={product.cover_url} />
         <View style={styles.texts}>
           <Typography variant="strong">
-            {t("subscriberComplaints.notReceived", { title: product.title })}
+            {t("subscriberComplaints.notReceived", { title: describeEdition(t, product) })}
           </Typography>
           <Typography variant="caption" selectable>
             {`${capitalizeText(formatDate(complaint.issue_date, "long"))} · ${subscriber.address}`}
           </Typography>
+          {subscriber.phone ? (
+            <Typography variant="caption" selectable testID="complaint-phone">
+              {subscriber.phone}
+            </Typography>
+          ) : null}
         </View>
       </View>
       <RouteEvidenceNotice complaint={complaint} />

@@ -47,9 +47,15 @@ function ProductFigures({ product, figures }: { product: Product; figures: strin
 function DeliveryFigures({ write }: { write: DeliveryWrite }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { stop, products, delivered } = write;
+  const { stop, products, delivered, reason, note } = write;
+  const productIds = (delivered && write.productIds) || stop.product_ids;
+  const outcomes = [
+    t(delivered ? "outbox.figures.marked" : "outbox.figures.unmarked"),
+    reason && t(`route.reasons.${reason}`),
+    note,
+  ];
   const titles = products.flatMap(({ id, title }) => {
-    const copyCount = stop.product_ids.filter((productId) => productId === id).length;
+    const copyCount = productIds.filter((productId) => productId === id).length;
     return copyCount > 0 ? `${copyCount} × ${title}` : [];
   });
 
@@ -61,7 +67,7 @@ function DeliveryFigures({ write }: { write: DeliveryWrite }) {
         <Typography variant="caption">{stop.subscriber.name}</Typography>
         <Typography variant="caption">{titles.join(", ")}</Typography>
         <Typography variant="strong" color="accent" testID="not-sent-figures">
-          {t(delivered ? "outbox.figures.marked" : "outbox.figures.unmarked")}
+          {outcomes.filter(Boolean).join(" · ")}
         </Typography>
       </View>
     </View>

@@ -10,7 +10,7 @@ import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { buildPackingList, type PackingListLine } from "@/src/utils/route/packing-list";
 import { getRouteProgress } from "@/src/utils/route/route-progress";
-import type { RouteViewProps } from "./TodaysRoute";
+import type { RouteViewProps } from "./CurrentRoute";
 
 export function PackingList({ route: { stops, products }, query }: RouteViewProps) {
   const { t } = useTranslation();

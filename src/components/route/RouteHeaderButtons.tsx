@@ -1,9 +1,15 @@
 import { router } from "expo-router";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RoundButton } from "@/src/components/ui/RoundButton";
+import type { UndoableDelivery } from "@/src/store/route/deliveries";
+import { RoundOptionsSheet } from "./RoundOptionsSheet";
 
-export function RouteHeaderButtons() {
+type Props = { onRestMarked: (deliveries: UndoableDelivery[]) => void };
+
+export function RouteHeaderButtons({ onRestMarked }: Props) {
   const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <RoundButton
@@ -18,6 +24,15 @@ export function RouteHeaderButtons() {
         onPress={() => router.navigate("/route-map")}
         testID="route-open-map"
       />
+      <RoundButton
+        icon="ellipsis-horizontal"
+        label={t("route.options.title")}
+        onPress={() => setIsSheetOpen(true)}
+        testID="route-open-options"
+      />
+      {isSheetOpen && (
+        <RoundOptionsSheet onRestMarked={onRestMarked} onClose={() => setIsSheetOpen(false)} />
+      )}
     </>
   );
 }

@@ -9,12 +9,14 @@ import { Typography } from "@/src/components/ui/Typography";
 import type { RouteMapStop } from "@/src/context/maps";
 import { NextStopIdContext } from "@/src/context/NextStopIdContext";
 import { useServices } from "@/src/context/ServicesContext";
-import { useDeliveryHandler } from "@/src/hooks/route/use-delivery-handler";
+import { useStopToggle } from "@/src/hooks/route/use-stop-toggle";
 import { createThemedStyles } from "@/src/hooks/use-theme";
+import type { LiveStop } from "@/src/store/outbox/route-overlay";
 import { findNextStopIndex } from "@/src/utils/route/route-progress";
+import type { RouteViewProps } from "./CurrentRoute";
 import { NextStopButton } from "./NextStopButton";
 import { StopCard } from "./StopCard";
-import type { RouteViewProps } from "./TodaysRoute";
+import { StopSheet } from "./StopSheet";
 
 /** Stops without coordinates are left out. */
 function createMapStops(stops: readonly RouteStop[], nextStopId?: string): RouteMapStop[] {
@@ -25,11 +27,12 @@ function createMapStops(stops: readonly RouteStop[], nextStopId?: string): Route
   });
 }
 
-export function RouteMapView({ route: { stops, products }, query }: RouteViewProps) {
+export function RouteMapView({ date, route: { stops, products }, query }: RouteViewProps) {
   const { t } = useTranslation();
   const { RouteMap } = useServices();
   const styles = useStyles();
-  const setDelivered = useDeliveryHandler();
+  const [openedStop, setOpenedStop] = useState<LiveStop | null>(null);
+  const toggleStop = useStopToggle(date, setOpenedStop);
   const nextStop = stops[findNextStopIndex(stops)];
   const nextStopId = nextStop?.id;
   // The selection does not follow the next stop, so a second tap never marks another door.
@@ -63,10 +66,18 @@ export function RouteMapView({ route: { stops, products }, query }: RouteViewPro
         </View>
         {selectedStop && (
           <NextStopIdContext value={nextStopId}>
-            <StopCard stop={selectedStop} products={products} onDeliveryChange={setDelivered} />
+            <StopCard
+              stop={selectedStop}
+              products={products}
+              onToggle={toggleStop}
+              onOpen={setOpenedStop}
+            />
           </NextStopIdContext>
         )}
       </View>
+      {openedStop && (
+        <StopSheet stop={openedStop} products={products} onClose={() => setOpenedStop(null)} />
+      )}
     </FixedRegion>
   );
 }

@@ -1,7 +1,6 @@
 import type { RouteStop } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { FixedRegion } from "@/src/components/ui/FixedRegion";
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
 import { Typography } from "@/src/components/ui/Typography";
 import { useAnnouncement } from "@/src/hooks/ui/use-announcement";
@@ -18,30 +17,28 @@ export function RouteProgressSummary({ stops }: Props) {
   useAnnouncement(progressText);
 
   return (
-    <FixedRegion>
-      <View style={styles.summary}>
-        <View style={styles.labels}>
-          <Typography variant="strong" testID="route-progress">
-            {progressText}
+    <View style={styles.summary}>
+      <View style={styles.labels}>
+        <Typography variant="strong" testID="route-progress">
+          {progressText}
+        </Typography>
+        {deliveredCount === stopCount ? (
+          <Typography variant="label" color="green" testID="route-finished">
+            {t("route.finished")}
           </Typography>
-          {deliveredCount === stopCount ? (
-            <Typography variant="label" color="green" testID="route-finished">
-              {t("route.finished")}
-            </Typography>
-          ) : (
-            <Typography variant="caption" testID="route-copies">
-              {t("route.copiesInBag", { count: remainingCopyCount })}
-            </Typography>
-          )}
-        </View>
-        <ProgressBar value={deliveredCount} max={stopCount} label={progressText} />
+        ) : (
+          <Typography variant="caption" testID="route-copies">
+            {t("route.copiesInBag", { count: remainingCopyCount })}
+          </Typography>
+        )}
       </View>
-    </FixedRegion>
+      <ProgressBar value={deliveredCount} max={stopCount} label={progressText} />
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ space }) => ({
-  summary: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.sm },
+  summary: { gap: space.xs },
   labels: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -8,7 +8,7 @@ import { Touchable } from "@/src/components/ui/Touchable";
 import { Typography } from "@/src/components/ui/Typography";
 import { NextStopIdContext } from "@/src/context/NextStopIdContext";
 import { useSubscriberCall } from "@/src/hooks/complaints/use-subscriber-call";
-import type { DeliveryHandler } from "@/src/hooks/route/use-delivery-handler";
+import type { StopHandler } from "@/src/hooks/route/use-stop-toggle";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 import type { LiveStop } from "@/src/store/outbox/route-overlay";
 import { DeliveryToggle } from "./DeliveryToggle";
@@ -17,7 +17,8 @@ import { StopDetails } from "./StopDetails";
 type Props = {
   stop: LiveStop;
   products: readonly Product[];
-  onDeliveryChange: DeliveryHandler;
+  onToggle: StopHandler;
+  onOpen: StopHandler;
 };
 
 function NextStopOutline({ stopId }: { stopId: string }) {
@@ -27,7 +28,7 @@ function NextStopOutline({ stopId }: { stopId: string }) {
   ) : null;
 }
 
-export const StopCard = memo(function StopCard({ stop, products, onDeliveryChange }: Props) {
+export const StopCard = memo(function StopCard({ stop, products, onToggle, onOpen }: Props) {
   const { t } = useTranslation();
   const { maxFixedFontScale } = useTheme();
   const styles = useStyles();
@@ -58,8 +59,8 @@ export const StopCard = memo(function StopCard({ stop, products, onDeliveryChang
           <Icon name="call-outline" color="softInk" />
         </Touchable>
       </View>
-      <StopDetails stop={stop} products={products} />
-      <DeliveryToggle stop={stop} onChange={onDeliveryChange} />
+      <StopDetails stop={stop} products={products} onOpen={onOpen} />
+      <DeliveryToggle stop={stop} onToggle={onToggle} />
     </Panel>
   );
 });

@@ -1,68 +1,67 @@
-import {
-  countCopiesById,
-  countDaysBetween,
-  type CalendarDate,
-  type Product,
-  type RouteStop,
-} from "@dawnstand/contract";
+import { listOwedCopies, type Product } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { CardEdge } from "@/src/components/ui/CardEdge";
 import { Icon } from "@/src/components/ui/Icon";
-import { ToneTag } from "@/src/components/ui/ToneTag";
+import { Touchable } from "@/src/components/ui/Touchable";
 import { Typography } from "@/src/components/ui/Typography";
-import { useFormatters } from "@/src/hooks/use-formatters";
+import type { StopHandler } from "@/src/hooks/route/use-stop-toggle";
 import { createThemedStyles } from "@/src/hooks/use-theme";
+import type { LiveStop } from "@/src/store/outbox/route-overlay";
+import { describeCopies } from "@/src/utils/route/describe-copies";
+import { isStillOwed, listDeliveredCopies } from "@/src/utils/route/stop-status";
+import { StopTags } from "./StopTags";
 
-const DAYS_PER_WEEK = 7;
+type Props = { stop: LiveStop; products: readonly Product[]; onOpen: StopHandler };
 
-type Props = { stop: RouteStop; products: readonly Product[] };
-
-export function StopDetails({ stop, products }: Props) {
+export function StopDetails({ stop, products, onOpen }: Props) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const styles = useStyles();
-  const { delivered, subscriber, recent_complaint_date: complaintDate } = stop;
+  const { delivered, subscriber, reason } = stop;
   const textColor = delivered ? "softInk" : "ink";
+  const noteColor = delivered ? "softInk" : "amber";
 
-  const productLabels = [...countCopiesById(stop.product_ids)].map(([productId, count]) => {
-    const title = products.find((product) => product.id === productId)?.title ?? "";
-    return count === 1 ? title : t("route.stop.productCopies", { count, title });
-  });
-
-  function describeMissedDay(date: CalendarDate): string {
-    const ageInDays = countDaysBetween(date, stop.date);
-    if (ageInDays === 0) return t("route.stop.missedToday");
-    // A weekday alone identifies a date only within the past week.
-    const style = ageInDays > 0 && ageInDays < DAYS_PER_WEEK ? "weekday" : "short";
-    return t("route.stop.missed", { day: formatDate(date, style) });
+  function describeOwedCopies(): string {
+    const titles = describeCopies(t, listOwedCopies(stop), products);
+    const parts = [
+      t("route.stop.owed", { titles }),
+      reason && t(`route.reasons.${reason}`),
+      stop.note,
+    ];
+    return parts.filter(Boolean).join(" · ");
   }
 
   return (
-    <View accessible style={styles.details}>
+    <Touchable
+      accessibilityHint={t("route.stop.openHint")}
+      onPress={() => onOpen(stop)}
+      style={styles.details}
+      testID="stop-open"
+    >
       <Typography variant="strong" color={textColor}>
         {subscriber.address}
       </Typography>
       <Typography variant="caption" numberOfLines={2}>
         {subscriber.name}
       </Typography>
-      <Typography variant="caption" color={textColor}>
-        {productLabels.join(", ")}
-      </Typography>
+      {isStillOwed(stop) ? (
+        <Typography variant="caption" color="amber" testID="stop-copies">
+          {describeOwedCopies()}
+        </Typography>
+      ) : (
+        <Typography variant="caption" color={textColor} testID="stop-copies">
+          {describeCopies(t, delivered ? listDeliveredCopies(stop) : stop.product_ids, products)}
+        </Typography>
+      )}
       {subscriber.note ? (
         <View style={styles.noteLine}>
-          <Icon name="key-outline" size="small" color={delivered ? "softInk" : "amber"} />
-          <Typography variant="label" color={delivered ? "softInk" : "amber"} style={styles.note}>
+          <Icon name="information-circle-outline" size="small" color={noteColor} />
+          <Typography variant="label" color={noteColor} style={styles.note}>
             {subscriber.note}
           </Typography>
         </View>
       ) : null}
-      {complaintDate && (
-        <CardEdge side="left">
-          <ToneTag tone="red" label={describeMissedDay(complaintDate)} testID="stop-flag" />
-        </CardEdge>
-      )}
-    </View>
+      <StopTags stop={stop} />
+    </Touchable>
   );
 }
 

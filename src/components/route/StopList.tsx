@@ -3,25 +3,36 @@ import { useCallback, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { OfflinePill } from "@/src/components/requests/OfflinePill";
 import { NextStopIdContext } from "@/src/context/NextStopIdContext";
-import { useDeliveryHandler, type DeliveryHandler } from "@/src/hooks/route/use-delivery-handler";
 import { useNextStopScroll } from "@/src/hooks/route/use-next-stop-scroll";
 import { useScrollAnchor } from "@/src/hooks/route/use-scroll-anchor";
+import type { StopHandler } from "@/src/hooks/route/use-stop-toggle";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { LiveStop } from "@/src/store/outbox/route-overlay";
-import { findNextStopIndex } from "@/src/utils/route/route-progress";
+import { listPendingStops } from "@/src/utils/route/route-progress";
+import { getStopStatus } from "@/src/utils/route/stop-status";
+import type { RouteViewProps } from "./CurrentRoute";
 import { NextStopButton } from "./NextStopButton";
 import { StopRows } from "./StopRows";
-import type { RouteViewProps } from "./TodaysRoute";
 
-export function StopList({ route, query }: RouteViewProps) {
-  const { stops } = route;
+type Props = Pick<RouteViewProps, "route" | "query"> & {
+  /** The stops of `route` that the filter and the search leave. */
+  stops: readonly LiveStop[];
+  onToggle: StopHandler;
+  onOpen: StopHandler;
+};
+
+export function StopList({ route, stops, query, onToggle, onOpen }: Props) {
   const styles = useStyles();
-  const setDelivered = useDeliveryHandler();
   const listRef = useRef<FlashListRef<LiveStop>>(null);
   const anchorRows = useScrollAnchor(listRef);
-  const nextIndex = useMemo(() => findNextStopIndex(stops), [stops]);
+  const nextIndex = useMemo(() => {
+    const [pendingStop] = listPendingStops(route.stops);
+    return stops.findIndex((stop) => stop === pendingStop);
+  }, [route.stops, stops]);
   const nextStop = stops[nextIndex];
-  const [initialIndex] = useState(nextIndex > 1 ? nextIndex - 1 : undefined);
+  const [initialIndex] = useState(
+    stops === route.stops && nextIndex > 1 ? nextIndex - 1 : undefined,
+  );
   const [pillHeight, setPillHeight] = useState(0);
   const {
     needsShortcut,
@@ -31,13 +42,13 @@ export function StopList({ route, query }: RouteViewProps) {
     cancelAutoScroll,
   } = useNextStopScroll(listRef, nextIndex, pillHeight);
 
-  const handleDeliveryChange = useCallback<DeliveryHandler>(
-    (stop, delivered) => {
-      setDelivered(stop, delivered);
-      if (delivered) scheduleAutoScroll();
+  const handleToggle = useCallback<StopHandler>(
+    (stop) => {
+      onToggle(stop);
+      if (getStopStatus(stop) === "pending") scheduleAutoScroll();
       else cancelAutoScroll();
     },
-    [cancelAutoScroll, scheduleAutoScroll, setDelivered],
+    [cancelAutoScroll, onToggle, scheduleAutoScroll],
   );
 
   return (
@@ -46,8 +57,10 @@ export function StopList({ route, query }: RouteViewProps) {
         <StopRows
           ref={listRef}
           route={route}
+          stops={stops}
           initialIndex={initialIndex}
-          onDeliveryChange={handleDeliveryChange}
+          onToggle={handleToggle}
+          onOpen={onOpen}
           onRefresh={query.refetch}
           onViewportChange={updateVisibility}
         />

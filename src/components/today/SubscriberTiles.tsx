@@ -6,9 +6,9 @@ import { Panel } from "@/src/components/ui/Panel";
 import { Typography } from "@/src/components/ui/Typography";
 import { useComplaintCounts } from "@/src/hooks/complaints/use-complaint-counts";
 import { useSubscribersNavigation } from "@/src/hooks/complaints/use-subscribers-navigation";
+import { useRoundDate } from "@/src/hooks/route/use-round-date";
 import { useRoute } from "@/src/hooks/route/use-route";
 import { useIsLargeText } from "@/src/hooks/ui/use-font-scale";
-import { useToday } from "@/src/hooks/use-clock";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { getRouteProgress } from "@/src/utils/route/route-progress";
@@ -40,7 +40,7 @@ function StopsTile() {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
   const openSection = useSubscribersNavigation();
-  const { route } = useRoute(useToday());
+  const { route } = useRoute(useRoundDate());
   const { stopCount, deliveredCount } = getRouteProgress(route?.stops ?? []);
 
   return (

@@ -9,6 +9,7 @@ const INDICATOR_ICONS = {
 type Props = RowContent & {
   isSelected: boolean;
   onPress: () => void;
+  disabled?: boolean;
   role?: keyof typeof INDICATOR_ICONS;
 };
 

@@ -6,7 +6,7 @@ import type { IconName } from "./Icon";
 export type PillGroupProps<Value> = {
   label: string;
   options: readonly { value: Value; label: string; icon?: IconName }[];
-  value: Value;
+  value: Value | null;
   /** Also called for the option that is already selected. */
   onChange: (value: Value) => void;
   testID?: string;

@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
+import { useRoundPointOfSale } from "./use-round-point-of-sale";
 
 /** Names the point of sale whose daily log the route's toggles change. */
 export function useRouteSubtitle(): string {
   const { t } = useTranslation();
-  const { pointOfSale, query } = useSelectedPointOfSale();
+  const { posId, pointOfSale, query } = useRoundPointOfSale();
   if (pointOfSale) return t("route.countsToward", { name: pointOfSale.name });
-  return query.isLoading ? t("common.loading") : t("route.noPointOfSale");
+  return query.isLoading || posId ? t("common.loading") : t("route.noPointOfSale");
 }

@@ -35,7 +35,7 @@ export const subscriberComplaints: typeof english = {
     owed: "Aún pendiente en esta parada",
     no_access: "Sin entregar: sin acceso a las {{time}}",
     no_copy: "Sin entregar: sin ejemplar a las {{time}}",
-    away: "Sin entregar: suscriptor ausente a las {{time}}",
+    away: "Sin entregar: abonado ausente a las {{time}}",
     other: "Lo marcaste como no entregado a las {{time}}",
     next: "Tu siguiente parada",
     upcoming_one: "A {{count, number}} parada",

@@ -6,7 +6,7 @@ import { selectToken, sessionEnded, sessionStarted } from "../session/slice";
 import type { AppThunk, RootState, StartListening } from "../types";
 import { storeEntry } from "./entry-storage";
 import { sendEntry } from "./send-entry";
-import { entryAnswered, entryQueued, selectNextEntry } from "./slice";
+import { entryAnswered, entriesQueued, selectNextEntry } from "./slice";
 
 /** Lets the screen draw a tap before its request and response take up the JavaScript thread. */
 const FIRST_SEND_DELAY_MS = 100;
@@ -55,7 +55,7 @@ export function startDrainer(startListening: StartListening): void {
             mayHaveReplayed = false;
             sentCount = 0;
           }
-          await condition(entryQueued.match);
+          await condition(entriesQueued.match);
           await listener.delay(FIRST_SEND_DELAY_MS);
           continue;
         }

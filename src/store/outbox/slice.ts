@@ -26,9 +26,10 @@ export const outboxSlice = createSlice({
   initialState,
   reducers: {
     outboxRestored: (_state, action: PayloadAction<OutboxState>) => action.payload,
-    /** Appends a new entry, or moves a resent one to the end. */
-    entryQueued(state, { payload }: PayloadAction<OutboxEntry>) {
-      state.entries = [...readEntries(state).filter(({ id }) => id !== payload.id), payload];
+    /** Appends new entries, or moves resent ones to the end. */
+    entriesQueued(state, { payload: entries }: PayloadAction<OutboxEntry[]>) {
+      const queuedIds = new Set(entries.map(({ id }) => id));
+      state.entries = [...readEntries(state).filter(({ id }) => !queuedIds.has(id)), ...entries];
     },
     entryAnswered: replaceEntry,
     entryUpdated: replaceEntry,
@@ -52,7 +53,7 @@ export const outboxSlice = createSlice({
   },
 });
 
-export const { outboxRestored, entryQueued, entryAnswered, entryUpdated, entriesRemoved } =
+export const { outboxRestored, entriesQueued, entryAnswered, entryUpdated, entriesRemoved } =
   outboxSlice.actions;
 export const {
   selectEntries,

@@ -1,6 +1,6 @@
+import { createDeliveryWrites, type DeliveryRequest } from "@/src/store/route/delivery-writes";
 import { readClock } from "../clock";
 import { storageFailed } from "../persistence/storage-status";
-import { createDeliveryWrite, type DeliveryRequest } from "../route/create-delivery-write";
 import { selectVendor } from "../session/slice";
 import type { AppThunk, RootState } from "../types";
 import { outboxEntrySchema, type OutboxEntry } from "./entry";
@@ -10,7 +10,7 @@ import type { SaleWrite } from "./kinds/sale";
 import type { SavedRecords } from "./saved-records";
 import {
   entriesRemoved,
-  entryQueued,
+  entriesQueued,
   entryUpdated,
   selectEntries,
   selectRefusedEntries,
@@ -35,32 +35,50 @@ function changeOutbox(change: (vendorId: string) => OutboxThunk): OutboxThunk {
   };
 }
 
-function appendEntry(
-  vendorId: string,
-  fields: Pick<OutboxEntry, "id" | "createdAt" | "write" | "request">,
-): OutboxThunk {
+type EntryFields = Pick<OutboxEntry, "id" | "createdAt" | "write" | "request">;
+
+/** Stores entries up to the first storage failure, then shows them with one action. */
+function appendEntries(vendorId: string, fieldsList: EntryFields[]): OutboxThunk {
   return async (dispatch, getState) => {
-    const sequence = (selectEntries(getState()).at(-1)?.sequence ?? 0) + 1;
-    // Parsing drops the fields that are not part of the stored format.
-    const entry = outboxEntrySchema.parse({ ...fields, sequence, outcome: { status: "waiting" } });
-    const isStored = await dispatch(storeEntry(vendorId, entry));
-    if (isStored && vendorId === selectVendor(getState())?.id) dispatch(entryQueued(entry));
-    return isStored;
+    const firstSequence = (selectEntries(getState()).at(-1)?.sequence ?? 0) + 1;
+    const entries: OutboxEntry[] = [];
+    for (const fields of fieldsList) {
+      const sequence = firstSequence + entries.length;
+      // Parsing drops the fields that are not part of the stored format.
+      const entry = outboxEntrySchema.parse({
+        ...fields,
+        sequence,
+        outcome: { status: "waiting" },
+      });
+      if (!(await dispatch(storeEntry(vendorId, entry)))) break;
+      entries.push(entry);
+    }
+    const isSameVendor = vendorId === selectVendor(getState())?.id;
+    if (entries.length > 0 && isSameVendor) dispatch(entriesQueued(entries));
+    return entries.length === fieldsList.length;
   };
+}
+
+function queueWrites(
+  createWrites: (state: RootState, createdAt: string) => OutboxWrite[],
+): OutboxThunk {
+  return changeOutbox((vendorId) => (dispatch, getState, { services }) => {
+    const createdAt = readClock(getState()).now.toISOString();
+    const fieldsList = createWrites(getState(), createdAt).map((write) => {
+      const request = getWriteKind(write).createRequest(write);
+      return { id: services.createUuid(), createdAt, write, request };
+    });
+    return dispatch(appendEntries(vendorId, fieldsList));
+  });
 }
 
 /** `createWrite` sees the state after every earlier write. It returns null to queue nothing. */
 export function queueWrite(
   createWrite: (state: RootState, createdAt: string) => OutboxWrite | null,
 ): OutboxThunk {
-  return changeOutbox((vendorId) => async (dispatch, getState, { services }) => {
-    const createdAt = readClock(getState()).now.toISOString();
-    const write = createWrite(getState(), createdAt);
-    if (!write) return true;
-    const request = getWriteKind(write).createRequest(write);
-    return dispatch(
-      appendEntry(vendorId, { id: services.createUuid(), createdAt, write, request }),
-    );
+  return queueWrites((state, createdAt) => {
+    const write = createWrite(state, createdAt);
+    return write ? [write] : [];
   });
 }
 
@@ -68,8 +86,8 @@ export function recordSale(request: SaleRequest): OutboxThunk {
   return queueWrite((_state, tappedAt) => ({ kind: "sale", ...request, tappedAt }));
 }
 
-export function setDelivered(request: DeliveryRequest): OutboxThunk {
-  return queueWrite((state, now) => createDeliveryWrite(state, request, now));
+export function setDelivered(...requests: DeliveryRequest[]): OutboxThunk {
+  return queueWrites((state, now) => createDeliveryWrites(state, requests, now));
 }
 
 /** Changes the records in the outcome of the sent entry `id`. */
@@ -91,7 +109,7 @@ export function updateSavedRecords(
 export function resendEntry(id: string): OutboxThunk {
   return changeOutbox((vendorId) => async (dispatch, getState) => {
     const entry = selectRefusedEntries(getState()).find((refused) => refused.id === id);
-    return entry ? dispatch(appendEntry(vendorId, entry)) : true;
+    return entry ? dispatch(appendEntries(vendorId, [entry])) : true;
   });
 }
 

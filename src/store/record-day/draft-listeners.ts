@@ -1,6 +1,6 @@
 import { LOG_FIELDS } from "@dawnstand/contract";
 import { predictLogChanges, type OutboxWrite } from "../outbox/kinds";
-import { entryQueued, selectEntries } from "../outbox/slice";
+import { entriesQueued, selectEntries } from "../outbox/slice";
 import { sessionStarted } from "../session/slice";
 import type { AppThunk, StartListening } from "../types";
 import { addSaleToUnsavedCount, countDraft } from "./count-drafts";
@@ -31,10 +31,12 @@ function addToUnsavedEdits(write: OutboxWrite): AppThunk {
 /** Keeps the unsaved figures and counts consistent with the outbox. */
 export function startLogDraftListeners(startListening: StartListening): void {
   startListening({
-    actionCreator: entryQueued,
-    effect: ({ payload: { write } }, { dispatch }) => {
-      dispatch(removeQueuedEdits(write));
-      dispatch(addToUnsavedEdits(write));
+    actionCreator: entriesQueued,
+    effect: ({ payload: entries }, { dispatch }) => {
+      for (const { write } of entries) {
+        dispatch(removeQueuedEdits(write));
+        dispatch(addToUnsavedEdits(write));
+      }
     },
   });
 

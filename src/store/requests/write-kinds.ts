@@ -5,6 +5,7 @@ import { orderComplaintWrite } from "../order-complaints/order-complaint-write";
 import { orderCancellationWrite, orderDeletionWrite } from "../orders/order-writes";
 import { pointOfSaleWrite } from "../points-of-sale/point-of-sale-write";
 import { returnWrite } from "../returns/return-write";
+import { roundWrite } from "../route/round-write";
 import { passkeyDeletionWrite, sessionDeletionWrite } from "../session/credential-writes";
 import { preferenceWrite } from "../session/preference-write";
 import type { OnlineWrite } from "./online-write";
@@ -21,5 +22,6 @@ export const ONLINE_WRITES: OnlineWrite[] = [
   replyWrite,
   resolutionWrite,
   returnWrite,
+  roundWrite,
   sessionDeletionWrite,
 ];

@@ -1,9 +1,9 @@
 import { listOwedCopies, subtractCopies, type MissReason } from "@dawnstand/contract";
-import { getLatestTapMs } from "@/src/utils/route/stop-status";
+import { getLatestTapMs, getStopStatus } from "@/src/utils/route/stop-status";
 import type { LiveStop } from "../outbox/route-overlay";
 import { setDelivered } from "../outbox/writes";
-import type { AppThunk } from "../types";
-import { selectCurrentStop } from "./create-delivery-write";
+import type { AppThunk, RootState } from "../types";
+import { selectCurrentStop, type DeliveryRequest } from "./delivery-writes";
 
 /** Resolves to false when the outbox could not store a write. */
 type DeliveryThunk = AppThunk<Promise<boolean>>;
@@ -20,15 +20,35 @@ export interface UndoableDelivery {
   tappedAtMs: number;
 }
 
+function listReportRequests(stop: LiveStop, posId: string, report: StopReport): DeliveryRequest[] {
+  const { productIds, reason, note } = report;
+  const request = { stop, posId, productIds, delivered: productIds.length > 0 };
+  if (!reason && !note) return [request];
+  // A write with a reason never removes copies, so a correction goes ahead of it.
+  const removesCopies = subtractCopies(stop.counted_product_ids, productIds).length > 0;
+  return [...(removesCopies ? [request] : []), { ...request, reason, note }];
+}
+
+function createDeliveryRequest(
+  stop: LiveStop,
+  posId: string,
+  lateIds: readonly string[],
+): DeliveryRequest {
+  const owedIds = listOwedCopies(stop);
+  const availableIds = owedIds.filter((id) => !lateIds.includes(id));
+  if (availableIds.length === owedIds.length) return { stop, posId, delivered: true };
+  const productIds = [...stop.counted_product_ids, ...availableIds];
+  return { stop, posId, productIds, delivered: productIds.length > 0, reason: "no_copy" };
+}
+
+function listRestoreRequests(state: RootState, previousStop: LiveStop, posId: string) {
+  const { counted_product_ids: productIds, reason, note } = previousStop;
+  const stop = selectCurrentStop(state, previousStop);
+  return listReportRequests(stop, posId, { productIds, reason, note });
+}
+
 export function reportStop(stop: LiveStop, posId: string, report: StopReport): DeliveryThunk {
-  return async (dispatch) => {
-    const { productIds, reason, note } = report;
-    const request = { stop, posId, productIds, delivered: productIds.length > 0 };
-    const removesCopies = subtractCopies(stop.counted_product_ids, productIds).length > 0;
-    // A write with a reason never removes copies, so a correction goes ahead of it.
-    if (removesCopies && (reason || note) && !(await dispatch(setDelivered(request)))) return false;
-    return dispatch(setDelivered({ ...request, reason, note }));
-  };
+  return setDelivered(...listReportRequests(stop, posId, report));
 }
 
 /** Delivers the owed copies of `stop`, except those of `lateIds`, which stay owed. */
@@ -37,37 +57,30 @@ export function deliverStop(
   posId: string,
   lateIds: readonly string[],
 ): DeliveryThunk {
-  const owedIds = listOwedCopies(stop);
-  const availableIds = owedIds.filter((id) => !lateIds.includes(id));
-  if (availableIds.length === owedIds.length) return setDelivered({ stop, posId, delivered: true });
-  const productIds = [...stop.counted_product_ids, ...availableIds];
-  return reportStop(stop, posId, { productIds, reason: "no_copy", note: null });
+  return setDelivered(createDeliveryRequest(stop, posId, lateIds));
 }
 
 /** Gives a stop the copies and the reason that it had as `previousStop`. */
 export function restoreStop(previousStop: LiveStop, posId: string): DeliveryThunk {
-  return (dispatch, getState) => {
-    const { counted_product_ids: productIds, reason, note } = previousStop;
-    const stop = selectCurrentStop(getState(), previousStop);
-    return dispatch(reportStop(stop, posId, { productIds, reason, note }));
-  };
+  return (dispatch, getState) =>
+    dispatch(setDelivered(...listRestoreRequests(getState(), previousStop, posId)));
 }
 
-/** Resolves to the deliveries that were stored, which end at the first storage failure. */
+/** Delivers those of `stops` that are still pending, and resolves to the stored deliveries. */
 export function deliverStops(
   stops: readonly LiveStop[],
   posId: string,
   lateIds: readonly string[],
 ): AppThunk<Promise<UndoableDelivery[]>> {
   return async (dispatch, getState) => {
-    const deliveries = [];
-    for (const stop of stops) {
-      const previousStop = selectCurrentStop(getState(), stop);
-      if (!(await dispatch(deliverStop(stop, posId, lateIds)))) break;
-      const tappedAtMs = getLatestTapMs(selectCurrentStop(getState(), stop));
-      deliveries.push({ previousStop, tappedAtMs });
-    }
-    return deliveries;
+    const getCurrentStop = (stop: LiveStop) => selectCurrentStop(getState(), stop);
+    const isPending = (stop: LiveStop) => getStopStatus(getCurrentStop(stop)) === "pending";
+    const pendingStops = stops.filter(isPending);
+    const requests = pendingStops.map((stop) => createDeliveryRequest(stop, posId, lateIds));
+    await dispatch(setDelivered(...requests));
+    return pendingStops
+      .filter((stop) => !isPending(stop))
+      .map((stop) => ({ previousStop: stop, tappedAtMs: getLatestTapMs(getCurrentStop(stop)) }));
   };
 }
 
@@ -76,11 +89,13 @@ export function undoDeliveries(
   deliveries: readonly UndoableDelivery[],
   posId: string,
 ): DeliveryThunk {
-  return async (dispatch, getState) => {
-    for (const { previousStop, tappedAtMs } of deliveries) {
-      if (getLatestTapMs(selectCurrentStop(getState(), previousStop)) > tappedAtMs) continue;
-      if (!(await dispatch(restoreStop(previousStop, posId)))) return false;
-    }
-    return true;
+  return (dispatch, getState) => {
+    const state = getState();
+    const requests = deliveries.flatMap(({ previousStop, tappedAtMs }) =>
+      getLatestTapMs(selectCurrentStop(state, previousStop)) > tappedAtMs
+        ? []
+        : listRestoreRequests(state, previousStop, posId),
+    );
+    return dispatch(setDelivered(...requests));
   };
 }

@@ -1,10 +1,9 @@
 import { listOwedCopies, type RouteStop } from "@dawnstand/contract";
-import { getStopStatus, isStillOwed } from "./stop-status";
+import { getStopStatus } from "./stop-status";
 
 interface RouteProgress {
   stopCount: number;
   deliveredCount: number;
-  stillOwedCount: number;
   remainingCopyCount: number;
 }
 
@@ -13,7 +12,6 @@ export function getRouteProgress(stops: readonly RouteStop[]): RouteProgress {
   return {
     stopCount: statuses.filter((status) => status !== "withdrawn").length,
     deliveredCount: statuses.filter((status) => status === "delivered").length,
-    stillOwedCount: stops.filter(isStillOwed).length,
     remainingCopyCount: stops.flatMap(listOwedCopies).length,
   };
 }

@@ -3,7 +3,7 @@ import { clockSlice } from "@/src/store/clock";
 import { routeStopsApi } from "@/src/store/outbox/route-query";
 import { selectRefusedCount } from "@/src/store/outbox/slice";
 import { setDelivered } from "@/src/store/outbox/writes";
-import { deliverStops, undoDeliveries } from "@/src/store/route/deliveries";
+import { deliverStops, reportStop, undoDeliveries } from "@/src/store/route/deliveries";
 import { getTestDate } from "../../support/back-office.ts";
 import { forwardRequest, handleWrites, respondWithError } from "../../support/fault-proxy.ts";
 import { setUpPhoneOnRound } from "../../support/phone-on-round.ts";
@@ -38,6 +38,30 @@ describe("a waiting mark", () => {
       { subscriber_id: subscriber.id, is_removed: true },
     ]);
   });
+});
+
+test("marks made offline reach a republished route", async () => {
+  const { phone, vendor, toggleStop } = await setUpPhoneOnRound(server);
+  phone.disconnect();
+  await toggleStop(0, true);
+  await toggleStop(1, true);
+  await republishRoute(backOffice, vendor);
+
+  phone.reconnect();
+  await phone.waitUntilDrained();
+  await phone.fetchRoute();
+
+  expect(listTicks(phone)).toEqual([true, true]);
+});
+
+test("a waiting correction with a reason shows in the log once", async () => {
+  const { phone, kiosk, courier, sports, getCourierRow } = await setUpPhoneOnRound(server);
+  phone.disconnect();
+  for (const { id } of [sports, courier]) {
+    const report = { productIds: [id], reason: "no_copy", note: null };
+    await phone.dispatch(reportStop(phone.getRoute().stops[0], kiosk.id, report));
+  }
+  expect(getCourierRow().subscription_delivered).toBe(1);
 });
 
 test("a tap records its card, though a newer route has just been read", async () => {

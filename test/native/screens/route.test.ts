@@ -1,9 +1,23 @@
+import { getStartOfDay } from "@dawnstand/contract";
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { getTestInstant } from "../../support/back-office";
-import { addRouteScenario } from "../../support/scenarios";
-import { app, backOffice, getRow, getTexts, press } from "../support/harness";
+import { getTestDate, getTestInstant, TEST_TIME_ZONE } from "../../support/back-office";
+import { addRound, addRouteScenario, readFigures } from "../../support/scenarios";
+import {
+  advanceTime,
+  app,
+  backOffice,
+  getRow,
+  getRows,
+  getText,
+  getTexts,
+  network,
+  press,
+} from "../support/harness";
+import { typeSearchText } from "./steps/clock";
 import { getButton } from "./steps/queries";
+
+const MINUTE_MS = 60_000;
 
 const getStopElement = (seq, testId) =>
   within(getRow("stop-row", `${seq} Linden Street`)).getByTestId(testId);
@@ -116,4 +130,110 @@ test("a stop delivered earlier shows no sync status", async () => {
   await openRoute({ stopCount: 2, deliveredCount: 1 });
 
   expect(getStopElement(1, "stop-sync-status")).toHaveTextContent("");
+});
+
+test("a double tap says that the delivery was undone", async () => {
+  await openRoute({ stopCount: 1 });
+
+  await press("stop-toggle");
+  await press("stop-toggle");
+
+  expect(getTexts("stop-sync-status")).toEqual(["Undone"]);
+});
+
+test("two editions of one title are told apart by their numbers", async () => {
+  const { vendor, subscribers } = await addRouteScenario(backOffice, { stopCount: 1 });
+  const backIssue = await backOffice.addProduct(vendor, { edition: 12 });
+  await backOffice.addRouteStop(subscribers[0], [backIssue], { seq: 2 });
+
+  await app.signIn(vendor, "/subscribers");
+
+  expect(getTexts("stop-copies")).toEqual(["Morning Courier No. 1", "Morning Courier No. 12"]);
+});
+
+describe("on a round of two stops", () => {
+  let round;
+
+  beforeEach(async () => {
+    round = await addRound(backOffice);
+  });
+
+  const openRound = () => app.signIn(round.vendor, "/subscribers");
+  const toggleStop = (index) => press(getRows("stop-toggle")[index]);
+
+  test("the point of sale chosen on the route screen gets the next deliveries", async () => {
+    await openRound();
+    await press("route-open-options");
+    await press(getRow("round-pos-option", "Market Stall"));
+    await press("sheet-close");
+
+    await toggleStop(1);
+
+    expect(await readFigures(backOffice, round.stall)).toEqual({ "Morning Courier": [0, 2] });
+  });
+
+  test("a search ignores case and accents", async () => {
+    await openRound();
+    await press("route-search");
+
+    await typeSearchText("route-search-input", " NUNEZ harb");
+
+    expect(getTexts("stop-row")).toEqual([expect.stringContaining("L. Núñez")]);
+  });
+
+  test("the route shows who is new, changed or dropped off since last week", async () => {
+    const { vendor, neighbour, sports } = round;
+    const leaver = await backOffice.addSubscriber(vendor, {
+      name: "P. Adeyemi",
+      address: "9 Quay",
+    });
+    await backOffice.addRouteStop(leaver, [sports], { date: getTestDate(-7) });
+    await backOffice.addRouteStop(neighbour, [sports], { date: getTestDate(-7) });
+
+    await openRound();
+
+    expect(getTexts("stop-change")).toEqual(["New", "Changed"]);
+    expect(screen.getByText("9 Quay · P. Adeyemi")).toBeOnTheScreen();
+  });
+
+  test("a stop of yesterday's round can still be marked", async () => {
+    await backOffice.addRouteStop(round.neighbour, [round.sports], { date: getTestDate(-1) });
+    await openRound();
+    await press("route-open-options");
+    await press("round-other-day");
+
+    await press("stop-toggle");
+
+    expect(await readFigures(backOffice, round.kiosk)).toEqual({ "Sports Daily": [0, 1] });
+  });
+
+  describe("when midnight passes during a round", () => {
+    async function setMinutesPastMidnight(minuteCount) {
+      const midnight = getStartOfDay(round.nextDate, TEST_TIME_ZONE);
+      jest.setSystemTime(midnight.getTime() + minuteCount * MINUTE_MS);
+      await advanceTime(1000);
+    }
+
+    beforeEach(async () => {
+      round.nextDate = getTestDate(1);
+      await backOffice.addRouteStop(round.neighbour, [round.sports], { date: round.nextDate });
+      await openRound();
+      // Online, the server's clock would correct the phone's.
+      await network.enableAirplaneMode();
+      await setMinutesPastMidnight(-5);
+      await toggleStop(0);
+      await setMinutesPastMidnight(5);
+    });
+
+    test("the round goes on under its date", () => {
+      expect(getText("route-progress")).toBe("1 of 2 delivered");
+      expect(getText("route-yesterday")).toMatch(/^Yesterday’s round, /);
+    });
+
+    test("the new day's round opens after two hours without a tap", async () => {
+      await setMinutesPastMidnight(120);
+
+      expect(getText("route-progress")).toBe("0 of 1 delivered");
+    });
+  });
 });

@@ -27,7 +27,7 @@ test("an alert on another tab opens the new complaint", async () => {
 
   await press(screen.getByText("New complaint from Subscriber 1: Morning Courier"));
 
-  expect(screen.getByText(/Morning Courier not received/)).toBeOnTheScreen();
+  expect(screen.getByText("Morning Courier No. 1 not received")).toBeOnTheScreen();
   expect(screen.getByTestId("tab-more")).toBeSelected();
 });
 

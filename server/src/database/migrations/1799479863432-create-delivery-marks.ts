@@ -41,11 +41,18 @@ export class CreateDeliveryMarks1799479863432 implements MigrationInterface {
         WHERE NOT EXISTS (SELECT FROM products WHERE id = listed_id))
       WHERE counted_pos_id IS NOT NULL AND product_ids <> counted_product_ids;
 
+      -- A marked subscriber's other stops of that date get an empty mark, as they do after a tap.
       INSERT INTO delivery_marks (vendor_id, date, subscriber_id, stop_id, tapped_stop_ids, seq,
         listed_product_ids, counted_pos_id, counted_product_ids, counted_at, marked_at)
       SELECT vendor_id, date, subscriber_id, id, ARRAY[id], seq,
-        counted_product_ids, counted_pos_id, counted_product_ids, delivered_at, delivered_at
-      FROM route_stops WHERE counted_pos_id IS NOT NULL;
+        coalesce(nullif(counted_product_ids, '{}'), product_ids),
+        counted_pos_id, counted_product_ids, marked_at, marked_at
+      FROM (
+        SELECT *, CASE WHEN counted_pos_id IS NOT NULL THEN delivered_at END AS marked_at,
+          count(counted_pos_id) OVER (PARTITION BY subscriber_id, date) AS marked_count
+        FROM route_stops
+      ) AS stop
+      WHERE marked_count > 0;
 
       UPDATE route_stops SET (delivered, delivered_at) = (
         SELECT is_complete, CASE WHEN is_complete THEN delivered_at END
