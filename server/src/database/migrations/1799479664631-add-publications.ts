@@ -21,10 +21,12 @@ export class AddPublications1799479664631 implements MigrationInterface {
         LANGUAGE sql IMMUTABLE PARALLEL SAFE
         RETURN nullif(collapse_spaces(normalize_search_text(code)), '');
 
+      -- The overlays set the version and variant digits that a valid UUID needs.
       CREATE FUNCTION hash_publication(owner_id uuid, code text, issn text, normalized_title text)
         RETURNS uuid LANGUAGE sql IMMUTABLE PARALLEL SAFE
-        RETURN md5(owner_id::text
-          || coalesce('code:' || code, 'issn:' || coalesce(issn, '') || ':' || normalized_title))::uuid;
+        RETURN overlay(overlay(md5(owner_id::text
+          || coalesce('code:' || code, 'issn:' || coalesce(issn, '') || ':' || normalized_title))
+          PLACING '3' FROM 13) PLACING '8' FROM 17)::uuid;
 
       ALTER TABLE products ADD publication_code text, ADD joined_publication_id uuid;
       ALTER TABLE products ADD publication_id uuid NOT NULL GENERATED ALWAYS AS (
