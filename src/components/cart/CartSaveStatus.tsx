@@ -28,7 +28,7 @@ export function CartSaveStatus({ cart, save }: Props) {
       </>
     );
   }
-  if (cart.draft && (failure?.code === "order_not_draft" || failure?.code === "not_found")) {
+  if (cart.draft && failure?.code === "not_found") {
     return (
       <Notice
         tone="red"

@@ -21,7 +21,8 @@ export function EarlierOrderSheet({ reference: { id, number }, cart, save }: Pro
   const { t } = useTranslation();
   const query = useGetOrderQuery(id);
   const cancellation = useOnlineWrite(orderCancellationWrite, id);
-  const order = query.currentData;
+  // The cache still holds the draft when another phone has just submitted it.
+  const order = query.currentData?.state === "draft" ? undefined : query.currentData;
   const orderedLines = [...groupLinesByProduct(order?.lines ?? []).values()];
   const newLines = listUnorderedLines(cart.lines, order?.pos_id === cart.posId ? orderedLines : []);
 

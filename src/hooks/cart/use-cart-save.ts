@@ -8,6 +8,7 @@ import { buildOrderSave, CART_WRITE_ID, cartWrite } from "@/src/store/cart/cart-
 import {
   cartCleared,
   cartDraftRebased,
+  cartOrderSubmitted,
   cartOrderUnlinked,
   selectCart,
 } from "@/src/store/cart/slice";
@@ -55,10 +56,12 @@ export function useCartSave(cart: CartOrder, { submit }: { submit: boolean }) {
   });
 
   async function saveCart() {
-    const { status } = await write.submit(() =>
-      isCartReplaced() ? null : buildOrderSave(store.getState(), submit),
-    );
-    setIsChoosingOrder(status === "skipped" && selectOverlappingOrder(store.getState()) !== null);
+    const outcome = await write.submit(() => (isCartReplaced() ? null : buildOrderSave(store.getState(), submit)));
+    if (isCartReplaced()) return;
+    const { draft } = selectCart(store.getState());
+    const isSubmittedElsewhere = outcome.status === "failed" && outcome.failure.code === "order_not_draft";
+    if (draft && isSubmittedElsewhere) store.dispatch(cartOrderSubmitted(draft));
+    setIsChoosingOrder(outcome.status !== "saved" && selectOverlappingOrder(store.getState()) !== null);
   }
 
   /** Omit `lines` for the whole cart. */

@@ -32,8 +32,6 @@ export function useOrderComplaintForm(order: Order, isShortage: boolean) {
   });
   const { leavePrompt, allowLeave } = useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
 
-  const write = useOnlineWrite(orderComplaintWrite, order.id, ({ record }) => openThread(record));
-
   function openThread(complaint: OrderComplaint) {
     const text = getValues("text").trim();
     if (formState.dirtyFields.text && text !== complaint.text) {
@@ -45,6 +43,7 @@ export function useOrderComplaintForm(order: Order, isShortage: boolean) {
     if (navigation.isFocused()) router.replace(`/order-complaints/${complaint.id}`);
   }
 
+  const write = useOnlineWrite(orderComplaintWrite, order.id, ({ record }) => openThread(record));
   const submitForm = () => void handleSubmit(write.submitOnce, () => playHaptic("error"))();
   return { control, submitForm, write, leavePrompt };
 }

@@ -93,7 +93,7 @@ export const orders = {
     review: "Review order",
     fixLines: "Fix or remove the marked lines first",
     offline: "Orders need a connection. Your cart stays on this phone.",
-    draftUnavailable: "Draft {{number}} was submitted or deleted in the meantime.",
+    draftUnavailable: "Draft {{number}} was deleted in the meantime.",
     unlinkDraft: "Make this a new order",
     clear: "Empty the cart",
     clearTitle: "Empty the cart?",

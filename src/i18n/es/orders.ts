@@ -96,7 +96,7 @@ export const orders: typeof english = {
     review: "Revisar pedido",
     fixLines: "Corrige o quita antes las líneas marcadas",
     offline: "Los pedidos necesitan conexión. El carrito se queda en este teléfono.",
-    draftUnavailable: "El borrador {{number}} se ha enviado o eliminado mientras tanto.",
+    draftUnavailable: "El borrador {{number}} se ha eliminado mientras tanto.",
     unlinkDraft: "Hacer un pedido nuevo",
     clear: "Vaciar el carrito",
     clearTitle: "¿Vaciar el carrito?",

@@ -155,7 +155,7 @@ export const cartSlice = createSlice({
       cart.earlierOrder = null;
     },
     /** Records a submitted order that differs from the cart as it is now. */
-    cartOrderSubmitted(cart, { payload: { id, number } }: PayloadAction<Order>) {
+    cartOrderSubmitted(cart, { payload: { id, number } }: PayloadAction<OrderReference>) {
       cart.draft = null;
       cart.earlierOrder = { id, number };
     },

@@ -218,6 +218,15 @@ describe("a draft of 20 and 10 copies whose first line is typed as 25", () => {
     ]);
   });
 
+  test("offers only the added copies once another phone has submitted it", async () => {
+    await backOffice.update("orders", draft.id, { state: "submitted" });
+    await submitCart();
+
+    await press("earlier-order-keep-both");
+
+    expect(await catalog.readOrders()).toMatchObject([{ quantities: [20, 12] }, { quantities: [5] }]);
+  });
+
   test("reports a conflict that is found after the cart was left", async () => {
     await changeLineElsewhere(0, 30);
     network.holdRequests("/orders");
