@@ -23,5 +23,7 @@ test("the cart gives way to its order once online", async () => {
   await phone.waitUntil((state) => selectUnconfirmedWrites(state).length === 0);
 
   expect(phone.select(selectCartLines)).toEqual([]);
-  expect(phone.select(ordersApi.endpoints.getOrder.select(ids.cartOrder)).data.state).toBe("submitted");
+  expect(phone.select(ordersApi.endpoints.getOrder.select(ids.cartOrder)).data.state).toBe(
+    "submitted",
+  );
 });

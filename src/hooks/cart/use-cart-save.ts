@@ -56,12 +56,17 @@ export function useCartSave(cart: CartOrder, { submit }: { submit: boolean }) {
   });
 
   async function saveCart() {
-    const outcome = await write.submit(() => (isCartReplaced() ? null : buildOrderSave(store.getState(), submit)));
+    const outcome = await write.submit(() =>
+      isCartReplaced() ? null : buildOrderSave(store.getState(), submit),
+    );
     if (isCartReplaced()) return;
     const { draft } = selectCart(store.getState());
-    const isSubmittedElsewhere = outcome.status === "failed" && outcome.failure.code === "order_not_draft";
+    const isSubmittedElsewhere =
+      outcome.status === "failed" && outcome.failure.code === "order_not_draft";
     if (draft && isSubmittedElsewhere) store.dispatch(cartOrderSubmitted(draft));
-    setIsChoosingOrder(outcome.status !== "saved" && selectOverlappingOrder(store.getState()) !== null);
+    setIsChoosingOrder(
+      outcome.status !== "saved" && selectOverlappingOrder(store.getState()) !== null,
+    );
   }
 
   /** Omit `lines` for the whole cart. */

@@ -224,7 +224,10 @@ describe("a draft of 20 and 10 copies whose first line is typed as 25", () => {
 
     await press("earlier-order-keep-both");
 
-    expect(await catalog.readOrders()).toMatchObject([{ quantities: [20, 12] }, { quantities: [5] }]);
+    expect(await catalog.readOrders()).toMatchObject([
+      { quantities: [20, 12] },
+      { quantities: [5] },
+    ]);
   });
 
   test("reports a conflict that is found after the cart was left", async () => {

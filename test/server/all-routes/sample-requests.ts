@@ -174,7 +174,13 @@ export const SAMPLE_REQUESTS: [route: string, buildInput: BuildInput][] = [
   ["GET /subscriber-complaints", () => ({})],
   ["GET /subscriber-complaints", () => ({ query: { since: "0" } })],
   ["GET /subscriber-complaints/:id", ({ subscriberComplaint }) => buildPath(subscriberComplaint)],
-  ["POST /subscriber-complaints/:id/resolve", (account) => buildPath(account.subscriberComplaint)],
+  [
+    "POST /subscriber-complaints/:id/resolve",
+    async ({ subscriberComplaint }, { backOffice }) => ({
+      ...buildPath(subscriberComplaint),
+      body: { seen_message_ids: [(await backOffice.addMessage(subscriberComplaint)).id] },
+    }),
+  ],
   ...listMessageSamples("subscriber_complaint", (account) => account.subscriberComplaint),
 
   ["GET /movements", () => ({ query: { from: getTestDate(-7), to: date } })],
