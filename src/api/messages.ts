@@ -14,10 +14,15 @@ export const messagesApi = api.injectEndpoints({
   }),
 });
 
-/** A message can come with a change of its complaint's state. */
+const SUBJECT_TAGS = {
+  order_complaint: "OrderComplaint",
+  subscriber_complaint: "SubscriberComplaint",
+  return: "Return",
+} as const;
+
+/** A message can come with a change of the record that it is about. */
 export function getThreadTags({ thread_type, thread_id }: ThreadKey) {
-  const complaintTag = thread_type === "order_complaint" ? "OrderComplaint" : "SubscriberComplaint";
-  return [{ type: "Message", id: thread_id }, complaintTag] as const;
+  return [{ type: "Message", id: thread_id }, SUBJECT_TAGS[thread_type]] as const;
 }
 
 /** Shows a saved message at once, even if the connection drops before the thread is refetched. */

@@ -76,6 +76,7 @@ const RESULT_SCHEMAS = {
   getSubscriberComplaint: subscriberComplaintSchema,
   getSuggestions: createPageSchema(suggestionSchema),
   getTasks: vendorTasksSchema,
+  markCheckRead: noContentSchema,
   requestCode: noContentSchema,
   verifyCode: tokenGrantSchema,
   verifyPasskey: tokenGrantSchema,

@@ -1,4 +1,4 @@
-import type { Page, ReturnSummary, VendorReturn } from "@dawnstand/contract";
+import type { CheckReadInput, Page, ReturnSummary, VendorReturn } from "@dawnstand/contract";
 import { api, PAGED } from "./base-api";
 
 export const returnsApi = api.injectEndpoints({
@@ -15,7 +15,12 @@ export const returnsApi = api.injectEndpoints({
       query: (id) => ({ url: `/returns/${encodeURIComponent(id)}` }),
       providesTags: ["Return"],
     }),
+    markCheckRead: build.mutation<null, CheckReadInput & { id: string }>({
+      query: ({ id, ...body }) => ({ url: `/returns/${id}/read-check`, method: "POST", body }),
+      invalidatesTags: ["Tasks"],
+    }),
   }),
 });
 
-export const { useGetReturnQuery, useGetReturnsInfiniteQuery } = returnsApi;
+export const { useGetReturnQuery, useGetReturnsInfiniteQuery, useMarkCheckReadMutation } =
+  returnsApi;

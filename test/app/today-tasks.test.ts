@@ -25,6 +25,7 @@ function listTaskIds(sources) {
     unsavedLogs: [],
     unsavedCounts: [],
     returnForms: [],
+    checkedReturns: [],
     shortages: [],
     reservations: [],
     routeShortfalls: [],

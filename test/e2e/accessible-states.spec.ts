@@ -122,9 +122,9 @@ test("a return above the stock", async ({ page, app, backOffice }) => {
   const form = await backOffice.addReturnForm(vendor, [magazine]);
   await app.signIn(vendor, `/return-form/${form.id}`);
 
-  await page.getByTestId("return-quantity-input").fill("5");
+  await page.getByTestId("return-item-input").fill("5");
 
-  await expectAccessibleWith(page, "return-item-warning");
+  await expectAccessibleWith(page, "return-item-note");
 });
 
 test("a scanned return with a choice of editions", async ({ page, app, backOffice, camera }) => {

@@ -94,7 +94,7 @@ test("a keystroke on a return form redraws only its own row", async ({ page, app
   await expectIdlePoll(page);
 
   const rowCount = await countRedrawnRows(page, "return-item", async () => {
-    await page.getByTestId("return-quantity-input").first().fill("3");
+    await page.getByTestId("return-item-input").first().fill("3");
     await expect(page.getByTestId("return-totals")).toContainText("3 copies");
   });
 

@@ -7,13 +7,18 @@ const COURIER = { id: "courier", barcode: "9771234567003", edition_date: "2027-0
 const GARDEN = { id: "garden", barcode: "036000291452", edition_date: "2027-01-01" };
 
 test("two undos before the next render take back the last two copies", () => {
-  const quantities = {};
+  const counts = { courier: [{ qty: 4, source: "typed" }] };
   const fields = {
-    getQuantities: () => quantities,
-    setQuantity: (productId, quantity) => (quantities[productId] = quantity),
+    getCounts: () => counts,
+    replaceFigure: ([row], figure) => (counts[row.id] = figure ? [figure] : []),
   };
-  const items = [COURIER, GARDEN].map((product) => ({ product, cap: 10 }));
-  const { result } = renderHook(() => useReturnScan(items, fields));
+  const rows = [COURIER, GARDEN].map((product) => ({
+    id: product.id,
+    product_id: product.id,
+    product,
+    cap: 10,
+  }));
+  const { result } = renderHook(() => useReturnScan(rows, fields));
   act(() => void result.current.countCopy(COURIER.barcode));
   act(() => void result.current.countCopy(GARDEN.barcode));
 
@@ -22,5 +27,5 @@ test("two undos before the next render take back the last two copies", () => {
     result.current.undoLastCopy();
   });
 
-  expect(quantities).toEqual({ courier: 0, garden: 0 });
+  expect(counts).toEqual({ courier: [{ qty: 4, source: "typed" }], garden: [] });
 });

@@ -1,21 +1,7 @@
 import { describe, expect, it } from "vitest";
-import {
-  checkReturnLines,
-  getReturnCap,
-  normalizeReturnLines,
-} from "../../server/src/returns/return-rules.ts";
+import { checkReturnLines, normalizeReturnLines } from "../../server/src/returns/return-rules.ts";
 
 const createLine = (productId, qty) => ({ product_id: productId, qty });
-
-describe("return caps", () => {
-  it("subtracts returned copies from received copies", () => {
-    expect(getReturnCap({ received: 10, returned: 4 })).toBe(6);
-  });
-
-  it("is zero when a delivery was corrected to less than was returned", () => {
-    expect(getReturnCap({ received: 3, returned: 4 })).toBe(0);
-  });
-});
 
 describe("checkReturnLines", () => {
   const caps = new Map([

@@ -68,3 +68,17 @@ test("later sales and a corrected count leave the split unchanged", async () => 
 
   expect(await getShares(vendorReturn)).toEqual([8, 0]);
 });
+
+test("moving a draft's copies to another stand makes its earlier version stale", async () => {
+  const { client, form, product, stands } = await createTwoStands();
+  const createLines = (stand) => [{ product_id: product.id, pos_id: stand.id, qty: 2 }];
+  const { body } = await client.post("/returns", {
+    form_id: form.id,
+    lines: createLines(stands[0]),
+  });
+  const saveAt = (stand) =>
+    client.put(`/returns/${body.id}`, { version: body.version, lines: createLines(stand) });
+  await saveAt(stands[1]);
+
+  expect((await saveAt(stands[0])).body.code).toBe("changed_elsewhere");
+});

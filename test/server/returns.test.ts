@@ -184,8 +184,11 @@ describe("a submitted return", () => {
   });
 
   test("has a packing slip with its lines and exact totals", async () => {
-    const { client, path, product } = await createSavedReturn(3);
-    await backOffice.update("products", product.id, { price: "0.10", edition_date: "2027-01-07" });
+    const { client, form, order, product } = await signInWithReturnableDelivery(server);
+    await backOffice.update("products", product.id, { edition_date: "2027-01-07" });
+    await backOffice.update("order_lines", order.lines[0].id, { unit_price: "0.10" });
+    const { body } = await client.post("/returns", createReturnInput(form, product, 3));
+    const path = `/returns/${body.id}`;
 
     const text = await readPdfText((await client.get(`${path}/packing-slip`)).body);
     expect(text).toContain("Morning Courier\n9771234567003\n1 Jan 7, 2027 3 €0.10 €0.30");

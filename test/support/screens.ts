@@ -53,6 +53,10 @@ export const SCREENS = {
     testId: "return-item",
     getPath: ({ returnForm }) => `/return-form/${returnForm.id}`,
   },
+  "/return-query/[id]": {
+    testId: "message-input",
+    getPath: ({ creditedReturn }) => `/return-query/${creditedReturn.id}`,
+  },
   "/return/[id]": {
     testId: "return-line",
     getPath: ({ creditedReturn }) => `/return/${creditedReturn.id}`,

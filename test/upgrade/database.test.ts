@@ -60,6 +60,14 @@ test.each([
   expect(await readBody(`/returns/${ids[name]}`)).toMatchObject({ state, lines: [{ qty }] });
 });
 
+test("a submitted return gets its submitted lines, and a split that adds up to them", async () => {
+  expect((await readBody(`/returns/${ids.submittedReturn}`)).submitted_lines).toMatchObject([
+    { qty: 18 },
+  ]);
+  const sql = "SELECT sum(qty)::integer AS qty FROM return_shares WHERE return_id = $1";
+  expect(await server.backOffice.query(sql, [ids.submittedReturn])).toEqual([{ qty: 18 }]);
+});
+
 test("the balance is unchanged", async () => {
   expect((await readBody("/movements")).balance).toBe("70.00");
 });

@@ -48,7 +48,7 @@ describe("typed input", () => {
 
   test("a return's unsaved count opens", async () => {
     const draft = await selectAfterUpgrade((state) => returnDraft.select(state, ids.puzzlesForm));
-    expect(draft.edits).toEqual({ [ids.puzzles]: 11 });
+    expect(draft.edits).toMatchObject({ [ids.puzzles]: [{ figure: { qty: 11 } }] });
   });
 
   test("an unsent reply opens", async () => {

@@ -3,7 +3,7 @@ import { idSchema, instantSchema, messageTextSchema } from "../common/fields.ts"
 import { pageQuerySchema } from "../common/pagination.ts";
 
 const threadKeySchema = z.object({
-  thread_type: z.enum(["order_complaint", "subscriber_complaint"]),
+  thread_type: z.enum(["order_complaint", "subscriber_complaint", "return"]),
   thread_id: idSchema,
 });
 export type ThreadKey = z.infer<typeof threadKeySchema>;

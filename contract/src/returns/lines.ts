@@ -1,7 +1,7 @@
 import { getCoverValue, sumQuantities } from "../common/line-totals.ts";
 import type { Money } from "../common/money.ts";
 import type { Product } from "../products/schemas.ts";
-import type { ReturnLine } from "./schemas.ts";
+import type { ReturnCount, ReturnLine } from "./schemas.ts";
 
 export interface ProductQuantity {
   product: Product;
@@ -20,6 +20,26 @@ export function sumQuantitiesByProduct(lines: readonly ReturnLine[]): Map<string
     quantities.set(product_id, (quantities.get(product_id) ?? 0) + qty);
   }
   return quantities;
+}
+
+/**
+ * Returns counts that add up to `lines`. SQL can write `lines` alone, and a line that differs from
+ * its counts becomes one count of unknown point of sale and origin.
+ */
+export function reconcileReturnCounts(
+  lines: readonly ReturnLine[],
+  counts: readonly ReturnCount[],
+): ReturnCount[] {
+  const lineQuantities = sumQuantitiesByProduct(lines);
+  const countQuantities = sumQuantitiesByProduct(counts);
+  const isConsistent = (productId: string) =>
+    (lineQuantities.get(productId) ?? 0) === countQuantities.get(productId);
+  return [
+    ...counts.filter((count) => isConsistent(count.product_id)),
+    ...[...lineQuantities]
+      .filter(([productId]) => !isConsistent(productId))
+      .map(([product_id, qty]) => ({ product_id, qty, pos_id: null, source: null })),
+  ];
 }
 
 export function joinReturnLines(

@@ -8,6 +8,7 @@ import {
 } from "../common/fields.ts";
 import { LIMITS } from "../common/limits.ts";
 import { pageQuerySchema } from "../common/pagination.ts";
+import { expectedVersionSchema, versionSchema } from "../common/writes.ts";
 import { movementRecordSchema } from "../movements/schemas.ts";
 import { productSchema } from "../products/schemas.ts";
 import { holdingSchema } from "../stock/schemas.ts";
@@ -19,6 +20,7 @@ export type ReturnErrorCode =
   | "return_locked"
   | "return_already_exists"
   | "return_not_submitted"
+  | "over_uncounted_copies"
   | "no_copies";
 
 export const RETURN_STATES = ["draft", "submitted", "checked", "credited"] as const;
@@ -40,7 +42,7 @@ export const returnCountSchema = returnLineSchema.extend({
 });
 export type ReturnCount = z.infer<typeof returnCountSchema>;
 
-const returnPeriodSchema = z.object({
+export const returnPeriodSchema = z.object({
   period_start: dateSchema,
   period_end: dateSchema,
   deadline: instantSchema,
@@ -59,6 +61,10 @@ export const returnFormSchema = returnPeriodSchema.extend({
   unsold_value: moneySchema,
   /** The stock behind the unsold figures, to which the app applies its outbox. */
   holdings: z.array(holdingSchema).default([]),
+  /** In a list, the unsold copies that an open form with an earlier deadline also takes, if any. */
+  overlap: z
+    .object({ product_ids: z.array(idSchema), unsold_count: z.int(), unsold_value: moneySchema })
+    .optional(),
 });
 export type ReturnForm = z.infer<typeof returnFormSchema>;
 
@@ -76,18 +82,33 @@ export const returnFormDetailSchema = returnFormSchema.extend({
   /** The form's products, in the distributor's order. */
   items: z.array(returnFormItemSchema),
   return_lines: z.array(returnLineSchema),
+  return_counts: z.array(returnCountSchema).default([]),
+  return_version: versionSchema.nullable(),
 });
 export type ReturnFormDetail = z.infer<typeof returnFormDetailSchema>;
 
 export const returnInputSchema = z.object({
   form_id: idSchema,
-  lines: z.array(returnLineSchema).max(LIMITS.rowsPerSave, "max_2000_rows"),
+  /** A product has a line for each point of sale at which it was counted. */
+  lines: z.array(returnCountSchema).max(LIMITS.rowsPerSave, "max_2000_rows"),
   submit: z.boolean().default(false),
 });
 export type ReturnInput = z.infer<typeof returnInputSchema>;
 
-export const returnUpdateSchema = returnInputSchema.partial({ form_id: true });
+export const returnUpdateSchema = returnInputSchema
+  .partial({ form_id: true })
+  .extend({ version: expectedVersionSchema });
 export type ReturnUpdate = z.infer<typeof returnUpdateSchema>;
+
+/** Each line sets how many of the copies that the back office did not count are still on the stand. */
+export const keptCopiesInputSchema = z.object({
+  lines: z.array(returnLineSchema).max(LIMITS.rowsPerSave, "max_2000_rows"),
+});
+export type KeptCopiesInput = z.infer<typeof keptCopiesInputSchema>;
+
+/** `version` is the one that the vendor saw. A later count stays unread. */
+export const checkReadInputSchema = z.object({ version: expectedVersionSchema });
+export type CheckReadInput = z.infer<typeof checkReadInputSchema>;
 
 export const returnQuerySchema = pageQuerySchema.extend({
   omit: z.literal("lines", "invalid_value").optional(),
@@ -101,6 +122,8 @@ export const returnSummarySchema = z.object({
   /** Absent from a list that was requested with `omit=lines`. */
   lines: z.array(returnLineSchema).optional(),
   copy_count: z.int(),
+  /** Null on a draft. */
+  submitted_copy_count: z.int().nullable().default(null),
   state: returnStateSchema,
   submitted_at: instantSchema.nullable(),
   form: returnPeriodSchema,
@@ -109,9 +132,29 @@ export const returnSummarySchema = z.object({
 });
 export type ReturnSummary = z.infer<typeof returnSummarySchema>;
 
+const returnDifferenceSchema = z.object({
+  product_id: idSchema,
+  submitted_qty: z.int(),
+  counted_qty: z.int(),
+  /** Of the copies that were not counted, those that are still on the stand. */
+  kept_qty: z.int(),
+  unit_cost: moneySchema.nullable(),
+});
+export type ReturnDifference = z.infer<typeof returnDifferenceSchema>;
+
 export const vendorReturnSchema = returnSummarySchema.extend({
+  version: versionSchema,
+  /** After submission, the back office's count. */
   lines: z.array(returnLineSchema),
-  /** The products that `lines` names. */
+  /** The vendor's figures, by point of sale. */
+  counts: z.array(returnCountSchema).default([]),
+  /** Null on a draft, and never changed afterwards. */
+  submitted_lines: z.array(returnLineSchema).nullable().default(null),
+  /** The products for which `lines` differs from `submitted_lines`. */
+  differences: z.array(returnDifferenceSchema).default([]),
+  check_note: z.string().nullable().default(null),
+  is_check_unread: z.boolean().default(false),
+  /** The products of either party's lines. Submission fixes each `price`. */
   products: z.array(productSchema),
   events: z.array(z.object({ state: returnStateSchema, at: instantSchema })),
 });

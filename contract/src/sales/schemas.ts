@@ -3,6 +3,7 @@ import { dateSchema, idSchema, instantSchema, moneySchema } from "../common/fiel
 import { dailyLogKeySchema } from "../daily-logs/schemas.ts";
 import { productSchema } from "../products/schemas.ts";
 import { loggedEditionSchema } from "../stock/schemas.ts";
+import { returnPeriodSchema } from "../returns/schemas.ts";
 
 export const SALES_DAY_COUNTS = [7, 30, 90] as const;
 export type SalesDayCount = (typeof SALES_DAY_COUNTS)[number];
@@ -76,10 +77,20 @@ const routeShortfallSchema = z.object({
 });
 export type RouteShortfall = z.infer<typeof routeShortfallSchema>;
 
+/** A return whose check by the back office the vendor has not opened. */
+const checkedReturnSchema = returnPeriodSchema.omit({ deadline: true }).extend({
+  return_id: idSchema,
+  submitted_copy_count: z.int(),
+  copy_count: z.int(),
+  has_differences: z.boolean(),
+});
+export type CheckedReturn = z.infer<typeof checkedReturnSchema>;
+
 export const vendorTasksSchema = z.object({
   shortages: z.array(deliveryShortageSchema),
   reservations: z.array(reservedDeliverySchema),
   route_shortfalls: z.array(routeShortfallSchema),
+  checked_returns: z.array(checkedReturnSchema).default([]),
   has_order: z.boolean(),
   has_daily_log: z.boolean(),
 });

@@ -1,8 +1,9 @@
 import type { Message, MessageInput, MessageQuery, Page, ThreadKey } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
-import { EntityManager } from "typeorm";
+import { EntityManager, Not } from "typeorm";
 import { MessageEntity } from "../database/entities/message.entity.ts";
 import { OrderComplaintEntity } from "../database/entities/order-complaint.entity.ts";
+import { ReturnEntity } from "../database/entities/return.entity.ts";
 import { SubscriberComplaintEntity } from "../database/entities/subscriber-complaint.entity.ts";
 import { loadPage, sortAscending, sortDescending, WriteTransactions } from "../database/index.ts";
 import { NotFoundError, type VendorScope } from "../http/index.ts";
@@ -10,11 +11,15 @@ import { NotFoundError, type VendorScope } from "../http/index.ts";
 const THREAD_ENTITIES = {
   order_complaint: OrderComplaintEntity,
   subscriber_complaint: SubscriberComplaintEntity,
+  return: ReturnEntity,
 };
 
+type ThreadOwner = { id: string; vendor_id: string; state: string };
+
 async function assertOwnThread(manager: EntityManager, scope: VendorScope, thread: ThreadKey) {
-  const where = { id: thread.thread_id, vendor_id: scope.vendorId };
-  const isOwn = await manager.existsBy<typeof where>(THREAD_ENTITIES[thread.thread_type], where);
+  // A draft return can be deleted, so it has no thread.
+  const where = { id: thread.thread_id, vendor_id: scope.vendorId, state: Not("draft") };
+  const isOwn = await manager.existsBy<ThreadOwner>(THREAD_ENTITIES[thread.thread_type], where);
   if (!isOwn) throw new NotFoundError();
 }
 

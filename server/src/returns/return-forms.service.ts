@@ -1,11 +1,12 @@
 import {
+  checkReturnEditable,
   getReturnTotals,
   type Holding,
   type Page,
   type PageQuery,
+  type ProductQuantity,
   type ReturnForm,
   type ReturnFormDetail,
-  type ReturnFormItem,
   sumUnsoldCopies,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
@@ -16,7 +17,7 @@ import type { VendorScope } from "../http/index.ts";
 import { ProductsService } from "../products/products.service.ts";
 import { StockService } from "../stock/stock.service.ts";
 import { mapReturnPeriod } from "./map-return-period.ts";
-import { getReturnCap } from "./return-rules.ts";
+import { loadReturnCaps } from "./return-queries.ts";
 
 /** A form that closed without a submitted return stays listed this long, to show that it closed. */
 const MISSED_FORM_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
@@ -27,21 +28,26 @@ const OPEN_FORMS_FIRST = [
   sortAscending("form.id", "uuid"),
 ];
 
-type ItemsByProductId = ReadonlyMap<string, ReturnFormItem>;
-
-function getFormItems(
-  form: ReturnFormEntity,
-  itemsByProductId: ItemsByProductId,
-): ReturnFormItem[] {
-  return [...new Set(form.product_ids)].flatMap(
-    (productId) => itemsByProductId.get(productId) ?? [],
-  );
+function getUnsoldTotals(unsoldLines: readonly ProductQuantity[]) {
+  const { copyCount, coverValue } = getReturnTotals(unsoldLines);
+  return { unsold_count: copyCount, unsold_value: coverValue };
 }
 
-function mapForm(form: ReturnFormEntity, items: ReturnFormItem[], holdings: Holding[]): ReturnForm {
-  const productIds = new Set(form.product_ids);
+/** `unsoldLines` and `holdings` may cover other forms too. */
+function mapForm(
+  form: ReturnFormEntity,
+  unsoldLines: readonly ProductQuantity[],
+  holdings: readonly Holding[],
+  earlierForms: readonly ReturnFormEntity[],
+): ReturnForm {
   const [vendorReturn] = form.returns;
-  const unsold = getReturnTotals(items.map(({ product, unsold }) => ({ product, qty: unsold })));
+  const productIds = new Set(form.product_ids);
+  const earlierIds = new Set(earlierForms.flatMap((earlierForm) => earlierForm.product_ids));
+  const formLines = unsoldLines.filter(({ product }) => productIds.has(product.id));
+  const overlapLines = formLines.filter(
+    ({ product, qty }) => qty > 0 && earlierIds.has(product.id),
+  );
+  const overlapIds = overlapLines.map(({ product }) => product.id);
   return {
     id: form.id,
     distributor_id: form.distributor_id,
@@ -49,9 +55,11 @@ function mapForm(form: ReturnFormEntity, items: ReturnFormItem[], holdings: Hold
     product_ids: form.product_ids,
     return_id: vendorReturn?.id ?? null,
     return_state: vendorReturn?.state ?? null,
-    unsold_count: unsold.copyCount,
-    unsold_value: unsold.coverValue,
+    ...getUnsoldTotals(formLines),
     holdings: holdings.filter((holding) => productIds.has(holding.product_id)),
+    ...(overlapIds.length > 0 && {
+      overlap: { product_ids: overlapIds, ...getUnsoldTotals(overlapLines) },
+    }),
   };
 }
 
@@ -75,21 +83,51 @@ export class ReturnFormsService {
 
     const productIds = page.items.flatMap((form) => form.product_ids);
     const holdings = await this.stock.listHoldings(scope, productIds);
-    const items = await this.loadItems(scope, productIds, holdings);
-    return {
-      ...page,
-      items: page.items.map((form) => mapForm(form, getFormItems(form, items), holdings)),
-    };
+    const unsoldCopies = sumUnsoldCopies(holdings);
+    const products = await this.products.loadProductsById(this.manager, scope, [
+      ...unsoldCopies.keys(),
+    ]);
+    const unsoldLines = [...products.values()].map((product) => ({
+      product,
+      qty: unsoldCopies.get(product.id)?.unsold ?? 0,
+    }));
+
+    const openForms = page.items.filter(
+      (form) => form.deadline > now && !checkReturnEditable(form.returns[0]?.state ?? null),
+    );
+    const items = page.items.map((form) => {
+      const earlierForms = openForms.slice(0, Math.max(0, openForms.indexOf(form)));
+      return mapForm(form, unsoldLines, holdings, earlierForms);
+    });
+    return { ...page, items };
   }
 
   async getForm(scope: VendorScope, id: string): Promise<ReturnFormDetail> {
     const form = await this.createFormQuery(scope)
-      .addSelect("vendor_return.lines")
+      .addSelect(["vendor_return.lines", "vendor_return.counts", "vendor_return.version"])
       .andWhere({ id })
       .getOneOrFail();
-    const holdings = await this.stock.listHoldings(scope, form.product_ids);
-    const items = getFormItems(form, await this.loadItems(scope, form.product_ids, holdings));
-    return { ...mapForm(form, items, holdings), items, return_lines: form.returns[0]?.lines ?? [] };
+    const [holdings, products, caps] = await Promise.all([
+      this.stock.listHoldings(scope, form.product_ids),
+      this.products.loadProductsById(this.manager, scope, form.product_ids),
+      loadReturnCaps(this.manager, scope, form.product_ids),
+    ]);
+
+    const unsoldCopies = sumUnsoldCopies(holdings);
+    const items = [...new Set(form.product_ids)].flatMap((productId) => {
+      const product = products.get(productId);
+      const { unsold = 0, stands = [] } = unsoldCopies.get(productId) ?? {};
+      return product ? { product, cap: caps.get(productId) ?? 0, unsold, stands } : [];
+    });
+    const unsoldLines = items.map(({ product, unsold }) => ({ product, qty: unsold }));
+    const [vendorReturn] = form.returns;
+    return {
+      ...mapForm(form, unsoldLines, holdings, []),
+      items,
+      return_lines: vendorReturn?.lines ?? [],
+      return_counts: vendorReturn?.counts ?? [],
+      return_version: vendorReturn?.version ?? null,
+    };
   }
 
   /** Each form's `returns` holds only the vendor's own, of which there is at most one. */
@@ -101,25 +139,5 @@ export class ReturnFormsService {
       })
       .addSelect(["vendor_return.id", "vendor_return.state"])
       .where({ distributor_id: distributorId });
-  }
-
-  private async loadItems(
-    scope: VendorScope,
-    productIds: string[],
-    holdings: Holding[],
-  ): Promise<ItemsByProductId> {
-    const [products, levels] = await Promise.all([
-      this.products.loadProductsById(this.manager, scope, productIds),
-      this.stock.loadStockLevels(this.manager, scope, productIds),
-    ]);
-    const unsoldByProductId = sumUnsoldCopies(holdings);
-    const items = new Map<string, ReturnFormItem>();
-    for (const [productId, level] of levels) {
-      const product = products.get(productId);
-      if (!product) continue;
-      const { unsold = 0, stands = [] } = unsoldByProductId.get(productId) ?? {};
-      items.set(productId, { product, cap: getReturnCap(level), unsold, stands });
-    }
-    return items;
   }
 }

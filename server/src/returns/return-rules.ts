@@ -1,14 +1,11 @@
 import {
   checkReturnQuantity,
   type FieldErrors,
+  type ReturnCount,
+  type ReturnDifference,
   type ReturnLine,
-  type StockLevel,
   sumQuantitiesByProduct,
 } from "@dawnstand/contract";
-
-export function getReturnCap(level: Pick<StockLevel, "received" | "returned">): number {
-  return Math.max(0, level.received - level.returned);
-}
 
 /** Lines that repeat a product count together. `capsByProductId` holds the form's products. */
 export function checkReturnLines(
@@ -34,4 +31,34 @@ export function normalizeReturnLines(lines: readonly ReturnLine[]): ReturnLine[]
   return [...sumQuantitiesByProduct(lines)]
     .filter(([, qty]) => qty > 0)
     .map(([product_id, qty]) => ({ product_id, qty }));
+}
+
+/** Returns one count for each product and point of sale. A count of zero is kept: it was checked. */
+export function normalizeReturnCounts(counts: readonly ReturnCount[]): ReturnCount[] {
+  const countsByKey = new Map<string, ReturnCount>();
+  for (const count of counts) {
+    const key = `${count.product_id}/${count.pos_id}`;
+    countsByKey.set(key, { ...count, qty: count.qty + (countsByKey.get(key)?.qty ?? 0) });
+  }
+  return [...countsByKey.values()];
+}
+
+export function checkKeptLines(
+  lines: readonly ReturnLine[],
+  differences: readonly ReturnDifference[],
+): FieldErrors {
+  const quantities = sumQuantitiesByProduct(lines);
+  const uncountedQuantities = new Map(
+    differences.map((line) => [
+      line.product_id,
+      Math.max(0, line.submitted_qty - line.counted_qty),
+    ]),
+  );
+  const errors: FieldErrors = {};
+  lines.forEach(({ product_id }, index) => {
+    if ((quantities.get(product_id) ?? 0) > (uncountedQuantities.get(product_id) ?? 0)) {
+      errors[`lines.${index}.qty`] = "over_uncounted_copies";
+    }
+  });
+  return errors;
 }

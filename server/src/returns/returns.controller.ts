@@ -1,10 +1,14 @@
 import {
+  type CheckReadInput,
+  checkReadInputSchema,
   createPageSchema,
   type DocumentQuery,
   documentQuerySchema,
   getReturnReference,
   type IdParams,
   idParamsSchema,
+  type KeptCopiesInput,
+  keptCopiesInputSchema,
   type Page,
   type ReturnInput,
   returnInputSchema,
@@ -20,6 +24,7 @@ import {
 import {
   Body,
   Controller,
+  Delete,
   Get,
   HttpStatus,
   Param,
@@ -28,7 +33,13 @@ import {
   Query,
   type StreamableFile,
 } from "@nestjs/common";
-import { RespondsWith, RespondsWithPdf, Scope, type VendorScope } from "../http/index.ts";
+import {
+  RespondsWith,
+  RespondsWithNoContent,
+  RespondsWithPdf,
+  Scope,
+  type VendorScope,
+} from "../http/index.ts";
 import { createPdfResponse } from "../http/pdf-response.ts";
 import { ReturnWritesService } from "./return-writes.service.ts";
 import { ReturnsService } from "./returns.service.ts";
@@ -84,6 +95,35 @@ export class ReturnsController {
     @Param({ schema: idParamsSchema }) { id }: IdParams,
   ): Promise<VendorReturn> {
     return this.returnWrites.updateReturn(scope, id, { submit: true });
+  }
+
+  @Delete(":id")
+  @RespondsWithNoContent()
+  deleteReturn(
+    @Scope() scope: VendorScope,
+    @Param({ schema: idParamsSchema }) { id }: IdParams,
+  ): Promise<void> {
+    return this.returnWrites.deleteReturn(scope, id);
+  }
+
+  @Put(":id/kept-copies")
+  @RespondsWith(vendorReturnSchema)
+  keepCopies(
+    @Scope() scope: VendorScope,
+    @Param({ schema: idParamsSchema }) { id }: IdParams,
+    @Body({ schema: keptCopiesInputSchema }) body: KeptCopiesInput,
+  ): Promise<VendorReturn> {
+    return this.returnWrites.keepCopies(scope, id, body);
+  }
+
+  @Post(":id/read-check")
+  @RespondsWithNoContent()
+  markCheckRead(
+    @Scope() scope: VendorScope,
+    @Param({ schema: idParamsSchema }) { id }: IdParams,
+    @Body({ schema: checkReadInputSchema }) body: CheckReadInput,
+  ): Promise<void> {
+    return this.returnWrites.markCheckRead(scope, id, body);
   }
 
   @Get(":id/packing-slip")

@@ -3,6 +3,7 @@ import {
   getCalendarDate,
   type MovementRecord,
   type Page,
+  reconcileReturnCounts,
   type ReturnQuery,
   type ReturnSummary,
   type VendorReturn,
@@ -10,6 +11,7 @@ import {
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { ReturnEventEntity } from "../database/entities/return-event.entity.ts";
+import { ReturnLineEntity } from "../database/entities/return-line.entity.ts";
 import { ReturnEntity } from "../database/entities/return.entity.ts";
 import { loadPage, sortDescending } from "../database/index.ts";
 import { RuleError, type VendorScope } from "../http/index.ts";
@@ -17,15 +19,26 @@ import { MovementsService } from "../movements/movements.service.ts";
 import { PdfService } from "../pdf/pdf.service.ts";
 import { ProductsService } from "../products/products.service.ts";
 import { mapReturnPeriod } from "./map-return-period.ts";
+import { selectReturnDifferences } from "./return-queries.ts";
 
 const COLUMNS_WITHOUT_LINES = [
   "id",
   "form_id",
   "vendor_id",
   "copy_count",
+  "submitted_copy_count",
   "state",
   "submitted_at",
   "created_at",
+].map((column) => `vendor_return.${column}`);
+
+const DETAIL_COLUMNS = [
+  "version",
+  "lines",
+  "counts",
+  "submitted_lines",
+  "check_note",
+  "is_check_unread",
 ].map((column) => `vendor_return.${column}`);
 
 const NEWEST_FIRST = [
@@ -50,6 +63,7 @@ function mapReturnSummary(entity: ReturnEntity, credits: MovementRecord[]): Retu
     vendor_id: entity.vendor_id,
     lines: entity.lines,
     copy_count: entity.copy_count,
+    submitted_copy_count: entity.state === "draft" ? null : entity.submitted_copy_count,
     state: entity.state,
     submitted_at: entity.submitted_at?.toISOString() ?? null,
     form: mapReturnPeriod(entity.form),
@@ -83,7 +97,7 @@ export class ReturnsService {
   /** As `getReturn`, inside the caller's transaction. */
   async loadReturn(manager: EntityManager, scope: VendorScope, id: string): Promise<VendorReturn> {
     const entity = await createReturnQuery(manager, scope)
-      .addSelect("vendor_return.lines")
+      .addSelect(DETAIL_COLUMNS)
       .andWhere({ id })
       .getOneOrFail();
     // A join would repeat the lines for each event.
@@ -92,12 +106,23 @@ export class ReturnsService {
       order: { seq: "ASC" },
     });
     const credits = await this.movements.loadReturnCredits(manager, scope, [id]);
-    const productIds = entity.lines.map((line) => line.product_id);
+    const frozenLines = await manager.findBy(ReturnLineEntity, { return_id: id });
+    const frozenPrices = new Map(frozenLines.map((line) => [line.product_id, line.unit_price]));
+    const productIds = [...entity.lines, ...frozenLines].map((line) => line.product_id);
     const products = await this.products.loadProductsById(manager, scope, productIds);
     return {
       ...mapReturnSummary(entity, credits),
+      version: entity.version,
       lines: entity.lines,
-      products: [...products.values()],
+      counts: reconcileReturnCounts(entity.submitted_lines ?? entity.lines, entity.counts),
+      submitted_lines: entity.submitted_lines,
+      differences: await selectReturnDifferences(manager, { returnId: id }),
+      check_note: entity.check_note?.trim() || null,
+      is_check_unread: entity.is_check_unread,
+      products: [...products.values()].map((product) => ({
+        ...product,
+        price: frozenPrices.get(product.id) ?? product.price,
+      })),
       events: events.map(({ state, at }) => ({ state, at: at.toISOString() })),
     };
   }

@@ -15,6 +15,7 @@ import { DailyLogEntity } from "../database/entities/daily-log.entity.ts";
 import { OrderEntity } from "../database/entities/order.entity.ts";
 import { mapProductRow } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
+import { selectCheckedReturns } from "./select-checked-returns.ts";
 import { selectRouteShortfalls } from "./select-route-shortfalls.ts";
 
 type DeliveryRow<Task> = Omit<Task, "delivered_at"> & { delivered_at: Date };
@@ -29,6 +30,7 @@ export class TasksService {
       shortages: await this.listShortages(scope),
       reservations: await this.listReservations(scope),
       route_shortfalls: await this.listRouteShortfalls(scope),
+      checked_returns: await selectCheckedReturns(this.manager, scope),
       has_order: await this.manager.existsBy(OrderEntity, { ...owner, state: Not("draft") }),
       has_daily_log: await this.manager.existsBy(DailyLogEntity, owner),
     };

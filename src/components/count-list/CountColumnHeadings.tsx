@@ -32,7 +32,7 @@ const useStyles = createThemedStyles(({ size, space }) => ({
     gap: space.sm,
     paddingLeft: space.lg,
     paddingRight: size.countRow,
-    paddingVertical: space.xs,
+    paddingVertical: space.xxs,
   },
   title: { flex: 1 },
   counted: { width: size.countField },

@@ -21,7 +21,7 @@ type Props = KnownMessages & {
   quickReplies?: readonly QuickReply[];
 };
 
-/** A complaint's live thread with its reply box. It fills the body of a `ScreenFrame`. */
+/** A live thread with its reply box. It fills the body of a `ScreenFrame`. */
 export function Conversation({
   threadType,
   threadId,
@@ -39,7 +39,7 @@ export function Conversation({
   );
 
   // ComplaintMonitor already reports the messages of subscriber complaints.
-  const needsPolling = isFocused && threadType === "order_complaint";
+  const needsPolling = isFocused && threadType !== "subscriber_complaint";
   useForegroundPolling((signal) => dispatch(pollThread(thread, signal)), needsPolling);
 
   return (

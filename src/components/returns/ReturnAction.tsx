@@ -19,10 +19,20 @@ export function ReturnAction({ vendorReturn: { id, form_id, state } }: Props) {
     );
   }
   return (
-    <PdfButton
-      label={t("returns.packingSlip.title")}
-      request={createPackingSlipRequest(t, id)}
-      testID="return-packing-slip"
-    />
+    <>
+      <PdfButton
+        label={t("returns.packingSlip.title")}
+        request={createPackingSlipRequest(t, id)}
+        testID="return-packing-slip"
+      />
+      <PillButton
+        label={t("returns.check.query")}
+        variant="text"
+        icon="chatbubbles-outline"
+        isCompact
+        onPress={() => router.navigate(`/return-query/${id}`)}
+        testID="return-query"
+      />
+    </>
   );
 }

@@ -1,106 +1,152 @@
-import type { ReturnFormDetail, ReturnFormItem } from "@dawnstand/contract";
-import type { FlashListRef } from "@shopify/flash-list";
-import { useCallback, useEffect, useRef, useState } from "react";
+import type { ReturnFormDetail } from "@dawnstand/contract";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { QueryList } from "@/src/components/requests/QueryList";
+import { View } from "react-native";
+import { CountList } from "@/src/components/count-list/CountList";
+import type { CountRowBinding } from "@/src/components/count-list/CountRow";
+import { ChipRow } from "@/src/components/ui/ChipRow";
 import { RoundButton } from "@/src/components/ui/RoundButton";
-import { ScreenControls } from "@/src/components/ui/ScreenControls";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
-import { SearchPill } from "@/src/components/ui/SearchPill";
+import { useCountList } from "@/src/hooks/count-list/use-count-list";
+import { useReturnDeadline } from "@/src/hooks/returns/use-return-deadline";
 import { useReturnFields } from "@/src/hooks/returns/use-return-fields";
-import { useReturnItemFilter } from "@/src/hooks/returns/use-return-item-filter";
 import { useReturnPrefill } from "@/src/hooks/returns/use-return-prefill";
+import { useReturnStands } from "@/src/hooks/returns/use-return-stands";
 import { useFormatters } from "@/src/hooks/use-formatters";
+import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { QueryState } from "@/src/utils/requests/query-state";
-import { ReturnDeadlineNotice } from "./ReturnDeadlineNotice";
+import {
+  createReturnRow,
+  getEnteredItems,
+  type ReturnRow,
+} from "@/src/utils/returns/return-counts";
+import { parseCountKey } from "@/src/utils/returns/return-draft";
+import { DeleteReturnButton } from "./DeleteReturnButton";
+import { ReturnCountRow } from "./ReturnCountRow";
 import { ReturnEditorFooter } from "./ReturnEditorFooter";
-import { ReturnFilterPills } from "./ReturnFilterPills";
 import { ReturnPrefillControl } from "./ReturnPrefillControl";
-import { ReturnQuantityRow } from "./ReturnQuantityRow";
 import { ReturnScanner } from "./ReturnScanner";
 
 type Props = { form: ReturnFormDetail; query: QueryState; shouldPrefill: boolean };
 
-const getItemKey = (item: ReturnFormItem) => item.product.id;
-
 export function ReturnEditor({ form, query, shouldPrefill }: Props) {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
-  const { isPrefilled, setIsPrefilled } = useReturnPrefill(form, shouldPrefill);
-  const fields = useReturnFields(form, isPrefilled);
-  const filter = useReturnItemFilter(form.items);
+  const styles = useStyles();
+  const { timeLeft } = useReturnDeadline(form.deadline);
+  const isClosed = timeLeft === null;
+  const { stands, isByStand, posId, selectStand } = useReturnStands(form);
+  const standName = isByStand ? stands.find((stand) => stand.posId === posId)?.name : undefined;
+  const { isPrefilled, setIsPrefilled, isStarted } = useReturnPrefill(
+    form,
+    shouldPrefill && !isClosed,
+  );
+  const fields = useReturnFields(form, isPrefilled && !isClosed, isByStand);
   const [isScanning, setIsScanning] = useState(false);
+  // Fixed when the filter is switched on, so that a row does not vanish while it is edited.
+  const [filterIds, setFilterIds] = useState<ReadonlySet<string> | null>(null);
 
-  const listRef = useRef<FlashListRef<ReturnFormItem>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToTop();
-  }, [filter.searchText, filter.subset]);
-
-  const renderItem = useCallback(
-    ({ item }: { item: ReturnFormItem }) => <ReturnQuantityRow item={item} fields={fields} />,
-    [fields],
+  const rows = useMemo(
+    () => form.items.map((item) => createReturnRow(item, posId)),
+    [form.items, posId],
+  );
+  const list = useCountList(
+    useMemo(() => rows.filter((row) => filterIds?.has(row.product_id) ?? true), [filterIds, rows]),
+  );
+  const renderRow = useCallback(
+    (binding: CountRowBinding<ReturnRow>) => (
+      <ReturnCountRow {...binding} fields={fields} readOnly={isClosed} />
+    ),
+    [fields, isClosed],
   );
 
-  function closeScanner(scannedProductIds: string[]) {
-    setIsScanning(false);
-    if (scannedProductIds.length > 0) filter.showSubset("scanned", scannedProductIds);
+  function toggleFilter() {
+    const items = getEnteredItems(form.items, fields.getCounts()).filter(({ qty }) => qty > 0);
+    setFilterIds(filterIds ? null : new Set(items.map((item) => item.product.id)));
   }
+
+  function revealRow(rowId: string) {
+    setFilterIds(null);
+    selectStand(parseCountKey(rowId).posId);
+    list.revealRow(rowId);
+  }
+
+  function closeScanner(lastRowId: string | undefined) {
+    setIsScanning(false);
+    if (lastRowId) revealRow(lastRowId);
+  }
+
+  const header = (
+    <>
+      {isByStand && (
+        <ChipRow
+          label={t("returns.form.stand")}
+          options={stands.map((stand) => ({ value: stand.posId ?? "", label: stand.name }))}
+          value={posId ?? ""}
+          onChange={(value) => selectStand(value || null)}
+          testID="return-stand"
+        />
+      )}
+      <View style={styles.tools}>
+        <View style={styles.prefill}>
+          {!isClosed && (
+            <ReturnPrefillControl
+              items={form.items}
+              fields={fields}
+              isPrefilled={isPrefilled}
+              onChange={setIsPrefilled}
+            />
+          )}
+        </View>
+        <RoundButton
+          icon="funnel-outline"
+          label={filterIds ? t("returns.form.showAll") : t("returns.form.showEntered")}
+          variant={filterIds ? "accent" : "sheet"}
+          onPress={toggleFilter}
+          testID="return-filter"
+        />
+      </View>
+    </>
+  );
 
   return (
     <ScreenFrame
-      title={t("returns.form.title")}
-      subtitle={formatDateRange(form.period_start, form.period_end)}
-      actions={
-        <RoundButton
-          icon="barcode-outline"
-          label={t("returns.scan.title")}
-          onPress={() => setIsScanning(true)}
-          testID="return-scan"
-        />
-      }
+      title={standName ? t("returns.form.standTitle", { standName }) : t("returns.form.title")}
+      subtitle={`${formatDateRange(form.period_start, form.period_end)} · ${timeLeft ?? t("returns.missed")}`}
+      actions={isStarted && <DeleteReturnButton form={form} />}
       footer={
         <ReturnEditorFooter
           form={form}
           fields={fields}
-          onShowInvalid={(productIds) => filter.showSubset("invalid", productIds)}
+          stands={stands}
+          posId={posId}
+          onRevealRow={revealRow}
         />
       }
     >
-      <ScreenControls>
-        <SearchPill
-          value={filter.searchText}
-          onChangeText={filter.setSearchText}
-          placeholder={t("returns.form.search")}
-          testID="return-search"
-        />
-      </ScreenControls>
-      <QueryList
-        ref={listRef}
+      <CountList
+        list={list}
         query={query}
-        items={filter.visibleItems}
-        keyExtractor={getItemKey}
-        renderItem={renderItem}
-        hasFields
-        header={
-          (filter.searchText === "" || filter.subset) && (
-            <>
-              {!filter.subset && <ReturnDeadlineNotice deadline={form.deadline} />}
-              {!filter.subset && form.unsold_count > 0 && (
-                <ReturnPrefillControl isPrefilled={isPrefilled} onChange={setIsPrefilled} />
-              )}
-              <ReturnFilterPills items={form.items} fields={fields} filter={filter} />
-            </>
-          )
-        }
+        renderRow={renderRow}
+        header={header}
+        expectedHeading={t("returns.form.unsold")}
         empty={{
           icon: "search-outline",
           title: t("returns.form.empty.title"),
           message: t("returns.form.empty.message"),
-          action: { label: t("returns.form.empty.action"), onPress: filter.showAll },
+          action: { label: t("returns.form.showAll"), onPress: () => setFilterIds(null) },
         }}
-        testID="return-items"
+        onScanPress={isClosed ? undefined : () => setIsScanning(true)}
+        testID="return"
       />
-      {isScanning && <ReturnScanner items={form.items} fields={fields} onClose={closeScanner} />}
+      {isScanning && (
+        <ReturnScanner rows={rows} fields={fields} standName={standName} onClose={closeScanner} />
+      )}
     </ScreenFrame>
   );
 }
+
+const useStyles = createThemedStyles(({ space }) => ({
+  tools: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  prefill: { flex: 1 },
+}));

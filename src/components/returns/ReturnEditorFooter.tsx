@@ -1,14 +1,11 @@
-import {
-  checkReturnQuantity,
-  checkReturnSubmission,
-  getReturnTotals,
-  type ReturnFormDetail,
-} from "@dawnstand/contract";
+import { checkReturnSubmission, getReturnTotals, type ReturnFormDetail } from "@dawnstand/contract";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
+import { Keyboard, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
+import { CountProgress } from "@/src/components/count-list/CountProgress";
+import { ConflictSheet } from "@/src/components/requests/ConflictSheet";
 import { SaveFailureNotice } from "@/src/components/requests/SaveFailureNotice";
 import { ButtonRow } from "@/src/components/ui/ButtonRow";
 import { Notice } from "@/src/components/ui/Notice";
@@ -17,36 +14,61 @@ import { Typography } from "@/src/components/ui/Typography";
 import { useInvalidFieldIds } from "@/src/hooks/quantities/use-typed-text";
 import type { ReturnFields } from "@/src/hooks/returns/use-return-fields";
 import { useReturnSave } from "@/src/hooks/returns/use-return-save";
+import type { ReturnStand } from "@/src/hooks/returns/use-return-stands";
 import { useClock } from "@/src/hooks/use-clock";
+import { useFormatters } from "@/src/hooks/use-formatters";
+import { createThemedStyles } from "@/src/hooks/use-theme";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
-import { getEnteredItems } from "@/src/utils/returns/return-draft";
+import {
+  getCountProgress,
+  getEnteredItems,
+  listOverCapRowIds,
+} from "@/src/utils/returns/return-counts";
+import { parseCountKey } from "@/src/utils/returns/return-draft";
 import { ReturnConfirmSheet } from "./ReturnConfirmSheet";
-import { ReturnTotalsLine } from "./ReturnTotalsLine";
 
 type Props = {
   form: ReturnFormDetail;
   fields: ReturnFields;
-  onShowInvalid: (productIds: string[]) => void;
+  stands: readonly ReturnStand[];
+  /** The stand on screen. */
+  posId: string | null;
+  onRevealRow: (rowId: string) => void;
 };
 
-export function ReturnEditorFooter({ form, fields: { control }, onShowInvalid }: Props) {
+export function ReturnEditorFooter({
+  form,
+  fields: { control },
+  stands,
+  posId,
+  onRevealRow,
+}: Props) {
   const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const styles = useStyles();
   const clock = useClock();
   const invalidTextIds = useInvalidFieldIds(form.id);
-  const enteredItems = getEnteredItems(form.items, useWatch({ control, name: "quantities" }));
-  const { saveReturn, lastAction, isSaving, isOffline, failure } = useReturnSave(
+  const counts = useWatch({ control, name: "counts" });
+  const { saveReturn, lastAction, isSaving, isOffline, failure, conflictPrompt } = useReturnSave(
     form,
-    enteredItems,
+    stands,
   );
   const [isConfirming, setIsConfirming] = useState(false);
   // Above the keyboard, a small phone has room for the edited row and the buttons only.
   const showsDetails = useKeyboardState((keyboard) => !keyboard.isVisible);
 
+  /** Text can outlive its row, since the back office can remove a product from the form. */
+  function hasRow(rowId: string): boolean {
+    const key = parseCountKey(rowId);
+    return key.productId in counts && stands.some((stand) => stand.posId === key.posId);
+  }
+
+  const enteredItems = getEnteredItems(form.items, counts);
   const totals = getReturnTotals(enteredItems);
-  const overCapIds = enteredItems
-    .filter(({ qty, cap }) => checkReturnQuantity(qty, cap))
-    .map(({ product }) => product.id);
-  const invalidIds = [...new Set([...overCapIds, ...invalidTextIds])];
+  const invalidIds = [
+    ...new Set([...invalidTextIds.filter(hasRow), ...listOverCapRowIds(enteredItems, posId)]),
+  ];
+  const [firstInvalidId] = invalidIds;
   const refusalCode = checkReturnSubmission({ deadline: form.deadline, ...totals }, clock);
   const refusal = refusalCode && translateErrorCode(t, refusalCode);
   const isClosed = refusalCode === "deadline_passed";
@@ -77,16 +99,23 @@ export function ReturnEditorFooter({ form, fields: { control }, onShowInvalid }:
   return (
     <>
       {showsDetails && <SaveFailureNotice error={failure} onRetry={getRetryAction()} />}
-      {showsDetails && invalidIds.length > 0 && (
+      {showsDetails && firstInvalidId !== undefined && (
         <Notice
           tone="red"
           text={t("returns.form.invalidCount", { count: invalidIds.length })}
-          onPress={() => onShowInvalid(invalidIds)}
+          onPress={() => onRevealRow(firstInvalidId)}
           testID="return-invalid"
         />
       )}
       {showsDetails && invalidIds.length === 0 && (
-        <ReturnTotalsLine totals={totals} testID="return-totals" />
+        <View style={styles.summary}>
+          <Typography aria-live="polite" variant="label" testID="return-totals">
+            {totals.copyCount === 0 && !isClosed
+              ? refusal
+              : `${t("common.copyCount", { count: totals.copyCount })} · ${formatAmount(totals.coverValue)}`}
+          </Typography>
+          <CountProgress {...getCountProgress(form.items, counts, posId)} />
+        </View>
       )}
       <ButtonRow>
         <PillButton
@@ -107,7 +136,7 @@ export function ReturnEditorFooter({ form, fields: { control }, onShowInvalid }:
           testID="return-submit"
         />
       </ButtonRow>
-      {showsDetails && disabledReason && !(failure && isOffline) && (
+      {showsDetails && (isClosed || (isOffline && !failure)) && (
         <Typography variant="caption" align="center" testID="return-submit-reason">
           {disabledReason}
         </Typography>
@@ -115,11 +144,22 @@ export function ReturnEditorFooter({ form, fields: { control }, onShowInvalid }:
       {isConfirming && (
         <ReturnConfirmSheet
           enteredItems={enteredItems}
+          stands={stands}
           disabledReason={disabledReason}
           onConfirm={submitReturn}
           onCancel={() => setIsConfirming(false)}
         />
       )}
+      {conflictPrompt && <ConflictSheet {...conflictPrompt} />}
     </>
   );
 }
+
+const useStyles = createThemedStyles(({ space }) => ({
+  summary: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: space.md,
+  },
+}));

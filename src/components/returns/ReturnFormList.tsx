@@ -50,8 +50,10 @@ function ReturnFormRow({ form }: { form: ReturnForm }) {
       href={`/return-form/${form.id}`}
       testID="return-form-row"
     >
-      <ToneTag tone={tone} label={timeLeft ?? t("returns.closed")} />
-      {form.return_state && <ReturnStateTag state={form.return_state} />}
+      <ToneTag tone={tone} label={timeLeft ?? t("returns.missed")} />
+      {timeLeft !== null && form.return_state && (
+        <ReturnStateTag state={form.return_state} deadline={form.deadline} />
+      )}
     </ReturnPeriodRow>
   );
 }

@@ -37,10 +37,14 @@ export function ReturnList({ onShowForms }: Props) {
 }
 
 function ReturnRow({ summary }: { summary: ReturnSummary }) {
-  const { id, form_id, form, copy_count, state, credits } = summary;
+  const { id, form_id, form, copy_count, submitted_copy_count, state, credits } = summary;
   const { t } = useTranslation();
   const { formatSignedAmount } = useFormatters();
-  const copyCount = t("common.copyCount", { count: copy_count });
+  const submitted = submitted_copy_count ?? copy_count;
+  const copyCount =
+    submitted === copy_count
+      ? t("common.copyCount", { count: copy_count })
+      : t("returns.check.comparison", { submitted, counted: copy_count });
   const reference = t("returns.detail.reference", { reference: getReturnReference(id) });
   return (
     <ReturnPeriodRow
@@ -50,7 +54,7 @@ function ReturnRow({ summary }: { summary: ReturnSummary }) {
       href={state === "draft" ? `/return-form/${form_id}` : `/return/${id}`}
       testID="return-row"
     >
-      <ReturnStateTag state={state} />
+      <ReturnStateTag state={state} deadline={form.deadline} />
       {credits.length > 0 && (
         <ToneTag tone="grey" label={formatSignedAmount(sumAmounts(credits.map(getNetAmount)))} />
       )}

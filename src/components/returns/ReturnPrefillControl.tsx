@@ -1,29 +1,71 @@
+import type { ReturnFormItem } from "@dawnstand/contract";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
 import { Notice } from "@/src/components/ui/Notice";
 import { PillButton } from "@/src/components/ui/PillButton";
+import type { ReturnFields } from "@/src/hooks/returns/use-return-fields";
+import { getEnteredItems, listKeptCounts } from "@/src/utils/returns/return-counts";
 
-type Props = { isPrefilled: boolean; onChange: (isPrefilled: boolean) => void };
+type Props = {
+  items: readonly ReturnFormItem[];
+  fields: ReturnFields;
+  isPrefilled: boolean;
+  onChange: (isPrefilled: boolean) => void;
+};
 
-export function ReturnPrefillControl({ isPrefilled, onChange }: Props) {
+export function ReturnPrefillControl(props: Props) {
   const { t } = useTranslation();
-  if (isPrefilled) {
-    return (
-      <Notice
-        tone="green"
-        text={t("returns.form.filled")}
-        action={{ label: t("returns.form.unfill"), onPress: () => onChange(false) }}
-        testID="return-prefilled"
-      />
-    );
-  }
+  if (props.isPrefilled) return <PrefillResult {...props} />;
   return (
     <PillButton
       label={t("returns.form.fill")}
       variant="outline"
       icon="flash-outline"
       isCompact
-      onPress={() => onChange(true)}
+      onPress={() => props.onChange(true)}
       testID="return-prefill"
     />
+  );
+}
+
+function PrefillResult({ items, fields, onChange }: Props) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const counts = useWatch({ control: fields.control, name: "counts" });
+  const keptCounts = listKeptCounts(getEnteredItems(items, counts));
+  const count = keptCounts.length;
+
+  function replaceKeptCounts() {
+    setIsSheetOpen(false);
+    fields.replaceFigure(keptCounts, null);
+  }
+
+  const undo = { label: t("returns.form.unfill"), onPress: () => onChange(false) };
+  const replace = { label: t("returns.form.kept.action"), onPress: () => setIsSheetOpen(true) };
+  return (
+    <>
+      <Notice
+        tone={count > 0 ? "blue" : "green"}
+        text={count > 0 ? t("returns.form.kept.notice", { count }) : t("returns.form.filled")}
+        action={count > 0 ? replace : undo}
+        testID="return-prefilled"
+      />
+      <ConfirmSheet
+        isOpen={isSheetOpen}
+        title={t("returns.form.kept.title", { count })}
+        message={t("returns.form.kept.message")}
+        confirmLabel={t("returns.form.kept.accept")}
+        onConfirm={replaceKeptCounts}
+        onCancel={() => setIsSheetOpen(false)}
+      >
+        <PillButton
+          label={t("returns.form.kept.unfill")}
+          variant="outline"
+          onPress={undo.onPress}
+        />
+      </ConfirmSheet>
+    </>
   );
 }

@@ -7,6 +7,7 @@ import {
 } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { MovementRow } from "@/src/components/account/MovementRow";
 import { MovementSheet } from "@/src/components/account/MovementSheet";
 import { Notice } from "@/src/components/ui/Notice";
@@ -15,7 +16,9 @@ import { SectionHeading } from "@/src/components/ui/SectionHeading";
 import { StepTimeline } from "@/src/components/ui/StepTimeline";
 import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
+import { createThemedStyles } from "@/src/hooks/use-theme";
 import { ReturnTotalsLine } from "./ReturnTotalsLine";
+import { UnsentCountsNotice } from "./UnsentCountsNotice";
 
 const STEPS = [
   { state: "submitted", icon: "paper-plane-outline" },
@@ -29,6 +32,7 @@ export function ReturnProgress({ vendorReturn, lines }: Props) {
   const { form, events, credits } = vendorReturn;
   const { t } = useTranslation();
   const { formatDateRange, formatInstantDate } = useFormatters();
+  const styles = useStyles();
   const [openCredit, setOpenCredit] = useState<MovementRecord | null>(null);
 
   // The back office may skip a state, which then counts as reached but has no date.
@@ -44,7 +48,8 @@ export function ReturnProgress({ vendorReturn, lines }: Props) {
   });
 
   return (
-    <>
+    <View style={styles.sections}>
+      <UnsentCountsNotice vendorReturn={vendorReturn} />
       <Panel>
         <Typography variant="overline">
           {formatDateRange(form.period_start, form.period_end)}
@@ -68,6 +73,8 @@ export function ReturnProgress({ vendorReturn, lines }: Props) {
           onClose={() => setOpenCredit(null)}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const useStyles = createThemedStyles(({ space }) => ({ sections: { gap: space.md } }));

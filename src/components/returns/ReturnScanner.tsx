@@ -1,36 +1,41 @@
-import type { ReturnFormItem } from "@dawnstand/contract";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { ProductLine } from "@/src/components/products/ProductLine";
 import { ScannerModal } from "@/src/components/scanner/ScannerModal";
 import { ChipRow } from "@/src/components/ui/ChipRow";
+import { FieldError } from "@/src/components/ui/FieldError";
 import { Notice } from "@/src/components/ui/Notice";
+import { Panel } from "@/src/components/ui/Panel";
 import { RoundButton } from "@/src/components/ui/RoundButton";
 import { Typography } from "@/src/components/ui/Typography";
 import type { ReturnFields } from "@/src/hooks/returns/use-return-fields";
 import { useReturnScan } from "@/src/hooks/returns/use-return-scan";
 import { useAnnouncement } from "@/src/hooks/ui/use-announcement";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { ReturnItemPanel } from "./ReturnItemPanel";
+import type { ReturnRow } from "@/src/utils/returns/return-counts";
+import { describeReturnFigure } from "./describe-return-figure";
 
 type Props = {
-  items: ReturnFormItem[];
+  rows: readonly ReturnRow[];
   fields: ReturnFields;
-  onClose: (scannedProductIds: string[]) => void;
+  /** Omit it for a vendor with one point of sale. */
+  standName?: string;
+  onClose: (lastRowId: string | undefined) => void;
 };
 
-export function ReturnScanner({ items, fields, onClose }: Props) {
+export function ReturnScanner({ rows, fields, standName, onClose }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const scan = useReturnScan(items, fields);
+  const scan = useReturnScan(rows, fields);
   const { lastCopy } = scan;
 
   return (
     <ScannerModal
       visible
       continuous
-      title={t("returns.scan.title")}
+      title={[t("returns.scan.title"), standName].filter(Boolean).join(" · ")}
       onScan={scan.countCopy}
-      onClose={() => onClose(scan.scannedProductIds)}
+      onClose={() => onClose(lastCopy?.row.id)}
     >
       {scan.isCodeUnknown && (
         <Notice
@@ -41,7 +46,7 @@ export function ReturnScanner({ items, fields, onClose }: Props) {
       )}
       {lastCopy && !scan.isCodeUnknown && (
         <>
-          <ScannedItemPanel item={lastCopy.item} fields={fields} onUndo={scan.undoLastCopy} />
+          <ScannedRowPanel row={lastCopy.row} fields={fields} onUndo={scan.undoLastCopy} />
           {lastCopy.editions.length > 1 && (
             <>
               <Typography variant="caption">{t("returns.scan.editionHint")}</Typography>
@@ -51,7 +56,7 @@ export function ReturnScanner({ items, fields, onClose }: Props) {
                   value: product.id,
                   label: formatDate(product.edition_date, "compact"),
                 }))}
-                value={lastCopy.item.product.id}
+                value={lastCopy.row.product_id}
                 onChange={scan.changeEdition}
                 testID="return-scan-edition"
               />
@@ -63,23 +68,37 @@ export function ReturnScanner({ items, fields, onClose }: Props) {
   );
 }
 
-type ScannedItemProps = { item: ReturnFormItem; fields: ReturnFields; onUndo: () => void };
+type ScannedRowProps = { row: ReturnRow; fields: ReturnFields; onUndo: () => void };
 
-function ScannedItemPanel({ item, fields, onUndo }: ScannedItemProps) {
+function ScannedRowPanel({ row, fields, onUndo }: ScannedRowProps) {
   const { t } = useTranslation();
-  const quantity =
-    useWatch({ control: fields.control, name: `quantities.${item.product.id}` }) ?? 0;
-  useAnnouncement(t("common.labelWithCount", { label: item.product.title, count: quantity }));
+  const { formatDate } = useFormatters();
+  const counts = useWatch({ control: fields.control, name: `counts.${row.product_id}` });
+  const { count, error, warning } = describeReturnFigure(t, row, counts);
+  const quantity = count?.qty ?? 0;
+  useAnnouncement(t("common.labelWithCount", { label: row.product.title, count: quantity }));
   return (
-    <ReturnItemPanel item={item} quantity={quantity} testID="return-scanned">
-      <Typography variant="heading">{t("common.copyCount", { count: quantity })}</Typography>
-      <RoundButton
-        icon="arrow-undo-outline"
-        label={t("returns.scan.undo")}
-        variant="well"
-        onPress={onUndo}
-        testID="return-scan-undo"
-      />
-    </ReturnItemPanel>
+    <Panel isCompact testID="return-scanned">
+      <ProductLine
+        product={row.product}
+        detail={formatDate(row.product.edition_date)}
+        action={
+          <RoundButton
+            icon="arrow-undo-outline"
+            label={t("returns.scan.undo")}
+            variant="well"
+            onPress={onUndo}
+            testID="return-scan-undo"
+          />
+        }
+      >
+        <Typography variant="heading">{t("common.copyCount", { count: quantity })}</Typography>
+        <Typography variant="caption">
+          {t("returns.unsoldCount", { count: row.expected })}
+        </Typography>
+      </ProductLine>
+      <FieldError message={error} testID="return-scanned-error" />
+      {warning ? <Notice tone="amber" text={warning} /> : null}
+    </Panel>
   );
 }

@@ -4,7 +4,6 @@ import {
   type DailyLogKey,
   type DeliveryShortage,
   type ReservedDelivery,
-  type ReturnForm,
   type RouteShortfall,
 } from "@dawnstand/contract";
 import { router } from "expo-router";
@@ -95,21 +94,6 @@ export function ReservationTask({ delivery }: { delivery: ReservedDelivery }) {
       subtitle={t("today.tasks.reservationHint", { number: delivery.order_number })}
       onPress={() => router.navigate(`/order/${delivery.order_id}`)}
       testID="task-reservation"
-    />
-  );
-}
-
-export function ReturnTask({ form, clock }: { form: ReturnForm; clock: Clock }) {
-  const { t } = useTranslation();
-  const { formatAmount, formatTimeLeft } = useFormatters();
-  return (
-    <TaskCard
-      icon="return-up-back-outline"
-      title={t("today.tasks.return", { count: form.unsold_count })}
-      subtitle={t("today.tasks.returnValue", { amount: formatAmount(form.unsold_value) })}
-      tag={{ tone: "amber", label: formatTimeLeft(form.deadline, clock.now) }}
-      onPress={() => router.navigate(`/return-form/${form.id}?prefill=1`)}
-      testID="task-return"
     />
   );
 }

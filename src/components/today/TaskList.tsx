@@ -5,14 +5,8 @@ import { QuestionTask } from "@/src/components/figure-questions/QuestionTask";
 import { useTodayTasks } from "@/src/hooks/today/use-today-tasks";
 import { useClock } from "@/src/hooks/use-clock";
 import type { TodayTask } from "@/src/utils/today/list-today-tasks";
-import {
-  NotSentTask,
-  ReservationTask,
-  ReturnTask,
-  RouteTask,
-  ShortageTask,
-  UnsavedLogTask,
-} from "./TaskCards";
+import { CheckedReturnTask, ReturnTask } from "./ReturnTasks";
+import { NotSentTask, ReservationTask, RouteTask, ShortageTask, UnsavedLogTask } from "./TaskCards";
 import { TodaySection } from "./TodaySection";
 
 const COLLAPSED_TASK_COUNT = 5;
@@ -38,6 +32,8 @@ function renderTask(task: TodayTask, clock: Clock) {
       return <ReservationTask key={task.id} delivery={task.delivery} />;
     case "return":
       return <ReturnTask key={task.id} form={task.form} clock={clock} />;
+    case "checked-return":
+      return <CheckedReturnTask key={task.id} check={task.check} />;
     case "shortage":
       return <ShortageTask key={task.id} shortage={task.shortage} clock={clock} />;
   }

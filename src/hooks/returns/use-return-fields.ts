@@ -1,40 +1,78 @@
-import type { ReturnFormDetail } from "@dawnstand/contract";
-import { useMemo } from "react";
+import type { ReturnCount, ReturnFormDetail } from "@dawnstand/contract";
+import { useEffect, useLayoutEffect, useMemo } from "react";
 import { useForm } from "react-hook-form";
-import { useDraftActions } from "@/src/hooks/use-draft";
 import { useAppStore } from "@/src/store/hooks";
 import { returnDraft } from "@/src/store/returns/return-drafts";
-import { getFormQuantities, type QuantitiesByProductId } from "@/src/utils/returns/return-draft";
+import { clearTypedText } from "@/src/store/typed-text";
+import {
+  type CountsByProductId,
+  createCountResolver,
+  getSavedCounts,
+} from "@/src/utils/returns/return-counts";
+import {
+  getCountKey,
+  getManualQuantities,
+  type ReturnDraft,
+  type ReturnFigure,
+  setDraftFigure,
+} from "@/src/utils/returns/return-draft";
 
 export type ReturnFields = ReturnType<typeof useReturnFields>;
 
+type RowKey = Pick<ReturnCount, "product_id" | "pos_id">;
+
+function listChangedProductIds(previous: ReturnDraft["edits"], next: ReturnDraft["edits"]) {
+  return Object.keys({ ...previous, ...next }).filter((id) => previous[id] !== next[id]);
+}
+
 /**
- * Holds a return form's quantities and persists each edit. The result is stable and the caller does
- * not re-render on an edit: rows and totals subscribe through `control`.
+ * Holds a return form's counts, which follow the stored draft. The result is stable and the caller
+ * does not re-render on an edit: rows and totals subscribe through `control`.
  */
-export function useReturnFields(form: ReturnFormDetail, isPrefilled: boolean) {
+export function useReturnFields(form: ReturnFormDetail, isPrefilled: boolean, isByStand: boolean) {
   const store = useAppStore();
-  const { setDraft } = useDraftActions(returnDraft, form.id);
+  const resolveCounts = useMemo(() => createCountResolver(form, isByStand), [form, isByStand]);
   const values = useMemo(() => {
     const { edits } = returnDraft.select(store.getState(), form.id);
-    return { quantities: getFormQuantities(form, { isPrefilled, edits }) };
-  }, [form, isPrefilled, store]);
-  const { control, getValues, setValue } = useForm<{
-    quantities: QuantitiesByProductId;
-  }>({
-    values,
+    return { counts: resolveCounts({ isPrefilled, edits }) };
+  }, [form.id, isPrefilled, resolveCounts, store]);
+  const { control, getValues, setValue, reset } = useForm<{ counts: CountsByProductId }>({
+    defaultValues: values,
   });
 
-  return useMemo(
-    () => ({
+  useLayoutEffect(() => reset(values), [reset, values]);
+
+  useEffect(() => {
+    let { edits } = returnDraft.select(store.getState(), form.id);
+    return store.subscribe(() => {
+      const nextEdits = returnDraft.select(store.getState(), form.id).edits;
+      if (nextEdits === edits) return;
+      const [productId, ...otherIds] = listChangedProductIds(edits, nextEdits);
+      edits = nextEdits;
+      const draft = { isPrefilled, edits };
+      if (productId === undefined || otherIds.length > 0) reset({ counts: resolveCounts(draft) });
+      else setValue(`counts.${productId}`, resolveCounts(draft, [productId])[productId] ?? []);
+    });
+  }, [form.id, isPrefilled, reset, resolveCounts, setValue, store]);
+
+  return useMemo(() => {
+    const saved = getManualQuantities(getSavedCounts(form));
+    function setFigure(rows: readonly RowKey[], figure: ReturnFigure | null) {
+      store.dispatch(
+        returnDraft.set((draft) => setDraftFigure(draft, saved, rows, figure), form.id),
+      );
+    }
+    return {
       formId: form.id,
       control,
-      getQuantities: () => getValues("quantities"),
-      setQuantity: (productId: string, quantity: number) => {
-        setValue(`quantities.${productId}`, quantity);
-        setDraft((draft) => ({ ...draft, edits: { ...draft.edits, [productId]: quantity } }));
+      getCounts: () => getValues("counts"),
+      setFigure,
+      /** As `setFigure`, for a figure from outside the rows: it also replaces their typed text. */
+      replaceFigure(rows: readonly RowKey[], figure: ReturnFigure | null) {
+        const rowIds = rows.map((row) => getCountKey(row.product_id, row.pos_id));
+        store.dispatch(clearTypedText(form.id, rowIds));
+        setFigure(rows, figure);
       },
-    }),
-    [control, form.id, getValues, setDraft, setValue],
-  );
+    };
+  }, [control, form, getValues, store]);
 }

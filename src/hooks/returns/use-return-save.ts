@@ -1,30 +1,70 @@
-import type { ReturnFormDetail } from "@dawnstand/contract";
+import { checkReturnEditable, type ReturnFormDetail, UNKNOWN_VERSION } from "@dawnstand/contract";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 import { returnFormsApi } from "@/src/api/return-forms";
-import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
+import { useVersionedSave } from "@/src/hooks/requests/use-versioned-save";
 import { useAppStore } from "@/src/store/hooks";
-import { returnWrite } from "@/src/store/returns/return-write";
-import type { EnteredItem } from "@/src/utils/returns/return-draft";
+import { returnDraft } from "@/src/store/returns/return-drafts";
+import { rebaseReturnDraft, returnWrite } from "@/src/store/returns/return-write";
+import { createCountResolver, getSavedCounts } from "@/src/utils/returns/return-counts";
+import { compareDraft, getManualQuantities, parseCountKey } from "@/src/utils/returns/return-draft";
+import type { ReturnStand } from "./use-return-stands";
 
 type SaveAction = "draft" | "submit";
 
-export function useReturnSave(form: ReturnFormDetail, enteredItems: EnteredItem[]) {
+export function useReturnSave(form: ReturnFormDetail, stands: readonly ReturnStand[]) {
+  const { t } = useTranslation();
   const store = useAppStore();
-  const write = useOnlineWrite(returnWrite, form.id);
   const [lastAction, setLastAction] = useState<SaveAction>("draft");
+  const isByStand = stands.some((stand) => stand.posId);
+
+  /** A save or a merge may have changed the return since this render. The items stay those shown. */
+  function readState() {
+    const state = store.getState();
+    const cachedForm = returnFormsApi.endpoints.getReturnForm.select(form.id)(state).data;
+    const currentForm = { ...(cachedForm ?? form), items: form.items };
+    const draft = returnDraft.select(state, form.id);
+    const edit = compareDraft(draft, getManualQuantities(getSavedCounts(currentForm)));
+    return { currentForm, draft, edit };
+  }
+
+  function describeRow(key: string): string {
+    const { productId, posId } = parseCountKey(key);
+    const product = form.items.find((item) => item.product.id === productId)?.product;
+    const stand = isByStand ? stands.find((candidate) => candidate.posId === posId) : undefined;
+    const edition = product && t("common.edition", { edition: product.edition });
+    return [product?.title, edition, stand?.name].filter(Boolean).join(" · ");
+  }
+
+  const write = useVersionedSave(returnWrite, form.id, {
+    getFields: (record) => getManualQuantities(record.counts),
+    readEdit: () => readState().edit,
+    rebase: (stored, incomingKeys) => store.dispatch(rebaseReturnDraft(stored, incomingKeys)),
+    describeConflict: (key, stored) => ({
+      label: describeRow(key),
+      mine: t("common.copyCount", { count: readState().edit.fields[key] ?? 0 }),
+      theirs: t("common.copyCount", { count: getManualQuantities(stored.counts)[key] ?? 0 }),
+    }),
+  });
+
+  function buildInput(action: SaveAction) {
+    const { currentForm, draft, edit } = readState();
+    if (checkReturnEditable(currentForm.return_state)) return null;
+    return {
+      id: currentForm.return_id,
+      form_id: form.id,
+      // A refetch may have brought another count of an edited row. The refusal starts the merge.
+      version: edit.isBaseStale ? UNKNOWN_VERSION : (currentForm.return_version ?? UNKNOWN_VERSION),
+      lines: Object.values(createCountResolver(currentForm, isByStand)(draft)).flat(),
+      submit: action === "submit",
+    };
+  }
 
   function saveReturn(action: SaveAction) {
     setLastAction(action);
-    const selectForm = returnFormsApi.endpoints.getReturnForm.select(form.id);
-    return write.submit(() => ({
-      // An earlier save may have created the return since the last render.
-      id: (selectForm(store.getState()).data ?? form).return_id,
-      form_id: form.id,
-      lines: enteredItems.map(({ product, qty }) => ({ product_id: product.id, qty })),
-      submit: action === "submit",
-    }));
+    return write.submit(() => buildInput(action));
   }
 
-  const { isSaving, isOffline, failure } = write;
-  return { saveReturn, lastAction, isSaving, isOffline, failure };
+  const { isSaving, isOffline, failure, conflictPrompt } = write;
+  return { saveReturn, lastAction, isSaving, isOffline, failure, conflictPrompt };
 }

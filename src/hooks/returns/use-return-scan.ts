@@ -1,17 +1,21 @@
-import { checkReturnQuantity, type ReturnFormItem } from "@dawnstand/contract";
+import { checkReturnQuantity, sumQuantities } from "@dawnstand/contract";
 import { useRef, useState } from "react";
 import { useToday } from "@/src/hooks/use-clock";
-import { findBarcodeMatches } from "@/src/utils/products/find-barcode-matches";
+import { findScannedItems } from "@/src/utils/count-list/count-items";
+import type { ReturnRow } from "@/src/utils/returns/return-counts";
+import type { ReturnFigure } from "@/src/utils/returns/return-draft";
 import type { ReturnFields } from "./use-return-fields";
 
 interface ScannedCopy {
-  item: ReturnFormItem;
+  row: ReturnRow;
   /** The form's editions that share the scanned code. */
-  editions: ReturnFormItem[];
+  editions: ReturnRow[];
+  /** What an undo restores. */
+  previousFigure: ReturnFigure | null;
 }
 
 /** Counts one copy for each scan. A barcode names a publication, so the edition can be corrected. */
-export function useReturnScan(items: readonly ReturnFormItem[], fields: ReturnFields) {
+export function useReturnScan(rows: readonly ReturnRow[], fields: ReturnFields) {
   const today = useToday();
   /** The latest first. */
   const [copies, setCopies] = useState<ScannedCopy[]>([]);
@@ -24,47 +28,45 @@ export function useReturnScan(items: readonly ReturnFormItem[], fields: ReturnFi
     setCopies(nextCopies);
   }
 
-  function addToQuantity({ product }: ReturnFormItem, delta: number): number {
-    const quantity = Math.max(0, (fields.getQuantities()[product.id] ?? 0) + delta);
-    fields.setQuantity(product.id, quantity);
-    return quantity;
-  }
+  const getRowCounts = (row: ReturnRow) => fields.getCounts()[row.product_id] ?? [];
 
-  /** Returns false for a code that is not on the form, and for a copy above the cap. */
-  function countCopy(barcode: string): boolean {
-    const editions = findBarcodeMatches(items, barcode, today, (item) => item.product);
-    const [previousEdition] = latestCopies.current.flatMap((copy) =>
-      editions.filter(({ product }) => product.id === copy.item.product.id),
-    );
-    const item = previousEdition ?? editions.find(({ cap }) => cap > 0) ?? editions[0];
-    setIsCodeUnknown(!item);
-    if (!item) return false;
-    replaceCopies([{ item, editions }, ...latestCopies.current]);
-    return checkReturnQuantity(addToQuantity(item, 1), item.cap) === null;
-  }
-
-  /** Moves the last copy to another edition. Later scans of its code count toward that one too. */
-  function changeEdition(productId: string) {
-    const [lastCopy, ...earlierCopies] = latestCopies.current;
-    const item = lastCopy?.editions.find(({ product }) => product.id === productId);
-    if (!lastCopy || !item) return;
-    addToQuantity(lastCopy.item, -1);
-    addToQuantity(item, 1);
-    replaceCopies([{ ...lastCopy, item }, ...earlierCopies]);
+  function addCopy(row: ReturnRow, editions: ReturnRow[]) {
+    const count = getRowCounts(row).find(({ pos_id }) => pos_id === row.pos_id);
+    const previousFigure = count ? { qty: count.qty, source: count.source } : null;
+    // A filled or ticked figure already stands for the copies that are being scanned.
+    const isRecount = count?.source === "filled" || count?.source === "ticked";
+    const qty = (isRecount ? 0 : (count?.qty ?? 0)) + 1;
+    fields.replaceFigure([row], { qty, source: "scanned" });
+    replaceCopies([{ row, editions, previousFigure }, ...latestCopies.current]);
   }
 
   function undoLastCopy() {
     const [lastCopy, ...earlierCopies] = latestCopies.current;
-    if (lastCopy) addToQuantity(lastCopy.item, -1);
+    if (lastCopy) fields.replaceFigure([lastCopy.row], lastCopy.previousFigure);
     replaceCopies(earlierCopies);
   }
 
-  return {
-    lastCopy: copies[0],
-    isCodeUnknown,
-    scannedProductIds: copies.map((copy) => copy.item.product.id),
-    countCopy,
-    changeEdition,
-    undoLastCopy,
-  };
+  /** Returns false for a code that is not on the form, and for a copy above the cap. */
+  function countCopy(barcode: string): boolean {
+    const editions = findScannedItems(rows, barcode, today);
+    const previousCopy = latestCopies.current.find(
+      (copy) => copy.editions[0]?.id === editions[0]?.id,
+    );
+    const row = previousCopy?.row ?? editions.find(({ cap }) => cap > 0) ?? editions[0];
+    setIsCodeUnknown(!row);
+    if (!row) return false;
+    addCopy(row, editions);
+    return checkReturnQuantity(sumQuantities(getRowCounts(row)), row.cap) === null;
+  }
+
+  /** Moves the last copy to another edition. Later scans of its code count toward that one too. */
+  function changeEdition(productId: string) {
+    const [lastCopy] = latestCopies.current;
+    const row = lastCopy?.editions.find((edition) => edition.product_id === productId);
+    if (!lastCopy || !row) return;
+    undoLastCopy();
+    addCopy(row, lastCopy.editions);
+  }
+
+  return { lastCopy: copies[0], isCodeUnknown, countCopy, changeEdition, undoLastCopy };
 }

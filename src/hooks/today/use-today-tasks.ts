@@ -1,4 +1,5 @@
 import type { Clock } from "@dawnstand/contract";
+import { useMemo } from "react";
 import { shallowEqual } from "react-redux";
 import { useGetReturnFormsInfiniteQuery } from "@/src/api/return-forms";
 import { useGetTasksQuery } from "@/src/api/sales";
@@ -12,6 +13,7 @@ import { selectRoute } from "@/src/store/outbox/route-overlay";
 import { selectRefusedCount } from "@/src/store/outbox/slice";
 import { countDraft } from "@/src/store/record-day/count-drafts";
 import { logDraft } from "@/src/store/record-day/log-drafts";
+import { removeFormOverlap } from "@/src/utils/returns/remove-form-overlap";
 import {
   listOpenShortfalls,
   listTodayTasks,
@@ -26,7 +28,9 @@ export function useTodayTasks(clock: Clock): TodayTask[] {
   const unsavedLogs = useUnsavedLogs(logDraft);
   const unsavedCounts = useUnsavedLogs(countDraft);
   const fetchedForms = usePageItems(useGetReturnFormsInfiniteQuery().currentData);
-  const returnForms = useLiveReturnForms(fetchedForms);
+  const returnForms = useLiveReturnForms(
+    useMemo(() => fetchedForms.map(removeFormOverlap), [fetchedForms]),
+  );
   const { currentData: vendorTasks } = useGetTasksQuery();
   const routeShortfalls = useAppSelector(
     (state) =>
@@ -41,6 +45,7 @@ export function useTodayTasks(clock: Clock): TodayTask[] {
       unsavedLogs,
       unsavedCounts,
       returnForms,
+      checkedReturns: vendorTasks?.checked_returns ?? [],
       shortages: vendorTasks?.shortages ?? [],
       reservations: vendorTasks?.reservations ?? [],
       routeShortfalls,

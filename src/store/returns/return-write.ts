@@ -1,13 +1,35 @@
-import { vendorReturnSchema, type ReturnInput, type VendorReturn } from "@dawnstand/contract";
+import {
+  vendorReturnSchema,
+  type KeptCopiesInput,
+  type ReturnUpdate,
+  type VendorReturn,
+} from "@dawnstand/contract";
+import { noContentSchema } from "@/src/api/http-client";
 import { returnFormsApi } from "@/src/api/return-forms";
 import { returnsApi } from "@/src/api/returns";
-import { removeSavedEdits } from "@/src/utils/returns/return-draft";
+import {
+  getManualQuantities,
+  listUnsentEdits,
+  rebaseDraft,
+  removeSavedEdits,
+} from "@/src/utils/returns/return-draft";
 import type { OnlineWrite } from "../requests/online-write";
 import type { AppThunk } from "../types";
-import { returnDraft } from "./return-drafts";
+import { clearReturnDraft, returnDraft } from "./return-drafts";
 
 /** A null `id` creates the return. */
-type ReturnSave = ReturnInput & { id: string | null };
+type ReturnSave = ReturnUpdate & { id: string | null };
+
+/** A null `record` means that the form has no return. */
+export function cacheFormReturn(formId: string, record: VendorReturn | null) {
+  return returnFormsApi.util.updateQueryData("getReturnForm", formId, (form) => {
+    form.return_id = record?.id ?? null;
+    form.return_state = record?.state ?? null;
+    form.return_version = record?.version ?? null;
+    form.return_lines = record?.lines ?? [];
+    form.return_counts = record?.counts ?? [];
+  });
+}
 
 function cacheReturn(record: VendorReturn): AppThunk {
   return (dispatch) => {
@@ -16,13 +38,7 @@ function cacheReturn(record: VendorReturn): AppThunk {
         { endpointName: "getReturn", arg: record.id, value: record },
       ]),
     );
-    dispatch(
-      returnFormsApi.util.updateQueryData("getReturnForm", record.form_id, (form) => {
-        form.return_id = record.id;
-        form.return_state = record.state;
-        form.return_lines = record.lines;
-      }),
-    );
+    dispatch(cacheFormReturn(record.form_id, record));
   };
 }
 
@@ -39,15 +55,45 @@ export const returnWrite: OnlineWrite<ReturnSave, VendorReturn> = {
   getRecordUrl: ({ id }) => `/returns/${id}`,
   applySaved:
     ({ written, record }) =>
-    (dispatch) => {
+    (dispatch, getState) => {
       dispatch(cacheReturn(record));
-      if (record.state !== "draft") dispatch(returnDraft.clear(record.form_id));
-      else
-        dispatch(
-          returnDraft.set((draft) => removeSavedEdits(draft, written.lines), record.form_id),
-        );
+      const { form_id: formId, state, counts } = record;
+      const draft = removeSavedEdits(returnDraft.select(getState(), formId), written.counts);
+      const isFinished = state !== "draft" && listUnsentEdits(draft, counts).length === 0;
+      dispatch(isFinished ? clearReturnDraft(formId) : returnDraft.set(draft, formId));
     },
   describeSaved: (t, { record }) =>
     t(record.state === "draft" ? "returns.form.draftSaved" : "returns.form.submitted"),
   describeNotSaved: (t) => t("writes.notReceived.return"),
 };
+
+/** Its input and its id are the return's id. */
+export const returnDeletionWrite: OnlineWrite<string, null> = {
+  name: "return-deletion",
+  createRequest: (id) => ({ url: `/returns/${id}`, method: "DELETE" }),
+  schema: noContentSchema,
+  getTags: () => ["Return", "ReturnForm"],
+  describeSaved: (t) => t("orders.draft.deleted"),
+  describeNotSaved: (t) => t("writes.notReceived.deletion"),
+};
+
+export const keptCopiesWrite: OnlineWrite<KeptCopiesInput & { id: string }, VendorReturn> = {
+  name: "kept-copies",
+  createRequest: ({ id, ...body }) => ({ url: `/returns/${id}/kept-copies`, method: "PUT", body }),
+  schema: vendorReturnSchema,
+  getTags: () => ["Return", "ReturnForm", "Stock"],
+  getRecordUrl: ({ id }) => `/returns/${id}`,
+  applySaved: ({ record }) => cacheReturn(record),
+};
+
+/** Bases the draft on `stored`, whose counts replace the edits of `incomingKeys`. */
+export function rebaseReturnDraft(stored: VendorReturn, incomingKeys: string[]): AppThunk {
+  return (dispatch) => {
+    const keys = new Set(incomingKeys);
+    const base = getManualQuantities(stored.counts);
+    dispatch(cacheReturn(stored));
+    dispatch(
+      returnDraft.set((draft) => rebaseDraft(draft, base, (key) => keys.has(key)), stored.form_id),
+    );
+  };
+}

@@ -1,55 +1,129 @@
-import {
-  type ProductQuantity,
-  type ReturnFormDetail,
-  type ReturnFormItem,
-  type ReturnLine,
-  sumQuantitiesByProduct,
-} from "@dawnstand/contract";
+import { type ReturnCount, returnCountSchema } from "@dawnstand/contract";
 import { z } from "zod";
 
+const figureSchema = z.object({ qty: z.int(), source: returnCountSchema.shape.source });
+export type ReturnFigure = z.infer<typeof figureSchema>;
+
+const editSchema = z.object({
+  posId: z.string().nullable(),
+  /** Null removes the figure. */
+  figure: figureSchema.nullable(),
+  /** The saved manual count that this edit replaces. */
+  baseQty: z.int().optional(),
+});
+export type ReturnEdit = z.infer<typeof editSchema>;
+
+/** The first release stored a bare quantity for each product. */
+const bareQuantitySchema = z
+  .int()
+  .transform((qty): ReturnEdit[] => [{ posId: null, figure: { qty, source: null } }]);
+
 export const returnDraftSchema = z.object({
-  /** When true, a product without a quantity of its own follows its unsold copies. */
+  /** When true, a row without a manual count follows its unsold copies. */
   isPrefilled: z.boolean(),
-  /** Quantities typed, stepped or scanned since the last save, by product id. */
-  edits: z.record(z.string(), z.int()),
+  /** By product id, one for each point of sale. */
+  edits: z.record(z.string(), z.union([z.array(editSchema), bareQuantitySchema])),
 });
 
 /** What the vendor has entered on a return form and the server does not have yet. */
-type ReturnDraft = z.infer<typeof returnDraftSchema>;
+export type ReturnDraft = z.infer<typeof returnDraftSchema>;
 
-export type QuantitiesByProductId = Record<string, number>;
+/** Manual counts by `getCountKey`: the fields that a merge compares. */
+export type ManualQuantities = Record<string, number | undefined>;
 
-export type EnteredItem = ReturnFormItem & ProductQuantity;
+export function getCountKey(productId: string, posId: string | null): string {
+  return `${productId}/${posId ?? ""}`;
+}
 
-/** Lays the edits over the saved draft, and that over the unsold copies of a prefilled form. */
-export function getFormQuantities(
-  form: Pick<ReturnFormDetail, "items" | "return_lines">,
-  { isPrefilled, edits }: ReturnDraft,
-): QuantitiesByProductId {
-  const savedQuantities = sumQuantitiesByProduct(form.return_lines);
+export function parseCountKey(key: string): { productId: string; posId: string | null } {
+  const [productId = "", posId] = key.split("/");
+  return { productId, posId: posId || null };
+}
+
+export function isManual({ source }: ReturnFigure): boolean {
+  return source !== "filled";
+}
+
+/** Filled figures are left out, so that any phone's count replaces one without a conflict. */
+export function getManualQuantities(counts: readonly ReturnCount[]): ManualQuantities {
   return Object.fromEntries(
-    form.items.map(({ product: { id }, unsold }) => [
-      id,
-      edits[id] ?? savedQuantities.get(id) ?? (isPrefilled ? unsold : 0),
-    ]),
+    counts
+      .filter(isManual)
+      .map((count) => [getCountKey(count.product_id, count.pos_id), count.qty]),
   );
 }
 
-/** Keeps only the edits that `savedLines` lacks: those made while the save was in flight. */
-export function removeSavedEdits(draft: ReturnDraft, savedLines: ReturnLine[]): ReturnDraft {
-  const savedQuantities = sumQuantitiesByProduct(savedLines);
-  const unsavedEdits = Object.entries(draft.edits).filter(
-    ([productId, quantity]) => quantity !== (savedQuantities.get(productId) ?? 0),
-  );
-  return { isPrefilled: false, edits: Object.fromEntries(unsavedEdits) };
+/** Gives each of `rows` the same `figure`. */
+export function setDraftFigure(
+  draft: ReturnDraft,
+  saved: ManualQuantities,
+  rows: readonly Pick<ReturnCount, "product_id" | "pos_id">[],
+  figure: ReturnFigure | null,
+): ReturnDraft {
+  const edits = { ...draft.edits };
+  for (const { product_id: productId, pos_id: posId } of rows) {
+    const productEdits = edits[productId] ?? [];
+    const previous = productEdits.find((edit) => edit.posId === posId);
+    const baseQty = previous ? previous.baseQty : saved[getCountKey(productId, posId)];
+    edits[productId] = [
+      ...productEdits.filter((edit) => edit !== previous),
+      { posId, figure, baseQty },
+    ];
+  }
+  return { ...draft, edits };
 }
 
-export function getEnteredItems(
-  items: readonly ReturnFormItem[],
-  quantities: QuantitiesByProductId,
-): EnteredItem[] {
-  return items.flatMap((item) => {
-    const qty = quantities[item.product.id] ?? 0;
-    return qty > 0 ? { ...item, qty } : [];
+/** Returns `saved` as the edits found it (`base`) and as they leave it (`fields`). */
+export function compareDraft(draft: ReturnDraft, saved: ManualQuantities) {
+  const base = { ...saved };
+  const fields = { ...saved };
+  let isBaseStale = false;
+  for (const [productId, productEdits] of Object.entries(draft.edits)) {
+    for (const { posId, figure, baseQty } of productEdits) {
+      const key = getCountKey(productId, posId);
+      base[key] = baseQty;
+      fields[key] = getManualQuantity(figure);
+      isBaseStale ||= baseQty !== saved[key];
+    }
+  }
+  return { base, fields, isBaseStale };
+}
+
+function getManualQuantity(figure: ReturnFigure | null): number | undefined {
+  return figure && isManual(figure) ? figure.qty : undefined;
+}
+
+/** Makes `base` the base of every edit, and drops the edits for which `isSettled` is true. */
+export function rebaseDraft(
+  draft: ReturnDraft,
+  base: ManualQuantities,
+  isSettled: (key: string, qty: number | undefined) => boolean,
+): ReturnDraft {
+  const entries = Object.entries(draft.edits).flatMap(([productId, productEdits]) => {
+    const openEdits = productEdits.flatMap((edit) => {
+      const key = getCountKey(productId, edit.posId);
+      return isSettled(key, getManualQuantity(edit.figure)) ? [] : { ...edit, baseQty: base[key] };
+    });
+    return openEdits.length > 0 ? [[productId, openEdits] as const] : [];
   });
+  return { ...draft, edits: Object.fromEntries(entries) };
+}
+
+/** Keeps only the edits that `savedCounts` lacks: those made while the save was in flight. */
+export function removeSavedEdits(draft: ReturnDraft, savedCounts: ReturnCount[]): ReturnDraft {
+  const saved = getManualQuantities(savedCounts);
+  return { ...rebaseDraft(draft, saved, (key, qty) => qty === saved[key]), isPrefilled: false };
+}
+
+/** Lists the edits whose quantity differs from that in `submittedCounts`. */
+export function listUnsentEdits(draft: ReturnDraft, submittedCounts: ReturnCount[]): ReturnEdit[] {
+  const submitted = new Map(
+    submittedCounts.map((count) => [getCountKey(count.product_id, count.pos_id), count.qty]),
+  );
+  return Object.entries(draft.edits).flatMap(([productId, productEdits]) =>
+    productEdits.filter(
+      ({ posId, figure }) =>
+        figure && figure.qty !== (submitted.get(getCountKey(productId, posId)) ?? 0),
+    ),
+  );
 }

@@ -7,6 +7,7 @@ import {
   getStartOfDay,
   getToday,
   listOwedCopies,
+  type CheckedReturn,
   type Clock,
   type DailyLogKey,
   type DeliveryShortage,
@@ -23,6 +24,7 @@ export type TodayTask = { id: string } & (
   | { kind: "route"; shortfall: RouteShortfall }
   | { kind: "reservation"; delivery: ReservedDelivery }
   | { kind: "return"; form: ReturnForm }
+  | { kind: "checked-return"; check: CheckedReturn }
   | { kind: "shortage"; shortage: DeliveryShortage }
 );
 
@@ -32,6 +34,7 @@ interface TaskSources {
   unsavedLogs: readonly DailyLogKey[];
   unsavedCounts: readonly DailyLogKey[];
   returnForms: readonly ReturnForm[];
+  checkedReturns: readonly CheckedReturn[];
   shortages: readonly DeliveryShortage[];
   reservations: readonly ReservedDelivery[];
   routeShortfalls: readonly RouteShortfall[];
@@ -79,6 +82,10 @@ function createReservationTask(delivery: ReservedDelivery): TodayTask {
   return { kind: "reservation", id: `reserved-${delivery.order_id}`, delivery };
 }
 
+function createCheckedReturnTask(check: CheckedReturn): TodayTask {
+  return { kind: "checked-return", id: check.return_id, check };
+}
+
 /** Returns the tasks, most urgent first. The sources may be cached, so expired ones are dropped. */
 export function listTodayTasks(sources: TaskSources, clock: Clock): TodayTask[] {
   const unsentTasks: TodayTask[] = [];
@@ -96,6 +103,7 @@ export function listTodayTasks(sources: TaskSources, clock: Clock): TodayTask[] 
     ...shortfalls.filter((shortfall) => !shortfall.covering_order_id).map(createRouteTask),
     ...listDeadlineTasks(sources, clock),
     ...sources.reservations.map(createReservationTask),
+    ...sources.checkedReturns.map(createCheckedReturnTask),
     ...shortfalls.filter((shortfall) => shortfall.covering_order_id).map(createRouteTask),
   ];
 }

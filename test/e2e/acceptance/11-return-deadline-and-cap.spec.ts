@@ -9,13 +9,17 @@ test("Acceptance check 11: Submit is disabled past the deadline, and a quantity 
 }) => {
   const vendor = await backOffice.addVendor();
   const { product } = await addReturnableDelivery(backOffice, vendor);
-  await backOffice.addReturnForm(vendor, [product], { deadline: getTestInstant(-1) });
+  const closedForm = await backOffice.addReturnForm(vendor, [product], {
+    deadline: getTestInstant(-1),
+  });
+  const lines = [{ product_id: product.id, qty: 10 }];
+  await backOffice.insert("returns", { vendor_id: vendor.id, form_id: closedForm.id, lines });
   await app.signIn(vendor, "/returns");
-  const quantityInput = page.getByTestId("return-quantity-input");
+  const quantityInput = page.getByTestId("return-item-input");
   const submitButton = page.getByRole("button", { name: "Submit", exact: true });
 
   await page.getByTestId("return-form-row").filter({ hasText: "Closed" }).click();
-  await quantityInput.fill("10");
+  await expect(quantityInput).toHaveValue("10");
   await expect(submitButton).toBeDisabled();
   await expect(page.getByText("The deadline for this form has passed")).toBeVisible();
 

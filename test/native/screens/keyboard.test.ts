@@ -37,7 +37,7 @@ describe("on the return form", () => {
     const { form } = await addReturnableDelivery(backOffice, vendor);
     await app.signIn(vendor, `/return-form/${form.id}`);
     await phone.openKeyboard();
-    await typeText(screen.getByLabelText("Copies to return: Morning Courier, No. 1"), "4");
+    await typeText(screen.getByLabelText("Copies counted: Morning Courier, No. 1"), "4");
   });
 
   test("only the buttons stay above the keyboard", () => {

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
-import { getTestDate } from "../../support/back-office";
+import { getTestInstant } from "../../support/back-office";
 import { MAGAZINE_BARCODE } from "../../support/scenarios";
-import { app, backOffice, network, phone, press, typeText } from "../support/harness";
+import { app, backOffice, getTexts, network, phone, press, typeText } from "../support/harness";
 import { getButton } from "./steps/queries";
-import { addVendorWithDelivery, getQuantityInput } from "./steps/returns";
+import { addOlderEditions, addVendorWithDelivery, getQuantityInput } from "./steps/returns";
 
 let delivery;
 
@@ -13,28 +13,8 @@ beforeEach(async () => {
 
 const openForm = () => app.signIn(delivery.vendor, delivery.formPath);
 
-/** Extends the form with editions 2 and up, each a day older and delivered in 5 copies. */
-async function addOlderEditions(editionCount) {
-  const { product, pointOfSale, form } = delivery;
-  const { distributor_id, barcode, title, description, price, kind, orderable } = product;
-  const sharedColumns = { distributor_id, barcode, title, description, price, kind, orderable };
-  const editions = await backOffice.insertMany(
-    "products",
-    Array.from({ length: editionCount }, (_, index) => ({
-      ...sharedColumns,
-      edition: index + 2,
-      edition_date: getTestDate(-index - 1),
-    })),
-  );
-  const productIds = editions.map((edition) => edition.id);
-  const lines = productIds.map((productId) => ({ product_id: productId, qty: 5 }));
-  await backOffice.addOrder(pointOfSale, lines, { origin: "allocation" });
-  await backOffice.update("return_forms", form.id, { product_ids: [product.id, ...productIds] });
-  return editions;
-}
-
 test("one tap fills in the unsold copies and keeps a typed figure", async () => {
-  await addOlderEditions(1);
+  await addOlderEditions(delivery, 1);
   await openForm();
   await typeText(getQuantityInput(), "2");
 
@@ -51,7 +31,7 @@ test("more than the stock but within the cap only warns", async () => {
 
   await typeText(getQuantityInput(), "5");
 
-  expect(screen.getByTestId("return-item-warning")).toBeOnTheScreen();
+  expect(screen.getByTestId("return-item-note")).toBeOnTheScreen();
   expect(screen.getByTestId("return-submit")).toBeEnabled();
 });
 
@@ -67,15 +47,15 @@ test("a quantity that is not a whole number blocks Submit until it is corrected"
 });
 
 test("among 1,500 products, a hidden error stays and the footer leads to it", async () => {
-  const editions = await addOlderEditions(1499);
-  await backOffice.update("products", editions.at(-1).id, { title: "La Nación" });
+  const editions = await addOlderEditions(delivery, 1499);
+  await backOffice.update("products", editions.at(-1).id, { title: "Nación" });
   await openForm();
-  const getLastInput = () => screen.getByLabelText(/^Copies to return: La Nación/);
+  const getLastInput = () => screen.getByLabelText(/^Copies counted: Nación/);
 
   await typeText("return-search", "nacion");
   await typeText(getLastInput(), "6");
   await press(getButton("Clear search"));
-  expect(getQuantityInput()).toHaveDisplayValue("0");
+  expect(getQuantityInput(1499)).toHaveDisplayValue("");
   await press(getButton(/1 quantity needs fixing/));
 
   expect(getLastInput()).toHaveDisplayValue("6");
@@ -83,7 +63,7 @@ test("among 1,500 products, a hidden error stays and the footer leads to it", as
 
 test("a scan counts one copy, offline too", async () => {
   await openForm();
-  await press(getButton("Scan to count"));
+  await press("return-scan");
   network.cutApi();
 
   await phone.scanBarcode(delivery.product.barcode);
@@ -94,9 +74,9 @@ test("a scan counts one copy, offline too", async () => {
 });
 
 test("a scanned copy can be moved to another edition with the same code", async () => {
-  const [olderEdition] = await addOlderEditions(1);
+  const [olderEdition] = await addOlderEditions(delivery, 1);
   await openForm();
-  await press(getButton("Scan to count"));
+  await press("return-scan");
   await phone.scanBarcode(delivery.product.barcode);
 
   await press(`return-scan-edition-${olderEdition.id}`);
@@ -108,9 +88,135 @@ test("a scanned copy can be moved to another edition with the same code", async 
 
 test("a code that is not on the form is reported", async () => {
   await openForm();
-  await press(getButton("Scan to count"));
+  await press("return-scan");
 
   await phone.scanBarcode(MAGAZINE_BARCODE);
 
   expect(screen.getByText(/No product for this code/)).toBeOnTheScreen();
+});
+
+test("scanning the copies of a filled row counts them from zero", async () => {
+  await app.signIn(delivery.vendor, `${delivery.formPath}?prefill=1`);
+  await press("return-scan");
+
+  await phone.scanBarcode(delivery.product.barcode);
+  await press("scanner-close");
+
+  expect(getQuantityInput()).toHaveDisplayValue("1");
+});
+
+test("a scan counts an edition with unsold copies when the latest is sold out", async () => {
+  await addOlderEditions(delivery, 1);
+  await backOffice.addDailyLog(delivery.pointOfSale, delivery.product, { counter_sold: 10 });
+  await openForm();
+  await press("return-scan");
+
+  await phone.scanBarcode(delivery.product.barcode);
+  await press("scanner-close");
+
+  expect(getQuantityInput(2)).toHaveDisplayValue("1");
+});
+
+test("each figure says where it came from, also after a save and a restart", async () => {
+  await addOlderEditions(delivery, 3);
+  await app.signIn(delivery.vendor, `${delivery.formPath}?prefill=1`);
+  await typeText(getQuantityInput(3), "2");
+  await press(screen.getByLabelText("Morning Courier, No. 2: 5 expected"));
+  await press("return-scan");
+  await phone.scanBarcode(delivery.product.barcode);
+  await press("scanner-close");
+
+  await press(getButton("Save draft"));
+  await app.restart(delivery.formPath);
+
+  expect(getTexts("return-item-label")).toEqual(["Filled", "Typed", "Ticked", "Scanned"]);
+  expect(getTexts("count-progress")).toEqual(["3 of 4 checked"]);
+});
+
+test("invalid text stays when its row is searched away, and the footer leads to it", async () => {
+  await openForm();
+  await typeText(getQuantityInput(), "3.");
+  await typeText("return-search", "garden");
+
+  await press(getButton(/1 quantity needs fixing/));
+
+  expect(getQuantityInput()).toHaveDisplayValue("3.");
+  expect(screen.getByTestId("return-save-draft")).toBeDisabled();
+});
+
+test("a form past its deadline is read-only and says that it was missed", async () => {
+  await backOffice.update("return_forms", delivery.form.id, { deadline: getTestInstant(-1) });
+
+  await app.signIn(delivery.vendor, `${delivery.formPath}?prefill=1`);
+
+  expect(getQuantityInput()).toHaveProp("readOnly", true);
+  expect(screen.getByText(/Missed/)).toBeOnTheScreen();
+});
+
+test("filling again replaces the filled figures of a saved draft", async () => {
+  await app.signIn(delivery.vendor, `${delivery.formPath}?prefill=1`);
+  await press(getButton("Save draft"));
+  await backOffice.addDailyLog(delivery.pointOfSale, delivery.product, { counter_sold: 7 });
+  await app.restart(delivery.formPath);
+
+  await press(getButton("Fill in unsold copies"));
+
+  expect(getQuantityInput()).toHaveDisplayValue("3");
+});
+
+test("filling says how many rows it kept, and can replace them", async () => {
+  await addOlderEditions(delivery, 2);
+  await app.signIn(delivery.vendor, delivery.formPath);
+  for (const edition of [1, 2, 3]) await typeText(getQuantityInput(edition), "0");
+
+  await press(getButton("Fill in unsold copies"));
+  expect(getTexts("return-prefilled")).toEqual(["Filled in. 3 rows kept"]);
+
+  await press(getButton("Replace"));
+  await press("confirm-accept");
+  expect(screen.getByTestId("return-totals")).toHaveTextContent(/^20 copies/);
+});
+
+test("Today's card does not fill a form that was counted by hand", async () => {
+  await addOlderEditions(delivery, 2);
+  await app.signIn(delivery.vendor, delivery.formPath);
+  await typeText(getQuantityInput(), "7");
+  await press(getButton("Back"));
+
+  await press("task-return");
+
+  expect(screen.getByTestId("return-totals")).toHaveTextContent(/^7 copies/);
+});
+
+test("an emptied field is not filled again", async () => {
+  await app.signIn(delivery.vendor, `${delivery.formPath}?prefill=1`);
+
+  await typeText(getQuantityInput(), "");
+
+  expect(screen.getByTestId("return-submit")).toBeDisabled();
+});
+
+test("sales made offline lower the unsold copies", async () => {
+  await app.signIn(delivery.vendor);
+  await network.enableAirplaneMode();
+  await app.restart("/till");
+  for (let saleCount = 0; saleCount < 4; saleCount += 1) await press("till-sell");
+
+  await app.restart(`${delivery.formPath}?prefill=1`);
+
+  expect(getQuantityInput()).toHaveDisplayValue("6");
+});
+
+test("of two open forms with one edition, only the earlier has a card, with its period", async () => {
+  await backOffice.update("return_forms", delivery.form.id, {
+    period_start: "2020-03-02",
+    period_end: "2020-03-08",
+  });
+  await backOffice.addReturnForm(delivery.vendor, [delivery.product], {
+    deadline: getTestInstant(3),
+  });
+
+  await app.signIn(delivery.vendor);
+
+  expect(screen.getByTestId("task-return")).toHaveTextContent(/2 Mar 2020 – 8 Mar 2020/);
 });

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { createReturnInput } from "../../support/scenarios";
+import { addCheckedReturn, createReturnInput } from "../../support/scenarios";
 import {
   app,
   backend,
@@ -42,7 +42,7 @@ test("a saved draft can be changed and submitted", async () => {
   expect(screen.getByTestId("toast")).toHaveTextContent(/Draft saved/);
   expect(await delivery.readReturns()).toMatchObject([{ state: "draft", lines: [{ qty: 3 }] }]);
 
-  await press("return-quantity-increase");
+  await typeText(getQuantityInput(), "4");
   await submitReturn();
 
   expect(await delivery.readReturns()).toMatchObject([{ state: "submitted", lines: [{ qty: 4 }] }]);
@@ -56,7 +56,7 @@ test("the form of a submitted return opens as the locked return, with its packin
   await press(getButton("Packing slip"));
 
   expect((await phone.readSharedPdf()).text).toContain("Totals 4 €10.00");
-  expect(screen.queryByTestId("return-quantity-input")).not.toBeOnTheScreen();
+  expect(screen.queryByTestId("return-item-input")).not.toBeOnTheScreen();
 });
 
 test("a credited return and its credit link to each other", async () => {
@@ -122,4 +122,45 @@ test("a form that was never opened can be filled in offline", async () => {
   await press(getButton("Return 10 unsold copies"));
 
   expect(getQuantityInput()).toHaveDisplayValue("10");
+});
+
+describe("opened from Today's card for a checked return", () => {
+  let checkedReturn;
+
+  beforeEach(async () => {
+    checkedReturn = await addCheckedReturn(backOffice, delivery, { submitted: 10, counted: 7 });
+    await app.signIn(delivery.vendor);
+    await press("task-checked-return");
+  });
+
+  test("the return shows both counts, the value of the difference and the note", () => {
+    expect(screen.getByTestId("return-check")).toHaveTextContent(
+      /You sent 10, they counted 7.*−\s€7\.50 at cover price.*Bundle was open/s,
+    );
+  });
+
+  test("the card is gone afterwards", async () => {
+    await press(getButton("Back"));
+
+    expect(screen.queryByTestId("task-checked-return")).not.toBeOnTheScreen();
+  });
+
+  test("the vendor can say that the difference is still on the stand", async () => {
+    await press("return-keep");
+
+    expect(screen.getByTestId("return-keep")).toBeChecked();
+    const sql = "SELECT qty FROM return_shares WHERE return_id = $1";
+    expect(await backOffice.query(sql, [checkedReturn.id])).toEqual([{ qty: 7 }]);
+  });
+
+  test("Query this sends a message in the return's thread", async () => {
+    await press(getButton("Query this"));
+    await typeText("message-input", "I packed all ten.");
+    await press(getButton("Send reply"));
+
+    const sql = "SELECT thread_type, body FROM messages WHERE thread_id = $1";
+    expect(await backOffice.query(sql, [checkedReturn.id])).toEqual([
+      { thread_type: "return", body: "I packed all ten." },
+    ]);
+  });
 });

@@ -34,8 +34,12 @@ function buildOrder({ pointOfSale, catalog }: Account) {
   return { pos_id: pointOfSale.id, type: "store", lines, submit: true };
 }
 
-function buildReturn({ catalog }: Account, form) {
-  return { form_id: form.id, lines: [{ product_id: catalog.product.id, qty: 1 }], submit: true };
+function buildReturn({ catalog, pointOfSale }: Account, form) {
+  return {
+    form_id: form.id,
+    lines: [{ product_id: catalog.product.id, pos_id: pointOfSale.id, qty: 1 }],
+    submit: true,
+  };
 }
 
 function listMessageSamples(threadType, getThread): [string, BuildInput][] {
@@ -199,5 +203,18 @@ export const SAMPLE_REQUESTS: [route: string, buildInput: BuildInput][] = [
     }),
   ],
   ["POST /returns/:id/submit", ({ draftReturn }) => buildPath(draftReturn)],
+  ["DELETE /returns/:id", ({ draftReturn }) => buildPath(draftReturn)],
+  [
+    "PUT /returns/:id/kept-copies",
+    ({ submittedReturn, catalog }) => ({
+      ...buildPath(submittedReturn),
+      body: { lines: [{ product_id: catalog.product.id, qty: 0 }] },
+    }),
+  ],
+  [
+    "POST /returns/:id/read-check",
+    ({ submittedReturn }) => ({ ...buildPath(submittedReturn), body: { version: 1 } }),
+  ],
+  ...listMessageSamples("return", (account) => account.submittedReturn),
   ["GET /returns/:id/packing-slip", ({ submittedReturn }) => buildPath(submittedReturn)],
 ];

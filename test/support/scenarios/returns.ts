@@ -26,3 +26,22 @@ export async function addSecondStand(backOffice, { vendor, product }, qty, lineC
   await backOffice.addOrder(pointOfSale, [{ product_id: product.id, qty, ...lineColumns }]);
   return pointOfSale;
 }
+
+/** Submits a return of the product by SQL, and checks it with another count and a note. */
+export async function addCheckedReturn(
+  backOffice,
+  { vendor, form, product },
+  { submitted, counted },
+) {
+  const { id } = await backOffice.insert("returns", {
+    vendor_id: vendor.id,
+    form_id: form.id,
+    lines: [{ product_id: product.id, qty: submitted }],
+    state: "submitted",
+  });
+  return backOffice.update("returns", id, {
+    lines: [{ product_id: product.id, qty: counted }],
+    state: "checked",
+    check_note: "Bundle was open",
+  });
+}

@@ -4,7 +4,10 @@ import { Check, Column, Entity, Index, PrimaryGeneratedColumn, Unique } from "ty
 @Entity("messages")
 @Unique(["thread_id", "external_id"])
 @Index("messages_by_thread", ["thread_id", "sent_at", "seq"])
-@Check("thread_type_is_known", "thread_type IN ('order_complaint', 'subscriber_complaint')")
+@Check(
+  "thread_type_is_known",
+  "thread_type IN ('order_complaint', 'subscriber_complaint', 'return')",
+)
 @Check("author_is_known", "author IN ('vendor', 'distributor', 'subscriber')")
 export class MessageEntity {
   @PrimaryGeneratedColumn("uuid")
@@ -13,7 +16,7 @@ export class MessageEntity {
   @Column("text")
   thread_type!: Message["thread_type"];
 
-  /** A complaint in the table that `thread_type` names. Checked by `check_message_thread`. */
+  /** A row of the table that `thread_type` names. Checked by `check_message_thread`. */
   @Column("uuid")
   thread_id!: string;
 

@@ -1,10 +1,10 @@
 import type { MigrationInterface, QueryRunner } from "typeorm";
 
-/** By table, the columns that a vendor's save overwrites. */
+/** By table, the columns whose change raises the version. */
 const VERSIONED_COLUMNS = {
   points_of_sale: ["name", "phone", "email", "address", "lat", "lng", "hours"],
   orders: ["pos_id", "type", "state"],
-  returns: ["lines", "state"],
+  returns: ["lines", "counts", "state", "check_note"],
 };
 
 const LINE_COLUMNS = "order_id, product_id, qty, note";

@@ -24,7 +24,7 @@ export function createPackingSlipLayout(
   const { packingSlip } = text;
   const { formatAmount, formatCount, formatDate, formatPeriod } = createFormatters(context);
   const { period_start, period_end } = vendorReturn.form;
-  const lines = joinReturnLines(vendorReturn.lines, vendorReturn.products);
+  const lines = joinReturnLines(vendorReturn.submitted_lines ?? [], vendorReturn.products);
   const totals = getReturnTotals(lines);
   const copyCount = formatCount(totals.copyCount);
   const coverValue = formatAmount(totals.coverValue);

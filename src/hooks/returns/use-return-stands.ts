@@ -1,0 +1,44 @@
+import type { ReturnFormDetail } from "@dawnstand/contract";
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
+import { useDraftSelector } from "@/src/hooks/use-draft";
+import { returnDraft } from "@/src/store/returns/return-drafts";
+import { getSavedCounts } from "@/src/utils/returns/return-counts";
+
+/** Where copies are counted. A null `posId` names no point of sale. */
+export interface ReturnStand {
+  posId: string | null;
+  name: string;
+}
+
+/**
+ * A vendor with several points of sale counts at each. Counts that name none, such as the back
+ * office's, are listed as one more stand. The choice does not move the selection on Today.
+ */
+export function useReturnStands(form: ReturnFormDetail) {
+  const { t } = useTranslation();
+  const { pointOfSale, pointsOfSale } = useSelectedPointOfSale();
+  const savedCounts = useMemo(() => getSavedCounts(form), [form]);
+  const isByStand = pointsOfSale.length > 1 || savedCounts.some((count) => count.pos_id);
+  const hasUnnamedEdit = useDraftSelector(
+    returnDraft,
+    form.id,
+    ({ edits }) =>
+      isByStand && Object.values(edits).some((list) => list.some((edit) => !edit.posId)),
+  );
+
+  const stands = useMemo<ReturnStand[]>(() => {
+    const unnamedStand = { posId: null, name: t("returns.form.anyStand") };
+    if (!isByStand) return [unnamedStand];
+    const namedStands = pointsOfSale.map(({ id, name }) => ({ posId: id, name }));
+    const hasUnnamedCount = hasUnnamedEdit || savedCounts.some((count) => !count.pos_id);
+    return hasUnnamedCount ? [unnamedStand, ...namedStands] : namedStands;
+  }, [hasUnnamedEdit, isByStand, pointsOfSale, savedCounts, t]);
+
+  const [chosenPosId, selectStand] = useState<string | null>();
+  const isListed = (posId?: string | null) => stands.some((stand) => stand.posId === posId);
+  const posId = [chosenPosId, null, pointOfSale?.id].find(isListed) ?? null;
+
+  return { stands, isByStand, posId, selectStand };
+}

@@ -1,0 +1,141 @@
+import {
+  checkReturnQuantity,
+  type ProductQuantity,
+  reconcileReturnCounts,
+  type ReturnCount,
+  type ReturnFormDetail,
+  type ReturnFormItem,
+  sumQuantities,
+} from "@dawnstand/contract";
+import type { CountItem } from "../count-list/count-items";
+import { getCountKey, isManual, type ReturnDraft } from "./return-draft";
+
+export type CountsByProductId = Record<string, ReturnCount[]>;
+
+/** An item with its figures at every point of sale. `qty` is their sum. */
+export type EnteredItem = ReturnFormItem & ProductQuantity & { counts: ReturnCount[] };
+
+/** An item at one point of sale. */
+export type ReturnRow = ReturnFormItem & CountItem & Pick<ReturnCount, "product_id" | "pos_id">;
+
+/** A null `posId` means all points of sale together. */
+export function getUnsoldCopies(item: ReturnFormItem, posId: string | null): number {
+  if (posId === null) return item.unsold;
+  return item.stands.find((stand) => stand.pos_id === posId)?.unsold ?? 0;
+}
+
+export function createReturnRow(item: ReturnFormItem, posId: string | null): ReturnRow {
+  const productId = item.product.id;
+  return {
+    ...item,
+    id: getCountKey(productId, posId),
+    product_id: productId,
+    pos_id: posId,
+    expected: getUnsoldCopies(item, posId),
+  };
+}
+
+/** `totalQty` is the sum of the item's counts at every point of sale. */
+export function isOverStock(item: ReturnFormItem, count: ReturnCount, totalQty: number): boolean {
+  return count.qty > getUnsoldCopies(item, count.pos_id) || totalQty > item.unsold;
+}
+
+export function getSavedCounts(form: ReturnFormDetail): ReturnCount[] {
+  return reconcileReturnCounts(form.return_lines, form.return_counts);
+}
+
+/** Adds the unsold copies, up to the cap, wherever `manualCounts` does not cover them. */
+function addFilledCounts(item: ReturnFormItem, manualCounts: ReturnCount[], isByStand: boolean) {
+  const counts = [...manualCounts];
+  const isCovered = (posId: string | null) =>
+    manualCounts.some((count) => posId === null || count.pos_id === null || count.pos_id === posId);
+  for (const { pos_id, unsold } of isByStand
+    ? item.stands
+    : [{ pos_id: null, unsold: item.unsold }]) {
+    const qty = Math.min(unsold, item.cap - sumQuantities(counts));
+    if (qty > 0 && !isCovered(pos_id)) {
+      counts.push({ product_id: item.product.id, pos_id, qty, source: "filled" });
+    }
+  }
+  return counts;
+}
+
+/**
+ * Returns a function that lays a draft over the saved counts of `form`, for all of its items or for
+ * `productIds`. `isByStand` fills each point of sale separately.
+ */
+export function createCountResolver(form: ReturnFormDetail, isByStand: boolean) {
+  const savedCounts: CountsByProductId = {};
+  for (const count of getSavedCounts(form)) (savedCounts[count.product_id] ??= []).push(count);
+
+  function resolveItem(item: ReturnFormItem, draft: ReturnDraft): ReturnCount[] {
+    const { id } = item.product;
+    const edits = draft.edits[id] ?? [];
+    const counts = [
+      ...(savedCounts[id] ?? []).filter(
+        (count) => !edits.some((edit) => edit.posId === count.pos_id),
+      ),
+      ...edits.flatMap(({ posId, figure }) =>
+        figure ? { product_id: id, pos_id: posId, ...figure } : [],
+      ),
+    ];
+    return draft.isPrefilled ? addFilledCounts(item, counts.filter(isManual), isByStand) : counts;
+  }
+
+  return (draft: ReturnDraft, productIds?: readonly string[]): CountsByProductId =>
+    Object.fromEntries(
+      form.items
+        .filter((item) => productIds?.includes(item.product.id) ?? true)
+        .map((item) => [item.product.id, resolveItem(item, draft)]),
+    );
+}
+
+export function getEnteredItems(
+  items: readonly ReturnFormItem[],
+  countsByProductId: CountsByProductId,
+): EnteredItem[] {
+  return items.flatMap((item) => {
+    const counts = countsByProductId[item.product.id] ?? [];
+    return counts.length > 0 ? { ...item, counts, qty: sumQuantities(counts) } : [];
+  });
+}
+
+/** Lists one row for each item above its cap: that of `preferredPosId`, if it has copies. */
+export function listOverCapRowIds(
+  enteredItems: readonly EnteredItem[],
+  preferredPosId: string | null,
+): string[] {
+  return enteredItems
+    .filter(({ qty, cap }) => checkReturnQuantity(qty, cap))
+    .map(({ product, counts }) => {
+      const posIds = counts.filter(({ qty }) => qty > 0).map((count) => count.pos_id);
+      return getCountKey(
+        product.id,
+        posIds.includes(preferredPosId) ? preferredPosId : (posIds[0] ?? null),
+      );
+    });
+}
+
+/** Lists the manual counts that differ from the unsold copies, which filling does not replace. */
+export function listKeptCounts(enteredItems: readonly EnteredItem[]): ReturnCount[] {
+  return enteredItems.flatMap((item) =>
+    item.counts.filter(
+      (count) => isManual(count) && count.qty !== getUnsoldCopies(item, count.pos_id),
+    ),
+  );
+}
+
+/** At one point of sale, the rows to check are those with unsold copies or a figure. */
+export function getCountProgress(
+  items: readonly ReturnFormItem[],
+  countsByProductId: CountsByProductId,
+  posId: string | null,
+) {
+  const progress = { checkedCount: 0, totalCount: 0 };
+  for (const item of items) {
+    const count = countsByProductId[item.product.id]?.find(({ pos_id }) => pos_id === posId);
+    if (count && isManual(count)) progress.checkedCount += 1;
+    if (count || getUnsoldCopies(item, posId) > 0) progress.totalCount += 1;
+  }
+  return progress;
+}
