@@ -28,7 +28,7 @@ export function ReturnCheckSummary({ vendorReturn }: Props) {
       <Typography variant="heading">
         {t("returns.check.comparison", { submitted: submitted_copy_count, counted: copy_count })}
       </Typography>
-      {lines.length > 0 && <Typography color="softInk">{values.join(" · ")}</Typography>}
+      {lines.length > 0 && <Typography color="softInk">{values.join("\n")}</Typography>}
       {check_note ? (
         <Notice
           tone="amber"

@@ -4,7 +4,7 @@ import { replyWrite } from "../messages/reply-write";
 import { orderComplaintWrite } from "../order-complaints/order-complaint-write";
 import { orderCancellationWrite, orderDeletionWrite } from "../orders/order-writes";
 import { pointOfSaleWrite } from "../points-of-sale/point-of-sale-write";
-import { returnWrite } from "../returns/return-write";
+import { keptCopiesWrite, returnDeletionWrite, returnWrite } from "../returns/return-write";
 import { roundWrite } from "../route/round-write";
 import { passkeyDeletionWrite, sessionDeletionWrite } from "../session/credential-writes";
 import { preferenceWrite } from "../session/preference-write";
@@ -13,6 +13,7 @@ import type { OnlineWrite } from "./online-write";
 /** The kinds whose unconfirmed writes are settled in the background. */
 export const ONLINE_WRITES: OnlineWrite[] = [
   cartWrite,
+  keptCopiesWrite,
   orderCancellationWrite,
   orderComplaintWrite,
   orderDeletionWrite,
@@ -21,6 +22,7 @@ export const ONLINE_WRITES: OnlineWrite[] = [
   preferenceWrite,
   replyWrite,
   resolutionWrite,
+  returnDeletionWrite,
   returnWrite,
   roundWrite,
   sessionDeletionWrite,

@@ -94,10 +94,14 @@ export function getEnteredItems(
   items: readonly ReturnFormItem[],
   countsByProductId: CountsByProductId,
 ): EnteredItem[] {
-  return items.flatMap((item) => {
-    const counts = countsByProductId[item.product.id] ?? [];
-    return counts.length > 0 ? { ...item, counts, qty: sumQuantities(counts) } : [];
-  });
+  const enteredItems: EnteredItem[] = [];
+  // This runs on every keystroke, so it avoids flatMap and object spreads.
+  for (const { product, cap, unsold, stands } of items) {
+    const counts = countsByProductId[product.id];
+    if (counts?.length)
+      enteredItems.push({ product, cap, unsold, stands, counts, qty: sumQuantities(counts) });
+  }
+  return enteredItems;
 }
 
 /** Lists one row for each item above its cap: that of `preferredPosId`, if it has copies. */
@@ -118,11 +122,13 @@ export function listOverCapRowIds(
 
 /** Lists the manual counts that differ from the unsold copies, which filling does not replace. */
 export function listKeptCounts(enteredItems: readonly EnteredItem[]): ReturnCount[] {
-  return enteredItems.flatMap((item) =>
-    item.counts.filter(
-      (count) => isManual(count) && count.qty !== getUnsoldCopies(item, count.pos_id),
-    ),
-  );
+  return enteredItems
+    .filter((item) => item.counts.some(isManual))
+    .flatMap((item) =>
+      item.counts.filter(
+        (count) => isManual(count) && count.qty !== getUnsoldCopies(item, count.pos_id),
+      ),
+    );
 }
 
 /** At one point of sale, the rows to check are those with unsold copies or a figure. */
