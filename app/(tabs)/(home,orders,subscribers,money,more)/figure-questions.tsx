@@ -1,22 +1,28 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { QuestionCard } from "@/src/components/figure-questions/QuestionCard";
 import { EmptyView } from "@/src/components/ui/EmptyView";
 import { RowList } from "@/src/components/ui/RowList";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { Typography } from "@/src/components/ui/Typography";
+import { useDebouncedValue } from "@/src/hooks/use-debounced-value";
 import { useAppSelector } from "@/src/store/hooks";
 import { selectQuestions } from "@/src/store/outbox/questions";
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 export default function FigureQuestionsScreen() {
   const { t } = useTranslation();
   const questions = useAppSelector(selectQuestions);
+  // The next card moves under the finger, where a double tap would answer it unread.
+  const hasJustMoved = useDebouncedValue(questions.length, DOUBLE_TAP_INTERVAL_MS) !== questions.length;
 
   return (
     <ScreenFrame title={t("figureQuestions.title")}>
       <RowList
         items={questions}
-        renderItem={({ item }) => <QuestionCard question={item} />}
+        renderItem={({ item }) => (<View style={{ pointerEvents: hasJustMoved ? "none" : "auto" }}><QuestionCard question={item} /></View>)}
         header={
           questions.length > 0 && (
             <Typography color="softInk">{t("figureQuestions.explanation")}</Typography>

@@ -21,7 +21,7 @@ export function QuestionTask() {
       icon="help-circle-outline"
       iconTone="amber"
       title={t("figureQuestions.task", { count: questions.length })}
-      subtitle={`${question.row.product.title} · ${describeQuestion(t, question, recordedFigure)}`}
+      subtitle={`${question.row.product.title}\n${describeQuestion(t, question, recordedFigure)}`}
       onPress={() => router.navigate("/figure-questions")}
       testID="task-figure-questions"
     />

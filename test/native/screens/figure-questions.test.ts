@@ -80,6 +80,18 @@ describe("after typing 2 while another phone sells 8", () => {
     ]);
   });
 
+  test("a double tap answers one question", async () => {
+    await typeText(getCounterInput("Garden Life"), "1");
+    await backOffice.addDailyLog(stand.pos, stand.magazine, { counter_sold: 5 });
+    await press("record-save");
+    await press("record-questions");
+
+    await press(getButton("Keep 8"));
+    await press("question-keep");
+
+    expect(getTexts("question-keep")).toEqual(["Keep 5"]);
+  });
+
   test("a day that has locked can only keep its figure", async () => {
     await press("record-save");
     await press("record-questions");
