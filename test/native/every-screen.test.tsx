@@ -3,7 +3,8 @@ import { screen } from "@testing-library/react-native";
 import { getTestDate } from "../support/back-office.ts";
 import { handleWrites, respondWithError } from "../support/fault-proxy.ts";
 import { addFullScenario, addWeeklyHistory } from "../support/scenarios.ts";
-import { app, backend, backOffice, getRows, getText, network, press } from "./support/harness";
+import { getRecordElement } from "./screens/steps/queries";
+import { app, backend, backOffice, getRows, getText, network, press, typeText } from "./support/harness";
 import { routeModules } from "./support/route-modules";
 
 async function addToCart() {
@@ -15,6 +16,13 @@ async function queueRefusedWrite() {
   await app.navigate("/subscribers");
   network.interceptApi("/route-stops", handleWrites(respondWithError(404, "not_found")));
   await press("stop-toggle");
+}
+
+async function saveConflictingTotal({ vendor }) {
+  await app.navigate("/record-day");
+  await typeText(getRecordElement("Morning Courier", "record-counter-input"), "77");
+  await backOffice.query("UPDATE daily_logs SET counter_sold = 8 WHERE vendor_id = $1", [vendor.id]);
+  await press("record-save");
 }
 
 const addPasskey = ({ vendor }) =>
@@ -42,6 +50,8 @@ const SCREENS = [
   { route: "/", texts: ["Station Square", "€12.50"] },
   { route: "/record-day", texts: ["Morning Courier", "€12.50"] },
   { route: "/till", texts: ["Morning Courier", "Garden Life", "€12.50"] },
+  { route: "/shelf-count", texts: ["Morning Courier", "Garden Life"] },
+  { route: "/figure-questions", prepare: saveConflictingTotal, texts: ["you typed 77"] },
   { route: "/stock", texts: ["Morning Courier", "32 left"] },
   { route: "/sales", texts: ["€12.50", "5 copies"] },
   { route: "/not-sent", prepare: queueRefusedWrite, texts: ["22 Linden Street"] },
@@ -103,7 +113,7 @@ test.each(SCREENS)("$route shows the server's data", async (screenCase) => {
 
   await app.signIn(scenario.vendor, path);
   if (prepare) {
-    await prepare();
+    await prepare(scenario);
     await app.restart(path);
   }
 

@@ -134,7 +134,6 @@ export const SAMPLE_REQUESTS: [route: string, buildInput: BuildInput][] = [
           {
             product_id: product.id,
             counter_sold: 6,
-            shelf_count: { expected_to_sell: 0 },
             taps: [{ field: "counter_sold", qty: 1 }],
           },
         ],
