@@ -4,7 +4,16 @@ import { getTestDate } from "../support/back-office.ts";
 import { handleWrites, respondWithError } from "../support/fault-proxy.ts";
 import { addFullScenario, addWeeklyHistory } from "../support/scenarios.ts";
 import { getRecordElement } from "./screens/steps/queries";
-import { app, backend, backOffice, getRows, getText, network, press, typeText } from "./support/harness";
+import {
+  app,
+  backend,
+  backOffice,
+  getRows,
+  getText,
+  network,
+  press,
+  typeText,
+} from "./support/harness";
 import { routeModules } from "./support/route-modules";
 
 async function addToCart() {
@@ -21,7 +30,9 @@ async function queueRefusedWrite() {
 async function saveConflictingTotal({ vendor }) {
   await app.navigate("/record-day");
   await typeText(getRecordElement("Morning Courier", "record-counter-input"), "77");
-  await backOffice.query("UPDATE daily_logs SET counter_sold = 8 WHERE vendor_id = $1", [vendor.id]);
+  await backOffice.query("UPDATE daily_logs SET counter_sold = 8 WHERE vendor_id = $1", [
+    vendor.id,
+  ]);
   await press("record-save");
 }
 

@@ -16,13 +16,18 @@ export default function FigureQuestionsScreen() {
   const { t } = useTranslation();
   const questions = useAppSelector(selectQuestions);
   // The next card moves under the finger, where a double tap would answer it unread.
-  const hasJustMoved = useDebouncedValue(questions.length, DOUBLE_TAP_INTERVAL_MS) !== questions.length;
+  const hasJustMoved =
+    useDebouncedValue(questions.length, DOUBLE_TAP_INTERVAL_MS) !== questions.length;
 
   return (
     <ScreenFrame title={t("figureQuestions.title")}>
       <RowList
         items={questions}
-        renderItem={({ item }) => (<View style={{ pointerEvents: hasJustMoved ? "none" : "auto" }}><QuestionCard question={item} /></View>)}
+        renderItem={({ item }) => (
+          <View style={{ pointerEvents: hasJustMoved ? "none" : "auto" }}>
+            <QuestionCard question={item} />
+          </View>
+        )}
         header={
           questions.length > 0 && (
             <Typography color="softInk">{t("figureQuestions.explanation")}</Typography>

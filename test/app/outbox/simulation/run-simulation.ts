@@ -10,8 +10,8 @@ import { storageSubject } from "./subjects/storage.ts";
 import { totalsSubject } from "./subjects/totals.ts";
 
 /**
- * A subject is `{commands, setUp(world), expectDatabase(world), expectScreen(phone)}`; only
- * `commands` is required.
+ * A subject is `{commands, setUp(world), expectDatabase(world), expectScreen(phone),
+ * finalCommands}`; only `commands` is required. Each phone ends its run with `finalCommands`.
  */
 const SUBJECTS = [
   figuresSubject,
@@ -33,6 +33,10 @@ async function runCommand(phone, command) {
   for (const subject of SUBJECTS) subject.expectScreen?.(phone);
 }
 
+async function drainOutbox(phone) {
+  while (phone.hasWaitingWrite()) await runCommand(phone, { type: "deliverWrite" });
+}
+
 /** Runs `commands` on two phones of one vendor, then drains both. Checks after every step. */
 export async function runSimulation(server, commands) {
   const { backOffice } = server;
@@ -44,8 +48,12 @@ export async function runSimulation(server, commands) {
   for (const phone of phones) await phone.launch();
 
   for (const command of commands) await runCommand(phones[command.phoneIndex], command);
+  for (const phone of phones) await drainOutbox(phone);
   for (const phone of phones) {
-    while (phone.hasWaitingWrite()) await runCommand(phone, { type: "deliverWrite" });
+    for (const command of SUBJECTS.flatMap((subject) => subject.finalCommands ?? [])) {
+      await runCommand(phone, command);
+      await drainOutbox(phone);
+    }
     phone.app.kill();
   }
 }

@@ -94,8 +94,15 @@ export const totalsSubject = {
   commands: [
     defineCommand("typeTotal", 3, totalFields, typeTotal),
     defineCommand("countMagazine", 3, { ...commonFields, posIndex: mostlyZero }, countMagazine),
-    defineCommand("answerQuestion", 4, { choiceIndex: fc.constantFrom(0, 0, 1) }, answerQuestion),
+    defineCommand(
+      "answerQuestion",
+      4,
+      { phoneIndex: zeroOrOne, choiceIndex: zeroOrOne },
+      answerQuestion,
+    ),
   ],
+  // A generated command seldom meets an open question.
+  finalCommands: [0, 1].map((choiceIndex) => ({ type: "answerQuestion", choiceIndex })),
   async setUp(world) {
     const lines = [{ product_id: world.magazine.id, qty: MAGAZINE_COPY_COUNT }];
     for (const stand of world.pointsOfSale) await world.backOffice.addOrder(stand, lines);
