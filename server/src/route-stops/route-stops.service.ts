@@ -20,7 +20,7 @@ import { ProductsService } from "../products/products.service.ts";
 import { resolveSubscriberDay } from "./resolve-subscriber-day.ts";
 import { saveMark } from "./save-mark.ts";
 import { selectRoundSummary } from "./select-round-summary.ts";
-import { loadStops, mapStop } from "./stop-rows.ts";
+import { loadRouteStops, mapStop } from "./stop-rows.ts";
 import { lockTappedStop } from "./tapped-stop.ts";
 
 const listProductIds = (stop: RouteStop) => [...stop.product_ids, ...stop.counted_product_ids];
@@ -38,7 +38,7 @@ export class RouteStopsService {
   async getRoute(scope: VendorScope, query: RouteQuery): Promise<DeliveryRoute> {
     const { manager } = this;
     const date = query.date ?? getToday(scope);
-    const stops = await loadStops(manager, scope, { date });
+    const stops = await loadRouteStops(manager, scope, date);
     const items = stops.map(mapStop).filter((stop) => !stop.is_removed || stop.delivered);
     const productIds = items.flatMap(listProductIds);
     const products = await this.products.loadProductsById(manager, scope, productIds);
@@ -60,14 +60,15 @@ export class RouteStopsService {
       enforceRule(checkLogDate(date, scope));
 
       // In this order, a tap that waits for the back office does not delay the vendor's sales.
-      const stop = await lockTappedStop(manager, scope, day, { ...input, id });
+      const tap = { ...input, id };
+      const { mark_id, tapped_stop_ids, ...stop } = await lockTappedStop(manager, scope, day, tap);
       await lockVendorRows(manager, scope, "daily_logs");
 
       const effect = getDeliveryEffect(stop, input, scope.now);
       const savedStop = { ...stop, ...effect?.delivery };
       const productIds = [stop, savedStop].flatMap(listProductIds);
       if (effect) {
-        await saveMark(manager, savedStop, id);
+        await saveMark(manager, { ...savedStop, mark_id, tapped_stop_ids }, id);
         // An array has no foreign key, so the back office can delete a product that a stop lists.
         const products = await this.products.loadProductsById(manager, scope, productIds);
         const changes = effect.logChanges.filter((change) => products.has(change.product_id));

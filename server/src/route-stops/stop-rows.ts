@@ -23,7 +23,7 @@ export interface StoredStop extends RouteStop {
 }
 
 type InstantField = "delivered_at" | "counted_at" | "marked_at" | "reason_at";
-type StopRow = Omit<StoredStop, InstantField> & Record<InstantField, Date | null>;
+type StopRow<Stop> = Omit<Stop, InstantField> & Record<InstantField, Date | null>;
 
 /** A removed stop keeps its id, unless the back office gave that row to another subscriber or date. */
 const REMOVED_STOP_ID = `CASE
@@ -33,8 +33,8 @@ const REMOVED_STOP_ID = `CASE
   THEN mark.id ELSE mark.tapped_stop_ids[1] END`;
 
 /** Hot path, and a full join, which TypeORM cannot express. */
-function prepareStopQuery<Filter>(condition: string) {
-  return prepareQuery<Filter & { vendorId: string; complaintsSince: Date }, StopRow>(`
+function prepareStopQuery<Filter, Stop>(condition: string, extraColumns = "") {
+  return prepareQuery<Filter & { vendorId: string; complaintsSince: Date }, StopRow<Stop>>(`
     WITH recent_complaints AS (
       SELECT subscriber_id, max(issue_date) AS issue_date FROM subscriber_complaints
       WHERE vendor_id = :vendorId AND created_at >= :complaintsSince
@@ -45,7 +45,6 @@ function prepareStopQuery<Filter>(condition: string) {
       subscriber.id AS subscriber_id,
       coalesce(product_ids, listed_product_ids) AS product_ids,
       delivered IS TRUE AS delivered, delivered_at, stop.id IS NULL AS is_removed,
-      mark.id AS mark_id, coalesce(tapped_stop_ids, '{}') AS tapped_stop_ids,
       counted_pos_id, coalesce(counted_product_ids, '{}') AS counted_product_ids, counted_at,
       coalesce(earlier_times, '{}') AS earlier_times, marked_at,
       reason, mark.note, reason_at, coalesce(reason_product_ids, '{}') AS reason_product_ids,
@@ -53,7 +52,7 @@ function prepareStopQuery<Filter>(condition: string) {
         'id', subscriber.id, 'name', subscriber.name, 'phone', subscriber.phone,
         'address', subscriber.address, 'lat', subscriber.lat, 'lng', subscriber.lng,
         'note', subscriber.note) AS subscriber,
-      recent_complaints.issue_date AS recent_complaint_date
+      recent_complaints.issue_date AS recent_complaint_date ${extraColumns}
     FROM (SELECT * FROM route_stops WHERE vendor_id = :vendorId AND ${condition}) AS stop
     FULL JOIN (SELECT * FROM delivery_marks WHERE vendor_id = :vendorId AND ${condition}) AS mark
       ON mark.stop_id = stop.id
@@ -63,32 +62,45 @@ function prepareStopQuery<Filter>(condition: string) {
     ORDER BY seq, id`);
 }
 
-const selectRouteStops = prepareStopQuery<{ date: CalendarDate }>("date = :date");
-const selectSubscriberStops = prepareStopQuery<SubscriberDay>(
+const selectRouteStops = prepareStopQuery<{ date: CalendarDate }, RouteStop>("date = :date");
+const selectSubscriberStops = prepareStopQuery<SubscriberDay, StoredStop>(
   "date = :date AND subscriber_id = :subscriberId",
+  ", mark.id AS mark_id, coalesce(tapped_stop_ids, '{}') AS tapped_stop_ids",
 );
 
-export async function loadStops(
-  manager: EntityManager,
-  scope: VendorScope,
-  filter: SubscriberDay | { date: CalendarDate },
-): Promise<StoredStop[]> {
+function getScopeParameters(scope: VendorScope) {
   const firstComplaintDate = addDays(getToday(scope), -RECENT_COMPLAINT_DAY_COUNT);
-  const parameters = {
+  return {
     vendorId: scope.vendorId,
     complaintsSince: getStartOfDay(firstComplaintDate, scope.timeZone),
   };
-  const rows =
-    "subscriberId" in filter
-      ? await selectSubscriberStops(manager, { ...parameters, ...filter })
-      : await selectRouteStops(manager, { ...parameters, ...filter });
-  return rows.map((row) => ({
-    ...row,
+}
+
+function formatInstants(row: StopRow<RouteStop>): Pick<RouteStop, InstantField> {
+  return {
     delivered_at: row.delivered_at?.toISOString() ?? null,
     counted_at: row.counted_at?.toISOString() ?? null,
     marked_at: row.marked_at?.toISOString() ?? null,
     reason_at: row.reason_at?.toISOString() ?? null,
-  }));
+  };
+}
+
+export async function loadRouteStops(
+  manager: EntityManager,
+  scope: VendorScope,
+  date: CalendarDate,
+): Promise<RouteStop[]> {
+  const rows = await selectRouteStops(manager, { ...getScopeParameters(scope), date });
+  return rows.map((row) => ({ ...row, ...formatInstants(row) }));
+}
+
+export async function loadSubscriberStops(
+  manager: EntityManager,
+  scope: VendorScope,
+  day: SubscriberDay,
+): Promise<StoredStop[]> {
+  const rows = await selectSubscriberStops(manager, { ...getScopeParameters(scope), ...day });
+  return rows.map((row) => ({ ...row, ...formatInstants(row) }));
 }
 
 /** A removed stop owes nothing, so its delivered copies are all of its products. */
@@ -99,7 +111,7 @@ function settleRemovedStop(stop: RouteStop): RouteStop {
 }
 
 /** Builds the wire stop. A reason explains owed copies, so a delivered stop shows none. */
-export function mapStop({ mark_id, tapped_stop_ids, ...fields }: StoredStop): RouteStop {
-  const stop = settleRemovedStop(fields);
+export function mapStop(storedStop: RouteStop): RouteStop {
+  const stop = settleRemovedStop(storedStop);
   return stop.delivered && stop.reason ? { ...stop, reason: null, note: null } : stop;
 }

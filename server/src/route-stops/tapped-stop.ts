@@ -9,7 +9,7 @@ import type { EntityManager } from "typeorm";
 import { DeliveryMarkEntity } from "../database/entities/delivery-mark.entity.ts";
 import { prepareQuery } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
-import { loadStops, type StoredStop, type SubscriberDay } from "./stop-rows.ts";
+import { loadSubscriberStops, type StoredStop, type SubscriberDay } from "./stop-rows.ts";
 
 /** `id` is the stop's id when the client read the route. */
 export type Tap = DeliveryInput & { id: string };
@@ -53,7 +53,7 @@ async function insertRemovedStop(
     seq: shownStop?.seq ?? 0,
     listed_product_ids: mergeCopies(tap.product_ids ?? [], shownStop?.product_ids ?? []),
   });
-  const stop = findTappedStop(await loadStops(manager, scope, day), tap);
+  const stop = findTappedStop(await loadSubscriberStops(manager, scope, day), tap);
   assert(stop, `The mark inserted for stop ${tap.id} was not loaded.`);
   return stop;
 }
@@ -69,7 +69,7 @@ export async function lockTappedStop(
   tap: Tap,
 ): Promise<StoredStop> {
   const lockedRows = await lockStops(manager, day);
-  const stop = findTappedStop(await loadStops(manager, scope, day), tap);
+  const stop = findTappedStop(await loadSubscriberStops(manager, scope, day), tap);
   if (stop && lockedRows.some(({ id }) => id === stop.id)) return stop;
 
   // An uncommitted insert has no row to lock, but its foreign key holds a lock on the subscriber.
@@ -78,7 +78,7 @@ export async function lockTappedStop(
   // Waiting here could deadlock with a transaction that has deleted a stop and will insert one.
   await lockStopsOrFail(manager, day);
   return (
-    findTappedStop(await loadStops(manager, scope, day), tap) ??
+    findTappedStop(await loadSubscriberStops(manager, scope, day), tap) ??
     insertRemovedStop(manager, scope, day, tap)
   );
 }

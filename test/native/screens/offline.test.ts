@@ -12,7 +12,6 @@ import {
   getRows,
   getTexts,
   network,
-  phone,
   press,
   typeText,
 } from "../support/harness";
@@ -98,7 +97,8 @@ describe("a toggle that arrives after the cutoff", () => {
   beforeEach(async () => {
     // The server's clock cannot be moved, so its refusal is injected.
     network.interceptApi("/route-stops/", respondWithError(422, "day_locked"));
-    await markFirstStop();
+    await press("tab-subscribers");
+    await press(getRows("stop-toggle")[0]);
     await network.restore();
     await press(getButton(/A change was not sent/));
   });
