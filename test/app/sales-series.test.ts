@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { buildSalesSeries, sumLogRows } from "@/src/utils/sales/sales-series";
+import { buildSalesSeries, getDailyAverage, sumLogRows } from "@/src/utils/sales/sales-series";
 
 const createDay = (posId, date, soldCount) => ({
   pos_id: posId,
@@ -29,4 +29,12 @@ describe("buildSalesSeries", () => {
       { counter_sold: 6, counter_total: "0.60" },
     ]);
   });
+});
+
+test.each([
+  ["1878.58", 7, "268.37"],
+  ["0.15", 30, "0.01"],
+  ["0.14", 30, "0.00"],
+])("%s over %d days averages %s", (total, dayCount, expectedAverage) => {
+  expect(getDailyAverage(total, dayCount)).toBe(expectedAverage);
 });

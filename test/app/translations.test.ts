@@ -38,6 +38,10 @@ test.each(LANGUAGES)("language %s has no blank string", (language) => {
   expect(getStrings(language).filter(([, text]) => text.trim() === "")).toEqual([]);
 });
 
+test.each(LANGUAGES)("language %s does not group an edition number's digits", (language) => {
+  expect(getStrings(language).filter(([, text]) => text.includes("{{edition,"))).toEqual([]);
+});
+
 describe("translateErrorCode", () => {
   test("no two subjects define the same code", () => {
     const codes = getKeys("en").flatMap((key) => key.match(/(?<=^\w+\.errors\.).+/) ?? []);

@@ -24,7 +24,10 @@ export function OrderContents({ order, onRefresh }: Props) {
     Promise.all([onRefresh(), complaintsQuery.refetch()]),
   );
   useRefetchOnReturn(complaintsQuery.refetch);
-  const headingKey = order.state === "delivered" ? "deliveredHeading" : "linesHeading";
+  const linesHeading =
+    order.state === "delivered"
+      ? t("orders.detail.receivedHeading")
+      : t(`orders.detail.linesHeading.${order.origin}`);
 
   return (
     <RowList
@@ -36,7 +39,7 @@ export function OrderContents({ order, onRefresh }: Props) {
           {complaints.map((complaint) => (
             <OrderComplaintRow key={complaint.id} complaint={complaint} />
           ))}
-          <SectionHeading title={t(`orders.detail.${headingKey}.${order.origin}`)} />
+          <SectionHeading title={linesHeading} />
         </>
       }
       renderItem={({ item }) => <OrderLineRow line={item} state={order.state} />}

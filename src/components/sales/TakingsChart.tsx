@@ -1,4 +1,3 @@
-import { parseCents, serializeCents } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type GestureResponderEvent } from "react-native";
@@ -6,7 +5,7 @@ import { Panel } from "@/src/components/ui/Panel";
 import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
-import { sumSalesTotals, type SalesPoint } from "@/src/utils/sales/sales-series";
+import { getDailyAverage, sumSalesTotals, type SalesPoint } from "@/src/utils/sales/sales-series";
 import { SelectedDay } from "./SelectedDay";
 import { TakingsBars } from "./TakingsBars";
 
@@ -24,7 +23,7 @@ export function TakingsChart({ series }: Props) {
   if (!firstPoint || !selectedPoint || !lastPoint) return null;
 
   const total = sumSalesTotals(series).counter_total;
-  const dailyAverage = serializeCents(parseCents(total) / BigInt(series.length));
+  const dailyAverage = getDailyAverage(total, series.length);
   const range = { from: formatDate(firstPoint.date), to: formatDate(lastPoint.date) };
 
   function selectTouchedDay({ nativeEvent }: GestureResponderEvent) {

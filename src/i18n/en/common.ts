@@ -20,7 +20,7 @@ export const common = {
   clearSearch: "Clear search",
   copyCount_one: "{{count, number}} copy",
   copyCount_other: "{{count, number}} copies",
-  edition: "No. {{edition, number}}",
+  edition: "No. {{edition}}",
   labelWithCount: "{{label}}, {{count, number}}",
   tabs: {
     today: "Today",

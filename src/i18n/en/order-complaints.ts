@@ -21,7 +21,7 @@ export const orderComplaints = {
     noLinesHint: "Mark none if it concerns the whole order.",
     markedCount_one: "{{count, number}} line marked",
     markedCount_other: "{{count, number}} lines marked",
-    delivered: "{{delivered, number}} of {{ordered, number}} delivered",
+    delivered: "{{delivered, number}} of {{ordered, number}} received",
     findLine: "Find a title",
     noLineFound: "No line of this order matches",
     text: "What happened?",

@@ -52,7 +52,7 @@ export const orders = {
     copiesAllocated_one: "{{count, number}} copy allocated by the distributor",
     copiesAllocated_other: "{{count, number}} copies allocated by the distributor",
     linesHeading: { vendor: "Ordered", allocation: "Allocated" },
-    deliveredHeading: { vendor: "Delivered of ordered", allocation: "Delivered of allocated" },
+    receivedHeading: "Copies received",
     setAside: "Set aside: {{note}}",
   },
   cancel: {

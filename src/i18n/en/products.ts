@@ -7,7 +7,7 @@ export const products = {
   onSaleNow: "On sale now",
   kindFilter: "Kind of edition",
   kinds: { current: "Current", replacement: "Replacement", future: "Future edition" },
-  editionName: "{{title}}, No. {{edition, number}}",
+  editionName: "{{title}}, No. {{edition}}",
   add: "Add to cart: {{name}}",
   inCart: "{{count, number}} in cart",
   sharedBarcode: "These editions share the code. The latest is first.",

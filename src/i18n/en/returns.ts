@@ -25,7 +25,7 @@ export const returns = {
     fill: "Fill in unsold copies",
     filled: "Unsold copies are filled in",
     unfill: "Undo",
-    overCap: "More than the copies delivered: you can return {{cap, number}} at most",
+    overCap: "More than the copies delivered to you: you can return {{cap, number}} at most",
     overStock: "More than your records show unsold",
     invalidCount_one: "{{count, number}} quantity needs fixing",
     invalidCount_other: "{{count, number}} quantities need fixing",
@@ -34,7 +34,7 @@ export const returns = {
     draftSaved: "Draft saved",
     submitted: "Return submitted",
     overCapInAll:
-      "More than the copies delivered: all your stands can return {{cap, number}} at most",
+      "More than the copies delivered to you: all your stands can return {{cap, number}} at most",
     unsold: "Unsold",
     stand: "Stand to count",
     standTitle: "Return · {{standName}}",

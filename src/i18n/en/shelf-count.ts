@@ -12,7 +12,6 @@ export const shelfCount = {
   removesSales_other: "Takes back {{count, number}} sales",
   empty: {
     title: "Nothing to count",
-    message:
-      "Titles appear here once they are delivered to this stand. Until then, use Record day.",
+    message: "Titles appear here once this stand receives them. Until then, use Record day.",
   },
 };

@@ -22,7 +22,7 @@ export const common: typeof english = {
   clearSearch: "Borrar la búsqueda",
   copyCount_one: "{{count, number}} ejemplar",
   copyCount_other: "{{count, number}} ejemplares",
-  edition: "N.º {{edition, number}}",
+  edition: "N.º {{edition}}",
   labelWithCount: "{{label}}, {{count, number}}",
   tabs: {
     today: "Hoy",

@@ -29,7 +29,7 @@ export const orderComplaints: typeof english = {
     noLinesHint: "No marques ninguna si afecta a todo el pedido.",
     markedCount_one: "{{count, number}} línea marcada",
     markedCount_other: "{{count, number}} líneas marcadas",
-    delivered: "{{delivered, number}} de {{ordered, number}} entregados",
+    delivered: "{{delivered, number}} de {{ordered, number}} recibidos",
     findLine: "Buscar un título",
     noLineFound: "Ninguna línea de este pedido coincide",
     text: "¿Qué ha pasado?",

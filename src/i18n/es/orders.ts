@@ -54,7 +54,7 @@ export const orders: typeof english = {
     copiesAllocated_one: "{{count, number}} ejemplar asignado por la distribuidora",
     copiesAllocated_other: "{{count, number}} ejemplares asignados por la distribuidora",
     linesHeading: { vendor: "Ejemplares pedidos", allocation: "Ejemplares asignados" },
-    deliveredHeading: { vendor: "Entregado de lo pedido", allocation: "Entregado de lo asignado" },
+    receivedHeading: "Ejemplares recibidos",
     setAside: "Apartar: {{note}}",
   },
   cancel: {

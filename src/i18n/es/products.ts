@@ -9,7 +9,7 @@ export const products: typeof english = {
   onSaleNow: "A la venta",
   kindFilter: "Tipo de edición",
   kinds: { current: "Actual", replacement: "Reposición", future: "Edición futura" },
-  editionName: "{{title}}, n.º {{edition, number}}",
+  editionName: "{{title}}, n.º {{edition}}",
   add: "Añadir al carrito: {{name}}",
   inCart: "{{count, number}} en el carrito",
   sharedBarcode: "Estas ediciones comparten el código. La última va primero.",

@@ -27,7 +27,7 @@ export const returns: typeof english = {
     fill: "Rellenar con lo no vendido",
     filled: "Lo no vendido ya está anotado",
     unfill: "Deshacer",
-    overCap: "Supera los ejemplares entregados: puedes devolver {{cap, number}} como máximo",
+    overCap: "Supera lo que te entregaron: puedes devolver {{cap, number}} como máximo",
     overStock: "Es más de lo que consta sin vender",
     invalidCount_one: "Corrige {{count, number}} cantidad",
     invalidCount_other: "Corrige {{count, number}} cantidades",
@@ -36,7 +36,7 @@ export const returns: typeof english = {
     draftSaved: "Borrador guardado",
     submitted: "Devolución enviada",
     overCapInAll:
-      "Más de lo entregado: entre todos tus puestos puedes devolver {{cap, number}} como máximo",
+      "Supera lo que te entregaron: entre todos tus puestos puedes devolver {{cap, number}} como máximo",
     unsold: "Sin vender",
     stand: "Puesto que cuentas",
     standTitle: "Devolución · {{standName}}",

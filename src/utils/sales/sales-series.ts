@@ -3,8 +3,11 @@ import {
   calculateSalesTotal,
   type CalendarDate,
   type DailyLogRow,
+  type Money,
+  parseCents,
   type SalesDay,
   type SalesTotals,
+  serializeCents,
   sumAmounts,
   sumLineAmounts,
 } from "@dawnstand/contract";
@@ -20,6 +23,12 @@ export function sumSalesTotals(parts: readonly SalesTotals[]): SalesTotals {
     subscription_delivered: parts.reduce((sum, part) => sum + part.subscription_delivered, 0),
     subscription_total: sumAmounts(parts.map((part) => part.subscription_total)),
   };
+}
+
+/** Rounds half up to the cent. `total` is not negative. */
+export function getDailyAverage(total: Money, dayCount: number): Money {
+  const divisor = BigInt(dayCount);
+  return serializeCents((2n * parseCents(total) + divisor) / (2n * divisor));
 }
 
 export function sumLogRows(rows: readonly PricedFigures[]): SalesTotals {

@@ -80,7 +80,7 @@ test("selling more than the stock shows a mismatch and still saves", async () =>
   await press("record-save");
 
   expect(await stand.readLogRows()).toMatchObject([{ counter_sold: 10 }]);
-  expect(getRow("record-row", "Garden Life")).toHaveTextContent(/Mismatch: 2 over stock/);
+  expect(getRow("record-row", "Garden Life")).toHaveTextContent(/Mismatch: 2 short/);
 });
 
 test("yesterday's figures can be changed", async () => {

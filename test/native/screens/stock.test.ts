@@ -37,7 +37,7 @@ test("the filter switches between a point of sale and the whole vendor", async (
   await app.signIn(vendor, "/stock");
 
   await press(getRadio("Wharf"));
-  expect(getStockRow("Morning Courier")).toHaveTextContent(/Mismatch: 3 over stock/);
+  expect(getStockRow("Morning Courier")).toHaveTextContent(/Mismatch: 3 short/);
 
   await press(getRadio(/^All/));
   expect(getStockRow("Morning Courier")).toHaveTextContent(/17 left/);

@@ -24,7 +24,7 @@ test("Today summarises sales, complaints, the route and the news", async () => {
   await app.signIn(vendor);
 
   expect(getTexts("today-sales-total")).toEqual(["€10.00"]);
-  expect(getTexts("today-sales-counts")).toEqual(["4 sold · 1 delivered"]);
+  expect(getTexts("today-sales-counts")).toEqual(["4 sold · 1 to subscribers"]);
   expect(getTexts("today-complaints")).toEqual(["2"]);
   expect(getTexts("today-stops")).toEqual(["1 / 2"]);
   expect(screen.getByText(news.title)).toBeOnTheScreen();
