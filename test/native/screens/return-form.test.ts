@@ -55,7 +55,7 @@ test("among 1,500 products, a hidden error stays and the footer leads to it", as
   await typeText("return-search", "nacion");
   await typeText(getLastInput(), "6");
   await press(getButton("Clear search"));
-  expect(getQuantityInput(1499)).toHaveDisplayValue("");
+  expect(screen.queryByText("Nación")).not.toBeOnTheScreen();
   await press(getButton(/1 quantity needs fixing/));
 
   expect(getLastInput()).toHaveDisplayValue("6");
