@@ -7,6 +7,7 @@ import type { OrderErrorCode } from "./orders/index.ts";
 import type { PointOfSaleErrorCode } from "./points-of-sale/index.ts";
 import type { ProductErrorCode } from "./products/index.ts";
 import type { ReturnErrorCode } from "./returns/index.ts";
+import type { StockErrorCode } from "./stock/index.ts";
 import type { SubscriberComplaintErrorCode } from "./subscriber-complaints/index.ts";
 
 /** Every code that the API puts in an error's `code` or `errors`. */
@@ -19,5 +20,6 @@ export type ErrorCode =
   | OrderErrorCode
   | PointOfSaleErrorCode
   | ProductErrorCode
+  | StockErrorCode
   | SubscriberComplaintErrorCode
   | ReturnErrorCode;

@@ -1,3 +1,4 @@
+export * from "./check-in.ts";
 export * from "./lines.ts";
 export * from "./schemas.ts";
 export * from "./transitions.ts";

@@ -13,6 +13,7 @@ export type OrderErrorCode =
   | "edition_not_future"
   | "edition_not_past"
   | "order_not_draft"
+  | "order_not_arrived"
   | "order_not_cancellable";
 
 export const orderTypeSchema = z.enum(["store", "replacement", "future"]);
@@ -27,6 +28,8 @@ export const orderStateSchema = z.enum([
   "cancelled",
 ]);
 export type OrderState = z.infer<typeof orderStateSchema>;
+
+const orderOriginSchema = z.enum(["vendor", "allocation"]);
 
 export const orderLineInputSchema = z.object({
   product_id: idSchema,
@@ -52,6 +55,7 @@ export type OrderUpdate = z.infer<typeof orderUpdateSchema>;
 export const orderQuerySchema = pageQuerySchema.extend({
   type: orderTypeSchema.optional(),
   state: orderStateSchema.optional(),
+  origin: orderOriginSchema.optional(),
 });
 export type OrderQuery = z.infer<typeof orderQuerySchema>;
 
@@ -63,14 +67,14 @@ export const orderSummarySchema = z.object({
   pos_id: idSchema,
   type: orderTypeSchema,
   state: orderStateSchema,
-  origin: z.enum(["vendor", "allocation"]),
+  origin: orderOriginSchema,
   created_at: instantSchema,
   submitted_at: instantSchema.nullable(),
   delivered_at: instantSchema.nullable(),
   line_count: z.int(),
   /** Copies ordered, over all lines. */
   item_count: z.int(),
-  /** Copies that a delivered order lacks; 0 in every other state. */
+  /** Copies that a delivered order lacks by the distributor's figures; 0 in every other state. */
   short_count: z.int(),
   /** Lines that carry a note. */
   note_count: z.int(),
@@ -85,6 +89,8 @@ const orderLineSchema = z.object({
   product_id: idSchema,
   qty: z.int(),
   delivered_qty: z.int().nullable(),
+  /** The vendor's count. Null until the line is checked in. */
+  counted_qty: z.int().nullable().default(null),
   /**
    * Follows `product.price` until the order is delivered, and is then fixed. Absent only from a
    * response that an earlier release stored.
@@ -99,6 +105,8 @@ export type OrderLine = z.infer<typeof orderLineSchema>;
 
 export const orderSchema = orderSummarySchema.extend({
   lines: z.array(orderLineSchema),
+  /** Lines that the vendor counted and the back office deleted. Their `qty` is 0. */
+  removed_lines: z.array(orderLineSchema).default([]),
   events: z.array(z.object({ state: orderStateSchema, at: instantSchema })),
   /** Copies ordered, at each line's `unit_price`. */
   cover_value: moneySchema,

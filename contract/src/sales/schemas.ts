@@ -62,7 +62,19 @@ const deliverySchema = z.object({
 const reservedDeliverySchema = deliverySchema.extend({ note_count: z.int() });
 export type ReservedDelivery = z.infer<typeof reservedDeliverySchema>;
 
-/** A delivery that came short, is unclaimed and can still be complained about. */
+/** A dispatched order, or a delivery of yesterday or today, with lines that are not counted. */
+const uncheckedDeliverySchema = deliverySchema.omit({ delivered_at: true }).extend({
+  pos_id: idSchema,
+  /** The day on which it arrived or is due. */
+  date: z.string(),
+  line_count: z.int(),
+});
+export type UncheckedDelivery = z.infer<typeof uncheckedDeliverySchema>;
+
+/**
+ * A delivery that came short, is unclaimed and can still be complained about. For a dispatched
+ * order, `delivered_at` is the time of the count.
+ */
 const deliveryShortageSchema = deliverySchema.extend({ missing_count: z.int() });
 export type DeliveryShortage = z.infer<typeof deliveryShortageSchema>;
 
@@ -87,6 +99,7 @@ const checkedReturnSchema = returnPeriodSchema.omit({ deadline: true }).extend({
 export type CheckedReturn = z.infer<typeof checkedReturnSchema>;
 
 export const vendorTasksSchema = z.object({
+  deliveries: z.array(uncheckedDeliverySchema).default([]),
   shortages: z.array(deliveryShortageSchema),
   reservations: z.array(reservedDeliverySchema),
   route_shortfalls: z.array(routeShortfallSchema),

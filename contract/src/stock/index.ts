@@ -1,2 +1,3 @@
+export * from "./adjustments.ts";
 export * from "./levels.ts";
 export * from "./schemas.ts";

@@ -24,11 +24,13 @@ export function countOwedCopies(
 }
 
 export function calculateStockLevel(counts: StockCounts): StockLevel {
-  const onHand = counts.received - counts.sold - counts.delivered - counts.returned;
-  return { ...counts, on_hand: onHand, to_sell: onHand - counts.owed };
+  const { received, moved, sold, delivered, returned, lost } = counts;
+  const onHand = received + moved - sold - delivered - returned - lost;
+  return { ...counts, on_hand: onHand, to_sell: onHand - counts.damaged - counts.owed };
 }
 
 /** An edition without history has no stock figure, not a figure of 0. */
 export function hasStockHistory(counts: StockCounts): boolean {
-  return counts.received + counts.sold + counts.delivered + counts.returned > 0;
+  const { received, moved, sold, delivered, returned, lost, damaged } = counts;
+  return received + Math.abs(moved) + sold + delivered + returned + lost + damaged > 0;
 }

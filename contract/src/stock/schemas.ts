@@ -11,7 +11,13 @@ const stockCountsSchema = z.object({
   sold: z.int(),
   delivered: z.int(),
   returned: z.int(),
-  /** Still to deliver on today's round. It and `to_sell` default for an earlier release's cache. */
+  // The defaults are for an earlier release's cache.
+  /** Copies moved in, less those moved out. */
+  moved: z.int().default(0),
+  lost: z.int().default(0),
+  /** The damaged copies that have not been returned. They are part of `on_hand`. */
+  damaged: z.int().default(0),
+  /** Still to deliver on today's round. */
   owed: z.int().default(0),
 });
 export type StockCounts = z.infer<typeof stockCountsSchema>;
@@ -19,7 +25,7 @@ export type StockCounts = z.infer<typeof stockCountsSchema>;
 const stockLevelSchema = stockCountsSchema.extend({
   /** Negative when more copies were logged than received. */
   on_hand: z.int(),
-  /** `on_hand` less `owed`. It can be negative. */
+  /** `on_hand` less `damaged` and `owed`. It can be negative. */
   to_sell: z.int().default(0),
 });
 export type StockLevel = z.infer<typeof stockLevelSchema>;
@@ -39,14 +45,38 @@ export const loggedEditionSchema = z.object({
 });
 export type LoggedEdition = z.infer<typeof loggedEditionSchema>;
 
+/**
+ * What one order or adjustment adds to an edition's stock at one point of sale. An omitted figure is
+ * 0. The app replaces a source with the version in its outbox, so that no write counts twice.
+ */
+export const stockSourceSchema = z.object({
+  /** The id of the order or adjustment. */
+  id: idSchema,
+  pos_id: idSchema,
+  received: z.int().optional(),
+  moved: z.int().optional(),
+  lost: z.int().optional(),
+  damaged: z.int().optional(),
+  /** When the vendor last counted the delivery, or undid the adjustment. */
+  changed_at: instantSchema.optional(),
+});
+export type StockSource = z.infer<typeof stockSourceSchema>;
+
+const sourcesSchema = z.array(stockSourceSchema).default([]);
+
 const stockSnapshotSchema = stockLevelSchema.extend({
   ...loggedEditionSchema.shape,
   vendor_on_hand: z.int(),
+  sources: sourcesSchema,
 });
 export type StockSnapshot = z.infer<typeof stockSnapshotSchema>;
 
-/** One edition at one point of sale, with only that point of sale's `recent_logs`. */
-export const holdingSchema = loggedEditionSchema.extend({ pos_id: idSchema, on_hand: z.int() });
+/** One edition at one point of sale, with only that point of sale's `recent_logs` and `sources`. */
+export const holdingSchema = loggedEditionSchema.extend({
+  pos_id: idSchema,
+  on_hand: z.int(),
+  sources: sourcesSchema,
+});
 export type Holding = z.infer<typeof holdingSchema>;
 
 export const stockItemSchema = stockSnapshotSchema.extend({ product: productSchema });

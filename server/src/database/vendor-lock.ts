@@ -13,7 +13,7 @@ const acquireLock = prepareQuery<{ lockName: string }>(
 export async function lockVendorRows(
   manager: EntityManager,
   scope: VendorScope,
-  table: "daily_logs" | "returns",
+  table: "daily_logs" | "delivery_counts" | "returns",
 ): Promise<void> {
   await acquireLock(manager, { lockName: `${table}/${scope.vendorId}` });
 }

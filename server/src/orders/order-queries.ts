@@ -8,11 +8,13 @@ import {
   type OrderSummary,
   type Page,
 } from "@dawnstand/contract";
-import type { EntityManager } from "typeorm";
+import { type EntityManager, In } from "typeorm";
 import { OrderLineEntity } from "../database/entities/order-line.entity.ts";
 import { OrderEntity } from "../database/entities/order.entity.ts";
+import { ProductEntity } from "../database/entities/product.entity.ts";
 import { loadPage, mapProductRow, sortDescending } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
+import { type CountedLine, selectCounts } from "./count-queries.ts";
 
 const FIRST_TITLE_COUNT = 3;
 
@@ -53,11 +55,12 @@ function mapOrderSummary(order: OrderEntity, firstTitles: string[]): OrderSummar
 export function loadOrderPage(
   manager: EntityManager,
   scope: VendorScope,
-  { type, state, ...pageQuery }: OrderQuery,
+  { type, state, origin, ...pageQuery }: OrderQuery,
 ): Promise<Page<OrderSummary>> {
   const query = createOrderQuery(manager, scope);
   if (type) query.andWhere({ type });
   if (state) query.andWhere({ state });
+  if (origin) query.andWhere({ origin });
 
   const firstTitlesQuery = query
     .subQuery()
@@ -74,28 +77,65 @@ export function loadOrderPage(
   );
 }
 
+async function loadRemovedLines(
+  manager: EntityManager,
+  scope: VendorScope,
+  orderId: string,
+  counts: CountedLine[],
+): Promise<OrderLine[]> {
+  if (counts.length === 0) return [];
+  const products = await manager.find(ProductEntity, {
+    where: { id: In(counts.map((count) => count.product_id)) },
+    order: { title: "ASC", id: "ASC" },
+  });
+  return products.flatMap((product) =>
+    counts
+      .filter((count) => count.product_id === product.id)
+      .map((count) => ({
+        id: count.line_id,
+        order_id: orderId,
+        product_id: product.id,
+        qty: 0,
+        delivered_qty: null,
+        counted_qty: count.counted_qty,
+        unit_price: product.price,
+        unit_cost: null,
+        note: null,
+        product: mapProductRow(product, getToday(scope)),
+      })),
+  );
+}
+
 async function loadOrderLines(
   manager: EntityManager,
   scope: VendorScope,
   order: OrderEntity,
-): Promise<OrderLine[]> {
+): Promise<Pick<Order, "lines" | "removed_lines">> {
   const lines = await manager.find(OrderLineEntity, {
     relations: { product: true },
     where: { order_id: order.id },
     order: { seq: "ASC" },
   });
   const today = getToday(scope);
-  return lines.map((line) => ({
+  const counts = await selectCounts(manager, { orderId: order.id });
+  const countsByLineId = new Map(counts.map((count) => [count.line_id, count.counted_qty]));
+  const orderLines = lines.map((line) => ({
     id: line.id,
     order_id: line.order_id,
     product_id: line.product_id,
     qty: line.qty,
     delivered_qty: line.delivered_qty,
+    counted_qty: countsByLineId.get(line.id) ?? null,
     unit_price: line.unit_price,
     unit_cost: line.unit_cost,
     note: line.note,
     product: mapProductRow(line.product, today),
   }));
+  const removedCounts = counts.filter((count) => count.is_removed);
+  return {
+    lines: orderLines,
+    removed_lines: await loadRemovedLines(manager, scope, order.id, removedCounts),
+  };
 }
 
 export async function loadOrder(
@@ -112,11 +152,12 @@ export async function loadOrder(
     .orderBy("event.seq")
     .getOneOrFail();
 
-  const lines = await loadOrderLines(manager, scope, order);
+  const { lines, removed_lines } = await loadOrderLines(manager, scope, order);
   const firstTitles = lines.slice(0, FIRST_TITLE_COUNT).map((line) => line.product.title);
   return {
     ...mapOrderSummary(order, firstTitles),
     lines,
+    removed_lines,
     events: order.events.map(({ state, at }) => ({ state, at: at.toISOString() })),
     cover_value: getCoverValue(lines),
     open_complaint_id: order.complaints[0]?.id ?? null,

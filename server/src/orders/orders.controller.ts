@@ -1,4 +1,8 @@
 import {
+  type CheckInInput,
+  checkInInputSchema,
+  type CheckInResult,
+  checkInResultSchema,
   createPageSchema,
   type IdParams,
   idParamsSchema,
@@ -16,11 +20,15 @@ import {
 } from "@dawnstand/contract";
 import { Body, Controller, Delete, Get, HttpStatus, Param, Post, Put, Query } from "@nestjs/common";
 import { RespondsWith, RespondsWithNoContent, Scope, type VendorScope } from "../http/index.ts";
+import { CheckInService } from "./check-in.service.ts";
 import { OrdersService } from "./orders.service.ts";
 
 @Controller("orders")
 export class OrdersController {
-  constructor(private readonly orders: OrdersService) {}
+  constructor(
+    private readonly orders: OrdersService,
+    private readonly checkIns: CheckInService,
+  ) {}
 
   @Get()
   @RespondsWith(createPageSchema(orderSummarySchema))
@@ -66,6 +74,16 @@ export class OrdersController {
     @Param({ schema: idParamsSchema }) { id }: IdParams,
   ): Promise<void> {
     return this.orders.deleteOrder(scope, id);
+  }
+
+  @Put(":id/check-in")
+  @RespondsWith(checkInResultSchema)
+  checkInOrder(
+    @Scope() scope: VendorScope,
+    @Param({ schema: idParamsSchema }) { id }: IdParams,
+    @Body({ schema: checkInInputSchema }) body: CheckInInput,
+  ): Promise<CheckInResult> {
+    return this.checkIns.saveCounts(scope, id, body);
   }
 
   @Post(":id/submit")

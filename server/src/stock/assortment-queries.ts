@@ -35,12 +35,18 @@ export const selectAssortment = prepareQuery<AssortmentParameters, AssortmentRow
   ),
   received AS (
     SELECT products.id, ${EDITION_RANK} AS edition_rank, delivered_at
-    FROM orders
-    JOIN order_lines ON order_lines.order_id = orders.id AND coalesce(delivered_qty, qty) > 0
-    JOIN products ON products.id = order_lines.product_id
-    WHERE vendor_id = :vendorId AND pos_id = :posId AND state = 'delivered'
-      AND delivered_at BETWEEN :dayStart::timestamptz - interval '${DELIVERY_DAY_COUNT} days'
-        AND :dayStart::timestamptz + interval '${RECENT_DAY_COUNT} days'
+    FROM (
+      SELECT product_id, delivered_at FROM orders
+      JOIN order_lines ON order_lines.order_id = orders.id AND coalesce(delivered_qty, qty) > 0
+      WHERE vendor_id = :vendorId AND pos_id = :posId AND state = 'delivered'
+      UNION ALL
+      SELECT product_id, counted_at FROM delivery_counts WHERE pos_id = :posId AND counted_qty > 0
+      UNION ALL
+      SELECT product_id, created_at FROM stock_adjustments WHERE to_pos_id = :posId AND undone_at IS NULL
+    ) AS arrival
+    JOIN products ON products.id = product_id
+    WHERE delivered_at BETWEEN :dayStart::timestamptz - interval '${DELIVERY_DAY_COUNT} days'
+      AND :dayStart::timestamptz + interval '${RECENT_DAY_COUNT} days'
   ),
   logged AS (
     SELECT products.id, publication_id, date, counter_sold,

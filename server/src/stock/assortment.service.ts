@@ -36,7 +36,9 @@ export class AssortmentService {
       dayStart: getStartOfDay(key.date, scope.timeZone),
     });
     const productIds = rows.map((row) => row.id);
-    const levels = await this.stock.loadStockLevels(this.manager, scope, productIds, key.pos_id);
+    const levels = await this.stock.loadStockLevels(this.manager, scope, productIds, key.pos_id, {
+      withSources: true,
+    });
 
     const today = getToday(scope);
     const items = rows.map((row) => {

@@ -31,13 +31,21 @@ const RECENT_LOGS = `coalesce((
   ) AS logged
 ) -> level.product_id::text, '[]') AS recent_logs`;
 
+/** As `RECENT_LOGS`, for the `sources` of the products in `productIdsSql`. */
+const selectSources = (posIdSql: string, productIdsSql: string) => `coalesce((
+  SELECT jsonb_object_agg(product_id, sources)
+  FROM list_stock_sources(:vendorId, ${posIdSql}, ${productIdsSql})
+) -> level.product_id::text, '[]') AS sources`;
+
 export const selectStockLevels = prepareQuery<
-  LoggedProducts & StockOwner,
+  LoggedProducts & StockOwner & { sourceProductIds: readonly string[] },
   Omit<StockSnapshot, "owed" | "to_sell">
->(`SELECT level.*, ${RECENT_LOGS} FROM get_stock_levels(:vendorId, :posId, :productIds) AS level`);
+>(`
+  SELECT level.*, ${RECENT_LOGS}, ${selectSources(":posId", ":sourceProductIds")}
+  FROM get_stock_levels(:vendorId, :posId, :productIds) AS level`);
 
 export const selectHoldings = prepareQuery<LoggedProducts, Holding>(`
-  SELECT product_id, pos_id, on_hand, ${RECENT_LOGS}
+  SELECT product_id, pos_id, on_hand, ${RECENT_LOGS}, ${selectSources("NULL", ":productIds")}
   FROM get_stock_by_pos(:vendorId, :productIds) AS level`);
 
 /** Aggregates a day's route by product. Each row has the same `pos_id`, that of the round. */
@@ -77,4 +85,4 @@ export const selectStockPage = prepareStockPage(
 
 export const selectStockPageOfProducts = prepareStockPage<{ productIds: string[] }>(`
   SELECT product_id FROM get_stock_levels(:vendorId, :posId, :productIds)
-  WHERE received + sold + delivered + returned > 0`);
+  WHERE received + abs(moved) + sold + delivered + returned + lost + damaged > 0`);

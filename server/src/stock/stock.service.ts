@@ -61,7 +61,9 @@ export class StockService {
       ? await selectStockPageOfProducts(this.manager, { ...parameters, productIds })
       : await selectStockPage(this.manager, parameters);
     const listedIds = rows.map((row) => row.id);
-    const levels = await this.loadStockLevels(this.manager, scope, listedIds, posId);
+    const levels = await this.loadStockLevels(this.manager, scope, listedIds, posId, {
+      withSources: true,
+    });
 
     const today = getToday(scope);
     return createPage(
@@ -76,17 +78,22 @@ export class StockService {
     );
   }
 
-  /** Maps each of `productIds` to its stock at `posId`, or to the whole vendor's if that is null. */
+  /**
+   * Maps each of `productIds` to its stock at `posId`, or to the whole vendor's if that is null.
+   * `sources` is empty unless `withSources` is set, which a level that goes to the app needs.
+   */
   async loadStockLevels(
     manager: EntityManager,
     scope: VendorScope,
     productIds: readonly string[],
     posId: string | null = null,
+    { withSources = false } = {},
   ): Promise<Map<string, StockSnapshot>> {
     const round = await this.loadRoundDemand(manager, scope);
     const rows = await selectStockLevels(manager, {
       ...createParameters(scope, productIds),
       posId,
+      sourceProductIds: withSources ? productIds : [],
     });
     return new Map(
       rows.map((row) => {
@@ -96,15 +103,19 @@ export class StockService {
     );
   }
 
-  /** Lists where the vendor has copies of `productIds`, or would have if a recent log were lowered. */
+  /** Lists where the vendor has copies of `productIds`, or may have after a correction. */
   async listHoldings(scope: VendorScope, productIds: readonly string[]): Promise<Holding[]> {
     const holdings = await selectHoldings(this.manager, createParameters(scope, productIds));
     return holdings
       .map((holding) => ({
         ...holding,
         recent_logs: holding.recent_logs.filter((log) => log.pos_id === holding.pos_id),
+        sources: holding.sources.filter((source) => source.pos_id === holding.pos_id),
       }))
-      .filter((holding) => holding.on_hand > 0 || holding.recent_logs.length > 0);
+      .filter(
+        ({ on_hand, recent_logs, sources }) =>
+          on_hand > 0 || recent_logs.length > 0 || sources.some(({ moved, lost }) => moved ?? lost),
+      );
   }
 
   private async loadRoundDemand(manager: EntityManager, scope: VendorScope): Promise<RoundDemand> {

@@ -15,10 +15,15 @@ import { DailyLogEntity } from "../database/entities/daily-log.entity.ts";
 import { OrderEntity } from "../database/entities/order.entity.ts";
 import { mapProductRow } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
+import { selectShortages, selectUncheckedDeliveries } from "./delivery-queries.ts";
 import { selectCheckedReturns } from "./select-checked-returns.ts";
 import { selectRouteShortfalls } from "./select-route-shortfalls.ts";
 
 type DeliveryRow<Task> = Omit<Task, "delivered_at"> & { delivered_at: Date };
+
+function getPastDayStart(scope: VendorScope, pastDayCount: number): Date {
+  return getStartOfDay(addDays(getToday(scope), -pastDayCount), scope.timeZone);
+}
 
 @Injectable()
 export class TasksService {
@@ -27,6 +32,12 @@ export class TasksService {
   async getTasks(scope: VendorScope): Promise<VendorTasks> {
     const owner = { vendor_id: scope.vendorId };
     return {
+      deliveries: await selectUncheckedDeliveries(this.manager, {
+        vendorId: scope.vendorId,
+        deliveredSince: getPastDayStart(scope, 1),
+        timeZone: scope.timeZone,
+        today: getToday(scope),
+      }),
       shortages: await this.listShortages(scope),
       reservations: await this.listReservations(scope),
       route_shortfalls: await this.listRouteShortfalls(scope),
@@ -37,43 +48,31 @@ export class TasksService {
   }
 
   private async listShortages(scope: VendorScope): Promise<DeliveryShortage[]> {
-    const rows = await this.createDeliveryQuery(scope, COMPLAINT_WINDOW_DAYS)
-      .addSelect("totals.short_count", "missing_count")
-      // A "missing" complaint has claimed the shortage; any open complaint forbids a second one.
-      .leftJoin(
-        "order.complaints",
-        "complaint",
-        "complaint.reason = 'missing' OR complaint.state = ANY(:openStates)",
-        { openStates: OPEN_ORDER_COMPLAINT_STATES },
-      )
-      .andWhere("totals.short_count > 0 AND complaint.id IS NULL")
-      .getRawMany<DeliveryRow<DeliveryShortage>>();
+    const rows = await selectShortages(this.manager, {
+      vendorId: scope.vendorId,
+      deliveredSince: getPastDayStart(scope, COMPLAINT_WINDOW_DAYS),
+      openStates: OPEN_ORDER_COMPLAINT_STATES,
+    });
     return rows.map((row) => ({ ...row, delivered_at: row.delivered_at.toISOString() }));
   }
 
   private async listReservations(scope: VendorScope): Promise<ReservedDelivery[]> {
-    const rows = await this.createDeliveryQuery(scope, 1)
-      .addSelect("totals.note_count", "note_count")
-      .andWhere("totals.note_count > 0")
-      .getRawMany<DeliveryRow<ReservedDelivery>>();
-    return rows.map((row) => ({ ...row, delivered_at: row.delivered_at.toISOString() }));
-  }
-
-  /** Selects the orders delivered today or in the `pastDayCount` days before, oldest first. */
-  private createDeliveryQuery(scope: VendorScope, pastDayCount: number) {
-    const firstDate = addDays(getToday(scope), -pastDayCount);
-    return this.manager
+    const rows = await this.manager
       .createQueryBuilder(OrderEntity, "order")
       .innerJoin("order.totals", "totals")
       .select("order.id", "order_id")
       .addSelect("order.number", "order_number")
       .addSelect("order.delivered_at", "delivered_at")
+      .addSelect("totals.note_count", "note_count")
       .where({
         vendor_id: scope.vendorId,
         state: "delivered",
-        delivered_at: MoreThanOrEqual(getStartOfDay(firstDate, scope.timeZone)),
+        delivered_at: MoreThanOrEqual(getPastDayStart(scope, 1)),
       })
-      .orderBy({ "order.delivered_at": "ASC", "order.number": "ASC" });
+      .andWhere("totals.note_count > 0")
+      .orderBy({ "order.delivered_at": "ASC", "order.number": "ASC" })
+      .getRawMany<DeliveryRow<ReservedDelivery>>();
+    return rows.map((row) => ({ ...row, delivered_at: row.delivered_at.toISOString() }));
   }
 
   private async listRouteShortfalls(scope: VendorScope): Promise<RouteShortfall[]> {

@@ -126,6 +126,7 @@ export const orders = {
     not_orderable: "Not available to order",
     edition_not_future: "A future edition order only takes editions dated after today",
     edition_not_past: "A replacement order only takes editions dated before today",
+    order_not_arrived: "Only a dispatched or delivered order can be checked in",
     order_not_draft: "This order is no longer a draft.",
     order_not_cancellable: "This order can no longer be cancelled.",
   },

@@ -22,4 +22,8 @@ export const stock = {
     action: "Order copies",
   },
   noMatch: { title: "No such title in stock", message: "Check the spelling or try fewer words." },
+  errors: {
+    min_1_copy: "Enter 1 copy or more",
+    same_point_of_sale: "Choose another point of sale",
+  },
 };

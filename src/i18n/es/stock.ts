@@ -27,4 +27,8 @@ export const stock: typeof english = {
     title: "No tienes ese título",
     message: "Revisa cómo está escrito o prueba con menos palabras.",
   },
+  errors: {
+    min_1_copy: "Indica 1 ejemplar o más",
+    same_point_of_sale: "Elige otro punto de venta",
+  },
 };

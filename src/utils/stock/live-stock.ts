@@ -23,9 +23,12 @@ export function createEmptyStock(productId: string): StockSnapshot {
     sold: 0,
     delivered: 0,
     returned: 0,
+    moved: 0,
+    lost: 0,
+    damaged: 0,
     owed: 0,
   };
-  return { ...calculateStockLevel(counts), vendor_on_hand: 0, recent_logs: [] };
+  return { ...calculateStockLevel(counts), vendor_on_hand: 0, recent_logs: [], sources: [] };
 }
 
 /** For use without the route, which alone tells if a lower figure makes a finished round owe again. */

@@ -110,6 +110,13 @@ export const SAMPLE_REQUESTS: [route: string, buildInput: BuildInput][] = [
   ["DELETE /orders/:id", ({ draftOrder }) => buildPath(draftOrder)],
   ["POST /orders/:id/submit", ({ draftOrder }) => buildPath(draftOrder)],
   ["POST /orders/:id/cancel", ({ submittedOrder }) => buildPath(submittedOrder)],
+  [
+    "PUT /orders/:id/check-in",
+    ({ deliveredOrder }) => ({
+      ...buildPath(deliveredOrder),
+      body: { lines: [{ line_id: deliveredOrder.lines[0].id, counted_qty: 27 }] },
+    }),
+  ],
   ["GET /orders/:id/next-editions", ({ deliveredOrder }) => buildPath(deliveredOrder)],
   ["GET /suggestions", ({ pointOfSale }) => ({ query: { pos_id: pointOfSale.id } })],
   ["GET /order-complaints", () => ({})],
@@ -149,6 +156,20 @@ export const SAMPLE_REQUESTS: [route: string, buildInput: BuildInput][] = [
   ["GET /stock", () => ({})],
   ["GET /stock", ({ pointOfSale }) => ({ query: { pos_id: pointOfSale.id } })],
   ["GET /stock", ({ catalog }) => ({ query: { product_ids: catalog.product.id } })],
+  ["GET /stock/history", ({ catalog }) => ({ query: { product_id: catalog.product.id } })],
+  [
+    "POST /stock-adjustments",
+    ({ pointOfSale, otherPointOfSale, catalog }) => ({
+      body: {
+        pos_id: pointOfSale.id,
+        to_pos_id: otherPointOfSale.id,
+        product_id: catalog.product.id,
+        qty: 2,
+        reason: "moved",
+      },
+    }),
+  ],
+  ["POST /stock-adjustments/:id/undo", ({ adjustment }) => buildPath(adjustment)],
   ["GET /assortment", ({ pointOfSale }) => ({ query: { pos_id: pointOfSale.id, date } })],
   ["GET /sales", () => ({})],
   ["GET /sales", ({ pointOfSale }) => ({ query: { pos_id: pointOfSale.id } })],

@@ -1,6 +1,6 @@
 import { ViewColumn, ViewEntity } from "typeorm";
 
-/** An order line, daily log or share of a return, as the copies that it adds to each stock figure. */
+/** A row that changes stock, as the copies that it adds to each stock figure. */
 @ViewEntity("stock_entries", { synchronize: false })
 export class StockEntryEntity {
   @ViewColumn()
@@ -26,4 +26,20 @@ export class StockEntryEntity {
 
   @ViewColumn()
   returned!: number;
+
+  @ViewColumn()
+  moved!: number;
+
+  @ViewColumn()
+  lost!: number;
+
+  @ViewColumn()
+  damaged!: number;
+
+  /** The id of the order or adjustment. */
+  @ViewColumn()
+  source_id!: string | null;
+
+  @ViewColumn()
+  changed_at!: Date | null;
 }
