@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { expect, test, vi } from "vitest";
+import { expect, test } from "vitest";
 import { withTransaction } from "../../dev/postgres.ts";
 import { sendInParallel } from "../support/http-client.ts";
+import { waitForBlockedQuery } from "../support/open-transaction.ts";
 import { createOrderFixture } from "../support/scenarios.ts";
 import { setUpTestServer } from "../support/test-server.ts";
 
@@ -9,13 +10,6 @@ const server = await setUpTestServer();
 const { backOffice } = server;
 
 const REQUEST_COUNT = 10;
-
-async function countBlockedQueries() {
-  const rows = await backOffice.query(
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-  );
-  return rows.length;
-}
 
 test("parallel requests with one idempotency key make one order", async () => {
   const { client, buildInput } = await createOrderFixture(server);
@@ -46,7 +40,7 @@ test("a cancel waits for an uncommitted accept and is then refused", async () =>
   await withTransaction(server.databaseUrl, async (connection) => {
     await connection.query("UPDATE orders SET state = 'accepted' WHERE id = $1", [order.id]);
     cancelRequest = client.post(`/orders/${order.id}/cancel`);
-    await vi.waitUntil(countBlockedQueries, { timeout: 20_000 });
+    await waitForBlockedQuery(backOffice);
   });
   expect((await cancelRequest).body.code).toBe("order_not_cancellable");
   expect((await client.get(`/orders/${order.id}`)).body.state).toBe("accepted");

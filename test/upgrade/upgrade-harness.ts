@@ -18,7 +18,7 @@ async function setTriggers(dataSource, action: "ENABLE" | "DISABLE") {
   }
 }
 
-async function restoreReleasedDatabase(url) {
+export async function restoreReleasedDatabase(url) {
   const modules = await Promise.all(
     Object.keys(migrationHashes).map((fileName) => import(new URL(fileName, MIGRATIONS_URL).href)),
   );

@@ -23,6 +23,7 @@ export type CommonErrorCode =
   | "whole_number"
   | "max_99999_copies"
   | "max_2000_rows"
+  | "max_8000_items"
   | "max_100_characters"
   | "max_200_characters"
   | "max_4000_characters";

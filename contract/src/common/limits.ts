@@ -1,5 +1,8 @@
 export const LIMITS = {
   requestBodyBytes: 256 * 1024,
+  /** Over all arrays of a request. No valid body of `requestBodyBytes` holds more. */
+  itemsPerRequest: 8000,
+  errorsPerResponse: 100,
   messageLength: 4000,
   addressLength: 200,
   lineNoteLength: 200,

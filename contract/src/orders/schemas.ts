@@ -44,7 +44,8 @@ export type OrderLineInput = z.infer<typeof orderLineInputSchema>;
 export const orderInputSchema = z.object({
   pos_id: idSchema,
   type: orderTypeSchema,
-  lines: z.array(orderLineInputSchema).min(1, "no_lines"),
+  // The limit of 100 applies once the lines of each product are merged.
+  lines: z.array(orderLineInputSchema).min(1, "no_lines").max(LIMITS.rowsPerSave, "max_100_lines"),
   submit: z.boolean().default(false),
 });
 export type OrderInput = z.infer<typeof orderInputSchema>;

@@ -1,7 +1,8 @@
 import { HttpStatus, Injectable, type CanActivate, type ExecutionContext } from "@nestjs/common";
 import { Reflector } from "@nestjs/core";
-import type { FastifyRequest } from "fastify";
+import type { FastifyReply, FastifyRequest } from "fastify";
 import { AccessLevel } from "../http/access.ts";
+import { createDisconnectSignal } from "../http/disconnect-signal.ts";
 import { HttpError, UnauthorizedError } from "../http/errors.ts";
 import { readIdempotency } from "../http/idempotency.ts";
 import type { Identity } from "../http/identity.ts";
@@ -12,7 +13,7 @@ import { RequestLimiter } from "./request-limiter.ts";
 
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 
-function createScope({ sessionId, email, vendor }: Identity, request: FastifyRequest): VendorScope {
+function createScope({ sessionId, email, vendor }: Identity, request: FastifyRequest, reply: FastifyReply): VendorScope {
   if (!vendor?.active) {
     const message = "The token's e-mail address belongs to no active vendor.";
     throw new HttpError(HttpStatus.FORBIDDEN, "not_a_vendor", message);
@@ -28,6 +29,7 @@ function createScope({ sessionId, email, vendor }: Identity, request: FastifyReq
     sessionId,
     email,
     idempotency: readIdempotency(request),
+    createDisconnectSignal: () => createDisconnectSignal(reply),
   };
 }
 
@@ -51,7 +53,7 @@ export class AuthGuard implements CanActivate {
 
     await this.requestLimiter.countRequest(identity.sessionId);
     if (accessLevel === "any-token") request.identity = identity;
-    else request.scope = createScope(identity, request);
+    else request.scope = createScope(identity, request, context.getArgByIndex<FastifyReply>(1));
     return true;
   }
 }

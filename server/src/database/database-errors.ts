@@ -7,6 +7,9 @@ import {
 
 const UNIQUE_VIOLATION = "23505";
 
+// PostgreSQL can report a lock timeout as a cancellation (57014) if the lock is granted as it fires.
+const LOCK_TIMEOUT_SQLSTATES: unknown[] = ["55P03", "57014"];
+
 const UNAVAILABLE_SQLSTATE_PREFIXES = [
   "08", // connection exception
   "25006", // read-only transaction, as on a standby during a failover
@@ -37,6 +40,11 @@ export function isUniqueViolation(error: unknown, constraintName: string): boole
     cause.code === UNIQUE_VIOLATION &&
     cause.constraint === constraintName
   );
+}
+
+export function isLockTimeout(error: unknown): boolean {
+  const cause = getDriverError(error);
+  return cause instanceof DatabaseError && LOCK_TIMEOUT_SQLSTATES.includes(cause.code);
 }
 
 /** Tells an outage or overload, where a retry can succeed, from a fault in the statement. */

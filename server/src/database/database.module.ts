@@ -3,6 +3,7 @@ import { TypeOrmModule, type TypeOrmModuleOptions } from "@nestjs/typeorm";
 import { DataSource, MigrationExecutor } from "typeorm";
 import { Settings } from "../settings.ts";
 import { createDataSourceOptions } from "./data-source-options.ts";
+import { WriteScheduler } from "./write-scheduler.ts";
 import { WriteTransactions } from "./write-transactions.ts";
 
 const NETWORK_MARGIN_MS = 500;
@@ -27,7 +28,7 @@ async function createModuleOptions(settings: Settings): Promise<TypeOrmModuleOpt
 @Global()
 @Module({
   imports: [TypeOrmModule.forRootAsync({ inject: [Settings], useFactory: createModuleOptions })],
-  providers: [WriteTransactions],
+  providers: [WriteScheduler, WriteTransactions],
   exports: [WriteTransactions],
 })
 export class DatabaseModule implements OnModuleInit {

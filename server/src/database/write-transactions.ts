@@ -2,13 +2,19 @@ import type { Settlement } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { ConflictError, RuleError } from "../http/errors.ts";
-import type { Idempotency } from "../http/idempotency.ts";
 import type { VendorScope } from "../http/vendor-scope.ts";
 import { IdempotencyKeyEntity } from "./entities/idempotency-key.entity.ts";
 import { prepareQuery } from "./prepare-query.ts";
+import { WriteScheduler } from "./write-scheduler.ts";
+
+interface KeyClaim {
+  vendorId: string;
+  key: string;
+  requestHash: string;
+}
 
 // On a conflict with an uncommitted row, this waits for that transaction's commit or rollback.
-const claimKey = prepareQuery<{ vendorId: string; key: string; requestHash: string }>(`
+const claimKey = prepareQuery<KeyClaim>(`
   INSERT INTO idempotency_keys (vendor_id, key, request_hash) VALUES (:vendorId, :key, :requestHash)
   ON CONFLICT DO NOTHING
   RETURNING key`);
@@ -22,15 +28,14 @@ const RETIRED_HASH = "retired";
 
 async function replayResponse<Response>(
   manager: EntityManager,
-  vendorId: string,
-  idempotency: Idempotency,
+  { vendorId, key, requestHash }: KeyClaim,
 ): Promise<Response> {
   const stored = await manager.findOneByOrFail(IdempotencyKeyEntity, {
     vendor_id: vendorId,
-    key: idempotency.key,
+    key,
   });
   if (stored.request_hash === RETIRED_HASH) throw new RuleError("idempotency_key_retired");
-  if (stored.request_hash !== idempotency.requestHash) {
+  if (stored.request_hash !== requestHash) {
     throw new ConflictError("idempotency_key_reused", stored.response);
   }
   return stored.response as Response;
@@ -38,24 +43,26 @@ async function replayResponse<Response>(
 
 @Injectable()
 export class WriteTransactions {
-  constructor(private readonly manager: EntityManager) {}
+  constructor(private readonly manager: EntityManager, private readonly scheduler: WriteScheduler) {}
 
   /**
    * Runs `write` in one transaction with the request's idempotency key; call it once per request.
    * `write` returns the response body, which a repeat of the request receives without running it.
-   * When `write` throws, the key is rolled back with everything else.
+   * When `write` throws, the key is rolled back with everything else. `write` runs again after
+   * a lock timeout, so it must have no effect outside the transaction.
    */
-  run<Response>(
+  async run<Response>(
     scope: VendorScope,
     write: (manager: EntityManager) => Promise<Response>,
   ): Promise<Response> {
     const { vendorId, idempotency } = scope;
-    if (!idempotency) return this.manager.transaction(write);
+    if (!idempotency) return this.scheduler.runTransaction(vendorId, write);
 
-    return this.manager.transaction(async (manager) => {
-      const { key, requestHash } = idempotency;
-      const claimedRows = await claimKey(manager, { vendorId, key, requestHash });
-      if (claimedRows.length === 0) return replayResponse<Response>(manager, vendorId, idempotency);
+    const { key } = idempotency;
+    const claim = { vendorId, key, requestHash: idempotency.computeRequestHash() };
+    return this.scheduler.runTransaction(vendorId, async (manager) => {
+      const claimedRows = await claimKey(manager, claim);
+      if (claimedRows.length === 0) return replayResponse<Response>(manager, claim);
 
       const response = await write(manager);
       await storeResponse(manager, { vendorId, key, responseJson: JSON.stringify(response) });
@@ -65,7 +72,7 @@ export class WriteTransactions {
 
   /**
    * Reports whether the write with `key` was saved, after waiting for it if it is running. An unused
-   * key is retired, so that a request still on the network cannot falsify the answer.
+   * key is retired, so that a request that is blocked or in transit cannot falsify the answer.
    */
   async settleKey({ vendorId }: VendorScope, key: string): Promise<Settlement> {
     await claimKey(this.manager, { vendorId, key, requestHash: RETIRED_HASH });

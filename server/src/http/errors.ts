@@ -1,4 +1,4 @@
-import type { ErrorBody, ErrorCode, FieldErrors } from "@dawnstand/contract";
+import { LIMITS, type ErrorBody, type ErrorCode, type FieldErrors } from "@dawnstand/contract";
 import { HttpStatus } from "@nestjs/common";
 
 /** An error whose `body` is sent to the client as it is. */
@@ -13,7 +13,8 @@ export class HttpError extends Error {
     errors: FieldErrors = {},
   ) {
     super(message);
-    this.body = { code, message, errors };
+    const firstErrors = Object.entries(errors).slice(0, LIMITS.errorsPerResponse);
+    this.body = { code, message, errors: Object.fromEntries(firstErrors) };
   }
 }
 

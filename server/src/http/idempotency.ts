@@ -2,11 +2,12 @@ import { hash } from "node:crypto";
 import { idSchema } from "@dawnstand/contract";
 import type { FastifyRequest } from "fastify";
 import { RuleError } from "./errors.ts";
+import { assertInputBounds } from "./input-bounds.ts";
 
 export interface Idempotency {
   readonly key: string;
   /** Identifies the method, URL and body, whatever the order of the body's keys. */
-  readonly requestHash: string;
+  readonly computeRequestHash: () => string;
 }
 
 function sortObjectKeys(_key: string, value: unknown): unknown {
@@ -15,13 +16,9 @@ function sortObjectKeys(_key: string, value: unknown): unknown {
 }
 
 function hashRequest({ method, url, body }: FastifyRequest): string {
-  try {
-    return hash("sha256", JSON.stringify([method, url, body ?? {}], sortObjectKeys));
-  } catch (error) {
-    if (!(error instanceof RangeError)) throw error;
-    // JSON.stringify overflows the stack on a body that is nested thousands of levels deep.
-    throw new RuleError("invalid_input", { body: "invalid_value" });
-  }
+  // A route without a body schema has not validated `body`.
+  assertInputBounds(body);
+  return hash("sha256", JSON.stringify([method, url, body ?? {}], sortObjectKeys));
 }
 
 export function readIdempotency(request: FastifyRequest): Idempotency | null {
@@ -29,5 +26,5 @@ export function readIdempotency(request: FastifyRequest): Idempotency | null {
   if (header === undefined || request.method === "GET") return null;
   const key = idSchema.safeParse(header);
   if (!key.success) throw new RuleError("invalid_input", { "Idempotency-Key": "invalid_id" });
-  return { key: key.data, requestHash: hashRequest(request) };
+  return { key: key.data, computeRequestHash: () => hashRequest(request) };
 }

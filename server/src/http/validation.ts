@@ -1,13 +1,21 @@
-import type { FieldErrors } from "@dawnstand/contract";
-import { StandardSchemaValidationPipe } from "@nestjs/common";
+import { LIMITS, type FieldErrors } from "@dawnstand/contract";
+import { StandardSchemaValidationPipe, type ArgumentMetadata } from "@nestjs/common";
 import { RuleError } from "./errors.ts";
+import { assertInputBounds } from "./input-bounds.ts";
+
+class BoundedValidationPipe extends StandardSchemaValidationPipe {
+  override async transform<Value>(value: Value, metadata: ArgumentMetadata): Promise<Value> {
+    if (metadata.schema) assertInputBounds(value, metadata.schema);
+    return super.transform(value, metadata);
+  }
+}
 
 /** Validates each parameter that declares a schema, and keeps the first error code of a field. */
 export function createValidationPipe(): StandardSchemaValidationPipe {
-  return new StandardSchemaValidationPipe({
+  return new BoundedValidationPipe({
     exceptionFactory: (issues) => {
       const errors: FieldErrors = {};
-      for (const { path = [], message } of issues) {
+      for (const { path = [], message } of issues.slice(0, LIMITS.errorsPerResponse)) {
         const keys = path.map((segment) => (typeof segment === "object" ? segment.key : segment));
         errors[keys.join(".") || "body"] ??= message;
       }

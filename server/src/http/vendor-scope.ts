@@ -17,6 +17,8 @@ export interface VendorScope extends Clock {
   readonly email: string;
   /** Null for a read, and for a write without an `Idempotency-Key` header. */
   readonly idempotency: Idempotency | null;
+  /** For costly work that should stop when the client disconnects. */
+  readonly createDisconnectSignal: () => AbortSignal;
 }
 
 declare module "fastify" {

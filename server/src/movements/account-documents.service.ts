@@ -60,29 +60,34 @@ export class AccountDocumentsService {
     if (movement.receipt_path?.trim()) {
       return readStoredReceipt(this.settings.receiptsDirectory, movement.receipt_path);
     }
+    return this.pdf.renderDocument(scope, () => this.loadReceipt(movement), query);
+  }
 
+  getMonthlySummary(scope: VendorScope, query: MonthlySummaryQuery): Promise<Uint8Array> {
+    return this.pdf.renderDocument(scope, () => this.loadMonthlySummary(scope, query), query);
+  }
+
+  private async loadReceipt(movement: AccountMovementEntity): Promise<Receipt> {
     const order = movement.order_id
       ? await this.manager.findOneBy(OrderEntity, { id: movement.order_id })
       : null;
-    const receipt: Receipt = {
+    return {
       kind: "receipt",
       movement: mapMovementRow(movement),
       entryNumber: movement.seq,
       orderNumber: order?.number ?? null,
     };
-    return this.pdf.renderDocument(scope, receipt, query);
   }
 
-  async getMonthlySummary(scope: VendorScope, query: MonthlySummaryQuery): Promise<Uint8Array> {
+  private async loadMonthlySummary(scope: VendorScope, query: MonthlySummaryQuery): Promise<MonthlySummary> {
     const { from, to } = getMonthRange(query.month);
     const [row] = await selectMonth(this.manager, { vendorId: scope.vendorId, from, to });
     assert(row, "an aggregate query returned no row");
-    const summary: MonthlySummary = {
+    return {
       kind: "monthly-summary",
       month: query.month,
       openingBalance: row.opening_balance,
       movements: row.movements,
     };
-    return this.pdf.renderDocument(scope, summary, query);
   }
 }

@@ -1,53 +1,63 @@
-import { extname } from "node:path";
+import assert from "node:assert";
 import { type DocumentQuery, getToday, languageSchema } from "@dawnstand/contract";
 import { Injectable, type OnApplicationShutdown } from "@nestjs/common";
-import { Piscina } from "piscina";
 import { EntityManager } from "typeorm";
 import { DistributorEntity } from "../database/entities/distributor.entity.ts";
 import { VendorEntity } from "../database/entities/vendor.entity.ts";
-import { RateLimitError } from "../http/errors.ts";
+import { FairQueue } from "../fair-queue.ts";
 import type { VendorScope } from "../http/index.ts";
 import type { DocumentContext } from "./documents/document-context.ts";
+import { PdfThread } from "./pdf-thread.ts";
 import type { DocumentContent, PdfTask } from "./pdf.worker.ts";
 
 export type { MonthlySummary, SummaryMovement } from "./documents/monthly-summary.ts";
 export type { Receipt } from "./documents/receipt.ts";
 
-const MAX_THREAD_COUNT = 2;
-const THREAD_IDLE_TIMEOUT_MS = 60_000;
-/** V8's default would add up to 48 MB to the process for each thread. */
-const THREAD_YOUNG_GENERATION_MB = 12;
-const MAX_QUEUED_DOCUMENTS = 100;
-const RETRY_AFTER_SECONDS = 10;
+const THREAD_COUNT = 2;
+const MAX_DOCUMENTS_PER_VENDOR = 100;
+const MAX_WAIT_MS = 60_000;
 
 /** Draws documents in worker threads: a long one takes seconds and would stall every poll. */
 @Injectable()
 export class PdfService implements OnApplicationShutdown {
-  private readonly workers = new Piscina<PdfTask, Uint8Array>({
-    filename: new URL(`pdf.worker${extname(import.meta.filename)}`, import.meta.url).href,
-    minThreads: 0,
-    maxThreads: MAX_THREAD_COUNT,
-    idleTimeout: THREAD_IDLE_TIMEOUT_MS,
-    resourceLimits: { maxYoungGenerationSizeMb: THREAD_YOUNG_GENERATION_MB },
+  private readonly threads = Array.from({ length: THREAD_COUNT }, () => new PdfThread());
+  /** A stack, so that a second thread starts only when the first is busy. */
+  private readonly idleThreads = [...this.threads];
+  private readonly queue = new FairQueue({
+    taskName: "PDFs",
+    concurrency: THREAD_COUNT,
+    maxTasksPerCaller: MAX_DOCUMENTS_PER_VENDOR,
+    maxWaitMs: MAX_WAIT_MS,
   });
 
   constructor(private readonly manager: EntityManager) {}
 
-  async renderDocument(
+  /** `loadContent` runs in the vendor's turn, so a queued document costs no query and no memory. */
+  renderDocument(
     scope: VendorScope,
-    content: DocumentContent,
+    loadContent: () => Promise<DocumentContent>,
     { locale = scope.language }: DocumentQuery,
   ): Promise<Uint8Array> {
-    const context = await this.loadContext(scope, locale);
-    if (this.workers.queueSize >= MAX_QUEUED_DOCUMENTS) {
-      const limitDescription = `${MAX_QUEUED_DOCUMENTS} queued PDFs`;
-      throw new RateLimitError("too_many_requests", limitDescription, RETRY_AFTER_SECONDS);
-    }
-    return this.workers.run({ context, content });
+    const signal = scope.createDisconnectSignal();
+    const loadAndDraw = async () => {
+      const task = { content: await loadContent(), context: await this.loadContext(scope, locale) };
+      return this.drawDocument(task, signal);
+    };
+    return this.queue.runTask(scope.vendorId, loadAndDraw, signal);
   }
 
   async onApplicationShutdown(): Promise<void> {
-    await this.workers.destroy();
+    await Promise.all(this.threads.map((thread) => thread.destroy()));
+  }
+
+  private async drawDocument(task: PdfTask, signal: AbortSignal): Promise<Uint8Array> {
+    const thread = this.idleThreads.pop();
+    assert(thread, "the queue started more tasks than there are threads");
+    try {
+      return await thread.drawDocument(task, signal);
+    } finally {
+      this.idleThreads.push(thread);
+    }
   }
 
   private async loadContext(scope: VendorScope, locale: string): Promise<DocumentContext> {

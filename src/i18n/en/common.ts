@@ -99,6 +99,7 @@ export const common = {
     page_size_1_to_200: "A page holds 1 to 200 items",
     whole_number: "Enter a whole number",
     max_99999_copies: "At most 99,999 copies",
+    max_8000_items: "That is too much to send at once",
     max_2000_rows: "At most 2,000 titles at a time",
     max_100_characters: "At most 100 characters",
     max_200_characters: "At most 200 characters",

@@ -102,6 +102,7 @@ export const common: typeof english = {
     page_size_1_to_200: "Una página tiene de 1 a 200 elementos",
     whole_number: "Escribe un número entero",
     max_99999_copies: "Como máximo 99.999 ejemplares",
+    max_8000_items: "Es demasiado para enviarlo de una vez",
     max_2000_rows: "Como máximo 2000 títulos a la vez",
     max_100_characters: "Como máximo 100 caracteres",
     max_200_characters: "Como máximo 200 caracteres",

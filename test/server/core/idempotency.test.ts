@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { describe, expect, test, vi } from "vitest";
-import { withTransaction } from "../../../dev/postgres.ts";
+import { describe, expect, test } from "vitest";
 import { sendInParallel } from "../../support/http-client.ts";
+import { openTransaction, waitForBlockedQuery } from "../../support/open-transaction.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
 
 const server = await setUpTestServer();
@@ -131,17 +131,6 @@ describe("settling a key", () => {
   const settleKey = async (client, key) =>
     (await client.post(`/idempotency-keys/${key}/settle`)).body;
 
-  const waitForBlockedQueries = (expectedCount) =>
-    vi.waitUntil(
-      async () => {
-        const rows = await backOffice.query(
-          "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-        );
-        return rows.length === expectedCount;
-      },
-      { timeout: 20_000, interval: 5 },
-    );
-
   test("returns the response of a saved write", async () => {
     const { client, order, idempotencyKey } = await createVendor();
     const { body } = await client.post("/orders", order, { idempotencyKey });
@@ -159,20 +148,17 @@ describe("settling a key", () => {
     });
   });
 
-  test("waits for a write that is running", async () => {
+  test("refuses the write that is blocked by a lock", async () => {
     const { client, order, idempotencyKey } = await createVendor();
     const { id } = (await client.post("/orders", order)).body;
-    let cancellation, settlement;
+    const transaction = await openTransaction(backOffice, "SELECT FROM orders FOR UPDATE");
+    const cancellation = client.post(`/orders/${id}/cancel`, undefined, { idempotencyKey });
+    await waitForBlockedQuery(backOffice);
 
-    await withTransaction(server.databaseUrl, async (connection) => {
-      await connection.query("SELECT FROM orders WHERE id = $1 FOR UPDATE", [id]);
-      cancellation = client.post(`/orders/${id}/cancel`, undefined, { idempotencyKey });
-      await waitForBlockedQueries(1);
-      settlement = settleKey(client, idempotencyKey);
-      await waitForBlockedQueries(2);
-    });
+    expect(await settleKey(client, idempotencyKey)).toEqual({ is_saved: false, response: null });
 
-    expect(await settlement).toEqual({ is_saved: true, response: (await cancellation).body });
+    await transaction.commit();
+    expect((await cancellation).body.code).toBe("idempotency_key_retired");
   });
 
   test("reveals nothing of another vendor's write", async () => {

@@ -1,3 +1,5 @@
+import { rename } from "node:fs/promises";
+import { join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
 import { findSignInCode } from "../../../dev/mail-catcher.ts";
 import { countByStatus, createHttpClient } from "../../support/http-client.ts";
@@ -9,7 +11,7 @@ import { writeCatalogFile } from "../catalog-import/catalog-files.ts";
 import { createEmail, sendWrongCodes } from "../sign-in/code-helpers.ts";
 
 const { environment, backOffice, mailCatcher, ...server } = await setUpTestServer();
-const { spawnEntry, startProcess } = await setUpServerBuild();
+const { buildDirectory, spawnEntry, startProcess } = await setUpServerBuild();
 
 async function createEmptyDatabase() {
   const database = await createTestDatabase();
@@ -73,6 +75,18 @@ test("an unreachable database stops the start with the setting's name", async ()
   const result = await spawnEntry("main", { ...environment, DATABASE_URL: proxy.url }).exit;
 
   expect(result).toEqual({ exitCode: 1, output: expect.stringContaining("DATABASE_URL") });
+});
+
+test("a PDF thread that cannot load its files fails one request, not the process", async () => {
+  const { url } = await startProcess(environment);
+  const client = createHttpClient(url, (await server.signInNewVendor()).client.token);
+  const getSummary = () => client.get("/movements/summary?month=2026-02");
+  const workerPath = join(buildDirectory, "server/dist/pdf/pdf.worker.js");
+
+  await rename(workerPath, `${workerPath}.moved`);
+  const failure = await getSummary().finally(() => rename(`${workerPath}.moved`, workerPath));
+
+  expect([failure.status, (await getSummary()).status]).toEqual([500, 200]);
 });
 
 test("50 parallel guesses across two processes get five attempts at a code", async () => {

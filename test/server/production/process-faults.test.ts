@@ -1,9 +1,10 @@
 import { once } from "node:events";
 import { request } from "node:http";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 import { runWithFastClock } from "../../support/fake-clock.ts";
 import { createHttpClient } from "../../support/http-client.ts";
 import { setUpServerBuild } from "./shipped-server.ts";
+import { openTransaction, waitForBlockedQuery } from "../../support/open-transaction.ts";
 import { setUpTestServer, startTestServer } from "../../support/test-server.ts";
 import { createWriteWorkload } from "./write-workload.ts";
 
@@ -31,17 +32,13 @@ test("a server killed in the middle of writes stores each one exactly once", asy
 test("on SIGTERM the server finishes the request in progress and exits with 0", async () => {
   const { url, child, exit } = await startProcess(environment);
   const client = createHttpClient(url, (await server.signInNewVendor()).client.token);
-  const lockHolder = await backOffice.pool.connect();
-  onTestFinished(() => lockHolder.release(true));
-  await lockHolder.query("BEGIN; LOCK vendor_preferences IN EXCLUSIVE MODE");
+  const transaction = await openTransaction(backOffice, "LOCK vendor_preferences IN EXCLUSIVE MODE");
   const response = client.put("/me/preferences", { language: "es", complaint_emails: true });
-  const waitingLocksSql =
-    "SELECT FROM pg_locks WHERE relation = 'vendor_preferences'::regclass AND NOT granted";
-  await expect.poll(() => backOffice.query(waitingLocksSql), POLL_OPTIONS).toHaveLength(1);
+  await waitForBlockedQuery(backOffice);
 
   child.kill("SIGTERM");
   await expect.poll(() => client.get("/health").catch(() => null), POLL_OPTIONS).toBeNull();
-  await lockHolder.query("COMMIT");
+  await transaction.commit();
 
   expect((await response).status).toBe(200);
   expect((await exit).exitCode).toBe(0);

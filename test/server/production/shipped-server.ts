@@ -72,5 +72,5 @@ export async function setUpServerBuild() {
     return { ...server, url };
   }
 
-  return { spawnEntry, startProcess };
+  return { buildDirectory, spawnEntry, startProcess };
 }

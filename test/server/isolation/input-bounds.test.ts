@@ -1,0 +1,69 @@
+import { randomUUID } from "node:crypto";
+import { expect, test, vi } from "vitest";
+import { z } from "zod";
+import { createValidationPipe } from "../../../server/src/http/validation.ts";
+import { createOrderFixture } from "../../support/scenarios.ts";
+import { setUpTestServer } from "../../support/test-server.ts";
+import { listInputFields } from "../all-routes/input-fields.ts";
+
+const server = await setUpTestServer();
+const { client, buildInput, addOrder } = await createOrderFixture(server);
+
+const createItems = (length) => Array(length).fill({});
+
+test("an order of 86,000 empty lines gets one error", async () => {
+  const { status, body } = await client.post("/orders", buildInput({ lines: createItems(86_000) }));
+
+  expect([status, body.errors]).toEqual([422, { lines: "max_100_lines" }]);
+});
+
+test("a response lists the first 100 errors", async () => {
+  const { body } = await client.post("/orders", buildInput({ lines: createItems(2000) }));
+
+  expect(Object.keys(body.errors)).toHaveLength(100);
+  expect(body.errors["lines.0.product_id"]).toBeDefined();
+});
+
+test("a comma-separated parameter of 100,000 items gets one error", async () => {
+  const { body } = await client.get(`/products?ids=${",".repeat(100_000)}`);
+
+  expect(body.errors).toEqual({ ids: "page_size_1_to_200" });
+});
+
+test("a route without a body schema refuses an oversized array", async () => {
+  const { id } = await addOrder({ state: "submitted" });
+  const options = { idempotencyKey: randomUUID() };
+
+  await server.expectRefusal(() => client.post(`/orders/${id}/cancel`, createItems(8001), options), {
+    errors: { body: "max_8000_items" },
+  });
+});
+
+test.each([
+  ["a maximum", (item) => z.array(item).max(2, "max_2").optional(), createItems(3), { list: "max_2" }],
+  ["no maximum", (item) => z.array(item), createItems(8001), { body: "max_8000_items" }],
+  [
+    "nested arrays within their maximums",
+    (item) => z.array(z.array(item).max(100)).max(100),
+    Array(100).fill(createItems(100)),
+    { body: "max_8000_items" },
+  ],
+])("a schema with %s refuses before it parses an item", async (_title, createSchema, list, errors) => {
+  const parseItem = vi.fn(() => true);
+  const schema = z.object({ list: createSchema(z.custom(parseItem)) });
+
+  const result = createValidationPipe().transform({ list }, { type: "body", schema });
+
+  await expect(result).rejects.toMatchObject({ body: { errors } });
+  expect(parseItem).not.toHaveBeenCalled();
+});
+
+test("every array in a request declares its maximum", async () => {
+  const { paths } = (await server.anonymous.get("/openapi.json")).body;
+  const arrayFields = Object.values(paths)
+    .flatMap((operations) => Object.values(operations).flatMap(listInputFields))
+    .filter(({ schema }) => schema.type === "array");
+
+  expect(arrayFields.map(({ path }) => path)).toContain("body.lines");
+  expect(arrayFields.filter(({ schema }) => !schema.maxItems)).toEqual([]);
+});
