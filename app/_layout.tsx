@@ -37,7 +37,7 @@ export default function RootLayout() {
         <AppearanceProvider>
           <ClockProvider>
             <LocalizationProvider>
-              <ToastProvider>
+              <ToastProvider resetKey={sessionStatus}>
                 {/* Subscribes before the screens, so that a screen's own toast replaces its one. */}
                 <WriteAlerts />
                 <Stack screenOptions={stackOptions}>

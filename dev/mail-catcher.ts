@@ -1,7 +1,7 @@
 import { EventEmitter, once } from "node:events";
 import type { AddressInfo } from "node:net";
 import { simpleParser, type ParsedMail } from "mailparser";
-import { SMTPServer } from "smtp-server";
+import { SMTPServer, type SMTPServerOptions } from "smtp-server";
 
 const MAIL_TIMEOUT_MS = 15_000;
 
@@ -20,12 +20,17 @@ export interface MailCatcher {
   mails: CaughtMail[];
   /** Returns the oldest mail to `address` that no call has returned yet, waiting if needed. */
   takeMail(address: string): Promise<CaughtMail>;
+  /** As `takeMail`, but skips mails without a code, such as complaint reminders. */
+  takeSignInCode(address: string): Promise<string>;
   stop(): Promise<void>;
 }
 
 interface MailCatcherOptions {
   port?: number;
   onMail?: (mail: CaughtMail) => void;
+  /** The time between keeping a mail and confirming it to the sender. */
+  confirmationDelayMs?: number;
+  smtpOptions?: SMTPServerOptions;
 }
 
 export function findSignInCode(mail: CaughtMail): string | undefined {
@@ -42,6 +47,7 @@ export async function startMailCatcher(options: MailCatcherOptions = {}): Promis
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
+    ...options.smtpOptions,
     onData(stream, session, done) {
       simpleParser(stream).then((parsed) => {
         for (const { address } of session.envelope.rcptTo) {
@@ -55,7 +61,8 @@ export async function startMailCatcher(options: MailCatcherOptions = {}): Promis
           options.onMail?.(mail);
         }
         arrivals.emit("mail");
-        done();
+        if (options.confirmationDelayMs) setTimeout(done, options.confirmationDelayMs).unref();
+        else done();
       }, done);
     },
   });
@@ -78,11 +85,16 @@ export async function startMailCatcher(options: MailCatcherOptions = {}): Promis
     }
   }
 
+  async function takeSignInCode(address: string): Promise<string> {
+    return findSignInCode(await takeMail(address)) ?? takeSignInCode(address);
+  }
+
   return {
     url: `smtp://127.0.0.1:${port}`,
     port,
     mails,
     takeMail,
+    takeSignInCode,
     stop: () => new Promise((resolve) => smtpServer.close(resolve)),
   };
 }

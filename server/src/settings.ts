@@ -46,7 +46,7 @@ const environmentSchema = z.object({
     .describe("debug, info, warn, error or silent"),
   DATABASE_POOL_SIZE: positiveIntegerSchema.default(10).describe("a positive integer"),
   DATABASE_TIMEOUT_MS: positiveIntegerSchema.default(4000).describe("a positive integer"),
-  SMTP_TIMEOUT_MS: positiveIntegerSchema.default(4000).describe("a positive integer"),
+  SMTP_TIMEOUT_MS: positiveIntegerSchema.default(8000).describe("a positive integer"),
   IOS_APP_IDS: createListSchema(z.string().regex(/^[A-Z0-9]{10}\.[\w.-]+$/)).describe(
     "a comma-separated list of TEAMID.bundle.id values",
   ),

@@ -12,6 +12,7 @@ import { startLogDraftListeners } from "./record-day/draft-listeners";
 import { sendRequest } from "./requests/send-request";
 import { startDeliveryListeners } from "./route/delivery-listeners";
 import { startWriteSettler } from "./requests/write-settler";
+import { endSessionWithoutContact } from "./session/last-contact";
 import { selectVendor, sessionEnded, vendorRefreshed } from "./session/slice";
 import { refreshVendor } from "./session/thunks";
 import type { AppDispatch, RootState, StartListening } from "./types";
@@ -68,6 +69,11 @@ export function startListeners(startListening: StartListening, dispatch: AppDisp
     },
   });
 
+  startListening({
+    predicate: matchChange(selectIsForeground),
+    effect: () => void dispatch(endSessionWithoutContact()),
+  });
+
   // netinfo reports nothing when the connection stays up and only the server stops answering.
   startListening({
     predicate: matchChange(selectNeedsProbe),
@@ -76,6 +82,7 @@ export function startListeners(startListening: StartListening, dispatch: AppDisp
       while (selectNeedsProbe(listener.getState())) {
         await listener.delay(HEALTH_PROBE_INTERVAL_MS);
         await dispatch(sendRequest({ url: "/health", schema: healthSchema }));
+        dispatch(endSessionWithoutContact());
       }
     },
   });

@@ -9,6 +9,7 @@ import { outboxSlice } from "./outbox/slice";
 import { storageStatusSlice } from "./persistence/storage-status";
 import { selectionPersistence, selectionSlice } from "./points-of-sale/selection";
 import { pendingWritesPersistence, pendingWritesSlice } from "./requests/pending-writes";
+import { lastContactPersistence, lastContactSlice } from "./session/last-contact";
 import { sessionSlice } from "./session/slice";
 import { settingsPersistence, settingsSlice } from "./settings";
 
@@ -24,6 +25,7 @@ export const PERSISTED_SLICES = [
   draftsPersistence,
   pendingWritesPersistence,
   liveComplaintsPersistence,
+  lastContactPersistence,
 ];
 
 const combinedReducer = combineSlices(
@@ -32,6 +34,7 @@ const combinedReducer = combineSlices(
   clockSlice,
   connectivitySlice,
   draftsSlice,
+  lastContactSlice,
   liveComplaintsSlice,
   outboxSlice,
   pendingWritesSlice,

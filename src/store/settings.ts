@@ -2,6 +2,7 @@ import { languageSchema } from "@dawnstand/contract";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
 import { definePersistence } from "./persistence/slice-persistence";
+import { sessionEnded } from "./session/slice";
 
 const settingsSchema = z.object({
   /** Null follows the phone's language. */
@@ -37,6 +38,9 @@ export const settingsSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addCase(settingsPersistence.restored, (_state, action) => action.payload);
+    builder.addCase(sessionEnded, (state) => {
+      state.isPasskeyOfferPending = false;
+    });
   },
   selectors: { selectSettings: (state) => state },
 });

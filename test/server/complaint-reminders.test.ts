@@ -1,6 +1,7 @@
 import { afterAll, beforeEach, expect, onTestFinished, test, vi } from "vitest";
 import { startMailCatcher } from "../../dev/mail-catcher.ts";
 import { ComplaintRemindersJob } from "../../server/src/complaint-reminders/complaint-reminders.job.ts";
+import { createComplaintFixture } from "../support/scenarios.ts";
 import { startTcpProxy } from "../support/tcp-proxy.ts";
 import { setUpTestServer, startTestServer } from "../support/test-server.ts";
 
@@ -79,6 +80,19 @@ test.each([
   expect(getMails()).toMatchObject([{ subject, text }]);
 });
 
+test.each([
+  ["fr", "A subscriber complaint needs your answer"],
+  ["es-AR", "Una reclamación de un abonado espera tu respuesta"],
+])("a vendor with no preferences and a phone in %s gets a reminder", async (locale, subject) => {
+  const { vendor, client, addComplaint } = await createComplaintFixture(server);
+  await client.get("/me", { headers: { "accept-language": locale } });
+  await addComplaint();
+
+  await runJobAfter("2 minutes");
+
+  expect(await mailCatcher.takeMail(vendor.auth_subject)).toMatchObject({ subject });
+});
+
 test("a subscriber's name appears as typed, and in no header", async () => {
   const name = `<b>&'"\nBcc: other@example.com`;
   const { addComplaint, getMails } = await createVendor({}, { name });
@@ -117,7 +131,7 @@ test("a reminder is sent once the mail server is back", async () => {
   const { addComplaint, getMails } = await createVendor();
   await addComplaint();
   smtpProxy.resetConnections();
-  await Promise.allSettled([runJobAfter("2 minutes")]);
+  await runJobAfter("2 minutes");
   expect(getMails()).toEqual([]);
 
   smtpProxy.forwardNewConnections();

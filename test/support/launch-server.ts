@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { findSignInCode, startMailCatcher, type MailCatcher } from "../../dev/mail-catcher.ts";
+import { startMailCatcher, type MailCatcher } from "../../dev/mail-catcher.ts";
 import { LOCAL_SETTINGS, migrateDatabase, startServerProcess } from "../../dev/server-process.ts";
 import { connectToServer } from "./connect-server.ts";
 import { createHttpClient } from "./http-client.ts";
@@ -49,8 +49,8 @@ export async function launchServer(options: LaunchOptions = {}) {
   const clients = connectToServer({ url: api.url, databaseUrl: environment.DATABASE_URL });
   const { anonymous, backOffice } = clients;
 
-  async function readSignInCode(email: string) {
-    return findSignInCode(await mailCatcher.takeMail(email.trim().toLowerCase()));
+  function readSignInCode(email: string) {
+    return mailCatcher.takeSignInCode(email.trim().toLowerCase());
   }
 
   async function requestCode(email: string) {

@@ -2,6 +2,7 @@
 const IGNORED_TABLES = [
   "request_counts",
   "sign_in_codes",
+  "wrong_guesses",
   "passkey_challenges",
   "complaint_reminders",
 ];

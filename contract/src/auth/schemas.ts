@@ -11,6 +11,9 @@ export type Language = z.infer<typeof languageSchema>;
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
+/** A session ends, on the server and on the phone, after this long without a request. */
+export const SESSION_IDLE_DAYS = 30;
+
 export function normalizeSignInCode(text: string): string {
   return removeInvisibleCharacters(text.normalize("NFKC")).replace(/[\s\p{Pd}]/gu, "");
 }
@@ -30,6 +33,8 @@ export const codeVerificationSchema = z.object({
     .overwrite(normalizeSignInCode)
     .regex(/^\d{6}$/, "code_six_digits"),
   device_name: deviceNameSchema,
+  /** A random id. A request that repeats it can use the code again, after a lost response. */
+  request_id: idSchema.optional(),
 });
 export type CodeVerification = z.infer<typeof codeVerificationSchema>;
 

@@ -8,7 +8,7 @@ import {
 } from "@dawnstand/contract";
 import { Body, Controller, Delete, HttpStatus, Post } from "@nestjs/common";
 import { AllowAnonymous, AllowAnyToken } from "../http/access.ts";
-import { ClientAddress } from "../http/client-address.ts";
+import { ClientNetwork } from "../http/client-network.ts";
 import { CurrentIdentity, type Identity } from "../http/identity.ts";
 import { RespondsWith, RespondsWithNoContent } from "../http/index.ts";
 import { SessionsService } from "../sessions/sessions.service.ts";
@@ -26,9 +26,9 @@ export class AuthController {
   @RespondsWithNoContent(HttpStatus.ACCEPTED)
   sendCode(
     @Body({ schema: codeRequestSchema }) body: CodeRequest,
-    @ClientAddress() clientAddress: string,
+    @ClientNetwork() clientNetwork: string,
   ): Promise<void> {
-    return this.codes.sendCode(body, clientAddress);
+    return this.codes.sendCode(body, clientNetwork);
   }
 
   @Post("verify")
@@ -36,8 +36,9 @@ export class AuthController {
   @RespondsWith(tokenGrantSchema)
   verifyCode(
     @Body({ schema: codeVerificationSchema }) body: CodeVerification,
+    @ClientNetwork() clientNetwork: string,
   ): Promise<TokenGrant> {
-    return this.codes.verifyCode(body);
+    return this.codes.verifyCode(body, clientNetwork);
   }
 
   @Delete("session")

@@ -1,108 +1,114 @@
 import { randomBytes, timingSafeEqual } from "node:crypto";
 import type { CodeRequest, CodeVerification, TokenGrant } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
-import { EntityManager, IsNull, LessThan } from "typeorm";
+import { EntityManager } from "typeorm";
 import { SignInCodeEntity } from "../database/entities/sign-in-code.entity.ts";
-import { deleteBatch, NewerThan, OlderThan } from "../database/index.ts";
+import { WrongGuessEntity } from "../database/entities/wrong-guess.entity.ts";
+import { deleteBatch, OlderThan } from "../database/index.ts";
 import { RuleError } from "../http/index.ts";
 import { Mailer } from "../mail/mailer.service.ts";
 import { SessionsService } from "../sessions/sessions.service.ts";
 import { generateCode, hashCode } from "./code-hash.ts";
-import { composeSignInMail } from "./sign-in-mail.ts";
+import { findCodeToTest, type SignInCaller } from "./find-code-to-test.ts";
+import { SignInLimiter } from "./sign-in-limiter.service.ts";
 import {
-  CODE_LIFETIME_MINUTES,
-  CODES_PER_CLIENT,
-  CODES_PER_EMAIL,
-  enforceSignInLimit,
-  getClientNetwork,
-  MAX_WRONG_ATTEMPTS_PER_CODE,
-  WRONG_ATTEMPTS_PER_EMAIL,
+  CODES_PER_EMAIL_AND_NETWORK,
+  CODES_PER_NETWORK,
+  WRONG_GUESSES_PER_EMAIL,
+  WRONG_GUESSES_PER_EMAIL_AND_NETWORK,
 } from "./sign-in-limits.ts";
+import { composeSignInMail } from "./sign-in-mail.ts";
 
 const SALT_BYTES = 16;
-
-/** A new code replaces the address's earlier ones, which remain only for the limits to count. */
-async function findValidCode(
-  manager: EntityManager,
-  email: string,
-): Promise<SignInCodeEntity | null> {
-  const newestCode = await manager.findOne(SignInCodeEntity, {
-    select: { id: true },
-    where: { email },
-    order: { id: "DESC" },
-  });
-  if (!newestCode) return null;
-  return manager.findOneBy(SignInCodeEntity, {
-    id: newestCode.id,
-    used_at: IsNull(),
-    wrong_attempt_count: LessThan(MAX_WRONG_ATTEMPTS_PER_CODE),
-    created_at: NewerThan(`${CODE_LIFETIME_MINUTES} minutes`),
-  });
-}
 
 /** Never reads `vendors` before a code is verified, so no answer reveals who is a vendor. */
 @Injectable()
 export class SignInCodesService {
   constructor(
     private readonly manager: EntityManager,
+    private readonly limiter: SignInLimiter,
     private readonly mailer: Mailer,
     private readonly sessions: SessionsService,
   ) {}
 
-  async sendCode({ email, language }: CodeRequest, clientAddress: string): Promise<void> {
+  async sendCode({ email, language }: CodeRequest, clientNetwork: string): Promise<void> {
     const code = generateCode();
-    const codeId = await this.storeCode(email, code, clientAddress);
+    const codeId = await this.limiter.runTransaction(clientNetwork, (manager) =>
+      this.storeCode(manager, { email, client_network: clientNetwork }, code),
+    );
     try {
       await this.mailer.sendMail(email, composeSignInMail(language, code));
     } catch (error) {
-      // A mail outage must not use up the hourly codes. A code with attempts stays to count them.
-      await this.manager.delete(SignInCodeEntity, { id: codeId, wrong_attempt_count: 0 });
+      // A code that was not mailed must neither count toward a limit nor replace the previous one.
+      await this.manager.delete(SignInCodeEntity, { id: codeId });
       throw error;
     }
   }
 
-  async verifyCode({ email, code, device_name }: CodeVerification): Promise<TokenGrant> {
-    const isAccepted = await this.consumeCode(email, code);
-    if (!isAccepted) throw new RuleError("wrong_code", { code: "wrong_code" });
-    return this.sessions.createSession(email, device_name);
-  }
-
-  /** Deletes a batch of the codes that no limit counts any more. Returns true when more may remain. */
-  deleteExpiredCodes(): Promise<boolean> {
-    return deleteBatch(this.manager, SignInCodeEntity, {
-      created_at: OlderThan(WRONG_ATTEMPTS_PER_EMAIL.window),
+  async verifyCode(verification: CodeVerification, clientNetwork: string): Promise<TokenGrant> {
+    const caller = { email: verification.email, client_network: clientNetwork };
+    const token = await this.limiter.runTransaction(clientNetwork, async (manager) => {
+      const storedCode = await this.matchCode(manager, caller, verification);
+      return storedCode && this.redeemCode(manager, storedCode, verification);
     });
+    // Thrown after the commit, so that the wrong guess stays counted.
+    if (!token) throw new RuleError("wrong_code", { code: "wrong_code" });
+    return { token };
   }
 
-  private async storeCode(email: string, code: string, clientAddress: string): Promise<string> {
+  /** Deletes a batch of the rows that no limit counts any more. Returns true when more may remain. */
+  async deleteExpiredCodes(): Promise<boolean> {
+    const isExpired = { created_at: OlderThan(WRONG_GUESSES_PER_EMAIL.window) };
+    const hasMoreCodes = await deleteBatch(this.manager, SignInCodeEntity, isExpired);
+    const hasMoreGuesses = await deleteBatch(this.manager, WrongGuessEntity, isExpired);
+    return hasMoreCodes || hasMoreGuesses;
+  }
+
+  private async storeCode(manager: EntityManager, caller: SignInCaller, code: string): Promise<string> {
+    const { client_network } = caller;
+    await this.limiter.enforceLimit(manager, CODES_PER_NETWORK, { client_network });
+    await this.limiter.enforceLimit(manager, CODES_PER_EMAIL_AND_NETWORK, caller);
     const salt = randomBytes(SALT_BYTES);
-    const codeHash = await hashCode(code, salt);
-    return this.manager.transaction(async (manager) => {
-      const clientNetwork = await getClientNetwork(manager, clientAddress);
-      await enforceSignInLimit(manager, CODES_PER_EMAIL, email);
-      await enforceSignInLimit(manager, CODES_PER_CLIENT, clientNetwork);
-      const stored = manager.create(SignInCodeEntity, {
-        email,
-        client_network: clientNetwork,
-        salt,
-        code_hash: codeHash,
-      });
-      await manager.insert(SignInCodeEntity, stored);
-      return stored.id;
+    const storedCode = manager.create(SignInCodeEntity, {
+      ...caller,
+      salt,
+      code_hash: await hashCode(code, salt),
     });
+    await manager.insert(SignInCodeEntity, storedCode);
+    return storedCode.id;
   }
 
-  /** Returns false instead of throwing, so that the count of a wrong attempt is committed. */
-  private consumeCode(email: string, code: string): Promise<boolean> {
-    return this.manager.transaction(async (manager) => {
-      await enforceSignInLimit(manager, WRONG_ATTEMPTS_PER_EMAIL, email);
-      const stored = await findValidCode(manager, email);
-      if (!stored) return false;
+  /** Returns the stored code that equals `code`, or records a wrong guess and returns null. */
+  private async matchCode(
+    manager: EntityManager,
+    caller: SignInCaller,
+    { code, request_id }: CodeVerification,
+  ): Promise<SignInCodeEntity | null> {
+    await this.limiter.enforceLimit(manager, WRONG_GUESSES_PER_EMAIL_AND_NETWORK, caller);
+    await this.limiter.enforceLimit(manager, WRONG_GUESSES_PER_EMAIL, { email: caller.email });
+    const storedCode = await findCodeToTest(manager, caller, request_id);
+    if (!storedCode) return null;
 
-      const isMatch = timingSafeEqual(await hashCode(code, stored.salt), stored.code_hash);
-      if (isMatch) await manager.update(SignInCodeEntity, stored.id, { used_at: () => "now()" });
-      else await manager.increment(SignInCodeEntity, { id: stored.id }, "wrong_attempt_count", 1);
-      return isMatch;
+    const guessHash = await hashCode(code, storedCode.salt);
+    if (timingSafeEqual(guessHash, storedCode.code_hash)) return storedCode;
+    await manager.insert(WrongGuessEntity, { ...caller, code_id: storedCode.id });
+    return null;
+  }
+
+  /** Returns a token. A repeated request gets one for the same session, or null if that has ended. */
+  private async redeemCode(
+    manager: EntityManager,
+    storedCode: SignInCodeEntity,
+    { email, device_name, request_id }: CodeVerification,
+  ): Promise<string | null> {
+    if (storedCode.session_id) return this.sessions.replaceToken(manager, storedCode.session_id);
+
+    const session = await this.sessions.createSession(manager, email, device_name);
+    await manager.update(SignInCodeEntity, storedCode.id, {
+      used_at: () => "now()",
+      request_id: request_id ?? null,
+      session_id: session.id,
     });
+    return session.token;
   }
 }

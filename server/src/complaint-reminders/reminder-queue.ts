@@ -11,7 +11,19 @@ export interface Reminder {
   subscriber_name: string;
   product_title: string;
   issue_date: CalendarDate;
+  attempt_count: number;
 }
+
+/** The due reminders of one vendor. */
+export interface ReminderLease extends Pick<Reminder, "email" | "language"> {
+  reminders: Reminder[];
+}
+
+const MAIL_LANGUAGE = `coalesce(preferences.language, (
+  SELECT language FROM sessions
+  WHERE email = normalize_email(vendor.auth_subject) AND language IS NOT NULL
+  ORDER BY last_used_at DESC LIMIT 1
+), 'en')`;
 
 const IS_DUE = { due_at: Raw((column) => `${column} <= now()`) };
 
@@ -33,9 +45,9 @@ export class ReminderQueue {
    * Leases all due reminders of one vendor by moving their `due_at` forward, which hides them from
    * other processes. If this process dies, they become due again when the lease ends.
    */
-  async leaseNextReminders(): Promise<Reminder[]> {
+  async leaseNextReminders(): Promise<ReminderLease | null> {
     const reminders = await this.loadNextReminders();
-    if (reminders.length === 0) return [];
+    if (reminders.length === 0) return null;
 
     // `IS_DUE` excludes the rows that another process has leased since they were loaded.
     const result = await this.manager.update(
@@ -45,18 +57,21 @@ export class ReminderQueue {
       { returning: ["id"] },
     );
     const leasedIds = new Set((result.raw as { id: string }[]).map((row) => row.id));
-    return reminders.filter((reminder) => leasedIds.has(reminder.id));
+    const leasedReminders = reminders.filter((reminder) => leasedIds.has(reminder.id));
+    if (!leasedReminders[0]) return this.leaseNextReminders();
+    const { email, language } = leasedReminders[0];
+    return { email, language, reminders: leasedReminders };
   }
 
   async deleteReminders(ids: string[]): Promise<void> {
     await this.manager.delete(ComplaintReminderEntity, { id: Any(ids) });
   }
 
-  async scheduleRetry(ids: string[]): Promise<void> {
+  async scheduleRetry(ids: string[], delaySeconds: number): Promise<void> {
     await this.manager.update(
       ComplaintReminderEntity,
       { id: Any(ids) },
-      { due_at: () => "now() + interval '15 seconds'" },
+      { due_at: () => `now() + interval '${delaySeconds} seconds'`, attempt_count: () => "attempt_count + 1" },
     );
   }
 
@@ -70,7 +85,8 @@ export class ReminderQueue {
       .innerJoin("complaint.product", "product")
       .select("reminder.id", "id")
       .addSelect("normalize_email(vendor.auth_subject)", "email")
-      .addSelect("preferences.language", "language")
+      .addSelect(MAIL_LANGUAGE, "language")
+      .addSelect("reminder.attempt_count", "attempt_count")
       .addSelect("subscriber.name", "subscriber_name")
       .addSelect("product.title", "product_title")
       .addSelect("complaint.issue_date", "issue_date")
@@ -90,8 +106,9 @@ export class ReminderQueue {
       .innerJoin("reminder.complaint", "complaint", "complaint.state = 'new'")
       .innerJoin("complaint.subscriber", "subscriber")
       .innerJoin("subscriber.vendor", "vendor", "vendor.active")
-      .innerJoin("vendor.preferences", "preferences", "preferences.complaint_emails")
+      .leftJoin("vendor.preferences", "preferences")
       .where(IS_DUE)
+      .andWhere("preferences.complaint_emails IS NOT FALSE")
       .andWhere(`NOT EXISTS (${laterReminders.getQuery()})`);
   }
 }

@@ -1,7 +1,7 @@
 import { Raw, type FindOperator } from "typeorm";
 
 /** A PostgreSQL interval literal. The type admits no text that would need escaping. */
-type SqlInterval = `${number} ${"milliseconds" | "minutes" | "hour" | "hours" | "days"}`;
+export type SqlInterval = `${number} ${"milliseconds" | "minutes" | "hour" | "hours" | "days"}`;
 
 /** Matches an instant within the last `age`, by the database's clock, which all processes share. */
 export function NewerThan(age: SqlInterval): FindOperator<Date> {

@@ -1,4 +1,4 @@
-export { NewerThan, OlderThan } from "./age-operators.ts";
+export { NewerThan, OlderThan, type SqlInterval } from "./age-operators.ts";
 export { isUniqueViolation } from "./database-errors.ts";
 export { deleteBatch } from "./delete-batch.ts";
 export { loadPage, sortAscending, sortDescending } from "./load-page.ts";

@@ -4,8 +4,11 @@ export interface Mail {
   paragraphs: string[];
 }
 
+/** `unconfirmed`: the mail server received the whole message but did not answer. */
+export type MailOutcome = "confirmed" | "unconfirmed";
+
 /** The mail interface. It is an abstract class so that it can be an injection token. */
 export abstract class Mailer {
-  /** Throws `UnavailableError` when a later attempt could succeed. */
-  abstract sendMail(address: string, mail: Mail): Promise<void>;
+  /** Throws `UnavailableError` when the mail was not sent and a later attempt could succeed. */
+  abstract sendMail(address: string, mail: Mail): Promise<MailOutcome>;
 }

@@ -20,13 +20,13 @@ function readChallenge(clientDataJson: string): string {
   }
 }
 
-/** `sessionId` is the enrolling session, or null for a sign-in. */
+/** `owner` is the enrolling session, or the network that signs in. */
 export async function issueChallenge(
   manager: EntityManager,
-  sessionId: string | null,
+  owner: { session_id: string } | { client_network: string },
 ): Promise<string> {
   const challenge = randomBytes(32).toString("base64url");
-  await manager.insert(PasskeyChallengeEntity, { challenge, session_id: sessionId });
+  await manager.insert(PasskeyChallengeEntity, { challenge, ...owner });
   return challenge;
 }
 

@@ -8,6 +8,7 @@ import {
 } from "@dawnstand/contract";
 import { Body, Controller, Post } from "@nestjs/common";
 import { AllowAnonymous } from "../http/access.ts";
+import { ClientNetwork } from "../http/client-network.ts";
 import { RespondsWith } from "../http/index.ts";
 import { PasskeySignInService } from "./passkey-sign-in.service.ts";
 
@@ -18,8 +19,8 @@ export class PasskeySignInController {
   @Post("options")
   @AllowAnonymous()
   @RespondsWith(passkeyRequestOptionsSchema)
-  startSignIn(): Promise<PasskeyRequestOptions> {
-    return this.passkeySignIn.startSignIn();
+  startSignIn(@ClientNetwork() clientNetwork: string): Promise<PasskeyRequestOptions> {
+    return this.passkeySignIn.startSignIn(clientNetwork);
   }
 
   @Post("verify")
@@ -27,7 +28,8 @@ export class PasskeySignInController {
   @RespondsWith(tokenGrantSchema)
   finishSignIn(
     @Body({ schema: passkeyVerificationSchema }) body: PasskeyVerification,
+    @ClientNetwork() clientNetwork: string,
   ): Promise<TokenGrant> {
-    return this.passkeySignIn.finishSignIn(body);
+    return this.passkeySignIn.finishSignIn(body, clientNetwork);
   }
 }

@@ -1,4 +1,5 @@
 import { Module } from "@nestjs/common";
+import { AuthModule } from "../auth/auth.module.ts";
 import { SessionsModule } from "../sessions/sessions.module.ts";
 import { AppAssociationController } from "./app-association.controller.ts";
 import { PasskeySignInController } from "./passkey-sign-in.controller.ts";
@@ -8,7 +9,7 @@ import { PasskeysService } from "./passkeys.service.ts";
 import { RelyingParty } from "./relying-party.ts";
 
 @Module({
-  imports: [SessionsModule],
+  imports: [AuthModule, SessionsModule],
   controllers: [PasskeysController, PasskeySignInController, AppAssociationController],
   providers: [PasskeysService, PasskeySignInService, RelyingParty],
   exports: [PasskeysService],

@@ -51,7 +51,7 @@ export class PasskeysService {
   async startEnrolment(scope: VendorScope): Promise<PasskeyCreationOptions> {
     const passkeys = await this.manager.findBy(PasskeyEntity, getOwnerColumns(scope));
     const credentialIds = passkeys.map((passkey) => passkey.credential_id);
-    const challenge = await issueChallenge(this.manager, scope.sessionId);
+    const challenge = await issueChallenge(this.manager, { session_id: scope.sessionId });
     return this.relyingParty.buildCreationOptions(scope, challenge, credentialIds);
   }
 

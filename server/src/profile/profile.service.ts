@@ -1,6 +1,7 @@
-import type { PreferenceChanges, VendorPreferences, VendorProfile } from "@dawnstand/contract";
+import type { Language, PreferenceChanges, VendorPreferences, VendorProfile } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
-import { EntityManager } from "typeorm";
+import { EntityManager, IsNull, Not, Or } from "typeorm";
+import { SessionEntity } from "../database/entities/session.entity.ts";
 import { VendorPreferencesEntity } from "../database/entities/vendor-preferences.entity.ts";
 import { VendorEntity } from "../database/entities/vendor.entity.ts";
 import { WriteTransactions } from "../database/index.ts";
@@ -23,6 +24,8 @@ export class ProfileService {
       .leftJoinAndSelect("vendor.preferences", "preferences")
       .where({ id: identity.vendor.id })
       .getOneOrFail();
+    const language = resolveLanguage(identity.vendor.language, acceptLanguage);
+    if (!preferences) await this.recordSessionLanguage(identity.sessionId, language);
     return {
       id: vendor.id,
       auth_subject: vendor.auth_subject,
@@ -37,8 +40,8 @@ export class ProfileService {
         currency: distributor.currency,
       },
       preferences: {
-        language: resolveLanguage(identity.vendor.language, acceptLanguage),
-        complaint_emails: preferences?.complaint_emails ?? false,
+        language,
+        complaint_emails: preferences?.complaint_emails ?? true,
       },
       now: new Date().toISOString(),
     };
@@ -58,5 +61,10 @@ export class ProfileService {
       const saved = await manager.findOneByOrFail(VendorPreferencesEntity, owner);
       return { language: saved.language, complaint_emails: saved.complaint_emails };
     });
+  }
+
+  private async recordSessionLanguage(sessionId: string, language: Language): Promise<void> {
+    const isOutdated = { id: sessionId, language: Or(IsNull(), Not(language)) };
+    await this.manager.update(SessionEntity, isOutdated, { language });
   }
 }

@@ -8,7 +8,7 @@ import {
   type PageQuery,
   type Session,
 } from "@dawnstand/contract";
-import { Controller, Delete, Get, Param, Query } from "@nestjs/common";
+import { Controller, Delete, Get, Param, Post, Query } from "@nestjs/common";
 import { RespondsWith, RespondsWithNoContent, Scope, type VendorScope } from "../http/index.ts";
 import { SessionsService } from "./sessions.service.ts";
 
@@ -32,5 +32,14 @@ export class SessionsController {
     @Param({ schema: idParamsSchema }) { id }: IdParams,
   ): Promise<void> {
     return this.sessions.revokeSession(scope, id);
+  }
+
+  @Post(":id/lost")
+  @RespondsWithNoContent()
+  revokeLostPhone(
+    @Scope() scope: VendorScope,
+    @Param({ schema: idParamsSchema }) { id }: IdParams,
+  ): Promise<void> {
+    return this.sessions.revokeLostPhone(scope, id);
   }
 }

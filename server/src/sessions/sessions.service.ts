@@ -1,6 +1,8 @@
-import type { Page, PageQuery, Session, TokenGrant } from "@dawnstand/contract";
+import type { Page, PageQuery, Session } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager, Equal, IsNull, Or, Raw, type FindOptionsWhere } from "typeorm";
+import { PasskeyChallengeEntity } from "../database/entities/passkey-challenge.entity.ts";
+import { PasskeyEntity } from "../database/entities/passkey.entity.ts";
 import { SessionEntity } from "../database/entities/session.entity.ts";
 import { VendorEntity } from "../database/entities/vendor.entity.ts";
 import {
@@ -23,6 +25,11 @@ function buildOwnerFilter(scope: VendorScope): FindOptionsWhere<SessionEntity> {
   return { email: scope.email, vendor_id: Or(Equal(scope.vendorId), IsNull()) };
 }
 
+async function deleteOwnSession(manager: EntityManager, scope: VendorScope, id: string): Promise<void> {
+  const { affected } = await manager.delete(SessionEntity, { ...buildOwnerFilter(scope), id });
+  if (!affected) throw new NotFoundError();
+}
+
 @Injectable()
 export class SessionsService {
   constructor(
@@ -31,18 +38,32 @@ export class SessionsService {
   ) {}
 
   /** Issues a token to someone who has proved that `email` is theirs. */
-  async createSession(email: string, deviceName: string | undefined): Promise<TokenGrant> {
-    const vendor = await this.manager.findOneBy(VendorEntity, {
+  async createSession(
+    manager: EntityManager,
+    email: string,
+    deviceName: string | undefined,
+  ): Promise<{ id: string; token: string }> {
+    const vendor = await manager.findOneBy(VendorEntity, {
       auth_subject: Raw((column) => `normalize_email(${column}) = :email`, { email }),
     });
     const token = generateToken();
-    await this.manager.insert(SessionEntity, {
+    const session = manager.create(SessionEntity, {
       token_hash: hashToken(token),
       email,
       vendor_id: vendor?.id ?? null,
       device_name: deviceName || null,
     });
-    return { token };
+    await manager.insert(SessionEntity, session);
+    return { id: session.id, token };
+  }
+
+  /** Returns the session's new token, or null if the session has ended. */
+  async replaceToken(manager: EntityManager, sessionId: string): Promise<string | null> {
+    const token = generateToken();
+    const { affected } = await manager.update(SessionEntity, sessionId, {
+      token_hash: hashToken(token),
+    });
+    return affected ? token : null;
   }
 
   async signOut(sessionId: string): Promise<void> {
@@ -63,9 +84,16 @@ export class SessionsService {
   }
 
   revokeSession(scope: VendorScope, id: string): Promise<void> {
+    return this.writes.run(scope, (manager) => deleteOwnSession(manager, scope, id));
+  }
+
+  /** Passkeys sync between phones, so the lost one may hold any of the vendor's. */
+  revokeLostPhone(scope: VendorScope, id: string): Promise<void> {
     return this.writes.run(scope, async (manager) => {
-      const { affected } = await manager.delete(SessionEntity, { ...buildOwnerFilter(scope), id });
-      if (!affected) throw new NotFoundError();
+      await deleteOwnSession(manager, scope, id);
+      // Stops an enrolment that has already passed the guard.
+      await manager.delete(PasskeyChallengeEntity, { session_id: id });
+      await manager.delete(PasskeyEntity, { vendor_id: scope.vendorId });
     });
   }
 

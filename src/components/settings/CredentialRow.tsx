@@ -12,15 +12,17 @@ type Props = {
   creationText: string;
   lastUsedAt: string | null;
   trailing: ReactNode;
+  /** Further rows of the card. */
+  children?: ReactNode;
   testID: string;
 };
 
 /** A passkey or a session. */
-export function CredentialRow({ name, creationText, lastUsedAt, trailing, ...rowProps }: Props) {
+export function CredentialRow({ name, creationText, lastUsedAt, trailing, children, ...rowProps }: Props) {
   const { t } = useTranslation();
-  const { formatInstantDate } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const lines = [creationText];
-  if (lastUsedAt) lines.push(t("settings.lastUsed", { date: formatInstantDate(lastUsedAt) }));
+  if (lastUsedAt) lines.push(t("settings.lastUsed", { date: formatDateTime(lastUsedAt) }));
   return (
     <RowGroup>
       <MenuRow
@@ -29,6 +31,7 @@ export function CredentialRow({ name, creationText, lastUsedAt, trailing, ...row
         trailing={<FixedRegion>{trailing}</FixedRegion>}
         subtitle={lines.join("\n")}
       />
+      {children}
     </RowGroup>
   );
 }

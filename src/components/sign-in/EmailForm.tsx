@@ -10,11 +10,13 @@ import { useCodeRequest } from "@/src/hooks/sign-in/use-code-request";
 
 const emailFormSchema = codeRequestSchema.pick({ email: true });
 
+function openCodeEntry(email: string) {
+  router.navigate({ pathname: "/enter-code", params: { email } });
+}
+
 export function EmailForm() {
   const { t } = useTranslation();
-  const codeRequest = useCodeRequest((email) =>
-    router.navigate({ pathname: "/enter-code", params: { email } }),
-  );
+  const codeRequest = useCodeRequest(openCodeEntry);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: "" },
@@ -43,6 +45,12 @@ export function EmailForm() {
         isBusy={codeRequest.isRunning}
         onPress={submitForm}
         testID="sign-in-send-code"
+      />
+      <PillButton
+        label={t("signIn.haveCode")}
+        variant="text"
+        onPress={() => void handleSubmit(({ email }) => openCodeEntry(email))()}
+        testID="sign-in-have-code"
       />
     </>
   );

@@ -22,16 +22,25 @@ const HAPTICS_BY_TONE: Record<Tone, HapticKind> = {
   grey: "light",
 };
 
-type Props = { children: ReactNode };
+type Props = {
+  /** A change of this value dismisses the toast. */
+  resetKey?: string;
+  children: ReactNode;
+};
 
 /** Shows one toast at a time, over the header, where neither a footer nor the keyboard is. */
-export function ToastProvider({ children }: Props) {
+export function ToastProvider({ resetKey, children }: Props) {
   const { t } = useTranslation();
   const { space } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const slideIn = useSlideIn(-space.xl);
   const [toast, setToast] = useState<(ToastOptions & { tone: Tone }) | null>(null);
+  const [previousResetKey, setPreviousResetKey] = useState(resetKey);
+  if (resetKey !== previousResetKey) {
+    setPreviousResetKey(resetKey);
+    setToast(null);
+  }
   // A red Notice announces itself.
   useAnnouncement(toast?.tone === "red" ? null : toast?.message);
 

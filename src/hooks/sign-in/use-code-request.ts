@@ -1,3 +1,4 @@
+import { useNavigation } from "expo-router";
 import { useRequestCodeMutation } from "@/src/api/auth";
 import { useAsyncAction } from "@/src/hooks/use-async-action";
 import { useLocale } from "@/src/hooks/use-locale";
@@ -6,13 +7,15 @@ import { signOutReasonCleared } from "@/src/store/session/slice";
 
 export function useCodeRequest(onSent: (email: string) => void) {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const { language } = useLocale();
   const [requestCode] = useRequestCodeMutation();
 
   return useAsyncAction(async (email: string) => {
     dispatch(signOutReasonCleared());
     await requestCode({ email, language }).unwrap();
-    onSent(email);
+    // A slow mail server can answer after the vendor has entered the code.
+    if (navigation.isFocused()) onSent(email);
     return null;
   });
 }

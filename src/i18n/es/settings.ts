@@ -44,15 +44,22 @@ export const settings: typeof english = {
   },
   phones: {
     title: "Teléfonos con sesión",
-    intro: "¿Perdiste un teléfono? Cierra aquí su sesión y perderá el acceso al instante.",
+    intro: "¿No sabes cuál es cuál? Abre esta pantalla en los teléfonos que tienes: cada uno aparece como «Este teléfono».",
     unnamed: "Teléfono sin nombre",
     current: "Este teléfono",
     signedInOn: "Entró el {{date}}",
     signOutNamed: "Cerrar sesión: {{name}}",
     signOutTitle: "¿Cerrar la sesión de ese teléfono?",
     signOutMessage:
-      "«{{name}}» perderá el acceso al instante. Si lo perdiste, quita también su llave de acceso.",
+      "La sesión de «{{name}}» se cerrará cuando vuelva a conectarse. Podrá entrar de nuevo con una llave de acceso o un código por correo.",
     signedOut: "Sesión cerrada en ese teléfono",
+    lost: {
+      action: "Perdí este teléfono",
+      title: "¿Quitar el acceso a ese teléfono?",
+      message: "Se cerrará la sesión de «{{name}}» y se quitarán todas tus llaves de acceso.\n\nSi no tiene cobertura, seguirá mostrando lo que tiene guardado hasta 30 días. Si puede abrir tu correo, cambia también esa contraseña.",
+      confirm: "Quitar el acceso",
+      done: "Sesión cerrada y llaves de acceso quitadas",
+    },
   },
   signOut: {
     action: "Cerrar sesión",

@@ -5,13 +5,16 @@ export const signIn: typeof english = {
   email: "Correo electrónico",
   emailHint: "La dirección que tiene tu distribuidora",
   sendCode: "Enviarme un código",
+  haveCode: "Ya tengo un código",
   usePasskey: "Entrar con llave de acceso",
   notAVendorHelp: "Pide a tu distribuidora que registre esta dirección o prueba con otra.",
+  noContact: "Sesión cerrada tras 30 días sin conexión",
+  noContactHelp: "Lo que no habías enviado sigue en este teléfono. Entra para verlo.",
   code: {
     title: "Revisa tu correo",
     sentTo: "Enviamos un código de seis dígitos a",
     label: "Código de seis dígitos",
-    hint: "Sirve una sola vez y dura 10 minutos.",
+    hint: "Usa el código más reciente. Sirve una sola vez y dura 10 minutos.",
     submit: "Entrar",
     resend: "Enviar otro código",
     resendIn: "Enviar otro código en {{seconds}} s",
@@ -25,9 +28,9 @@ export const signIn: typeof english = {
   errors: {
     code_six_digits: "Escribe los seis dígitos",
     wrong_code: "El código es incorrecto o ha caducado. Revísalo o pide otro.",
-    too_many_codes: "Has pedido demasiados códigos. Inténtalo dentro de una hora.",
+    too_many_codes: "Has pedido demasiados códigos. Usa el último, cambia entre wifi y datos móviles o espera una hora.",
     too_many_attempts:
-      "Demasiados códigos incorrectos. Usa una llave de acceso o inténtalo mañana.",
+      "Demasiados códigos incorrectos. Usa una llave de acceso, cambia entre wifi y datos móviles o inténtalo mañana.",
     passkey_rejected: "No se aceptó esa llave de acceso. Siempre puedes usar un código por correo.",
     passkey_unavailable:
       "Este teléfono no pudo usar una llave de acceso. Siempre puedes usar un código por correo.",

@@ -2,8 +2,8 @@ import type { KeyValueStorage, Services } from "@/src/context/services";
 
 /**
  * The first segment of a storage key, which decides when the value is deleted:
- * `device` never, `cache` whenever a session ends, `input` at the vendor's own sign-out,
- * and `outbox` only once the write is sent or discarded.
+ * `device` never, `cache` whenever a session ends, `input` at the vendor's own sign-out
+ * (except the selected point of sale), and `outbox` only once the write is sent or discarded.
  */
 export type StorageScope = "device" | "cache" | "input" | "outbox";
 

@@ -1,6 +1,7 @@
 import type { ApiResult, TypedRequest } from "@/src/api/http-client";
 import { isSessionFailure } from "@/src/api/request-failure";
 import { reachabilityChanged, selectIsOnline } from "../connectivity";
+import { recordContact } from "../session/last-contact";
 import { selectToken, sessionEnded } from "../session/slice";
 import type { AppThunk } from "../types";
 
@@ -18,6 +19,7 @@ export function sendRequest<Data>(request: TypedRequest<Data>): AppThunk<Promise
     if (isReachable !== wasOnline) dispatch(reachabilityChanged(isReachable));
 
     const isSameSession = token !== null && token === selectToken(getState());
+    if (!result.error && isSameSession) dispatch(recordContact());
     if (result.error && isSessionFailure(result.error) && isSameSession) {
       dispatch(sessionEnded(result.error.status === 401 ? "session_expired" : "not_a_vendor"));
     }

@@ -18,3 +18,12 @@ export const sessionDeletionWrite: OnlineWrite<string, null> = {
   describeSaved: (t) => t("settings.phones.signedOut"),
   describeNotSaved: (t) => t("writes.notReceived.session"),
 };
+
+export const lostPhoneWrite: OnlineWrite<string, null> = {
+  name: "lost-phone",
+  createRequest: (id) => ({ url: `/sessions/${id}/lost`, method: "POST" }),
+  schema: noContentSchema,
+  getTags: () => ["Session", "Passkey"],
+  describeSaved: (t) => t("settings.phones.lost.done"),
+  describeNotSaved: (t) => t("writes.notReceived.session"),
+};

@@ -1,13 +1,14 @@
 import { vendorProfileSchema, type VendorProfile } from "@dawnstand/contract";
 import type { Persistor } from "../persistence/persistor";
 import { readItem } from "../persistence/read-item";
-import { CACHE_PREFIX, getKeyPrefix, removePrefix } from "../persistence/storage-keys";
+import { CACHE_PREFIX, getKeyPrefix, listKeys, removeKeys, removePrefix } from "../persistence/storage-keys";
 import type { StorageQueue } from "../persistence/storage-queue";
 import {
   deserializeValue,
   serializeValue,
   type StoredFormat,
 } from "../persistence/versioned-value";
+import { selectionPersistence } from "../points-of-sale/selection";
 import type { StoreServices } from "../types";
 
 const PROFILE_KEY = `${CACHE_PREFIX}vendor`;
@@ -64,10 +65,19 @@ export class SessionStore {
       await Promise.all([
         tokenVault.deleteToken(),
         removePrefix(storage, CACHE_PREFIX),
-        inputVendorId && removePrefix(storage, getKeyPrefix("input", inputVendorId)),
+        inputVendorId && this.deleteTypedInput(inputVendorId),
         files.deleteSavedFiles(),
       ]);
     });
+  }
+
+  /** Keeps the selected point of sale, or the next session would record sales at another one. */
+  private async deleteTypedInput(vendorId: string): Promise<void> {
+    const { storage } = this.services;
+    const prefix = getKeyPrefix("input", vendorId);
+    const selectionKey = prefix + selectionPersistence.name;
+    const typedInputKeys = (await listKeys(storage, prefix)).filter((key) => key !== selectionKey);
+    await removeKeys(storage, typedInputKeys);
   }
 
   private async writeProfile(vendor: VendorProfile): Promise<void> {

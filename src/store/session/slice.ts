@@ -2,7 +2,7 @@ import type { VendorProfile } from "@dawnstand/contract";
 import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query/react";
 
-type SignOutReason = "not_a_vendor" | "session_expired";
+type SignOutReason = "not_a_vendor" | "session_expired" | "no_contact";
 
 interface SessionState {
   status: "restoring" | "signed_out" | "signed_in";

@@ -7,6 +7,7 @@ import { UnreadableItemError } from "../persistence/read-item";
 import { storageFailed } from "../persistence/storage-status";
 import { sendRequest } from "../requests/send-request";
 import type { AppThunk } from "../types";
+import { endSessionWithoutContact } from "./last-contact";
 import {
   selectSessionStatus,
   selectToken,
@@ -32,6 +33,7 @@ function revokeToken(token: string): AppThunk<Promise<unknown>> {
 function startSession(token: string, vendor: VendorProfile): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { persistor }) => {
     await persistor.loadVendorData(vendor.id);
+    if (dispatch(endSessionWithoutContact())) return;
     await dispatch(loadOutbox(vendor.id));
     dispatch(sessionStarted({ token, vendor }));
   };

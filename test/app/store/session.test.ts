@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { readClock } from "@/src/store/clock";
 import { selectIsOnline } from "@/src/store/connectivity";
+import { pointOfSaleSelected, selectSelectedPosId } from "@/src/store/points-of-sale/selection";
 import { selectSessionStatus, selectSignOutReason, selectVendor } from "@/src/store/session/slice";
 import { refreshVendor, signIn, signOut } from "@/src/store/session/thunks";
 import { selectSettings, settingsChanged } from "@/src/store/settings";
@@ -117,6 +118,15 @@ test("settings outlive a sign-out and a restart", async () => {
   await phone.flushStorage();
   await phone.restart();
   expect(phone.select(selectSettings).language).toBe("es");
+});
+
+test("the selected point of sale outlives a sign-out", async () => {
+  const { phone, vendor, stall } = await setUpPhoneOnRound(server);
+  phone.dispatch(pointOfSaleSelected(stall.id));
+  await phone.flushStorage();
+  phone.dispatch(signOut());
+  await phone.signIn(vendor);
+  expect(phone.select(selectSelectedPosId)).toBe(stall.id);
 });
 
 test("the clock follows the server's time, also after an offline restart", async () => {

@@ -69,6 +69,46 @@ test("after a wrong code, the right one can be typed over it", async () => {
   expect(screen.getByTestId("tab-today")).toBeOnTheScreen();
 });
 
+test("repeated taps on one wrong code leave the right one valid", async () => {
+  const { code } = await receiveCode();
+  await appendDigits(code === "000000" ? "000001" : "000000");
+  for (let tapCount = 0; tapCount < 4; tapCount += 1) await press("sign-in-submit");
+
+  await appendDigits(code);
+
+  expect(screen.getByTestId("tab-today")).toBeOnTheScreen();
+});
+
+test("the mailed code can be entered after going back", async () => {
+  const { code } = await receiveCode();
+  await press("screen-back");
+
+  await press("sign-in-have-code");
+  await typeText("sign-in-code", code);
+
+  expect(screen.getByTestId("tab-today")).toBeOnTheScreen();
+});
+
+test("the mailed code can be entered after the response to its request was lost", async () => {
+  network.dropResponses("/auth/code");
+  const { code } = await receiveCode();
+
+  await press("sign-in-have-code");
+  await typeText("sign-in-code", code);
+
+  expect(screen.getByTestId("tab-today")).toBeOnTheScreen();
+});
+
+test("a code works again after the response to its verification was lost", async () => {
+  network.dropResponses("/auth/verify");
+  await signInByEmail((await backOffice.addVendor()).auth_subject);
+  await network.restore();
+
+  await press("sign-in-submit");
+
+  expect(screen.getByTestId("tab-today")).toBeOnTheScreen();
+});
+
 test("a new code can be requested once the countdown ends", async () => {
   const { email } = await receiveCode();
   expect(screen.getByRole("button", { name: "Send a new code in 30 s" })).toBeDisabled();

@@ -81,7 +81,7 @@ for (const [route, buildInput] of SAMPLE_REQUESTS.filter(([route]) => isPaged(ro
 
 // The tests together would exceed the limits on codes and on a token's requests.
 beforeEach(async () => {
-  await backOffice.query("DELETE FROM sign_in_codes");
+  await backOffice.query("DELETE FROM sign_in_codes; DELETE FROM passkey_challenges");
   reader.client = await server.signIn(reader.vendor);
 });
 

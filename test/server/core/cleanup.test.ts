@@ -25,6 +25,12 @@ test.each([
     createRow: () => ({ email: "a@example.com", client_network: "::1", salt: "", code_hash: "" }),
   },
   {
+    table: "wrong_guesses",
+    column: "created_at",
+    retentionDays: 1,
+    createRow: () => ({ email: "a@example.com", client_network: "::1", code_id: 1 }),
+  },
+  {
     table: "passkey_challenges",
     column: "created_at",
     retentionDays: 5 * MINUTE_IN_DAYS,

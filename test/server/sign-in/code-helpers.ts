@@ -14,8 +14,8 @@ export function sendWrongCodes(client, email, correctCode, attemptCount) {
   );
 }
 
-export function backdateCodes(backOffice, interval) {
-  return backOffice.query("UPDATE sign_in_codes SET created_at = created_at - $1::interval", [
-    interval,
-  ]);
+export async function backdateCodes(backOffice, interval) {
+  for (const table of ["sign_in_codes", "wrong_guesses"]) {
+    await backOffice.query(`UPDATE ${table} SET created_at = created_at - $1::interval`, [interval]);
+  }
 }

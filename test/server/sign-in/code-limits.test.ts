@@ -16,7 +16,7 @@ async function exhaustDailyAttempts(email) {
 
 beforeEach(() => backOffice.query("DELETE FROM sign_in_codes"));
 
-test("an e-mail address gets 5 codes an hour, also in parallel", async () => {
+test("an e-mail address gets 5 codes an hour from one network, also in parallel", async () => {
   const email = createEmail();
 
   const responses = await sendInParallel(12, () => postCode(email));
@@ -51,7 +51,7 @@ test("a client address gets 60 codes an hour, also in parallel", async () => {
   expect(countByStatus(responses)).toEqual({ 202: 60, 429: 5 });
 });
 
-test("after 20 wrong attempts in a day even the right code is refused", async () => {
+test("after a network's 20 wrong attempts in a day even the right code is refused", async () => {
   const email = createEmail();
   await exhaustDailyAttempts(email);
   await backdateCodes(backOffice, "23 hours");
@@ -80,6 +80,7 @@ describe("the client address that a code counts against", () => {
     ["true", "203.0.113.7:51234", "203.0.113.7/32"],
     ["true", "::ffff:203.0.113.7", "203.0.113.7/32"],
     ["true", "2001:db8:1:2:3:4:5:6", "2001:db8:1:2::/64"],
+    ["true", "[2001:db8:1:2::6]:51234", "2001:db8:1:2::/64"],
     ["true", "unknown", "0.0.0.0/32"],
   ])("TRUST_PROXY=%j and X-Forwarded-For %j give %s", async (TRUST_PROXY, header, expected) => {
     const proxied = await startTestServer({ DATABASE_URL: server.databaseUrl, TRUST_PROXY });

@@ -1,4 +1,5 @@
-import { beforeEach, expect, test } from "vitest";
+import { randomUUID } from "node:crypto";
+import { beforeEach, describe, expect, test } from "vitest";
 import { createHttpClient } from "../../support/http-client.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
 import { backdateCodes, createEmail, sendWrongCodes } from "./code-helpers.ts";
@@ -76,6 +77,39 @@ test("a code works once, also for parallel requests", async () => {
   const responses = await Promise.all([1, 2, 3].map(() => verifyCode(email, code)));
 
   expect(responses.map((response) => response.status).sort()).toEqual([200, 422, 422]);
+});
+
+describe("a used code", () => {
+  async function setUpUsedCode() {
+    const { auth_subject: email } = await backOffice.addVendor();
+    const verification = { email, code: await requestCode(email), request_id: randomUUID() };
+    const { token } = (await anonymous.post("/auth/verify", verification)).body;
+    return { verification, client: createHttpClient(server.url, token) };
+  }
+
+  test("opens the same session again for the same request_id", async () => {
+    const { verification } = await setUpUsedCode();
+
+    const { token } = (await anonymous.post("/auth/verify", verification)).body;
+
+    const { body } = await createHttpClient(server.url, token).get("/sessions");
+    expect(body.items).toMatchObject([{ current: true }]);
+  });
+
+  test("is refused for another request_id", async () => {
+    const { verification } = await setUpUsedCode();
+
+    const response = await anonymous.post("/auth/verify", { ...verification, request_id: randomUUID() });
+
+    expect(response).toMatchObject(WRONG_CODE);
+  });
+
+  test("is refused once its session has ended", async () => {
+    const { verification, client } = await setUpUsedCode();
+    await client.delete("/auth/session");
+
+    expect(await anonymous.post("/auth/verify", verification)).toMatchObject(WRONG_CODE);
+  });
 });
 
 test("a code does not work for another address", async () => {

@@ -37,7 +37,7 @@ test("the language follows Accept-Language until one is saved", async () => {
 
   const { body } = await client.get("/me", { headers: { "accept-language": "es-AR,en;q=0.5" } });
 
-  expect(body.preferences).toEqual({ language: "es", complaint_emails: false });
+  expect(body.preferences).toEqual({ language: "es", complaint_emails: true });
 });
 
 test("PUT /me/preferences replaces the saved preferences", async () => {
@@ -54,11 +54,19 @@ test("PUT /me/preferences replaces the saved preferences", async () => {
 
 test("a preference that is saved alone keeps the other phone's", async () => {
   const { vendor, client } = await server.signInNewVendor();
-  await client.put("/me/preferences", { complaint_emails: true });
+  await client.put("/me/preferences", { complaint_emails: false });
 
   const { body } = await (await server.signIn(vendor)).put("/me/preferences", { language: "es" });
 
-  expect(body).toEqual({ language: "es", complaint_emails: true });
+  expect(body).toEqual({ language: "es", complaint_emails: false });
+});
+
+test("a first save of the language leaves complaint e-mails on", async () => {
+  const { client } = await server.signInNewVendor();
+
+  const { body } = await client.put("/me/preferences", { language: "es" });
+
+  expect(body.complaint_emails).toBe(true);
 });
 
 test("a first save without a language keeps that of Accept-Language", async () => {

@@ -14,7 +14,7 @@ import { passkeyDeletionWrite } from "@/src/store/session/credential-writes";
 
 export default function PasskeysScreen() {
   const { t } = useTranslation();
-  const { formatInstantDate } = useFormatters();
+  const { formatDateTime } = useFormatters();
   const query = useGetPasskeysInfiniteQuery();
   const passkeys = usePageItems(query.currentData);
   const [passkeyToRemove, setPasskeyToRemove] = useState<Passkey | null>(null);
@@ -35,7 +35,7 @@ export default function PasskeysScreen() {
             icon="key-outline"
             name={getName(item)}
             creationText={t("settings.passkeys.addedOn", {
-              date: formatInstantDate(item.created_at),
+              date: formatDateTime(item.created_at),
             })}
             lastUsedAt={item.last_used_at}
             trailing={

@@ -15,6 +15,9 @@ export class ComplaintReminderEntity {
   @Column("timestamptz")
   due_at!: Date;
 
+  @Column({ type: "integer", default: 0 })
+  attempt_count!: number;
+
   @ManyToOne(() => SubscriberComplaintEntity, { createForeignKeyConstraints: false })
   @JoinColumn({ name: "complaint_id" })
   complaint!: SubscriberComplaintEntity | null;

@@ -1,3 +1,4 @@
+import type { Language } from "@dawnstand/contract";
 import {
   Column,
   Entity,
@@ -28,6 +29,10 @@ export class SessionEntity {
 
   @Column({ type: "text", nullable: true })
   device_name!: string | null;
+
+  /** The phone's language, for mail to a vendor who has saved none. */
+  @Column({ type: "text", nullable: true })
+  language!: Language | null;
 
   @Column({ type: "timestamptz", precision: 3, default: () => "now()" })
   created_at!: Date;

@@ -19,12 +19,17 @@ export class SignInCodeEntity {
   @Column("bytea")
   code_hash!: Buffer;
 
-  @Column({ type: "integer", default: 0 })
-  wrong_attempt_count!: number;
-
   @Column({ type: "timestamptz", default: () => "now()" })
   created_at!: Date;
 
   @Column({ type: "timestamptz", nullable: true })
   used_at!: Date | null;
+
+  /** The `request_id` of the verification that used the code. */
+  @Column({ type: "uuid", nullable: true })
+  request_id!: string | null;
+
+  /** The session that the code opened. */
+  @Column({ type: "uuid", nullable: true })
+  session_id!: string | null;
 }

@@ -10,7 +10,7 @@ export class VendorPreferencesEntity {
   @Column("text")
   language!: Language;
 
-  @Column({ type: "boolean", default: false })
+  @Column({ type: "boolean", default: true })
   complaint_emails!: boolean;
 
   @OneToOne(() => VendorEntity, (vendor) => vendor.preferences, {
