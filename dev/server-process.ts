@@ -29,11 +29,12 @@ export async function startServerProcess(
   settings: NodeJS.ProcessEnv,
   stdout?: "inherit" | "ignore",
   checkoutDirectory = ".",
+  heapMb = 1536,
 ) {
   const port = settings.PORT ?? String(await findFreePort());
   const url = `http://127.0.0.1:${port}`;
   const child = spawnNode(
-    ["--max-old-space-size=1536", path.join(checkoutDirectory, "server/dist/main.js")],
+    [`--max-old-space-size=${heapMb}`, path.join(checkoutDirectory, "server/dist/main.js")],
     { ...LOCAL_SETTINGS, ...settings, PORT: port },
     stdout,
   );

@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { getToday } from "@dawnstand/contract";
 import { afterAll, expect, test } from "vitest";
 import { MAIN_VENDOR } from "../../../dev/sample-data/accounts.ts";
@@ -55,4 +56,15 @@ test("a marker from before the dump reports a complaint added after the restore"
   expect((await getBody(restored, `/subscriber-complaints?since=${since}`)).items).toMatchObject([
     { id: complaint.id },
   ]);
+});
+
+test("the documented restore steps skip the order numbers given after the dump", async () => {
+  const kiosk = { id: kioskId, vendor_id: MAIN_VENDOR.id };
+  const lostOrder = await original.backOffice.addOrder(kiosk, []);
+  const guide = await readFile(new URL("../../../docs/deployment.md", import.meta.url), "utf8");
+  await runPsql(restoredDatabase.url, /<<'SQL'\n([^]+?)\nSQL/.exec(guide)[1]);
+
+  const newOrder = await restored.backOffice.addOrder(kiosk, []);
+
+  expect(newOrder.number).toBeGreaterThan(lostOrder.number);
 });
