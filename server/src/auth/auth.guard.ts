@@ -13,7 +13,11 @@ import { RequestLimiter } from "./request-limiter.ts";
 
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 
-function createScope({ sessionId, email, vendor }: Identity, request: FastifyRequest, reply: FastifyReply): VendorScope {
+function createScope(
+  { sessionId, email, vendor }: Identity,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): VendorScope {
   if (!vendor?.active) {
     const message = "The token's e-mail address belongs to no active vendor.";
     throw new HttpError(HttpStatus.FORBIDDEN, "not_a_vendor", message);

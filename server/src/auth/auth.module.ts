@@ -11,7 +11,12 @@ import { SignInLimiter } from "./sign-in-limiter.service.ts";
 @Module({
   imports: [MailModule, SessionsModule],
   controllers: [AuthController],
-  providers: [SignInCodesService, SignInLimiter, RequestLimiter, { provide: APP_GUARD, useClass: AuthGuard }],
+  providers: [
+    SignInCodesService,
+    SignInLimiter,
+    RequestLimiter,
+    { provide: APP_GUARD, useClass: AuthGuard },
+  ],
   exports: [SignInCodesService, SignInLimiter],
 })
 export class AuthModule {}

@@ -64,7 +64,11 @@ export class SignInCodesService {
     return hasMoreCodes || hasMoreGuesses;
   }
 
-  private async storeCode(manager: EntityManager, caller: SignInCaller, code: string): Promise<string> {
+  private async storeCode(
+    manager: EntityManager,
+    caller: SignInCaller,
+    code: string,
+  ): Promise<string> {
     const { client_network } = caller;
     await this.limiter.enforceLimit(manager, CODES_PER_NETWORK, { client_network });
     await this.limiter.enforceLimit(manager, CODES_PER_EMAIL_AND_NETWORK, caller);

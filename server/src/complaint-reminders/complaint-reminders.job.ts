@@ -11,7 +11,11 @@ const INTERVAL_MS = 5000;
 const PARALLEL_MAIL_COUNT = 5;
 const FIRST_RETRY_DELAY_SECONDS = 15;
 // An unconfirmed mail has probably arrived, so each further attempt is probably a duplicate.
-const MAX_ATTEMPT_COUNTS: Record<SendOutcome, number> = { confirmed: 1, unconfirmed: 2, failed: 12 };
+const MAX_ATTEMPT_COUNTS: Record<SendOutcome, number> = {
+  confirmed: 1,
+  unconfirmed: 2,
+  failed: 12,
+};
 
 /** E-mails vendors about complaints that have stayed new for two minutes, unless they opted out. */
 @Injectable()

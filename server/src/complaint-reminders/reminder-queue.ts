@@ -71,7 +71,10 @@ export class ReminderQueue {
     await this.manager.update(
       ComplaintReminderEntity,
       { id: Any(ids) },
-      { due_at: () => `now() + interval '${delaySeconds} seconds'`, attempt_count: () => "attempt_count + 1" },
+      {
+        due_at: () => `now() + interval '${delaySeconds} seconds'`,
+        attempt_count: () => "attempt_count + 1",
+      },
     );
   }
 

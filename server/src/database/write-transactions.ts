@@ -43,7 +43,10 @@ async function replayResponse<Response>(
 
 @Injectable()
 export class WriteTransactions {
-  constructor(private readonly manager: EntityManager, private readonly scheduler: WriteScheduler) {}
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly scheduler: WriteScheduler,
+  ) {}
 
   /**
    * Runs `write` in one transaction with the request's idempotency key; call it once per request.

@@ -48,7 +48,8 @@ export function assertInputBounds(input: unknown, inputSchema?: unknown): void {
     if (Array.isArray(value)) {
       const arraySchema = schema instanceof z.ZodArray ? schema : undefined;
       const errorCode = arraySchema && checkMaxLength(arraySchema, value);
-      if (errorCode) throw new RuleError("invalid_input", { [path.join(".") || "body"]: errorCode });
+      if (errorCode)
+        throw new RuleError("invalid_input", { [path.join(".") || "body"]: errorCode });
       itemCount += value.length;
       if (itemCount > LIMITS.itemsPerRequest) {
         throw new RuleError("invalid_input", { body: "max_8000_items" });

@@ -79,7 +79,10 @@ export class AccountDocumentsService {
     };
   }
 
-  private async loadMonthlySummary(scope: VendorScope, query: MonthlySummaryQuery): Promise<MonthlySummary> {
+  private async loadMonthlySummary(
+    scope: VendorScope,
+    query: MonthlySummaryQuery,
+  ): Promise<MonthlySummary> {
     const { from, to } = getMonthRange(query.month);
     const [row] = await selectMonth(this.manager, { vendorId: scope.vendorId, from, to });
     assert(row, "an aggregate query returned no row");

@@ -21,7 +21,10 @@ const CHALLENGES_PER_NETWORK: SignInLimit = {
  * Ignores a passkey that was enrolled under an address that its vendor no longer has. The lock
  * keeps a passkey that is being deleted from opening a session.
  */
-function lockValidPasskey(manager: EntityManager, credentialId: string): Promise<PasskeyEntity | null> {
+function lockValidPasskey(
+  manager: EntityManager,
+  credentialId: string,
+): Promise<PasskeyEntity | null> {
   return manager
     .createQueryBuilder(PasskeyEntity, "passkey")
     .innerJoin("passkey.vendor", "vendor")

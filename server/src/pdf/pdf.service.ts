@@ -11,6 +11,7 @@ import { PdfThread } from "./pdf-thread.ts";
 import type { DocumentContent, PdfTask } from "./pdf.worker.ts";
 
 export type { MonthlySummary, SummaryMovement } from "./documents/monthly-summary.ts";
+export type { PackingSlip } from "./documents/packing-slip.ts";
 export type { Receipt } from "./documents/receipt.ts";
 
 const THREAD_COUNT = 2;

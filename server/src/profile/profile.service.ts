@@ -1,4 +1,9 @@
-import type { Language, PreferenceChanges, VendorPreferences, VendorProfile } from "@dawnstand/contract";
+import type {
+  Language,
+  PreferenceChanges,
+  VendorPreferences,
+  VendorProfile,
+} from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager, IsNull, Not, Or } from "typeorm";
 import { SessionEntity } from "../database/entities/session.entity.ts";

@@ -16,7 +16,7 @@ import { ReturnEntity } from "../database/entities/return.entity.ts";
 import { loadPage, sortDescending } from "../database/index.ts";
 import { RuleError, type VendorScope } from "../http/index.ts";
 import { MovementsService } from "../movements/movements.service.ts";
-import { PdfService } from "../pdf/pdf.service.ts";
+import { type PackingSlip, PdfService } from "../pdf/pdf.service.ts";
 import { ProductsService } from "../products/products.service.ts";
 import { mapReturnPeriod } from "./map-return-period.ts";
 import { selectReturnDifferences } from "./return-queries.ts";
@@ -127,15 +127,15 @@ export class ReturnsService {
     };
   }
 
-  async getPackingSlip(scope: VendorScope, id: string, query: DocumentQuery): Promise<Uint8Array> {
+  getPackingSlip(scope: VendorScope, id: string, query: DocumentQuery): Promise<Uint8Array> {
+    return this.pdf.renderDocument(scope, () => this.loadPackingSlip(scope, id), query);
+  }
+
+  private async loadPackingSlip(scope: VendorScope, id: string): Promise<PackingSlip> {
     const vendorReturn = await this.getReturn(scope, id);
     // A draft's slip would send a bundle that the distributor does not expect.
     if (vendorReturn.submitted_at === null) throw new RuleError("return_not_submitted");
     const submittedOn = getCalendarDate(vendorReturn.submitted_at, scope.timeZone);
-    return this.pdf.renderDocument(
-      scope,
-      { kind: "packing-slip", vendorReturn, submittedOn },
-      query,
-    );
+    return { kind: "packing-slip", vendorReturn, submittedOn };
   }
 }

@@ -25,7 +25,11 @@ function buildOwnerFilter(scope: VendorScope): FindOptionsWhere<SessionEntity> {
   return { email: scope.email, vendor_id: Or(Equal(scope.vendorId), IsNull()) };
 }
 
-async function deleteOwnSession(manager: EntityManager, scope: VendorScope, id: string): Promise<void> {
+async function deleteOwnSession(
+  manager: EntityManager,
+  scope: VendorScope,
+  id: string,
+): Promise<void> {
   const { affected } = await manager.delete(SessionEntity, { ...buildOwnerFilter(scope), id });
   if (!affected) throw new NotFoundError();
 }

@@ -18,7 +18,14 @@ type Props = {
 };
 
 /** A passkey or a session. */
-export function CredentialRow({ name, creationText, lastUsedAt, trailing, children, ...rowProps }: Props) {
+export function CredentialRow({
+  name,
+  creationText,
+  lastUsedAt,
+  trailing,
+  children,
+  ...rowProps
+}: Props) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const lines = [creationText];

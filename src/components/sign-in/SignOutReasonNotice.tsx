@@ -8,7 +8,14 @@ export function SignOutReasonNotice() {
   const reason = useAppSelector(selectSignOutReason);
   if (reason === null) return null;
   if (reason === "no_contact") {
-    return <Notice tone="amber" text={t("signIn.noContact")} detail={t("signIn.noContactHelp")} testID="sign-in-reason" />;
+    return (
+      <Notice
+        tone="amber"
+        text={t("signIn.noContact")}
+        detail={t("signIn.noContactHelp")}
+        testID="sign-in-reason"
+      />
+    );
   }
   if (reason === "session_expired") {
     return <Notice tone="amber" text={t("errorCodes.unauthorized")} testID="sign-in-reason" />;

@@ -22,7 +22,12 @@ export function useCodeSignIn(email: string) {
 
   async function requestGrant(code: string): Promise<TokenGrant> {
     try {
-      return await verifyCode({ email, code, device_name: deviceName, request_id: requestId }).unwrap();
+      return await verifyCode({
+        email,
+        code,
+        device_name: deviceName,
+        request_id: requestId,
+      }).unwrap();
     } catch (error) {
       if (parseFailure(error).code === "wrong_code") wrongCodeRef.current = code;
       throw error;

@@ -41,18 +41,21 @@ export const settings = {
   },
   phones: {
     title: "Signed-in phones",
-    intro: "Not sure which is which? Open this screen on the phones you have: each marks itself as “This phone”.",
+    intro:
+      "Not sure which is which? Open this screen on the phones you have: each marks itself as “This phone”.",
     unnamed: "Unnamed phone",
     current: "This phone",
     signedInOn: "Signed in {{date}}",
     signOutNamed: "Sign out: {{name}}",
     signOutTitle: "Sign that phone out?",
-    signOutMessage: "“{{name}}” is signed out when it next connects. A passkey or an e-mail code can sign it in again.",
+    signOutMessage:
+      "“{{name}}” is signed out when it next connects. A passkey or an e-mail code can sign it in again.",
     signedOut: "Phone signed out",
     lost: {
       action: "I lost this phone",
       title: "Lock that phone out?",
-      message: "“{{name}}” will be signed out, and all your passkeys removed.\n\nIf it has no signal, it keeps showing what it has saved for up to 30 days. If it can open your e-mail, change that password too.",
+      message:
+        "“{{name}}” will be signed out, and all your passkeys removed.\n\nIf it has no signal, it keeps showing what it has saved for up to 30 days. If it can open your e-mail, change that password too.",
       confirm: "Lock it out",
       done: "Phone locked out and passkeys removed",
     },

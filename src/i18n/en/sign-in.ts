@@ -26,8 +26,10 @@ export const signIn = {
   errors: {
     code_six_digits: "Enter all six digits",
     wrong_code: "That code is wrong or has expired. Check it, or ask for a new one.",
-    too_many_codes: "Too many codes asked for. Use the last one, switch between Wi-Fi and mobile data, or wait an hour.",
-    too_many_attempts: "Too many wrong codes. Use a passkey, switch between Wi-Fi and mobile data, or try again tomorrow.",
+    too_many_codes:
+      "Too many codes asked for. Use the last one, switch between Wi-Fi and mobile data, or wait an hour.",
+    too_many_attempts:
+      "Too many wrong codes. Use a passkey, switch between Wi-Fi and mobile data, or try again tomorrow.",
     passkey_rejected: "That passkey wasn’t accepted. You can always use an e-mail code.",
     passkey_unavailable: "This phone couldn’t use a passkey. You can always use an e-mail code.",
   },

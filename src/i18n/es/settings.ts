@@ -44,7 +44,8 @@ export const settings: typeof english = {
   },
   phones: {
     title: "Teléfonos con sesión",
-    intro: "¿No sabes cuál es cuál? Abre esta pantalla en los teléfonos que tienes: cada uno aparece como «Este teléfono».",
+    intro:
+      "¿No sabes cuál es cuál? Abre esta pantalla en los teléfonos que tienes: cada uno aparece como «Este teléfono».",
     unnamed: "Teléfono sin nombre",
     current: "Este teléfono",
     signedInOn: "Entró el {{date}}",
@@ -56,7 +57,8 @@ export const settings: typeof english = {
     lost: {
       action: "Perdí este teléfono",
       title: "¿Quitar el acceso a ese teléfono?",
-      message: "Se cerrará la sesión de «{{name}}» y se quitarán todas tus llaves de acceso.\n\nSi no tiene cobertura, seguirá mostrando lo que tiene guardado hasta 30 días. Si puede abrir tu correo, cambia también esa contraseña.",
+      message:
+        "Se cerrará la sesión de «{{name}}» y se quitarán todas tus llaves de acceso.\n\nSi no tiene cobertura, seguirá mostrando lo que tiene guardado hasta 30 días. Si puede abrir tu correo, cambia también esa contraseña.",
       confirm: "Quitar el acceso",
       done: "Sesión cerrada y llaves de acceso quitadas",
     },

@@ -28,7 +28,8 @@ export const signIn: typeof english = {
   errors: {
     code_six_digits: "Escribe los seis dígitos",
     wrong_code: "El código es incorrecto o ha caducado. Revísalo o pide otro.",
-    too_many_codes: "Has pedido demasiados códigos. Usa el último, cambia entre wifi y datos móviles o espera una hora.",
+    too_many_codes:
+      "Has pedido demasiados códigos. Usa el último, cambia entre wifi y datos móviles o espera una hora.",
     too_many_attempts:
       "Demasiados códigos incorrectos. Usa una llave de acceso, cambia entre wifi y datos móviles o inténtalo mañana.",
     passkey_rejected: "No se aceptó esa llave de acceso. Siempre puedes usar un código por correo.",

@@ -6,13 +6,18 @@ import { orderCancellationWrite, orderDeletionWrite } from "../orders/order-writ
 import { pointOfSaleWrite } from "../points-of-sale/point-of-sale-write";
 import { keptCopiesWrite, returnDeletionWrite, returnWrite } from "../returns/return-write";
 import { roundWrite } from "../route/round-write";
-import { passkeyDeletionWrite, sessionDeletionWrite } from "../session/credential-writes";
+import {
+  lostPhoneWrite,
+  passkeyDeletionWrite,
+  sessionDeletionWrite,
+} from "../session/credential-writes";
 import { preferenceWrite } from "../session/preference-write";
 import type { OnlineWrite } from "./online-write";
 
 /** The kinds whose unconfirmed writes are settled in the background. */
 export const ONLINE_WRITES: OnlineWrite[] = [
   cartWrite,
+  lostPhoneWrite,
   keptCopiesWrite,
   orderCancellationWrite,
   orderComplaintWrite,

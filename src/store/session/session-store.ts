@@ -1,7 +1,13 @@
 import { vendorProfileSchema, type VendorProfile } from "@dawnstand/contract";
 import type { Persistor } from "../persistence/persistor";
 import { readItem } from "../persistence/read-item";
-import { CACHE_PREFIX, getKeyPrefix, listKeys, removeKeys, removePrefix } from "../persistence/storage-keys";
+import {
+  CACHE_PREFIX,
+  getKeyPrefix,
+  listKeys,
+  removeKeys,
+  removePrefix,
+} from "../persistence/storage-keys";
 import type { StorageQueue } from "../persistence/storage-queue";
 import {
   deserializeValue,

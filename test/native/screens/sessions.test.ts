@@ -1,6 +1,17 @@
 import { screen } from "@testing-library/react-native";
 import { addRouteScenario } from "../../support/scenarios.ts";
-import { app, backend, backOffice, getText, getTexts, network, phone, press, runPoll, typeText } from "../support/harness";
+import {
+  app,
+  backend,
+  backOffice,
+  getText,
+  getTexts,
+  network,
+  phone,
+  press,
+  runPoll,
+  typeText,
+} from "../support/harness";
 import { advanceDate } from "./steps/clock";
 
 async function addVendorWithPasskey() {

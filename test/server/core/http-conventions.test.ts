@@ -15,11 +15,11 @@ function putRawBody(rawBody) {
 }
 
 test("invalid input maps each field to an error code", async () => {
-  const { body } = await expectRefusal(() => client.put("/me/preferences", { language: "fr" }), {
+  const { body } = await expectRefusal(() => client.post("/auth/code", { language: "fr" }), {
     code: "invalid_input",
   });
 
-  expect(body.errors).toEqual({ language: "invalid_value", complaint_emails: "required" });
+  expect(body.errors).toEqual({ language: "invalid_value", email: "required" });
 });
 
 test.each([

@@ -52,7 +52,10 @@ test("blocked marks are saved once after the commit", async () => {
   const { routes, commitAndGetResponses } = await setUpBlockedMarks();
 
   expect(countByStatus(await commitAndGetResponses())).toEqual({ 200: BLOCKED_VENDOR_COUNT });
-  expect(await routes[0].readKiosk()).toEqual({ "Morning Courier": [0, 1], "Sports Daily": [0, 1] });
+  expect(await routes[0].readKiosk()).toEqual({
+    "Morning Courier": [0, 1],
+    "Sports Daily": [0, 1],
+  });
 });
 
 test("a phone retries a mark that stayed blocked past DATABASE_TIMEOUT_MS", async () => {

@@ -34,13 +34,21 @@ test("a route without a body schema refuses an oversized array", async () => {
   const { id } = await addOrder({ state: "submitted" });
   const options = { idempotencyKey: randomUUID() };
 
-  await server.expectRefusal(() => client.post(`/orders/${id}/cancel`, createItems(8001), options), {
-    errors: { body: "max_8000_items" },
-  });
+  await server.expectRefusal(
+    () => client.post(`/orders/${id}/cancel`, createItems(8001), options),
+    {
+      errors: { body: "max_8000_items" },
+    },
+  );
 });
 
 test.each([
-  ["a maximum", (item) => z.array(item).max(2, "max_2").optional(), createItems(3), { list: "max_2" }],
+  [
+    "a maximum",
+    (item) => z.array(item).max(2, "max_2").optional(),
+    createItems(3),
+    { list: "max_2" },
+  ],
   ["no maximum", (item) => z.array(item), createItems(8001), { body: "max_8000_items" }],
   [
     "nested arrays within their maximums",
@@ -48,15 +56,18 @@ test.each([
     Array(100).fill(createItems(100)),
     { body: "max_8000_items" },
   ],
-])("a schema with %s refuses before it parses an item", async (_title, createSchema, list, errors) => {
-  const parseItem = vi.fn(() => true);
-  const schema = z.object({ list: createSchema(z.custom(parseItem)) });
+])(
+  "a schema with %s refuses before it parses an item",
+  async (_title, createSchema, list, errors) => {
+    const parseItem = vi.fn(() => true);
+    const schema = z.object({ list: createSchema(z.custom(parseItem)) });
 
-  const result = createValidationPipe().transform({ list }, { type: "body", schema });
+    const result = createValidationPipe().transform({ list }, { type: "body", schema });
 
-  await expect(result).rejects.toMatchObject({ body: { errors } });
-  expect(parseItem).not.toHaveBeenCalled();
-});
+    await expect(result).rejects.toMatchObject({ body: { errors } });
+    expect(parseItem).not.toHaveBeenCalled();
+  },
+);
 
 test("every array in a request declares its maximum", async () => {
   const { paths } = (await server.anonymous.get("/openapi.json")).body;

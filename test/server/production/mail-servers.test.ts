@@ -88,7 +88,10 @@ describe("a mail server that requires STARTTLS and a password", () => {
     const server = await startWithTls("tls.rejectUnauthorized=false");
 
     expect(await server.requestCode(email)).toMatch(/^\d{6}$/);
-    expect(onAuth.mock.lastCall.slice(0, 2)).toMatchObject([{ password: "secret" }, { secure: true }]);
+    expect(onAuth.mock.lastCall.slice(0, 2)).toMatchObject([
+      { password: "secret" },
+      { secure: true },
+    ]);
   });
 
   test("gets no password when its certificate is not trusted", async () => {

@@ -32,7 +32,10 @@ test("a server killed in the middle of writes stores each one exactly once", asy
 test("on SIGTERM the server finishes the request in progress and exits with 0", async () => {
   const { url, child, exit } = await startProcess(environment);
   const client = createHttpClient(url, (await server.signInNewVendor()).client.token);
-  const transaction = await openTransaction(backOffice, "LOCK vendor_preferences IN EXCLUSIVE MODE");
+  const transaction = await openTransaction(
+    backOffice,
+    "LOCK vendor_preferences IN EXCLUSIVE MODE",
+  );
   const response = client.put("/me/preferences", { language: "es", complaint_emails: true });
   await waitForBlockedQuery(backOffice);
 

@@ -16,6 +16,8 @@ export function sendWrongCodes(client, email, correctCode, attemptCount) {
 
 export async function backdateCodes(backOffice, interval) {
   for (const table of ["sign_in_codes", "wrong_guesses"]) {
-    await backOffice.query(`UPDATE ${table} SET created_at = created_at - $1::interval`, [interval]);
+    await backOffice.query(`UPDATE ${table} SET created_at = created_at - $1::interval`, [
+      interval,
+    ]);
   }
 }

@@ -99,7 +99,10 @@ describe("a used code", () => {
   test("is refused for another request_id", async () => {
     const { verification } = await setUpUsedCode();
 
-    const response = await anonymous.post("/auth/verify", { ...verification, request_id: randomUUID() });
+    const response = await anonymous.post("/auth/verify", {
+      ...verification,
+      request_id: randomUUID(),
+    });
 
     expect(response).toMatchObject(WRONG_CODE);
   });
