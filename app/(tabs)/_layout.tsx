@@ -1,6 +1,6 @@
 import { Tabs } from "expo-router/js-tabs";
 import { ComplaintMonitor } from "@/src/components/complaints/ComplaintMonitor";
-import { Prefetcher } from "@/src/components/outbox/Prefetcher";
+import { LiveSync } from "@/src/components/live/LiveSync";
 import { LanguageSync } from "@/src/components/settings/LanguageSync";
 import { TabBar } from "@/src/components/shell/TabBar";
 import { TABS } from "@/src/components/shell/tabs";
@@ -15,7 +15,7 @@ export default function TabsLayout() {
         ))}
       </Tabs>
       <ComplaintMonitor />
-      <Prefetcher />
+      <LiveSync />
       <LanguageSync />
       <PasskeyOffer />
     </>

@@ -1,4 +1,5 @@
 export * from "./auth/index.ts";
+export * from "./changes/index.ts";
 export * from "./common/index.ts";
 export * from "./daily-logs/index.ts";
 export * from "./messages/index.ts";

@@ -1,4 +1,5 @@
 import "reflect-metadata";
+import compress from "@fastify/compress";
 import { NestFactory } from "@nestjs/core";
 import type { NestFastifyApplication } from "@nestjs/platform-fastify";
 import { AppModule } from "./app.module.ts";
@@ -9,6 +10,14 @@ import { publishOpenApiDocument } from "./http/openapi.ts";
 import { createValidationPipe } from "./http/validation.ts";
 import type { Settings } from "./settings.ts";
 
+/** Both phone platforms accept gzip. An answer under the threshold fits one packet as it is. */
+const COMPRESSION_OPTIONS = {
+  encodings: ["gzip" as const],
+  threshold: 1024,
+  zlibOptions: { level: 3 },
+  globalDecompression: false,
+};
+
 export async function startServer(settings: Settings): Promise<NestFastifyApplication> {
   const adapter = createFastifyAdapter(settings);
   const app = await NestFactory.create<NestFastifyApplication>(
@@ -16,6 +25,7 @@ export async function startServer(settings: Settings): Promise<NestFastifyApplic
     adapter,
     { logger: createNestLogger(adapter.getInstance().log), bodyParser: false, abortOnError: false },
   );
+  await app.register(compress, COMPRESSION_OPTIONS);
   app.useGlobalPipes(createValidationPipe());
   app.useGlobalFilters(new ErrorFilter());
   publishOpenApiDocument(app);

@@ -28,19 +28,22 @@ const TAG_TYPES = [
   "Sales",
   "Session",
   "Stock",
+  "StockList",
   "SubscriberComplaint",
   "Suggestion",
   "Tasks",
 ] as const;
 
-export type CacheTag = TagDescription<(typeof TAG_TYPES)[number]>;
+export type TagType = (typeof TAG_TYPES)[number];
+export type CacheTag = TagDescription<TagType>;
 
-export type ApiState = CombinedState<EndpointDefinitions, (typeof TAG_TYPES)[number], "api">;
+export type ApiState = CombinedState<EndpointDefinitions, TagType, "api">;
 
-/** The `infiniteQueryOptions` of a list that answers `{items, next}`. */
+/** The `infiniteQueryOptions` of a list that answers `{items, next}`. A refetch reads one page. */
 export const PAGED = {
   initialPageParam: null,
   getNextPageParam: (lastPage: Page<unknown>) => lastPage.next,
+  refetchCachedPages: false,
 };
 
 export const queriesRestored = createAction("queryCache/restored", prepareAutoBatched<ApiState>());
@@ -64,14 +67,12 @@ const baseQuery: BaseQueryFn<EndpointRequest, unknown, RequestFailure> = (
   return (extra as ApiDependencies).sendSessionRequest({ ...request, schema, signal });
 };
 
+// No `refetchOn` option is set: src/store/live/ refetches what the poll reports as changed.
 const baseApi = createApi({
   baseQuery,
   tagTypes: TAG_TYPES,
   // The persisted query cache decides what is evicted.
   keepUnusedDataFor: Infinity,
-  refetchOnMountOrArgChange: true,
-  refetchOnFocus: true,
-  refetchOnReconnect: true,
   // The default waits until no request is pending, which takes long on a weak connection.
   invalidationBehavior: "immediately",
   extractRehydrationInfo: (action) => (queriesRestored.match(action) ? action.payload : undefined),

@@ -3,7 +3,7 @@ import { createEmptyStock } from "@/src/utils/stock/live-stock";
 import { api, PAGED } from "./base-api";
 import { getResponseSchema } from "./result-schemas";
 
-const stockApi = api.injectEndpoints({
+export const stockApi = api.injectEndpoints({
   endpoints: (build) => ({
     getStock: build.infiniteQuery<Page<StockItem>, { posId?: string }, string | null>({
       infiniteQueryOptions: PAGED,
@@ -11,7 +11,7 @@ const stockApi = api.injectEndpoints({
         url: "/stock",
         params: { pos_id: queryArg.posId, after: pageParam },
       }),
-      providesTags: ["Stock"],
+      providesTags: ["Stock", "StockList"],
     }),
     getProductStock: build.query<StockSnapshot[], { posId?: string; productIds: string[] }>({
       query: ({ posId, productIds }) => ({

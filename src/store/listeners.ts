@@ -1,11 +1,11 @@
 import { healthSchema } from "@dawnstand/contract";
-import { setupListeners } from "@reduxjs/toolkit/query/react";
 import { api } from "@/src/api/base-api";
 import { productsApi } from "@/src/api/products";
 import { startCartDestination } from "./cart/destination";
 import { cartProductsRefreshed } from "./cart/slice";
 import { startCartTextCleanup } from "./cart/typed-quantities";
 import { selectIsForeground, selectIsOnline } from "./connectivity";
+import { startRefetchOnMount } from "./live/refetch-on-mount";
 import { startDrainer } from "./outbox/drainer";
 import { startPruning } from "./outbox/pruning";
 import { startLogDraftListeners } from "./record-day/draft-listeners";
@@ -27,23 +27,8 @@ function matchChange(select: (state: RootState) => unknown) {
 const selectIsActive = (state: RootState) => selectIsOnline(state) && selectIsForeground(state);
 const selectNeedsProbe = (state: RootState) => !selectIsOnline(state) && selectIsForeground(state);
 
-/** Tells RTK Query of reconnection and foreground, on which it refetches what is on screen. */
-function forwardConnectivity(startListening: StartListening, dispatch: AppDispatch): void {
-  setupListeners(dispatch, (_dispatch, { onFocus, onFocusLost, onOnline, onOffline }) =>
-    startListening({
-      predicate: matchChange((state) => state.connectivity),
-      effect: (_action, listener) => {
-        const { isOnline, isForeground } = listener.getState().connectivity;
-        const previous = listener.getOriginalState().connectivity;
-        if (isOnline !== previous.isOnline) dispatch(isOnline ? onOnline() : onOffline());
-        else dispatch(isForeground ? onFocus() : onFocusLost());
-      },
-    }),
-  );
-}
-
 export function startListeners(startListening: StartListening, dispatch: AppDispatch): void {
-  forwardConnectivity(startListening, dispatch);
+  startRefetchOnMount(startListening);
   startDrainer(startListening);
   startDeliveryListeners(startListening);
   startPruning(startListening);

@@ -5,6 +5,7 @@ import { clockPersistence, clockSlice } from "./clock";
 import { liveComplaintsPersistence, liveComplaintsSlice } from "./complaints/live-complaints";
 import { connectivitySlice } from "./connectivity";
 import { draftsPersistence, draftsSlice } from "./drafts";
+import { freshnessPersistence, freshnessSlice } from "./live/freshness";
 import { outboxSlice } from "./outbox/slice";
 import { storageStatusSlice } from "./persistence/storage-status";
 import { selectionPersistence, selectionSlice } from "./points-of-sale/selection";
@@ -15,7 +16,7 @@ import { settingsPersistence, settingsSlice } from "./settings";
 
 /**
  * In write order. The pending writes follow the cart and the drafts: an interruption must not leave
- * input that was sent without its idempotency key.
+ * input that was sent without its idempotency key. The poll's cursor follows what it has outdated.
  */
 export const PERSISTED_SLICES = [
   settingsPersistence,
@@ -24,6 +25,7 @@ export const PERSISTED_SLICES = [
   cartPersistence,
   draftsPersistence,
   pendingWritesPersistence,
+  freshnessPersistence,
   liveComplaintsPersistence,
   lastContactPersistence,
 ];
@@ -35,6 +37,7 @@ const combinedReducer = combineSlices(
   connectivitySlice,
   draftsSlice,
   lastContactSlice,
+  freshnessSlice,
   liveComplaintsSlice,
   outboxSlice,
   pendingWritesSlice,

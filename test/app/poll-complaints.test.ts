@@ -1,10 +1,7 @@
 import { expect, test } from "vitest";
 import { selectComplaintList, subscriberComplaintsApi } from "@/src/api/subscriber-complaints";
-import {
-  selectComplaintMarker,
-  selectLatestArrivals,
-} from "@/src/store/complaints/live-complaints";
-import { pollComplaints } from "@/src/store/complaints/poll-complaints";
+import { selectPollCursor, selectLatestArrivals } from "@/src/store/complaints/live-complaints";
+import { pollChanges } from "@/src/store/live/poll-changes";
 import { sessionEnded } from "@/src/store/session/slice";
 import { createComplaintFixture } from "../support/scenarios.ts";
 import { launchPhone } from "../support/test-phone.ts";
@@ -18,7 +15,7 @@ async function setUpPolledPhone() {
   const existingComplaint = await fixture.addComplaint();
   const phone = await launchPhone(server);
   await phone.signIn(fixture.vendor);
-  await phone.dispatch(pollComplaints());
+  await phone.dispatch(pollChanges());
   await phone.fetchQuery(subscriberComplaintsApi.endpoints.getSubscriberComplaints, undefined);
   await phone.flushStorage();
   const getCachedPage = () => phone.select(selectComplaintList).data.pages[0];
@@ -35,7 +32,7 @@ test("an idle poll changes neither the cache nor the marker", async () => {
   const { phone } = await setUpPolledPhone();
   const stateBefore = phone.store.getState();
 
-  await phone.dispatch(pollComplaints());
+  await phone.dispatch(pollChanges());
 
   expect(phone.store.getState().api.queries).toBe(stateBefore.api.queries);
   expect(phone.store.getState().liveComplaints).toBe(stateBefore.liveComplaints);
@@ -45,7 +42,7 @@ test("a poll writes a new complaint and the counts into the cached list", async 
   const { phone, addComplaint, existingComplaint, getCachedPage } = await setUpPolledPhone();
   const complaint = await addComplaint();
 
-  await phone.dispatch(pollComplaints());
+  await phone.dispatch(pollChanges());
 
   expect(getCachedPage()).toMatchObject({
     items: [{ id: complaint.id }, { id: existingComplaint.id }],
@@ -57,7 +54,7 @@ test("a reply from another phone changes the state and is not an arrival", async
   const { phone, sendReply, existingComplaint, getCachedPage } = await setUpPolledPhone();
   await sendReply(existingComplaint);
 
-  await phone.dispatch(pollComplaints());
+  await phone.dispatch(pollChanges());
 
   expect(getCachedPage().items).toMatchObject([{ state: "answered" }]);
   expect(phone.select(selectLatestArrivals)).toEqual([]);
@@ -68,7 +65,7 @@ test("a complaint filed while the app was closed arrives with the next poll", as
   const complaint = await addComplaint();
   await phone.restart();
 
-  await phone.dispatch(pollComplaints());
+  await phone.dispatch(pollChanges());
 
   expect(phone.select(selectLatestArrivals)).toMatchObject([{ id: complaint.id }]);
 });
@@ -76,11 +73,11 @@ test("a complaint filed while the app was closed arrives with the next poll", as
 test("a restart does not announce an arrival again", async () => {
   const { phone, addComplaint } = await setUpPolledPhone();
   await addComplaint();
-  await phone.dispatch(pollComplaints());
+  await phone.dispatch(pollChanges());
   await phone.flushStorage();
 
   await phone.restart();
-  await phone.dispatch(pollComplaints());
+  await phone.dispatch(pollChanges());
 
   expect(phone.select(selectLatestArrivals)).toEqual([]);
 });
@@ -89,10 +86,10 @@ test("a failed poll loses no change", async () => {
   const { phone, addComplaint } = await setUpPolledPhone();
   const complaint = await addComplaint();
   phone.disconnect();
-  await phone.dispatch(pollComplaints());
+  await phone.dispatch(pollChanges());
   phone.reconnect();
 
-  await phone.dispatch(pollComplaints());
+  await phone.dispatch(pollChanges());
 
   expect(phone.select(selectLatestArrivals)).toMatchObject([{ id: complaint.id }]);
 });
@@ -101,9 +98,9 @@ test("a response that arrives after the session ended is discarded", async () =>
   const { phone, addComplaint } = await setUpPolledPhone();
   await addComplaint();
 
-  const poll = phone.dispatch(pollComplaints());
+  const poll = phone.dispatch(pollChanges());
   phone.dispatch(sessionEnded(null));
   await poll;
 
-  expect(phone.select(selectComplaintMarker)).toBeNull();
+  expect(phone.select(selectPollCursor).since).toBeNull();
 });

@@ -2,6 +2,7 @@ import { act, render } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Provider } from "react-redux";
 import { ComplaintMonitor } from "@/src/components/complaints/ComplaintMonitor";
+import { LiveSync } from "@/src/components/live/LiveSync";
 import { ToastProvider } from "@/src/components/ui/ToastProvider";
 import { ServicesContext } from "@/src/context/ServicesContext";
 import { files } from "@/src/device/files";
@@ -13,14 +14,17 @@ import { selectSettings, settingsChanged } from "@/src/store/settings";
 import { createInMemoryPushGateway } from "../doubles/in-memory-push-gateway";
 import { createInMemoryStorage } from "../doubles/in-memory-storage";
 
-const mockHttpClient = jest.fn(async () => ({ data: { items: [], next: null, since: "1" } }));
+const mockHttpClient = jest.fn(async () => ({
+  data: { items: [], next: null, since: "1", figures: { version: 0 } },
+}));
 jest.mock("@/src/api/http-client", () => ({ createHttpClient: () => mockHttpClient }));
 jest.mock("expo-router", () => ({
   router: { navigate: jest.fn() },
   useNavigation: jest.fn(),
   usePathname: () => "/",
 }));
-jest.useFakeTimers();
+// The app records the minute of each answered poll, so the clock starts on a full one.
+beforeEach(() => jest.useFakeTimers({ now: new Date("2027-01-09T05:00:00Z") }));
 
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const countPolls = () => mockHttpClient.mock.calls.filter(([{ params }]) => params?.since).length;
@@ -34,6 +38,7 @@ async function renderMonitor(pushGateway?) {
       <Provider store={store}>
         <ToastProvider>
           <ComplaintMonitor />
+          <LiveSync />
         </ToastProvider>
       </Provider>
     </ServicesContext>,

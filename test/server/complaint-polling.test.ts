@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { decodeMarker } from "../../server/src/changes/marker.ts";
 import { createComplaintFixture, getItemIds } from "../support/scenarios.ts";
 import { setUpTestServer } from "../support/test-server.ts";
 
@@ -83,13 +84,13 @@ describe("GET /subscriber-complaints?since=", () => {
 describe("after a restore from an older backup", () => {
   /** Returns a marker that was issued after the backup, whose changes the restore then removed. */
   async function rollBackChanges({ addComplaint, getList, vendor }) {
-    const backupMarker = (await getList()).since;
+    const backupVersion = decodeMarker((await getList()).since).complaintVersion;
     const lostIds = [(await addComplaint()).id, (await addComplaint()).id];
     const { since } = await getList();
     await backOffice.query("DELETE FROM subscriber_complaints WHERE id = ANY($1)", [lostIds]);
     await backOffice.query("UPDATE complaint_counters SET version = $2 WHERE vendor_id = $1", [
       vendor.id,
-      backupMarker,
+      backupVersion,
     ]);
     return since;
   }

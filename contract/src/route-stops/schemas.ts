@@ -55,7 +55,7 @@ export const stopDeliverySchema = deliveryMarkSchema.extend({
 });
 export type StopDelivery = z.infer<typeof stopDeliverySchema>;
 
-const routeStopSchema = z.object({
+export const routeStopSchema = z.object({
   id: idSchema,
   vendor_id: idSchema,
   date: dateSchema,

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { changeQuerySchema, changeReportSchema } from "../changes/schemas.ts";
 import { dateSchema, idSchema, instantSchema } from "../common/fields.ts";
 import { LIMITS } from "../common/limits.ts";
 import { createPageSchema, pageQuerySchema } from "../common/pagination.ts";
@@ -33,12 +34,7 @@ export const complaintResolutionSchema = z
   .default({});
 export type ComplaintResolution = z.infer<typeof complaintResolutionSchema>;
 
-export const subscriberComplaintQuerySchema = pageQuerySchema.extend({
-  since: z
-    .string()
-    .regex(/^\d{1,16}$/, "invalid_cursor")
-    .optional(),
-});
+export const subscriberComplaintQuerySchema = pageQuerySchema.extend(changeQuerySchema.shape);
 export type SubscriberComplaintQuery = z.infer<typeof subscriberComplaintQuerySchema>;
 
 const openComplaintCountsSchema = z.object({ new: z.int(), answered: z.int() });
@@ -46,7 +42,8 @@ export type OpenComplaintCounts = z.infer<typeof openComplaintCountsSchema>;
 
 export const subscriberComplaintPageSchema = createPageSchema(subscriberComplaintSchema).extend({
   since: z.string(),
-  /** Over all of the vendor's complaints. Absent from a poll that found no change. */
+  /** Over all of the vendor's complaints. Absent from a poll that found none of them changed. */
   counts: openComplaintCountsSchema.optional(),
+  ...changeReportSchema.shape,
 });
 export type SubscriberComplaintPage = z.infer<typeof subscriberComplaintPageSchema>;

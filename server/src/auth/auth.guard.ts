@@ -28,7 +28,7 @@ function createScope(
     timeZone: vendor.timeZone,
     currency: vendor.currency,
     language: resolveLanguage(vendor.language, request.headers["accept-language"]),
-    complaintVersion: vendor.complaintVersion,
+    changes: vendor.changes,
     now: new Date(),
     sessionId,
     email,

@@ -1,5 +1,10 @@
 import type { CalendarDate, LogFigures } from "@dawnstand/contract";
-import { prepareQuery, PRODUCT_COLUMNS, type ProductRow } from "../database/index.ts";
+import {
+  prepareQuery,
+  PRODUCT_COLUMNS,
+  type FigureFilter,
+  type ProductRow,
+} from "../database/index.ts";
 
 // Hot path: every sale and delivery runs these. Tenfold vendor: reading a day takes 23 ms and saving
 // it 111 ms, against 41 ms and 210 ms through entities.
@@ -9,19 +14,23 @@ interface VendorDay {
   date: CalendarDate;
 }
 
-interface StoredRow extends ProductRow, LogFigures {
+export interface StoredRow extends ProductRow, LogFigures {
   log_id: string;
+  vendor_id: string;
   pos_id: string;
+  date: CalendarDate;
   day_price: string;
   updated_at: Date;
 }
+
+const ROW_COLUMNS = `log.id AS log_id, log.vendor_id, log.pos_id, log.date, log.counter_sold,
+  log.subscription_delivered, log.price AS day_price, log.updated_at, ${PRODUCT_COLUMNS}`;
 
 export const selectLogRows = prepareQuery<
   VendorDay & { posId: string | null; productIds: string[] | null },
   StoredRow
 >(`
-  SELECT log.id AS log_id, log.pos_id, log.counter_sold, log.subscription_delivered,
-    log.price AS day_price, log.updated_at, ${PRODUCT_COLUMNS}
+  SELECT ${ROW_COLUMNS}
   FROM priced_daily_logs AS log
   JOIN products ON products.id = log.product_id
   WHERE log.vendor_id = :vendorId AND log.date = :date
@@ -29,20 +38,30 @@ export const selectLogRows = prepareQuery<
     AND (:productIds::uuid[] IS NULL OR log.product_id = ANY(:productIds))
   ORDER BY products.title, products.edition_date DESC, log.id`);
 
+export const selectChangedLogRows = prepareQuery<FigureFilter & { vendorId: string }, StoredRow>(`
+  SELECT ${ROW_COLUMNS}
+  FROM daily_logs AS changed,
+    LATERAL (SELECT * FROM priced_daily_logs WHERE id = changed.id OFFSET 0) AS log,
+    LATERAL (SELECT * FROM products WHERE id = changed.product_id OFFSET 0) AS products
+  WHERE changed.vendor_id = :vendorId AND changed.date >= :firstDate
+    AND changed.figure_version > :sinceVersion`);
+
 export const upsertFigures = prepareQuery<
   VendorDay & { now: Date; rowsJson: string; salesJson: string }
 >(`
   WITH saved AS (
-    INSERT INTO daily_logs (vendor_id, date, updated_at,
+    INSERT INTO daily_logs (vendor_id, date, updated_at, figure_version,
       pos_id, product_id, counter_sold, subscription_delivered, counted_at)
-    SELECT :vendorId, :date, :now, figures.* FROM json_to_recordset(:rowsJson) AS figures (
+    SELECT :vendorId, :date, :now, (SELECT claim_figure_version(:vendorId, false)), figures.*
+    FROM json_to_recordset(:rowsJson) AS figures (
       pos_id uuid, product_id uuid, counter_sold integer, subscription_delivered integer,
       counted_at timestamptz)
     ON CONFLICT (pos_id, date, product_id) DO UPDATE SET
       counter_sold = excluded.counter_sold,
       subscription_delivered = excluded.subscription_delivered,
       counted_at = greatest(daily_logs.counted_at, excluded.counted_at),
-      updated_at = excluded.updated_at
+      updated_at = excluded.updated_at,
+      figure_version = excluded.figure_version
     RETURNING id, pos_id, product_id
   )
   INSERT INTO recent_sales (log_id, qty, tapped_at)

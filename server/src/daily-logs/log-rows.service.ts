@@ -9,10 +9,15 @@ import {
 import { Injectable } from "@nestjs/common";
 import { Any, MoreThanOrEqual, type EntityManager } from "typeorm";
 import { DailyLogEntity } from "../database/entities/daily-log.entity.ts";
-import { mapProductRow } from "../database/index.ts";
+import { mapProductRow, type FigureFilter } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 import { applyLogChanges } from "./apply-log-changes.ts";
-import { selectLogRows, upsertFigures } from "./log-queries.ts";
+import {
+  selectChangedLogRows,
+  selectLogRows,
+  upsertFigures,
+  type StoredRow,
+} from "./log-queries.ts";
 
 interface LogRowFilter {
   date: CalendarDate;
@@ -20,6 +25,21 @@ interface LogRowFilter {
   posId?: string;
   /** Omit for every product. */
   productIds?: string[];
+}
+
+function mapLogRows(rows: StoredRow[], today: CalendarDate): DailyLogRow[] {
+  return rows.map((row) => ({
+    id: row.log_id,
+    vendor_id: row.vendor_id,
+    pos_id: row.pos_id,
+    date: row.date,
+    product_id: row.id,
+    counter_sold: row.counter_sold,
+    subscription_delivered: row.subscription_delivered,
+    price: row.day_price,
+    updated_at: row.updated_at.toISOString(),
+    product: mapProductRow(row, today),
+  }));
 }
 
 /** Reads and changes log rows inside the caller's transaction. */
@@ -37,19 +57,16 @@ export class LogRowsService {
       posId: posId ?? null,
       productIds: productIds ?? null,
     });
-    const today = getToday(scope);
-    return rows.map((row) => ({
-      id: row.log_id,
-      vendor_id: vendorId,
-      pos_id: row.pos_id,
-      date,
-      product_id: row.id,
-      counter_sold: row.counter_sold,
-      subscription_delivered: row.subscription_delivered,
-      price: row.day_price,
-      updated_at: row.updated_at.toISOString(),
-      product: mapProductRow(row, today),
-    }));
+    return mapLogRows(rows, getToday(scope));
+  }
+
+  async loadChangedRows(
+    manager: EntityManager,
+    scope: VendorScope,
+    filter: FigureFilter,
+  ): Promise<DailyLogRow[]> {
+    const rows = await selectChangedLogRows(manager, { ...filter, vendorId: scope.vendorId });
+    return mapLogRows(rows, getToday(scope));
   }
 
   /** Applies `changes` in order to the logs of `date`. Call `lockVendorRows` first. */

@@ -4,5 +4,5 @@ export { deleteBatch } from "./delete-batch.ts";
 export { loadPage, sortAscending, sortDescending } from "./load-page.ts";
 export { prepareQuery } from "./prepare-query.ts";
 export { mapProductRow, PRODUCT_COLUMNS, type ProductRow } from "./product-rows.ts";
-export { lockVendorRows } from "./vendor-lock.ts";
+export { type FigureFilter, lockVendorRows } from "./vendor-lock.ts";
 export { WriteTransactions } from "./write-transactions.ts";

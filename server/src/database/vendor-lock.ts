@@ -1,6 +1,13 @@
+import type { CalendarDate } from "@dawnstand/contract";
 import type { EntityManager } from "typeorm";
 import type { VendorScope } from "../http/index.ts";
 import { prepareQuery } from "./prepare-query.ts";
+
+/** Selects the rows from `firstDate` on that `claim_figure_version` stamped after `sinceVersion`. */
+export interface FigureFilter {
+  firstDate: CalendarDate;
+  sinceVersion: number;
+}
 
 const acquireLock = prepareQuery<{ lockName: string }>(
   "SELECT pg_advisory_xact_lock(hashtextextended(:lockName, 0))",

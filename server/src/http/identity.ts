@@ -3,6 +3,18 @@ import { createParamDecorator, type ExecutionContext } from "@nestjs/common";
 import type { FastifyRequest } from "fastify";
 import { UnauthorizedError } from "./errors.ts";
 
+/** Enough of a vendor's change counters to tell that a poll marker is current. */
+export interface ChangeSummary {
+  /** The vendor's row in `complaint_counters`; 0 without a row. */
+  complaintVersion: number;
+  /** Differs after a restore, a failover or a restart of PostgreSQL, which can all lose commits. */
+  epoch: number;
+  /** The `published_at` of the latest news that is due. */
+  newsTimeMs: number;
+  /** The sum of the vendor's and the distributor's `change_counters`. */
+  changeCount: number;
+}
+
 /** The holder of a valid token. */
 export interface Identity {
   sessionId: string;
@@ -14,7 +26,7 @@ export interface Identity {
     timeZone: string;
     currency: string;
     language: Language | null;
-    complaintVersion: number;
+    changes: ChangeSummary;
   } | null;
 }
 

@@ -6,6 +6,7 @@ export {
   NotFoundError,
   RuleError,
 } from "./errors.ts";
+export type { ChangeSummary } from "./identity.ts";
 export { buildJsonPageColumns, type JsonPageRow, serializeJsonPage } from "./json-page.ts";
 export {
   RespondsWith,

@@ -3,6 +3,7 @@ import { createParamDecorator, type ExecutionContext } from "@nestjs/common";
 import type { FastifyRequest } from "fastify";
 import { UnauthorizedError } from "./errors.ts";
 import type { Idempotency } from "./idempotency.ts";
+import type { ChangeSummary } from "./identity.ts";
 
 /** The read-only context of a request by an active vendor. */
 export interface VendorScope extends Clock {
@@ -10,8 +11,8 @@ export interface VendorScope extends Clock {
   readonly distributorId: string;
   readonly currency: string;
   readonly language: Language;
-  /** The vendor's row in `complaint_counters` when the request began; 0 without a row. */
-  readonly complaintVersion: number;
+  /** As of the start of the request. */
+  readonly changes: ChangeSummary;
   readonly sessionId: string;
   /** The normalized address that signed in. */
   readonly email: string;

@@ -9,5 +9,6 @@ import { RouteStopsService } from "./route-stops.service.ts";
   imports: [DailyLogsModule, PointsOfSaleModule, ProductsModule],
   controllers: [RouteStopsController],
   providers: [RouteStopsService],
+  exports: [RouteStopsService],
 })
 export class RouteStopsModule {}

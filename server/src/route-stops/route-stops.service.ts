@@ -13,14 +13,14 @@ import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { LogRowsService } from "../daily-logs/log-rows.service.ts";
 import { RoundEntity } from "../database/entities/round.entity.ts";
-import { lockVendorRows, WriteTransactions } from "../database/index.ts";
+import { lockVendorRows, WriteTransactions, type FigureFilter } from "../database/index.ts";
 import { enforceRule, type VendorScope } from "../http/index.ts";
 import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
 import { ProductsService } from "../products/products.service.ts";
 import { resolveSubscriberDay } from "./resolve-subscriber-day.ts";
 import { saveMark } from "./save-mark.ts";
 import { selectRoundSummary } from "./select-round-summary.ts";
-import { loadRouteStops, mapStop } from "./stop-rows.ts";
+import { loadChangedStops, loadRouteStops, mapStop } from "./stop-rows.ts";
 import { lockTappedStop } from "./tapped-stop.ts";
 
 const listProductIds = (stop: RouteStop) => [...stop.product_ids, ...stop.counted_product_ids];
@@ -50,6 +50,10 @@ export class RouteStopsService {
       pos_id: summary?.pos_id ?? null,
       changes: summary?.changes ?? [],
     };
+  }
+
+  async listChangedStops(scope: VendorScope, filter: FigureFilter): Promise<RouteStop[]> {
+    return (await loadChangedStops(this.manager, scope, filter)).map(mapStop);
   }
 
   setDelivery(scope: VendorScope, id: string, input: DeliveryInput): Promise<SavedDelivery> {

@@ -8,16 +8,21 @@ const UPDATED_COLUMNS = [
   "tapped_stop_ids",
   "seq",
   "listed_product_ids",
+  "figure_version",
   ...Object.keys(deliveryMarkSchema.shape),
 ];
 
 /** One statement, so that the trigger on `route_stops` sees all of it. */
 const upsertMark = prepareQuery<{
+  vendorId: string;
   markJson: string;
   delivered: boolean;
   deliveredAt: string | null;
 }>(`
-  WITH mark AS (SELECT * FROM jsonb_populate_record(NULL::delivery_marks, :markJson)),
+  WITH mark AS (
+    SELECT * FROM jsonb_populate_record(NULL::delivery_marks,
+      :markJson::jsonb || jsonb_build_object('figure_version', claim_figure_version(:vendorId, true)))
+  ),
   saved_mark AS (
     INSERT INTO delivery_marks SELECT * FROM mark
     ON CONFLICT (id) DO UPDATE
@@ -56,6 +61,7 @@ export async function saveMark(
     listed_product_ids: mergeCopies(stop.product_ids, stop.counted_product_ids),
   });
   await upsertMark(manager, {
+    vendorId: stop.vendor_id,
     markJson,
     delivered: stop.delivered,
     deliveredAt: stop.delivered_at,

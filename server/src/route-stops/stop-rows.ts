@@ -6,7 +6,7 @@ import {
   type RouteStop,
 } from "@dawnstand/contract";
 import type { EntityManager } from "typeorm";
-import { prepareQuery } from "../database/index.ts";
+import { prepareQuery, type FigureFilter } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 
 const RECENT_COMPLAINT_DAY_COUNT = 7;
@@ -32,8 +32,11 @@ const REMOVED_STOP_ID = `CASE
       AND id <> mark.id AND tapped_stop_ids[1] = mark.tapped_stop_ids[1])
   THEN mark.id ELSE mark.tapped_stop_ids[1] END`;
 
+const filterBy = (condition: string) => (table: string) =>
+  `SELECT * FROM ${table} WHERE vendor_id = :vendorId AND ${condition}`;
+
 /** Hot path, and a full join, which TypeORM cannot express. */
-function prepareStopQuery<Filter, Stop>(condition: string, extraColumns = "") {
+function prepareStopQuery<Filter, Stop>(selectRows: (table: string) => string, extraColumns = "") {
   return prepareQuery<Filter & { vendorId: string; complaintsSince: Date }, StopRow<Stop>>(`
     WITH recent_complaints AS (
       SELECT subscriber_id, max(issue_date) AS issue_date FROM subscriber_complaints
@@ -53,8 +56,8 @@ function prepareStopQuery<Filter, Stop>(condition: string, extraColumns = "") {
         'address', subscriber.address, 'lat', subscriber.lat, 'lng', subscriber.lng,
         'note', subscriber.note) AS subscriber,
       recent_complaints.issue_date AS recent_complaint_date ${extraColumns}
-    FROM (SELECT * FROM route_stops WHERE vendor_id = :vendorId AND ${condition}) AS stop
-    FULL JOIN (SELECT * FROM delivery_marks WHERE vendor_id = :vendorId AND ${condition}) AS mark
+    FROM (${selectRows("route_stops")}) AS stop
+    FULL JOIN (${selectRows("delivery_marks")}) AS mark
       ON mark.stop_id = stop.id
     JOIN subscribers AS subscriber
       ON subscriber.id = coalesce(stop.subscriber_id, mark.subscriber_id)
@@ -62,10 +65,21 @@ function prepareStopQuery<Filter, Stop>(condition: string, extraColumns = "") {
     ORDER BY seq, id`);
 }
 
-const selectRouteStops = prepareStopQuery<{ date: CalendarDate }, RouteStop>("date = :date");
+const selectRouteStops = prepareStopQuery<{ date: CalendarDate }, RouteStop>(
+  filterBy("date = :date"),
+);
 const selectSubscriberStops = prepareStopQuery<SubscriberDay, StoredStop>(
-  "date = :date AND subscriber_id = :subscriberId",
+  filterBy("date = :date AND subscriber_id = :subscriberId"),
   ", mark.id AS mark_id, coalesce(tapped_stop_ids, '{}') AS tapped_stop_ids",
+);
+const selectChangedStops = prepareStopQuery<FigureFilter, RouteStop>(
+  (table) => `
+    SELECT subscriber_rows.* FROM (
+      SELECT DISTINCT date, subscriber_id FROM delivery_marks
+      WHERE vendor_id = :vendorId AND date >= :firstDate AND figure_version > :sinceVersion
+    ) AS changed, LATERAL (
+      ${filterBy("date = changed.date AND subscriber_id = changed.subscriber_id")(table)} OFFSET 0
+    ) AS subscriber_rows`,
 );
 
 function getScopeParameters(scope: VendorScope) {
@@ -100,6 +114,16 @@ export async function loadSubscriberStops(
   day: SubscriberDay,
 ): Promise<StoredStop[]> {
   const rows = await selectSubscriberStops(manager, { ...getScopeParameters(scope), ...day });
+  return rows.map((row) => ({ ...row, ...formatInstants(row) }));
+}
+
+/** Loads every stop of each subscriber and date that has a changed mark. */
+export async function loadChangedStops(
+  manager: EntityManager,
+  scope: VendorScope,
+  filter: FigureFilter,
+): Promise<RouteStop[]> {
+  const rows = await selectChangedStops(manager, { ...getScopeParameters(scope), ...filter });
   return rows.map((row) => ({ ...row, ...formatInstants(row) }));
 }
 

@@ -19,18 +19,27 @@ interface IdentityRow {
   currency: string;
   language: Language | null;
   complaint_version: string | null;
+  epoch: number;
+  news_time_ms: number | null;
+  change_count: string | null;
 }
 
 const MAX_BATCH_SIZE = 256;
 
 // Raw SQL: the guard runs this for every request, and it is an idle poll's only query.
 // The subquery hides the array's length from the planner, which then reuses one generic plan.
-const selectIdentities = prepareQuery<{ tokenHashes: readonly string[] }, IdentityRow>(`
+const selectIdentities = prepareQuery<{ tokenHashes: readonly string[]; now: Date }, IdentityRow>(`
   SELECT s.token_hash, s.id AS session_id, s.email,
     s.last_used_at < now() - interval '5 minutes' AS needs_renewal,
     v.id AS vendor_id, v.active, v.distributor_id, d.time_zone, d.currency,
     (SELECT language FROM vendor_preferences WHERE vendor_id = v.id),
-    (SELECT version FROM complaint_counters WHERE vendor_id = v.id) AS complaint_version
+    (SELECT version FROM complaint_counters WHERE vendor_id = v.id) AS complaint_version,
+    (SELECT hashtext(pg_relation_filepath('change_counters')
+      || extract(epoch FROM pg_postmaster_start_time())) & 2147483647) AS epoch,
+    (SELECT round(date_part('epoch', max(published_at)) * 1000) FROM news
+      WHERE distributor_id = v.distributor_id AND published_at BETWEEN 'epoch' AND :now) AS news_time_ms,
+    (SELECT sum(change_count) FROM change_counters
+      WHERE owner_id IN (v.id, v.distributor_id)) AS change_count
   FROM sessions s
   LEFT JOIN vendors v
     ON normalize_email(v.auth_subject) = s.email AND (s.vendor_id IS NULL OR s.vendor_id = v.id)
@@ -55,7 +64,12 @@ function mapIdentity(row: IdentityRow): Identity {
           timeZone: row.time_zone,
           currency: row.currency,
           language: row.language,
-          complaintVersion: Number(row.complaint_version ?? 0),
+          changes: {
+            complaintVersion: Number(row.complaint_version ?? 0),
+            epoch: row.epoch,
+            newsTimeMs: row.news_time_ms ?? 0,
+            changeCount: Number(row.change_count ?? 0),
+          },
         }
       : null,
   };
@@ -79,7 +93,7 @@ export class IdentityLoader {
   }
 
   private async loadBatch(tokenHashes: readonly string[]): Promise<(Identity | undefined)[]> {
-    const rows = await selectIdentities(this.manager, { tokenHashes });
+    const rows = await selectIdentities(this.manager, { tokenHashes, now: new Date() });
     const idsToRenew = rows.filter((row) => row.needs_renewal).map((row) => row.session_id);
     if (idsToRenew.length > 0) await renewSessions(this.manager, { ids: idsToRenew });
 

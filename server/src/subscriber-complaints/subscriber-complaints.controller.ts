@@ -25,9 +25,7 @@ export class SubscriberComplaintsController {
     @Scope() scope: VendorScope,
     @Query({ schema: subscriberComplaintQuerySchema }) query: SubscriberComplaintQuery,
   ): Promise<SubscriberComplaintPage> {
-    return query.since === undefined
-      ? this.complaints.listComplaints(scope, query)
-      : this.complaints.listChanges(scope, Number(query.since));
+    return this.complaints.listComplaints(scope, query);
   }
 
   @Get(":id")

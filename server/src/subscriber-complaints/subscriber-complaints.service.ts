@@ -1,12 +1,13 @@
 import {
   type CalendarDate,
   getToday,
-  type PageQuery,
   type SubscriberComplaint,
   type SubscriberComplaintPage,
+  type SubscriberComplaintQuery,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager, Not } from "typeorm";
+import { ChangesService } from "../changes/changes.service.ts";
 import { ComplaintVersionEntity } from "../database/entities/complaint-version.entity.ts";
 import { MessageEntity } from "../database/entities/message.entity.ts";
 import { SubscriberComplaintEntity } from "../database/entities/subscriber-complaint.entity.ts";
@@ -36,41 +37,31 @@ export class SubscriberComplaintsService {
     private readonly manager: EntityManager,
     private readonly writes: WriteTransactions,
     private readonly messages: MessagesService,
+    private readonly changes: ChangesService,
   ) {}
 
-  /** Lists new, then answered, then resolved complaints, each newest first. */
-  async listComplaints(scope: VendorScope, pageQuery: PageQuery): Promise<SubscriberComplaintPage> {
+  /**
+   * Lists new, then answered, then resolved complaints, each newest first. With `query.since` it is
+   * the poll, and lists only the changed ones.
+   */
+  async listComplaints(
+    scope: VendorScope,
+    query: SubscriberComplaintQuery,
+  ): Promise<SubscriberComplaintPage> {
+    const { report, previousComplaintVersion } = await this.changes.reportChanges(scope, query);
+    if (previousComplaintVersion === scope.changes.complaintVersion) {
+      return { items: [], next: null, ...report };
+    }
     const today = getToday(scope);
-    const query = createComplaintQuery(this.manager, scope);
-    const page = await loadPage(query, LIST_ORDER, pageQuery, (complaint) =>
-      this.mapComplaint(complaint, today),
-    );
-    // The guard read the version before these rows, so a poll can repeat a change but not miss one.
-    const since = String(scope.complaintVersion);
-    return { ...page, since, counts: await countOpenComplaints(this.manager, scope) };
-  }
-
-  async listChanges(scope: VendorScope, sinceVersion: number): Promise<SubscriberComplaintPage> {
-    const currentMarker = String(scope.complaintVersion);
-    if (sinceVersion === scope.complaintVersion) {
-      return { items: [], next: null, since: currentMarker };
-    }
-    const query = createComplaintQuery(this.manager, scope);
-    if (sinceVersion > scope.complaintVersion) {
-      // The marker predates a restore from an older backup, so any open complaint may be unseen.
-      for (const { expression, direction } of LIST_ORDER) query.addOrderBy(expression, direction);
-      return this.createChangePage(scope, await query.andWhere(IS_OPEN).getMany(), currentMarker);
-    }
-    const { entities, raw } = await query
-      .innerJoin(ComplaintVersionEntity, "change", "change.complaint_id = complaint.id")
-      .addSelect("change.version", "version")
-      .andWhere("change.vendor_id = complaint.vendor_id AND change.version > :sinceVersion", {
-        sinceVersion,
-      })
-      .orderBy({ "change.version": "DESC", "complaint.created_at": "DESC" })
-      .getRawAndEntities<{ version: string }>();
-    const latestVersion = Math.max(scope.complaintVersion, Number(raw[0]?.version ?? 0));
-    return this.createChangePage(scope, entities, String(latestVersion));
+    const mapItem = (complaint: LoadedComplaint) => this.mapComplaint(complaint, today);
+    const page =
+      previousComplaintVersion === undefined
+        ? await loadPage(createComplaintQuery(this.manager, scope), LIST_ORDER, query, mapItem)
+        : {
+            items: (await this.loadChanged(scope, previousComplaintVersion)).map(mapItem),
+            next: null,
+          };
+    return { ...page, ...report, counts: await countOpenComplaints(this.manager, scope) };
   }
 
   getComplaint(scope: VendorScope, id: string): Promise<SubscriberComplaint> {
@@ -99,10 +90,22 @@ export class SubscriberComplaintsService {
     return this.mapComplaint(complaint, getToday(scope));
   }
 
-  private async createChangePage(scope: VendorScope, complaints: LoadedComplaint[], since: string) {
-    const today = getToday(scope);
-    const items = complaints.map((complaint) => this.mapComplaint(complaint, today));
-    return { items, next: null, since, counts: await countOpenComplaints(this.manager, scope) };
+  private loadChanged(scope: VendorScope, sinceVersion: number): Promise<LoadedComplaint[]> {
+    const { complaintVersion } = scope.changes;
+    const query = createComplaintQuery(this.manager, scope);
+    if (sinceVersion > complaintVersion) {
+      // The marker predates a restore from an older backup, so any open complaint may be unseen.
+      for (const { expression, direction } of LIST_ORDER) query.addOrderBy(expression, direction);
+      return query.andWhere(IS_OPEN).getMany();
+    }
+    // A complaint with a later version than the new marker's is left to the next poll.
+    return query
+      .innerJoin(ComplaintVersionEntity, "change", "change.complaint_id = complaint.id")
+      .andWhere("change.vendor_id = complaint.vendor_id")
+      .andWhere("change.version > :sinceVersion", { sinceVersion })
+      .andWhere("change.version <= :complaintVersion", { complaintVersion })
+      .orderBy({ "change.version": "DESC", "complaint.created_at": "DESC" })
+      .getMany();
   }
 
   private mapComplaint(complaint: LoadedComplaint, today: CalendarDate): SubscriberComplaint {

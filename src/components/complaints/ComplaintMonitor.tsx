@@ -5,16 +5,13 @@ import { useTranslation } from "react-i18next";
 import { subscriberComplaintsApi } from "@/src/api/subscriber-complaints";
 import { usePushGateway } from "@/src/hooks/complaints/use-push-gateway";
 import { useSubscribersNavigation } from "@/src/hooks/complaints/use-subscribers-navigation";
-import { useForegroundPolling } from "@/src/hooks/requests/use-foreground-polling";
 import { useToast } from "@/src/hooks/use-toast";
 import { selectLatestArrivals } from "@/src/store/complaints/live-complaints";
-import { pollComplaints } from "@/src/store/complaints/poll-complaints";
-import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
+import { useAppSelector } from "@/src/store/hooks";
 
-/** Keeps subscriber complaints current on every signed-in screen, and announces new ones. */
+/** Announces new subscriber complaints on every signed-in screen. */
 export function ComplaintMonitor() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const pathname = usePathname();
   const showToast = useToast();
   const openSection = useSubscribersNavigation();
@@ -22,7 +19,6 @@ export function ComplaintMonitor() {
 
   // The badge reads its counts from the list, which therefore needs a subscriber on every screen.
   subscriberComplaintsApi.endpoints.getSubscriberComplaints.useInfiniteQuerySubscription();
-  useForegroundPolling((signal) => dispatch(pollComplaints(signal)));
 
   usePushGateway(({ complaintId, opened }) => {
     if (opened) router.navigate(`/complaint/${complaintId}`);

@@ -1,14 +1,10 @@
 import type { ThreadKey } from "@dawnstand/contract";
-import { useIsFocused } from "expo-router";
 import { useMemo, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { FixedRegion } from "@/src/components/ui/FixedRegion";
 import type { KnownMessages } from "@/src/hooks/messages/use-thread-messages";
-import { useForegroundPolling } from "@/src/hooks/requests/use-foreground-polling";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { useAppDispatch } from "@/src/store/hooks";
-import { pollThread } from "@/src/store/messages/poll-thread";
 import { MessageList } from "./MessageList";
 import { QuickReplyRow, type QuickReply } from "./QuickReplyRow";
 import { ReplyComposer } from "./ReplyComposer";
@@ -29,18 +25,12 @@ export function Conversation({
   quickReplies,
   ...knownMessages
 }: Props) {
-  const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const styles = useStyles();
   const thread = useMemo(
     () => ({ thread_type: threadType, thread_id: threadId }),
     [threadId, threadType],
   );
-
-  // ComplaintMonitor already reports the messages of subscriber complaints.
-  const needsPolling = isFocused && threadType !== "subscriber_complaint";
-  useForegroundPolling((signal) => dispatch(pollThread(thread, signal)), needsPolling);
 
   return (
     <View key={threadId} style={styles.container}>

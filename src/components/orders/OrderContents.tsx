@@ -6,7 +6,6 @@ import { OrderComplaintRow } from "@/src/components/order-complaints/OrderCompla
 import { RowList } from "@/src/components/ui/RowList";
 import { SectionHeading } from "@/src/components/ui/SectionHeading";
 import { usePageItems } from "@/src/hooks/requests/use-page-items";
-import { useRefetchOnReturn } from "@/src/hooks/requests/use-refetch-on-return";
 import { useRefreshControl } from "@/src/hooks/ui/use-refresh-control";
 import { sortOrderLines } from "@/src/utils/orders/sort-order-lines";
 import { OrderLineRow } from "./OrderLineRow";
@@ -23,7 +22,6 @@ export function OrderContents({ order, onRefresh }: Props) {
   const refreshControl = useRefreshControl(() =>
     Promise.all([onRefresh(), complaintsQuery.refetch()]),
   );
-  useRefetchOnReturn(complaintsQuery.refetch);
   const linesHeading =
     order.state === "delivered"
       ? t("orders.detail.receivedHeading")

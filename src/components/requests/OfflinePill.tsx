@@ -8,7 +8,7 @@ import { useIsOnline } from "@/src/hooks/use-connectivity";
 import { useFormatters } from "@/src/hooks/use-formatters";
 
 type Props = {
-  /** When the data was fetched, by the phone's clock: a query's `fulfilledTimeStamp`. */
+  /** When the data was last known to be current, by the phone's clock. */
   updatedAt?: number;
   hasRefreshFailed?: boolean;
   style?: StyleProp<ViewStyle>;

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { isNotFound } from "@/src/api/request-failure";
 import { ScrollBody } from "@/src/components/ui/ScrollBody";
-import { useRefetchOnReturn } from "@/src/hooks/requests/use-refetch-on-return";
-import { refetchQuery, type QueryState } from "@/src/utils/requests/query-state";
+import type { QueryState } from "@/src/utils/requests/query-state";
 import { QueryFallback } from "./QueryFallback";
 import { QueryOfflinePill } from "./QueryOfflinePill";
 
@@ -15,7 +14,6 @@ type Props<Data> = {
 };
 
 export function QueryDetail<Data>({ query, children, isScrollable = true, testID }: Props<Data>) {
-  useRefetchOnReturn(() => refetchQuery(query));
   const data = query.currentData;
 
   if (data === undefined || isNotFound(query.error)) {

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 import { EmptyView, type EmptyViewProps } from "@/src/components/ui/EmptyView";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { RowList, type RowListProps } from "@/src/components/ui/RowList";
-import { useRefetchOnReturn } from "@/src/hooks/requests/use-refetch-on-return";
 import { useRefreshControl } from "@/src/hooks/ui/use-refresh-control";
 import { refetchQuery, type PagedQueryState } from "@/src/utils/requests/query-state";
 import { QueryFallback } from "./QueryFallback";
@@ -12,7 +11,7 @@ type Props<Item> = RowListProps<Item> & {
   query: PagedQueryState;
   /** Null for a list that is never empty. */
   empty: EmptyViewProps | null;
-  /** Replaces `query.refetch`, on a pull and on a return to the screen. */
+  /** Replaces `query.refetch` on a pull. */
   onRefresh?: () => unknown;
 };
 
@@ -20,7 +19,6 @@ export function QueryList<Item>({ query, empty, footer, onRefresh, ...listProps 
   const { t } = useTranslation();
   const refreshList = onRefresh ?? (() => refetchQuery(query));
   const refreshControl = useRefreshControl(refreshList);
-  useRefetchOnReturn(refreshList);
   const hasData = query.currentData !== undefined || listProps.items.length > 0;
 
   function fetchNextPage() {

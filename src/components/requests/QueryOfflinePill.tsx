@@ -1,4 +1,7 @@
 import { createThemedStyles } from "@/src/hooks/use-theme";
+import { selectIsOnline } from "@/src/store/connectivity";
+import { useAppSelector } from "@/src/store/hooks";
+import { selectConfirmedAtMs } from "@/src/store/live/refetch-on-mount";
 import type { QueryState } from "@/src/utils/requests/query-state";
 import { OfflinePill } from "./OfflinePill";
 
@@ -7,9 +10,12 @@ type Props = { query: QueryState };
 /** The offline pill of `query`, pinned above a screen's scrolling content. */
 export function QueryOfflinePill({ query }: Props) {
   const styles = useStyles();
+  const confirmedAtMs = useAppSelector((state) =>
+    selectIsOnline(state) ? 0 : selectConfirmedAtMs(state, query.requestId),
+  );
   return (
     <OfflinePill
-      updatedAt={query.fulfilledTimeStamp}
+      updatedAt={query.fulfilledTimeStamp && Math.max(query.fulfilledTimeStamp, confirmedAtMs)}
       hasRefreshFailed={Boolean(query.error)}
       style={styles.pill}
     />

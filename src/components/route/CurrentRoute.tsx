@@ -5,7 +5,6 @@ import { QueryDetail } from "@/src/components/requests/QueryDetail";
 import { EmptyView } from "@/src/components/ui/EmptyView";
 import { Notice } from "@/src/components/ui/Notice";
 import { ScreenControls } from "@/src/components/ui/ScreenControls";
-import { useRefetchOnReturn } from "@/src/hooks/requests/use-refetch-on-return";
 import { useRoundDate } from "@/src/hooks/route/use-round-date";
 import { useRoute } from "@/src/hooks/route/use-route";
 import { useToday } from "@/src/hooks/use-clock";
@@ -27,7 +26,6 @@ export function CurrentRoute({ children }: Props) {
   const today = useToday();
   const date = useRoundDate();
   const { route, query } = useRoute(date);
-  useRefetchOnReturn(query.refetch);
 
   return (
     <>

@@ -6,7 +6,6 @@ import { Icon } from "@/src/components/ui/Icon";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { Typography } from "@/src/components/ui/Typography";
 import { usePageItems } from "@/src/hooks/requests/use-page-items";
-import { useRefetchOnReturn } from "@/src/hooks/requests/use-refetch-on-return";
 import { useClock } from "@/src/hooks/use-clock";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 import { isRouteBanner } from "@/src/utils/route/is-route-banner";
@@ -17,8 +16,7 @@ export function RouteBanners() {
   const { space } = useTheme();
   const styles = useStyles();
   const windowWidth = useWindowDimensions().width;
-  const { currentData, refetch } = useGetNewsInfiniteQuery({ topic: "delivery" });
-  useRefetchOnReturn(refetch);
+  const { currentData } = useGetNewsInfiniteQuery({ topic: "delivery" });
   const banners = usePageItems(currentData).filter((item) => isRouteBanner(item, clock));
   if (banners.length === 0) return null;
 

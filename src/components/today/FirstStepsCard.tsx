@@ -16,7 +16,7 @@ export function FirstStepsCard({ posId }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { currentData: tasks } = useGetTasksQuery();
-  const hasOpenLogRows = useOpenLogs(posId).some((log) => log.rows.size > 0);
+  const hasOpenLogRows = useOpenLogs().some((log) => log.rows.size > 0);
 
   const steps = [
     {

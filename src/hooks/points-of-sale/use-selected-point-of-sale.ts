@@ -6,14 +6,11 @@ import { pointOfSaleSelected, selectSelectedPosId } from "@/src/store/points-of-
 
 const NO_POINTS_OF_SALE: PointOfSale[] = [];
 
-/** Most screens mount this hook and the list rarely changes, so a recent one is not refetched. */
-const MAX_AGE_SECONDS = 60;
-
 /** `pointOfSale` is undefined while the list is not loaded, and when it is empty. */
 export function useSelectedPointOfSale() {
   const dispatch = useAppDispatch();
   const selectedId = useAppSelector(selectSelectedPosId);
-  const query = useGetPointsOfSaleQuery(undefined, { refetchOnMountOrArgChange: MAX_AGE_SECONDS });
+  const query = useGetPointsOfSaleQuery();
   const pointsOfSale = query.data ?? NO_POINTS_OF_SALE;
   const pointOfSale = pointsOfSale.find(({ id }) => id === selectedId) ?? pointsOfSale[0];
 

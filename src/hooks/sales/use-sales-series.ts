@@ -14,7 +14,7 @@ const sumLiveRows = weakMapMemoize((rows: LiveLog["rows"]) => sumLogRows([...row
 export function useSalesSeries(posId: string | undefined, dayCount: SalesDayCount) {
   const today = useToday();
   const query = useGetSalesDaysQuery({ days: dayCount, pos_id: posId });
-  const openLogs = useOpenLogs(posId);
+  const openLogs = useOpenLogs();
 
   const series = useMemo(() => {
     const liveDays = openLogs

@@ -1,8 +1,6 @@
 import { rankSellThrough, type SellThrough } from "@dawnstand/contract";
 import { useMemo } from "react";
-import { useToday } from "@/src/hooks/use-clock";
-import { useAppSelector } from "@/src/store/hooks";
-import { selectOpenLogs } from "@/src/store/stock/local-stock";
+import { useOpenLogs } from "@/src/hooks/record-day/use-open-logs";
 import { getLiveSellThrough } from "@/src/utils/sales/live-sell-through";
 
 /** Ranks the publications again, pending writes included. Without `posId`, the whole vendor's. */
@@ -10,8 +8,7 @@ export function useSellThroughRanking(
   sellThrough: SellThrough | undefined,
   posId: string | undefined,
 ) {
-  const today = useToday();
-  const openLogs = useAppSelector((state) => selectOpenLogs(state, today));
+  const openLogs = useOpenLogs();
   return useMemo(() => {
     const items = sellThrough?.publications.map((publication) =>
       getLiveSellThrough(publication, posId ?? null, openLogs),

@@ -1,5 +1,4 @@
 import { addListener, createAction, isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
-import { api } from "@/src/api/base-api";
 import type { RequestFailure } from "@/src/api/request-failure";
 import { selectIsForeground, selectIsOnline } from "../connectivity";
 import { selectToken, sessionEnded, sessionStarted } from "../session/slice";
@@ -12,8 +11,6 @@ import { entryAnswered, entriesQueued, selectNextEntry } from "./slice";
 const FIRST_SEND_DELAY_MS = 100;
 const FIRST_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
-/** Sent entries are deleted only after a read, so a long series of writes triggers one. */
-const SENT_COUNT_PER_REFRESH = 50;
 
 const retryRequested = createAction("outbox/retryRequested");
 const attemptFailed = createAction<RequestFailure>("outbox/attemptFailed");
@@ -43,18 +40,10 @@ export function startDrainer(startListening: StartListening): void {
       listener.cancelActiveListeners();
       const isSessionOpen = () => selectToken(getState()) === token;
       let failureCount = 0;
-      let sentCount = 0;
-      // A repeated request gets the first one's response, which another phone may have outdated.
-      let mayHaveReplayed = selectNextEntry(getState()) !== undefined;
 
       while (isSessionOpen()) {
         const entry = selectNextEntry(getState());
         if (!entry) {
-          if (mayHaveReplayed || sentCount >= SENT_COUNT_PER_REFRESH) {
-            dispatch(api.util.invalidateTags(["DailyLog", "Route"]));
-            mayHaveReplayed = false;
-            sentCount = 0;
-          }
           await condition(entriesQueued.match);
           await listener.delay(FIRST_SEND_DELAY_MS);
           continue;
@@ -66,7 +55,6 @@ export function startDrainer(startListening: StartListening): void {
         if (error) {
           const hasReconnected = !wasOnline && selectIsOnline(getState());
           failureCount = hasReconnected ? 1 : failureCount + 1;
-          mayHaveReplayed = true;
           dispatch(attemptFailed(error));
           await condition(endsBackoff, getBackoffMs(failureCount));
           continue;
@@ -76,7 +64,6 @@ export function startDrainer(startListening: StartListening): void {
         await dispatch(storeEntry(vendor.id, { ...entry, outcome }));
         dispatch(entryAnswered({ ...entry, outcome }));
         failureCount = 0;
-        sentCount += 1;
       }
     },
   });

@@ -1,5 +1,5 @@
 import { addDays, getToday } from "@dawnstand/contract";
-import { isAnyOf } from "@reduxjs/toolkit";
+import { createAction, isAnyOf } from "@reduxjs/toolkit";
 import { readClock } from "../clock";
 import { selectVendor, sessionEnded } from "../session/slice";
 import type { RootState, StartListening } from "../types";
@@ -12,6 +12,9 @@ import { entriesRemoved, selectSentEntries } from "./slice";
 
 /** Bounds the life of a sent entry whose day is never read again. */
 const RETENTION_DAY_COUNT = 7;
+
+/** A poll has brought the cached logs and routes up to date, as a read would. */
+export const snapshotsUpdated = createAction("outbox/snapshotsUpdated");
 
 const { getDailyLog } = dailyLogsApi.endpoints;
 const { getRoute } = routeStopsApi.endpoints;
@@ -44,7 +47,7 @@ function findRedundantIds(state: RootState): string[] {
  */
 export function startPruning(startListening: StartListening): void {
   startListening({
-    matcher: isAnyOf(getDailyLog.matchFulfilled, getRoute.matchFulfilled),
+    matcher: isAnyOf(getDailyLog.matchFulfilled, getRoute.matchFulfilled, snapshotsUpdated),
     effect: async (_action, listener) => {
       const { dispatch, extra } = listener;
       const vendor = selectVendor(listener.getState());

@@ -15,6 +15,8 @@ type Slices = typeof PERSISTED_SLICES;
 
 const DEVICE_SLICES = PERSISTED_SLICES.filter(({ scope }) => scope === "device");
 const VENDOR_SLICES = PERSISTED_SLICES.filter(({ scope }) => scope !== "device");
+const SLICES_BEFORE_QUERIES = VENDOR_SLICES.filter((slice) => !slice.describesQueries);
+const SLICES_AFTER_QUERIES = VENDOR_SLICES.filter((slice) => slice.describesQueries);
 
 /** Mirrors the persisted slices and the query cache to storage. */
 export class Persistor {
@@ -102,10 +104,11 @@ export class Persistor {
     const vendor = selectVendor(state);
     const { queryCache } = this;
     if (!vendor || vendor.id !== queryCache?.vendorId) return;
-    await this.saveSlices(VENDOR_SLICES, state, vendor.id);
+    await this.saveSlices(SLICES_BEFORE_QUERIES, state, vendor.id);
     await this.saveIfChanged("queries", state.api.queries, () =>
       queryCache.save(listCachedQueries(state.api)),
     );
+    await this.saveSlices(SLICES_AFTER_QUERIES, state, vendor.id);
   }
 
   private async saveSlices(slices: Slices, state: RootState, vendorId: string | undefined) {

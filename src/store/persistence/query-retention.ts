@@ -5,9 +5,9 @@ import { listCachedQueries, restoreQueries } from "./cached-query";
 import type { Persistor } from "./persistor";
 
 /**
- * RTK Query deletes a query without subscribers on invalidation, foreground and reconnection,
- * expecting to refetch it when it is next needed. Offline that would leave its screen empty, so
- * this middleware puts it back. It is still refetched when a screen next subscribes.
+ * RTK Query deletes a query without subscribers on invalidation, expecting to refetch it when it is
+ * next needed. Offline that would leave its screen empty, so this middleware puts it back. It is
+ * still refetched when a screen next subscribes.
  */
 export function createQueryRetention(persistor: Persistor): Middleware<object, RootState> {
   return (store) => (next) => (action) => {

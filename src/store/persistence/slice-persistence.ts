@@ -6,6 +6,8 @@ interface PersistenceOptions<Name extends string, State> extends StoredFormat<St
   /** The slice's key in the root state. */
   name: Name;
   scope: Exclude<StorageScope, "outbox">;
+  /** Stores the slice after the queries, so that it never claims data that storage lacks. */
+  describesQueries?: boolean;
 }
 
 /** Describes how a slice is stored. The slice replaces its state on the `restored` action. */

@@ -1,8 +1,7 @@
 import { findCurrentStop } from "@dawnstand/contract";
-import { api } from "@/src/api/base-api";
 import type { OutboxEntry } from "../outbox/entry";
 import type { DeliveryWrite } from "../outbox/kinds/delivery";
-import { entryAnswered, selectRefusedEntries, selectWaitingCount } from "../outbox/slice";
+import { entryAnswered, selectRefusedEntries } from "../outbox/slice";
 import { discardEntries } from "../outbox/writes";
 import type { StartListening } from "../types";
 
@@ -24,14 +23,6 @@ function isReplacedBy({ write }: OutboxEntry, later: DeliveryWrite): boolean {
   return write.kind === "delivery" && write.tappedAt <= later.tappedAt && isSameStop(write, later);
 }
 
-function revealsRouteEdit({ write, outcome }: OutboxEntry): boolean {
-  if (write.kind !== "delivery" || outcome.status !== "sent") return false;
-  return (
-    outcome.delivery?.product_ids?.join() !== write.stop.product_ids.join() ||
-    outcome.delivery.is_removed !== write.stop.is_removed
-  );
-}
-
 export function startDeliveryListeners(startListening: StartListening): void {
   // A refused tap is obsolete once the server has saved a later tap of the same stop.
   startListening({
@@ -42,17 +33,6 @@ export function startDeliveryListeners(startListening: StartListening): void {
         .filter((entry) => isReplacedBy(entry, write))
         .map((entry) => entry.id);
       if (ids.length > 0) await listener.dispatch(discardEntries(ids));
-    },
-  });
-
-  startListening({
-    predicate: (action) => entryAnswered.match(action) && revealsRouteEdit(action.payload),
-    effect: async (_action, listener) => {
-      listener.cancelActiveListeners();
-      if (selectWaitingCount(listener.getState()) > 0) {
-        await listener.condition((_next, state) => selectWaitingCount(state) === 0);
-      }
-      listener.dispatch(api.util.invalidateTags(["Route"]));
     },
   });
 }

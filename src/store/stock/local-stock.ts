@@ -1,11 +1,17 @@
-import { addDays, type CalendarDate, type RoundDemand } from "@dawnstand/contract";
+import {
+  addDays,
+  type CalendarDate,
+  type DailyLogKey,
+  type RoundDemand,
+} from "@dawnstand/contract";
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import { pointsOfSaleApi } from "@/src/api/points-of-sale";
 import type { LocalStockState } from "@/src/utils/stock/live-stock";
-import type { OpenLog } from "@/src/utils/stock/open-logs";
 import { selectDailyLog, type LiveLog } from "../outbox/log-overlay";
 import { selectRoute } from "../outbox/route-overlay";
 import type { RootState } from "../types";
+
+type OpenLog = DailyLogKey & LiveLog;
 
 const selectPointsOfSale = pointsOfSaleApi.endpoints.getPointsOfSale.select();
 
@@ -15,7 +21,7 @@ const createOpenLog = weakMapMemoize(
 );
 const createLogList = weakMapMemoize((...logs: OpenLog[]) => logs);
 
-/** Returns yesterday's and today's log of every point of sale. `Prefetcher` keeps them cached. */
+/** Returns yesterday's and today's log of every point of sale. `sweepCache` keeps them cached. */
 export function selectOpenLogs(state: RootState, today: CalendarDate): OpenLog[] {
   const dates = [addDays(today, -1), today];
   const logs = (selectPointsOfSale(state).data ?? []).flatMap(({ id }) =>

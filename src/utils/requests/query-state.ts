@@ -6,6 +6,7 @@ export interface QueryState<Data = unknown> {
   isFetching: boolean;
   isUninitialized?: boolean;
   fulfilledTimeStamp?: number;
+  requestId?: string;
   refetch: () => unknown;
 }
 

@@ -3,8 +3,8 @@ import { newsApi } from "@/src/api/news";
 import { orderComplaintsApi } from "@/src/api/order-complaints";
 import { ordersApi } from "@/src/api/orders";
 import { pointsOfSaleApi } from "@/src/api/points-of-sale";
-import { selectComplaintMarker } from "@/src/store/complaints/live-complaints";
-import { pollComplaints } from "@/src/store/complaints/poll-complaints";
+import { selectPollCursor } from "@/src/store/complaints/live-complaints";
+import { pollChanges } from "@/src/store/live/poll-changes";
 import { selectIsOnline } from "@/src/store/connectivity";
 import { selectSessionStatus } from "@/src/store/session/slice";
 import { refreshVendor } from "@/src/store/session/thunks";
@@ -41,8 +41,8 @@ describe.each([
 
   test("does not move the poll marker", async () => {
     const phone = await setUpInterceptedPhone();
-    await phone.dispatch(pollComplaints());
-    expect(phone.select(selectComplaintMarker)).toBeNull();
+    await phone.dispatch(pollChanges());
+    expect(phone.select(selectPollCursor).since).toBeNull();
   });
 
   test("does not bring an offline app online", async () => {

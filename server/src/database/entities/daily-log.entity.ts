@@ -53,6 +53,10 @@ export class DailyLogEntity {
   @Column({ type: "date", nullable: true })
   product_edition_date!: string | null;
 
+  /** From `claim_figure_version`. Null unless a phone has written the row. */
+  @Column({ type: "integer", nullable: true })
+  figure_version!: number | null;
+
   @ManyToOne(() => PointOfSaleEntity)
   @JoinColumn([
     {

@@ -67,6 +67,10 @@ export class DeliveryMarkEntity {
   @Column({ type: "uuid", array: true, default: [] })
   reason_product_ids!: string[];
 
+  /** From `claim_figure_version`. Null unless a phone has written the row. */
+  @Column({ type: "integer", nullable: true })
+  figure_version!: number | null;
+
   @ManyToOne(() => SubscriberEntity, { onDelete: "CASCADE" })
   @JoinColumn([
     {

@@ -1,0 +1,57 @@
+import { z } from "zod";
+import { dailyLogRowSchema } from "../daily-logs/schemas.ts";
+import { routeStopSchema } from "../route-stops/schemas.ts";
+
+/** What a poll can name as changed. A marker lists its counts in this order, so only append. */
+export const RESOURCES = [
+  "daily-logs",
+  "me",
+  "messages",
+  "movements",
+  "news",
+  "order-complaints",
+  "orders",
+  "points-of-sale",
+  "product-details",
+  "products",
+  "return-forms",
+  "returns",
+  "route-stops",
+  "stock",
+  "subscriber-complaints",
+] as const;
+export type Resource = (typeof RESOURCES)[number];
+
+export const changeQuerySchema = z.object({
+  since: z
+    .string()
+    .regex(/^\d{1,16}(\.[\da-z]{1,10}){0,64}$/, "invalid_cursor")
+    .optional(),
+  /**
+   * A `figures.version`, or `latest` for only the current one. With it, `changed` leaves out the
+   * sales, saves and marks of the vendor's phones.
+   */
+  figures_since: z
+    .string()
+    .regex(/^(\d{1,9}|latest)$/, "invalid_cursor")
+    .optional(),
+});
+export type ChangeQuery = z.infer<typeof changeQuerySchema>;
+
+/** The rows and stops, from yesterday on, that the vendor's phones wrote after `figures_since`. */
+const figureChangesSchema = z.object({
+  version: z.int(),
+  daily_logs: z.array(dailyLogRowSchema),
+  route_stops: z.array(routeStopSchema),
+});
+export type FigureChanges = z.infer<typeof figureChangesSchema>;
+
+/** Each field is absent when it has nothing to report. */
+export const changeReportSchema = z.object({
+  /** Not an enum, because a later server can name more resources. */
+  changed: z.array(z.string()).optional(),
+  /** The marker cannot be compared, as after a restore, so `changed` names every resource. */
+  is_reset: z.boolean().optional(),
+  figures: figureChangesSchema.optional(),
+});
+export type ChangeReport = z.infer<typeof changeReportSchema>;

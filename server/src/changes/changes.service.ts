@@ -1,0 +1,107 @@
+import {
+  addDays,
+  getToday,
+  RESOURCES,
+  type ChangeQuery,
+  type ChangeReport,
+  type FigureChanges,
+} from "@dawnstand/contract";
+import { Injectable } from "@nestjs/common";
+import { EntityManager } from "typeorm";
+import { LogRowsService } from "../daily-logs/log-rows.service.ts";
+import { prepareQuery } from "../database/index.ts";
+import type { VendorScope } from "../http/index.ts";
+import { RouteStopsService } from "../route-stops/route-stops.service.ts";
+import {
+  COUNTER_NAMES,
+  decodeMarker,
+  encodeMarker,
+  getCount,
+  isMarkerCurrent,
+  listChangedCounters,
+  type Marker,
+} from "./marker.ts";
+
+/** Concurrent writers add rows to a counter. Beyond this many, a poll merges them. */
+const MAX_ROWS_PER_COUNTER = 3;
+
+type Owners = Pick<VendorScope, "vendorId" | "distributorId">;
+
+const selectCounts = prepareQuery<Owners, { resource: string; total: string; row_count: number }>(`
+  SELECT resource, sum(change_count) AS total, count(*)::integer AS row_count FROM change_counters
+  WHERE owner_id IN (:vendorId, :distributorId) GROUP BY resource`);
+
+const mergeCounters = prepareQuery<Owners>(`
+  WITH merged AS (
+    DELETE FROM change_counters WHERE ctid = ANY (ARRAY(
+      SELECT ctid FROM change_counters WHERE owner_id IN (:vendorId, :distributorId)
+      FOR UPDATE SKIP LOCKED))
+    RETURNING *
+  )
+  INSERT INTO change_counters
+  SELECT owner_id, resource, sum(change_count) FROM merged GROUP BY owner_id, resource`);
+
+function compareMarkers(previous: Marker, current: Marker, query: ChangeQuery): ChangeReport {
+  const names = listChangedCounters(previous, current);
+  if (!names) return { changed: [...RESOURCES], is_reset: true };
+  if (query.figures_since === undefined) {
+    if (names.has("figures")) names.add("daily-logs").add("stock");
+    if (names.has("marks")) names.add("route-stops");
+  }
+  const changed = RESOURCES.filter((resource) => names.has(resource));
+  return changed.length > 0 ? { changed } : {};
+}
+
+@Injectable()
+export class ChangesService {
+  constructor(
+    private readonly manager: EntityManager,
+    private readonly logRows: LogRowsService,
+    private readonly routeStops: RouteStopsService,
+  ) {}
+
+  /**
+   * Returns what changed after `query.since`, with the next marker. Read any other rows of the
+   * response afterwards: a poll can then repeat a change, but not miss one.
+   * It runs no query when nothing changed.
+   */
+  async reportChanges(scope: VendorScope, query: ChangeQuery) {
+    const previous = query.since === undefined ? undefined : decodeMarker(query.since);
+    const isIdle = previous !== undefined && isMarkerCurrent(previous, scope.changes);
+    const current = isIdle ? previous : await this.loadMarker(scope);
+    const report: ChangeReport & { since: string } = {
+      since: (isIdle && query.since) || encodeMarker(current),
+      ...(previous && !isIdle && compareMarkers(previous, current, query)),
+    };
+
+    const version = getCount(current, "figures");
+    if (query.figures_since === "latest" || (query.figures_since && report.is_reset)) {
+      report.figures = { version, daily_logs: [], route_stops: [] };
+    } else if (query.figures_since && Number(query.figures_since) !== version) {
+      report.figures = await this.loadFigures(scope, Number(query.figures_since), version);
+    }
+    return { report, previousComplaintVersion: previous?.complaintVersion };
+  }
+
+  private async loadMarker(scope: VendorScope): Promise<Marker> {
+    const rows = await selectCounts(this.manager, scope);
+    if (rows.some((row) => row.row_count > MAX_ROWS_PER_COUNTER)) {
+      await mergeCounters(this.manager, scope);
+    }
+    const totals = new Map(rows.map((row) => [row.resource, Number(row.total)]));
+    return { ...scope.changes, counts: COUNTER_NAMES.map((name) => totals.get(name) ?? 0) };
+  }
+
+  private async loadFigures(
+    scope: VendorScope,
+    sinceVersion: number,
+    version: number,
+  ): Promise<FigureChanges> {
+    const filter = { sinceVersion, firstDate: addDays(getToday(scope), -1) };
+    return {
+      version,
+      daily_logs: await this.logRows.loadChangedRows(this.manager, scope, filter),
+      route_stops: await this.routeStops.listChangedStops(scope, filter),
+    };
+  }
+}

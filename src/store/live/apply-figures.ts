@@ -1,0 +1,117 @@
+import {
+  getToday,
+  type DailyLogRow,
+  type FigureChanges,
+  type RouteStop,
+} from "@dawnstand/contract";
+import { QueryStatus } from "@reduxjs/toolkit/query/react";
+import { assortmentApi } from "@/src/api/assortment";
+import { api } from "@/src/api/base-api";
+import { readClock } from "../clock";
+import { dailyLogsApi } from "../outbox/log-query";
+import { snapshotsUpdated } from "../outbox/pruning";
+import { routeStopsApi } from "../outbox/route-query";
+import { selectNextEntry, selectSentEntries } from "../outbox/slice";
+import type { Snapshot } from "../outbox/snapshots";
+import type { AppThunk, RootState } from "../types";
+import { selectIsOutdated, tagsOutdated } from "./freshness";
+
+const selectLogQueries = (state: RootState) =>
+  dailyLogsApi.util.selectEntriesForEndpoint(state, "getDailyLog");
+const selectRouteQueries = (state: RootState) =>
+  routeStopsApi.util.selectEntriesForEndpoint(state, "getRoute");
+
+/**
+ * False when the figures of a poll that began at `startState` cannot be ordered against the cache.
+ * They may include a waiting entry, which would then count twice, or a read may have overlapped them.
+ */
+export function canApplyFigures(startState: RootState, state: RootState): boolean {
+  const hasOverlappingRead = [...selectLogQueries(state), ...selectRouteQueries(state)].some(
+    ({ queryCacheKey, requestId }) => {
+      const startQuery = startState.api.queries[queryCacheKey];
+      return startQuery?.requestId !== requestId || startQuery?.status === QueryStatus.pending;
+    },
+  );
+  return !hasOverlappingRead && !selectNextEntry(startState) && !selectNextEntry(state);
+}
+
+function upsertRows(items: DailyLogRow[], rows: DailyLogRow[]): void {
+  for (const row of rows) {
+    const index = items.findIndex((item) => item.product_id === row.product_id);
+    items[index === -1 ? items.length : index] = row;
+  }
+}
+
+/** Returns false if a stop is not simply one that `items` lists. */
+function replaceStops(items: RouteStop[], stops: RouteStop[]): boolean {
+  return stops.every((stop) => {
+    const index = items.findIndex((item) => item.id === stop.id);
+    if (index === -1 || stop.is_removed) return false;
+    items[index] = stop;
+    return true;
+  });
+}
+
+/** Stock follows the cached logs by itself, but only those of yesterday and today. */
+function outdateStock(rows: DailyLogRow[]): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const today = getToday(readClock(state));
+    const isStocked = ({ pos_id, product_id }: DailyLogRow) =>
+      assortmentApi.endpoints.getAssortment
+        .select({ pos_id, date: today })(state)
+        .data?.items.some((item) => item.product.id === product_id && item.stock);
+    if (rows.some((row) => row.date < today)) dispatch(tagsOutdated(["Stock", "ReturnForm"]));
+    else if (!rows.every(isStocked)) dispatch(tagsOutdated(["StockList"]));
+  };
+}
+
+/**
+ * Writes the changed rows and stops into the cached logs and routes. One that is not outdated then
+ * equals a read made at `startState`, so it includes the entries that had been sent by then.
+ */
+export function applyFigures(figures: FigureChanges | undefined, startState: RootState): AppThunk {
+  return (dispatch, getState) => {
+    const { daily_logs: rows = [], route_stops: stops = [] } = figures ?? {};
+    const sentEntries = selectSentEntries(startState);
+    const state = getState();
+
+    /** Returns undefined unless `snapshot` now includes more entries than it lists. */
+    function listIncludedIds(cacheKey: string, date: string, snapshot: Snapshot<unknown>) {
+      const ids = sentEntries.filter(({ write }) => write.date === date).map(({ id }) => id);
+      const hasNewId = ids.some((id) => !snapshot.includedEntryIds.includes(id));
+      return hasNewId && !selectIsOutdated(state, cacheKey) ? ids : undefined;
+    }
+
+    for (const { queryCacheKey, data } of selectLogQueries(state)) {
+      if (!data) continue;
+      const { pos_id, date } = data;
+      const ownRows = rows.filter((row) => row.pos_id === pos_id && row.date === date);
+      const includedIds = listIncludedIds(queryCacheKey, date, data);
+      if (ownRows.length === 0 && !includedIds) continue;
+      dispatch(
+        dailyLogsApi.util.updateQueryData("getDailyLog", { pos_id, date }, (log) => {
+          upsertRows(log.items, ownRows);
+          if (includedIds) log.includedEntryIds = includedIds;
+        }),
+      );
+    }
+
+    for (const { queryCacheKey, data, originalArgs: date } of selectRouteQueries(state)) {
+      if (!data || !date) continue;
+      const ownStops = stops.filter((stop) => stop.date === date);
+      const includedIds = listIncludedIds(queryCacheKey, date, data);
+      if (ownStops.length === 0 && !includedIds) continue;
+      const items = [...data.items];
+      const route = { ...data, items, includedEntryIds: includedIds ?? data.includedEntryIds };
+      if (replaceStops(items, ownStops)) {
+        dispatch(routeStopsApi.util.updateQueryData("getRoute", date, () => route));
+      } else {
+        dispatch(api.util.invalidateTags(["Route"]));
+      }
+    }
+
+    if (rows.length > 0) dispatch(outdateStock(rows));
+    if (getState().api !== state.api) dispatch(snapshotsUpdated());
+  };
+}

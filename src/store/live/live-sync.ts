@@ -1,0 +1,41 @@
+import type { AppDispatch } from "../types";
+import { pollChanges } from "./poll-changes";
+import { sweepCache } from "./sweep-cache";
+
+export const MAX_SCREEN_DELAY_MS = 30_000;
+export const MAX_HEAVY_DELAY_MS = 5 * 60_000;
+
+/** Returns a function that is true on its first call, and then at random intervals. */
+function createRandomSchedule(maxDelayMs: number): () => boolean {
+  let lastDueAtMs = 0;
+  let delayMs = 0;
+  return () => {
+    // The difference is negative after the phone's clock was set back.
+    if (Math.abs(Date.now() - lastDueAtMs) < delayMs) return false;
+    lastDueAtMs = Date.now();
+    delayMs = Math.random() * maxDelayMs;
+    return true;
+  };
+}
+
+/**
+ * Returns the step that an open app repeats every 3 s: one poll, and then a sweep of the cache.
+ * Each phone sweeps on its own random schedule, which spreads the refetches of a change that all of
+ * them learn of at once. The first step refetches everything that is outdated.
+ */
+export function createLiveSync(dispatch: AppDispatch) {
+  const claimScreenSweep = createRandomSchedule(MAX_SCREEN_DELAY_MS);
+  const claimHeavySweep = createRandomSchedule(MAX_HEAVY_DELAY_MS);
+
+  /** Resolves after the poll. `sweep` runs on, so that a slow download delays no later poll. */
+  return async function runStep(signal?: AbortSignal): Promise<{ sweep?: Promise<void> }> {
+    const urgentTags = await dispatch(pollChanges(signal));
+    if (!urgentTags) return {};
+    const scope = {
+      urgentTags,
+      includesScreens: claimScreenSweep(),
+      includesHeavy: claimHeavySweep(),
+    };
+    return { sweep: dispatch(sweepCache(scope)) };
+  };
+}

@@ -1,0 +1,99 @@
+import {
+  addDays,
+  checkReturnEditable,
+  orderSummarySchema,
+  type CalendarDate,
+  type OrderSummary,
+} from "@dawnstand/contract";
+import { assortmentApi } from "@/src/api/assortment";
+import { newsApi } from "@/src/api/news";
+import { ordersApi } from "@/src/api/orders";
+import { pointsOfSaleApi } from "@/src/api/points-of-sale";
+import { returnFormsApi } from "@/src/api/return-forms";
+import { stockApi } from "@/src/api/stock";
+import { dailyLogsApi } from "../outbox/log-query";
+import { routeStopsApi } from "../outbox/route-query";
+import type { RootState } from "../types";
+import { referToQuery, type QueryReference } from "./query-requests";
+
+// What the phone keeps cached without a screen asking for it, so that today and tomorrow morning
+// can be worked offline at every point of sale.
+
+const LATEST_ORDER_COUNT = 6;
+const MAX_ORDER_COUNT = 12;
+const MAX_FORM_COUNT = 3;
+
+const { getOrder, getOrders } = ordersApi.endpoints;
+const { getPointsOfSale } = pointsOfSaleApi.endpoints;
+const { getReturnForm, getReturnForms } = returnFormsApi.endpoints;
+
+function listPosIds(state: RootState): string[] {
+  return (
+    getPointsOfSale
+      .select()(state)
+      .data?.map(({ id }) => id) ?? []
+  );
+}
+
+function listLogKeys(state: RootState, today: CalendarDate, dayOffsets: number[]) {
+  return dayOffsets.flatMap((offset) =>
+    listPosIds(state).map((pos_id) => ({ pos_id, date: addDays(today, offset) })),
+  );
+}
+
+export function listLightQueries(state: RootState, today: CalendarDate): QueryReference[] {
+  return [
+    referToQuery(getPointsOfSale, undefined),
+    referToQuery(routeStopsApi.endpoints.getRoute, today),
+    referToQuery(routeStopsApi.endpoints.getRoute, addDays(today, 1)),
+    ...listLogKeys(state, today, [0, -1, 1]).map((key) =>
+      referToQuery(dailyLogsApi.endpoints.getDailyLog, key),
+    ),
+    referToQuery(newsApi.endpoints.getNews, { topic: "delivery" }),
+    referToQuery(getOrders, {}),
+    referToQuery(getReturnForms, undefined),
+  ];
+}
+
+/** These are large, and slow for the server to compute. */
+export function listHeavyQueries(state: RootState, today: CalendarDate): QueryReference[] {
+  const posIds = listPosIds(state);
+  const forms = getReturnForms.select()(state).data?.pages[0]?.items ?? [];
+  return [
+    ...listLogKeys(state, today, [0, 1]).map((key) =>
+      referToQuery(assortmentApi.endpoints.getAssortment, key),
+    ),
+    ...(posIds.length > 1 ? [...posIds, undefined] : posIds).map((posId) =>
+      referToQuery(stockApi.endpoints.getStock, { posId }),
+    ),
+    ...forms
+      .filter((form) => form.unsold_count > 0 && checkReturnEditable(form.return_state) === null)
+      .slice(0, MAX_FORM_COUNT)
+      .map((form) => referToQuery(getReturnForm, form.id)),
+  ];
+}
+
+/** Today links to the orders that have a shortage or a reservation. */
+function isNeededOffline(order: OrderSummary, index: number): boolean {
+  return (
+    index < LATEST_ORDER_COUNT ||
+    order.state === "dispatched" ||
+    order.short_count > 0 ||
+    order.note_count > 0
+  );
+}
+
+const serializeSummary = (order: OrderSummary) => JSON.stringify(orderSummarySchema.parse(order));
+
+/** A poll does not say which order changed, so this compares each with its row in the list. */
+export function listChangedOrderQueries(state: RootState): QueryReference[] {
+  const summaries = getOrders.select({})(state).data?.pages[0]?.items ?? [];
+  return summaries
+    .filter(isNeededOffline)
+    .slice(0, MAX_ORDER_COUNT)
+    .filter((summary) => {
+      const order = getOrder.select(summary.id)(state).data;
+      return !order || serializeSummary(order) !== serializeSummary(summary);
+    })
+    .map(({ id }) => referToQuery(getOrder, id));
+}

@@ -1,0 +1,84 @@
+import {
+  getToday,
+  subscriberComplaintPageSchema,
+  type SubscriberComplaintPage,
+} from "@dawnstand/contract";
+import { shallowEqual } from "react-redux";
+import { api, type TagType } from "@/src/api/base-api";
+import { readClock } from "../clock";
+import { updateCachedComplaints } from "../complaints/cached-complaints";
+import { complaintsArrived, cursorAdvanced, selectPollCursor } from "../complaints/live-complaints";
+import { selectNextEntry } from "../outbox/slice";
+import { sendRequest } from "../requests/send-request";
+import { selectToken } from "../session/slice";
+import { refreshVendor } from "../session/thunks";
+import type { AppThunk, RootState } from "../types";
+import { applyFigures, canApplyFigures } from "./apply-figures";
+import { cacheConfirmed, cacheOutdated, tagsOutdated } from "./freshness";
+import { listChangedTags } from "./resource-tags";
+
+const MINUTE_MS = 60_000;
+
+function buildParams(state: RootState) {
+  const { since, figureVersion } = selectPollCursor(state);
+  // Figures cannot be applied while an entry waits, so none are requested.
+  const figures_since = figureVersion === null || selectNextEntry(state) ? "latest" : figureVersion;
+  // Without a marker, the request only obtains one from the plain list.
+  return since === null ? { limit: 1, figures_since } : { since, figures_since };
+}
+
+/** Returns true if a complaint has arrived. */
+function receiveComplaints({ items, counts }: SubscriberComplaintPage): AppThunk<boolean> {
+  return (dispatch) => {
+    if (!counts) return false;
+    const arrivals = items.filter((complaint) => complaint.state === "new");
+    dispatch(updateCachedComplaints(items, counts));
+    dispatch(complaintsArrived(arrivals));
+    return arrivals.length > 0;
+  };
+}
+
+/**
+ * Applies the changes since the last poll, and resolves to the tags that it invalidated, or to
+ * undefined if it failed. It bypasses RTK Query, so that most idle polls dispatch no action.
+ */
+export function pollChanges(signal?: AbortSignal): AppThunk<Promise<TagType[] | undefined>> {
+  return async (dispatch, getState) => {
+    const startState = getState();
+    const cursor = selectPollCursor(startState);
+    const date = getToday(readClock(startState));
+    const { data } = await dispatch(
+      sendRequest({
+        url: "/subscriber-complaints",
+        params: buildParams(startState),
+        schema: subscriberComplaintPageSchema,
+        signal,
+      }),
+    );
+    if (!data || signal?.aborted || selectToken(startState) !== selectToken(getState())) return;
+
+    const isReset = data.is_reset === true || cursor.figureVersion === null;
+    const hasOrderedFigures = !isReset && canApplyFigures(startState, getState());
+    const changed = isReset ? [] : (data.changed ?? []);
+    const { urgentTags, deferredTags } = listChangedTags(changed);
+    // A stop is flagged when its subscriber has complained.
+    if (cursor.since !== null && dispatch(receiveComplaints(data))) urgentTags.push("Route");
+
+    // Many responses depend on the date, such as a product's kind and what Today lists.
+    if (isReset || date !== cursor.date) dispatch(cacheOutdated());
+    if (deferredTags.length > 0) dispatch(tagsOutdated(deferredTags));
+    if (urgentTags.length > 0) dispatch(api.util.invalidateTags(urgentTags));
+    if (hasOrderedFigures) dispatch(applyFigures(data.figures, startState));
+    if (changed.includes("me")) void dispatch(refreshVendor());
+
+    // Figures that were not applied are requested again by the next poll.
+    const receivedVersion = isReset || hasOrderedFigures ? data.figures?.version : undefined;
+    const figureVersion = receivedVersion ?? cursor.figureVersion;
+    const nextCursor = { since: data.since, figureVersion, date };
+    if (!shallowEqual(cursor, nextCursor)) dispatch(cursorAdvanced(nextCursor));
+
+    const minuteMs = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+    if (minuteMs !== getState().freshness.confirmedAtMs) dispatch(cacheConfirmed(minuteMs));
+    return urgentTags;
+  };
+}

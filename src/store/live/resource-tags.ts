@@ -1,0 +1,41 @@
+import { RESOURCES, type Resource } from "@dawnstand/contract";
+import type { TagType } from "@/src/api/base-api";
+
+/** The queries that a change of each resource outdates. */
+const TAGS_BY_RESOURCE: Record<Resource, TagType[]> = {
+  "daily-logs": ["DailyLog", "ReturnForm", "Stock", "Tasks"],
+  me: [],
+  messages: ["Message"],
+  movements: ["Movement"],
+  news: ["News"],
+  "order-complaints": ["OrderComplaint", "Order", "Tasks"],
+  orders: ["Order", "Tasks"],
+  "points-of-sale": ["PointOfSale", "Route"],
+  "product-details": ["DailyLog", "Order", "Return", "ReturnForm", "Route", "Tasks"],
+  products: ["Product", "Stock"],
+  "return-forms": ["ReturnForm", "Return"],
+  returns: ["Return", "ReturnForm", "Tasks"],
+  // A complaint shows its subscriber, whose changes count as the route's.
+  "route-stops": ["Route", "SubscriberComplaint", "Tasks"],
+  stock: ["Stock", "ReturnForm", "Tasks"],
+  "subscriber-complaints": ["SubscriberComplaint"],
+};
+
+/** Every phone of a distributor learns of these within 3 s, and their queries are costly. */
+const DEFERRED_RESOURCES: Resource[] = ["product-details", "products", "return-forms"];
+
+const LIVE_TAGS = new Set<string>(Object.values(TAGS_BY_RESOURCE).flat());
+
+/** False for a query whose changes no poll reports. It is refetched whenever a screen mounts it. */
+export function hasLiveTag(tagTypes: readonly string[]): boolean {
+  return tagTypes.some((type) => LIVE_TAGS.has(type));
+}
+
+export function listChangedTags(changed: readonly string[]) {
+  const listTags = (isDeferred: boolean) =>
+    RESOURCES.filter(
+      (resource) =>
+        changed.includes(resource) && DEFERRED_RESOURCES.includes(resource) === isDeferred,
+    ).flatMap((resource) => TAGS_BY_RESOURCE[resource]);
+  return { urgentTags: listTags(false), deferredTags: listTags(true) };
+}

@@ -1,0 +1,140 @@
+import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { assortmentApi } from "@/src/api/assortment";
+import { api } from "@/src/api/base-api";
+import { ordersApi } from "@/src/api/orders";
+import { stockApi } from "@/src/api/stock";
+import { MAX_HEAVY_DELAY_MS, MAX_SCREEN_DELAY_MS } from "@/src/store/live/live-sync";
+import { getTestDate } from "../../support/back-office.ts";
+import { forwardRequest, respondWithError } from "../../support/fault-proxy.ts";
+import { setUpTestServer } from "../../support/test-server.ts";
+import { setUpLivePhone } from "./live-phone.ts";
+
+const server = await setUpTestServer();
+const { backOffice } = server;
+const { getAssortment } = assortmentApi.endpoints;
+const { getOrders } = ordersApi.endpoints;
+
+// Each sweep is then due after between a quarter and half of its longest delay.
+const drawRandom = Math.random;
+beforeEach(() => void vi.spyOn(Math, "random").mockImplementation(() => 0.25 + drawRandom() / 4));
+afterEach(() => {
+  vi.restoreAllMocks();
+  vi.useRealTimers();
+});
+
+const advanceClock = (durationMs) => vi.setSystemTime(Date.now() + durationMs);
+const addStop = ({ subscriber, sports }) =>
+  backOffice.addRouteStop(subscriber, [sports], { seq: 3 });
+
+function failRouteReads(request) {
+  const isRouteRead = request.path.startsWith("/route-stops");
+  return (isRouteRead ? respondWithError(500, "internal_error") : forwardRequest)(request);
+}
+
+/** Subscribes as a screen does, and returns the number of requests that this sent. */
+async function mountQuery(phone, endpoint, argument) {
+  const requestCount = phone.requests.length;
+  await phone.dispatch(endpoint.initiate(argument));
+  await Promise.all(phone.dispatch(api.util.getRunningQueriesThunk()));
+  return phone.requests.length - requestCount;
+}
+
+test("an idle phone sends only polls, however much time passes", async () => {
+  const { poll } = await setUpLivePhone(server);
+
+  advanceClock(8 * 60 * 60_000);
+
+  expect(await poll()).toEqual([]);
+});
+
+test("a restart refetches nothing that is unchanged", async () => {
+  const { phone, resume } = await setUpLivePhone(server);
+
+  await phone.restart();
+
+  expect(await resume()).toEqual([]);
+});
+
+test("a new stop refetches only the routes, with the next poll", async () => {
+  const round = await setUpLivePhone(server);
+  await addStop(round);
+
+  expect(await round.poll()).toEqual(["/route-stops", "/route-stops"]);
+  expect(round.phone.getRoute().stops).toHaveLength(3);
+});
+
+test("a failed refetch is repeated", async () => {
+  const { phone, poll, ...round } = await setUpLivePhone(server);
+  await addStop(round);
+  phone.handleRequest = failRouteReads;
+  await poll();
+  phone.handleRequest = forwardRequest;
+
+  advanceClock(MAX_SCREEN_DELAY_MS);
+  await poll();
+
+  expect(phone.getRoute().stops).toHaveLength(3);
+});
+
+test("a change whose refetch failed survives a restart", async () => {
+  const { phone, poll, resume, ...round } = await setUpLivePhone(server);
+  await addStop(round);
+  phone.handleRequest = failRouteReads;
+  await poll();
+  await phone.flushStorage();
+  phone.handleRequest = forwardRequest;
+
+  await phone.restart();
+  await resume();
+
+  expect(phone.getRoute().stops).toHaveLength(3);
+});
+
+test("a catalog change is refetched after the phone's own random delay", async () => {
+  const { vendor, poll } = await setUpLivePhone(server);
+  await backOffice.addProduct(vendor, { edition: 2 });
+  expect(await poll()).toEqual([]);
+
+  advanceClock(MAX_HEAVY_DELAY_MS / 2);
+
+  expect(new Set(await poll())).toEqual(new Set(["/assortment", "/stock"]));
+});
+
+test("a screen that opens refetches only what has changed", async () => {
+  const { phone, kiosk, vendor, poll } = await setUpLivePhone(server);
+  await backOffice.addProduct(vendor, { edition: 2 });
+  await poll();
+
+  expect(await mountQuery(phone, getOrders, {})).toBe(0);
+  expect(await mountQuery(phone, getAssortment, { pos_id: kiosk.id, date: getTestDate() })).toBe(1);
+});
+
+test("a list of several pages is refetched with one request after a restart", async () => {
+  const { phone, kiosk, resume, vendor } = await setUpLivePhone(server);
+  const order = { vendor_id: vendor.id, pos_id: kiosk.id, type: "store", state: "accepted" };
+  await backOffice.insertMany("orders", Array(200).fill(order));
+  await phone.fetchQuery(getOrders, {});
+  for (let pageIndex = 1; pageIndex < 3; pageIndex++) {
+    await phone.dispatch(getOrders.initiate({}, { direction: "forward", subscribe: false }));
+  }
+  await phone.flushStorage();
+  await phone.restart();
+  expect(phone.select(getOrders.select({})).data.pages).toHaveLength(3);
+
+  expect((await resume()).filter((path) => path === "/orders")).toHaveLength(1);
+});
+
+test("a stand that was never opened is stored for today and tomorrow", async () => {
+  const { phone, stall } = await setUpLivePhone(server);
+  phone.disconnect();
+
+  await phone.restart();
+
+  expect(phone.select(stockApi.endpoints.getStock.select({ posId: stall.id })).data).toBeDefined();
+  for (const date of [getTestDate(), getTestDate(1)]) {
+    expect(phone.getLog(stall, date).isLoaded).toBe(true);
+    expect(phone.select(getAssortment.select({ pos_id: stall.id, date })).data.items).toHaveLength(
+      2,
+    );
+  }
+});
