@@ -28,7 +28,7 @@ async function readOutput<Value>(path: string, schema: z.ZodType<Value>): Promis
 }
 
 export async function exportRelease(): Promise<void> {
-  await runTool("expo", [
+  const args = [
     "export",
     ...PLATFORMS.map((platform) => `--platform=${platform}`),
     "--source-maps",
@@ -36,7 +36,8 @@ export async function exportRelease(): Promise<void> {
     "--max-workers=2",
     `--output-dir=${OUTPUT_DIRECTORY}`,
     ...(HAS_HERMES_COMPILER ? [] : ["--no-bytecode"]),
-  ]);
+  ];
+  await runTool("expo", args, { env: { EXPO_PUBLIC_API_URL: "https://api.dawnstand.example" } });
 }
 
 /** Describes what `exportRelease` wrote for `platform`. */

@@ -3,6 +3,7 @@ import { UnreadableStorageScreen } from "@/src/components/shell/UnreadableStorag
 import { BrandHeader } from "@/src/components/sign-in/BrandHeader";
 import { EmailForm } from "@/src/components/sign-in/EmailForm";
 import { PasskeySignInButton } from "@/src/components/sign-in/PasskeySignInButton";
+import { PrivacyPolicyButton } from "@/src/components/sign-in/PrivacyPolicyButton";
 import { SignOutReasonNotice } from "@/src/components/sign-in/SignOutReasonNotice";
 import { useServices } from "@/src/context/ServicesContext";
 import { useAppSelector } from "@/src/store/hooks";
@@ -19,6 +20,7 @@ export default function SignInScreen() {
       <SignOutReasonNotice />
       <EmailForm />
       {passkeys.isSupported() && <PasskeySignInButton />}
+      <PrivacyPolicyButton />
     </StandaloneScreen>
   );
 }

@@ -2,6 +2,7 @@ export * from "./auth/index.ts";
 export * from "./changes/index.ts";
 export * from "./common/index.ts";
 export * from "./daily-logs/index.ts";
+export * from "./error-reports/index.ts";
 export * from "./messages/index.ts";
 export * from "./movements/index.ts";
 export * from "./news/index.ts";

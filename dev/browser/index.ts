@@ -1,5 +1,6 @@
 import "@expo/metro-runtime";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { version } from "@/package.json";
 import { logger } from "@/src/device/logger";
 import { createUuid } from "@/src/device/uuid";
 import { launchApp } from "@/src/launch/launch-app";
@@ -11,11 +12,15 @@ import { GridPinMap } from "./maps/GridPinMap";
 import { GridRouteMap } from "./maps/GridRouteMap";
 import { passkeys } from "./passkeys";
 import { tokenVault } from "./token-vault";
+import { WebcamBarcodeCamera } from "./WebcamBarcodeCamera";
 
 void loadBarcodeDecoder();
 
 launchApp({
   apiUrl: `${location.origin}/api`,
+  appVersion: version,
+  privacyPolicyUrl: "https://dawnstand.example/privacy",
+  updateUrl: "https://dawnstand.example/update",
   deviceName: "Browser",
   createUuid,
   logger,
@@ -24,6 +29,7 @@ launchApp({
   files,
   links,
   passkeys,
+  BarcodeCamera: WebcamBarcodeCamera,
   PinMap: GridPinMap,
   RouteMap: GridRouteMap,
   DatePicker: HtmlDatePicker,

@@ -4,4 +4,5 @@ import type { SystemLinks } from "@/src/context/services";
 export const links: SystemLinks = {
   openDialer: (phoneNumber) => Promise.resolve(alert(`tel:${phoneNumber}`)),
   openAppSettings: () => Promise.resolve(alert("app-settings:")),
+  openWebPage: (url) => Promise.resolve(alert(url)),
 };

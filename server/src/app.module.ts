@@ -5,6 +5,7 @@ import { CleanupModule } from "./cleanup/cleanup.module.ts";
 import { ComplaintRemindersModule } from "./complaint-reminders/complaint-reminders.module.ts";
 import { DailyLogsModule } from "./daily-logs/daily-logs.module.ts";
 import { DatabaseModule } from "./database/database.module.ts";
+import { ErrorReportsModule } from "./error-reports/error-reports.module.ts";
 import { HealthModule } from "./health/health.module.ts";
 import { IdempotencyKeysModule } from "./idempotency-keys/idempotency-keys.module.ts";
 import { MessagesModule } from "./messages/messages.module.ts";
@@ -38,6 +39,7 @@ import { TasksModule } from "./tasks/tasks.module.ts";
     CleanupModule,
     ComplaintRemindersModule,
     DailyLogsModule,
+    ErrorReportsModule,
     IdempotencyKeysModule,
     MessagesModule,
     MovementsModule,

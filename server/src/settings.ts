@@ -1,4 +1,5 @@
 import { resolve } from "node:path";
+import { appVersionSchema } from "@dawnstand/contract";
 import { z } from "zod";
 
 export type Environment = Record<string, string | undefined>;
@@ -47,6 +48,9 @@ const environmentSchema = z.object({
   DATABASE_POOL_SIZE: positiveIntegerSchema.default(10).describe("a positive integer"),
   DATABASE_TIMEOUT_MS: positiveIntegerSchema.default(4000).describe("a positive integer"),
   SMTP_TIMEOUT_MS: positiveIntegerSchema.default(8000).describe("a positive integer"),
+  MIN_APP_VERSION: appVersionSchema
+    .optional()
+    .describe("a version of three numbers, such as 1.1.0"),
   IOS_APP_IDS: createListSchema(z.string().regex(/^[A-Z0-9]{10}\.[\w.-]+$/)).describe(
     "a comma-separated list of TEAMID.bundle.id values",
   ),
@@ -94,6 +98,7 @@ export class Settings {
   readonly receiptsDirectory: string | null;
   readonly trustProxy: boolean | string[];
   readonly logLevel: string;
+  readonly minAppVersion: string | null;
   readonly iosAppIds: string[];
   readonly androidPackage: string | null;
   readonly androidCertFingerprints: string[];
@@ -115,6 +120,7 @@ export class Settings {
     this.receiptsDirectory = values.RECEIPTS_DIR ? resolve(values.RECEIPTS_DIR) : null;
     this.trustProxy = values.TRUST_PROXY;
     this.logLevel = values.LOG_LEVEL;
+    this.minAppVersion = values.MIN_APP_VERSION ?? null;
     this.iosAppIds = values.IOS_APP_IDS;
     this.androidPackage = values.ANDROID_PACKAGE ?? null;
     this.androidCertFingerprints = values.ANDROID_CERT_FINGERPRINTS;

@@ -1,4 +1,4 @@
-import { errorBodySchema } from "@dawnstand/contract";
+import { APP_VERSION_HEADER, errorBodySchema, UPDATE_REQUIRED_HEADER } from "@dawnstand/contract";
 import axios, { isAxiosError } from "axios";
 import { z } from "zod";
 import type { Services } from "@/src/context/services";
@@ -52,10 +52,11 @@ function convertToFailure(error: unknown, schema: z.ZodType): RequestFailure {
   return { status: response.status, code: body.code, errors: body.errors, saved };
 }
 
-export function createHttpClient({
-  apiUrl,
-  logger,
-}: Pick<Services, "apiUrl" | "logger">): HttpClient {
+/** `onUpdateRequirement` receives, with each success, whether the server asks for a newer app. */
+export function createHttpClient(
+  { apiUrl, appVersion, logger }: Pick<Services, "apiUrl" | "appVersion" | "logger">,
+  onUpdateRequirement?: (isRequired: boolean) => void,
+): HttpClient {
   const client = axios.create({
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
@@ -66,7 +67,7 @@ export function createHttpClient({
   return async (request, token) => {
     const { body, idempotencyKey, responseType = "json", schema, ...config } = request;
     try {
-      const { status, data } = await client.request<unknown>({
+      const { status, headers, data } = await client.request<unknown>({
         ...config,
         responseType,
         data: body,
@@ -75,9 +76,13 @@ export function createHttpClient({
           // axios would label an empty POST as a form, which the API refuses.
           "Content-Type": body === undefined ? false : "application/json",
           "Idempotency-Key": idempotencyKey,
+          [APP_VERSION_HEADER]: appVersion,
         },
       });
       const parsed = schema.safeParse(NO_CONTENT_STATUSES.includes(status) ? null : data);
+      const isUpdateRequired = headers[UPDATE_REQUIRED_HEADER] === "true";
+      // An outdated app may fail to parse the body. Without the header, that may be a portal's.
+      if (isUpdateRequired || parsed.success) onUpdateRequirement?.(isUpdateRequired);
       if (parsed.success) return { data: parsed.data };
       logger.logError("Failed to parse a response.", parsed.error);
       return { error: createClientFailure("invalid_response") };

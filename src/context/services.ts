@@ -1,4 +1,6 @@
 import type { ComponentType } from "react";
+import type { BarcodeCameraProps } from "./barcode-camera";
+import type { CrashMonitor } from "./crash-monitor";
 import type { PinMapProps, RouteMapProps } from "./maps";
 import type { PasskeyAuthenticator } from "./passkeys";
 import type { DatePickerProps, TimePickerProps } from "./pickers";
@@ -37,12 +39,14 @@ export interface SystemLinks {
   /** `phoneNumber` holds digits and an optional leading `+`. Rejects when there is no dialer. */
   openDialer(phoneNumber: string): Promise<void>;
   openAppSettings(): Promise<void>;
+  /** Rejects when no app can open `url`. */
+  openWebPage(url: string): Promise<void>;
 }
 
 export interface Logger {
   /**
-   * `message` is a fixed technical sentence. Logs may leave the phone, so it interpolates no
-   * value: no id, storage key, URL or user input. Never throws.
+   * `message` is a fixed technical sentence. It is sent to the server, so it interpolates no
+   * value: no id, storage key, URL or user input. It holds no digit. Never throws.
    */
   logError(message: string, error: unknown): void;
 }
@@ -51,6 +55,11 @@ export interface Logger {
 export interface Services {
   /** The base URL of the API, with no trailing slash. */
   apiUrl: string;
+  /** Such as `1.1.0`. Every request reports it. */
+  appVersion: string | undefined;
+  privacyPolicyUrl: string | undefined;
+  /** The page from which this platform installs a newer version. */
+  updateUrl: string | undefined;
   /** Names this phone in the lists of sessions and passkeys. */
   deviceName: string | undefined;
   createUuid: () => string;
@@ -60,10 +69,13 @@ export interface Services {
   files: FileSharer;
   links: SystemLinks;
   passkeys: PasskeyAuthenticator;
+  BarcodeCamera: ComponentType<BarcodeCameraProps>;
   PinMap: ComponentType<PinMapProps>;
   RouteMap: ComponentType<RouteMapProps>;
   DatePicker: ComponentType<DatePickerProps>;
   TimePicker: ComponentType<TimePickerProps>;
+  /** Without it, errors reach `logger` only. */
+  crashMonitor?: CrashMonitor;
   /** Absent in the release, which has no push provider. */
   pushGateway?: PushGateway;
 }

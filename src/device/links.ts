@@ -10,4 +10,7 @@ export const links: SystemLinks = {
     });
   },
   openAppSettings: openSettings,
+  async openWebPage(url) {
+    await openURL(url);
+  },
 };

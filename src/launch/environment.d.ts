@@ -1,7 +1,9 @@
 declare namespace NodeJS {
   interface ProcessEnv {
-    APPLICATION_ID?: string;
+    EXPO_PUBLIC_ANDROID_UPDATE_URL?: string;
     EXPO_PUBLIC_API_URL?: string;
+    EXPO_PUBLIC_IOS_UPDATE_URL?: string;
     EXPO_PUBLIC_MAPBOX_TOKEN?: string;
+    EXPO_PUBLIC_PRIVACY_POLICY_URL?: string;
   }
 }

@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
 import { api } from "@/src/api/base-api";
 import { createHttpClient } from "@/src/api/http-client";
 import { createNamedQueues, createSerialQueue } from "@/src/utils/create-serial-queue";
+import { recordUpdateRequirement } from "./app-update";
 import { startListeners } from "./listeners";
 import { Persistor } from "./persistence/persistor";
 import { createQueryRetention } from "./persistence/query-retention";
@@ -29,7 +30,9 @@ export function createAppStore(services: StoreServices) {
   const persistor = new Persistor(services, storageQueue, getStore);
   const dependencies: ThunkDependencies = {
     services,
-    httpClient: createHttpClient(services),
+    httpClient: createHttpClient(services, (isRequired) =>
+      getStore().dispatch(recordUpdateRequirement(isRequired)),
+    ),
     sendSessionRequest: (request) => getStore().dispatch(sendRequest(request)),
     persistor,
     sessionStore: new SessionStore(services, storageQueue, persistor),
@@ -38,6 +41,7 @@ export function createAppStore(services: StoreServices) {
   };
   const listeners = createListenerMiddleware<RootState, AppDispatch, ThunkDependencies>({
     extra: dependencies,
+    onError: (error) => services.logger.logError("A store listener threw an exception.", error),
   });
 
   const store = configureStore({

@@ -1,5 +1,6 @@
 import { combineSlices, type UnknownAction } from "@reduxjs/toolkit";
 import { api } from "@/src/api/base-api";
+import { appUpdateSlice } from "./app-update";
 import { cartPersistence, cartSlice } from "./cart/slice";
 import { clockPersistence, clockSlice } from "./clock";
 import { liveComplaintsPersistence, liveComplaintsSlice } from "./complaints/live-complaints";
@@ -32,6 +33,7 @@ export const PERSISTED_SLICES = [
 
 const combinedReducer = combineSlices(
   api,
+  appUpdateSlice,
   cartSlice,
   clockSlice,
   connectivitySlice,
@@ -52,6 +54,9 @@ type State = ReturnType<typeof combinedReducer>;
 /** Resetting the API state also resets every other slice that holds a vendor's data. */
 export function rootReducer(state: State | undefined, action: UnknownAction): State {
   if (!state || !api.util.resetApiState.match(action)) return combinedReducer(state, action);
-  const { clock, connectivity, session, settings, storageStatus } = state;
-  return combinedReducer({ clock, connectivity, session, settings, storageStatus }, action);
+  const { appUpdate, clock, connectivity, session, settings, storageStatus } = state;
+  return combinedReducer(
+    { appUpdate, clock, connectivity, session, settings, storageStatus },
+    action,
+  );
 }

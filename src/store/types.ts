@@ -15,7 +15,7 @@ import type { SessionStore } from "./session/session-store";
 
 export interface StoreServices extends Pick<
   Services,
-  "apiUrl" | "createUuid" | "logger" | "tokenVault" | "storage"
+  "apiUrl" | "appVersion" | "createUuid" | "logger" | "tokenVault" | "storage"
 > {
   files: Pick<FileSharer, "deleteSavedFiles">;
 }

@@ -52,12 +52,13 @@ test("Android's AsyncStorage holds 20 MB", () => {
 });
 
 describe("the iOS project", () => {
-  test("asks only for the permissions in use", () => {
+  test("explains only the permissions that its libraries link", () => {
     const prompts = Object.keys(ios.infoPlist).filter((key) => key.endsWith("UsageDescription"));
 
     expect(prompts.sort()).toEqual([
       "NSCameraUsageDescription",
       "NSLocationWhenInUseUsageDescription",
+      "NSMotionUsageDescription",
     ]);
   });
 

@@ -8,23 +8,36 @@ import {
 const COURIER = "9771234567003";
 const GARDEN = "0036000291452";
 
-/** Returns the readings that count as scans when they arrive `intervalMs` apart. */
-function filterReadings(barcodes: string[], intervalMs: number) {
+const PAUSE = Array(OUT_OF_VIEW_MS / SCAN_TICK_MS).fill(null);
+
+/** Returns the readings that count as scans. They arrive a tick apart, and null is an empty tick. */
+function filterReadings(readings: (string | null)[]) {
   const { isNewScan, recordTick } = createScanFilter();
-  return barcodes.filter((barcode) => {
-    for (let elapsedMs = 0; elapsedMs < intervalMs; elapsedMs += SCAN_TICK_MS) recordTick();
-    return isNewScan(barcode);
+  return readings.filter((barcode) => {
+    recordTick();
+    return barcode !== null && isNewScan(barcode);
   });
 }
 
 test("a barcode held in view counts once, however long it stays", () => {
-  expect(filterReadings(Array(100).fill(COURIER), 500)).toEqual([COURIER]);
+  expect(filterReadings(Array(100).fill(COURIER))).toEqual([COURIER]);
 });
 
 test("a barcode counts again after it has been out of view", () => {
-  expect(filterReadings([COURIER, COURIER], OUT_OF_VIEW_MS)).toEqual([COURIER, COURIER]);
+  expect(filterReadings([COURIER, COURIER, ...PAUSE, COURIER, COURIER])).toEqual([
+    COURIER,
+    COURIER,
+  ]);
 });
 
-test("two barcodes in view together count once each", () => {
-  expect(filterReadings([COURIER, GARDEN, COURIER, GARDEN], 250)).toEqual([COURIER, GARDEN]);
+test("two readings with a pause between them do not confirm each other", () => {
+  expect(filterReadings([COURIER, ...PAUSE, COURIER])).toEqual([]);
+});
+
+test("a misread neither counts nor repeats the barcode in view", () => {
+  expect(filterReadings([COURIER, COURIER, GARDEN, COURIER, COURIER])).toEqual([COURIER]);
+});
+
+test("of two barcodes in view together, neither counts", () => {
+  expect(filterReadings([COURIER, GARDEN, COURIER, GARDEN])).toEqual([]);
 });

@@ -23,10 +23,21 @@ async function requestLocationStatus(logger = createInMemoryLogger()) {
 }
 
 test("reports the phone's position", async () => {
-  Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 40, longitude: -3 } });
+  Location.getCurrentPositionAsync.mockResolvedValue({
+    coords: { latitude: 40, longitude: -3, accuracy: 100 },
+  });
 
   expect(await requestLocationStatus()).toBe("idle");
   expect(onFound).toHaveBeenCalledWith({ lat: 40, lng: -3 });
+});
+
+test("sets no pin from a position that is uncertain by more than 100 m", async () => {
+  Location.getCurrentPositionAsync.mockResolvedValue({
+    coords: { latitude: 40, longitude: -3, accuracy: 101 },
+  });
+
+  expect(await requestLocationStatus()).toBe("approximate");
+  expect(onFound).not.toHaveBeenCalled();
 });
 
 test("reads no position when the permission is denied", async () => {

@@ -1,8 +1,10 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { CameraView } from "expo-camera";
+import { useKeepAwake } from "expo-keep-awake";
 import { AppState, Linking } from "react-native";
 import { ScannerModal } from "@/src/components/scanner/ScannerModal";
 import { ServicesContext } from "@/src/context/ServicesContext";
+import { BarcodeCamera } from "@/src/device/BarcodeCamera";
 import { links } from "@/src/device/links";
 import "@/src/i18n";
 import { OUT_OF_VIEW_MS } from "@/src/utils/scanner/create-scan-filter";
@@ -11,6 +13,7 @@ import { playHaptic } from "@/src/utils/play-haptic";
 let mockPermission;
 
 jest.mock("@/src/utils/play-haptic");
+jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 jest.mock("expo-camera", () => ({
   ...jest.requireActual("expo-camera"),
   useCameraPermissions: require("expo").createPermissionHook({
@@ -21,6 +24,7 @@ jest.mock("expo-camera", () => ({
 
 const COURIER = "9771234567003";
 const GARDEN = "036000291452";
+const FRAME = { x: 30, y: 200, width: 300, height: 160 };
 const GRANTED = { granted: true, status: "granted", canAskAgain: true };
 const DENIED_FOR_GOOD = { granted: false, status: "denied", canAskAgain: false };
 
@@ -32,7 +36,7 @@ const onClose = jest.fn();
 async function renderScanner({ permission = GRANTED, continuous = false } = {}) {
   mockPermission = permission;
   render(
-    <ServicesContext value={{ links }}>
+    <ServicesContext value={{ BarcodeCamera, links }}>
       <ScannerModal visible continuous={continuous} onScan={onScan} onClose={onClose} />
     </ServicesContext>,
   );
@@ -41,14 +45,62 @@ async function renderScanner({ permission = GRANTED, continuous = false } = {}) 
 
 const getCamera = () => screen.UNSAFE_getByType(CameraView);
 
-function emitReadings(...barcodes: string[]) {
-  for (const data of barcodes) fireEvent(getCamera(), "barcodeScanned", { data });
+/** Emits one reading of a barcode centered at `x` and `y`, which default to the frame's center. */
+function emitReading(data: string, { x = 180, y = 280 } = {}) {
+  fireEvent(screen.getByTestId("scanner-frame"), "layout", { nativeEvent: { layout: FRAME } });
+  const cornerPoints = [-50, 50].flatMap((xOffset) =>
+    [-20, 20].map((yOffset) => ({ x: x + xOffset, y: y + yOffset })),
+  );
+  fireEvent(getCamera(), "barcodeScanned", { data, cornerPoints });
 }
+
+function holdInFrame(...barcodes: string[]) {
+  for (const barcode of barcodes) {
+    emitReading(barcode);
+    emitReading(barcode);
+  }
+}
+
+test.each([{ y: 190 }, { y: 370 }, { x: 20 }, { x: 340 }])(
+  "a neighbouring title at %j is not scanned, although it is read first",
+  async (center) => {
+    await renderScanner();
+
+    emitReading(GARDEN, center);
+    emitReading(GARDEN, center);
+    emitReading(COURIER);
+    emitReading(GARDEN, center);
+    emitReading(COURIER);
+
+    expect(onScan.mock.calls).toEqual([[COURIER]]);
+  },
+);
+
+test("a barcode without a position is scanned", async () => {
+  await renderScanner();
+
+  fireEvent(getCamera(), "barcodeScanned", { data: COURIER, cornerPoints: [] });
+  fireEvent(getCamera(), "barcodeScanned", { data: COURIER, cornerPoints: [] });
+
+  expect(onScan.mock.calls).toEqual([[COURIER]]);
+});
+
+test("an iPhone's camera zooms in", async () => {
+  await renderScanner();
+
+  expect(getCamera().props.zoom).toBeGreaterThan(0);
+});
+
+test("the screen stays on while the camera is open", async () => {
+  await renderScanner();
+
+  expect(useKeepAwake).toHaveBeenCalled();
+});
 
 test("single mode reports the first barcode only, and closes", async () => {
   await renderScanner();
 
-  emitReadings(COURIER, GARDEN);
+  holdInFrame(COURIER, GARDEN);
 
   expect(onScan.mock.calls).toEqual([[COURIER]]);
   expect(onClose).toHaveBeenCalledTimes(1);
@@ -57,7 +109,7 @@ test("single mode reports the first barcode only, and closes", async () => {
 test("continuous mode reports each barcode in view once, and stays open", async () => {
   await renderScanner({ continuous: true });
 
-  emitReadings(COURIER, COURIER, GARDEN, COURIER);
+  holdInFrame(COURIER, COURIER, GARDEN, COURIER);
 
   expect(onScan.mock.calls).toEqual([[COURIER], [GARDEN]]);
   expect(onClose).not.toHaveBeenCalled();
@@ -66,9 +118,9 @@ test("continuous mode reports each barcode in view once, and stays open", async 
 test("continuous mode reports a barcode again after it has left the view", async () => {
   await renderScanner({ continuous: true });
 
-  emitReadings(COURIER);
+  holdInFrame(COURIER);
   jest.advanceTimersByTime(OUT_OF_VIEW_MS);
-  emitReadings(COURIER);
+  holdInFrame(COURIER);
 
   expect(onScan).toHaveBeenCalledTimes(2);
 });
@@ -77,13 +129,13 @@ test("a barcode held in view across a stall of the JavaScript thread is reported
   const setIntervalSpy = jest.spyOn(globalThis, "setInterval");
   await renderScanner({ continuous: true });
 
-  emitReadings(COURIER);
+  holdInFrame(COURIER);
   // React Native then runs each timeout once, and each interval once for every missed period.
   jest.runOnlyPendingTimers();
   for (const [callback, periodMs] of setIntervalSpy.mock.calls) {
     for (let elapsedMs = 0; elapsedMs < OUT_OF_VIEW_MS; elapsedMs += periodMs) callback();
   }
-  emitReadings(COURIER);
+  holdInFrame(COURIER);
 
   expect(onScan).toHaveBeenCalledTimes(1);
 });
@@ -92,7 +144,7 @@ test("the haptic tells a known barcode from an unknown one", async () => {
   await renderScanner({ continuous: true });
   onScan.mockReturnValueOnce(true).mockReturnValueOnce(false);
 
-  emitReadings(COURIER, GARDEN);
+  holdInFrame(COURIER, GARDEN);
 
   expect(playHaptic.mock.calls).toEqual([["success"], ["error"]]);
 });

@@ -7,6 +7,7 @@ import type { ProductFilter } from "@/src/api/products";
 import { CartButton } from "@/src/components/cart/CartButton";
 import { ScannerModal } from "@/src/components/scanner/ScannerModal";
 import { SearchResults } from "@/src/components/search/SearchResults";
+import { AfterTransition } from "@/src/components/ui/AfterTransition";
 import { ChipRow } from "@/src/components/ui/ChipRow";
 import type { EmptyViewProps } from "@/src/components/ui/EmptyView";
 import { RoundButton } from "@/src/components/ui/RoundButton";
@@ -98,11 +99,13 @@ export default function SearchScreen() {
         />
       </ScreenControls>
       <SearchResults filter={filter} empty={getEmptyView()} onSelectRecent={changeText} />
-      <ScannerModal
-        visible={isScanning}
-        onScan={searchBarcode}
-        onClose={() => setIsScanning(false)}
-      />
+      <AfterTransition>
+        <ScannerModal
+          visible={isScanning}
+          onScan={searchBarcode}
+          onClose={() => setIsScanning(false)}
+        />
+      </AfterTransition>
     </ScreenFrame>
   );
 }

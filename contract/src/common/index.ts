@@ -1,3 +1,4 @@
+export * from "./app-version.ts";
 export * from "./calendar.ts";
 export * from "./errors.ts";
 export * from "./fields.ts";

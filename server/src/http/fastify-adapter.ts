@@ -3,6 +3,7 @@ import { LIMITS } from "@dawnstand/contract";
 import { FastifyAdapter } from "@nestjs/platform-fastify";
 import { LogController, type FastifyInstance, type FastifyReply } from "fastify";
 import type { Settings } from "../settings.ts";
+import { registerAppVersionCheck } from "./app-version.ts";
 import { sendError } from "./error.filter.ts";
 import { NotFoundError } from "./errors.ts";
 import { createLoggerOptions, logResponse } from "./logging.ts";
@@ -57,6 +58,7 @@ export function createFastifyAdapter(settings: Settings): FastifyAdapter {
   });
   const fastify = adapter.getInstance<FastifyInstance>();
   registerBodyParser(fastify);
+  if (settings.minAppVersion) registerAppVersionCheck(fastify, settings.minAppVersion);
   fastify.addHook("onRequest", (_request, reply, done) => {
     reply.headers(SECURITY_HEADERS);
     done();

@@ -31,7 +31,7 @@ export function PinField({ form: { control } }: Props) {
   const errorMessage =
     errorCode && (pin ? translateErrorCode(t, errorCode) : t("pointsOfSale.pin.required"));
   const locationFailure =
-    status === "off" || status === "not_found" ? t(`pointsOfSale.pin.location.${status}`) : null;
+    status === "idle" || status === "locating" ? null : t(`pointsOfSale.pin.location.${status}`);
   useAnnouncement(locationFailure);
 
   function setPin({ lat, lng }: Coordinates) {
@@ -63,7 +63,7 @@ export function PinField({ form: { control } }: Props) {
           tone="amber"
           icon="location-outline"
           text={locationFailure}
-          action={status === "off" ? settingsAction : undefined}
+          action={status === "not_found" ? undefined : settingsAction}
           testID="pos-location-notice"
         />
       )}

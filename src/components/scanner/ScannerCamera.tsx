@@ -1,22 +1,29 @@
-import { CameraView, type BarcodeSettings } from "expo-camera";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { EmptyView } from "@/src/components/ui/EmptyView";
 import { Icon } from "@/src/components/ui/Icon";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { Typography } from "@/src/components/ui/Typography";
+import type { BarcodeReading } from "@/src/context/barcode-camera";
+import { useServices } from "@/src/context/ServicesContext";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-
-const BARCODE_SETTINGS: BarcodeSettings = { barcodeTypes: ["ean13", "upc_a", "upc_e"] };
+import { isInsideFrame } from "@/src/utils/scanner/is-inside-frame";
 
 type Props = { hint: string; onReading: (barcode: string) => void };
 
 export function ScannerCamera({ hint, onReading }: Props) {
   const { t } = useTranslation();
+  const { BarcodeCamera } = useServices();
   const styles = useStyles();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
+  const [frame, setFrame] = useState({ x: 0, y: 0, width: 0, height: 0 });
+
+  // The camera also reads the titles that lie next to the one in the frame.
+  function handleReading({ barcode, center }: BarcodeReading) {
+    if (center === null || isInsideFrame(center, frame)) onReading(barcode);
+  }
 
   if (hasFailed) {
     return (
@@ -30,18 +37,19 @@ export function ScannerCamera({ hint, onReading }: Props) {
   }
   return (
     <View style={styles.preview} testID="scanner-camera">
-      <CameraView
-        facing="back"
-        enableTorch={isTorchOn}
-        barcodeScannerSettings={BARCODE_SETTINGS}
-        onBarcodeScanned={({ data }) => onReading(data)}
-        onMountError={() => setHasFailed(true)}
-        style={StyleSheet.absoluteFill}
+      <BarcodeCamera
+        isTorchOn={isTorchOn}
+        onReading={handleReading}
+        onFailure={() => setHasFailed(true)}
       />
       <Typography variant="label" align="center" style={styles.hint}>
         {hint}
       </Typography>
-      <View style={styles.frame} />
+      <View
+        onLayout={(event) => setFrame(event.nativeEvent.layout)}
+        style={styles.frame}
+        testID="scanner-frame"
+      />
       <Touchable
         aria-label={t(isTorchOn ? "scanner.torchOff" : "scanner.torchOn")}
         onPress={() => setIsTorchOn(!isTorchOn)}

@@ -1,5 +1,5 @@
 import { forwardRef, useContext } from "react";
-import type { ScrollViewProps } from "react-native";
+import { useWindowDimensions, type ScrollViewProps } from "react-native";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -12,8 +12,17 @@ export const FieldAwareScrollView = forwardRef<KeyboardAwareScrollViewRef, Scrol
   function FieldAwareScrollView(props, ref) {
     const { space } = useTheme();
     const footerHeight = useContext(FooterHeightContext);
+    const { height: windowHeight } = useWindowDimensions();
     return (
-      <KeyboardAwareScrollView {...props} ref={ref} bottomOffset={footerHeight + space.xxxl} />
+      <KeyboardAwareScrollView
+        {...props}
+        ref={ref}
+        bottomOffset={footerHeight + space.xxxl}
+        // ScreenFrame already shrinks by the keyboard's height, so this cancels the padding that
+        // would add it again. A layout padding stops at zero, where an inset would turn negative.
+        mode="layout"
+        extraKeyboardSpace={-windowHeight}
+      />
     );
   },
 );

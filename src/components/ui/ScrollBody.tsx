@@ -32,6 +32,7 @@ const useStyles = createThemedStyles(({ space }) => ({
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingTop: space.xs,
-    paddingBottom: space.xl,
+    // The scroll view's keyboard spacer adds one more gap.
+    paddingBottom: space.md,
   },
 }));

@@ -85,6 +85,9 @@ export function MapboxRouteMap({ stops, selectedId, onStopPress }: RouteMapProps
             circleStrokeWidth: theme.size.thickBorder,
           }}
         />
+      </ShapeSource>
+      {/* A source of their own, so that the discs never wait for the labels' font to download. */}
+      <ShapeSource id="route-labels" shape={markers}>
         <SymbolLayer
           id="route-stop-labels"
           style={{

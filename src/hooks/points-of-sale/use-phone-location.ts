@@ -5,9 +5,11 @@ import type { Coordinates } from "@/src/utils/maps/coordinates";
 
 /** expo-location has no timeout of its own, and a phone indoors may never get a fix. */
 const LOCATION_TIMEOUT_MS = 20_000;
+/** A granted permission may be for the approximate location only, which is kilometers off. */
+const MAX_UNCERTAINTY_METERS = 100;
 
 /** `off`: the permission is denied, or location services are disabled. */
-type LocationFailure = "off" | "not_found";
+type LocationFailure = "off" | "not_found" | "approximate";
 
 /** Resolves to null after `LOCATION_TIMEOUT_MS`. */
 function readPosition(): Promise<Location.LocationObject | null> {
@@ -27,8 +29,10 @@ async function findLocation(): Promise<Coordinates | LocationFailure> {
     if (await Location.hasServicesEnabledAsync()) throw error;
     return null;
   });
-  if (position) return { lat: position.coords.latitude, lng: position.coords.longitude };
-  return (await Location.hasServicesEnabledAsync()) ? "not_found" : "off";
+  if (!position) return (await Location.hasServicesEnabledAsync()) ? "not_found" : "off";
+  const { accuracy, latitude, longitude } = position.coords;
+  if (accuracy !== null && accuracy > MAX_UNCERTAINTY_METERS) return "approximate";
+  return { lat: latitude, lng: longitude };
 }
 
 /** `requestLocation` shows the permission prompt first, and then calls `onFound`. */

@@ -1,3 +1,4 @@
+export { about } from "./about";
 export { account } from "./account";
 export { common } from "./common";
 export { countList } from "./count-list";

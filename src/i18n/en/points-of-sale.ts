@@ -24,6 +24,7 @@ export const pointsOfSale = {
     position: "Pin at {{latitude}}, {{longitude}}. Hold it and drag to move it.",
     location: {
       off: "Location off – drag the pin",
+      approximate: "Your location is only approximate – drag the pin",
       not_found: "Can’t find your location – drag the pin",
     },
     required: "Place the pin on the map",

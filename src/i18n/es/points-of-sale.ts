@@ -26,6 +26,7 @@ export const pointsOfSale: typeof english = {
     position: "Marcador en {{latitude}}, {{longitude}}. Mantenlo pulsado para moverlo.",
     location: {
       off: "Ubicación desactivada: arrastra el marcador",
+      approximate: "Tu ubicación es solo aproximada: arrastra el marcador",
       not_found: "No se encuentra tu ubicación: arrastra el marcador",
     },
     required: "Coloca el marcador en el mapa",

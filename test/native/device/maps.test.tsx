@@ -4,11 +4,13 @@ import {
   PointAnnotation,
   setAccessToken,
   setTelemetryEnabled,
+  StyleURL,
 } from "@rnmapbox/maps";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { MapboxPinMap } from "@/src/device/maps/MapboxPinMap";
 import { MapboxRouteMap } from "@/src/device/maps/MapboxRouteMap";
 import { setUpMaps } from "@/src/device/maps/set-up-maps";
+import { STYLE_TIMEOUT_MS, ThemedMapView } from "@/src/device/maps/ThemedMapView";
 import "@/src/i18n";
 
 const mockSetCamera = jest.fn();
@@ -49,6 +51,34 @@ describe("setUpMaps", () => {
 
     expect(await screen.findByTestId("map-unavailable")).toBeOnTheScreen();
     expect(setAccessToken).not.toHaveBeenCalled();
+  });
+});
+
+describe("the map's style", () => {
+  const getMapProps = () => screen.UNSAFE_getByType(MapView).props;
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    render(<ThemedMapView />);
+  });
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    ["fails", () => getMapProps().onMapLoadingError()],
+    ["times out", () => jest.advanceTimersByTime(STYLE_TIMEOUT_MS)],
+  ])("becomes one without remote sources when the download %s", (_outcome, endDownload) => {
+    act(endDownload);
+
+    expect(getMapProps().styleURL).toBeUndefined();
+    expect(JSON.parse(getMapProps().styleJSON).sources).toEqual({});
+  });
+
+  test("stays when a tile fails after it has loaded", () => {
+    act(() => getMapProps().onDidFinishLoadingStyle());
+    act(() => getMapProps().onMapLoadingError());
+    act(() => jest.advanceTimersByTime(STYLE_TIMEOUT_MS));
+
+    expect(getMapProps()).toMatchObject({ styleURL: StyleURL.Street, styleJSON: undefined });
   });
 });
 

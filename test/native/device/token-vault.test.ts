@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
 import { tokenVault } from "@/src/device/token-vault";
 
@@ -21,4 +22,12 @@ test("keeps the token on this phone only", async () => {
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith(expect.any(String), "secret", {
     keychainAccessible: "AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY",
   });
+});
+
+test("reads the token of a phone upgraded from 1.0.0, which wrote no install marker", async () => {
+  await AsyncStorage.clear();
+  await AsyncStorage.setItem("cache/vendor", "{}");
+  await SecureStore.setItemAsync("session-token", "released");
+
+  expect(await tokenVault.readToken()).toBe("released");
 });

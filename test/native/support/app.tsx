@@ -16,6 +16,8 @@ Error.stackTraceLimit = 10;
 function loadReleaseServices() {
   process.env.EXPO_PUBLIC_API_URL = API_URL;
   process.env.EXPO_PUBLIC_MAPBOX_TOKEN = "pk.token";
+  process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL = "https://dawnstand.example/privacy";
+  process.env.EXPO_PUBLIC_IOS_UPDATE_URL = "https://dawnstand.example/ios";
   const launchApp = jest.spyOn(launcher, "launchApp").mockImplementation();
   require("@/index");
   const [services] = launchApp.mock.lastCall;
@@ -25,6 +27,7 @@ function loadReleaseServices() {
 
 const releaseServices = loadReleaseServices();
 const registerComponent = jest.spyOn(AppRegistry, "registerComponent").mockImplementation();
+const defaultErrorHandler = ErrorUtils.getGlobalHandler();
 let renderResult;
 
 /**
@@ -49,6 +52,7 @@ async function kill() {
   jest.clearAllTimers();
   discardRequests();
   removePhoneListeners();
+  ErrorUtils.setGlobalHandler(defaultErrorHandler);
   // Undoes what effects saved while unmounting, since a killed app runs none.
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(storedEntries);
@@ -79,4 +83,5 @@ afterEach(async () => {
   await AsyncStorage.clear();
   await releaseServices.tokenVault.deleteToken();
   await releaseServices.files.deleteSavedFiles();
+  releaseServices.crashMonitor.writeReports("[]");
 });

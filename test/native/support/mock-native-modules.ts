@@ -6,7 +6,11 @@ import "./console-errors";
 // Babel would inline this, but expo-router loads untransformed.
 Object.assign(process.env, { EXPO_OS: Platform.OS });
 
+globalThis.HermesInternal = { enablePromiseRejectionTracker: jest.fn() };
+
 NativeModules.RNMBXModule.setAccessToken.mockImplementation(async (token) => token);
+// Both native modules export this event type, and the library's mock omits it.
+NativeModules.RNMBXModule.EventTypes.MapLoadingError = "MapLoadingError";
 
 for (const name of ["Date", "Time", "MaterialDate", "MaterialTime"]) {
   NativeModules[`RNC${name}Picker`] = { open: jest.fn(), dismiss: jest.fn() };
@@ -34,6 +38,23 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+// A native screen reports that it has appeared, which ends the stack's transition.
+jest.mock("react-native-screens", () => {
+  const { createElement, useEffect, useEffectEvent } = require("react");
+  const screens = jest.requireActual("react-native-screens");
+  function ScreenStackItem(props) {
+    const isCovered = props["aria-hidden"];
+    const reportAppearance = useEffectEvent(() => props.onAppear?.());
+    useEffect(() => {
+      if (isCovered) return;
+      const timer = setTimeout(() => reportAppearance());
+      return () => clearTimeout(timer);
+    }, [isCovered]);
+    return createElement(screens.ScreenStackItem, props);
+  }
+  return { ...screens, ScreenStackItem };
+});
+
 // The mocks of these two libraries load hundreds of modules in every test file.
 jest.mock("react-native-gesture-handler", () => ({ GestureHandlerRootView: "View" }));
 jest.mock("react-native-reanimated", () => ({ View: "View", useReducedMotion: () => false }));
@@ -52,6 +73,11 @@ jest.mock("expo-secure-store", () => {
     setItemAsync: jest.fn(async (key, value) => void values.set(key, value)),
     deleteItemAsync: jest.fn(async (key) => void values.delete(key)),
   };
+});
+jest.mock("expo-constants", () => {
+  const constants = jest.requireActual("expo-constants");
+  const expoConfig = { version: "1.1.0" };
+  return { ...constants, __esModule: true, default: { ...constants.default, expoConfig } };
 });
 jest.mock("expo-crypto", () => ({ getRandomValues: require("node:crypto").randomFillSync }));
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));

@@ -1,4 +1,4 @@
-import { isHiddenFromAccessibility, screen } from "@testing-library/react-native";
+import { fireEvent, isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 import { CameraView } from "expo-camera";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
@@ -33,13 +33,18 @@ export const phone = {
   setCameraPermission: (isGranted: boolean) => settle(() => state.isCameraGranted.set(isGranted)),
   /** Also grants the permission, which is denied by default. */
   setLocation: (latitude: number, longitude: number) =>
-    settle(() => state.location.set({ latitude, longitude })),
+    settle(() => state.location.set({ latitude, longitude, accuracy: 10 })),
 
   pullToRefresh: () => settle(getVisibleByType(RefreshControl).props.onRefresh),
 
-  /** Emits one reading from the open camera. */
-  scanBarcode: (data: string) =>
-    settle(() => getVisibleByType(CameraView).props.onBarcodeScanned({ data })),
+  /** Holds a barcode in the open scanner's frame for two readings. */
+  scanBarcode(data: string) {
+    const layout = { x: 0, y: 0, width: 300, height: 160 };
+    fireEvent(screen.getByTestId("scanner-frame"), "layout", { nativeEvent: { layout } });
+    const { onBarcodeScanned } = getVisibleByType(CameraView).props;
+    const reading = { data, cornerPoints: [{ x: 150, y: 80 }] };
+    return settle(() => [reading, reading].forEach(onBarcodeScanned));
+  },
 
   /** Confirms the open picker with `value`: `YYYY-MM-DD` or `HH:MM`. */
   async confirmPicker(value: string) {

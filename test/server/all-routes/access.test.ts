@@ -8,6 +8,7 @@ import { addVendorRecords } from "./vendor-records.ts";
 
 const ANONYMOUS_ROUTES = [
   "GET /health",
+  "POST /error-reports",
   "GET /.well-known/apple-app-site-association",
   "GET /.well-known/assetlinks.json",
   "POST /auth/code",

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { createSoftwareAuthenticator } from "../../doubles/software-authenticator.ts";
 import { getTestDate, getTestInstant } from "../../support/back-office.ts";
+import { ERROR_REPORT } from "../../support/error-report.ts";
 import type { HttpClient } from "../../support/http-client.ts";
 import type { TestServer } from "../../support/test-server.ts";
 import { createEmail } from "../sign-in/code-helpers.ts";
@@ -53,6 +54,7 @@ function listMessageSamples(threadType, getThread): [string, BuildInput][] {
 /** At least one valid request for every route. A test fails when a route has none. */
 export const SAMPLE_REQUESTS: [route: string, buildInput: BuildInput][] = [
   ["GET /health", () => ({})],
+  ["POST /error-reports", () => ({ body: ERROR_REPORT })],
   ["GET /.well-known/apple-app-site-association", () => ({})],
   ["GET /.well-known/assetlinks.json", () => ({})],
   ["POST /auth/code", () => ({ body: { email: createEmail() } })],

@@ -24,6 +24,7 @@ test.each([
   ["TRUST_PROXY", "my-proxy"],
   ["LOG_LEVEL", "loud"],
   ["DATABASE_POOL_SIZE", "0"],
+  ["MIN_APP_VERSION", "1.1"],
   ["IOS_APP_IDS", "example.dawnstand"],
   ["ANDROID_CERT_FINGERPRINTS", "AB:CD"],
 ])("an invalid %s is reported by name", (name, value) => {

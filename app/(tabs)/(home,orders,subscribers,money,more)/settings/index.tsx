@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { AboutSettings } from "@/src/components/settings/AboutSettings";
 import { DisplaySettings } from "@/src/components/settings/DisplaySettings";
 import { NotificationSettings } from "@/src/components/settings/NotificationSettings";
 import { SignOutButton } from "@/src/components/settings/SignOutButton";
@@ -29,6 +30,7 @@ export default function SettingsScreen() {
             testID="settings-phones"
           />
         </RowGroup>
+        <AboutSettings />
         <SignOutButton />
       </ScrollBody>
     </ScreenFrame>
