@@ -1,10 +1,15 @@
 import { expect, test } from "vitest";
-import { chooseTillEditions } from "@/src/utils/till/choose-till-editions";
+import { chooseTillEditions, sortOnStandFirst } from "@/src/utils/till/choose-till-editions";
+import { getTitleQualifiers } from "@/src/utils/till/get-title-qualifiers";
 
 const IN_STOCK = { received: 10, on_hand: 4 };
+const SOLD_OUT = { received: 10, on_hand: 0 };
+/** Edition n is dated January n, so editions from 3 on are in the future. */
+const TODAY = "2027-01-02";
 
 const createItem = (title, edition, fields = {}) => ({
-  product: { title, edition },
+  product: { id: `${title} ${edition}`, title, edition, edition_date: `2027-01-0${edition}` },
+  is_carried: true,
   is_daily: false,
   recent_sold: 0,
   stock: null,
@@ -12,7 +17,7 @@ const createItem = (title, edition, fields = {}) => ({
 });
 
 const listTiles = (items) =>
-  chooseTillEditions(items).map(({ product }) => `${product.title} ${product.edition}`);
+  chooseTillEditions(items, TODAY).map(({ product }) => `${product.title} ${product.edition}`);
 
 test("best sellers come first", () => {
   const items = [
@@ -41,7 +46,7 @@ test("a magazine stays on the edition in stock until the next one arrives", () =
 
 test("a sold-out edition is not replaced by an earlier one", () => {
   const items = [
-    createItem("Garden", 2, { stock: { received: 10, on_hand: 0 } }),
+    createItem("Garden", 2, { stock: SOLD_OUT }),
     createItem("Garden", 1, { stock: IN_STOCK }),
   ];
 
@@ -55,4 +60,36 @@ test("a daily sells its latest edition before the delivery is recorded", () => {
   ];
 
   expect(listTiles(items)).toEqual(["Courier 2"]);
+});
+
+test("a magazine that arrives before its cover date replaces the sold-out one", () => {
+  const items = [createItem("Garden", 2, { stock: SOLD_OUT }), createItem("Garden", 3, { stock: IN_STOCK })];
+
+  expect(listTiles(items)).toEqual(["Garden 3"]);
+});
+
+test("tomorrow's daily does not replace today's", () => {
+  const items = [3, 1, 2].map((edition) => createItem("Courier", edition, { is_daily: true, stock: IN_STOCK }));
+
+  expect(listTiles(items)).toEqual(["Courier 2"]);
+});
+
+test("a search lists the tile, other stock, released editions and then future ones", () => {
+  const items = [2, 1].map((edition) => createItem("Garden", edition, { stock: IN_STOCK }));
+  const matches = [createItem("Garden", 3), createItem("Gardener", 2), items[1], items[0]];
+
+  const sorted = sortOnStandFirst(matches.map((item) => item.product), items, TODAY);
+
+  expect(sorted.map(({ id }) => id)).toEqual(["Garden 2", "Garden 1", "Gardener 2", "Garden 3"]);
+});
+
+test.each([
+  ["descriptions", { description: "South" }, ["North", "South"]],
+  ["barcodes, if the descriptions are equal", {}, ["111", "222"]],
+  ["nothing, if they are one publication", { publication_id: "north" }, []],
+])("equal titles are qualified by %s", (_name, fields, expected) => {
+  const first = { id: "a", publication_id: "north", title: "Local News", description: "North", barcode: "111" };
+  const second = { ...first, id: "b", publication_id: "south", barcode: "222", ...fields };
+
+  expect([...getTitleQualifiers([first, second]).values()]).toEqual(expected);
 });

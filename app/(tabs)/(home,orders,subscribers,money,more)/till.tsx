@@ -6,10 +6,9 @@ import { useToday } from "@/src/hooks/use-clock";
 export default function TillScreen() {
   const { t } = useTranslation();
   const today = useToday();
-  // The key clears the undo history at midnight, when sales start to go to another log.
   return (
     <PointOfSaleGate title={t("dailyLogs.till.title")}>
-      {(pointOfSale) => <TillView key={today} pointOfSale={pointOfSale} date={today} />}
+      {(pointOfSale) => <TillView pointOfSale={pointOfSale} date={today} />}
     </PointOfSaleGate>
   );
 }

@@ -1,4 +1,4 @@
-import type { CalendarDate, Product } from "@dawnstand/contract";
+import { hasStockHistory, type CalendarDate, type Product } from "@dawnstand/contract";
 import { use, type ComponentProps, type ReactNode } from "react";
 import { TileFiguresContext, type TileFigures } from "@/src/context/TileFiguresContext";
 import { useDailyLog } from "@/src/hooks/record-day/use-daily-log";
@@ -23,8 +23,7 @@ export function TillFiguresProvider({ posId, date, products, children }: Props) 
     const level = getLevel(productId);
     return {
       soldCount: log.rows.get(productId)?.counter_sold ?? 0,
-      receivedCount: level?.received ?? 0,
-      copiesLeft: level ? getCopiesLeft(level) : 0,
+      copiesLeft: level && hasStockHistory(level) ? getCopiesLeft(level) : undefined,
     };
   }
 

@@ -1,36 +1,46 @@
 import type { CalendarDate, Product } from "@dawnstand/contract";
-import { memo, useMemo, useState } from "react";
+import { memo, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { QueryList } from "@/src/components/requests/QueryList";
 import { describeEmptyAssortment } from "@/src/components/stock/describe-empty-assortment";
 import { SearchPill } from "@/src/components/ui/SearchPill";
-import { useCatalogMatches } from "@/src/hooks/search/use-catalog-matches";
-import { useAssortment } from "@/src/hooks/stock/use-assortment";
 import type { Till } from "@/src/hooks/till/use-till";
+import { useTillProducts } from "@/src/hooks/till/use-till-products";
 import { useIsLargeText } from "@/src/hooks/ui/use-font-scale";
 import { useFilterText } from "@/src/hooks/use-filter-text";
+import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { useGetDailyLogQuery } from "@/src/store/outbox/log-query";
-import { chooseTillEditions } from "@/src/utils/till/choose-till-editions";
 import { LiveTillTile, TillFiguresProvider } from "./TillFigures";
 
-type Props = { posId: string; date: CalendarDate; onSell: Till["sellCopy"] };
+type Props = { posId: string; date: CalendarDate; onSell: Till["sellProduct"] };
 
 /** Shows one edition of each publication. A search covers every edition. */
 export const TillGrid = memo(function TillGrid({ posId, date, onSell }: Props) {
   const { t } = useTranslation();
+  const { formatDate } = useFormatters();
   const styles = useStyles();
   const columnCount = useIsLargeText() ? 1 : 2;
   const [searchText, setSearchText] = useState("");
   const filterText = useFilterText(searchText.trim());
-  const { items, query } = useAssortment(posId, date);
+  const { items, products, qualifiers, isSearching, query } = useTillProducts(posId, date, filterText);
   const logQuery = useGetDailyLogQuery({ pos_id: posId, date });
-  const localProducts = useMemo(() => {
-    if (!items) return [];
-    return (filterText ? items : chooseTillEditions(items)).map((item) => item.product);
-  }, [items, filterText]);
-  const { products, isSearching, paging } = useCatalogMatches(localProducts, filterText, date);
+
+  const sellAndClearSearch = useCallback(
+    (product: Product) => {
+      setSearchText("");
+      Keyboard.dismiss();
+      return onSell(product);
+    },
+    [onSell],
+  );
+
+  function describeEdition({ id, edition, edition_date }: Product): string {
+    const [number, day] = [t("common.edition", { edition }), formatDate(edition_date)];
+    if (filterText || qualifiers.has(id)) return `${number} · ${day}`;
+    return items?.find((item) => item.product.id === id)?.is_daily ? day : number;
+  }
 
   function renderTile({ item: product, index }: { item: Product; index: number }) {
     const gutter = index % columnCount === 0 ? styles.leftCell : styles.rightCell;
@@ -38,8 +48,9 @@ export const TillGrid = memo(function TillGrid({ posId, date, onSell }: Props) {
       <View style={[styles.cell, columnCount > 1 && gutter]}>
         <LiveTillTile
           product={product}
-          isDaily={items?.find((item) => item.product.id === product.id)?.is_daily ?? false}
-          onSell={onSell}
+          edition={describeEdition(product)}
+ qualifier={qualifiers.get(product.id)}
+ onSell={sellAndClearSearch}
         />
       </View>
     );
@@ -48,7 +59,7 @@ export const TillGrid = memo(function TillGrid({ posId, date, onSell }: Props) {
   return (
     <TillFiguresProvider posId={posId} date={date} products={products}>
       <QueryList
-        query={{ ...query, ...paging }}
+        query={query}
         items={products}
         numColumns={columnCount}
         ItemSeparatorComponent={null}

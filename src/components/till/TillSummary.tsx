@@ -1,16 +1,19 @@
 import type { DailyLogKey } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { SyncStatusTag } from "@/src/components/outbox/SyncStatusTag";
-import { CounterTotal } from "@/src/components/record-day/CounterTotal";
 import { Notice } from "@/src/components/ui/Notice";
-import { PillButton } from "@/src/components/ui/PillButton";
 import { Typography } from "@/src/components/ui/Typography";
 import type { Till } from "@/src/hooks/till/use-till";
+import { useTillSession } from "@/src/hooks/till/use-till-session";
 import { useAnnouncement } from "@/src/hooks/ui/use-announcement";
+import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { useAppSelector } from "@/src/store/hooks";
 import { selectDailyLog } from "@/src/store/outbox/log-overlay";
+import { getCustomerTotal } from "@/src/store/till/till-session";
+import { calculateChange } from "@/src/utils/till/cash";
+import { LastSale } from "./LastSale";
+import { TenderButtons } from "./TenderButtons";
 
 const FAILURE_KEYS = {
   unknown_code: "dailyLogs.unknownCode.title",
@@ -20,43 +23,40 @@ const FAILURE_KEYS = {
 type Props = { till: Till; logKey: DailyLogKey };
 
 export function TillSummary({ till, logKey }: Props) {
-  const { lastSold, failure } = till;
   const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
   const styles = useStyles();
-  const log = useAppSelector((state) => selectDailyLog(state, logKey));
-  const row = lastSold && log.rows.get(lastSold.id);
-  const lastSaleText = lastSold && t("dailyLogs.till.added", { title: lastSold.title });
-  useAnnouncement(row && `${lastSaleText}, ${t("sales.soldCount", { count: row.counter_sold })}`);
+  const session = useTillSession(logKey);
+  const dayTotal = useAppSelector((state) => selectDailyLog(state, logKey).salesTotal);
+  const { itemCount, payment } = session;
+  const total = getCustomerTotal(session);
+
+  const totalText = itemCount > 0 ? t("dailyLogs.till.customerTotal", { count: itemCount, amount: formatAmount(total) }) : t("dailyLogs.till.nextCustomer");
+  const changeText = payment && t("dailyLogs.till.change", { amount: formatAmount(calculateChange(payment.total, payment.tendered)) });
+  useAnnouncement(changeText);
 
   return (
     <>
-      {failure && <Notice tone="red" text={t(FAILURE_KEYS[failure])} testID="till-failure" />}
-      <View style={styles.lastSale}>
-        <Typography
-          variant={lastSold ? "label" : "caption"}
-          numberOfLines={1}
-          style={styles.text}
-          testID="till-last-sale"
-        >
-          {lastSaleText ?? t("dailyLogs.till.hint")}
+      {till.failure && <Notice tone="red" text={t(FAILURE_KEYS[till.failure])} testID="till-failure" />}
+      <LastSale logKey={logKey} session={session} onUndo={() => void till.undoLastSale()} />
+      <View style={styles.totals}>
+        <Typography variant="title" color={payment ? "green" : "ink"} style={styles.customer} testID="till-customer">
+          {changeText ?? totalText}
         </Typography>
-        {row && <SyncStatusTag status={row.syncStatus} testID="till-status" />}
+        <View accessible style={styles.day}>
+          <Typography variant="caption">{t("today.salesToday")}</Typography>
+          <Typography variant="label" color="softInk" testID="till-total">
+            {formatAmount(dayTotal)}
+          </Typography>
+        </View>
       </View>
-      <CounterTotal total={log.salesTotal} testID="till-total">
-        <PillButton
-          label={t("dailyLogs.till.undo")}
-          icon="arrow-undo-outline"
-          variant="outline"
-          disabled={!lastSold}
-          onPress={() => void till.undoLastSale()}
-          testID="till-undo"
-        />
-      </CounterTotal>
+      <TenderButtons total={total} disabled={itemCount === 0} onTender={(amount) => void till.takePayment(amount)} />
     </>
   );
 }
 
 const useStyles = createThemedStyles(({ space }) => ({
-  lastSale: { minHeight: space.xl, flexDirection: "row", alignItems: "center", gap: space.sm },
-  text: { flex: 1 },
+  totals: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  customer: { flex: 1 },
+  day: { alignItems: "flex-end" },
 }));

@@ -5,23 +5,23 @@ import { View } from "react-native";
 import { CoverTile } from "@/src/components/ui/CoverTile";
 import { Panel } from "@/src/components/ui/Panel";
 import { Typography } from "@/src/components/ui/Typography";
+import type { TileFigures } from "@/src/context/TileFiguresContext";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { describeCopiesLeft } from "@/src/utils/stock/describe-copies-left";
 
-type Props = {
+type Props = TileFigures & {
   product: Product;
-  soldCount: number;
-  receivedCount: number;
-  copiesLeft: number;
-  isDaily: boolean;
+  edition: string;
+  /** Tells the publication from another with the same title. */
+  qualifier: string | undefined;
   onSell: (product: Product) => Promise<void>;
 };
 
 export const TillTile = memo(function TillTile(props: Props) {
-  const { product, soldCount, receivedCount, copiesLeft, isDaily, onSell } = props;
+  const { product, edition, qualifier, soldCount, copiesLeft, onSell } = props;
   const { t } = useTranslation();
-  const { formatAmount, formatDate } = useFormatters();
+  const { formatAmount } = useFormatters();
   const styles = useStyles();
 
   return (
@@ -40,13 +40,12 @@ export const TillTile = memo(function TillTile(props: Props) {
           <Typography variant="strong" numberOfLines={2}>
             {product.title}
           </Typography>
+          {qualifier ? <Typography variant="label" color="softInk" numberOfLines={3}>{qualifier}</Typography> : null}
           <View style={styles.details}>
             <Typography variant="caption">
-              {isDaily
-                ? formatDate(product.edition_date)
-                : t("common.edition", { edition: product.edition })}
+              {edition}
             </Typography>
-            {(receivedCount > 0 || copiesLeft < 0) && (
+            {copiesLeft !== undefined && (
               <Typography variant="caption" color={copiesLeft < 0 ? "amber" : "softInk"}>
                 {describeCopiesLeft(t, copiesLeft)}
               </Typography>

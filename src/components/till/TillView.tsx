@@ -1,5 +1,5 @@
 import type { CalendarDate, PointOfSale } from "@dawnstand/contract";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScannerModal } from "@/src/components/scanner/ScannerModal";
 import { RoundButton } from "@/src/components/ui/RoundButton";
@@ -13,8 +13,8 @@ type Props = { pointOfSale: PointOfSale; date: CalendarDate };
 
 export function TillView({ pointOfSale, date }: Props) {
   const { t } = useTranslation();
-  const logKey = { pos_id: pointOfSale.id, date };
-  const till = useTill(pointOfSale.id, date);
+  const logKey = useMemo(() => ({ pos_id: pointOfSale.id, date }), [pointOfSale.id, date]);
+  const till = useTill(logKey);
   const [isScanning, setIsScanning] = useState(false);
   const summary = <TillSummary till={till} logKey={logKey} />;
 
@@ -33,7 +33,7 @@ export function TillView({ pointOfSale, date }: Props) {
       }
       footer={!isScanning && summary}
     >
-      <TillGrid posId={pointOfSale.id} date={date} onSell={till.sellCopy} />
+      <TillGrid posId={pointOfSale.id} date={date} onSell={till.sellProduct} />
       <ScannerModal
         visible={isScanning}
         continuous

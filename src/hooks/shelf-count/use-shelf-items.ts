@@ -24,7 +24,7 @@ export function useShelfItems(logKey: DailyLogKey) {
   const { log, query: logQuery } = useDailyLog(posId, date);
 
   const { products, countedIds } = useMemo(() => {
-    const latestEditions = new Set(chooseTillEditions(assortment ?? []));
+    const latestEditions = new Set(chooseTillEditions(assortment ?? [], logKey.date));
     const listed = assortment?.filter((item) => !item.is_daily || latestEditions.has(item)) ?? [];
     // Read without a subscription, so that a keystroke does not rebuild the list.
     const edits = countDraft.selectEdits(store.getState(), logKey);

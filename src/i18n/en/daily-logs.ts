@@ -33,6 +33,13 @@ export const dailyLogs = {
     sellingAt: "Selling at {{name}}",
     added: "+1 {{title}}",
     undo: "Undo",
+    nextCustomer: "Next customer",
+    customerTotal_one: "{{count, number}} item · {{amount}}",
+    customerTotal_other: "{{count, number}} items · {{amount}}",
+    exact: "Exact",
+    paidWith: "Paid with {{amount}}",
+    change: "Change {{amount}}",
+    warnings: { owed: "Today’s round needs that copy of {{title}}." },
   },
   unsaved: {
     title: "Save your figures first",

@@ -34,6 +34,13 @@ export const dailyLogs: typeof english = {
     sellingAt: "Vendiendo en {{name}}",
     added: "+1 {{title}}",
     undo: "Deshacer",
+    nextCustomer: "Siguiente cliente",
+    customerTotal_one: "{{count, number}} artículo · {{amount}}",
+    customerTotal_other: "{{count, number}} artículos · {{amount}}",
+    exact: "Justo",
+    paidWith: "Paga con {{amount}}",
+    change: "Cambio: {{amount}}",
+    warnings: { owed: "El reparto de hoy necesita ese ejemplar de {{title}}." },
   },
   unsaved: {
     title: "Guarda antes tus cifras",

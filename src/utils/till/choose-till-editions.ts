@@ -1,22 +1,47 @@
-import { type AssortmentItem, getPublicationKey } from "@dawnstand/contract";
+import { getPublicationKey, type AssortmentItem, type CalendarDate, type Product } from "@dawnstand/contract";
 
-const isInStock = (item: AssortmentItem) => (item.stock?.on_hand ?? 0) > 0;
-const isReceived = (item: AssortmentItem) => (item.stock?.received ?? 0) > 0;
+const isInStock = ({ stock }: AssortmentItem) => stock !== null && stock.on_hand > 0;
+const hasArrived = (item: AssortmentItem) => isInStock(item) || (item.stock?.received ?? 0) > 0;
+
+function compareNewestFirst({ product: left }: AssortmentItem, { product: right }: AssortmentItem) {
+  if (left.edition_date === right.edition_date) return right.edition - left.edition;
+  return left.edition_date > right.edition_date ? -1 : 1;
+}
 
 /**
- * Returns one edition for each publication, best sellers first. `items` lists a publication's latest
- * edition first; a magazine stays on an earlier one in stock until the latest has arrived.
+ * A daily sells the edition of `date`, even before its delivery is recorded. A magazine sells the
+ * newest that has arrived, whatever its cover date, and until then an earlier one that is in stock.
  */
-export function chooseTillEditions(items: readonly AssortmentItem[]): AssortmentItem[] {
-  const itemsByPublication = new Map<string, AssortmentItem>();
+function chooseEdition(editions: AssortmentItem[], date: CalendarDate): AssortmentItem | undefined {
+  const newestFirst = [...editions].sort(compareNewestFirst);
+  const current = newestFirst.find(({ product }) => product.edition_date <= date) ?? newestFirst.at(-1);
+  if (!current || current.is_daily) return current;
+  const arrived = newestFirst.slice(0, newestFirst.indexOf(current) + 1).find(hasArrived);
+  return arrived ?? newestFirst.find(isInStock) ?? current;
+}
+
+/** Returns the edition of each publication that is on the stand on `date`, best sellers first. */
+export function chooseTillEditions(items: readonly AssortmentItem[], date: CalendarDate): AssortmentItem[] {
+  const editionsByPublication = new Map<string, AssortmentItem[]>();
   for (const item of items) {
-    const publicationKey = getPublicationKey(item.product);
-    const chosen = itemsByPublication.get(publicationKey);
-    if (!chosen || (!chosen.is_daily && !isReceived(chosen) && isInStock(item))) {
-      itemsByPublication.set(publicationKey, item);
-    }
+    const key = getPublicationKey(item.product);
+    editionsByPublication.set(key, [...(editionsByPublication.get(key) ?? []), item]);
   }
-  return [...itemsByPublication.values()].sort(
-    (left, right) => right.recent_sold - left.recent_sold,
-  );
+  return [...editionsByPublication.values()]
+    .flatMap((editions) => chooseEdition(editions, date) ?? [])
+    .sort((left, right) => right.recent_sold - left.recent_sold);
+}
+
+/** Orders search results: the stand's tiles, its other stock, released editions, then future ones. */
+export function sortOnStandFirst(products: readonly Product[], items: readonly AssortmentItem[], date: CalendarDate): Product[] {
+  const collectIds = (list: AssortmentItem[]) => new Set(list.map(({ product }) => product.id));
+  const tileIds = collectIds(chooseTillEditions(items, date).filter((item) => item.is_carried));
+  const stockedIds = collectIds(items.filter(isInStock));
+
+  function getRank({ id, edition_date }: Product): number {
+    if (tileIds.has(id)) return 0;
+    if (stockedIds.has(id)) return 1;
+    return edition_date <= date ? 2 : 3;
+  }
+  return [...products].sort((left, right) => getRank(left) - getRank(right));
 }
