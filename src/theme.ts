@@ -42,6 +42,7 @@ const metrics = {
     toggle: 56,
     countRow: 56,
     countField: 72,
+    header: 64,
     tabBar: 64,
     disc: 36,
     largeDisc: 88,

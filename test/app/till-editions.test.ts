@@ -63,13 +63,18 @@ test("a daily sells its latest edition before the delivery is recorded", () => {
 });
 
 test("a magazine that arrives before its cover date replaces the sold-out one", () => {
-  const items = [createItem("Garden", 2, { stock: SOLD_OUT }), createItem("Garden", 3, { stock: IN_STOCK })];
+  const items = [
+    createItem("Garden", 2, { stock: SOLD_OUT }),
+    createItem("Garden", 3, { stock: IN_STOCK }),
+  ];
 
   expect(listTiles(items)).toEqual(["Garden 3"]);
 });
 
 test("tomorrow's daily does not replace today's", () => {
-  const items = [3, 1, 2].map((edition) => createItem("Courier", edition, { is_daily: true, stock: IN_STOCK }));
+  const items = [3, 1, 2].map((edition) =>
+    createItem("Courier", edition, { is_daily: true, stock: IN_STOCK }),
+  );
 
   expect(listTiles(items)).toEqual(["Courier 2"]);
 });
@@ -78,7 +83,11 @@ test("a search lists the tile, other stock, released editions and then future on
   const items = [2, 1].map((edition) => createItem("Garden", edition, { stock: IN_STOCK }));
   const matches = [createItem("Garden", 3), createItem("Gardener", 2), items[1], items[0]];
 
-  const sorted = sortOnStandFirst(matches.map((item) => item.product), items, TODAY);
+  const sorted = sortOnStandFirst(
+    matches.map((item) => item.product),
+    items,
+    TODAY,
+  );
 
   expect(sorted.map(({ id }) => id)).toEqual(["Garden 2", "Garden 1", "Gardener 2", "Garden 3"]);
 });
@@ -88,7 +97,13 @@ test.each([
   ["barcodes, if the descriptions are equal", {}, ["111", "222"]],
   ["nothing, if they are one publication", { publication_id: "north" }, []],
 ])("equal titles are qualified by %s", (_name, fields, expected) => {
-  const first = { id: "a", publication_id: "north", title: "Local News", description: "North", barcode: "111" };
+  const first = {
+    id: "a",
+    publication_id: "north",
+    title: "Local News",
+    description: "North",
+    barcode: "111",
+  };
   const second = { ...first, id: "b", publication_id: "south", barcode: "222", ...fields };
 
   expect([...getTitleQualifiers([first, second]).values()]).toEqual(expected);

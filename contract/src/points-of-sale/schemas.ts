@@ -11,7 +11,8 @@ export type PointOfSaleErrorCode =
   | "latitude_range"
   | "longitude_range"
   | "invalid_time"
-  | "close_not_after_open";
+  | "close_not_after_open"
+  | "point_of_sale_closed";
 
 const dayHoursSchema = z
   .object({
@@ -70,6 +71,8 @@ export const pointOfSaleSchema = z.object({
   lat: z.number(),
   lng: z.number(),
   hours: z.object(createWeeklyHours(storedDayHoursSchema)),
+  /** Null while the point of sale is open. */
+  closed_at: instantSchema.nullable().default(null),
   version: versionSchema,
   updated_at: instantSchema,
 });

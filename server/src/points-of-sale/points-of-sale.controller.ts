@@ -51,4 +51,22 @@ export class PointsOfSaleController {
   ) {
     return this.pointsOfSale.updatePointOfSale(scope, id, body);
   }
+
+  @Post(":id/close")
+  @RespondsWith(pointOfSaleSchema)
+  closePointOfSale(
+    @Scope() scope: VendorScope,
+    @Param({ schema: idParamsSchema }) { id }: IdParams,
+  ) {
+    return this.pointsOfSale.setClosed(scope, id, true);
+  }
+
+  @Post(":id/reopen")
+  @RespondsWith(pointOfSaleSchema)
+  reopenPointOfSale(
+    @Scope() scope: VendorScope,
+    @Param({ schema: idParamsSchema }) { id }: IdParams,
+  ) {
+    return this.pointsOfSale.setClosed(scope, id, false);
+  }
 }

@@ -7,10 +7,10 @@ import {
   type PointOfSaleUpdate,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
-import { EntityManager } from "typeorm";
+import { EntityManager, IsNull, Not } from "typeorm";
 import { PointOfSaleEntity } from "../database/entities/point-of-sale.entity.ts";
 import { loadPage, sortAscending, WriteTransactions } from "../database/index.ts";
-import { assertVersion, NotFoundError, type VendorScope } from "../http/index.ts";
+import { assertVersion, enforceRule, NotFoundError, type VendorScope } from "../http/index.ts";
 
 const BY_NAME = [sortAscending("pos.name", "text"), sortAscending("pos.id", "uuid")];
 
@@ -26,6 +26,7 @@ function mapPointOfSale(entity: PointOfSaleEntity): PointOfSale {
     lng: entity.lng,
     // A row that the back office inserted may omit closed days.
     hours: { ...createWeeklyHours(null), ...entity.hours },
+    closed_at: entity.closed_at?.toISOString() ?? null,
     version: entity.version,
     updated_at: entity.updated_at.toISOString(),
   };
@@ -61,6 +62,16 @@ export class PointsOfSaleService {
     if (!isOwn) throw new NotFoundError();
   }
 
+  /** As `assertOwnPointOfSale`, and throws a 422 if it is closed. */
+  async assertOpenPointOfSale(
+    manager: EntityManager,
+    scope: VendorScope,
+    id: string,
+  ): Promise<void> {
+    const { closed_at } = await loadPointOfSale(manager, scope, id);
+    enforceRule(closed_at ? "point_of_sale_closed" : null, "pos_id");
+  }
+
   getPointOfSale(scope: VendorScope, id: string): Promise<PointOfSale> {
     return loadPointOfSale(this.manager, scope, id);
   }
@@ -85,6 +96,18 @@ export class PointsOfSaleService {
       });
       await assertVersion(stored, version, () => loadPointOfSale(manager, scope, id));
       await manager.update(PointOfSaleEntity, id, { ...fields, updated_at: () => "now()" });
+      return loadPointOfSale(manager, scope, id);
+    });
+  }
+
+  /** A closed point of sale still accepts writes, which may have waited on a phone. */
+  setClosed(scope: VendorScope, id: string, isClosed: boolean): Promise<PointOfSale> {
+    return this.writes.run(scope, async (manager) => {
+      await manager.update(
+        PointOfSaleEntity,
+        { id, vendor_id: scope.vendorId, closed_at: isClosed ? IsNull() : Not(IsNull()) },
+        { closed_at: isClosed ? scope.now : null, updated_at: () => "now()" },
+      );
       return loadPointOfSale(manager, scope, id);
     });
   }

@@ -86,7 +86,7 @@ export class RouteStopsService {
 
   saveRound(scope: VendorScope, { pos_id }: Round): Promise<Round> {
     return this.writes.run(scope, async (manager) => {
-      await this.pointsOfSale.assertOwnPointOfSale(manager, scope, pos_id);
+      await this.pointsOfSale.assertOpenPointOfSale(manager, scope, pos_id);
       await manager.upsert(RoundEntity, { vendor_id: scope.vendorId, pos_id }, ["vendor_id"]);
       return { pos_id };
     });

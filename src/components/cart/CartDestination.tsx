@@ -15,10 +15,10 @@ export function CartDestination({ pointOfSale }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const hasPointsOfSale = useSelectedPointOfSale().pointsOfSale.length > 0;
-  // A draft from another phone can name a point of sale that the cached list lacks.
+  const hasPointsOfSale = useSelectedPointOfSale().openPointsOfSale.length > 0;
+  // The cart can name a point of sale that is closed, or that the cached list lacks.
   const missingTitle = t(
-    hasPointsOfSale ? "orders.cart.otherPointOfSale" : "pointsOfSale.empty.title",
+    hasPointsOfSale ? "pointsOfSale.picker.choose" : "pointsOfSale.empty.title",
   );
 
   return (

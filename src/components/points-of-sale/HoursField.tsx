@@ -26,6 +26,8 @@ export function HoursField({ form }: Props) {
   const { field, formState } = useController({ control: form.control, name: "hours" });
   // Keeps the seven rows open even when their hours happen to be equal.
   const [isEditingByDay, setIsEditingByDay] = useState(false);
+  // What "Same every day" replaced. Switching it off restores them, unless the hours were edited since.
+  const [replacedHours, setReplacedHours] = useState<WeeklyHours>();
 
   const weeklyHours: WeeklyHours = { ...createWeeklyHours(null), ...field.value };
   const isSameEveryDay = !isEditingByDay && hasSameHoursEveryDay(weeklyHours);
@@ -37,6 +39,7 @@ export function HoursField({ form }: Props) {
   }
 
   function setWeeklyHours(hours: WeeklyHours) {
+    setReplacedHours(undefined);
     field.onChange(hours);
     void form.trigger("hours");
   }
@@ -48,7 +51,12 @@ export function HoursField({ form }: Props) {
 
   function setSameEveryDay(isSame: boolean) {
     setIsEditingByDay(!isSame);
-    if (isSame) setWeeklyHours(createWeeklyHours(firstOpenHours));
+    if (isSame) {
+      setWeeklyHours(createWeeklyHours(firstOpenHours));
+      setReplacedHours(weeklyHours);
+    } else if (replacedHours) {
+      setWeeklyHours(replacedHours);
+    }
   }
 
   return (

@@ -10,10 +10,10 @@ type Props = {
   onChange: (posId: string | undefined) => void;
 };
 
-/** Renders nothing for a vendor with a single point of sale. */
+/** Filters history, so closed points of sale follow the open ones. Renders nothing for just one. */
 export function PointOfSaleFilter({ posId, onChange }: Props) {
   const { t } = useTranslation();
-  const { pointsOfSale } = useSelectedPointOfSale();
+  const { pointsOfSale, openPointsOfSale } = useSelectedPointOfSale();
   if (pointsOfSale.length < 2) return null;
 
   return (
@@ -21,7 +21,10 @@ export function PointOfSaleFilter({ posId, onChange }: Props) {
       label={t("stock.scope")}
       options={[
         { value: ALL, label: t("common.all") },
-        ...pointsOfSale.map(({ id, name }) => ({ value: id, label: name })),
+        ...openPointsOfSale.map(({ id, name }) => ({ value: id, label: name })),
+        ...pointsOfSale
+          .filter(({ closed_at }) => closed_at)
+          .map(({ id, name }) => ({ value: id, label: t("pointsOfSale.closedName", { name }) })),
       ]}
       value={posId ?? ALL}
       onChange={(value) => onChange(value === ALL ? undefined : value)}

@@ -19,7 +19,9 @@ import { createThemedStyles } from "@/src/hooks/use-theme";
 import { playHaptic } from "@/src/utils/play-haptic";
 import type { PointOfSaleValues } from "@/src/utils/points-of-sale/point-of-sale-fields";
 import type { QueryState } from "@/src/utils/requests/query-state";
+import { ClosureButton } from "./ClosureButton";
 import { ContactFields } from "./ContactFields";
+import { DuplicateSheet } from "./DuplicateSheet";
 import { HoursField } from "./HoursField";
 import { PinField } from "./PinField";
 
@@ -34,7 +36,7 @@ export function PointOfSaleForm({ title, pointOfSale, query }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { form, write, saveForm } = usePointOfSaleForm(pointOfSale, leaveForm);
+  const { form, write, saveForm, duplicatePrompt } = usePointOfSaleForm(pointOfSale, leaveForm);
   const { leavePrompt, allowLeave } = useLeaveGuard(form.formState.isDirty);
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const sectionOffsets = useRef({ pin: 0, hours: 0 });
@@ -77,6 +79,7 @@ export function PointOfSaleForm({ title, pointOfSale, query }: Props) {
     <ScreenFrame title={title} footer={footer}>
       {query && <QueryOfflinePill query={query} />}
       <ScrollBody ref={scrollView}>
+        {pointOfSale?.closed_at && <ClosureButton pointOfSale={pointOfSale} action="reopen" />}
         <ContactFields form={form} />
         <View
           onLayout={(event) => (sectionOffsets.current.pin = event.nativeEvent.layout.y)}
@@ -92,7 +95,11 @@ export function PointOfSaleForm({ title, pointOfSale, query }: Props) {
           <SectionHeading title={t("pointsOfSale.hours.title")} />
           <HoursField form={form} />
         </View>
+        {pointOfSale && !pointOfSale.closed_at && (
+          <ClosureButton pointOfSale={pointOfSale} action="close" />
+        )}
       </ScrollBody>
+      {duplicatePrompt && <DuplicateSheet {...duplicatePrompt} />}
       {write.conflictPrompt && <ConflictSheet {...write.conflictPrompt} />}
       <LeaveSheet {...leavePrompt} />
     </ScreenFrame>

@@ -16,14 +16,14 @@ type Props = {
 
 export function PointOfSalePicker(props: Props) {
   const { t } = useTranslation();
-  const { pointOfSale, pointsOfSale, selectPointOfSale } = useSelectedPointOfSale();
+  const { pointOfSale, openPointsOfSale, selectPointOfSale } = useSelectedPointOfSale();
   const { isOpen, onClose, selectedId = pointOfSale?.id, onSelect = selectPointOfSale } = props;
   const title = t("pointsOfSale.picker.title");
 
   return (
     <BottomSheet isOpen={isOpen} title={title} onClose={onClose} testID="pos-picker">
       <RowGroup role="radiogroup" aria-label={title}>
-        {pointsOfSale.map(({ id, name, address }) => (
+        {openPointsOfSale.map(({ id, name, address }) => (
           <ChoiceRow
             key={id}
             icon="storefront-outline"

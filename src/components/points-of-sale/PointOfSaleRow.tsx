@@ -29,20 +29,30 @@ export const PointOfSaleRow = memo(function PointOfSaleRow({ pointOfSale, isSele
               {pointOfSale.name}
             </Typography>
             {isSelected && <ToneTag tone="green" label={t("pointsOfSale.selected")} />}
+            {pointOfSale.closed_at && (
+              <ToneTag
+                tone="grey"
+                label={t("pointsOfSale.closedOn", {
+                  date: formatters.formatInstantDate(pointOfSale.closed_at),
+                })}
+              />
+            )}
           </View>
           <Typography variant="caption">{pointOfSale.address}</Typography>
           <Typography variant="caption">{pointOfSale.phone}</Typography>
         </View>
         <Icon name="chevron-forward" color="softInk" />
       </View>
-      <View style={styles.hours}>
-        {describeWeeklyHours(t, formatters, pointOfSale.hours).map(({ days, times }) => (
-          <View key={days} style={styles.line}>
-            <Typography variant="caption">{days}</Typography>
-            <Typography variant="label">{times}</Typography>
-          </View>
-        ))}
-      </View>
+      {!pointOfSale.closed_at && (
+        <View style={styles.hours}>
+          {describeWeeklyHours(t, formatters, pointOfSale.hours).map(({ days, times }) => (
+            <View key={days} style={styles.line}>
+              <Typography variant="caption">{days}</Typography>
+              <Typography variant="label">{times}</Typography>
+            </View>
+          ))}
+        </View>
+      )}
     </Panel>
   );
 });

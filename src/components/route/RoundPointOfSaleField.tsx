@@ -8,13 +8,13 @@ import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
 import { useRoundPointOfSale } from "@/src/hooks/route/use-round-point-of-sale";
 import { roundWrite } from "@/src/store/route/round-write";
 
-/** Renders nothing for a vendor with one point of sale. */
+/** Renders nothing for a vendor with one open point of sale. */
 export function RoundPointOfSaleField() {
   const { t } = useTranslation();
-  const { posId, pointsOfSale } = useRoundPointOfSale();
+  const { posId, openPointsOfSale } = useRoundPointOfSale();
   const write = useOnlineWrite(roundWrite, "pos_id");
   const [chosenId, setChosenId] = useState<string>();
-  if (pointsOfSale.length < 2) return null;
+  if (openPointsOfSale.length < 2) return null;
 
   function choosePointOfSale(id: string) {
     setChosenId(id);
@@ -24,7 +24,7 @@ export function RoundPointOfSaleField() {
   return (
     <>
       <RowGroup role="radiogroup" title={t("route.options.leavesFrom")}>
-        {pointsOfSale.map(({ id, name }) => (
+        {openPointsOfSale.map(({ id, name }) => (
           <ChoiceRow
             key={id}
             icon="storefront-outline"

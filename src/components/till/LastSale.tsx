@@ -18,7 +18,9 @@ export function LastSale({ logKey, session, onUndo }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const product = session.soldProducts.at(-1);
-  const row = useAppSelector((state) => product && selectDailyLog(state, logKey).rows.get(product.id));
+  const row = useAppSelector(
+    (state) => product && selectDailyLog(state, logKey).rows.get(product.id),
+  );
   const warning = useSaleWarning(logKey, listCustomerItems(session));
   const saleText = product && t("dailyLogs.till.added", { title: product.title });
   const soldText = row && t("sales.soldCount", { count: row.counter_sold });
@@ -28,7 +30,12 @@ export function LastSale({ logKey, session, onUndo }: Props) {
     <>
       {warning && <Notice tone="amber" text={warning} testID="till-warning" />}
       <View style={styles.row}>
-        <Typography variant={product ? "label" : "caption"} numberOfLines={2} style={styles.text} testID="till-last-sale">
+        <Typography
+          variant={product ? "label" : "caption"}
+          numberOfLines={2}
+          style={styles.text}
+          testID="till-last-sale"
+        >
           {saleText ?? t("dailyLogs.till.hint")}
         </Typography>
         {row && <SyncStatusTag status={row.syncStatus} testID="till-status" />}

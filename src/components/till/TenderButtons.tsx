@@ -16,7 +16,13 @@ export function TenderButtons({ total, disabled, onTender }: Props) {
 
   return (
     <View style={styles.row}>
-      <PillButton label={t("dailyLogs.till.exact")} disabled={disabled} onPress={() => onTender()} style={styles.button} testID="till-exact" />
+      <PillButton
+        label={t("dailyLogs.till.exact")}
+        disabled={disabled}
+        onPress={() => onTender()}
+        style={styles.button}
+        testID="till-exact"
+      />
       {listRoundAmounts(total).map((amount, index) => (
         <PillButton
           key={index}

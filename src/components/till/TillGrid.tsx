@@ -24,7 +24,11 @@ export const TillGrid = memo(function TillGrid({ posId, date, onSell }: Props) {
   const columnCount = useIsLargeText() ? 1 : 2;
   const [searchText, setSearchText] = useState("");
   const filterText = useFilterText(searchText.trim());
-  const { items, products, qualifiers, isSearching, query } = useTillProducts(posId, date, filterText);
+  const { items, products, qualifiers, isSearching, query } = useTillProducts(
+    posId,
+    date,
+    filterText,
+  );
   const logQuery = useGetDailyLogQuery({ pos_id: posId, date });
 
   const sellAndClearSearch = useCallback(
@@ -49,8 +53,8 @@ export const TillGrid = memo(function TillGrid({ posId, date, onSell }: Props) {
         <LiveTillTile
           product={product}
           edition={describeEdition(product)}
- qualifier={qualifiers.get(product.id)}
- onSell={sellAndClearSearch}
+          qualifier={qualifiers.get(product.id)}
+          onSell={sellAndClearSearch}
         />
       </View>
     );

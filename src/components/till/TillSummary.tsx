@@ -31,16 +31,30 @@ export function TillSummary({ till, logKey }: Props) {
   const { itemCount, payment } = session;
   const total = getCustomerTotal(session);
 
-  const totalText = itemCount > 0 ? t("dailyLogs.till.customerTotal", { count: itemCount, amount: formatAmount(total) }) : t("dailyLogs.till.nextCustomer");
-  const changeText = payment && t("dailyLogs.till.change", { amount: formatAmount(calculateChange(payment.total, payment.tendered)) });
+  const totalText =
+    itemCount > 0
+      ? t("dailyLogs.till.customerTotal", { count: itemCount, amount: formatAmount(total) })
+      : t("dailyLogs.till.nextCustomer");
+  const changeText =
+    payment &&
+    t("dailyLogs.till.change", {
+      amount: formatAmount(calculateChange(payment.total, payment.tendered)),
+    });
   useAnnouncement(changeText);
 
   return (
     <>
-      {till.failure && <Notice tone="red" text={t(FAILURE_KEYS[till.failure])} testID="till-failure" />}
+      {till.failure && (
+        <Notice tone="red" text={t(FAILURE_KEYS[till.failure])} testID="till-failure" />
+      )}
       <LastSale logKey={logKey} session={session} onUndo={() => void till.undoLastSale()} />
       <View style={styles.totals}>
-        <Typography variant="title" color={payment ? "green" : "ink"} style={styles.customer} testID="till-customer">
+        <Typography
+          variant="title"
+          color={payment ? "green" : "ink"}
+          style={styles.customer}
+          testID="till-customer"
+        >
           {changeText ?? totalText}
         </Typography>
         <View accessible style={styles.day}>
@@ -50,7 +64,11 @@ export function TillSummary({ till, logKey }: Props) {
           </Typography>
         </View>
       </View>
-      <TenderButtons total={total} disabled={itemCount === 0} onTender={(amount) => void till.takePayment(amount)} />
+      <TenderButtons
+        total={total}
+        disabled={itemCount === 0}
+        onTender={(amount) => void till.takePayment(amount)}
+      />
     </>
   );
 }

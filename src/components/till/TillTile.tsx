@@ -40,11 +40,13 @@ export const TillTile = memo(function TillTile(props: Props) {
           <Typography variant="strong" numberOfLines={2}>
             {product.title}
           </Typography>
-          {qualifier ? <Typography variant="label" color="softInk" numberOfLines={3}>{qualifier}</Typography> : null}
-          <View style={styles.details}>
-            <Typography variant="caption">
-              {edition}
+          {qualifier ? (
+            <Typography variant="label" color="softInk" numberOfLines={3}>
+              {qualifier}
             </Typography>
+          ) : null}
+          <View style={styles.details}>
+            <Typography variant="caption">{edition}</Typography>
             {copiesLeft !== undefined && (
               <Typography variant="caption" color={copiesLeft < 0 ? "amber" : "softInk"}>
                 {describeCopiesLeft(t, copiesLeft)}

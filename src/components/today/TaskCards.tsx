@@ -35,9 +35,12 @@ export function UnsavedLogTask({ logKey, isCount }: { logKey: DailyLogKey; isCou
   const pointOfSale = pointsOfSale.find(({ id }) => id === logKey.pos_id);
 
   function openLog() {
-    selectPointOfSale(logKey.pos_id);
+    const { pos_id, date } = logKey;
     const pathname = isCount ? "/shelf-count" : "/record-day";
-    router.navigate({ pathname, params: { date: logKey.date } });
+    if (pointOfSale?.closed_at)
+      return router.navigate({ pathname, params: { date, closed_pos_id: pos_id } });
+    selectPointOfSale(pos_id);
+    router.navigate({ pathname, params: { date } });
   }
 
   if (!pointOfSale) return null;

@@ -11,6 +11,9 @@ import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { capitalizeText } from "@/src/i18n/formatters";
 
+/** A longer name is set smaller and wraps, because its end may be all that tells two stands apart. */
+const MAX_TITLE_LENGTH = 18;
+
 export function TodayTitle() {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -43,8 +46,7 @@ export function TodayTitle() {
         {date}
         <View style={styles.row}>
           <Typography
-            variant="title"
-            numberOfLines={1}
+            variant={pointOfSale.name.length > MAX_TITLE_LENGTH ? "strong" : "title"}
             style={styles.name}
             testID="today-point-of-sale"
           >

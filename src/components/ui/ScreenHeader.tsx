@@ -45,7 +45,7 @@ export function ScreenHeader(props: ScreenHeaderProps) {
                 {title}
               </Typography>
               {subtitle ? (
-                <Typography variant="caption" numberOfLines={1}>
+                <Typography variant="caption" numberOfLines={2}>
                   {subtitle}
                 </Typography>
               ) : null}
@@ -60,7 +60,7 @@ export function ScreenHeader(props: ScreenHeaderProps) {
 
 const useStyles = createThemedStyles(({ size, space }) => ({
   header: {
-    minHeight: size.touch + space.md + space.sm,
+    minHeight: size.header,
     flexDirection: "row",
     alignItems: "center",
     gap: space.md,

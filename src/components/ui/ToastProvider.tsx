@@ -28,7 +28,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** Shows one toast at a time, over the header, where neither a footer nor the keyboard is. */
+/** Shows one toast at a time, below the header: clear of Back, a footer and the keyboard. */
 export function ToastProvider({ resetKey, children }: Props) {
   const { t } = useTranslation();
   const { space } = useTheme();
@@ -91,7 +91,7 @@ const useStyles = createThemedStyles(({ shadow, size, space }) => ({
     position: "absolute",
     left: space.lg,
     right: space.lg,
-    marginTop: space.xs,
+    marginTop: size.header,
     flexDirection: "row",
     alignItems: "center",
     gap: space.xs,

@@ -21,7 +21,7 @@ export function useCartOrder() {
   const { t } = useTranslation();
   const today = useToday();
   const cart = useAppSelector(selectCart);
-  const { pointsOfSale } = useSelectedPointOfSale();
+  const { openPointsOfSale } = useSelectedPointOfSale();
   const invalidQuantityIds = useInvalidFieldIds(CART_FORM_ID);
 
   const products = cart.lines.map((line) => line.product);
@@ -30,7 +30,7 @@ export function useCartOrder() {
 
   const suggestedType = suggestOrderType(products, today);
   const type = cart.type ?? suggestedType;
-  const pointOfSale = pointsOfSale.find(({ id }) => id === cart.posId);
+  const pointOfSale = openPointsOfSale.find(({ id }) => id === cart.posId);
 
   const lineErrors = new Map<string, OrderErrorCode>();
   for (const product of products) {

@@ -15,6 +15,7 @@ import { useFormatters } from "@/src/hooks/use-formatters";
 import { useToast } from "@/src/hooks/use-toast";
 import { pointOfSaleWrite } from "@/src/store/points-of-sale/point-of-sale-write";
 import { describePointOfSaleField } from "@/src/utils/points-of-sale/describe-point-of-sale-field";
+import { findDuplicate } from "@/src/utils/points-of-sale/find-duplicate";
 import {
   copyPointOfSaleFields,
   getFormValues,
@@ -22,6 +23,7 @@ import {
   type PointOfSaleValues,
 } from "@/src/utils/points-of-sale/point-of-sale-fields";
 import { areFieldsEqual, planMerge } from "@/src/utils/requests/merge-fields";
+import { useSelectedPointOfSale } from "./use-selected-point-of-sale";
 
 export type PointOfSaleFormApi = UseFormReturn<PointOfSaleValues, unknown, PointOfSaleInput>;
 
@@ -60,6 +62,9 @@ export function usePointOfSaleForm(pointOfSale: PointOfSale | undefined, onSaved
   const base = useRef(pointOfSale);
   // The input ends with the form, so the write of an earlier form is a change from elsewhere.
   const [writeId] = useState(useServices().createUuid);
+  const { pointsOfSale } = useSelectedPointOfSale();
+  const [duplicate, setDuplicate] = useState<PointOfSale>();
+  const [acceptedDuplicateId, setAcceptedDuplicateId] = useState<string>();
 
   function readEdit() {
     return {
@@ -117,6 +122,23 @@ export function usePointOfSaleForm(pointOfSale: PointOfSale | undefined, onSaved
     }
   }, [fieldErrors, setError]);
 
-  const saveForm = () => write.submit(() => ({ base: base.current, values: form.getValues() }));
-  return { form, write, saveForm };
+  const submitValues = () => write.submit(() => ({ base: base.current, values: form.getValues() }));
+
+  async function saveForm(input: PointOfSaleInput) {
+    // After a lost response, the match can be the record that this form created.
+    const match = isWritePending ? undefined : findDuplicate(pointsOfSale, input, base.current);
+    if (match && match.id !== acceptedDuplicateId) setDuplicate(match);
+    else await submitValues();
+  }
+
+  const duplicatePrompt = duplicate && {
+    duplicate,
+    onCancel: () => setDuplicate(undefined),
+    onConfirm: () => {
+      setAcceptedDuplicateId(duplicate.id);
+      setDuplicate(undefined);
+      void submitValues();
+    },
+  };
+  return { form, write, saveForm, duplicatePrompt };
 }

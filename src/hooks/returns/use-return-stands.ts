@@ -1,8 +1,10 @@
 import type { ReturnFormDetail } from "@dawnstand/contract";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { shallowEqual } from "react-redux";
 import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useDraftSelector } from "@/src/hooks/use-draft";
+import { useAppSelector } from "@/src/store/hooks";
 import { returnDraft } from "@/src/store/returns/return-drafts";
 import { getSavedCounts } from "@/src/utils/returns/return-counts";
 
@@ -28,13 +30,24 @@ export function useReturnStands(form: ReturnFormDetail) {
       isByStand && Object.values(edits).some((list) => list.some((edit) => !edit.posId)),
   );
 
+  // A closed point of sale is listed only while it has copies or counts on this form.
+  const listedPointsOfSale = useAppSelector((state) => {
+    const edits = Object.values(returnDraft.select(state, form.id).edits);
+    return pointsOfSale.filter(
+      ({ id, closed_at }) =>
+        !closed_at ||
+        [...form.holdings, ...savedCounts].some(({ pos_id }) => pos_id === id) ||
+        edits.some((list) => list.some((edit) => edit.posId === id)),
+    );
+  }, shallowEqual);
+
   const stands = useMemo<ReturnStand[]>(() => {
     const unnamedStand = { posId: null, name: t("returns.form.anyStand") };
     if (!isByStand) return [unnamedStand];
-    const namedStands = pointsOfSale.map(({ id, name }) => ({ posId: id, name }));
+    const namedStands = listedPointsOfSale.map(({ id, name }) => ({ posId: id, name }));
     const hasUnnamedCount = hasUnnamedEdit || savedCounts.some((count) => !count.pos_id);
     return hasUnnamedCount ? [unnamedStand, ...namedStands] : namedStands;
-  }, [hasUnnamedEdit, isByStand, pointsOfSale, savedCounts, t]);
+  }, [hasUnnamedEdit, isByStand, listedPointsOfSale, savedCounts, t]);
 
   const [chosenPosId, selectStand] = useState<string | null>();
   const isListed = (posId?: string | null) => stands.some((stand) => stand.posId === posId);

@@ -6,10 +6,15 @@ import { selectRoute } from "@/src/store/outbox/route-overlay";
 /** Returns the point of sale that the round leaves from, whose daily log its taps change. */
 export function useRoundPointOfSale() {
   const today = useToday();
-  const { pointOfSale: selectedPointOfSale, pointsOfSale, query } = useSelectedPointOfSale();
+  const {
+    pointOfSale: selectedPointOfSale,
+    pointsOfSale,
+    openPointsOfSale,
+    query,
+  } = useSelectedPointOfSale();
   // A route names none if it was read before the vendor added their first point of sale.
   const posId =
     useAppSelector((state) => selectRoute(state, today)?.posId) ?? selectedPointOfSale?.id;
   const pointOfSale = pointsOfSale.find(({ id }) => id === posId);
-  return { posId, pointOfSale, pointsOfSale, query };
+  return { posId, pointOfSale, openPointsOfSale, query };
 }

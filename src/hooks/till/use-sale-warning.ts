@@ -6,7 +6,10 @@ import { playHaptic } from "@/src/utils/play-haptic";
 import { getSaleWarning } from "@/src/utils/till/get-sale-warning";
 
 /** Returns the warning for the latest of `soldProducts` that took a committed copy, and vibrates. */
-export function useSaleWarning({ pos_id, date }: DailyLogKey, soldProducts: readonly Product[]): string | undefined {
+export function useSaleWarning(
+  { pos_id, date }: DailyLogKey,
+  soldProducts: readonly Product[],
+): string | undefined {
   const getLevel = useStockLookup(pos_id, date, [...new Set(soldProducts.map(({ id }) => id))]);
   const { t } = useTranslation();
   const text = soldProducts

@@ -13,9 +13,16 @@ export function useTillProducts(posId: string, date: CalendarDate, searchText: s
     if (!items) return [];
     return (isSearch ? items : chooseTillEditions(items, date)).map((item) => item.product);
   }, [items, isSearch, date]);
-  const { products: matches, isSearching, paging } = useCatalogMatches(localProducts, searchText, date);
+  const {
+    products: matches,
+    isSearching,
+    paging,
+  } = useCatalogMatches(localProducts, searchText, date);
 
-  const products = useMemo(() => (isSearch ? sortOnStandFirst(matches, items ?? [], date) : matches), [isSearch, matches, items, date]);
+  const products = useMemo(
+    () => (isSearch ? sortOnStandFirst(matches, items ?? [], date) : matches),
+    [isSearch, matches, items, date],
+  );
   const qualifiers = useMemo(() => getTitleQualifiers(products), [products]);
   return { items, products, qualifiers, isSearching, query: { ...query, ...paging } };
 }

@@ -1,7 +1,12 @@
 import type { DailyLogKey } from "@dawnstand/contract";
 import { useEffect } from "react";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
-import { clearCustomer, CUSTOMER_TIMEOUT_MS, selectTillSession, type TillSession } from "@/src/store/till/till-session";
+import {
+  clearCustomer,
+  CUSTOMER_TIMEOUT_MS,
+  selectTillSession,
+  type TillSession,
+} from "@/src/store/till/till-session";
 
 /** Returns the till's session, and clears its customer after a pause. `logKey` must be stable. */
 export function useTillSession(logKey: DailyLogKey): TillSession {

@@ -38,7 +38,10 @@ export function useTill(logKey: DailyLogKey) {
       enqueue(async () => setFailure((await dispatch(sale)) ? null : "storage_failed")),
     [dispatch, enqueue],
   );
-  const sellProduct = useCallback((product: Product) => storeSale(sellCopy(logKey, product)), [logKey, storeSale]);
+  const sellProduct = useCallback(
+    (product: Product) => storeSale(sellCopy(logKey, product)),
+    [logKey, storeSale],
+  );
 
   async function findScannedProduct(barcode: string): Promise<Product | undefined> {
     const tiles = chooseTillEditions(items, date);
@@ -62,7 +65,8 @@ export function useTill(logKey: DailyLogKey) {
     sellProduct,
     sellByBarcode,
     undoLastSale: () => storeSale(undoLastSale(logKey)),
-    takePayment: (tendered?: Money) => enqueue(() => Promise.resolve(dispatch(takePayment(logKey, tendered)))),
+    takePayment: (tendered?: Money) =>
+      enqueue(() => Promise.resolve(dispatch(takePayment(logKey, tendered)))),
   };
 }
 

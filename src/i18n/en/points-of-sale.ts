@@ -10,7 +10,33 @@ export const pointsOfSale = {
     title: "No points of sale yet – add one",
     message: "Your orders and sales belong to a kiosk, stand or shop.",
   },
-  picker: { title: "Point of sale", manage: "Manage points of sale" },
+  picker: {
+    title: "Point of sale",
+    choose: "Choose a point of sale",
+    manage: "Manage points of sale",
+  },
+  closedOn: "Closed on {{date}}",
+  closedName: "{{name}} (closed)",
+  close: {
+    action: "Close this point of sale",
+    title: "Close {{name}}?",
+    message:
+      "You won’t be able to choose it for sales, orders or the round. Its history, reservations and orders under way stay, and you can reopen it at any time.",
+    done: "{{name}} is closed",
+  },
+  reopen: {
+    action: "Reopen this point of sale",
+    title: "Reopen {{name}}?",
+    message: "You will be able to sell and order there again.",
+    done: "{{name}} is open again",
+  },
+  duplicate: {
+    title: "Is this a different point of sale?",
+    open: "You already have {{name}}, at {{address}}.",
+    closed:
+      "You closed {{name}}, at {{address}}. You can reopen it from your list, with its history.",
+    save: "Save anyway",
+  },
   fields: {
     name: "Name",
     phone: "Phone",
@@ -39,6 +65,7 @@ export const pointsOfSale = {
     closingTime: "{{days}}: closing time",
   },
   errors: {
+    point_of_sale_closed: "That point of sale is closed. Choose another, or reopen it.",
     name_2_to_80_characters: "Use 2 to 80 characters",
     phone_7_to_15_digits: "Use 7 to 15 digits, with or without a + in front",
     latitude_range: "Latitude must be between −90 and 90",

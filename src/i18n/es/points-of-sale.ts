@@ -12,7 +12,32 @@ export const pointsOfSale: typeof english = {
     title: "Aún no hay puntos de venta: añade uno",
     message: "Tus pedidos y tus ventas pertenecen a un quiosco, un puesto o una tienda.",
   },
-  picker: { title: "Punto de venta", manage: "Gestionar puntos de venta" },
+  picker: {
+    title: "Punto de venta",
+    choose: "Elige un punto de venta",
+    manage: "Gestionar puntos de venta",
+  },
+  closedOn: "Cerrado el {{date}}",
+  closedName: "{{name}} (cerrado)",
+  close: {
+    action: "Cerrar este punto de venta",
+    title: "¿Cerrar {{name}}?",
+    message:
+      "No podrás elegirlo para vender, pedir ni repartir. Se conservan su historial, sus reservas y los pedidos en curso, y puedes reabrirlo cuando quieras.",
+    done: "{{name}} está cerrado",
+  },
+  reopen: {
+    action: "Reabrir este punto de venta",
+    title: "¿Reabrir {{name}}?",
+    message: "Podrás volver a vender y a pedir allí.",
+    done: "{{name}} vuelve a estar abierto",
+  },
+  duplicate: {
+    title: "¿Es otro punto de venta?",
+    open: "Ya tienes {{name}}, en {{address}}.",
+    closed: "Cerraste {{name}}, en {{address}}. Puedes reabrirlo desde tu lista, con su historial.",
+    save: "Guardar de todos modos",
+  },
   fields: {
     name: "Nombre",
     phone: "Teléfono",
@@ -41,6 +66,7 @@ export const pointsOfSale: typeof english = {
     closingTime: "{{days}}: hora de cierre",
   },
   errors: {
+    point_of_sale_closed: "Ese punto de venta está cerrado. Elige otro o reábrelo.",
     name_2_to_80_characters: "Usa entre 2 y 80 caracteres",
     phone_7_to_15_digits: "Usa entre 7 y 15 cifras, con o sin + delante",
     latitude_range: "La latitud debe estar entre −90 y 90",

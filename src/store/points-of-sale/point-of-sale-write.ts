@@ -29,3 +29,18 @@ export const pointOfSaleWrite: OnlineWrite<PointOfSaleSave, PointOfSale> = {
   describeSaved: (t) => t("pointsOfSale.saved"),
   describeNotSaved: (t) => t("writes.notReceived.pointOfSale"),
 };
+
+export const closureWrite: OnlineWrite<{ id: string; action: "close" | "reopen" }, PointOfSale> = {
+  name: "point-of-sale-closure",
+  createRequest: ({ id, action }) => ({ url: `/points-of-sale/${id}/${action}`, method: "POST" }),
+  schema: pointOfSaleSchema,
+  // The round cannot leave from a closed point of sale.
+  getTags: () => ["PointOfSale", "Route", "Stock"],
+  getRecordUrl: ({ id }) => `/points-of-sale/${id}`,
+  applySaved:
+    ({ record }) =>
+    (dispatch) =>
+      dispatch(cachePointOfSale(record)),
+  describeSaved: (t, { record }) =>
+    t(`pointsOfSale.${record.closed_at ? "close" : "reopen"}.done`, { name: record.name }),
+};

@@ -3,7 +3,7 @@ import { resolutionWrite } from "../complaints/resolution-write";
 import { replyWrite } from "../messages/reply-write";
 import { orderComplaintWrite } from "../order-complaints/order-complaint-write";
 import { orderCancellationWrite, orderDeletionWrite } from "../orders/order-writes";
-import { pointOfSaleWrite } from "../points-of-sale/point-of-sale-write";
+import { closureWrite, pointOfSaleWrite } from "../points-of-sale/point-of-sale-write";
 import { keptCopiesWrite, returnDeletionWrite, returnWrite } from "../returns/return-write";
 import { roundWrite } from "../route/round-write";
 import {
@@ -17,6 +17,7 @@ import type { OnlineWrite } from "./online-write";
 /** The kinds whose unconfirmed writes are settled in the background. */
 export const ONLINE_WRITES: OnlineWrite[] = [
   cartWrite,
+  closureWrite,
   lostPhoneWrite,
   keptCopiesWrite,
   orderCancellationWrite,

@@ -1,4 +1,12 @@
-import { moneySchema, parseCents, productSchema, sumAmounts, type DailyLogKey, type Money, type Product } from "@dawnstand/contract";
+import {
+  moneySchema,
+  parseCents,
+  productSchema,
+  sumAmounts,
+  type DailyLogKey,
+  type Money,
+  type Product,
+} from "@dawnstand/contract";
 import { z } from "zod";
 import { defineDraft } from "../drafts";
 import { recordSale } from "../outbox/writes";
@@ -21,7 +29,13 @@ const tillSessionSchema = z.object({
 });
 export type TillSession = z.infer<typeof tillSessionSchema>;
 
-const EMPTY_SESSION: TillSession = { date: "", soldProducts: [], itemCount: 0, payment: null, tappedAtMs: 0 };
+const EMPTY_SESSION: TillSession = {
+  date: "",
+  soldProducts: [],
+  itemCount: 0,
+  payment: null,
+  tappedAtMs: 0,
+};
 
 /** One for each point of sale. It holds no figure: each sale is in the outbox from its tap. */
 const sessionDraft = defineDraft("till", tillSessionSchema, EMPTY_SESSION);
@@ -41,7 +55,10 @@ export function getCustomerTotal(session: TillSession): Money {
 }
 
 /** `getChanges` receives the session without a customer who has timed out. */
-function recordTap(key: DailyLogKey, getChanges: (session: TillSession) => Partial<TillSession>): AppThunk {
+function recordTap(
+  key: DailyLogKey,
+  getChanges: (session: TillSession) => Partial<TillSession>,
+): AppThunk {
   return (dispatch, getState) => {
     const { tappedAtMs } = selectTillSession(getState(), key);
     if (Date.now() - tappedAtMs >= CUSTOMER_TIMEOUT_MS) dispatch(clearCustomer(key));
@@ -58,7 +75,8 @@ export function clearCustomer(key: DailyLogKey): AppThunk {
 /** Resolves to false if the sale could not be stored. */
 export function sellCopy(key: DailyLogKey, product: Product): AppThunk<Promise<boolean>> {
   return async (dispatch) => {
-    if (!(await dispatch(recordSale({ posId: key.pos_id, date: key.date, product, qty: 1 })))) return false;
+    if (!(await dispatch(recordSale({ posId: key.pos_id, date: key.date, product, qty: 1 }))))
+      return false;
     dispatch(
       recordTap(key, ({ soldProducts, itemCount }) => ({
         soldProducts: [...soldProducts.slice(-(itemCount + UNDO_DEPTH)), product],
@@ -74,7 +92,8 @@ export function undoLastSale(key: DailyLogKey): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     const product = selectTillSession(getState(), key).soldProducts.at(-1);
     if (!product) return true;
-    if (!(await dispatch(recordSale({ posId: key.pos_id, date: key.date, product, qty: -1 })))) return false;
+    if (!(await dispatch(recordSale({ posId: key.pos_id, date: key.date, product, qty: -1 }))))
+      return false;
     dispatch(
       recordTap(key, ({ soldProducts, itemCount }) => ({
         soldProducts: soldProducts.slice(0, -1),

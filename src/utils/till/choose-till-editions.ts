@@ -1,4 +1,9 @@
-import { getPublicationKey, type AssortmentItem, type CalendarDate, type Product } from "@dawnstand/contract";
+import {
+  getPublicationKey,
+  type AssortmentItem,
+  type CalendarDate,
+  type Product,
+} from "@dawnstand/contract";
 
 const isInStock = ({ stock }: AssortmentItem) => stock !== null && stock.on_hand > 0;
 const hasArrived = (item: AssortmentItem) => isInStock(item) || (item.stock?.received ?? 0) > 0;
@@ -14,14 +19,18 @@ function compareNewestFirst({ product: left }: AssortmentItem, { product: right 
  */
 function chooseEdition(editions: AssortmentItem[], date: CalendarDate): AssortmentItem | undefined {
   const newestFirst = [...editions].sort(compareNewestFirst);
-  const current = newestFirst.find(({ product }) => product.edition_date <= date) ?? newestFirst.at(-1);
+  const current =
+    newestFirst.find(({ product }) => product.edition_date <= date) ?? newestFirst.at(-1);
   if (!current || current.is_daily) return current;
   const arrived = newestFirst.slice(0, newestFirst.indexOf(current) + 1).find(hasArrived);
   return arrived ?? newestFirst.find(isInStock) ?? current;
 }
 
 /** Returns the edition of each publication that is on the stand on `date`, best sellers first. */
-export function chooseTillEditions(items: readonly AssortmentItem[], date: CalendarDate): AssortmentItem[] {
+export function chooseTillEditions(
+  items: readonly AssortmentItem[],
+  date: CalendarDate,
+): AssortmentItem[] {
   const editionsByPublication = new Map<string, AssortmentItem[]>();
   for (const item of items) {
     const key = getPublicationKey(item.product);
@@ -33,7 +42,11 @@ export function chooseTillEditions(items: readonly AssortmentItem[], date: Calen
 }
 
 /** Orders search results: the stand's tiles, its other stock, released editions, then future ones. */
-export function sortOnStandFirst(products: readonly Product[], items: readonly AssortmentItem[], date: CalendarDate): Product[] {
+export function sortOnStandFirst(
+  products: readonly Product[],
+  items: readonly AssortmentItem[],
+  date: CalendarDate,
+): Product[] {
   const collectIds = (list: AssortmentItem[]) => new Set(list.map(({ product }) => product.id));
   const tileIds = collectIds(chooseTillEditions(items, date).filter((item) => item.is_carried));
   const stockedIds = collectIds(items.filter(isInStock));

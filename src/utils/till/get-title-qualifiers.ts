@@ -14,10 +14,13 @@ export function getTitleQualifiers(products: readonly Product[]): Map<string, st
   const qualifiers = new Map<string, string>();
   for (const group of productsByTitle.values()) {
     for (const product of group) {
-      const others = group.filter((other) => getPublicationKey(other) !== getPublicationKey(product));
+      const others = group.filter(
+        (other) => getPublicationKey(other) !== getPublicationKey(product),
+      );
       if (others.length === 0) continue;
       const { id, description, barcode } = product;
-      const isDistinct = description !== "" && others.every((other) => other.description !== description);
+      const isDistinct =
+        description !== "" && others.every((other) => other.description !== description);
       qualifiers.set(id, isDistinct ? description : barcode);
     }
   }

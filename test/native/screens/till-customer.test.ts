@@ -2,7 +2,16 @@ import { screen } from "@testing-library/react-native";
 import { CUSTOMER_TIMEOUT_MS } from "@/src/store/till/till-session";
 import { getTestDate } from "../../support/back-office";
 import { addStockedStand } from "../../support/scenarios";
-import { app, backOffice, getRow, getText, getTexts, press, settle, typeText } from "../support/harness";
+import {
+  app,
+  backOffice,
+  getRow,
+  getText,
+  getTexts,
+  press,
+  settle,
+  typeText,
+} from "../support/harness";
 
 const DAILY = "Morning Courier";
 const MAGAZINE = "Garden Life";
@@ -18,7 +27,12 @@ const sellCopy = (title) => press(getRow("till-sell", title));
 
 test("a three-item cash sale takes 4 taps", async () => {
   await openTill();
-  const taps = [["till-sell", DAILY], ["till-sell", DAILY], ["till-sell", MAGAZINE], ["till-tender", "€15.00"]];
+  const taps = [
+    ["till-sell", DAILY],
+    ["till-sell", DAILY],
+    ["till-sell", MAGAZINE],
+    ["till-tender", "€15.00"],
+  ];
   const footers = [];
 
   for (const [testId, text] of taps) {
@@ -26,7 +40,12 @@ test("a three-item cash sale takes 4 taps", async () => {
     footers.push(getText("till-customer"));
   }
 
-  expect(footers).toEqual(["1 item · €2.50", "2 items · €5.00", "3 items · €10.90", "Change €4.10"]);
+  expect(footers).toEqual([
+    "1 item · €2.50",
+    "2 items · €5.00",
+    "3 items · €10.90",
+    "Change €4.10",
+  ]);
   expect((await stand.readLogRows()).map((row) => row.counter_sold).sort()).toEqual([1, 2]);
 });
 
@@ -65,12 +84,21 @@ test("undo works after a restart", async () => {
 
 test("a search lists the edition on the stand first, and clears after a sale", async () => {
   const { title, barcode } = stand.magazine;
-  await backOffice.addProduct(stand.vendor, { title, barcode, edition: 2, edition_date: getTestDate(27), kind: "future" });
+  await backOffice.addProduct(stand.vendor, {
+    title,
+    barcode,
+    edition: 2,
+    edition_date: getTestDate(27),
+    kind: "future",
+  });
   await openTill();
 
   await typeText("till-search", "garden");
   await settle(() => jest.advanceTimersByTime(500));
-  expect(getTexts("till-sell")).toEqual([expect.stringMatching(/No\. 1 · \d+ \w+.*8 left/), expect.stringMatching(/No\. 2 · \d+ \w+/)]);
+  expect(getTexts("till-sell")).toEqual([
+    expect.stringMatching(/No\. 1 · \d+ \w+.*8 left/),
+    expect.stringMatching(/No\. 2 · \d+ \w+/),
+  ]);
   await sellCopy("8 left");
 
   expect(screen.getByTestId("till-search")).toHaveDisplayValue("");
@@ -90,7 +118,10 @@ test("selling a copy that the round needs warns, and is recorded", async () => {
 });
 
 test("two publications with one title show their descriptions", async () => {
-  await backOffice.addProduct(stand.vendor, { barcode: "9770317847001", description: "Coast edition" });
+  await backOffice.addProduct(stand.vendor, {
+    barcode: "9770317847001",
+    description: "Coast edition",
+  });
   await openTill();
 
   expect(getRow("till-sell", "Coast edition")).toHaveTextContent(/Morning Courier/);

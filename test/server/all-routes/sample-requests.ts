@@ -95,6 +95,8 @@ export const SAMPLE_REQUESTS: [route: string, buildInput: BuildInput][] = [
     "PUT /points-of-sale/:id",
     ({ pointOfSale }) => ({ ...buildPath(pointOfSale), body: POINT_OF_SALE }),
   ],
+  ["POST /points-of-sale/:id/close", ({ spareStand }) => buildPath(spareStand)],
+  ["POST /points-of-sale/:id/reopen", ({ spareStand }) => buildPath(spareStand)],
   ["GET /products", () => ({})],
   ["GET /products", () => ({ query: { q: "courier" } })],
   ["GET /products", ({ catalog }) => ({ query: { barcode: catalog.product.barcode } })],

@@ -80,6 +80,14 @@ describe("a corrected allocation", () => {
   });
 });
 
+test("an allocation skips a closed stand and names it", async () => {
+  const stand = await backOffice.addPointOfSale(pia, { code: "fair", closed_at: new Date() });
+  const row = `${today},,${pia.email},fair,Morning Courier,${today},9`;
+
+  expect(await manual.runRows("Allocate copies", [row])).toContain("fair");
+  expect(await backOffice.query("SELECT FROM orders WHERE pos_id = $1", [stand.id])).toEqual([]);
+});
+
 test("an order waits for the line of an edition that is not out yet", async () => {
   const later = await backOffice.addProduct(pia, { edition_date: getTestDate(2) });
   const lines = [getProductId("Sports Daily", getTestDate(1)), later.id].map((product_id) => ({

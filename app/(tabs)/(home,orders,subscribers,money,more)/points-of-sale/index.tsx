@@ -11,7 +11,7 @@ import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-
 export default function PointsOfSaleScreen() {
   const { t } = useTranslation();
   const query = useGetPointsOfSaleQuery();
-  const { pointOfSale: selected, pointsOfSale } = useSelectedPointOfSale();
+  const { pointOfSale: selected, pointsOfSale, openPointsOfSale } = useSelectedPointOfSale();
 
   const addButton = (
     <PillButton
@@ -26,7 +26,7 @@ export default function PointsOfSaleScreen() {
     <ScreenFrame title={t("pointsOfSale.title")} footer={pointsOfSale.length > 0 && addButton}>
       <QueryList
         query={query}
-        items={pointsOfSale}
+        items={[...openPointsOfSale, ...pointsOfSale.filter(({ closed_at }) => closed_at)]}
         empty={getNoPointOfSaleProps(t)}
         renderItem={({ item }) => (
           <PointOfSaleRow

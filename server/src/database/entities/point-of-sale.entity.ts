@@ -51,6 +51,9 @@ export class PointOfSaleEntity {
   @Column({ type: "timestamptz", precision: 3, default: () => "now()" })
   updated_at!: Date;
 
+  @Column({ type: "timestamptz", precision: 3, nullable: true })
+  closed_at!: Date | null;
+
   /** Raised by triggers. */
   @Column({ type: "integer", default: 1, insert: false, update: false })
   version!: number;

@@ -17,13 +17,14 @@ export class CreateRounds1799479863434 implements MigrationInterface {
         ORDER BY date DESC, counted_at DESC NULLS LAST LIMIT 1
       ) AS latest_mark;
 
-      -- Until the vendor chooses a point of sale or marks a stop, it is the first in their list.
+      -- Until the vendor chooses a point of sale or marks a stop, or while that one is closed, it is
+      -- the first open one in their list.
       CREATE FUNCTION get_round_pos_id(vendor_id uuid) RETURNS uuid
       LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
       BEGIN
-        RETURN coalesce(
-          (SELECT pos_id FROM rounds WHERE rounds.vendor_id = $1),
-          (SELECT id FROM points_of_sale AS pos WHERE pos.vendor_id = $1 ORDER BY name, id LIMIT 1));
+        RETURN (
+          SELECT id FROM points_of_sale AS pos WHERE pos.vendor_id = $1 AND closed_at IS NULL
+          ORDER BY id IN (SELECT pos_id FROM rounds WHERE rounds.vendor_id = $1) DESC, name, id LIMIT 1);
       END $$;
     `);
   }
