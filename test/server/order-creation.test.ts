@@ -27,6 +27,12 @@ test("a submitted order answers as its detail does", async () => {
   expect((await client.get(`/orders/${body.id}`)).body).toEqual(body);
 });
 
+test("a total other than the expected one is refused", async () => {
+  await server.expectRefusal(() => postOrder({ submit: true, expected_cover_value: "12.20" }), {
+    errors: { expected_cover_value: "price_changed" },
+  });
+});
+
 test("a line's note is stored as typed", async () => {
   const note = `For Mrs <b>&'" Núñez\nback at 8`;
   const { body } = await postOrder({ lines: [{ product_id: product.id, qty: 1, note }] });

@@ -19,6 +19,14 @@ test("orders page newest first, by number within one instant", async () => {
   expect(await listIds(client, { limit: 1 })).toEqual([newest.id, second.id, first.id]);
 });
 
+test("a week-old draft is first once it is submitted", async () => {
+  const { client, addOrder } = await createOrderFixture(server);
+  const draft = await addOrder({ state: "draft", created_at: getTestInstant(-7) });
+  const recent = await addOrder({ created_at: getTestInstant(-1) });
+  await client.post(`/orders/${draft.id}/submit`);
+  expect(await listIds(client, { limit: 1 })).toEqual([draft.id, recent.id]);
+});
+
 test("the type and state filters combine", async () => {
   const { client, addOrder } = await createOrderFixture(server);
   await addOrder({ type: "future", state: "draft" });

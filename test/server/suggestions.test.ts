@@ -136,6 +136,24 @@ describe("GET /orders/:id/next-editions", () => {
     expect((await repeatOrderOf([ordered, 12])).lines).toEqual([[onSale.id, 12]]);
   });
 
+  async function repeatCancelledOrderOf(...editions) {
+    const lines = editions.map(({ id }) => ({ product_id: id, qty: 12 }));
+    const order = await backOffice.addOrder(kiosk, lines, { state: "cancelled" });
+    const { body } = await client.get(`/orders/${order.id}/next-editions`);
+    return body.items.map(({ product }) => product.id);
+  }
+
+  test("repeats a cancelled order with the same editions", async () => {
+    const [first, second] = [await addEdition(1), await addEdition(2)];
+    expect(await repeatCancelledOrderOf(first, second)).toEqual([first.id, second.id]);
+  });
+
+  test("replaces only the editions of a cancelled order that cannot be ordered", async () => {
+    const withdrawn = await addEdition(0, { orderable: false });
+    const [kept, replacement] = [await addEdition(1), await addEdition(2)];
+    expect(await repeatCancelledOrderOf(withdrawn, kept)).toEqual([kept.id, replacement.id]);
+  });
+
   test("caps an allocation's quantity at 999", async () => {
     const ordered = await addEdition(-1);
     const nextEdition = await addEdition(6);

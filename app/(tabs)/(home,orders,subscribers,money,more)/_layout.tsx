@@ -1,4 +1,5 @@
 import { Stack } from "expo-router";
+import { CartQuestionProvider } from "@/src/components/cart/CartQuestionProvider";
 import { useStackOptions } from "@/src/hooks/shell/use-stack-options";
 
 // A tab's anchor lies under any screen that a link opens, so Back always has a destination.
@@ -11,5 +12,9 @@ export const unstable_settings = {
 };
 
 export default function TabStackLayout() {
-  return <Stack screenOptions={useStackOptions()} />;
+  return (
+    <CartQuestionProvider>
+      <Stack screenOptions={useStackOptions()} />
+    </CartQuestionProvider>
+  );
 }

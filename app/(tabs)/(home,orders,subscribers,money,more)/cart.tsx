@@ -6,6 +6,8 @@ import { CartLineRow } from "@/src/components/cart/CartLineRow";
 import { CartTypeSelector } from "@/src/components/cart/CartTypeSelector";
 import { ClearCartButton } from "@/src/components/cart/ClearCartButton";
 import { EmptyCart } from "@/src/components/cart/EmptyCart";
+import { InactiveCarts } from "@/src/components/cart/InactiveCarts";
+import { PriceChangeNotice } from "@/src/components/cart/PriceChangeNotice";
 import { RoundButton } from "@/src/components/ui/RoundButton";
 import { RowList } from "@/src/components/ui/RowList";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
@@ -62,8 +64,10 @@ export default function CartScreen() {
         testID="cart-lines"
         header={
           <>
+            <InactiveCarts />
             <CartDestination pointOfSale={cart.pointOfSale} />
             <CartTypeSelector type={cart.type} suggestedType={cart.suggestedType} />
+            <PriceChangeNotice lines={cart.lines} />
           </>
         }
         renderItem={({ item }) => (

@@ -1,6 +1,8 @@
+import { getCoverValue } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { CartSaveStatus } from "@/src/components/cart/CartSaveStatus";
 import { EmptyCart } from "@/src/components/cart/EmptyCart";
+import { PriceChangeNotice } from "@/src/components/cart/PriceChangeNotice";
 import { OrderLineRow } from "@/src/components/orders/OrderLineRow";
 import { OrderTotals } from "@/src/components/orders/OrderTotals";
 import { MenuRow } from "@/src/components/ui/MenuRow";
@@ -11,12 +13,14 @@ import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { SectionHeading } from "@/src/components/ui/SectionHeading";
 import { useCartOrder } from "@/src/hooks/cart/use-cart-order";
 import { useCartSave } from "@/src/hooks/cart/use-cart-save";
+import { useIsTotalSeen } from "@/src/hooks/cart/use-is-total-seen";
 
 export default function ConfirmOrderScreen() {
   const { t } = useTranslation();
   const cart = useCartOrder();
   const save = useCartSave(cart, { submit: true });
   const { lines, pointOfSale } = cart;
+  const isTotalSeen = useIsTotalSeen(getCoverValue(lines));
 
   if (lines.length === 0) {
     return (
@@ -31,11 +35,13 @@ export default function ConfirmOrderScreen() {
       footer={
         <>
           <CartSaveStatus cart={cart} save={save} />
+          <PriceChangeNotice lines={lines} />
           <OrderTotals lines={lines} />
           <PillButton
             label={t("orders.confirm.submit")}
             icon="paper-plane-outline"
             isBusy={save.isSaving}
+            disabled={!isTotalSeen}
             disabledReason={
               cart.invalidQuantityId ? t("orders.cart.fixLines") : save.disabledReason
             }

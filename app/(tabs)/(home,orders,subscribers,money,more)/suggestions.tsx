@@ -13,7 +13,7 @@ import { ScreenControls } from "@/src/components/ui/ScreenControls";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { SegmentPills } from "@/src/components/ui/SegmentPills";
 import { Typography } from "@/src/components/ui/Typography";
-import { useFillCart } from "@/src/hooks/cart/use-fill-cart";
+import { useAddToCart } from "@/src/hooks/cart/use-add-to-cart";
 import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useToday } from "@/src/hooks/use-clock";
 
@@ -24,7 +24,7 @@ type Range = (typeof RANGES)[number];
 export default function SuggestionsScreen() {
   const { t } = useTranslation();
   const today = useToday();
-  const fillCart = useFillCart();
+  const addToCart = useAddToCart();
   const { pointOfSale, query: pointsOfSaleQuery } = useSelectedPointOfSale();
   const query = useGetSuggestionsQuery(pointOfSale ? { pos_id: pointOfSale.id } : skipToken);
   const [selectedRange, setSelectedRange] = useState<Range>();
@@ -37,8 +37,13 @@ export default function SuggestionsScreen() {
   const range = ranges.find((candidate) => candidate === selectedRange) ?? ranges[0];
   const suggestions = range ? listSuggestions(range) : [];
 
-  function fillCartWithAll() {
-    if (pointOfSale && fillCart(pointOfSale.id, suggestions)) router.navigate("/cart");
+  async function fillCart() {
+    const isAdded = await addToCart({
+      mode: "minimum",
+      posId: pointOfSale?.id,
+      lines: suggestions,
+    });
+    if (isAdded) router.navigate("/cart");
   }
 
   return (
@@ -51,7 +56,7 @@ export default function SuggestionsScreen() {
           <PillButton
             icon="cart-outline"
             label={t("suggestions.fillCart", { count: sumQuantities(suggestions) })}
-            onPress={fillCartWithAll}
+            onPress={() => void fillCart()}
             testID="suggestions-fill-cart"
           />
         )

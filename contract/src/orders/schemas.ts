@@ -12,6 +12,7 @@ export type OrderErrorCode =
   | "not_orderable"
   | "edition_not_future"
   | "edition_not_past"
+  | "price_changed"
   | "order_not_draft"
   | "order_not_arrived"
   | "order_not_cancellable";
@@ -47,6 +48,8 @@ export const orderInputSchema = z.object({
   // The limit of 100 applies once the lines of each product are merged.
   lines: z.array(orderLineInputSchema).min(1, "no_lines").max(LIMITS.rowsPerSave, "max_100_lines"),
   submit: z.boolean().default(false),
+  /** The total that the vendor confirmed. Any other is refused with `price_changed`. */
+  expected_cover_value: moneySchema.optional(),
 });
 export type OrderInput = z.infer<typeof orderInputSchema>;
 

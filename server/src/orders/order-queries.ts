@@ -19,7 +19,7 @@ import { type CountedLine, selectCounts } from "./count-queries.ts";
 const FIRST_TITLE_COUNT = 3;
 
 const NEWEST_FIRST = [
-  sortDescending("order.created_at", "timestamptz"),
+  sortDescending("coalesce(order.submitted_at, order.created_at)", "timestamptz"),
   sortDescending("order.number", "integer"),
 ];
 

@@ -14,7 +14,13 @@ import { EntityManager } from "typeorm";
 import { OrderLineEntity } from "../database/entities/order-line.entity.ts";
 import { OrderEntity } from "../database/entities/order.entity.ts";
 import { WriteTransactions } from "../database/index.ts";
-import { assertVersion, HttpError, NotFoundError, type VendorScope } from "../http/index.ts";
+import {
+  assertVersion,
+  enforceRule,
+  HttpError,
+  NotFoundError,
+  type VendorScope,
+} from "../http/index.ts";
 import type { MergedOrderLine } from "./merge-order-lines.ts";
 import { loadOrder, loadOrderPage } from "./order-queries.ts";
 import { OrderValidator } from "./order-validator.ts";
@@ -50,6 +56,19 @@ async function insertLines(
     OrderLineEntity,
     lines.map(({ product_id, qty, note }) => ({ order_id: orderId, product_id, qty, note })),
   );
+}
+
+/** Loads the order that `input` wrote. A total other than the expected one rolls the write back. */
+async function loadWrittenOrder(
+  manager: EntityManager,
+  scope: VendorScope,
+  id: string,
+  { expected_cover_value: expectedValue }: OrderInput,
+): Promise<Order> {
+  const order = await loadOrder(manager, scope, id);
+  const isExpected = expectedValue === undefined || expectedValue === order.cover_value;
+  enforceRule(isExpected ? null : "price_changed", "expected_cover_value");
+  return order;
 }
 
 function mapOrderInput(input: OrderInput): Pick<OrderEntity, "pos_id" | "type" | "state"> {
@@ -90,7 +109,7 @@ export class OrdersService {
       const id = randomUUID();
       await manager.insert(OrderEntity, { id, vendor_id: scope.vendorId, ...mapOrderInput(input) });
       await insertLines(manager, id, lines);
-      return loadOrder(manager, scope, id);
+      return loadWrittenOrder(manager, scope, id, input);
     });
   }
 
@@ -102,7 +121,7 @@ export class OrdersService {
       await manager.delete(OrderLineEntity, { order_id: id });
       await manager.update(OrderEntity, id, mapOrderInput(input));
       await insertLines(manager, id, lines);
-      return loadOrder(manager, scope, id);
+      return loadWrittenOrder(manager, scope, id, input);
     });
   }
 

@@ -32,10 +32,20 @@ export class RepeatOrderService {
   async getRepeatOrder(scope: VendorScope, orderId: string): Promise<RepeatOrder> {
     const order = await this.orders.loadOrder(this.manager, scope, orderId);
     const lines = mergeLinesByProduct(order.lines);
-    const productIds = lines.map((line) => line.product.id);
+    // A cancelled order's copies never came, so it is repeated with the same editions.
+    const keptLines = lines.filter(
+      ({ product }) => order.state === "cancelled" && product.orderable,
+    );
+    const keptIds = new Set(keptLines.map(({ product }) => product.id));
+    const otherLines = lines.filter(({ product }) => !keptIds.has(product.id));
+
+    const productIds = otherLines.map((line) => line.product.id);
     const today = getToday(scope);
     const rows = await selectCurrentAndFutureEditions(this.manager, { productIds, today });
-    const editions = rows.map((row) => mapProductRow(row, today));
-    return { ...mapToNextEditions(lines, editions, today), next: null };
+    const editions = rows
+      .filter(({ id }) => !keptIds.has(id))
+      .map((row) => mapProductRow(row, today));
+    const { items, unavailable_titles } = mapToNextEditions(otherLines, editions, today);
+    return { items: [...keptLines, ...items], unavailable_titles, next: null };
   }
 }

@@ -11,9 +11,9 @@ import { RoundButton } from "@/src/components/ui/RoundButton";
 import { TextField } from "@/src/components/ui/TextField";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { cartLineChanged, cartLineRemoved } from "@/src/store/cart/slice";
-import { CART_FORM_ID } from "@/src/store/cart/typed-quantities";
-import { useAppDispatch } from "@/src/store/hooks";
+import { cartLineChanged, cartLineRemoved, selectCart } from "@/src/store/cart/slice";
+import { CART_FORM_ID, getCartFieldId } from "@/src/store/cart/typed-quantities";
+import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import type { CartLine } from "@/src/utils/cart/cart-lines";
 import { describeEdition } from "@/src/utils/orders/describe-order";
 
@@ -28,6 +28,7 @@ export const CartLineRow = memo(function CartLineRow({ line, errorCode }: Props)
   const dispatch = useAppDispatch();
   const styles = useStyles();
   const productId = line.product.id;
+  const fieldId = useAppSelector((state) => getCartFieldId(selectCart(state), productId));
   const name = describeEdition(t, line.product);
   const changeNote = (note: string) => dispatch(cartLineChanged({ productId, note }));
 
@@ -51,7 +52,7 @@ export const CartLineRow = memo(function CartLineRow({ line, errorCode }: Props)
         <View style={styles.stepper}>
           <QuantityField
             formId={CART_FORM_ID}
-            fieldId={productId}
+            fieldId={fieldId}
             label={t("orders.cart.quantity", { name })}
             value={line.qty}
             min={1}

@@ -9,7 +9,7 @@ import { Typography } from "@/src/components/ui/Typography";
 import type { CartOrder } from "@/src/hooks/cart/use-cart-order";
 import type { CartSave } from "@/src/hooks/cart/use-cart-save";
 import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
-import type { OrderReference } from "@/src/store/cart/slice";
+import type { OrderReference } from "@/src/store/cart/cart-state";
 import { orderCancellationWrite } from "@/src/store/orders/order-writes";
 import { groupLinesByProduct, listUnorderedLines } from "@/src/utils/cart/cart-lines";
 import { CartLineSummary } from "./CartLineSummary";

@@ -6,6 +6,7 @@ import { PillButton } from "@/src/components/ui/PillButton";
 import { ScrollBody } from "@/src/components/ui/ScrollBody";
 import { useOpenScreen } from "@/src/hooks/use-open-screen";
 import { createThemedStyles } from "@/src/hooks/use-theme";
+import { InactiveCarts } from "./InactiveCarts";
 
 export function EmptyCart() {
   const { t } = useTranslation();
@@ -13,6 +14,7 @@ export function EmptyCart() {
   const styles = useStyles();
   return (
     <ScrollBody>
+      <InactiveCarts />
       <View>
         <EmptyView
           icon="cart-outline"

@@ -1,13 +1,12 @@
 import type { Order } from "@dawnstand/contract";
 import { router, useNavigation } from "expo-router";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ButtonRow } from "@/src/components/ui/ButtonRow";
-import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { Typography } from "@/src/components/ui/Typography";
+import { useAddToCart } from "@/src/hooks/cart/use-add-to-cart";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
-import { cartCleared, cartDraftOpened, selectCart } from "@/src/store/cart/slice";
+import { cartDraftDeleted, selectCart } from "@/src/store/cart/slice";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import { orderDeletionWrite } from "@/src/store/orders/order-writes";
 import { OrderActionButton } from "./OrderActionButton";
@@ -19,20 +18,16 @@ export function DraftActions({ order }: Props) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const addToCart = useAddToCart();
   const cart = useAppSelector(selectCart);
-  const [isConfirmingReplace, setIsConfirmingReplace] = useState(false);
-  const isInCart = cart.draft?.id === order.id;
-  const hasOtherLines = !isInCart && cart.lines.length > 0;
+  const isInCart = [cart, ...cart.inactiveCarts].some(({ draft }) => draft?.id === order.id);
 
-  function openInCart() {
-    setIsConfirmingReplace(false);
-    // A draft that is already in the cart may have unsaved changes there.
-    if (!isInCart) dispatch(cartDraftOpened(order));
-    router.navigate("/cart");
+  async function openInCart() {
+    if (await addToCart({ mode: "draft", draft: order })) router.navigate("/cart");
   }
 
   function leaveDeletedDraft() {
-    if (isInCart) dispatch(cartCleared());
+    dispatch(cartDraftDeleted(order));
     if (navigation.isFocused()) router.back();
   }
 
@@ -45,14 +40,14 @@ export function DraftActions({ order }: Props) {
           label={t("common.delete")}
           confirmation={{
             title: t("orders.draft.deleteTitle", { number: order.number }),
-            message: t("orders.draft.deleteMessage"),
+            message: t(isInCart ? "orders.cart.deleteOpenDraft" : "orders.draft.deleteMessage"),
           }}
           onSaved={leaveDeletedDraft}
           testID="order-delete"
         />
         <PillButton
           label={t("orders.draft.open")}
-          onPress={hasOtherLines ? () => setIsConfirmingReplace(true) : openInCart}
+          onPress={() => void openInCart()}
           testID="order-open-draft"
         />
       </ButtonRow>
@@ -61,15 +56,6 @@ export function DraftActions({ order }: Props) {
           {t("orders.draft.offline")}
         </Typography>
       )}
-      <ConfirmSheet
-        isOpen={isConfirmingReplace}
-        title={t("orders.draft.replaceTitle")}
-        message={t("orders.draft.replaceMessage")}
-        confirmLabel={t("orders.draft.replace")}
-        isDestructive
-        onConfirm={openInCart}
-        onCancel={() => setIsConfirmingReplace(false)}
-      />
     </>
   );
 }

@@ -22,7 +22,7 @@ export const OrderRow = memo(function OrderRow({ order, pointOfSaleName }: Props
   const { formatInstantDate } = useFormatters();
   const reservationCount = order.state === "cancelled" ? 0 : order.note_count;
   const summary = [
-    formatInstantDate(order.created_at),
+    formatInstantDate(order.submitted_at ?? order.created_at),
     describeOrderType(t, order),
     t("common.copyCount", { count: order.item_count }),
   ];

@@ -23,7 +23,7 @@ const KIND_TONES: Record<ProductKind, Tone> = {
 type Props = {
   product: Product;
   copiesLeft: number | undefined;
-  onAdd: (product: Product) => void;
+  onAdd: (product: Product) => Promise<void>;
 };
 
 export const SearchResultRow = memo(function SearchResultRow({
@@ -46,7 +46,7 @@ export const SearchResultRow = memo(function SearchResultRow({
               icon="add"
               variant="accent"
               label={t("products.add", { name: describeEdition(t, product) })}
-              onPress={() => onAdd(product)}
+              onPress={() => void onAdd(product)}
               testID="product-add"
             />
           )

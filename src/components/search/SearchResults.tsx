@@ -7,12 +7,11 @@ import { QueryList } from "@/src/components/requests/QueryList";
 import type { EmptyViewProps } from "@/src/components/ui/EmptyView";
 import { Notice } from "@/src/components/ui/Notice";
 import { SectionHeading } from "@/src/components/ui/SectionHeading";
+import { useAddToCart } from "@/src/hooks/cart/use-add-to-cart";
 import { useProductSearch } from "@/src/hooks/search/use-product-search";
 import { useRecentSearches } from "@/src/hooks/search/use-recent-searches";
 import { useCopiesLeft } from "@/src/hooks/stock/use-copies-left";
 import { useOpenScreen } from "@/src/hooks/use-open-screen";
-import { cartLinesAdded } from "@/src/store/cart/slice";
-import { useAppDispatch } from "@/src/store/hooks";
 import { RecentSearches } from "./RecentSearches";
 import { SearchResultRow } from "./SearchResultRow";
 
@@ -27,21 +26,20 @@ type Props = {
 
 export function SearchResults({ filter, empty, onSelectRecent }: Props) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const addToCart = useAddToCart();
   const openCart = useOpenScreen("cart");
   const { addSearch } = useRecentSearches();
   const isBlank = !filter.q && !filter.barcode && !filter.kind;
   const { query, products } = useProductSearch(isBlank ? DEFAULT_FILTER : filter);
   const copiesLeft = useCopiesLeft(useMemo(() => products.map(({ id }) => id), [products]));
 
-  const addToCart = useCallback(
-    (product: Product) => {
+  const addProduct = useCallback(
+    async (product: Product) => {
       addSearch(filter.q);
-      dispatch(cartLinesAdded([{ product, qty: 1 }]));
       Keyboard.dismiss();
-      openCart();
+      if (await addToCart({ mode: "increment", lines: [{ product, qty: 1 }] })) openCart();
     },
-    [addSearch, dispatch, filter.q, openCart],
+    [addSearch, addToCart, filter.q, openCart],
   );
 
   function renderHeader() {
@@ -66,7 +64,7 @@ export function SearchResults({ filter, empty, onSelectRecent }: Props) {
       header={renderHeader()}
       empty={empty}
       renderItem={({ item }) => (
-        <SearchResultRow product={item} copiesLeft={copiesLeft.get(item.id)} onAdd={addToCart} />
+        <SearchResultRow product={item} copiesLeft={copiesLeft.get(item.id)} onAdd={addProduct} />
       )}
       keyboardDismissMode="on-drag"
       testID="search-results"

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { describeFailure } from "@/src/api/describe-failure";
 import { useLazyGetRepeatOrderQuery } from "@/src/api/suggestions";
 import { PillButton } from "@/src/components/ui/PillButton";
-import { useFillCart } from "@/src/hooks/cart/use-fill-cart";
+import { useAddToCart } from "@/src/hooks/cart/use-add-to-cart";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
 import { useToast } from "@/src/hooks/use-toast";
 
@@ -13,7 +13,7 @@ type Props = { order: Pick<Order, "id" | "pos_id"> };
 export function OrderAgainButton({ order }: Props) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const fillCart = useFillCart();
+  const addToCart = useAddToCart();
   const isOnline = useIsOnline();
   const [fetchRepeatOrder, { isFetching }] = useLazyGetRepeatOrderQuery();
 
@@ -23,7 +23,9 @@ export function OrderAgainButton({ order }: Props) {
 
     const titles = data.unavailable_titles.join(", ");
     if (titles) showToast({ tone: "amber", message: t("suggestions.noNextEdition", { titles }) });
-    if (data.items.length > 0 && fillCart(order.pos_id, data.items)) router.navigate("/cart");
+    if (data.items.length === 0) return;
+    const isAdded = await addToCart({ mode: "order", posId: order.pos_id, lines: data.items });
+    if (isAdded) router.navigate("/cart");
   }
 
   return (

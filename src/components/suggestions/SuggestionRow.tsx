@@ -6,9 +6,10 @@ import { ProductLine } from "@/src/components/products/ProductLine";
 import { Panel } from "@/src/components/ui/Panel";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { Typography } from "@/src/components/ui/Typography";
-import { useFillCart } from "@/src/hooks/cart/use-fill-cart";
+import { useAddToCart } from "@/src/hooks/cart/use-add-to-cart";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { selectCartQuantity } from "@/src/store/cart/slice";
+import { countCartCopies } from "@/src/store/cart/cart-state";
+import { selectCart } from "@/src/store/cart/slice";
 import { useAppSelector } from "@/src/store/hooks";
 
 type Props = { suggestion: Suggestion; posId: string };
@@ -38,8 +39,12 @@ export const SuggestionRow = memo(function SuggestionRow({ suggestion, posId }: 
   const { product, qty } = suggestion;
   const { t } = useTranslation();
   const { formatCount, formatDate } = useFormatters();
-  const fillCart = useFillCart();
-  const isInCart = useAppSelector((state) => selectCartQuantity(state, product.id) === qty);
+  const addToCart = useAddToCart();
+  const cartQuantity = useAppSelector((state) =>
+    countCartCopies(selectCart(state), posId, product.id),
+  );
+  const isInCart = cartQuantity >= qty;
+  const shownQuantity = isInCart ? cartQuantity : qty - cartQuantity;
 
   return (
     <Panel isCompact testID="suggestion-row">
@@ -50,17 +55,22 @@ export const SuggestionRow = memo(function SuggestionRow({ suggestion, posId }: 
             isCompact
             variant={isInCart ? "primary" : "outline"}
             icon={isInCart ? "checkmark" : "add"}
-            label={formatCount(qty)}
+            label={formatCount(shownQuantity)}
             aria-label={t(isInCart ? "suggestions.inCart" : "suggestions.add", {
-              qty,
+              qty: shownQuantity,
               title: product.title,
             })}
-            onPress={() => fillCart(posId, [suggestion])}
+            onPress={() => void addToCart({ mode: "minimum", posId, lines: [suggestion] })}
             testID="suggestion-add"
           />
         }
       >
         <Typography variant="label">{formatDate(product.edition_date, "compact")}</Typography>
+        {cartQuantity > 0 && !isInCart && (
+          <Typography variant="label" color="accent">
+            {t("products.inCart", { count: cartQuantity })}
+          </Typography>
+        )}
       </ProductLine>
       <Typography variant="caption">{describeReason(t, suggestion)}</Typography>
     </Panel>

@@ -8,10 +8,10 @@ import {
 } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
+import { useAddToCart } from "@/src/hooks/cart/use-add-to-cart";
 import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
+import { useRoundPointOfSale } from "@/src/hooks/route/use-round-point-of-sale";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { cartLinesSet, selectCartLines } from "@/src/store/cart/slice";
-import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
 import { TaskCard } from "./TaskCard";
 
 export function NotSentTask({ count }: { count: number }) {
@@ -60,8 +60,8 @@ export function UnsavedLogTask({ logKey, isCount }: { logKey: DailyLogKey; isCou
 export function RouteTask({ shortfall }: { shortfall: RouteShortfall }) {
   const { product, needed, received, covering_order_id: orderId } = shortfall;
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const cartLine = useAppSelector(selectCartLines).find((line) => line.product.id === product.id);
+  const addToCart = useAddToCart();
+  const { posId } = useRoundPointOfSale();
   const missingCount = needed - received;
   const content = {
     icon: "bicycle-outline",
@@ -70,11 +70,9 @@ export function RouteTask({ shortfall }: { shortfall: RouteShortfall }) {
     testID: "task-route",
   } as const;
 
-  function orderMissingCopies() {
-    dispatch(
-      cartLinesSet([{ ...cartLine, product, qty: Math.max(missingCount, cartLine?.qty ?? 0) }]),
-    );
-    router.navigate("/cart");
+  async function orderMissingCopies() {
+    const lines = [{ product, qty: missingCount }];
+    if (await addToCart({ mode: "order", posId, lines })) router.navigate("/cart");
   }
 
   if (orderId) {
@@ -85,7 +83,9 @@ export function RouteTask({ shortfall }: { shortfall: RouteShortfall }) {
     return <TaskCard {...content} onPress={() => router.navigate("/packing-list")} />;
 
   const label = t("today.tasks.orderMissing", { count: missingCount });
-  return <TaskCard {...content} tag={{ tone: "red", label }} onPress={orderMissingCopies} />;
+  return (
+    <TaskCard {...content} tag={{ tone: "red", label }} onPress={() => void orderMissingCopies()} />
+  );
 }
 
 export function ReservationTask({ delivery }: { delivery: ReservedDelivery }) {

@@ -12,7 +12,7 @@ import { useInvalidFieldIds } from "@/src/hooks/quantities/use-typed-text";
 import { useToday } from "@/src/hooks/use-clock";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
 import { selectCart } from "@/src/store/cart/slice";
-import { CART_FORM_ID } from "@/src/store/cart/typed-quantities";
+import { CART_FORM_ID, getCartFieldId } from "@/src/store/cart/typed-quantities";
 import { useAppSelector } from "@/src/store/hooks";
 import { suggestOrderType } from "@/src/utils/cart/suggest-order-type";
 
@@ -22,7 +22,7 @@ export function useCartOrder() {
   const today = useToday();
   const cart = useAppSelector(selectCart);
   const { openPointsOfSale } = useSelectedPointOfSale();
-  const invalidQuantityIds = useInvalidFieldIds(CART_FORM_ID);
+  const invalidFieldIds = useInvalidFieldIds(CART_FORM_ID);
 
   const products = cart.lines.map((line) => line.product);
   const productIds = products.slice(0, LIMITS.pageSize).map(({ id }) => id);
@@ -52,7 +52,8 @@ export function useCartOrder() {
     pointOfSale,
     lineErrors,
     /** The product of the first line whose typed quantity is not valid. */
-    invalidQuantityId: products.find(({ id }) => invalidQuantityIds.includes(id))?.id,
+    invalidQuantityId: products.find(({ id }) => invalidFieldIds.includes(getCartFieldId(cart, id)))
+      ?.id,
     invalidReason: getInvalidReason(),
   };
 }

@@ -10,6 +10,7 @@ import {
   cartDraftRebased,
   cartOrderSubmitted,
   cartOrderUnlinked,
+  cartSwitched,
   selectCart,
 } from "@/src/store/cart/slice";
 import { useAppSelector, useAppStore } from "@/src/store/hooks";
@@ -35,6 +36,8 @@ export function useCartSave(cart: CartOrder, { submit }: { submit: boolean }) {
     if (!navigation.isFocused()) return;
     router.dismissAll();
     router.navigate(`/order/${orderId}`);
+    const [nextCart] = selectCart(store.getState()).inactiveCarts;
+    if (nextCart) store.dispatch(cartSwitched(nextCart.generation));
   }
 
   function finishSave({ record, wasUnconfirmed }: SavedWrite<Order>) {

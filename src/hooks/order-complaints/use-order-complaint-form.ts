@@ -6,37 +6,49 @@ import {
 } from "@dawnstand/contract";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { router, useNavigation } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
 import { useLeaveGuard } from "@/src/hooks/use-leave-guard";
 import { useToast } from "@/src/hooks/use-toast";
-import { useAppDispatch } from "@/src/store/hooks";
+import { useAppStore } from "@/src/store/hooks";
 import { replyDraft } from "@/src/store/messages/reply-draft";
 import { orderComplaintWrite } from "@/src/store/order-complaints/order-complaint-write";
 import { buildShortageClaim } from "@/src/utils/order-complaints/build-shortage-claim";
 import { playHaptic } from "@/src/utils/play-haptic";
+import { useComplaintDraft } from "./use-complaint-draft";
 
 export function useOrderComplaintForm(order: Order, isShortage: boolean) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const navigation = useNavigation();
   const showToast = useToast();
 
   const claim = isShortage ? buildShortageClaim(t, order) : null;
-  const { control, formState, getValues, handleSubmit } = useForm<OrderComplaintInput>({
+  const draft = useComplaintDraft(order, claim ?? { reason: "missing", line_ids: [], text: "" });
+  const { control, handleSubmit, subscribe } = useForm<OrderComplaintInput>({
     resolver: zodResolver(orderComplaintInputSchema),
     // A cached order may predate its delivery, so untouched fields follow the refreshed order.
-    values: claim ?? { order_id: order.id, reason: "missing", line_ids: [], text: "" },
+    values: { ...draft.initialValues, order_id: order.id },
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
-  const { leavePrompt, allowLeave } = useLeaveGuard(Object.keys(formState.dirtyFields).length > 0);
+  const { leavePrompt, allowLeave } = useLeaveGuard(draft.hasDraft, draft.clearDraft);
+
+  const storeValues = useEffectEvent(draft.storeValues);
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ type, values }) => {
+          if (type === "change") storeValues(values);
+        },
+      }),
+    [subscribe],
+  );
 
   function openThread(complaint: OrderComplaint) {
-    const text = getValues("text").trim();
-    if (formState.dirtyFields.text && text !== complaint.text) {
-      // A complaint cannot be edited, so the corrected text moves to its reply box.
-      dispatch(replyDraft.set(text, complaint.id));
+    if (replyDraft.select(store.getState(), complaint.id)) {
       showToast({ tone: "amber", message: t("orderComplaints.form.sentEarlier") });
     }
     allowLeave();

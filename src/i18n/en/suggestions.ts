@@ -24,7 +24,6 @@ export const suggestions = {
   inCart: "{{qty}} of {{title}} in the cart",
   fillCart_one: "Fill the cart · {{count, number}} copy",
   fillCart_other: "Fill the cart · {{count, number}} copies",
-  cartInUse: "The cart holds an order for another point of sale. Send it or save it first.",
   orderAgain: "Order again",
   orderAgainOffline: "Ordering again needs a connection",
   noNextEdition: "No newer edition yet of {{titles}}",

@@ -1,4 +1,5 @@
 import type { orders as english } from "../en/orders";
+import { cart } from "./cart";
 
 export const orders: typeof english = {
   title: "Pedido",
@@ -70,43 +71,8 @@ export const orders: typeof english = {
     deleteTitle: "¿Eliminar el borrador {{number}}?",
     deleteMessage: "Se perderán sus líneas y sus notas.",
     deleted: "Borrador eliminado",
-    replaceTitle: "¿Sustituir el carrito?",
-    replaceMessage:
-      "El carrito tiene otras líneas. Para conservarlas, guárdalo antes como borrador.",
-    replace: "Sustituir el carrito",
   },
-  cart: {
-    title: "Carrito",
-    editingDraft: "Editando el borrador {{number}}",
-    deliverTo: "Entregar en",
-    needsPointOfSale: "El pedido necesita un punto de venta",
-    otherPointOfSale: "Otro punto de venta",
-    lineRemoved: "Fuera del pedido",
-    suggestedType: "Sugerencia: {{type}}",
-    useSuggestedType: "Usar",
-    addProducts: "Añadir productos",
-    quantity: "Ejemplares de {{name}}",
-    remove: "Quitar {{name}}",
-    reserve: "Reservar",
-    addNote: "Reservar {{name}} para un cliente",
-    note: "Nota de reserva",
-    notePlaceholder: "¿Para quién es?",
-    saveDraft: "Guardar borrador",
-    draftSaved: "Borrador {{number}} guardado",
-    review: "Revisar pedido",
-    fixLines: "Corrige o quita antes las líneas marcadas",
-    offline: "Los pedidos necesitan conexión. El carrito se queda en este teléfono.",
-    draftUnavailable: "El borrador {{number}} se ha eliminado mientras tanto.",
-    unlinkDraft: "Hacer un pedido nuevo",
-    clear: "Vaciar el carrito",
-    clearTitle: "¿Vaciar el carrito?",
-    clearMessage: "Se quitarán sus líneas y sus notas. Los borradores guardados no cambian.",
-    empty: {
-      title: "El carrito está vacío",
-      message: "Busca un título, escanea su código o empieza por lo que sueles vender.",
-      suggestions: "Ver pedidos sugeridos",
-    },
-  },
+  cart,
   confirm: {
     title: "Confirmar pedido",
     hint: "Puedes anular el pedido hasta que la distribuidora lo acepte.",
@@ -130,6 +96,7 @@ export const orders: typeof english = {
     edition_not_future: "Un pedido de edición futura solo admite ediciones posteriores a hoy",
     edition_not_past: "Un pedido de reposición solo admite ediciones anteriores a hoy",
     order_not_arrived: "Solo se puede revisar un pedido enviado o entregado",
+    price_changed: "Ha cambiado un precio. Revisa el nuevo total y vuelve a enviarlo.",
     order_not_draft: "Este pedido ya no es un borrador.",
     order_not_cancellable: "Este pedido ya no se puede anular.",
   },

@@ -25,7 +25,6 @@ export const suggestions: typeof english = {
   inCart: "{{qty}} de {{title}} en el carrito",
   fillCart_one: "Añadir {{count, number}} ejemplar",
   fillCart_other: "Añadir {{count, number}} ejemplares",
-  cartInUse: "El carrito tiene un pedido de otro punto de venta. Envíalo o guárdalo antes.",
   orderAgain: "Repetir pedido",
   orderAgainOffline: "Para repetir el pedido hace falta conexión",
   noNextEdition: "Aún no hay un número nuevo de {{titles}}",

@@ -5,7 +5,8 @@ import { suggestOrderType } from "@/src/utils/cart/suggest-order-type";
 import { areFieldsEqual, type Edit } from "@/src/utils/requests/merge-fields";
 import { readClock } from "../clock";
 import type { RootState } from "../types";
-import { selectCart, selectCartQuantity, type OrderReference } from "./slice";
+import type { OrderReference } from "./cart-state";
+import { selectCart, selectCartQuantity } from "./slice";
 
 /** Returns the order that the cart would make now, or null if it has no line or point of sale. */
 export function readCartContent(state: RootState): OrderContent | null {

@@ -1,6 +1,7 @@
-import { orderSchema, type Order, type OrderUpdate } from "@dawnstand/contract";
+import { getCoverValue, orderSchema, type Order, type OrderUpdate } from "@dawnstand/contract";
 import { cacheOrder } from "@/src/api/orders";
 import type { OnlineWrite, SavedWrite } from "../requests/online-write";
+import { selectIsSaving, selectIsUnconfirmed } from "../requests/pending-writes";
 import type { AppThunk, RootState } from "../types";
 import { isCartSavedAs, readCartContent, selectOverlappingOrder } from "./cart-order";
 import { cartCleared, cartDraftRebased, cartOrderSubmitted, cartSent, selectCart } from "./slice";
@@ -23,7 +24,17 @@ export function buildOrderSave(state: RootState, submit: boolean): OrderSave | n
     qty,
     note,
   }));
-  return { draftId: draft?.id, body: { ...content, lines, submit, version: draft?.version } };
+  const expectedValue = submit ? getCoverValue(content.lines) : undefined;
+  return {
+    draftId: draft?.id,
+    body: {
+      ...content,
+      lines,
+      submit,
+      version: draft?.version,
+      expected_cover_value: expectedValue,
+    },
+  };
 }
 
 /** The vendor may have edited, emptied or replaced the cart since it was sent. */
@@ -62,3 +73,9 @@ export const cartWrite: OnlineWrite<OrderSave, Order> = {
   },
   describeNotSaved: (t) => t("writes.notReceived.order"),
 };
+
+/** A sent cart stays active until its result is known, because `reconcileCart` reads only that one. */
+export function selectCanSwitchCart(state: RootState): boolean {
+  const scope = { kindName: cartWrite.name, id: CART_WRITE_ID };
+  return !selectIsSaving(state, scope) && !selectIsUnconfirmed(state, scope);
+}

@@ -1,71 +1,30 @@
-import {
-  LIMITS,
-  orderTypeSchema,
-  versionSchema,
-  type Order,
-  type OrderType,
-  type Product,
-} from "@dawnstand/contract";
+import { LIMITS, type Order, type OrderType, type Product } from "@dawnstand/contract";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { z } from "zod";
-import {
-  cartLineSchema,
-  getOrderFields,
-  groupLinesByProduct,
-  type CartLine,
-} from "@/src/utils/cart/cart-lines";
+import { shallowEqual } from "react-redux";
+import { getOrderFields, groupLinesByProduct, type CartLine } from "@/src/utils/cart/cart-lines";
 import { definePersistence } from "../persistence/slice-persistence";
 import type { RootState } from "../types";
-
-const orderReferenceSchema = z.object({ id: z.string(), number: z.int() });
-export type OrderReference = z.infer<typeof orderReferenceSchema>;
-
-const draftReferenceSchema = orderReferenceSchema.extend({
-  version: versionSchema,
-  /** The draft's fields at that version. Null in a cart that version 1.0.0 stored. */
-  base: z.record(z.string(), z.unknown()).nullable().default(null),
-});
-
-const cartSchema = z.object({
-  /** The most recently added line is first. */
-  lines: z.array(cartLineSchema),
-  /** Null follows the suggested type. */
-  type: orderTypeSchema.nullable(),
-  /** Set with the first line; see `startCartDestination`. */
-  posId: z.string().nullable(),
-  /** The draft order that saving this cart updates. */
-  draft: draftReferenceSchema.nullable(),
-  /** An order that was submitted from this cart before its latest changes. */
-  earlierOrder: orderReferenceSchema.nullable(),
-  /** Increases when the cart starts a different order. */
-  generation: z.int(),
-  /** The generation that was sent last. */
-  sentGeneration: z.int().nullable().default(null),
-});
-type Cart = z.infer<typeof cartSchema>;
+import {
+  allocateCart,
+  cartStateSchema,
+  copyActiveCart,
+  countCartCopies,
+  findLine,
+  initialCartState,
+  replaceActiveCart,
+  type Cart,
+  type CartState,
+  type OrderReference,
+} from "./cart-state";
 
 export type NewCartLine = { product: Product; qty: number; note?: string | null };
-
-const initialState: Cart = {
-  lines: [],
-  type: null,
-  posId: null,
-  draft: null,
-  earlierOrder: null,
-  generation: 0,
-  sentGeneration: null,
-};
 
 export const cartPersistence = definePersistence({
   name: "cart",
   scope: "input",
   version: 1,
-  schema: cartSchema,
+  schema: cartStateSchema,
 });
-
-function createNextCart(cart: Cart): Cart {
-  return { ...initialState, generation: cart.generation + 1 };
-}
 
 function createDraftReference(order: Order): Cart["draft"] {
   return {
@@ -76,32 +35,36 @@ function createDraftReference(order: Order): Cart["draft"] {
   };
 }
 
-function findLine(cart: Cart, productId: string): CartLine | undefined {
-  return cart.lines.find((line) => line.product.id === productId);
-}
-
-/** Moves the product's line to the start of the cart, or creates it there. */
-function putLine(cart: Cart, { product, qty, note }: NewCartLine): void {
-  const existing = findLine(cart, product.id);
-  cart.lines = [
-    { product, qty: Math.min(qty, LIMITS.orderLineQuantity), note: note ?? existing?.note ?? null },
-    ...cart.lines.filter((line) => line.product.id !== product.id),
-  ];
+function raiseLine(cart: Cart, { product, qty, note = null }: NewCartLine): CartLine {
+  const line = findLine(cart, product.id) ?? { product, qty: 1, note };
+  return { ...line, qty: Math.max(line.qty, Math.min(qty, LIMITS.orderLineQuantity)) };
 }
 
 export const cartSlice = createSlice({
   name: "cart",
-  initialState,
+  initialState: initialCartState,
   reducers: {
-    /** Adds to the quantities that are already in the cart. */
-    cartLinesAdded(cart, { payload }: PayloadAction<NewCartLine[]>) {
-      for (const line of [...payload].reverse()) {
-        putLine(cart, { ...line, qty: line.qty + (findLine(cart, line.product.id)?.qty ?? 0) });
+    /**
+     * Raises each product's line to the given quantity and moves it to the start. Lines past an
+     * order's limit go to inactive carts. Repeating it changes nothing. Only `addToCart` dispatches it.
+     */
+    cartLinesRaised(cart, { payload }: PayloadAction<NewCartLine[]>) {
+      const lines = payload.map((line) => raiseLine(cart, line));
+      const excessLines = lines
+        .filter(({ product }) => !findLine(cart, product.id))
+        .slice(Math.max(0, LIMITS.orderLineCount - cart.lines.length));
+      const productIds = new Set(lines.map(({ product }) => product.id));
+      cart.lines = [
+        ...lines.filter((line) => !excessLines.includes(line)),
+        ...cart.lines.filter(({ product }) => !productIds.has(product.id)),
+      ];
+
+      const { posId } = cart;
+      const queue = excessLines.filter(({ product }) => !countCartCopies(cart, posId, product.id));
+      while (queue.length > 0) {
+        const nextLines = queue.splice(0, LIMITS.orderLineCount);
+        cart.inactiveCarts.unshift({ ...allocateCart(cart), posId, lines: nextLines });
       }
-    },
-    /** Replaces the quantities of these products, so repeating it changes nothing. */
-    cartLinesSet(cart, { payload }: PayloadAction<NewCartLine[]>) {
-      for (const line of [...payload].reverse()) putLine(cart, line);
     },
     cartLineChanged(
       cart,
@@ -112,10 +75,10 @@ export const cartSlice = createSlice({
       if (line) Object.assign(line, changes);
     },
     cartLineRemoved(cart, { payload: productId }: PayloadAction<string>) {
-      const lines = cart.lines.filter((line) => line.product.id !== productId);
-      if (lines.length > 0) return { ...cart, lines };
+      cart.lines = cart.lines.filter((line) => line.product.id !== productId);
+      if (cart.lines.length > 0) return;
       // The earlier order still has its copies when a line is added again.
-      return { ...createNextCart(cart), earlierOrder: cart.earlierOrder };
+      replaceActiveCart(cart, { ...allocateCart(cart), earlierOrder: cart.earlierOrder });
     },
     /** A requested product that the catalog no longer has becomes not orderable. */
     cartProductsRefreshed(
@@ -125,7 +88,10 @@ export const cartSlice = createSlice({
       for (const productId of payload.requestedIds) {
         const line = findLine(cart, productId);
         const product = payload.products.find(({ id }) => id === productId);
-        if (line) Object.assign(line.product, product ?? { orderable: false });
+        if (!line) continue;
+        if (product && product.price !== line.product.price)
+          line.previousPrice = line.product.price;
+        Object.assign(line.product, product ?? { orderable: false });
       }
     },
     cartTypeSelected(cart, { payload }: PayloadAction<OrderType>) {
@@ -165,14 +131,37 @@ export const cartSlice = createSlice({
       cart.draft = null;
       cart.earlierOrder = null;
     },
-    cartDraftOpened: (cart, { payload: order }: PayloadAction<Order>) => ({
-      ...createNextCart(cart),
-      lines: [...groupLinesByProduct(order.lines).values()],
-      type: order.type,
-      posId: order.pos_id,
-      draft: createDraftReference(order),
-    }),
-    cartCleared: createNextCart,
+    cartDraftOpened(cart, { payload: order }: PayloadAction<Order>) {
+      replaceActiveCart(cart, {
+        ...allocateCart(cart),
+        lines: [...groupLinesByProduct(order.lines).values()],
+        type: order.type,
+        posId: order.pos_id,
+        draft: createDraftReference(order),
+      });
+    },
+    /** The cart that edits the draft `order` keeps the lines that the vendor added or changed. */
+    cartDraftDeleted(state, { payload: order }: PayloadAction<Order>) {
+      const cart = [state, ...state.inactiveCarts].find(({ draft }) => draft?.id === order.id);
+      if (!cart) return;
+      const base = cart.draft?.base ?? getOrderFields(order);
+      const fields = getOrderFields({ ...order, lines: cart.lines });
+      cart.lines = cart.lines.filter(({ product: { id } }) => !shallowEqual(fields[id], base[id]));
+      cart.draft = null;
+      if (state.lines.length === 0) replaceActiveCart(state, allocateCart(state));
+      state.inactiveCarts = state.inactiveCarts.filter(({ lines }) => lines.length > 0);
+    },
+    /** Activates the inactive cart of that generation, or else a new one. Keeps the active cart. */
+    cartSwitched(state, { payload: generation }: PayloadAction<number | undefined>) {
+      const nextCart = state.inactiveCarts.find((cart) => cart.generation === generation);
+      state.inactiveCarts = [copyActiveCart(state), ...state.inactiveCarts].filter(
+        (cart) => cart !== nextCart && cart.lines.length > 0,
+      );
+      replaceActiveCart(state, nextCart ?? allocateCart(state));
+    },
+    cartCleared(state) {
+      replaceActiveCart(state, allocateCart(state));
+    },
   },
   extraReducers: (builder) => {
     builder.addCase(cartPersistence.restored, (_state, action) => action.payload);
@@ -181,22 +170,26 @@ export const cartSlice = createSlice({
 
 export const {
   cartCleared,
+  cartDraftDeleted,
   cartDraftOpened,
   cartDraftRebased,
   cartLineChanged,
   cartLineRemoved,
-  cartLinesAdded,
-  cartLinesSet,
+  cartLinesRaised,
   cartOrderSubmitted,
   cartOrderUnlinked,
   cartPointOfSaleSelected,
   cartProductsRefreshed,
   cartSent,
+  cartSwitched,
   cartTypeSelected,
 } = cartSlice.actions;
 
-export const selectCart = (state: RootState): Cart => state.cart;
+export const selectCart = (state: RootState): CartState => state.cart;
 export const selectCartLines = (state: RootState): CartLine[] => state.cart.lines;
-export const selectCartLineCount = (state: RootState): number => state.cart.lines.length;
+export const selectInactiveCarts = (state: RootState): Cart[] => state.cart.inactiveCarts;
+/** Includes the lines of inactive carts. */
+export const selectCartLineCount = ({ cart }: RootState): number =>
+  cart.inactiveCarts.reduce((count, { lines }) => count + lines.length, cart.lines.length);
 export const selectCartQuantity = (state: RootState, productId: string): number =>
   findLine(state.cart, productId)?.qty ?? 0;

@@ -1,4 +1,4 @@
-import { productSchema, type Order } from "@dawnstand/contract";
+import { moneySchema, productSchema, type Order } from "@dawnstand/contract";
 import { z } from "zod";
 import type { Fields } from "../requests/merge-fields";
 
@@ -7,6 +7,8 @@ export const cartLineSchema = z.object({
   qty: z.int(),
   /** Null until the vendor opens the line's note field. */
   note: z.string().nullable(),
+  /** Set when the price changes while the line is in the cart. */
+  previousPrice: moneySchema.optional(),
 });
 export type CartLine = z.infer<typeof cartLineSchema>;
 

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 import { buildOrderSave, CART_WRITE_ID, cartWrite } from "@/src/store/cart/cart-write";
-import { cartCleared, cartLinesAdded, selectCart } from "@/src/store/cart/slice";
+import { cartCleared, cartLinesRaised, selectCart } from "@/src/store/cart/slice";
 import { replyDraft } from "@/src/store/messages/reply-draft";
 import { replyWrite } from "@/src/store/messages/reply-write";
 import { pointOfSaleSelected } from "@/src/store/points-of-sale/selection";
@@ -26,7 +26,7 @@ async function setUpCart() {
   const client = await phone.signIn(catalog.vendor);
   const [product] = (await client.get("/products")).body.items;
   phone.dispatch(pointOfSaleSelected(catalog.pointOfSale.id));
-  phone.dispatch(cartLinesAdded([{ product, qty: 5 }]));
+  phone.dispatch(cartLinesRaised([{ product, qty: 5 }]));
 
   function saveCart({ submit = true } = {}) {
     const buildInput = () => phone.select((state) => buildOrderSave(state, submit));
@@ -115,7 +115,7 @@ test("a new cart is not linked to the previous cart's unconfirmed draft", async 
   const { phone, product, saveCart, saveUnconfirmed, readOrders } = await setUpCart();
   await saveUnconfirmed(dropResponse, { submit: false });
   phone.dispatch(cartCleared());
-  phone.dispatch(cartLinesAdded([{ product, qty: 2 }]));
+  phone.dispatch(cartLinesRaised([{ product, qty: 2 }]));
 
   await saveCart();
 

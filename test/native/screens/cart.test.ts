@@ -12,7 +12,7 @@ import {
   typeText,
 } from "../support/harness";
 import { typeSearchText } from "./steps/clock";
-import { addToCart, submitCart } from "./steps/ordering";
+import { addToCart, reviewCart, submitCart } from "./steps/ordering";
 import { getButton, getRadio } from "./steps/queries";
 
 let catalog;
@@ -112,12 +112,33 @@ test("the order goes to the point of sale chosen in the cart", async () => {
 
 test("a product withdrawn during the confirmation is marked", async () => {
   await openCartWith("Garden Life");
-  await press("cart-review");
+  await reviewCart();
 
   await backOffice.update("products", catalog.magazine.id, { orderable: false });
   await press("order-submit");
 
   expect(getTexts("order-line-error")).toEqual(["Not available to order"]);
+  expect(await catalog.readOrders()).toEqual([]);
+});
+
+test("the second tap of a double tap on Review order submits nothing", async () => {
+  await openCartWith("Garden Life");
+
+  await press("cart-review");
+  await press("order-submit");
+
+  expect(screen.getByTestId("confirm-order-screen")).toBeOnTheScreen();
+  expect(await catalog.readOrders()).toEqual([]);
+});
+
+test("a price that changes during the confirmation is shown before the order is made", async () => {
+  await openCartWith("Garden Life");
+  await reviewCart();
+  await backOffice.update("products", catalog.magazine.id, { price: "9.00" });
+
+  await press("order-submit");
+
+  expect(getText("cart-price-change")).toContain("Garden Life from €5.90 to €9.00");
   expect(await catalog.readOrders()).toEqual([]);
 });
 

@@ -1,7 +1,16 @@
 import { screen } from "@testing-library/react-native";
 import { getTestInstant } from "../../support/back-office.ts";
 import { createCatalog } from "../../support/scenarios.ts";
-import { app, backOffice, getText, getTexts, network, press, typeText } from "../support/harness";
+import {
+  app,
+  backOffice,
+  getRow,
+  getText,
+  getTexts,
+  network,
+  press,
+  typeText,
+} from "../support/harness";
 import { loseResponse } from "./steps/writes";
 
 let vendor;
@@ -65,6 +74,18 @@ test("leaving with typed text asks first", async () => {
   await press(screen.getByRole("button", { name: "Keep editing" }));
 
   expect(screen.getByTestId("order-complaint-text")).toHaveDisplayValue("Wet bundle.");
+});
+
+test("a half-written complaint survives a restart", async () => {
+  const url = `/order-complaints/new?order_id=${(await addOrder()).id}`;
+  await app.signIn(vendor, url);
+  await press(getRow("order-complaint-line", "Garden Life"));
+  await typeText("order-complaint-text", "Wet bun");
+
+  await app.restart(url);
+
+  expect(screen.getByRole("checkbox", { checked: true })).toHaveTextContent(/Garden Life/);
+  expect(screen.getByTestId("order-complaint-text")).toHaveDisplayValue("Wet bun");
 });
 
 test("a correction after a lost response moves to the reply box", async () => {

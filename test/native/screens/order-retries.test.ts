@@ -10,7 +10,7 @@ import {
   settle,
   typeText,
 } from "../support/harness";
-import { addToCart, submitCart } from "./steps/ordering";
+import { addToCart, reviewCart, submitCart } from "./steps/ordering";
 import { getButton } from "./steps/queries";
 import { loseResponse } from "./steps/writes";
 
@@ -33,7 +33,7 @@ async function expectSubmittedOrders(expectedOrders) {
 }
 
 test("a double tap makes one order", async () => {
-  await press("cart-review");
+  await reviewCart();
 
   // One act scope defers rendering, so the second tap finds the button still enabled.
   act(() => {

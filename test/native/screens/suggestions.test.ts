@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { getTestDate } from "../../support/back-office";
 import { addStand, addWeeklyHistory } from "../../support/scenarios";
-import { app, backOffice, getTexts, press } from "../support/harness";
+import { app, backOffice, getTexts, press, typeText } from "../support/harness";
 import { submitCart } from "./steps/ordering";
 
 let vendor, kiosk, nextEdition;
@@ -80,7 +80,7 @@ test("Order again orders the next edition for the order's point of sale", async 
   expect(await listOrderedLines()).toEqual([{ pos_id: order.pos_id, qty: 12 }]);
 });
 
-test("suggestions do not join another point of sale's cart", async () => {
+test("another point of sale's suggestions make their own order, and the cart returns", async () => {
   await addWeeklyHistory(backOffice, vendor, kiosk, 3);
   const order = await addPastOrderAtSecondKiosk();
   await app.signIn(vendor, `/order/${order.id}`);
@@ -88,6 +88,23 @@ test("suggestions do not join another point of sale's cart", async () => {
   await app.restart("/suggestions");
 
   await press("suggestions-fill-cart");
+  await press("cart-question-separate");
+  await submitCart();
+  await app.navigate("/cart");
 
-  expect(screen.getByText(/The cart holds an order for another point of sale/)).toBeOnTheScreen();
+  expect(await listOrderedLines()).toEqual([{ pos_id: kiosk.id, qty: 23 }]);
+  expect(screen.getByTestId("cart-destination")).toHaveTextContent(/West Pier/);
+  expect(screen.getByTestId("cart-quantity-input")).toHaveDisplayValue("12");
+});
+
+test("a suggestion shows the larger quantity that is in the cart", async () => {
+  await addWeeklyHistory(backOffice, vendor, kiosk, 3);
+  await app.signIn(vendor, "/suggestions");
+  await press("suggestions-fill-cart");
+  await typeText("cart-quantity-input", "120");
+  await press(screen.getByLabelText("Back"));
+
+  await press("suggestion-add");
+
+  expect(screen.getByLabelText("120 of Puzzle Week in the cart")).toBeOnTheScreen();
 });

@@ -23,12 +23,11 @@ import { VendorEntity } from "./vendor.entity.ts";
 @Unique(["vendor_id", "external_id"])
 @Unique("order_number_is_unique", ["number", "vendor_id"])
 @Index("orders_with_pos", ["id", "pos_id"], { unique: true })
-@Index("orders_by_creation", ["vendor_id", "created_at", "number"])
-@Index("orders_placed_by_vendor", ["vendor_id", "created_at", "number"], {
-  where: "origin = 'vendor'",
-})
-@Index("orders_by_state", ["vendor_id", "state", "created_at", "number"])
-@Index("orders_by_type", ["vendor_id", "type", "created_at", "number"])
+// These four start with vendor_id and end with coalesce(submitted_at, created_at), number.
+@Index("orders_by_date", { synchronize: false })
+@Index("orders_by_state", { synchronize: false })
+@Index("orders_by_type", { synchronize: false })
+@Index("orders_placed_by_vendor", { synchronize: false })
 @Index("orders_by_delivery", ["vendor_id", "delivered_at"], { where: "state = 'delivered'" })
 @Check("type_is_known", "type IN ('store', 'replacement', 'future')")
 @Check(

@@ -1,0 +1,58 @@
+import type { cart as english } from "../en/cart";
+
+export const cart: typeof english = {
+  title: "Carrito",
+  editingDraft: "Editando el borrador {{number}}",
+  deliverTo: "Entregar en",
+  needsPointOfSale: "El pedido necesita un punto de venta",
+  otherPointOfSale: "Otro punto de venta",
+  lineRemoved: "Fuera del pedido",
+  suggestedType: "Sugerencia: {{type}}",
+  useSuggestedType: "Usar",
+  addProducts: "Añadir productos",
+  quantity: "Ejemplares de {{name}}",
+  remove: "Quitar {{name}}",
+  reserve: "Reservar",
+  addNote: "Reservar {{name}} para un cliente",
+  note: "Nota de reserva",
+  notePlaceholder: "¿Para quién es?",
+  saveDraft: "Guardar borrador",
+  draftSaved: "Borrador {{number}} guardado",
+  review: "Revisar pedido",
+  fixLines: "Corrige o quita antes las líneas marcadas",
+  offline: "Los pedidos necesitan conexión. El carrito se queda en este teléfono.",
+  draftUnavailable: "El borrador {{number}} se ha eliminado mientras tanto.",
+  unlinkDraft: "Hacer un pedido nuevo",
+  clear: "Vaciar el carrito",
+  clearTitle: "¿Vaciar el carrito?",
+  clearMessage: "Se quitarán sus líneas y sus notas. Los borradores guardados no cambian.",
+  empty: {
+    title: "El carrito está vacío",
+    message: "Busca un título, escanea su código o empieza por lo que sueles vender.",
+    suggestions: "Ver pedidos sugeridos",
+  },
+  question: {
+    titles: {
+      otherPos: "Tu carrito es de otro punto de venta",
+      full: "Tu carrito está lleno",
+      otherType: "No encaja en el tipo de pedido del carrito",
+      otherOrder: "Tu carrito tiene otro pedido",
+      otherDraft: "Tu carrito tiene otro pedido",
+    },
+    message:
+      "Con un pedido aparte, este carrito se queda en tu teléfono tal como está y vuelve después.",
+    separate: "Empezar un pedido aparte",
+    openDraft: "Abrir el borrador aparte",
+    join: { otherOrder: "Añadir a este carrito", otherType: "Añadir y pasar a pedido de tienda" },
+    unconfirmed: "Espera a que se confirme el pedido que enviaste desde este carrito",
+  },
+  inactiveCarts: "También sin enviar",
+  excessLines_one: "Un pedido admite 100 líneas. La última espera en otro carrito.",
+  excessLines_other:
+    "Un pedido admite 100 líneas. Las otras {{count, number}} esperan en otro carrito.",
+  priceChange: "{{title}} de {{from}} a {{to}}",
+  pricesChanged_one: "Ha cambiado un precio: {{changes}}",
+  pricesChanged_other: "Han cambiado varios precios: {{changes}}",
+  deleteOpenDraft:
+    "Se perderán sus líneas y sus notas. Las líneas que has añadido o cambiado después en el carrito se quedan allí.",
+};
