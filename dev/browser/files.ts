@@ -1,12 +1,14 @@
 import type { FileSharer } from "@/src/context/services";
 
+const MIME_TYPES = { pdf: "application/pdf", csv: "text/csv" };
+
 const objectUrls: string[] = [];
 
 /** A download stands in for the share sheet. */
 export const files: FileSharer = {
-  sharePdf({ fileName, bytes }) {
+  shareFile({ format, fileName, bytes }) {
     const link = document.createElement("a");
-    link.href = URL.createObjectURL(new Blob([bytes], { type: "application/pdf" }));
+    link.href = URL.createObjectURL(new Blob([bytes], { type: MIME_TYPES[format] }));
     link.download = fileName;
     link.click();
     objectUrls.push(link.href);

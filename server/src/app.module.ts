@@ -6,6 +6,7 @@ import { ComplaintRemindersModule } from "./complaint-reminders/complaint-remind
 import { DailyLogsModule } from "./daily-logs/daily-logs.module.ts";
 import { DatabaseModule } from "./database/database.module.ts";
 import { ErrorReportsModule } from "./error-reports/error-reports.module.ts";
+import { EarningsModule } from "./earnings/earnings.module.ts";
 import { HealthModule } from "./health/health.module.ts";
 import { IdempotencyKeysModule } from "./idempotency-keys/idempotency-keys.module.ts";
 import { MessagesModule } from "./messages/messages.module.ts";
@@ -40,6 +41,7 @@ import { TasksModule } from "./tasks/tasks.module.ts";
     ComplaintRemindersModule,
     DailyLogsModule,
     ErrorReportsModule,
+    EarningsModule,
     IdempotencyKeysModule,
     MessagesModule,
     MovementsModule,

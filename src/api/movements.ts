@@ -1,17 +1,21 @@
-import type { Money, MovementPage, MovementQuery } from "@dawnstand/contract";
+import type { AccountOverview, Money, MovementPage, MovementQuery } from "@dawnstand/contract";
 import { api, PAGED, type ApiState } from "./base-api";
 
-type MovementRange = Pick<MovementQuery, "from" | "to">;
+export type MovementFilters = Pick<MovementQuery, "from" | "to" | "q">;
 
 const movementsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getMovements: build.infiniteQuery<MovementPage, MovementRange, string | null>({
+    getMovements: build.infiniteQuery<MovementPage, MovementFilters, string | null>({
       infiniteQueryOptions: PAGED,
       query: ({ queryArg, pageParam }) => ({
         url: "/movements",
         params: { ...queryArg, after: pageParam },
       }),
       providesTags: ["Movement"],
+    }),
+    getAccountOverview: build.query<AccountOverview, void>({
+      query: () => ({ url: "/movements/overview" }),
+      providesTags: ["Movement", "Order"],
     }),
   }),
 });
@@ -25,4 +29,4 @@ export function selectBalance(state: { api: ApiState }): Money | undefined {
   return latestQuery?.data?.pages.at(-1)?.balance;
 }
 
-export const { useGetMovementsInfiniteQuery } = movementsApi;
+export const { useGetAccountOverviewQuery, useGetMovementsInfiniteQuery } = movementsApi;

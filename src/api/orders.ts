@@ -15,7 +15,7 @@ export const ordersApi = api.injectEndpoints({
     }),
     getOrder: build.query<Order, string>({
       query: (id) => ({ url: `/orders/${encodeURIComponent(id)}` }),
-      providesTags: ["Order"],
+      providesTags: ["Order", "Movement"],
     }),
   }),
 });

@@ -1,4 +1,12 @@
-import type { Page, SalesDay, SalesQuery, SellThrough, VendorTasks } from "@dawnstand/contract";
+import type {
+  Earnings,
+  EarningsQuery,
+  Page,
+  SalesDay,
+  SalesQuery,
+  SellThrough,
+  VendorTasks,
+} from "@dawnstand/contract";
 import { api } from "./base-api";
 
 const salesApi = api.injectEndpoints({
@@ -11,6 +19,10 @@ const salesApi = api.injectEndpoints({
       query: (params) => ({ url: "/sales/sell-through", params }),
       providesTags: ["Sales"],
     }),
+    getEarnings: build.query<Earnings, EarningsQuery>({
+      query: (params) => ({ url: "/earnings", params }),
+      providesTags: ["Sales"],
+    }),
     getTasks: build.query<VendorTasks, void>({
       query: () => ({ url: "/tasks" }),
       providesTags: ["Tasks", "Order"],
@@ -18,4 +30,9 @@ const salesApi = api.injectEndpoints({
   }),
 });
 
-export const { useGetSalesDaysQuery, useGetSellThroughQuery, useGetTasksQuery } = salesApi;
+export const {
+  useGetEarningsQuery,
+  useGetSalesDaysQuery,
+  useGetSellThroughQuery,
+  useGetTasksQuery,
+} = salesApi;

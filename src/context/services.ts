@@ -20,8 +20,11 @@ export interface KeyValueStorage {
   getAllKeys(): Promise<readonly string[]>;
 }
 
-interface PdfDocument {
-  /** Includes the `.pdf` extension and no directory. */
+export type FileFormat = "pdf" | "csv";
+
+interface SharedDocument {
+  format: FileFormat;
+  /** Includes the extension and no directory. */
   fileName: string;
   /** The title of the share sheet. */
   title: string;
@@ -30,7 +33,7 @@ interface PdfDocument {
 
 export interface FileSharer {
   /** Saves `document` and opens the share sheet. Dismissing the sheet is not an error. */
-  sharePdf(document: PdfDocument): Promise<void>;
+  shareFile(document: SharedDocument): Promise<void>;
   /** Deletes every saved document, so that none outlives the session. */
   deleteSavedFiles(): Promise<void>;
 }

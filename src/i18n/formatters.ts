@@ -1,11 +1,14 @@
 import {
   formatAmount,
+  formatCalendarDate,
+  formatCalendarMonth,
   getAbsoluteAmount,
   getCalendarDate,
   getWallClock,
   parseCents,
   WEEKDAYS,
   type CalendarDate,
+  type DateStyle,
   type Language,
   type Money,
   type Weekday,
@@ -24,28 +27,9 @@ interface FormatterOptions {
   currentYear: number;
 }
 
-export type DateStyle = "short" | "medium" | "long" | "compact" | "weekday";
 export type Formatters = ReturnType<typeof createFormatters>;
 
 type Instant = Date | string | number;
-
-const DATE_PATTERNS: Record<Language, Record<DateStyle, { date: string; yearSuffix: string }>> = {
-  en: {
-    short: { date: "D MMM", yearSuffix: " YYYY" },
-    medium: { date: "D MMMM", yearSuffix: " YYYY" },
-    long: { date: "dddd D MMMM", yearSuffix: " YYYY" },
-    compact: { date: "ddd D MMM", yearSuffix: " YYYY" },
-    weekday: { date: "dddd", yearSuffix: "" },
-  },
-  es: {
-    short: { date: "D MMM", yearSuffix: " YYYY" },
-    medium: { date: "D [de] MMMM", yearSuffix: " [de] YYYY" },
-    long: { date: "dddd D [de] MMMM", yearSuffix: " [de] YYYY" },
-    compact: { date: "ddd D MMM", yearSuffix: " YYYY" },
-    weekday: { date: "dddd", yearSuffix: "" },
-  },
-};
-const MONTH_PATTERNS: Record<Language, string> = { en: "MMMM YYYY", es: "MMMM [de] YYYY" };
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -75,10 +59,8 @@ export function createFormatters(options: FormatterOptions) {
     return `${cents < 0n ? "\u2212" : "+"}\u00A0${magnitude}`;
   }
 
-  function formatDate(date: CalendarDate, style: DateStyle = "short"): string {
-    const day = dayjs(date).locale(language);
-    const pattern = DATE_PATTERNS[language][style];
-    return day.format(pattern.date + (day.year() === currentYear ? "" : pattern.yearSuffix));
+  function formatDate(date: CalendarDate, style?: DateStyle): string {
+    return formatCalendarDate(date, { language, style, currentYear });
   }
 
   function formatWeekday(weekday: Weekday, length: "long" | "short" = "long"): string {
@@ -127,8 +109,7 @@ export function createFormatters(options: FormatterOptions) {
     formatDate,
     formatDateRange: (from: CalendarDate, to: CalendarDate) =>
       `${formatDate(from)} – ${formatDate(to)}`,
-    formatMonth: (month: string) =>
-      capitalizeText(dayjs(`${month}-01`).locale(language).format(MONTH_PATTERNS[language])),
+    formatMonth: (month: string) => capitalizeText(formatCalendarMonth(month, language)),
     formatWeekday,
     formatInstantDate,
     formatTime,

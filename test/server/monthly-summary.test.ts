@@ -30,10 +30,10 @@ test("states the opening balance, the month's movements, totals and the closing 
   ]);
 
   expect(text).toContain("Opening balance €100.00");
-  expect(text).toContain("Order 1 €130.00 -€30.00");
-  expect(text).toContain("Transfer €10.50 -€19.50");
+  expect(text).toContain("Order 1 €130.00 €30.00 owed");
+  expect(text).toContain("Transfer €10.50 €19.50 owed");
   expect(text).toContain("Totals €130.00 €10.50");
-  expect(text).toContain("Closing balance · You owe -€19.50");
+  expect(text).toContain("Closing balance · You owe €19.50");
   expect(text).not.toMatch(/Earlier|Later|provisional/);
 });
 
@@ -89,6 +89,6 @@ describe("a month of 500 movements", async () => {
   });
 
   test("closes with the exact balance", () => {
-    expect(pages.at(-1)).toContain("Closing balance · You owe -€50.00");
+    expect(pages.at(-1)).toContain("Closing balance · You owe €50.00");
   });
 });

@@ -32,7 +32,18 @@ describe("a drawn receipt", () => {
     expect(text).toContain("Harbour Press");
     expect(text).toContain("Marta Ibarra");
     expect(text).toContain("Debited to your account\n€30.00");
-    expect(text).toContain("Jan 7, 2026 Fee €30.00 €0.00");
+    expect(text).toContain("7 Jan 2026 Fee €30.00 €0.00");
+  });
+
+  test("names the account by its e-mail address, and prints no UUID", async () => {
+    const { body } = await requestReceipt(
+      {},
+      { vendorColumns: { auth_subject: "receipt@example.com" } },
+    );
+    const text = await readPdfText(body);
+
+    expect(text).toContain("Vendor account\nreceipt@example.com");
+    expect(text).not.toMatch(/[0-9a-f]{8}-[0-9a-f]{4}/);
   });
 
   test("names the order behind the movement", async () => {

@@ -191,7 +191,7 @@ describe("a submitted return", () => {
     const path = `/returns/${body.id}`;
 
     const text = await readPdfText((await client.get(`${path}/packing-slip`)).body);
-    expect(text).toContain("Morning Courier\n9771234567003\n1 Jan 7, 2027 3 €0.10 €0.30");
+    expect(text).toContain("Morning Courier\n9771234567003\n1 7 Jan 2027 3 €0.10 €0.30");
     expect(text).toContain("Totals 3 €0.30");
   });
 });

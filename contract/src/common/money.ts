@@ -23,6 +23,10 @@ export function sumAmounts(amounts: readonly Money[]): Money {
   return serializeCents(amounts.reduce((total, amount) => total + parseCents(amount), 0n));
 }
 
+export function subtractAmounts(amount: Money, ...deductions: Money[]): Money {
+  return serializeCents(parseCents(amount) - parseCents(sumAmounts(deductions)));
+}
+
 /** Returns the sum of price × quantity. Lines share few prices, so each price is parsed once. */
 export function sumLineAmounts<Line>(
   lines: readonly Line[],

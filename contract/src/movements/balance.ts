@@ -1,4 +1,4 @@
-import { type Money, parseCents, serializeCents } from "../common/money.ts";
+import { type Money, parseCents, subtractAmounts } from "../common/money.ts";
 
 type BalanceStatus = "owed" | "in_favour" | "settled";
 
@@ -10,7 +10,7 @@ export function getBalanceStatus(balance: Money): BalanceStatus {
 
 /** Returns what a movement adds to the balance: credit − debit. */
 export function getNetAmount({ credit, debit }: { credit: Money; debit: Money }): Money {
-  return serializeCents(parseCents(credit) - parseCents(debit));
+  return subtractAmounts(credit, debit);
 }
 
 export function getAbsoluteAmount(amount: Money): Money {

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { LANGUAGES } from "../auth/schemas.ts";
-import { dateSchema, idSchema, moneySchema, monthSchema } from "../common/fields.ts";
+import { dateSchema, idSchema, moneySchema, monthSchema, textSchema } from "../common/fields.ts";
+import { LIMITS } from "../common/limits.ts";
 import { createPageSchema, pageQuerySchema } from "../common/pagination.ts";
 
 export type MovementErrorCode = "range_reversed" | "receipt_unavailable";
@@ -12,6 +13,7 @@ export const movementRecordSchema = z.object({
   concept: z.string(),
   debit: moneySchema,
   credit: moneySchema,
+  due_date: dateSchema.nullable().default(null),
   receipt_path: z.string().nullable(),
   order_id: idSchema.nullable(),
   return_id: idSchema.nullable(),
@@ -32,12 +34,42 @@ export function checkDateRange({
 }
 
 export const movementQuerySchema = pageQuerySchema
-  .extend({ from: dateSchema.optional(), to: dateSchema.optional() })
+  .extend({
+    from: dateSchema.optional(),
+    to: dateSchema.optional(),
+    /** Words that the concept must all contain, whatever their case and accents. */
+    q: textSchema.max(LIMITS.searchLength, "max_100_characters").optional(),
+  })
   .refine((range) => !checkDateRange(range), { path: ["to"], error: "range_reversed" });
 export type MovementQuery = z.infer<typeof movementQuerySchema>;
 
-export const movementPageSchema = createPageSchema(movementSchema).extend({ balance: moneySchema });
+const movementTotalsSchema = z.object({ count: z.int(), debit: moneySchema, credit: moneySchema });
+export type MovementTotals = z.infer<typeof movementTotalsSchema>;
+
+export const movementPageSchema = createPageSchema(movementSchema).extend({
+  balance: moneySchema,
+  /** Over all movements that match `from`, `to` and `q`. Only a filtered list's first page has it. */
+  totals: movementTotalsSchema.optional(),
+});
 export type MovementPage = z.infer<typeof movementPageSchema>;
+
+/** The part of the debt that falls due on one date. */
+const dueAmountSchema = z.object({ due_date: dateSchema.nullable(), amount: moneySchema });
+export type DueAmount = z.infer<typeof dueAmountSchema>;
+
+/** An order's latest debit, and by how much the order's bill exceeds the cost of the counted copies. */
+const overbilledDebitSchema = z.object({
+  movement_id: idSchema,
+  order_id: idSchema,
+  amount: moneySchema,
+});
+export type OverbilledDebit = z.infer<typeof overbilledDebitSchema>;
+
+export const accountOverviewSchema = z.object({
+  dues: z.array(dueAmountSchema),
+  overbilled: z.array(overbilledDebitSchema),
+});
+export type AccountOverview = z.infer<typeof accountOverviewSchema>;
 
 const LOCALE_PATTERN = new RegExp(`^(${LANGUAGES.join("|")})(-([A-Z]{2}|\\d{3}))?$`);
 

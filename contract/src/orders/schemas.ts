@@ -3,6 +3,7 @@ import { idSchema, instantSchema, moneySchema, textSchema } from "../common/fiel
 import { LIMITS } from "../common/limits.ts";
 import { pageQuerySchema } from "../common/pagination.ts";
 import { expectedVersionSchema, versionSchema } from "../common/writes.ts";
+import { movementRecordSchema } from "../movements/schemas.ts";
 import { productSchema } from "../products/schemas.ts";
 
 export type OrderErrorCode =
@@ -114,6 +115,8 @@ export const orderSchema = orderSummarySchema.extend({
   events: z.array(z.object({ state: orderStateSchema, at: instantSchema })),
   /** Copies ordered, at each line's `unit_price`. */
   cover_value: moneySchema,
+  /** The debits and credits that name the order, oldest first. */
+  movements: z.array(movementRecordSchema).default([]),
   open_complaint_id: idSchema.nullable(),
 });
 export type Order = z.infer<typeof orderSchema>;

@@ -1,2 +1,3 @@
+export * from "./earnings.ts";
 export * from "./schemas.ts";
 export * from "./sell-through.ts";

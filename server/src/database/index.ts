@@ -1,7 +1,9 @@
 export { NewerThan, OlderThan, type SqlInterval } from "./age-operators.ts";
 export { isUniqueViolation } from "./database-errors.ts";
 export { deleteBatch } from "./delete-batch.ts";
+export { createLikePattern } from "./create-like-pattern.ts";
 export { loadPage, sortAscending, sortDescending } from "./load-page.ts";
+export { mapMovementRow } from "./movement-rows.ts";
 export { prepareQuery } from "./prepare-query.ts";
 export { mapProductRow, PRODUCT_COLUMNS, type ProductRow } from "./product-rows.ts";
 export { type FigureFilter, lockVendorRows } from "./vendor-lock.ts";

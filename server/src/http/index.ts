@@ -10,10 +10,11 @@ export type { ChangeSummary } from "./identity.ts";
 export { buildJsonPageColumns, type JsonPageRow, serializeJsonPage } from "./json-page.ts";
 export {
   RespondsWith,
+  RespondsWithCsv,
   RespondsWithJsonText,
   RespondsWithNoContent,
   RespondsWithPdf,
 } from "./openapi.ts";
 export { createPage, decodeCursor } from "./pagination.ts";
-export { createPdfResponse } from "./pdf-response.ts";
+export { createCsvResponse, createPdfResponse } from "./file-response.ts";
 export { Scope, type VendorScope } from "./vendor-scope.ts";

@@ -29,6 +29,13 @@ export function RespondsWithPdf() {
   });
 }
 
+export function RespondsWithCsv() {
+  return ApiResponse({
+    status: HttpStatus.OK,
+    content: { "text/csv": { schema: { type: "string" } } },
+  });
+}
+
 export function RespondsWithNoContent(status: HttpStatus = HttpStatus.NO_CONTENT) {
   return applyDecorators(HttpCode(status), ApiResponse({ status }));
 }

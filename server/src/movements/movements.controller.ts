@@ -1,4 +1,5 @@
 import {
+  accountOverviewSchema,
   type DocumentQuery,
   documentQuerySchema,
   type IdParams,
@@ -11,13 +12,17 @@ import {
 } from "@dawnstand/contract";
 import { Controller, Get, Param, Query, type StreamableFile } from "@nestjs/common";
 import {
+  createCsvResponse,
   createPdfResponse,
+  RespondsWith,
+  RespondsWithCsv,
   RespondsWithJsonText,
   RespondsWithPdf,
   Scope,
   type VendorScope,
 } from "../http/index.ts";
 import { AccountDocumentsService } from "./account-documents.service.ts";
+import { AccountExportService } from "./account-export.service.ts";
 import { MovementsService } from "./movements.service.ts";
 
 @Controller("movements")
@@ -25,6 +30,7 @@ export class MovementsController {
   constructor(
     private readonly movements: MovementsService,
     private readonly documents: AccountDocumentsService,
+    private readonly accountExport: AccountExportService,
   ) {}
 
   @Get()
@@ -34,6 +40,24 @@ export class MovementsController {
     @Query({ schema: movementQuerySchema }) query: MovementQuery,
   ): Promise<string> {
     return this.movements.getMovementPageJson(scope, query);
+  }
+
+  @Get("overview")
+  @RespondsWith(accountOverviewSchema)
+  getOverview(@Scope() scope: VendorScope) {
+    return this.movements.getOverview(scope);
+  }
+
+  @Get("export")
+  @RespondsWithCsv()
+  async exportMonth(
+    @Scope() scope: VendorScope,
+    @Query({ schema: monthlySummaryQuerySchema }) query: MonthlySummaryQuery,
+  ): Promise<StreamableFile> {
+    return createCsvResponse(
+      await this.accountExport.exportMonth(scope, query),
+      `account-${query.month}`,
+    );
   }
 
   @Get("summary")

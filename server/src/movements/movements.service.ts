@@ -1,11 +1,24 @@
-import { dateSchema, type MovementQuery, type MovementRecord } from "@dawnstand/contract";
+import {
+  type AccountOverview,
+  addDays,
+  dateSchema,
+  getSearchWords,
+  getToday,
+  type MovementQuery,
+  type MovementRecord,
+} from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { Any, EntityManager } from "typeorm";
 import { z } from "zod";
 import { AccountMovementEntity } from "../database/entities/account-movement.entity.ts";
+import { createLikePattern, mapMovementRow } from "../database/index.ts";
 import { decodeCursor, serializeJsonPage, type VendorScope } from "../http/index.ts";
-import { mapMovementRow } from "./movement-rows.ts";
+import { selectDueAmounts, selectOverbilledDebits } from "./overview-queries.ts";
+import { selectMatchingPage, selectMovementTotals } from "./search-queries.ts";
 import { selectMovementPage } from "./select-movement-page.ts";
+
+/** An older debit is compared with the count only on its order and its receipt. */
+const OVERBILLED_DAY_COUNT = 62;
 
 const sortKeySchema = z.tuple([dateSchema, z.int()]);
 type SortKey = z.infer<typeof sortKeySchema>;
@@ -24,14 +37,32 @@ export class MovementsService {
   /** Returns a `MovementPage` as JSON text. */
   async getMovementPageJson(scope: VendorScope, query: MovementQuery): Promise<string> {
     const [boundDate, boundSeq] = getUpperBound(query);
-    const rows = await selectMovementPage(this.manager, {
+    const patterns = query.q ? getSearchWords(query.q).map(createLikePattern) : [];
+    const parameters = {
       vendorId: scope.vendorId,
       from: query.from ?? "-infinity",
+      to: query.to ?? "infinity",
+      patterns,
       boundDate,
       boundSeq,
       limit: query.limit,
-    });
-    return serializeJsonPage(rows);
+    };
+    const selectPage = patterns.length > 0 ? selectMatchingPage : selectMovementPage;
+    const rows = await selectPage(this.manager, parameters);
+    const isFiltered = Boolean(query.from ?? query.to) || patterns.length > 0;
+    if (!isFiltered || query.after) return serializeJsonPage(rows);
+
+    const [totals] = await selectMovementTotals(this.manager, parameters);
+    return serializeJsonPage(rows.map((row) => ({ ...row, totals })));
+  }
+
+  async getOverview(scope: VendorScope): Promise<AccountOverview> {
+    const { vendorId } = scope;
+    const from = addDays(getToday(scope), -OVERBILLED_DAY_COUNT);
+    return {
+      dues: await selectDueAmounts(this.manager, { vendorId }),
+      overbilled: await selectOverbilledDebits(this.manager, { vendorId, from }),
+    };
   }
 
   /** Loads the movements that belong to any of `returnIds`, oldest first. */

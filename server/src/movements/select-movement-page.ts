@@ -2,7 +2,7 @@ import type { CalendarDate, Money } from "@dawnstand/contract";
 import { prepareQuery } from "../database/index.ts";
 import { buildJsonPageColumns, type JsonPageRow } from "../http/index.ts";
 
-interface PageParameters {
+export interface PageParameters {
   vendorId: string;
   from: CalendarDate;
   /** With `boundSeq`, the page's exclusive upper bound. */
@@ -10,6 +10,9 @@ interface PageParameters {
   boundSeq: number;
   limit: number;
 }
+
+export const ITEM_COLUMNS = `id, vendor_id, date, concept, debit::text, credit::text, due_date,
+  receipt_path, order_id, return_id`;
 
 /** Returns one row. The balance at the bound is the total through its month, less that month's rest. */
 export const selectMovementPage = prepareQuery<PageParameters, JsonPageRow & { balance: Money }>(`
@@ -36,7 +39,6 @@ export const selectMovementPage = prepareQuery<PageParameters, JsonPageRow & { b
   SELECT total AS balance, page.* FROM balances, LATERAL (
     SELECT ${buildJsonPageColumns("item.date, seq")}
     FROM movements, LATERAL (
-      SELECT id, vendor_id, date, concept, debit::text, credit::text, receipt_path, order_id,
-        return_id, (at_bound - newer_net)::text AS running_balance
+      SELECT ${ITEM_COLUMNS}, (at_bound - newer_net)::text AS running_balance
     ) AS item
   ) AS page`);

@@ -9,10 +9,11 @@ import {
   type Page,
 } from "@dawnstand/contract";
 import { type EntityManager, In } from "typeorm";
+import { AccountMovementEntity } from "../database/entities/account-movement.entity.ts";
 import { OrderLineEntity } from "../database/entities/order-line.entity.ts";
 import { OrderEntity } from "../database/entities/order.entity.ts";
 import { ProductEntity } from "../database/entities/product.entity.ts";
-import { loadPage, mapProductRow, sortDescending } from "../database/index.ts";
+import { loadPage, mapMovementRow, mapProductRow, sortDescending } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 import { type CountedLine, selectCounts } from "./count-queries.ts";
 
@@ -153,6 +154,10 @@ export async function loadOrder(
     .getOneOrFail();
 
   const { lines, removed_lines } = await loadOrderLines(manager, scope, order);
+  const movements = await manager.find(AccountMovementEntity, {
+    where: { order_id: id },
+    order: { date: "ASC", seq: "ASC" },
+  });
   const firstTitles = lines.slice(0, FIRST_TITLE_COUNT).map((line) => line.product.title);
   return {
     ...mapOrderSummary(order, firstTitles),
@@ -160,6 +165,7 @@ export async function loadOrder(
     removed_lines,
     events: order.events.map(({ state, at }) => ({ state, at: at.toISOString() })),
     cover_value: getCoverValue(lines),
+    movements: movements.map(mapMovementRow),
     open_complaint_id: order.complaints[0]?.id ?? null,
   };
 }

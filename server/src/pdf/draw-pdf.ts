@@ -1,7 +1,7 @@
 import { buffer } from "node:stream/consumers";
 import PDFDocument from "pdfkit";
 import { drawTable } from "./draw-table.ts";
-import { drawLine, drawLines, measureLine, wrapText } from "./draw-text.ts";
+import { drawLine, drawLines, getLineHeight, measureLine, wrapText } from "./draw-text.ts";
 import type { LabelledValue, PdfLayout } from "./pdf-layout.ts";
 import {
   COLORS,
@@ -83,6 +83,13 @@ function drawSignatureLines(document: PDFKit.PDFDocument, labels: string[]): voi
   });
 }
 
+/** Returns the height of what follows the tables. */
+function measureTrailer(document: PDFKit.PDFDocument, layout: PdfLayout): number {
+  const noteLines = wrapText(document, layout.note, TEXT_STYLES.caption, PAGE.contentWidth);
+  const signaturesHeight = layout.signatureLabels ? SIGNATURE_HEIGHT + GAP : 0;
+  return GAP + noteLines.length * getLineHeight(TEXT_STYLES.caption) + signaturesHeight;
+}
+
 function drawFooters(document: PDFKit.PDFDocument, layout: PdfLayout, title: string): void {
   const pageCount = document.bufferedPageRange().count;
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
@@ -110,8 +117,11 @@ export function drawPdf(layout: PdfLayout): Promise<Buffer> {
   drawLetterhead(document, layout);
   drawDetails(document, layout.details);
   drawKeyFigures(document, layout.keyFigures);
-  drawTable(document, layout.table);
-  document.y += GAP / 2;
+  const trailerHeight = measureTrailer(document, layout);
+  for (const table of layout.tables) {
+    drawTable(document, table, trailerHeight);
+    document.y += GAP;
+  }
   drawText(document, layout.note, TEXT_STYLES.caption);
   if (layout.signatureLabels) drawSignatureLines(document, layout.signatureLabels);
   drawFooters(document, layout, title);

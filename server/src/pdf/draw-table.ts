@@ -81,11 +81,16 @@ function getLastPageIndex(document: PDFKit.PDFDocument): number {
   return document.bufferedPageRange().count - 1;
 }
 
-function drawRow(document: PDFKit.PDFDocument, geometry: TableGeometry, row: TableRow): void {
+function measureRow(document: PDFKit.PDFDocument, geometry: TableGeometry, row: TableRow) {
   const style = scaleTextStyle(getRowStyle(row), geometry.fontScale);
   const textIndex = geometry.columns.findIndex((column) => column.type === "text");
   const textLines = wrapText(document, row.cells[textIndex] ?? "", style, geometry.textWidth);
   const height = textLines.length * getLineHeight(style) + 2 * CELL_PADDING.y;
+  return { style, textLines, height };
+}
+
+function drawRow(document: PDFKit.PDFDocument, geometry: TableGeometry, row: TableRow): void {
+  const { style, textLines, height } = measureRow(document, geometry, row);
   reserveHeight(document, Math.min(height, MAX_UNBROKEN_ROW_HEIGHT));
 
   const pageIndex = getLastPageIndex(document);
@@ -109,12 +114,25 @@ function drawRow(document: PDFKit.PDFDocument, geometry: TableGeometry, row: Tab
   drawRule(document, { y: bottom });
 }
 
-/** Draws `table` from the current position, with its headings on every page that it spans. */
-export function drawTable(document: PDFKit.PDFDocument, table: Table): void {
+/**
+ * Draws `table` from the current position, with its headings on every page that it spans. Its last
+ * plain row shares a page with the totals and the `trailerHeight` points that follow them.
+ */
+export function drawTable(document: PDFKit.PDFDocument, table: Table, trailerHeight: number): void {
   const geometry = measureTable(document, table);
+  reserveHeight(document, HEADING_HEIGHT + MAX_UNBROKEN_ROW_HEIGHT);
   const firstPageIndex = getLastPageIndex(document);
   drawHeadings(document, geometry, document.y);
-  for (const row of table.rows) drawRow(document, geometry, row);
+  const lastPlainIndex = table.rows.findLastIndex((row) => !row.isEmphasized);
+  const closingHeight = table.rows
+    .slice(lastPlainIndex)
+    .reduce((total, row) => total + measureRow(document, geometry, row).height, 0);
+  for (const [index, row] of table.rows.entries()) {
+    if (index === lastPlainIndex) {
+      reserveHeight(document, Math.min(closingHeight, MAX_UNBROKEN_ROW_HEIGHT) + trailerHeight);
+    }
+    drawRow(document, geometry, row);
+  }
 
   const bottom = document.y;
   for (let pageIndex = firstPageIndex + 1; pageIndex <= getLastPageIndex(document); pageIndex++) {

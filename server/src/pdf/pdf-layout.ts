@@ -28,7 +28,7 @@ export interface PdfLayout {
   subtitle: string;
   details: LabelledValue[];
   keyFigures: LabelledValue[];
-  table: Table;
+  tables: Table[];
   note: string;
   signatureLabels?: string[];
   formatPageNumber: (pageNumber: number, pageCount: number) => string;

@@ -12,7 +12,7 @@ import type { DocumentContent, PdfTask } from "./pdf.worker.ts";
 
 export type { MonthlySummary, SummaryMovement } from "./documents/monthly-summary.ts";
 export type { PackingSlip } from "./documents/packing-slip.ts";
-export type { Receipt } from "./documents/receipt.ts";
+export type { Receipt, ReceiptLine } from "./documents/receipt.ts";
 
 const THREAD_COUNT = 2;
 const MAX_DOCUMENTS_PER_VENDOR = 100;
@@ -72,7 +72,7 @@ export class PdfService implements OnApplicationShutdown {
       currency: scope.currency,
       today: getToday(scope),
       distributorName: distributor.name,
-      vendorId: vendor.id,
+      vendorEmail: vendor.auth_subject,
       vendorName: vendor.name,
     };
   }

@@ -9,7 +9,7 @@ import {
 } from "@dawnstand/contract";
 import type { EntityManager } from "typeorm";
 import { z } from "zod";
-import { prepareQuery } from "../database/index.ts";
+import { createLikePattern, prepareQuery } from "../database/index.ts";
 import {
   buildJsonPageColumns,
   decodeCursor,
@@ -45,10 +45,6 @@ const selectMatches = prepareQuery<SearchParameters, JsonPageRow>(`
       price::text, cover_url, get_displayed_kind(kind, edition_date, :today) AS kind, orderable
     FROM products WHERE id = product_id
   ) AS item`);
-
-function createLikePattern(word: string): string {
-  return `%${word.replace(/[\\%_]/g, "\\$&")}%`;
-}
 
 /** Returns the longest word that a trigram index can look up, as the likeliest to be rare. */
 function findIndexableWord(words: string[]): string | undefined {

@@ -34,13 +34,13 @@ import {
   type StreamableFile,
 } from "@nestjs/common";
 import {
+  createPdfResponse,
   RespondsWith,
   RespondsWithNoContent,
   RespondsWithPdf,
   Scope,
   type VendorScope,
 } from "../http/index.ts";
-import { createPdfResponse } from "../http/pdf-response.ts";
 import { ReturnWritesService } from "./return-writes.service.ts";
 import { ReturnsService } from "./returns.service.ts";
 

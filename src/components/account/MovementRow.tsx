@@ -1,4 +1,6 @@
 import {
+  getAbsoluteAmount,
+  getBalanceStatus,
   getNetAmount,
   isZeroAmount,
   type Money,
@@ -9,9 +11,9 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Panel } from "@/src/components/ui/Panel";
+import { ToneTag } from "@/src/components/ui/ToneTag";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { Typography } from "@/src/components/ui/Typography";
-import { useBalanceFormat } from "@/src/hooks/account/use-balance-format";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { ReceiptButton } from "./ReceiptButton";
@@ -19,17 +21,24 @@ import { ReceiptButton } from "./ReceiptButton";
 /** A return's credit comes without a running balance. */
 export type ListedMovement = MovementRecord & { running_balance?: Money };
 
-type Props = { movement: ListedMovement; onPress: (movement: ListedMovement) => void };
+type Props = {
+  movement: ListedMovement;
+  overbilledAmount?: Money;
+  onPress: (movement: ListedMovement) => void;
+};
 
 function getMovementType({ debit, credit }: MovementRecord) {
   if (isZeroAmount(credit)) return "debit";
   return isZeroAmount(debit) ? "credit" : "debitAndCredit";
 }
 
-export const MovementRow = memo(function MovementRow({ movement, onPress }: Props) {
+export const MovementRow = memo(function MovementRow({
+  movement,
+  overbilledAmount,
+  onPress,
+}: Props) {
   const { t } = useTranslation();
-  const { formatDate, formatSignedAmount } = useFormatters();
-  const formatBalance = useBalanceFormat();
+  const { formatAmount, formatDate, formatSignedAmount } = useFormatters();
   const styles = useStyles();
   const netAmount = getNetAmount(movement);
 
@@ -54,10 +63,21 @@ export const MovementRow = memo(function MovementRow({ movement, onPress }: Prop
           </Typography>
           {movement.running_balance !== undefined && (
             <Typography variant="caption" align="right" testID="movement-balance">
-              {t("account.movement.balance", { amount: formatBalance(movement.running_balance) })}
+              {t(`account.movement.balance.${getBalanceStatus(movement.running_balance)}`, {
+                amount: formatAmount(getAbsoluteAmount(movement.running_balance)),
+              })}
             </Typography>
           )}
         </View>
+        {overbilledAmount !== undefined && (
+          <View style={styles.tag}>
+            <ToneTag
+              tone="amber"
+              label={t("bill.overbilled", { amount: formatAmount(overbilledAmount) })}
+              testID="movement-overbilled"
+            />
+          </View>
+        )}
       </Touchable>
       {/* The key keeps a running download's spinner off the next movement of a recycled row. */}
       <ReceiptButton key={movement.id} movement={movement} />
@@ -79,4 +99,5 @@ const useStyles = createThemedStyles(({ size, space }) => ({
   },
   description: { flexGrow: 1, flexBasis: "40%" },
   amounts: { marginLeft: "auto", maxWidth: "100%" },
+  tag: { width: "100%", marginTop: space.xs },
 }));

@@ -1,8 +1,8 @@
 import type { MovementRecord } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
-import { createReceiptRequest } from "@/src/api/pdf-requests";
+import { createReceiptRequest } from "@/src/api/file-requests";
 import { RoundButton } from "@/src/components/ui/RoundButton";
-import { usePdfDownload } from "@/src/hooks/pdf/use-pdf-download";
+import { useFileDownload } from "@/src/hooks/files/use-file-download";
 import { useToast } from "@/src/hooks/use-toast";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
 
@@ -11,7 +11,7 @@ type Props = { movement: MovementRecord };
 export function ReceiptButton({ movement }: Props) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const download = usePdfDownload(createReceiptRequest(t, movement), (errorCode) =>
+  const download = useFileDownload(createReceiptRequest(t, movement), (errorCode) =>
     showToast({ tone: "red", message: translateErrorCode(t, errorCode) }),
   );
   return (

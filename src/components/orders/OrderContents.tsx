@@ -8,9 +8,9 @@ import { SectionHeading } from "@/src/components/ui/SectionHeading";
 import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useRefreshControl } from "@/src/hooks/ui/use-refresh-control";
 import { sortOrderLines } from "@/src/utils/orders/sort-order-lines";
+import { OrderBill } from "./OrderBill";
 import { OrderLineRow } from "./OrderLineRow";
 import { OrderOverview } from "./OrderOverview";
-import { OrderTotals } from "./OrderTotals";
 
 type Props = { order: Order; onRefresh: () => unknown };
 
@@ -33,6 +33,7 @@ export function OrderContents({ order, onRefresh }: Props) {
       header={
         <>
           <OrderOverview order={order} />
+          <OrderBill order={order} />
           {complaints.length > 0 && <SectionHeading title={t("orders.complaints")} />}
           {complaints.map((complaint) => (
             <OrderComplaintRow key={complaint.id} complaint={complaint} />
@@ -41,7 +42,6 @@ export function OrderContents({ order, onRefresh }: Props) {
         </>
       }
       renderItem={({ item }) => <OrderLineRow line={item} state={order.state} />}
-      footer={<OrderTotals lines={order.lines} />}
       refreshControl={refreshControl}
     />
   );

@@ -1,8 +1,8 @@
 import type { VendorReturn } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { createPackingSlipRequest } from "@/src/api/pdf-requests";
-import { PdfButton } from "@/src/components/pdf/PdfButton";
+import { createPackingSlipRequest } from "@/src/api/file-requests";
+import { DownloadButton } from "@/src/components/files/DownloadButton";
 import { PillButton } from "@/src/components/ui/PillButton";
 
 type Props = { vendorReturn: VendorReturn };
@@ -20,7 +20,7 @@ export function ReturnAction({ vendorReturn: { id, form_id, state } }: Props) {
   }
   return (
     <>
-      <PdfButton
+      <DownloadButton
         label={t("returns.packingSlip.title")}
         request={createPackingSlipRequest(t, id)}
         testID="return-packing-slip"

@@ -1,16 +1,14 @@
 import { getSellThroughRate, type SellThrough, type SellThroughItem } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { QueryFallback } from "@/src/components/requests/QueryFallback";
-import { CoverTile } from "@/src/components/ui/CoverTile";
 import { RowGroup } from "@/src/components/ui/RowGroup";
 import { ToneTag } from "@/src/components/ui/ToneTag";
 import { Typography } from "@/src/components/ui/Typography";
 import { useSellThroughRanking } from "@/src/hooks/sales/use-sell-through-ranking";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { Tone } from "@/src/theme";
 import type { QueryState } from "@/src/utils/requests/query-state";
+import { RankingRow } from "./RankingRow";
 
 const GROUPS = [
   { name: "best", tone: "green" },
@@ -44,24 +42,11 @@ export function SellThroughRanking({ query, posId }: Props) {
 function SellThroughRow({ item, tone }: { item: SellThroughItem; tone: Tone }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
-  const styles = useStyles();
   return (
-    <View style={styles.row}>
-      <CoverTile title={item.title} coverUrl={item.cover_url} />
-      <View style={styles.texts}>
-        <Typography variant="strong" numberOfLines={2}>
-          {item.title}
-        </Typography>
-        <Typography variant="caption">
-          {t("sales.sellThrough.soldOfReceived", { sold: item.sold, count: item.received })}
-        </Typography>
-      </View>
-      <ToneTag tone={tone} label={formatPercent(getSellThroughRate(item))} />
-    </View>
+    <RankingRow
+      publication={item}
+      caption={t("sales.sellThrough.soldOfReceived", { sold: item.sold, count: item.received })}
+      trailing={<ToneTag tone={tone} label={formatPercent(getSellThroughRate(item))} />}
+    />
   );
 }
-
-const useStyles = createThemedStyles(({ space }) => ({
-  row: { flexDirection: "row", alignItems: "center", gap: space.md, padding: space.md },
-  texts: { flex: 1 },
-}));

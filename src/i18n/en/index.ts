@@ -1,8 +1,10 @@
 export { about } from "./about";
 export { account } from "./account";
+export { bill } from "./bill";
 export { common } from "./common";
 export { countList } from "./count-list";
 export { dailyLogs } from "./daily-logs";
+export { earnings } from "./earnings";
 export { figureQuestions } from "./figure-questions";
 export { maps } from "./maps";
 export { messages } from "./messages";

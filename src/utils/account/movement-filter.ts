@@ -1,4 +1,11 @@
-import { type CalendarDate, getMonth, getMonthRange } from "@dawnstand/contract";
+import {
+  type CalendarDate,
+  getMonth,
+  getMonthRange,
+  getSearchWords,
+  type Movement,
+  normalizeSearchText,
+} from "@dawnstand/contract";
 
 export interface DateRange {
   from: CalendarDate;
@@ -22,4 +29,13 @@ export function getFilterRange(filter: MovementFilter, today: CalendarDate): Dat
     case "custom":
       return filter.range;
   }
+}
+
+/** Matches as `GET /movements?q=` does. */
+export function searchMovements(movements: readonly Movement[], searchText: string): Movement[] {
+  const words = getSearchWords(searchText);
+  return movements.filter((movement) => {
+    const concept = normalizeSearchText(movement.concept);
+    return words.every((word) => concept.includes(word));
+  });
 }

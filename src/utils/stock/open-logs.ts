@@ -2,12 +2,14 @@ import type {
   DailyLogKey,
   LogFigures,
   LoggedEdition,
+  Money,
   Product,
   RecentLog,
 } from "@dawnstand/contract";
 
 interface OpenLogRow extends LogFigures {
   product: Product;
+  price: Money;
   syncStatus: string;
   /** Absent if the phone has never read the row from the server. */
   updated_at?: string;

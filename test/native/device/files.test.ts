@@ -5,7 +5,7 @@ import { files } from "@/src/device/files";
 /** Shares a document and returns the file that reached the share sheet. */
 async function shareReceipt(byteValues: number[]) {
   const bytes = new Uint8Array(byteValues).buffer;
-  await files.sharePdf({ fileName: "receipt.pdf", title: "Receipt", bytes });
+  await files.shareFile({ format: "pdf", fileName: "receipt.pdf", title: "Receipt", bytes });
   return new File(shareAsync.mock.lastCall[0]);
 }
 
@@ -16,6 +16,20 @@ test("opens the share sheet with the type that each platform reads", async () =>
     mimeType: "application/pdf",
     UTI: "com.adobe.pdf",
     dialogTitle: "Receipt",
+  });
+});
+
+test("shares a CSV file as one", async () => {
+  await files.shareFile({
+    format: "csv",
+    fileName: "account.csv",
+    title: "Account",
+    bytes: new ArrayBuffer(1),
+  });
+
+  expect(shareAsync.mock.lastCall[1]).toMatchObject({
+    mimeType: "text/csv",
+    UTI: "public.comma-separated-values-text",
   });
 });
 

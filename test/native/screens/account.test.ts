@@ -14,7 +14,9 @@ import {
   network,
   phone,
   press,
+  runPoll,
 } from "../support/harness";
+import { typeSearchText } from "./steps/clock";
 
 const LAST_MONTH = getMonth(getTestDate(), -1);
 
@@ -34,6 +36,70 @@ test("a month's movements keep the running balance of the whole account", async 
   await press(screen.getByRole("radio", { name: "This month" }));
 
   expect(getTexts("movement-balance")).toEqual(["Balance €70.00"]);
+});
+
+test("a period shows its totals", async () => {
+  await openAccount();
+
+  await press(screen.getByRole("radio", { name: "Last month" }));
+
+  expect(getText("account-totals")).toMatch(/1 movement.*debits.*€0\.00.*credits.*€100\.00/s);
+});
+
+test("the overdue amount leads to everything that is due", async () => {
+  await backOffice.addMovement(vendor, { debit: "150.00", due_date: getTestDate(-1) });
+  await backOffice.addMovement(vendor, { debit: "8.00", due_date: getTestDate() });
+  await openAccount();
+
+  await press(screen.getByText("€50.00 is overdue"));
+
+  expect(getTexts("due-row")).toEqual(
+    [/Overdue.*€50\.00/, /Today.*€8\.00/, /No due date given.*€30\.00/].map((pattern) =>
+      expect.stringMatching(pattern),
+    ),
+  );
+});
+
+describe("a search", () => {
+  async function searchAccount(text) {
+    await press("account-search-toggle");
+    await typeSearchText("account-search", text);
+  }
+
+  test("lists the matching movements with their totals", async () => {
+    await openAccount();
+
+    await searchAccount("WEEKLY");
+
+    expect(getTexts("movement-balance")).toEqual(["Balance €70.00"]);
+    expect(getText("account-totals")).toContain("1 movement");
+  });
+
+  test("offline, covers the cached movements and says so", async () => {
+    await openAccount();
+    await network.enableAirplaneMode();
+
+    await searchAccount("tránsfer");
+
+    expect(getTexts("movement-balance")).toEqual(["Balance €100.00"]);
+    expect(getText("account-search-partial")).toContain("saved on this phone");
+  });
+});
+
+test("a debit and its order say by how much it exceeds the count", async () => {
+  await backOffice.update("vendors", vendor.id, { discount_percent: 25 });
+  const { order } = await addReturnableDelivery(backOffice, vendor);
+  await backOffice.addMovement(vendor, { concept: "Delivery", debit: "18.80", order_id: order.id });
+  const client = await openAccount();
+  await client.put(`/orders/${order.id}/check-in`, {
+    lines: [{ line_id: order.lines[0].id, counted_qty: 7 }],
+  });
+  await runPoll();
+  expect(getText("movement-overbilled")).toBe("Billed €5.64 more than you counted");
+
+  await app.navigate(`/order/${order.id}`);
+
+  expect(getText("order-bill")).toMatch(/7 of 10 copies.*€17\.50.*€18\.80.*€13\.16.*€5\.64 more/s);
 });
 
 test("chosen dates filter the movements", async () => {
@@ -58,6 +124,7 @@ test("a large debt is shown whole, as owed", async () => {
   expect(getText("account-balance")).toBe("€12,345,678,831.23");
   expect(getText("account-balance-status")).toBe("You owe");
   expect(screen.getByText(/€12,345,678,901\.23/)).toBeOnTheScreen();
+  expect(getTexts("movement-balance")[0]).toBe("Balance owed €12,345,678,831.23");
 });
 
 test("markup in a concept is shown as typed", async () => {
@@ -110,6 +177,7 @@ test("running balances join after a movement is backdated between two pages", as
     const { status, body } = await client.get(`${path}${path.includes("?") ? "&" : "?"}limit=1`);
     return { status, body: JSON.stringify(body) };
   });
+  network.interceptApi("/movements/overview", forwardRequest);
   network.interceptApi("/movements?after=", respondWithError(503, "service_unavailable"));
   await app.restart("/account");
   expect(getTexts("movement-balance")).toEqual(["Balance €70.00"]);
@@ -137,6 +205,18 @@ describe("the share sheet", () => {
     const summary = await phone.readSharedPdf();
     expect(summary.text).toContain("Closing balance · In your favour €100.00");
     expect(request.path).not.toContain(token);
+  });
+
+  test("gets a month's CSV", async () => {
+    await openAccount();
+
+    await press("account-summary");
+    await press("summary-format-csv");
+    await press(`summary-month-${LAST_MONTH}`);
+
+    const file = new File(shareAsync.mock.lastCall[0]);
+    expect(file.name).toBe(`account-${LAST_MONTH}.csv`);
+    expect(Buffer.from(file.bytesSync()).toString()).toContain("Bank transfer,0.00,100.00,100.00");
   });
 
   test("gets a Spanish receipt on a Spanish phone", async () => {
@@ -176,7 +256,7 @@ describe("the share sheet", () => {
 
     await press(screen.getByLabelText("Download receipt: Weekly supply"));
 
-    expect(getText("toast")).toContain("The PDF couldn’t be opened.");
+    expect(getText("toast")).toContain("The file couldn’t be opened.");
   });
 
   test("leaves no file on the phone after sign-out", async () => {

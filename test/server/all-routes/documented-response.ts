@@ -8,6 +8,7 @@ const pdfSchema = z.instanceof(Buffer).refine((bytes) => bytes.toString().starts
 function createBodySchema({ content }) {
   if (!content) return z.undefined();
   if (content["application/pdf"]) return pdfSchema;
+  if (content["text/csv"]) return z.instanceof(Buffer);
   return z.fromJSONSchema(content["application/json"].schema, { defaultTarget: "openapi-3.0" });
 }
 

@@ -178,6 +178,10 @@ export const SAMPLE_REQUESTS: [route: string, buildInput: BuildInput][] = [
   ["GET /sales", () => ({})],
   ["GET /sales", ({ pointOfSale }) => ({ query: { pos_id: pointOfSale.id } })],
   ["GET /sales/sell-through", ({ pointOfSale }) => ({ query: { pos_id: pointOfSale.id } })],
+  [
+    "GET /earnings",
+    ({ pointOfSale }) => ({ query: { month: date.slice(0, 7), pos_id: pointOfSale.id } }),
+  ],
   ["GET /tasks", () => ({})],
 
   ["GET /route-stops", () => ({ query: { date } })],
@@ -212,6 +216,9 @@ export const SAMPLE_REQUESTS: [route: string, buildInput: BuildInput][] = [
   ...listMessageSamples("subscriber_complaint", (account) => account.subscriberComplaint),
 
   ["GET /movements", () => ({ query: { from: getTestDate(-7), to: date } })],
+  ["GET /movements", () => ({ query: { q: "bank" } })],
+  ["GET /movements/overview", () => ({})],
+  ["GET /movements/export", () => ({ query: { month: date.slice(0, 7) } })],
   ["GET /movements/summary", () => ({ query: { month: date.slice(0, 7) } })],
   ["GET /movements/:id/receipt", ({ movement }) => buildPath(movement)],
   ["GET /return-forms", () => ({})],

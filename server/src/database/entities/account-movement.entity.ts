@@ -17,6 +17,8 @@ import { VendorEntity } from "./vendor.entity.ts";
 @Index("account_movements_by_date", ["vendor_id", "date", "seq"])
 @Index("account_movements_by_order", ["order_id"], { where: "order_id IS NOT NULL" })
 @Index("account_movements_by_return", ["return_id"], { where: "return_id IS NOT NULL" })
+// On (vendor_id, coalesce(due_date, date), seq).
+@Index("debits_by_due_date", { synchronize: false })
 @Check("date_is_in_range", "date BETWEEN '1900-01-01' AND '2999-12-31'")
 @Check("due_date_is_in_range", "due_date BETWEEN '1900-01-01' AND '2999-12-31'")
 @Check("debit_is_not_negative", "debit >= 0 AND debit <> 'NaN'")
@@ -33,6 +35,9 @@ export class AccountMovementEntity {
 
   @Column("text")
   concept!: string;
+
+  @Column({ type: "text", nullable: true, select: false, insert: false, update: false })
+  search_concept!: string;
 
   @Column({ type: "numeric", precision: 18, scale: 2, default: 0 })
   debit!: string;

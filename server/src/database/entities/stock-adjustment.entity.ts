@@ -10,7 +10,7 @@ import { ProductEntity } from "./product.entity.ts";
   where: "product_edition_date IS NOT NULL",
 })
 @Index("incoming_moves_by_edition_date", { synchronize: false })
-@Index("stock_adjustments_by_date", ["pos_id", "date"], { where: "undone_at IS NULL" })
+@Index("stock_adjustments_by_date", ["pos_id", "date"])
 @Index("incoming_moves_by_time", ["to_pos_id", "created_at"])
 @Check("qty_is_positive", "qty > 0")
 @Check("reason_is_known", "reason IN ('moved', 'damaged', 'lost')")

@@ -57,7 +57,7 @@ export class CreateCountsAndAdjustments1799479964873 implements MigrationInterfa
         PRIMARY KEY (id, vendor_id),
         CONSTRAINT only_move_has_destination CHECK ((reason = 'moved') = (to_pos_id IS NOT NULL))
       );
-      CREATE INDEX stock_adjustments_by_date ON stock_adjustments (pos_id, date) WHERE undone_at IS NULL;
+      CREATE INDEX stock_adjustments_by_date ON stock_adjustments (pos_id, date);
       CREATE INDEX incoming_moves_by_time ON stock_adjustments (to_pos_id, created_at);
     `);
   }

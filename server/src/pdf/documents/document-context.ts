@@ -1,4 +1,11 @@
-import { type CalendarDate, formatAmount, type Language, type Money } from "@dawnstand/contract";
+import {
+  type CalendarDate,
+  formatAmount,
+  formatCalendarDate,
+  formatCalendarMonth,
+  type Language,
+  type Money,
+} from "@dawnstand/contract";
 import type { LabelledValue } from "../pdf-layout.ts";
 import { DOCUMENT_TEXT } from "./translations.ts";
 
@@ -9,21 +16,18 @@ export interface DocumentContext {
   currency: string;
   today: CalendarDate;
   distributorName: string;
-  vendorId: string;
+  /** The address by which the vendor signs in and the back office names the account. */
+  vendorEmail: string;
   vendorName: string;
 }
 
 export function createFormatters(context: DocumentContext) {
-  // A calendar date parses as midnight UTC, so it is formatted in UTC whatever the server's zone.
-  function createDateFormatter(options: Intl.DateTimeFormatOptions) {
-    const formatter = new Intl.DateTimeFormat(context.locale, { ...options, timeZone: "UTC" });
-    return (date: CalendarDate) => formatter.format(new Date(date));
-  }
-  const formatDate = createDateFormatter({ day: "numeric", month: "short", year: "numeric" });
+  const { language } = context;
+  const formatDate = (date: CalendarDate) => formatCalendarDate(date, { language });
   const countFormatter = new Intl.NumberFormat(context.locale);
   return {
     formatDate,
-    formatMonth: createDateFormatter({ month: "long", year: "numeric" }),
+    formatMonth: (month: string) => formatCalendarMonth(month, language),
     formatPeriod: (from: CalendarDate, to: CalendarDate) =>
       `${formatDate(from)} – ${formatDate(to)}`,
     formatAmount: (amount: Money) => formatAmount(amount, context),
@@ -40,7 +44,7 @@ export function createBaseLayout(context: DocumentContext, details: LabelledValu
     formatPageNumber: text.formatPageNumber,
     details: [
       { label: text.vendor, value: context.vendorName },
-      { label: text.vendorAccount, value: context.vendorId },
+      { label: text.vendorAccount, value: context.vendorEmail },
       { label: text.issuedOn, value: createFormatters(context).formatDate(context.today) },
       { label: text.currency, value: context.currency },
       ...details,

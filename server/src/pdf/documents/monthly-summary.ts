@@ -1,6 +1,8 @@
 import {
   type CalendarDate,
+  getAbsoluteAmount,
   getBalanceStatus,
+  getMonth,
   getMonthRange,
   getNetAmount,
   isZeroAmount,
@@ -30,14 +32,26 @@ export interface MonthlySummary {
 
 export function createMonthlySummaryLayout(
   context: DocumentContext,
-  { month, openingBalance, movements }: MonthlySummary,
+  { month, openingBalance, movements: monthMovements }: MonthlySummary,
 ): PdfLayout {
   const text = DOCUMENT_TEXT[context.language];
   const { summary } = text;
   const { formatAmount, formatCount, formatDate, formatMonth, formatPeriod } =
     createFormatters(context);
   const formatNonZeroAmount = (amount: Money) => (isZeroAmount(amount) ? "" : formatAmount(amount));
-  const { from, to } = getMonthRange(month);
+  const formatBalance = (amount: Money) =>
+    getBalanceStatus(amount) === "owed"
+      ? summary.formatOwed(formatAmount(getAbsoluteAmount(amount)))
+      : formatAmount(amount);
+
+  const { from, to: monthEnd } = getMonthRange(month);
+  const to = getMonth(context.today) === month ? context.today : monthEnd;
+  const movements = monthMovements.filter(({ date }) => date <= to);
+  const notes = [summary.note];
+  if (context.today <= monthEnd) notes.push(summary.provisionalNote);
+  if (movements.length < monthMovements.length) {
+    notes.push(summary.formatLaterNote(monthMovements.length - movements.length));
+  }
 
   let balance = openingBalance;
   const movementRows: TableRow[] = [];
@@ -50,14 +64,13 @@ export function createMonthlySummaryLayout(
         movement.concept,
         formatNonZeroAmount(movement.debit),
         formatNonZeroAmount(movement.credit),
-        formatAmount(balance),
+        formatBalance(balance),
       ],
     });
   }
   if (movements.length === 0) movementRows.push({ cells: ["", "", summary.noMovements] });
 
-  const opening = formatAmount(openingBalance);
-  const closing = formatAmount(balance);
+  const opening = formatBalance(openingBalance);
   const totalDebit = formatAmount(sumAmounts(movements.map(({ debit }) => debit)));
   const totalCredit = formatAmount(sumAmounts(movements.map(({ credit }) => credit)));
   const closingLabel = `${summary.closingBalance} · ${summary.status[getBalanceStatus(balance)]}`;
@@ -68,32 +81,44 @@ export function createMonthlySummaryLayout(
       { label: summary.movementCount, value: formatCount(movements.length) },
     ]),
     title: summary.title,
-    subtitle: formatMonth(from),
+    subtitle: formatMonth(month),
     keyFigures: [
       { label: summary.openingBalance, value: opening },
       { label: summary.totalDebit, value: totalDebit },
       { label: summary.totalCredit, value: totalCredit },
-      { label: summary.closingBalance, value: closing },
+      { label: summary.closingBalance, value: formatBalance(balance) },
     ],
-    table: {
-      columns: [
-        { heading: text.date, type: "label" },
-        { heading: summary.entryNumber, type: "label" },
-        { heading: text.concept, type: "text" },
-        { heading: text.debit, type: "number" },
-        { heading: text.credit, type: "number" },
-        { heading: text.balance, type: "number" },
-      ],
-      rows: [
-        {
-          cells: [formatDate(from), "", summary.openingBalance, "", "", opening],
-          isEmphasized: true,
-        },
-        ...movementRows,
-        { cells: ["", "", text.totals, totalDebit, totalCredit], isEmphasized: true },
-        { cells: [formatDate(to), "", closingLabel, "", "", closing], isEmphasized: true },
-      ],
-    },
-    note: context.today > to ? summary.note : `${summary.note} ${summary.provisionalNote}`,
+    tables: [
+      {
+        columns: [
+          { heading: text.date, type: "label" },
+          { heading: summary.entryNumber, type: "label" },
+          { heading: text.concept, type: "text" },
+          { heading: text.debit, type: "number" },
+          { heading: text.credit, type: "number" },
+          { heading: text.balance, type: "number" },
+        ],
+        rows: [
+          {
+            cells: [formatDate(from), "", summary.openingBalance, "", "", opening],
+            isEmphasized: true,
+          },
+          ...movementRows,
+          { cells: ["", "", text.totals, totalDebit, totalCredit], isEmphasized: true },
+          {
+            cells: [
+              formatDate(to),
+              "",
+              closingLabel,
+              "",
+              "",
+              formatAmount(getAbsoluteAmount(balance)),
+            ],
+            isEmphasized: true,
+          },
+        ],
+      },
+    ],
+    note: notes.join(" "),
   };
 }

@@ -37,33 +37,35 @@ export function createPackingSlipLayout(
     title: packingSlip.title,
     subtitle: packingSlip.formatReference(getReturnReference(vendorReturn.id)),
     keyFigures: [
-      { label: packingSlip.copies, value: copyCount },
+      { label: text.copies, value: copyCount },
       { label: packingSlip.editionCount, value: formatCount(totals.editionCount) },
       { label: packingSlip.coverValue, value: coverValue },
     ],
-    table: {
-      columns: [
-        { heading: packingSlip.publication, type: "text" },
-        { heading: packingSlip.edition, type: "label" },
-        { heading: text.date, type: "label" },
-        { heading: packingSlip.copies, type: "number" },
-        { heading: packingSlip.price, type: "number" },
-        { heading: packingSlip.value, type: "number" },
-      ],
-      rows: [
-        ...lines.map(({ product, qty }) => ({
-          cells: [
-            `${product.title}\n${product.barcode}`,
-            String(product.edition),
-            formatDate(product.edition_date),
-            formatCount(qty),
-            formatAmount(product.price),
-            formatAmount(multiplyAmount(product.price, qty)),
-          ],
-        })),
-        { cells: [text.totals, "", "", copyCount, "", coverValue], isEmphasized: true },
-      ],
-    },
+    tables: [
+      {
+        columns: [
+          { heading: packingSlip.publication, type: "text" },
+          { heading: text.edition, type: "label" },
+          { heading: text.date, type: "label" },
+          { heading: text.copies, type: "number" },
+          { heading: packingSlip.price, type: "number" },
+          { heading: packingSlip.value, type: "number" },
+        ],
+        rows: [
+          ...lines.map(({ product, qty }) => ({
+            cells: [
+              `${product.title}\n${product.barcode}`,
+              String(product.edition),
+              formatDate(product.edition_date),
+              formatCount(qty),
+              formatAmount(product.price),
+              formatAmount(multiplyAmount(product.price, qty)),
+            ],
+          })),
+          { cells: [text.totals, "", "", copyCount, "", coverValue], isEmphasized: true },
+        ],
+      },
+    ],
     note: packingSlip.note,
     signatureLabels: packingSlip.signatures,
   };

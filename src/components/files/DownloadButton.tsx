@@ -1,16 +1,16 @@
 import { useTranslation } from "react-i18next";
-import type { PdfRequest } from "@/src/api/pdf-requests";
+import type { FileRequest } from "@/src/api/file-requests";
 import { ErrorCodeNotice } from "@/src/components/requests/ErrorCodeNotice";
 import { PillButton } from "@/src/components/ui/PillButton";
-import { usePdfDownload } from "@/src/hooks/pdf/use-pdf-download";
+import { useFileDownload } from "@/src/hooks/files/use-file-download";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
 
-type Props = { label: string; request: PdfRequest; testID?: string };
+type Props = { label: string; request: FileRequest; testID?: string };
 
-export function PdfButton({ label, request, testID }: Props) {
+export function DownloadButton({ label, request, testID }: Props) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const download = usePdfDownload(request);
+  const download = useFileDownload(request);
   return (
     <>
       <PillButton

@@ -1,5 +1,5 @@
 import type { MovementRecord } from "@dawnstand/contract";
-import type { AccountMovementEntity } from "../database/entities/account-movement.entity.ts";
+import type { AccountMovementEntity } from "./entities/account-movement.entity.ts";
 
 export function mapMovementRow(row: AccountMovementEntity): MovementRecord {
   return {
@@ -9,6 +9,7 @@ export function mapMovementRow(row: AccountMovementEntity): MovementRecord {
     concept: row.concept,
     debit: row.debit,
     credit: row.credit,
+    due_date: row.due_date,
     receipt_path: row.receipt_path,
     order_id: row.order_id,
     return_id: row.return_id,
