@@ -7,6 +7,7 @@ import { loadNews } from "./news.ts";
 import { loadOrderComplaint, loadOrders } from "./orders.ts";
 import { loadReturnForms, loadReturns } from "./returns.ts";
 import { loadRoutes } from "./routes.ts";
+import { loadAdjustments, loadDeliveryCounts } from "./stock-changes.ts";
 import { loadSubscriberComplaints } from "./subscriber-complaints.ts";
 import { listSubscribers } from "./subscribers.ts";
 import { isMainKiosk, loadDailyLogs, type KioskTrade } from "./trade.ts";
@@ -61,8 +62,10 @@ export async function loadSampleData({
 
     await loadOrders(client, trades);
     for (const trade of trades) await loadDailyLogs(trade);
+    for (const trade of trades) await loadDeliveryCounts(trade);
     await loadReturns(client, mainTrades);
     for (const trade of mainTrades) {
+      await loadAdjustments(trade);
       await loadOrderComplaint(trade);
       await loadSubscriberComplaints(trade);
       await loadPayments(trade);

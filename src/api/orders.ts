@@ -1,7 +1,7 @@
 import type { Order, OrderQuery, OrderSummary, Page } from "@dawnstand/contract";
 import { api, PAGED } from "./base-api";
 
-export type OrderFilter = Pick<OrderQuery, "type" | "state">;
+export type OrderFilter = Pick<OrderQuery, "type" | "state" | "origin">;
 
 export const ordersApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -9,7 +9,7 @@ import type {
 } from "@dawnstand/contract";
 import { api } from "./base-api";
 
-const salesApi = api.injectEndpoints({
+export const salesApi = api.injectEndpoints({
   endpoints: (build) => ({
     getSalesDays: build.query<Page<SalesDay>, SalesQuery>({
       query: (params) => ({ url: "/sales", params }),

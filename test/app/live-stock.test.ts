@@ -25,7 +25,11 @@ function createOpenLog({ isLoaded = true, ...fields }) {
 }
 
 function getLevel(logFields, { posId = "station", round, fetched = snapshot } = {}) {
-  return getLiveStockLevel(fetched, posId, { openLogs: [createOpenLog(logFields)], round });
+  return getLiveStockLevel(fetched, posId, {
+    openLogs: [createOpenLog(logFields)],
+    round,
+    sources: new Map(),
+  });
 }
 
 test("a log that the snapshot already includes is not counted twice", () => {

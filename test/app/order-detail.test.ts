@@ -12,11 +12,11 @@ function buildOrder(deliveredQuantities) {
     id: crypto.randomUUID(),
     number: 1042,
     state: "delivered",
-    short_count: deliveredQuantities.reduce((total, quantity) => total + 10 - quantity, 0),
     lines: deliveredQuantities.map((quantity) => ({
       id: crypto.randomUUID(),
       product: buildProduct({ title: "Garden Life", edition: 212 }),
       qty: 10,
+      unit_price: "2.50",
       delivered_qty: quantity,
     })),
   };
@@ -25,21 +25,29 @@ function buildOrder(deliveredQuantities) {
 describe("buildShortageClaim", () => {
   test("claims the short lines only", () => {
     const order = buildOrder([10, 7]);
-    expect(buildShortageClaim(i18n.t, order)).toEqual({
+    expect(buildShortageClaim(i18n.t, String, order)).toEqual({
       order_id: order.id,
       reason: "missing",
       line_ids: [order.lines[1].id],
-      text: "Order 1042 came 3 copies short.\nGarden Life, No. 212: received 7 of 10.",
+      text: "Order 1042 came 3 copies short. That is 7.50 at cover price.\nGarden Life, No. 212: received 7 of 10.",
     });
   });
 
+  test("claims the vendor's count of what will be billed, at cost too", () => {
+    const order = buildOrder([12]);
+    Object.assign(order.lines[0], { counted_qty: 8, unit_cost: "1.88" });
+    expect(buildShortageClaim(i18n.t, String, order).text).toBe(
+      "Order 1042 came 4 copies short. That is 10.00 at cover price, 7.52 at cost.\nGarden Life, No. 212: received 8 of 12.",
+    );
+  });
+
   test("is valid input for 1,500 short lines", () => {
-    const claim = buildShortageClaim(i18n.t, buildOrder(Array(1500).fill(9)));
+    const claim = buildShortageClaim(i18n.t, String, buildOrder(Array(1500).fill(9)));
     expect(orderComplaintInputSchema.parse(claim).line_ids).toHaveLength(1500);
   });
 
   test("returns null for a complete delivery", () => {
-    expect(buildShortageClaim(i18n.t, buildOrder([10]))).toBeNull();
+    expect(buildShortageClaim(i18n.t, String, buildOrder([10]))).toBeNull();
   });
 });
 

@@ -1,5 +1,9 @@
 import { expect, test } from "vitest";
-import { listOpenShortfalls, listTodayTasks } from "@/src/utils/today/list-today-tasks";
+import {
+  chooseCollapsedTasks,
+  listOpenShortfalls,
+  listTodayTasks,
+} from "@/src/utils/today/list-today-tasks";
 
 const clock = { now: new Date("2027-01-07T06:00:00Z"), timeZone: "Europe/Madrid" };
 
@@ -26,6 +30,7 @@ function listTaskIds(sources) {
     unsavedCounts: [],
     returnForms: [],
     checkedReturns: [],
+    deliveries: [],
     shortages: [],
     reservations: [],
     routeShortfalls: [],
@@ -78,4 +83,34 @@ test("a shortfall goes once every stop with that edition is delivered", () => {
   ];
 
   expect(listOpenShortfalls(shortfalls, stops)).toEqual([createShortfall("sports")]);
+});
+
+test("today's deliveries come first, the selected stand's before others, and tomorrow's wait", () => {
+  const taskIds = listTaskIds({
+    selectedPosId: "kiosk",
+    routeShortfalls: [createShortfall("route")],
+    deliveries: [
+      { order_id: "old", pos_id: "kiosk", date: "2027-01-06" },
+      { order_id: "stall", pos_id: "stall", date: "2027-01-07" },
+      { order_id: "kiosk", pos_id: "kiosk", date: "2027-01-07" },
+      { order_id: "next", pos_id: "kiosk", date: "2027-01-08" },
+    ],
+  });
+
+  expect(taskIds).toEqual(["check-in-kiosk", "check-in-stall", "route", "check-in-old"]);
+});
+
+test.each([
+  [
+    ["route", "route", "route", "return"],
+    [0, 1, 3],
+  ],
+  [
+    ["not-sent", "check-in", "route", "return", "shortage"],
+    [0, 1, 2],
+  ],
+])("of the tasks %j, three show: %j", (kinds, expectedIds) => {
+  const tasks = kinds.map((kind, id) => ({ kind, id }));
+
+  expect(chooseCollapsedTasks(tasks).map(({ id }) => id)).toEqual(expectedIds);
 });

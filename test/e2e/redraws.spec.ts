@@ -1,6 +1,6 @@
 import { countActivity, countRedrawnRows, installProbe } from "../../dev/chromium/page-probe.ts";
 import { expect, test } from "./support/fixtures.ts";
-import { addRouteScenario, addStockedStand } from "../support/scenarios.ts";
+import { addRouteScenario, addStockedStand, addVanDelivery } from "../support/scenarios.ts";
 import {
   getStopRow,
   getStopToggle,
@@ -96,6 +96,24 @@ test("a keystroke on a return form redraws only its own row", async ({ page, app
   const rowCount = await countRedrawnRows(page, "return-item", async () => {
     await page.getByTestId("return-item-input").first().fill("3");
     await expect(page.getByTestId("return-totals")).toContainText("3 copies");
+  });
+
+  expect(rowCount).toBe(1);
+});
+
+test("a tick and a keystroke on a check-in redraw only their own row", async ({
+  page,
+  app,
+  backOffice,
+}) => {
+  const { vendor, order } = await addVanDelivery(backOffice, 5);
+  await app.signIn(vendor, `/check-in/${order.id}`);
+  await expectIdlePoll(page);
+
+  const rowCount = await countRedrawnRows(page, "check-in-row", async () => {
+    await page.getByTestId("check-in-row-tick").first().tap();
+    await page.getByTestId("check-in-row-input").first().fill("4");
+    await expect(page.getByTestId("check-in-shortage")).toHaveText("3 short · €7.50");
   });
 
   expect(rowCount).toBe(1);

@@ -35,6 +35,13 @@ test("the type and state filters combine", async () => {
   expect(await listIds(client, { type: "future", state: "submitted" })).toEqual([match.id]);
 });
 
+test("the origin filter leaves out allocations", async () => {
+  const { client, addOrder } = await createOrderFixture(server);
+  await addOrder({ origin: "allocation" });
+  const ownOrder = await addOrder();
+  expect(await listIds(client, { origin: "vendor" })).toEqual([ownOrder.id]);
+});
+
 test("an allocation is listed as such and is not bound by the vendor's limits", async () => {
   const { client, pointOfSale, product } = await createOrderFixture(server);
   const lines = Array(101).fill({ product_id: product.id, qty: 1500 });

@@ -11,6 +11,7 @@ export const SCREENS = {
     getPath: () => "/search",
     taps: ["product-add", "cart-note-add"],
   },
+  "/check-in/[id]": { testId: "check-in-row", getPath: ({ order }) => `/check-in/${order.id}` },
   "/complaint/[id]": {
     testId: "complaint-evidence",
     getPath: ({ complaint }) => `/complaint/${complaint.id}`,

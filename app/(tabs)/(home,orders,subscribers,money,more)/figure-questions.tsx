@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { CountQuestionCard } from "@/src/components/figure-questions/CountQuestionCard";
 import { QuestionCard } from "@/src/components/figure-questions/QuestionCard";
 import { EmptyView } from "@/src/components/ui/EmptyView";
 import { RowList } from "@/src/components/ui/RowList";
@@ -8,13 +9,13 @@ import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { Typography } from "@/src/components/ui/Typography";
 import { useDebouncedValue } from "@/src/hooks/use-debounced-value";
 import { useAppSelector } from "@/src/store/hooks";
-import { selectQuestions } from "@/src/store/outbox/questions";
+import { selectAllQuestions } from "@/src/store/outbox/questions";
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
 
 export default function FigureQuestionsScreen() {
   const { t } = useTranslation();
-  const questions = useAppSelector(selectQuestions);
+  const questions = useAppSelector(selectAllQuestions);
   // The next card moves under the finger, where a double tap would answer it unread.
   const hasJustMoved =
     useDebouncedValue(questions.length, DOUBLE_TAP_INTERVAL_MS) !== questions.length;
@@ -25,7 +26,11 @@ export default function FigureQuestionsScreen() {
         items={questions}
         renderItem={({ item }) => (
           <View style={{ pointerEvents: hasJustMoved ? "none" : "auto" }}>
-            <QuestionCard question={item} />
+            {"row" in item ? (
+              <QuestionCard question={item} />
+            ) : (
+              <CountQuestionCard question={item} />
+            )}
           </View>
         )}
         header={

@@ -11,18 +11,27 @@ import { QueryList } from "@/src/components/requests/QueryList";
 import { ButtonRow } from "@/src/components/ui/ButtonRow";
 import type { EmptyViewProps } from "@/src/components/ui/EmptyView";
 import { RoundButton } from "@/src/components/ui/RoundButton";
+import { RowGroup } from "@/src/components/ui/RowGroup";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { SwitchRow } from "@/src/components/ui/SwitchRow";
 import { useOrderList } from "@/src/hooks/orders/use-order-list";
-import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
+import { usePointOfSaleNames } from "@/src/hooks/points-of-sale/use-point-of-sale-names";
+import { useDraft } from "@/src/hooks/use-draft";
+import { hiddenAllocationsDraft } from "@/src/store/orders/hidden-allocations";
 
 export default function OrdersScreen() {
   const { t } = useTranslation();
-  const { pointsOfSale } = useSelectedPointOfSale();
+  const getPointOfSaleName = usePointOfSaleNames();
   const [filter, setFilter] = useState<OrderFilter>({});
-  const { query, orders } = useOrderList(filter);
+  const [hidesAllocations, setHidesAllocations] = useDraft(hiddenAllocationsDraft);
+  const { query, orders } = useOrderList(
+    hidesAllocations ? { ...filter, origin: "vendor" } : filter,
+  );
 
-  const getPointOfSaleName = (posId: string) =>
-    pointsOfSale.length > 1 ? pointsOfSale.find(({ id }) => id === posId)?.name : undefined;
+  function clearFilters() {
+    setFilter({});
+    setHidesAllocations(false);
+  }
 
   const noOrders: EmptyViewProps = {
     icon: "cube-outline",
@@ -34,7 +43,7 @@ export default function OrdersScreen() {
     icon: "funnel-outline",
     title: t("orders.list.noMatch.title"),
     message: t("orders.list.noMatch.message"),
-    action: { label: t("orders.list.noMatch.action"), onPress: () => setFilter({}) },
+    action: { label: t("orders.list.noMatch.action"), onPress: clearFilters },
   };
 
   return (
@@ -78,9 +87,19 @@ export default function OrdersScreen() {
                 testID="orders-state"
               />
             </ButtonRow>
+            {(hidesAllocations || orders.some((order) => order.origin === "allocation")) && (
+              <RowGroup>
+                <SwitchRow
+                  title={t("orders.list.hideAllocations")}
+                  value={hidesAllocations}
+                  onValueChange={setHidesAllocations}
+                  testID="orders-hide-allocations"
+                />
+              </RowGroup>
+            )}
           </>
         }
-        empty={filter.type || filter.state ? noMatches : noOrders}
+        empty={filter.type || filter.state || hidesAllocations ? noMatches : noOrders}
         renderItem={({ item }) => (
           <OrderRow order={item} pointOfSaleName={getPointOfSaleName(item.pos_id)} />
         )}

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { copyCountSchema, idSchema, instantSchema } from "../common/fields.ts";
+import { copyCountSchema, idSchema } from "../common/fields.ts";
 import { LIMITS } from "../common/limits.ts";
 import { type OrderLine, orderSchema, type OrderState } from "./schemas.ts";
 
@@ -24,8 +24,6 @@ export type CountConflict = z.infer<typeof countConflictSchema>;
 export const checkInResultSchema = orderSchema.extend({
   /** The counts that were not saved, each with the count that stays. */
   conflicts: z.array(countConflictSchema),
-  /** No count in this response has a later `StockSource.changed_at`. */
-  counted_at: instantSchema.nullable(),
 });
 export type CheckInResult = z.infer<typeof checkInResultSchema>;
 

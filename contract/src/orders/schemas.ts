@@ -112,6 +112,8 @@ export const orderSchema = orderSummarySchema.extend({
   lines: z.array(orderLineSchema),
   /** Lines that the vendor counted and the back office deleted. Their `qty` is 0. */
   removed_lines: z.array(orderLineSchema).default([]),
+  /** When a count last changed. */
+  counted_at: instantSchema.nullable().default(null),
   events: z.array(z.object({ state: orderStateSchema, at: instantSchema })),
   /** Copies ordered, at each line's `unit_price`. */
   cover_value: moneySchema,

@@ -9,7 +9,7 @@ import { OrderEntity } from "../database/entities/order.entity.ts";
 import { lockVendorRows, WriteTransactions } from "../database/index.ts";
 import { RuleError, type VendorScope } from "../http/index.ts";
 import { ProductsService } from "../products/products.service.ts";
-import { selectCountedLines, selectLastCountTime, upsertCounts } from "./count-queries.ts";
+import { selectCountedLines, upsertCounts } from "./count-queries.ts";
 import { matchCounts } from "./match-counts.ts";
 import { loadOrder } from "./order-queries.ts";
 
@@ -46,13 +46,11 @@ export class CheckInService {
       const counts = results.map(({ line, stored }) => ({ ...line, counted_qty: stored }));
       await upsertCounts(manager, { orderId, countsJson: JSON.stringify(counts) });
 
-      const [lastCount] = await selectLastCountTime(manager, { orderId });
       return {
         ...(await loadOrder(manager, scope, orderId)),
         conflicts: results
           .filter(({ count, stored }) => stored !== count.counted_qty)
           .map(({ count, stored }) => ({ line_id: count.line_id, stored })),
-        counted_at: lastCount?.counted_at?.toISOString() ?? null,
       };
     });
   }

@@ -15,9 +15,11 @@ export const selectCountedLines = prepareQuery<{ orderId: string }, CountedLine>
 /** Reads no order line while the order has no count. */
 export const selectCounts = prepareQuery<
   { orderId: string },
-  CountedLine & { is_removed: boolean }
+  CountedLine & { is_removed: boolean; last_counted_at: Date }
 >(`
-  SELECT line_id, product_id, line_index, counted_qty, is_removed FROM list_counted_lines(:orderId)
+  SELECT line_id, product_id, line_index, counted_qty, is_removed,
+    (SELECT max(counted_at) FROM delivery_counts WHERE order_id = :orderId) AS last_counted_at
+  FROM list_counted_lines(:orderId)
   WHERE EXISTS (SELECT FROM delivery_counts WHERE order_id = :orderId)`);
 
 /** One statement for any number of counts. An unchanged count keeps its `counted_at`. */
@@ -31,7 +33,3 @@ export const upsertCounts = prepareQuery<{ orderId: string; countsJson: string }
   ON CONFLICT (order_id, product_id, line_index) DO UPDATE
   SET counted_qty = excluded.counted_qty, counted_at = excluded.counted_at
   WHERE stored.counted_qty <> excluded.counted_qty`);
-
-export const selectLastCountTime = prepareQuery<{ orderId: string }, { counted_at: Date | null }>(
-  "SELECT max(counted_at) AS counted_at FROM delivery_counts WHERE order_id = :orderId",
-);

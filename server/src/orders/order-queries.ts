@@ -111,7 +111,7 @@ async function loadOrderLines(
   manager: EntityManager,
   scope: VendorScope,
   order: OrderEntity,
-): Promise<Pick<Order, "lines" | "removed_lines">> {
+): Promise<Pick<Order, "lines" | "removed_lines" | "counted_at">> {
   const lines = await manager.find(OrderLineEntity, {
     relations: { product: true },
     where: { order_id: order.id },
@@ -134,6 +134,7 @@ async function loadOrderLines(
   }));
   const removedCounts = counts.filter((count) => count.is_removed);
   return {
+    counted_at: counts[0]?.last_counted_at.toISOString() ?? null,
     lines: orderLines,
     removed_lines: await loadRemovedLines(manager, scope, order.id, removedCounts),
   };
@@ -153,7 +154,7 @@ export async function loadOrder(
     .orderBy("event.seq")
     .getOneOrFail();
 
-  const { lines, removed_lines } = await loadOrderLines(manager, scope, order);
+  const { lines, ...counts } = await loadOrderLines(manager, scope, order);
   const movements = await manager.find(AccountMovementEntity, {
     where: { order_id: id },
     order: { date: "ASC", seq: "ASC" },
@@ -162,7 +163,7 @@ export async function loadOrder(
   return {
     ...mapOrderSummary(order, firstTitles),
     lines,
-    removed_lines,
+    ...counts,
     events: order.events.map(({ state, at }) => ({ state, at: at.toISOString() })),
     cover_value: getCoverValue(lines),
     movements: movements.map(mapMovementRow),

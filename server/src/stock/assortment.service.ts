@@ -43,12 +43,14 @@ export class AssortmentService {
     const today = getToday(scope);
     const items = rows.map((row) => {
       const level = levels.get(row.id);
+      // The app needs a source that was undone or recounted to 0, to replace the one in its outbox.
+      const hasChangedSource = level?.sources.some((source) => source.changed_at);
       return {
         product: mapProductRow(row, today),
         is_carried: row.is_carried,
         is_daily: row.is_daily,
         recent_sold: row.recent_sold,
-        stock: level && hasStockHistory(level) ? level : null,
+        stock: level && (hasStockHistory(level) || hasChangedSource) ? level : null,
       };
     });
     return { items, next: null };

@@ -83,6 +83,9 @@ export const selectStockPage = prepareStockPage(
   "SELECT list_stocked_products(:vendorId, :posId, :afterDate, :rowLimit)",
 );
 
+/** Includes an edition whose only source was undone, which another phone's outbox may still hold. */
 export const selectStockPageOfProducts = prepareStockPage<{ productIds: string[] }>(`
   SELECT product_id FROM get_stock_levels(:vendorId, :posId, :productIds)
-  WHERE received + abs(moved) + sold + delivered + returned + lost + damaged > 0`);
+  WHERE received + abs(moved) + sold + delivered + returned + lost + damaged > 0
+  UNION SELECT product_id FROM list_stock_sources(:vendorId, :posId, :productIds)
+  WHERE sources @? '$[*].changed_at'`);

@@ -12,6 +12,7 @@ import { useOrderComplaintForm } from "@/src/hooks/order-complaints/use-order-co
 import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useClock } from "@/src/hooks/use-clock";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
+import { countShortCopies } from "@/src/utils/orders/delivered-quantities";
 import { AffectedLinesField } from "./AffectedLinesField";
 import { ReasonField } from "./ReasonField";
 
@@ -26,6 +27,7 @@ export function OrderComplaintForm({ order, isShortage }: Props) {
   const { control, submitForm, write, leavePrompt } = useOrderComplaintForm(order, isShortage);
   const pointOfSale = useSelectedPointOfSale().pointsOfSale.find(({ id }) => id === order.pos_id);
   const errorCode = checkOrderComplaint(order, useClock());
+  const shortCount = countShortCopies(order);
   const openComplaintId = order.open_complaint_id;
   const orderName = t("orders.numbered", { number: order.number });
 
@@ -64,11 +66,8 @@ export function OrderComplaintForm({ order, isShortage }: Props) {
       testID="order-complaint-form"
     >
       <ScrollBody>
-        {isShortage && order.short_count > 0 && (
-          <Notice
-            tone="blue"
-            text={t("orderComplaints.form.prefilled", { count: order.short_count })}
-          />
+        {isShortage && shortCount > 0 && (
+          <Notice tone="blue" text={t("orderComplaints.form.prefilled", { count: shortCount })} />
         )}
         <ReasonField control={control} />
         <AffectedLinesField control={control} order={order} />

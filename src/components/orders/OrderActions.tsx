@@ -27,10 +27,11 @@ export function OrderActions({ order }: Props) {
   const clock = useClock();
   const isOnline = useIsOnline();
   const canCancel = checkOrderAction(order.state, "cancel") === null;
+  const canRepeat = !canCancel && order.origin === "vendor";
   const complaintError = checkOrderComplaint(order, clock);
 
   function getHint(): string | null {
-    if (!isOnline) return t(canCancel ? "common.needsConnection" : "suggestions.orderAgainOffline");
+    if (!isOnline) return t(canRepeat ? "suggestions.orderAgainOffline" : "common.needsConnection");
     if (complaintError) return translateErrorCode(t, complaintError);
     if (order.state !== "delivered" || !order.delivered_at) return null;
     if (countComplaintDaysLeft(order.delivered_at, clock) === 0)
@@ -43,7 +44,7 @@ export function OrderActions({ order }: Props) {
   return (
     <>
       <ButtonRow>
-        {!canCancel && <OrderAgainButton order={order} />}
+        {canRepeat && <OrderAgainButton order={order} />}
         {canCancel && (
           <OrderActionButton
             orderId={order.id}

@@ -16,14 +16,14 @@ type Props = { order: Order; onRefresh: () => unknown };
 
 export function OrderContents({ order, onRefresh }: Props) {
   const { t } = useTranslation();
-  const lines = useMemo(() => sortOrderLines(order), [order]);
+  const lines = useMemo(() => [...order.removed_lines, ...sortOrderLines(order)], [order]);
   const complaintsQuery = useGetOrderComplaintsInfiniteQuery({ order_id: order.id });
   const complaints = usePageItems(complaintsQuery.currentData);
   const refreshControl = useRefreshControl(() =>
     Promise.all([onRefresh(), complaintsQuery.refetch()]),
   );
   const linesHeading =
-    order.state === "delivered"
+    order.state === "delivered" || order.lines.some((line) => line.counted_qty !== null)
       ? t("orders.detail.receivedHeading")
       : t(`orders.detail.linesHeading.${order.origin}`);
 

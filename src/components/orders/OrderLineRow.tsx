@@ -15,10 +15,15 @@ import { ToneTag } from "@/src/components/ui/ToneTag";
 import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { getDeliveredQuantity, getShortQuantity } from "@/src/utils/orders/delivered-quantities";
+import {
+  getDeliveredQuantity,
+  getListedQuantity,
+  getShortQuantity,
+  type LineQuantities,
+} from "@/src/utils/orders/delivered-quantities";
 
 type Props = {
-  line: Pick<OrderLine, "product" | "qty" | "delivered_qty" | "unit_price" | "note">;
+  line: LineQuantities & Pick<OrderLine, "product" | "unit_price" | "note">;
   state: OrderState;
   errorCode?: OrderErrorCode;
 };
@@ -30,6 +35,8 @@ export const OrderLineRow = memo(function OrderLineRow({ line, state, errorCode 
   const deliveredCount = getDeliveredQuantity(line, state);
   const shortCount = getShortQuantity(line, state);
   const extraCount = (deliveredCount ?? 0) - line.qty;
+  const listedCount = getListedQuantity(line);
+  const countedQty = line.counted_qty ?? listedCount;
   const isDelivered = state === "delivered";
 
   return (
@@ -53,6 +60,11 @@ export const OrderLineRow = memo(function OrderLineRow({ line, state, errorCode 
           </View>
         }
       />
+      {countedQty !== listedCount && (
+        <Typography variant="caption" testID="order-line-difference">
+          {t("checkIn.difference", { counted: countedQty, listed: listedCount })}
+        </Typography>
+      )}
       {line.note ? (
         <Notice
           tone={isDelivered ? "amber" : "grey"}

@@ -4,8 +4,11 @@ import { View } from "react-native";
 import { ProductLine } from "@/src/components/products/ProductLine";
 import { IconDisc } from "@/src/components/ui/IconDisc";
 import { Typography } from "@/src/components/ui/Typography";
+import { usePointOfSaleNames } from "@/src/hooks/points-of-sale/use-point-of-sale-names";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { OutboxWrite } from "@/src/store/outbox/kinds";
+import type { AdjustmentWrite } from "@/src/store/outbox/kinds/adjustment";
+import type { CheckInWrite } from "@/src/store/outbox/kinds/check-in";
 import type { DeliveryWrite } from "@/src/store/outbox/kinds/delivery";
 import { describeSaveRow } from "./describe-save-row";
 
@@ -17,6 +20,10 @@ export function WriteFigures({ write }: Props) {
   switch (write.kind) {
     case "delivery":
       return <DeliveryFigures write={write} />;
+    case "adjustment":
+      return <AdjustmentFigures write={write} />;
+    case "check-in":
+      return <CheckInFigures write={write} />;
     case "sale": {
       const key = write.qty < 0 ? "outbox.figures.saleUndone" : "outbox.figures.sold";
       return (
@@ -41,6 +48,38 @@ function ProductFigures({ product, figures }: { product: Product; figures: strin
         {figures}
       </Typography>
     </ProductLine>
+  );
+}
+
+function AdjustmentFigures({ write: { product, adjustment } }: { write: AdjustmentWrite }) {
+  const { t } = useTranslation();
+  const getName = usePointOfSaleNames();
+  const parts = [
+    t(`adjustments.titles.${adjustment.reason}`, { name: getName(adjustment.to_pos_id) ?? "" }),
+    t("common.copyCount", { count: adjustment.qty }),
+    adjustment.undone_at && t("adjustments.undone"),
+  ];
+  return <ProductFigures product={product} figures={parts.filter(Boolean).join(" · ")} />;
+}
+
+/** A delivery can have 1,500 lines, so only those that differ are listed. */
+function CheckInFigures({ write }: { write: CheckInWrite }) {
+  const { t } = useTranslation();
+  const differingLines = write.lines.filter((line) => line.counted_qty !== line.expected_qty);
+  const count = write.lines.length - differingLines.length;
+  return (
+    <>
+      <Typography variant="strong">
+        {t("checkIn.matchingLines", { number: write.orderNumber, count })}
+      </Typography>
+      {differingLines.map(({ key, product, counted_qty, expected_qty }) => (
+        <ProductFigures
+          key={key}
+          product={product}
+          figures={t("checkIn.countedOf", { counted: counted_qty, expected: expected_qty })}
+        />
+      ))}
+    </>
   );
 }
 

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { ProductLine } from "@/src/components/products/ProductLine";
 import { Notice } from "@/src/components/ui/Notice";
 import { Panel } from "@/src/components/ui/Panel";
+import { TagRow } from "@/src/components/ui/TagRow";
 import { ToneTag } from "@/src/components/ui/ToneTag";
 import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
@@ -14,17 +15,25 @@ import { getCopiesLeft } from "@/src/utils/stock/live-stock";
 
 const FIGURE_NAMES = ["received", "sold", "delivered", "returned"] as const;
 
-type Props = { product: Product; level: StockLevel };
+type Props = { product: Product; level: StockLevel; onOpen: (product: Product) => void };
 
-export const StockRow = memo(function StockRow({ product, level }: Props) {
+export const StockRow = memo(function StockRow({ product, level, onOpen }: Props) {
   const { t } = useTranslation();
   const { formatCount, formatDate } = useFormatters();
   const styles = useStyles();
   const copiesLeft = describeCopiesLeft(t, getCopiesLeft(level));
   const isMismatch = level.on_hand < 0;
+  const adjustedFigures = (
+    [
+      { name: "movedIn", count: level.moved, tone: "blue" },
+      { name: "movedOut", count: -level.moved, tone: "blue" },
+      { name: "damaged", count: level.damaged, tone: "amber" },
+      { name: "lost", count: level.lost, tone: "red" },
+    ] as const
+  ).filter(({ count }) => count > 0);
 
   return (
-    <Panel isCompact testID="stock-row">
+    <Panel isCompact onPress={() => onOpen(product)} testID="stock-row">
       <ProductLine
         product={product}
         detail={formatDate(product.edition_date)}
@@ -42,6 +51,13 @@ export const StockRow = memo(function StockRow({ product, level }: Props) {
           </View>
         ))}
       </View>
+      {adjustedFigures.length > 0 && (
+        <TagRow>
+          {adjustedFigures.map(({ name, count, tone }) => (
+            <ToneTag key={name} tone={tone} label={t(`adjustments.tags.${name}`, { count })} />
+          ))}
+        </TagRow>
+      )}
       {level.owed > 0 && (
         <Notice
           tone="blue"

@@ -1,15 +1,14 @@
 import type { Clock } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { CheckInTask } from "@/src/components/check-in/CheckInTask";
 import { QuestionTask } from "@/src/components/figure-questions/QuestionTask";
 import { useTodayTasks } from "@/src/hooks/today/use-today-tasks";
 import { useClock } from "@/src/hooks/use-clock";
-import type { TodayTask } from "@/src/utils/today/list-today-tasks";
+import { chooseCollapsedTasks, type TodayTask } from "@/src/utils/today/list-today-tasks";
 import { CheckedReturnTask, ReturnTask } from "./ReturnTasks";
 import { NotSentTask, ReservationTask, RouteTask, ShortageTask, UnsavedLogTask } from "./TaskCards";
 import { TodaySection } from "./TodaySection";
-
-const COLLAPSED_TASK_COUNT = 5;
 
 function renderTask(task: TodayTask, clock: Clock) {
   switch (task.kind) {
@@ -26,6 +25,8 @@ function renderTask(task: TodayTask, clock: Clock) {
           isCount={task.kind === "unsaved-count"}
         />
       );
+    case "check-in":
+      return <CheckInTask key={task.id} delivery={task.delivery} />;
     case "route":
       return <RouteTask key={task.id} shortfall={task.shortfall} />;
     case "reservation":
@@ -46,13 +47,7 @@ export function TaskList() {
   const [isExpanded, setIsExpanded] = useState(false);
   if (tasks.length === 0) return null;
 
-  // The first task of each kind always shows, so that many shortfalls cannot hide a deadline.
-  const visibleTasks = tasks.filter(
-    (task, index) =>
-      isExpanded ||
-      index < COLLAPSED_TASK_COUNT ||
-      task === tasks.find(({ kind }) => kind === task.kind),
-  );
+  const visibleTasks = isExpanded ? tasks : chooseCollapsedTasks(tasks);
   const expandAction = {
     label: t("today.tasks.showAll", { count: tasks.length }),
     onPress: () => setIsExpanded(true),

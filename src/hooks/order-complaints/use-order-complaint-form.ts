@@ -10,6 +10,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useOnlineWrite } from "@/src/hooks/requests/use-online-write";
+import { useFormatters } from "@/src/hooks/use-formatters";
 import { useLeaveGuard } from "@/src/hooks/use-leave-guard";
 import { useToast } from "@/src/hooks/use-toast";
 import { useAppStore } from "@/src/store/hooks";
@@ -21,11 +22,12 @@ import { useComplaintDraft } from "./use-complaint-draft";
 
 export function useOrderComplaintForm(order: Order, isShortage: boolean) {
   const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
   const store = useAppStore();
   const navigation = useNavigation();
   const showToast = useToast();
 
-  const claim = isShortage ? buildShortageClaim(t, order) : null;
+  const claim = isShortage ? buildShortageClaim(t, formatAmount, order) : null;
   const draft = useComplaintDraft(order, claim ?? { reason: "missing", line_ids: [], text: "" });
   const { control, handleSubmit, subscribe } = useForm<OrderComplaintInput>({
     resolver: zodResolver(orderComplaintInputSchema),

@@ -18,6 +18,7 @@ export function useOrderList(filter: OrderFilter): {
     query: { ...query, fulfilledTimeStamp: unfiltered.fulfilledTimeStamp },
     orders: unfilteredOrders
       .filter((order) => !filter.type || order.type === filter.type)
+      .filter((order) => !filter.origin || order.origin === filter.origin)
       .filter((order) => !filter.state || order.state === filter.state),
   };
 }

@@ -1,7 +1,10 @@
 import type { CalendarDate } from "@dawnstand/contract";
 import { skipToken } from "@reduxjs/toolkit/query/react";
+import { useMemo } from "react";
 import { assortmentApi } from "@/src/api/assortment";
 import { useToday } from "@/src/hooks/use-clock";
+import { addAssortmentArrivals } from "@/src/utils/stock/add-arrivals";
+import { useUnsentArrivals } from "./use-unsent-arrivals";
 
 const { useQuery, useQueryState } = assortmentApi.endpoints.getAssortment;
 
@@ -12,5 +15,11 @@ export function useAssortment(posId: string | undefined, date: CalendarDate) {
   const todayQuery = useQueryState(
     posId && query.error ? { pos_id: posId, date: today } : skipToken,
   );
-  return { items: (query.currentData ?? todayQuery.currentData)?.items, query };
+  const fetchedItems = (query.currentData ?? todayQuery.currentData)?.items;
+  const arrivals = useUnsentArrivals(posId);
+  const items = useMemo(
+    () => fetchedItems && addAssortmentArrivals(fetchedItems, arrivals),
+    [arrivals, fetchedItems],
+  );
+  return { items, query };
 }

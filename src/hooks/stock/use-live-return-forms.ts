@@ -3,6 +3,7 @@ import { weakMapMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 import { useToday } from "@/src/hooks/use-clock";
 import { useAppSelector } from "@/src/store/hooks";
+import { selectLocalSources } from "@/src/store/stock/local-changes";
 import { selectOpenLogs } from "@/src/store/stock/local-stock";
 import { getLiveReturnForm, getLiveReturnFormDetail } from "@/src/utils/stock/live-return-form";
 
@@ -20,7 +21,10 @@ function areFormsEqual(left: readonly ReturnForm[], right: readonly ReturnForm[]
 export function useLiveReturnForms(forms: readonly ReturnForm[]): ReturnForm[] {
   const today = useToday();
   return useAppSelector(
-    (state) => forms.map((form) => getMemoisedForm(form, selectOpenLogs(state, today))),
+    (state) =>
+      forms.map((form) =>
+        getMemoisedForm(form, selectOpenLogs(state, today), selectLocalSources(state)),
+      ),
     areFormsEqual,
   );
 }
@@ -30,5 +34,8 @@ export function useLiveReturnForm(
   form: ReturnFormDetail | undefined,
 ): ReturnFormDetail | undefined {
   const today = useToday();
-  return useAppSelector((state) => form && getMemoisedDetail(form, selectOpenLogs(state, today)));
+  return useAppSelector(
+    (state) =>
+      form && getMemoisedDetail(form, selectOpenLogs(state, today), selectLocalSources(state)),
+  );
 }

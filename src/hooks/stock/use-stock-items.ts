@@ -4,12 +4,19 @@ import { useGetStockInfiniteQuery } from "@/src/api/stock";
 import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useCatalogMatches } from "@/src/hooks/search/use-catalog-matches";
 import { useToday } from "@/src/hooks/use-clock";
+import { addStockArrivals } from "@/src/utils/stock/add-arrivals";
 import { useStockSnapshots } from "./use-stock-snapshots";
+import { useUnsentArrivals } from "./use-unsent-arrivals";
 
 /** Returns the stock screen's rows. A search also finds the editions beyond the loaded pages. */
 export function useStockItems(posId: string | undefined, searchText: string) {
   const query = useGetStockInfiniteQuery({ posId });
-  const loadedItems = usePageItems(query.currentData);
+  const fetchedItems = usePageItems(query.currentData);
+  const arrivals = useUnsentArrivals(posId);
+  const loadedItems = useMemo(
+    () => addStockArrivals(fetchedItems, arrivals, query.hasNextPage),
+    [arrivals, fetchedItems, query.hasNextPage],
+  );
   const loadedProducts = useMemo(() => loadedItems.map((item) => item.product), [loadedItems]);
   const { products, isSearching, paging } = useCatalogMatches(
     loadedProducts,

@@ -3,10 +3,12 @@ import { useMemo } from "react";
 import { shallowEqual } from "react-redux";
 import { useGetReturnFormsInfiniteQuery } from "@/src/api/return-forms";
 import { useGetTasksQuery } from "@/src/api/sales";
+import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useUnsavedLogs } from "@/src/hooks/record-day/use-unsaved-logs";
 import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useLiveReturnForms } from "@/src/hooks/stock/use-live-return-forms";
 import { useToday } from "@/src/hooks/use-clock";
+import { selectDeliveryTasks } from "@/src/store/check-in/delivery-tasks";
 import { useAppSelector } from "@/src/store/hooks";
 import { selectQuestionCount } from "@/src/store/outbox/questions";
 import { selectRoute } from "@/src/store/outbox/route-overlay";
@@ -32,6 +34,10 @@ export function useTodayTasks(clock: Clock): TodayTask[] {
     useMemo(() => fetchedForms.map(removeFormOverlap), [fetchedForms]),
   );
   const { currentData: vendorTasks } = useGetTasksQuery();
+  const deliveryTasks = useAppSelector(
+    (state) => vendorTasks && selectDeliveryTasks(state, vendorTasks),
+  );
+  const selectedPosId = useSelectedPointOfSale().pointOfSale?.id;
   const routeShortfalls = useAppSelector(
     (state) =>
       listOpenShortfalls(vendorTasks?.route_shortfalls ?? [], selectRoute(state, today)?.stops),
@@ -46,7 +52,9 @@ export function useTodayTasks(clock: Clock): TodayTask[] {
       unsavedCounts,
       returnForms,
       checkedReturns: vendorTasks?.checked_returns ?? [],
-      shortages: vendorTasks?.shortages ?? [],
+      deliveries: deliveryTasks?.deliveries ?? [],
+      selectedPosId,
+      shortages: deliveryTasks?.shortages ?? [],
       reservations: vendorTasks?.reservations ?? [],
       routeShortfalls,
     },

@@ -33,6 +33,8 @@ export const orderComplaints = {
   shortage: {
     summary_one: "Order {{number}} came {{count, number}} copy short.",
     summary_other: "Order {{number}} came {{count, number}} copies short.",
+    value: "That is {{value}} at cover price.",
+    valueAndCost: "That is {{value}} at cover price, {{cost}} at cost.",
     line: "{{name}}: received {{delivered, number}} of {{ordered, number}}.",
   },
   empty: {

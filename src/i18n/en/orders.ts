@@ -37,6 +37,7 @@ export const orders = {
     type: "Type",
     state: "State",
     allTypes: "All types",
+    hideAllocations: "Hide allocations",
     allStates: "All states",
     empty: {
       title: "No orders yet",

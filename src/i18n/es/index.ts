@@ -1,6 +1,8 @@
 export { about } from "./about";
 export { account } from "./account";
+export { adjustments } from "./adjustments";
 export { bill } from "./bill";
+export { checkIn } from "./check-in";
 export { common } from "./common";
 export { countList } from "./count-list";
 export { dailyLogs } from "./daily-logs";

@@ -41,6 +41,8 @@ export const orderComplaints: typeof english = {
   shortage: {
     summary_one: "En el pedido {{number}} falta {{count, number}} ejemplar.",
     summary_other: "En el pedido {{number}} faltan {{count, number}} ejemplares.",
+    value: "Son {{value}} a precio de portada.",
+    valueAndCost: "Son {{value}} a precio de portada, {{cost}} a precio de coste.",
     line: "{{name}}: he recibido {{delivered, number}} de {{ordered, number}}.",
   },
   empty: {

@@ -38,6 +38,7 @@ export const orders: typeof english = {
     type: "Tipo",
     state: "Estado",
     allTypes: "Todos los tipos",
+    hideAllocations: "Ocultar asignaciones",
     allStates: "Todos los estados",
     empty: {
       title: "Aún no hay pedidos",

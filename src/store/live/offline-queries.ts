@@ -10,6 +10,7 @@ import { newsApi } from "@/src/api/news";
 import { ordersApi } from "@/src/api/orders";
 import { pointsOfSaleApi } from "@/src/api/points-of-sale";
 import { returnFormsApi } from "@/src/api/return-forms";
+import { salesApi } from "@/src/api/sales";
 import { stockApi } from "@/src/api/stock";
 import { dailyLogsApi } from "../outbox/log-query";
 import { routeStopsApi } from "../outbox/route-query";
@@ -51,6 +52,7 @@ export function listLightQueries(state: RootState, today: CalendarDate): QueryRe
     ),
     referToQuery(newsApi.endpoints.getNews, { topic: "delivery" }),
     referToQuery(getOrders, {}),
+    ...listDeliveryQueries(state),
     referToQuery(getReturnForms, undefined),
   ];
 }
@@ -71,6 +73,12 @@ export function listHeavyQueries(state: RootState, today: CalendarDate): QueryRe
       .slice(0, MAX_FORM_COUNT)
       .map((form) => referToQuery(getReturnForm, form.id)),
   ];
+}
+
+/** The orders to check in. One that was placed weeks ago is not on the list's first page. */
+function listDeliveryQueries(state: RootState): QueryReference[] {
+  const deliveries = salesApi.endpoints.getTasks.select()(state).data?.deliveries ?? [];
+  return deliveries.slice(-MAX_ORDER_COUNT).map(({ order_id }) => referToQuery(getOrder, order_id));
 }
 
 /** Today links to the orders that have a shortage or a reservation. */

@@ -3,8 +3,10 @@ import { createAction, isAnyOf } from "@reduxjs/toolkit";
 import { readClock } from "../clock";
 import { selectVendor, sessionEnded } from "../session/slice";
 import type { RootState, StartListening } from "../types";
+import { selectCountQuestions } from "./count-questions";
 import type { OutboxEntry } from "./entry";
 import { deleteStoredEntries } from "./entry-storage";
+import { isStockWrite } from "./kinds";
 import { dailyLogsApi } from "./log-query";
 import { isNeededByQuestions, selectQuestions } from "./questions";
 import { routeStopsApi } from "./route-query";
@@ -12,6 +14,8 @@ import { entriesRemoved, selectSentEntries } from "./slice";
 
 /** Bounds the life of a sent entry whose day is never read again. */
 const RETENTION_DAY_COUNT = 7;
+/** Many queries show stock, so a stock write is kept until all of them have had time to refresh. */
+const STOCK_RETENTION_DAY_COUNT = 1;
 
 /** A poll has brought the cached logs and routes up to date, as a read would. */
 export const snapshotsUpdated = createAction("outbox/snapshotsUpdated");
@@ -31,13 +35,24 @@ function isIncludedInReads(state: RootState, { id, write, outcome }: OutboxEntry
 
 function selectSettledEntries(state: RootState): OutboxEntry[] {
   const questions = selectQuestions(state);
-  return selectSentEntries(state).filter((entry) => !isNeededByQuestions(entry, questions));
+  const questionedOrderIds = selectCountQuestions(state).map(({ write }) => write.orderId);
+  return selectSentEntries(state).filter((entry) =>
+    entry.write.kind === "check-in"
+      ? !questionedOrderIds.includes(entry.write.orderId)
+      : !isNeededByQuestions(entry, questions),
+  );
 }
 
 function findRedundantIds(state: RootState): string[] {
-  const oldestDate = addDays(getToday(readClock(state)), -RETENTION_DAY_COUNT);
+  const today = getToday(readClock(state));
+  const oldestDate = addDays(today, -RETENTION_DAY_COUNT);
+  const oldestStockDate = addDays(today, -STOCK_RETENTION_DAY_COUNT);
   return selectSettledEntries(state)
-    .filter((entry) => entry.write.date < oldestDate || isIncludedInReads(state, entry))
+    .filter((entry) =>
+      isStockWrite(entry.write)
+        ? entry.write.date < oldestStockDate
+        : entry.write.date < oldestDate || isIncludedInReads(state, entry),
+    )
     .map((entry) => entry.id);
 }
 

@@ -1,6 +1,7 @@
 import type { DailyLogKey, LogConflict } from "@dawnstand/contract";
 import { createSelector } from "@reduxjs/toolkit";
 import type { RootState } from "../types";
+import { selectCountQuestions } from "./count-questions";
 import type { OutboxEntry } from "./entry";
 import type { SaveRow } from "./kinds/save";
 import { selectEntries } from "./slice";
@@ -53,7 +54,12 @@ export const selectQuestions = createSelector([selectEntries], (entries) =>
     .filter((question) => !entries.some((entry) => isAnsweredBy(question, entry))),
 );
 
-export const selectQuestionCount = (state: RootState) => selectQuestions(state).length;
+export const selectAllQuestions = createSelector(
+  [selectQuestions, selectCountQuestions],
+  (logQuestions, countQuestions) => [...logQuestions, ...countQuestions],
+);
+
+export const selectQuestionCount = (state: RootState) => selectAllQuestions(state).length;
 
 /** Returns whether `entry` may hold one of `questions`, or the answer to another of its log. */
 export function isNeededByQuestions({ write }: OutboxEntry, questions: FigureQuestion[]): boolean {

@@ -1,7 +1,9 @@
 import {
+  countConflictSchema,
   dailyLogRowSchema,
   logConflictSchema,
   productSchema,
+  stockAdjustmentSchema,
   stopDeliverySchema,
 } from "@dawnstand/contract";
 import { z } from "zod";
@@ -16,6 +18,10 @@ export const storedDeliverySchema = stopDeliverySchema.extend({
   is_removed: z.boolean().optional(),
 });
 
+export const storedAdjustmentSchema = stockAdjustmentSchema.extend({ date: z.string() });
+/** The copies that an order adds to stock, by product id. */
+export const receivedCountsSchema = z.record(z.string(), z.number());
+
 /** What the server answered to a write. It stays in the entry until a stored read includes it. */
 export const savedRecordsSchema = z.object({
   rows: storedRowsSchema,
@@ -23,5 +29,12 @@ export const savedRecordsSchema = z.object({
   /** Each of these, and of `deletedProductIds`, is a question until the vendor answers it. */
   conflicts: z.array(logConflictSchema).optional(),
   deletedProductIds: z.array(z.string()).optional(),
+  countConflicts: z
+    .array(countConflictSchema.extend({ isAnswered: z.boolean().optional() }))
+    .optional(),
+  checkIn: z
+    .object({ countedAt: z.string().nullable(), receivedCounts: receivedCountsSchema })
+    .optional(),
+  adjustment: storedAdjustmentSchema.optional(),
 });
 export type SavedRecords = z.infer<typeof savedRecordsSchema>;

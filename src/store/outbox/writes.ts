@@ -59,7 +59,7 @@ function appendEntries(vendorId: string, fieldsList: EntryFields[]): OutboxThunk
   };
 }
 
-function queueWrites(
+export function queueWrites(
   createWrites: (state: RootState, createdAt: string) => OutboxWrite[],
 ): OutboxThunk {
   return changeOutbox((vendorId) => (dispatch, getState, { services }) => {

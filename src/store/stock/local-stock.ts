@@ -10,6 +10,7 @@ import type { LocalStockState } from "@/src/utils/stock/live-stock";
 import { selectDailyLog, type LiveLog } from "../outbox/log-overlay";
 import { selectRoute } from "../outbox/route-overlay";
 import type { RootState } from "../types";
+import { selectLocalSources } from "./local-changes";
 
 type OpenLog = DailyLogKey & LiveLog;
 
@@ -43,6 +44,6 @@ const selectRoundDemand = createSelector(
 );
 
 export const selectLocalStockState = createSelector(
-  [selectOpenLogs, selectRoundDemand],
-  (openLogs, round): LocalStockState => ({ openLogs, round }),
+  [selectOpenLogs, selectRoundDemand, selectLocalSources],
+  (openLogs, round, sources): LocalStockState => ({ openLogs, round, sources }),
 );

@@ -1,22 +1,49 @@
-import { LIMITS, type Order, type OrderComplaintInput } from "@dawnstand/contract";
+import {
+  getUnitPrice,
+  LIMITS,
+  type Money,
+  multiplyAmount,
+  type Order,
+  type OrderComplaintInput,
+  type OrderLine,
+  sumAmounts,
+  sumLineAmounts,
+} from "@dawnstand/contract";
 import type { TFunction } from "i18next";
-import { getShortQuantity } from "@/src/utils/orders/delivered-quantities";
+import {
+  countShortCopies,
+  getDeliveredQuantity,
+  getShortQuantity,
+} from "@/src/utils/orders/delivered-quantities";
 import { describeEdition } from "@/src/utils/orders/describe-order";
 
 /** Returns a complaint about every short line. Its text lists as many of them as fit the limit. */
-export function buildShortageClaim(t: TFunction, order: Order): OrderComplaintInput | null {
-  const shortLines = order.lines.filter((line) => getShortQuantity(line, order.state) > 0);
+export function buildShortageClaim(
+  t: TFunction,
+  formatAmount: (amount: Money) => string,
+  order: Order,
+): OrderComplaintInput | null {
+  const countShort = (line: OrderLine) => getShortQuantity(line, order.state);
+  const shortLines = order.lines.filter((line) => countShort(line) > 0);
   if (shortLines.length === 0) return null;
 
-  let text: string = t("orderComplaints.shortage.summary", {
-    number: order.number,
-    count: order.short_count,
-  });
+  const costs = shortLines.flatMap((line) =>
+    line.unit_cost ? multiplyAmount(line.unit_cost, countShort(line)) : [],
+  );
+  const valueKey = costs.length === shortLines.length ? "valueAndCost" : "value";
+  let text = [
+    t("orderComplaints.shortage.summary", { number: order.number, count: countShortCopies(order) }),
+    t(`orderComplaints.shortage.${valueKey}`, {
+      value: formatAmount(sumLineAmounts(shortLines, getUnitPrice, countShort)),
+      cost: formatAmount(sumAmounts(costs)),
+    }),
+  ].join(" ");
   for (const line of shortLines) {
+    const receivedCount = getDeliveredQuantity(line, order.state) ?? 0;
     const sentence = t("orderComplaints.shortage.line", {
       name: describeEdition(t, line.product),
-      delivered: line.qty - getShortQuantity(line, order.state),
-      ordered: line.qty,
+      delivered: receivedCount,
+      ordered: receivedCount + countShort(line),
     });
     const longerText = `${text}\n${sentence}`;
     if (longerText.length > LIMITS.messageLength) break;

@@ -8,29 +8,55 @@ import {
   type ReturnForm,
   type ReturnFormDetail,
 } from "@dawnstand/contract";
+import { type LocalSources, sumSourceChanges } from "./local-sources";
 import { applyOpenLogs, type OpenLog } from "./open-logs";
 
-function getLiveHolding(holding: Holding, openLogs: readonly OpenLog[]): Holding {
-  const { soldChange, deliveredChange } = applyOpenLogs(holding, holding.pos_id, openLogs);
-  return { ...holding, on_hand: holding.on_hand - soldChange - deliveredChange };
+/** Adds an empty holding for each point of sale that has an edition only through a move in the outbox. */
+function listHoldings(form: ReturnForm, sources: LocalSources): Holding[] {
+  const holdings = [...form.holdings];
+  for (const product_id of form.product_ids) {
+    for (const { pos_id, moved } of sources.get(product_id) ?? []) {
+      if (
+        !moved ||
+        holdings.some((held) => held.product_id === product_id && held.pos_id === pos_id)
+      )
+        continue;
+      holdings.push({ product_id, pos_id, on_hand: 0, recent_logs: [], sources: [] });
+    }
+  }
+  return holdings;
 }
 
-/** Lists by how many copies `openLogs` raise or lower each of the form's unsold figures. */
-function listUnsoldChanges(form: ReturnForm, openLogs: readonly OpenLog[]) {
-  return form.holdings.flatMap((holding) => {
+function getLiveHolding(
+  holding: Holding,
+  openLogs: readonly OpenLog[],
+  sources: LocalSources,
+): Holding {
+  const { soldChange, deliveredChange } = applyOpenLogs(holding, holding.pos_id, openLogs);
+  const { received, moved, lost } = sumSourceChanges(holding, holding.pos_id, sources);
+  const change = received + moved - lost - soldChange - deliveredChange;
+  return { ...holding, on_hand: holding.on_hand + change };
+}
+
+/** Lists by how many copies the outbox raises or lowers each of the form's unsold figures. */
+function listUnsoldChanges(form: ReturnForm, openLogs: readonly OpenLog[], sources: LocalSources) {
+  return listHoldings(form, sources).flatMap((holding) => {
     const [row] = openLogs.flatMap((log) => log.rows.get(holding.product_id) ?? []);
-    if (!row) return [];
-    const qty = countUnsoldCopies(getLiveHolding(holding, openLogs)) - countUnsoldCopies(holding);
-    return qty === 0 ? [] : { product: row.product, qty };
+    const product = row?.product ?? sources.get(holding.product_id)?.[0]?.product;
+    if (!product) return [];
+    const qty =
+      countUnsoldCopies(getLiveHolding(holding, openLogs, sources)) - countUnsoldCopies(holding);
+    return qty === 0 ? [] : { product, qty };
   });
 }
 
-/** Returns `form` with `unsold_count` and `unsold_value` as `openLogs` leave them. */
+/** Returns `form` with `unsold_count` and `unsold_value` as the outbox leaves them. */
 export function getLiveReturnForm<Form extends ReturnForm>(
   form: Form,
   openLogs: readonly OpenLog[],
+  sources: LocalSources,
 ): Form {
-  const changes = listUnsoldChanges(form, openLogs);
+  const changes = listUnsoldChanges(form, openLogs, sources);
   return {
     ...form,
     unsold_count: form.unsold_count + sumQuantities(changes),
@@ -42,17 +68,20 @@ export function getLiveReturnForm<Form extends ReturnForm>(
 export function getLiveReturnFormDetail(
   form: ReturnFormDetail,
   openLogs: readonly OpenLog[],
+  sources: LocalSources,
 ): ReturnFormDetail {
-  const changedIds = new Set(listUnsoldChanges(form, openLogs).map(({ product }) => product.id));
+  const changedIds = new Set(
+    listUnsoldChanges(form, openLogs, sources).map(({ product }) => product.id),
+  );
   if (changedIds.size === 0) return form;
   const figuresByProductId = sumUnsoldCopies(
-    form.holdings
+    listHoldings(form, sources)
       .filter((holding) => changedIds.has(holding.product_id))
-      .map((holding) => getLiveHolding(holding, openLogs)),
+      .map((holding) => getLiveHolding(holding, openLogs, sources)),
   );
   const items = form.items.map((item) => {
     const figures = figuresByProductId.get(item.product.id);
     return figures ? { ...item, ...figures } : item;
   });
-  return { ...getLiveReturnForm(form, openLogs), items };
+  return { ...getLiveReturnForm(form, openLogs, sources), items };
 }

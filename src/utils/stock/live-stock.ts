@@ -7,11 +7,13 @@ import {
   type StockSnapshot,
 } from "@dawnstand/contract";
 import { weakMapMemoize } from "@reduxjs/toolkit";
+import { type LocalSources, sumSourceChanges } from "./local-sources";
 import { applyOpenLogs, type OpenLog } from "./open-logs";
 
 /** What the phone knows that a fetched stock figure may not include. */
 export interface LocalStockState {
   openLogs: readonly OpenLog[];
+  sources: LocalSources;
   /** Undefined while today's route is not cached. */
   round: RoundDemand | undefined;
 }
@@ -52,16 +54,36 @@ export const addLoggedCopies = weakMapMemoize(
     }),
 );
 
+/** Memoised like `addLoggedCopies`, hence the separate numbers. */
+const addSourceChanges = weakMapMemoize(
+  (
+    counts: StockCounts,
+    received: number,
+    moved: number,
+    lost: number,
+    damaged: number,
+  ): StockCounts => ({
+    ...counts,
+    received: counts.received + received,
+    moved: counts.moved + moved,
+    lost: counts.lost + lost,
+    // An undo may concern damaged copies that have been returned.
+    damaged: Math.max(0, counts.damaged + damaged),
+  }),
+);
+
 /** `posId` is the point of sale that `snapshot` describes, or null for the whole vendor. */
 export function getLiveStockLevel(
   snapshot: StockSnapshot,
   posId: string | null,
-  { openLogs, round }: LocalStockState,
+  { openLogs, round, sources }: LocalStockState,
 ): StockLevel {
   const { recentLogs, soldChange, deliveredChange } = applyOpenLogs(snapshot, posId, openLogs);
   const edition = { product_id: snapshot.product_id, recent_logs: recentLogs };
   const owed = round && countOwedCopies(edition, posId, round);
-  return addLoggedCopies(snapshot, soldChange, deliveredChange, owed);
+  const { received, moved, lost, damaged } = sumSourceChanges(snapshot, posId, sources);
+  const counts = addSourceChanges(snapshot, received, moved, lost, damaged);
+  return addLoggedCopies(counts, soldChange, deliveredChange, owed);
 }
 
 /** Returns the copies to show as left. Only a mismatch is negative, not a round that lacks copies. */

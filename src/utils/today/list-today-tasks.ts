@@ -15,12 +15,16 @@ import {
   type ReturnForm,
   type RouteShortfall,
   type RouteStop,
+  type UncheckedDelivery,
 } from "@dawnstand/contract";
+
+const COLLAPSED_TASK_COUNT = 3;
 
 export type TodayTask = { id: string } & (
   | { kind: "not-sent"; count: number }
   | { kind: "figure-questions" }
   | { kind: "unsaved-log" | "unsaved-count"; logKey: DailyLogKey }
+  | { kind: "check-in"; delivery: UncheckedDelivery }
   | { kind: "route"; shortfall: RouteShortfall }
   | { kind: "reservation"; delivery: ReservedDelivery }
   | { kind: "return"; form: ReturnForm }
@@ -35,6 +39,8 @@ interface TaskSources {
   unsavedCounts: readonly DailyLogKey[];
   returnForms: readonly ReturnForm[];
   checkedReturns: readonly CheckedReturn[];
+  deliveries: readonly UncheckedDelivery[];
+  selectedPosId: string | undefined;
   shortages: readonly DeliveryShortage[];
   reservations: readonly ReservedDelivery[];
   routeShortfalls: readonly RouteShortfall[];
@@ -86,6 +92,18 @@ function createCheckedReturnTask(check: CheckedReturn): TodayTask {
   return { kind: "checked-return", id: check.return_id, check };
 }
 
+/** The selected point of sale's come first. */
+function listCheckInTasks(
+  { deliveries, selectedPosId }: TaskSources,
+  isListed: (date: string) => boolean,
+): TodayTask[] {
+  const getRank = (delivery: UncheckedDelivery) => (delivery.pos_id === selectedPosId ? 0 : 1);
+  return deliveries
+    .filter(({ date }) => isListed(date))
+    .sort((a, b) => getRank(a) - getRank(b))
+    .map((delivery) => ({ kind: "check-in", id: `check-in-${delivery.order_id}`, delivery }));
+}
+
 /** Returns the tasks, most urgent first. The sources may be cached, so expired ones are dropped. */
 export function listTodayTasks(sources: TaskSources, clock: Clock): TodayTask[] {
   const unsentTasks: TodayTask[] = [];
@@ -100,10 +118,19 @@ export function listTodayTasks(sources: TaskSources, clock: Clock): TodayTask[] 
     ...unsentTasks,
     ...sources.unsavedLogs.map((logKey) => createUnsavedTask("unsaved-log", logKey)),
     ...sources.unsavedCounts.map((logKey) => createUnsavedTask("unsaved-count", logKey)),
+    ...listCheckInTasks(sources, (date) => date === today),
     ...shortfalls.filter((shortfall) => !shortfall.covering_order_id).map(createRouteTask),
     ...listDeadlineTasks(sources, clock),
     ...sources.reservations.map(createReservationTask),
     ...sources.checkedReturns.map(createCheckedReturnTask),
     ...shortfalls.filter((shortfall) => shortfall.covering_order_id).map(createRouteTask),
+    ...listCheckInTasks(sources, (date) => date < today),
   ];
+}
+
+/** Prefers the first task of each kind, so that many of one kind cannot hide a deadline. */
+export function chooseCollapsedTasks(tasks: readonly TodayTask[]): TodayTask[] {
+  const firstTasks = tasks.filter((task) => task === tasks.find(({ kind }) => kind === task.kind));
+  const chosenTasks = [...new Set([...firstTasks, ...tasks])].slice(0, COLLAPSED_TASK_COUNT);
+  return tasks.filter((task) => chosenTasks.includes(task));
 }

@@ -38,6 +38,25 @@ test("an allocation is marked in the list", async () => {
   expect(screen.getByTestId("order-row")).toHaveTextContent(/Allocation · 30 copies/);
 });
 
+test("the list can hide allocations", async () => {
+  await addOrder({ origin: "allocation" });
+  const ownOrder = await addOrder();
+  await app.signIn(vendor, "/orders");
+
+  await press("orders-hide-allocations");
+
+  expect(getTexts("order-row")).toEqual([expect.stringContaining(`Order ${ownOrder.number}`)]);
+});
+
+test("an allocation has a one-line timeline and no Order again", async () => {
+  await openOrder({ origin: "allocation", state: "dispatched" });
+
+  expect(getTexts("order-timeline")).toEqual([
+    expect.stringMatching(/^Dispatched · (?!.*Delivered)/),
+  ]);
+  expect(screen.queryByTestId("order-again")).not.toBeOnTheScreen();
+});
+
 test("the detail shows delivered of ordered copies, the short line first", async () => {
   await openOrder();
 

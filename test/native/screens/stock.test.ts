@@ -1,7 +1,16 @@
 import { within } from "@testing-library/react-native";
 import { getTestDate } from "../../support/back-office";
 import { addStockedStand } from "../../support/scenarios";
-import { app, backOffice, getRow, getText, network, press } from "../support/harness";
+import {
+  app,
+  backOffice,
+  getRow,
+  getText,
+  getTexts,
+  network,
+  press,
+  typeText,
+} from "../support/harness";
 import { typeSearchText } from "./steps/clock";
 import { getRadio } from "./steps/queries";
 import { getQuantityInput } from "./steps/returns";
@@ -110,4 +119,74 @@ test("sales made offline lower the unsold copies on Today's card and on the retu
 
   await press("task-return");
   expect(getQuantityInput(2)).toHaveDisplayValue("18");
+});
+
+describe("adjustments made offline", () => {
+  async function adjustCopies(reason, text) {
+    await press(`edition-${reason}`);
+    await typeText("adjustment-quantity-input", text);
+    await press("adjustment-save");
+  }
+
+  async function returnToToday() {
+    await press("sheet-close");
+    await press("screen-back");
+  }
+
+  let client;
+
+  beforeEach(async () => {
+    await backOffice.addPointOfSale(vendor, { name: "Wharf" });
+    await backOffice.addReturnForm(vendor, [daily]);
+    client = await app.signIn(vendor);
+    await network.enableAirplaneMode();
+    await press("today-stock");
+    await press(getStockRow("Morning Courier"));
+  });
+
+  test("moving 10 copies, ruining 6 and counting the pile makes no sale", async () => {
+    await adjustCopies("moved", "10");
+    await adjustCopies("damaged", "6");
+    await returnToToday();
+
+    await press("today-shelf-count");
+    await typeText(
+      within(getRow("shelf-row", "Morning Courier")).getByTestId("shelf-row-input"),
+      "4",
+    );
+    await press("shelf-save");
+    await network.restore();
+
+    const { body } = await client.get(`/stock?pos_id=${pos.id}&product_ids=${daily.id}`);
+    expect(body.items).toMatchObject([{ sold: 0, moved: -10, damaged: 6, to_sell: 4 }]);
+  });
+
+  test("moved copies are in the other stand's stock", async () => {
+    await adjustCopies("moved", "10");
+    await press("sheet-close");
+
+    await press(getRadio("Wharf"));
+
+    expect(getStockRow("Morning Courier")).toHaveTextContent(/10 left.*10 moved in/);
+  });
+
+  test("an undone loss stays in the history and restores the stock", async () => {
+    await adjustCopies("lost", "3");
+    expect(getText("edition-left")).toMatch(/17 left/);
+
+    await press("history-undo");
+
+    expect(getText("edition-left")).toMatch(/20 left/);
+    expect(getTexts("history-row")).toEqual([expect.stringMatching(/Lost.*Undone/)]);
+  });
+
+  test("a return takes the damaged and moved copies, and not the lost ones", async () => {
+    await adjustCopies("damaged", "6");
+    await adjustCopies("moved", "5");
+    await adjustCopies("lost", "3");
+
+    await returnToToday();
+
+    expect(getText("task-return")).toMatch(/17 unsold/);
+  });
 });

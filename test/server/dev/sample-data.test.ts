@@ -40,6 +40,17 @@ test.each(["submitted", "accepted", "dispatched"])("one order is %s", async (sta
   expect(await listItems(`/orders?state=${state}`)).toHaveLength(1);
 });
 
+test("yesterday's delivery was counted short, and today's is still to be checked in", async () => {
+  const { shortages, deliveries } = (await client.get("/tasks")).body;
+  expect(shortages).toContainEqual(expect.objectContaining({ missing_count: 2 }));
+  expect(deliveries).toContainEqual(expect.objectContaining({ date: today }));
+});
+
+test("one edition has moved, damaged and lost copies", async () => {
+  const items = await listItems(`/stock?pos_id=${MAIN_VENDOR.kiosks[0].id}`);
+  expect(items).toContainEqual(expect.objectContaining({ moved: -2, damaged: 2, lost: 1 }));
+});
+
 test("an open return form is still to be filled in", async () => {
   const forms = await server.backOffice.query(
     "SELECT FROM return_forms WHERE distributor_id = $1 AND deadline > now() AND id NOT IN (SELECT form_id FROM returns)",

@@ -60,3 +60,19 @@ export async function addWeeklyHistory(backOffice, vendor, pointOfSale, offSaleC
     });
   }
 }
+
+/** A vendor with a dispatched allocation: 7 copies at 2.50 of each of "Title 0001" onwards. */
+export async function addVanDelivery(backOffice, lineCount) {
+  const { vendor, pointOfSale } = await addStand(backOffice);
+  const products = await backOffice.query(
+    `INSERT INTO products (distributor_id, title, edition, edition_date, price)
+     SELECT $1, 'Title' || to_char(n, '0000'), 1, $2, 2.5 FROM generate_series(1, $3) AS n RETURNING id`,
+    [vendor.distributor_id, getTestDate(), lineCount],
+  );
+  const lines = products.map(({ id }) => ({ product_id: id, qty: 7 }));
+  const order = await backOffice.addOrder(pointOfSale, lines, {
+    origin: "allocation",
+    state: "dispatched",
+  });
+  return { vendor, pointOfSale, order };
+}

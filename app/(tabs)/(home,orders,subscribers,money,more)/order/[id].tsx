@@ -1,19 +1,17 @@
 import { useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { useGetOrderQuery } from "@/src/api/orders";
-import { isNotFound } from "@/src/api/request-failure";
 import { DraftActions } from "@/src/components/orders/DraftActions";
 import { OrderActions } from "@/src/components/orders/OrderActions";
 import { OrderContents } from "@/src/components/orders/OrderContents";
 import { OrderStateTag } from "@/src/components/orders/OrderStateTag";
 import { QueryDetail } from "@/src/components/requests/QueryDetail";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { useLiveOrder } from "@/src/hooks/orders/use-live-order";
 
 export default function OrderScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useGetOrderQuery(id);
-  const order = isNotFound(query.error) ? undefined : query.currentData;
+  const { order, query } = useLiveOrder(id);
   const Actions = order?.state === "draft" ? DraftActions : OrderActions;
 
   return (
@@ -24,7 +22,7 @@ export default function OrderScreen() {
       testID="order-screen"
     >
       <QueryDetail query={query} isScrollable={false}>
-        {(loadedOrder) => <OrderContents order={loadedOrder} onRefresh={query.refetch} />}
+        {(loadedOrder) => <OrderContents order={order ?? loadedOrder} onRefresh={query.refetch} />}
       </QueryDetail>
     </ScreenFrame>
   );

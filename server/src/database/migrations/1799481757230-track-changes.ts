@@ -13,6 +13,7 @@ const ORDER_RESOURCES = `unnest(CASE WHEN state IN ('dispatched', 'delivered')
 const CHANGE_QUERIES = {
   account_movements: selectOwners("vendor_id", "movements"),
   daily_logs: selectOwners("vendor_id", "daily-logs", IS_OTHER_WRITE),
+  delivery_counts: "SELECT vendor_id, unnest(ARRAY['orders', 'stock']) FROM changed_rows",
   distributors: selectOwners("id", "me"),
   messages: `
     SELECT vendor_id, unnest(ARRAY['messages', resource])
@@ -37,6 +38,7 @@ const CHANGE_QUERIES = {
     UNION ALL ${selectOwners("vendor_id", "stock", "state <> 'draft'")}`,
   rounds: selectOwners("vendor_id", "route-stops", IS_OTHER_WRITE),
   route_stops: selectOwners("vendor_id", "route-stops", IS_OTHER_WRITE),
+  stock_adjustments: selectOwners("vendor_id", "stock"),
   subscribers: selectOwners("vendor_id", "route-stops"),
   vendor_preferences: selectOwners("vendor_id", "me"),
   vendors: selectOwners("id", "me"),

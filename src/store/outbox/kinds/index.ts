@@ -1,4 +1,6 @@
 import { z } from "zod";
+import { adjustmentKind, adjustmentWriteSchema } from "./adjustment";
+import { checkInKind, checkInWriteSchema } from "./check-in";
 import { deliveryKind, deliveryWriteSchema } from "./delivery";
 import { saleKind, saleWriteSchema } from "./sale";
 import { saveKind, saveWriteSchema } from "./save";
@@ -8,6 +10,8 @@ export const outboxWriteSchema = z.discriminatedUnion("kind", [
   saveWriteSchema,
   saleWriteSchema,
   deliveryWriteSchema,
+  checkInWriteSchema,
+  adjustmentWriteSchema,
 ]);
 export type OutboxWrite = z.infer<typeof outboxWriteSchema>;
 
@@ -15,6 +19,8 @@ const WRITE_KINDS: { [Write in OutboxWrite as Write["kind"]]: WriteKind<Write> }
   save: saveKind,
   sale: saleKind,
   delivery: deliveryKind,
+  "check-in": checkInKind,
+  adjustment: adjustmentKind,
 };
 
 export function getWriteKind(write: OutboxWrite): WriteKind<OutboxWrite> {
@@ -25,3 +31,5 @@ export const predictLogChanges = (write: OutboxWrite) =>
   getWriteKind(write).predictLogChanges(write);
 
 export const listProducts = (write: OutboxWrite) => getWriteKind(write).listProducts(write);
+
+export const isStockWrite = ({ kind }: OutboxWrite) => kind === "check-in" || kind === "adjustment";

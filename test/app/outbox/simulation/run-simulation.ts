@@ -2,6 +2,8 @@ import fc from "fast-check";
 import { addRound } from "../../../support/scenarios.ts";
 import { GatedPhone } from "./gated-phone.ts";
 import { OutboxModel } from "./model.ts";
+import { adjustmentsSubject } from "./subjects/adjustments.ts";
+import { checkInSubject } from "./subjects/check-in.ts";
 import { figuresSubject } from "./subjects/figures.ts";
 import { networkSubject } from "./subjects/network.ts";
 import { routeSubject } from "./subjects/route.ts";
@@ -18,6 +20,8 @@ const SUBJECTS = [
   totalsSubject,
   routeSubject,
   stockSubject,
+  checkInSubject,
+  adjustmentsSubject,
   networkSubject,
   storageSubject,
 ];

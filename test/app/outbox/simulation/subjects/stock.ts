@@ -2,10 +2,11 @@ import fc from "fast-check";
 import { expect } from "vitest";
 import { pointsOfSaleApi } from "@/src/api/points-of-sale";
 import { selectLocalStockState } from "@/src/store/stock/local-stock";
-import { createEmptyStock, getLiveStockLevel } from "@/src/utils/stock/live-stock";
+import { getLiveStockLevel } from "@/src/utils/stock/live-stock";
 import { getTestDate } from "../../../../support/back-office.ts";
 import { defineCommand, zeroOrOne } from "../define-command.ts";
 import { getFigures } from "../log-model.ts";
+import { fetchStock } from "../shown-stock.ts";
 
 // This subject follows `world.ownProducts`, whose figures on their phone are exact at all times.
 // `world.deliveries` lists `{posId, productId, qty, price}`, oldest first. `world.stockReads` holds
@@ -42,10 +43,7 @@ async function readStock({ app, client, world, index }) {
   await app.fetchQuery(pointsOfSaleApi.endpoints.getPointsOfSale);
   world.stockReads[index] = [];
   for (const posId of [null, ...pointsOfSale.map(({ id }) => id)]) {
-    const { body } = await client.get(
-      `/stock?product_ids=${productId}${posId ? `&pos_id=${posId}` : ""}`,
-    );
-    const snapshot = body.items[0] ?? createEmptyStock(productId);
+    const snapshot = await fetchStock({ client }, productId, posId);
     expect(snapshot.on_hand).toBe(recountOnHand(world, model.state, deliveries, posId, productId));
     world.stockReads[index].push({ posId, snapshot, deliveries: [...deliveries] });
   }

@@ -1,0 +1,21 @@
+export const checkIn = {
+  title: "Check in delivery",
+  correct: "Correct your count",
+  task: "Check in order {{number}}",
+  allRight: "Everything is right",
+  restIsRight: "The rest is right",
+  finish: "Finish",
+  done: "Order {{number}} checked in",
+  claimLater: "Order {{number}} checked in. Send the complaint from Today once you’re online.",
+  difference: "You counted {{counted, number}}; the distributor says {{listed, number}}.",
+  listed: "distributor says {{figure, number}}",
+  question: "Delivery: another phone counted {{stored, number}}, you counted {{entered, number}}",
+  countedOf: "Counted {{counted, number}} of {{expected, number}}",
+  matchingLines_one: "Order {{number}}: {{count, number}} line as expected",
+  matchingLines_other: "Order {{number}}: {{count, number}} lines as expected",
+  empty: {
+    title: "Nothing to check in",
+    message: "You can count an order’s copies once it is dispatched.",
+    action: "See the order",
+  },
+};
