@@ -6,6 +6,7 @@ import type { Settings } from "../settings.ts";
 import { registerAppVersionCheck } from "./app-version.ts";
 import { sendError } from "./error.filter.ts";
 import { NotFoundError } from "./errors.ts";
+import { checkJsonBounds } from "./json-bounds.ts";
 import { createLoggerOptions, logResponse } from "./logging.ts";
 
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -25,7 +26,9 @@ function registerBodyParser(fastify: FastifyInstance): void {
   const parseJson = fastify.getDefaultJsonParser("error", "error");
   fastify.removeAllContentTypeParsers();
   fastify.addContentTypeParser<string>("*", { parseAs: "string" }, (request, body, done) => {
-    if (body === "") done(null, undefined);
+    const boundsError = checkJsonBounds(body);
+    if (boundsError) done(boundsError);
+    else if (body === "") done(null, undefined);
     else void parseJson(request, body, done);
   });
 }

@@ -2,7 +2,6 @@ import { hash } from "node:crypto";
 import { idSchema } from "@dawnstand/contract";
 import type { FastifyRequest } from "fastify";
 import { RuleError } from "./errors.ts";
-import { assertInputBounds } from "./input-bounds.ts";
 
 export interface Idempotency {
   readonly key: string;
@@ -16,8 +15,6 @@ function sortObjectKeys(_key: string, value: unknown): unknown {
 }
 
 function hashRequest({ method, url, body }: FastifyRequest): string {
-  // A route without a body schema has not validated `body`.
-  assertInputBounds(body);
   return hash("sha256", JSON.stringify([method, url, body ?? {}], sortObjectKeys));
 }
 

@@ -1,11 +1,12 @@
-import { LIMITS, type FieldErrors } from "@dawnstand/contract";
+import type { FieldErrors } from "@dawnstand/contract";
 import { StandardSchemaValidationPipe, type ArgumentMetadata } from "@nestjs/common";
+import { findCostlyArrayIssues } from "./array-issues.ts";
 import { RuleError } from "./errors.ts";
-import { assertInputBounds } from "./input-bounds.ts";
 
 class BoundedValidationPipe extends StandardSchemaValidationPipe {
   override async transform<Value>(value: Value, metadata: ArgumentMetadata): Promise<Value> {
-    if (metadata.schema) assertInputBounds(value, metadata.schema);
+    const issues = metadata.schema && findCostlyArrayIssues(metadata.schema, value);
+    if (issues) throw this.exceptionFactory(issues);
     return super.transform(value, metadata);
   }
 }
@@ -15,7 +16,7 @@ export function createValidationPipe(): StandardSchemaValidationPipe {
   return new BoundedValidationPipe({
     exceptionFactory: (issues) => {
       const errors: FieldErrors = {};
-      for (const { path = [], message } of issues.slice(0, LIMITS.errorsPerResponse)) {
+      for (const { path = [], message } of issues) {
         const keys = path.map((segment) => (typeof segment === "object" ? segment.key : segment));
         errors[keys.join(".") || "body"] ??= message;
       }
