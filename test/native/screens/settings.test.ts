@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { launchApp } from "@/src/launch/launch-app";
 import { createInMemoryPushGateway } from "../../doubles/in-memory-push-gateway.ts";
 import { addRouteScenario } from "../../support/scenarios.ts";
-import { app, backOffice, getText, getTexts, network, phone, press } from "../support/harness";
+import { app, backOffice, getText, network, phone, press } from "../support/harness";
 
 const DAY_SHEET_COLOR = "#FFF8EF";
 const NIGHT_SHEET_COLOR = "#2E201B";

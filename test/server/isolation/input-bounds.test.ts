@@ -15,7 +15,10 @@ test.each([
   [2001, { lines: "max_100_lines" }],
   [86_000, { body: "max_8000_items" }],
 ])("an order of %i empty lines gets one error", async (lineCount, expectedErrors) => {
-  const { status, body } = await client.post("/orders", buildInput({ lines: createItems(lineCount) }));
+  const { status, body } = await client.post(
+    "/orders",
+    buildInput({ lines: createItems(lineCount) }),
+  );
 
   expect([status, body.errors]).toEqual([422, expectedErrors]);
 });
@@ -64,7 +67,7 @@ test.each([
     createItems(3),
     { list: "max_2" },
   ],
-  ["no maximum", (item) => z.array(item), createItems(8001), { body: "max_8000_items" }],
+  ["no maximum", (item) => z.array(item), createItems(8001), { list: "max_8000_items" }],
   [
     "a nested array",
     (item) => z.array(z.array(item).max(2, "max_2")),
