@@ -7,6 +7,7 @@ import type { OrderErrorCode } from "./orders/index.ts";
 import type { PointOfSaleErrorCode } from "./points-of-sale/index.ts";
 import type { ProductErrorCode } from "./products/index.ts";
 import type { ReturnErrorCode } from "./returns/index.ts";
+import type { StandingOrderErrorCode } from "./standing-orders/index.ts";
 import type { StockErrorCode } from "./stock/index.ts";
 import type { SubscriberComplaintErrorCode } from "./subscriber-complaints/index.ts";
 
@@ -20,6 +21,7 @@ export type ErrorCode =
   | OrderErrorCode
   | PointOfSaleErrorCode
   | ProductErrorCode
+  | StandingOrderErrorCode
   | StockErrorCode
   | SubscriberComplaintErrorCode
   | ReturnErrorCode;

@@ -13,6 +13,7 @@ export * from "./products/index.ts";
 export * from "./returns/index.ts";
 export * from "./route-stops/index.ts";
 export * from "./sales/index.ts";
+export * from "./standing-orders/index.ts";
 export * from "./stock/index.ts";
 export * from "./subscriber-complaints/index.ts";
 export * from "./suggestions/index.ts";

@@ -23,6 +23,7 @@ import { RouteStopsModule } from "./route-stops/route-stops.module.ts";
 import { SalesModule } from "./sales/sales.module.ts";
 import { SessionsModule } from "./sessions/sessions.module.ts";
 import { Settings } from "./settings.ts";
+import { StandingOrdersModule } from "./standing-orders/standing-orders.module.ts";
 import { StockModule } from "./stock/stock.module.ts";
 import { SubscriberComplaintsModule } from "./subscriber-complaints/subscriber-complaints.module.ts";
 import { SuggestionsModule } from "./suggestions/suggestions.module.ts";
@@ -53,6 +54,7 @@ import { TasksModule } from "./tasks/tasks.module.ts";
     ReturnsModule,
     RouteStopsModule,
     SalesModule,
+    StandingOrdersModule,
     StockModule,
     SubscriberComplaintsModule,
     SuggestionsModule,

@@ -27,6 +27,7 @@ const TAG_TYPES = [
   "Route",
   "Sales",
   "Session",
+  "StandingOrder",
   "Stock",
   "StockList",
   "SubscriberComplaint",

@@ -1,9 +1,9 @@
-import type { Page, RepeatOrder, Suggestion, SuggestionQuery } from "@dawnstand/contract";
+import type { RepeatOrder, SuggestionPage, SuggestionQuery } from "@dawnstand/contract";
 import { api } from "./base-api";
 
 const suggestionsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getSuggestions: build.query<Page<Suggestion>, SuggestionQuery>({
+    getSuggestions: build.query<SuggestionPage, SuggestionQuery>({
       query: (params) => ({ url: "/suggestions", params }),
       providesTags: ["Suggestion"],
     }),

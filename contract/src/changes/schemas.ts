@@ -19,6 +19,7 @@ export const RESOURCES = [
   "route-stops",
   "stock",
   "subscriber-complaints",
+  "standing-orders",
 ] as const;
 export type Resource = (typeof RESOURCES)[number];
 

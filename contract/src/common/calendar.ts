@@ -83,6 +83,17 @@ export function getWeekdayIndex(date: CalendarDate): number {
   return (new Date(date).getUTCDay() + 6) % 7;
 }
 
+export function getWeekday(date: CalendarDate): Weekday {
+  const weekday = WEEKDAYS[getWeekdayIndex(date)];
+  if (!weekday) throw new RangeError(`date "${date}" is not a YYYY-MM-DD date`);
+  return weekday;
+}
+
+export function mapWeekdays<Value>(getValue: (weekday: Weekday, index: number) => Value) {
+  const entries = WEEKDAYS.map((weekday, index) => [weekday, getValue(weekday, index)]);
+  return Object.fromEntries(entries) as Record<Weekday, Value>;
+}
+
 /** Returns the first and last date of a `YYYY-MM` month. */
 export function getMonthRange(month: string): { from: CalendarDate; to: CalendarDate } {
   const from = `${month}-01`;

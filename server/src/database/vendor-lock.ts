@@ -20,7 +20,7 @@ const acquireLock = prepareQuery<{ lockName: string }>(
 export async function lockVendorRows(
   manager: EntityManager,
   scope: VendorScope,
-  table: "daily_logs" | "delivery_counts" | "returns",
+  table: "daily_logs" | "delivery_counts" | "returns" | "standing_orders",
 ): Promise<void> {
   await acquireLock(manager, { lockName: `${table}/${scope.vendorId}` });
 }

@@ -1,5 +1,5 @@
 import { addDays, type CalendarDate, type DemandForecast } from "@dawnstand/contract";
-import { type DatedEdition, findComparableEditions } from "./comparable-editions.ts";
+import { type DatedEdition, findComparableEditions, isPublishedDaily } from "../comparable-editions.ts";
 
 /** What one point of sale did with an edition that is no longer on sale. */
 export interface EditionOutcome extends DatedEdition {
@@ -22,7 +22,7 @@ const TREND_PERSISTENCE = 0.5;
 const UNSEEN_DEMAND_DEVIATIONS = 0.6;
 const SAFETY_STOCK_DEVIATIONS = 0.5;
 
-function calculateMean(values: readonly number[]): number {
+export function calculateMean(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
@@ -32,12 +32,12 @@ function calculateRecencyWeightedMean(newestFirst: readonly number[]): number {
   return calculateMean(weightedValues) / calculateMean(weights);
 }
 
-function isSoldOut({ received, sold, delivered }: EditionOutcome): boolean {
+export function isSoldOut({ received, sold, delivered }: EditionOutcome): boolean {
   return received > delivered && sold + delivered >= received;
 }
 
 /** A sell-out hides the buyers who came after the last copy. */
-function estimateCounterDemand(outcome: EditionOutcome): number {
+export function estimateCounterDemand(outcome: EditionOutcome): number {
   return (
     outcome.sold + (isSoldOut(outcome) ? UNSEEN_DEMAND_DEVIATIONS * Math.sqrt(outcome.sold) : 0)
   );
@@ -56,6 +56,15 @@ function calculateTrendFactor(
   return 1 + TREND_PERSISTENCE * (recentDemand / overallDemand - 1);
 }
 
+/** Returns the outcomes that the forecast for `editionDate` is based on, newest first. */
+export function listComparedEditions(
+  history: readonly EditionOutcome[],
+  editionDate: CalendarDate,
+  isDaily: boolean,
+): EditionOutcome[] {
+  return findComparableEditions(history, editionDate, isDaily).slice(0, MAX_COMPARED_EDITIONS);
+}
+
 /**
  * Forecasts the copies needed of a publication's edition dated `editionDate`.
  * `history` is newest first. Returns null when too few editions can be compared.
@@ -63,22 +72,22 @@ function calculateTrendFactor(
 export function forecastDemand(
   history: readonly EditionOutcome[],
   editionDate: CalendarDate,
+  isDaily = isPublishedDaily(history),
 ): DemandForecast | null {
   const [latest] = history;
   if (!latest) return null;
-  const { basis, editions } = findComparableEditions(history, editionDate);
-  const compared = editions.slice(0, MAX_COMPARED_EDITIONS);
+  const compared = listComparedEditions(history, editionDate, isDaily);
   if (compared.length < MIN_COMPARED_EDITIONS) return null;
 
   const trendFactor =
-    basis === "same_weekday" ? calculateTrendFactor(history, latest.edition_date) : 1;
+    isDaily ? calculateTrendFactor(history, latest.edition_date) : 1;
   const meanDemand =
     calculateRecencyWeightedMean(compared.map(estimateCounterDemand)) * trendFactor;
   return {
     // The larger of the last two, so that one half-recorded round does not leave subscribers short.
     subscriber_copies: Math.max(...compared.slice(0, 2).map((outcome) => outcome.delivered)),
     counter_copies: Math.round(meanDemand + SAFETY_STOCK_DEVIATIONS * Math.sqrt(meanDemand)),
-    basis,
+    basis: isDaily ? "same_weekday" : "latest_editions",
     edition_count: compared.length,
     average_sold: Math.round(calculateMean(compared.map((outcome) => outcome.sold))),
     sell_out_count: compared.filter(isSoldOut).length,

@@ -1,7 +1,6 @@
-import { type CalendarDate, LIMITS } from "@dawnstand/contract";
+import { type CalendarDate, LIMITS, type Money } from "@dawnstand/contract";
 import { prepareQuery, PRODUCT_COLUMNS, type ProductRow } from "../database/index.ts";
 import { type EditionOutcome, FORECAST_HISTORY_LENGTH } from "./forecast.ts";
-import { EDITION_SUPPLY, type EditionSupply, type SupplyParameters } from "./supply-queries.ts";
 
 const RECENT_DAY_COUNT = 35;
 const HORIZON_DAY_COUNT = 7;
@@ -42,15 +41,38 @@ export const selectPublicationHistories = prepareQuery<
   GROUP BY publication_id`);
 
 /** Each publication's next edition, and any others of the coming week, soonest first. */
-export const selectUpcomingEditions = prepareQuery<SupplyParameters, ProductRow & EditionSupply>(`
-  SELECT ${PRODUCT_COLUMNS}, supply.*
+export const selectUpcomingEditions = prepareQuery<{ publicationIds: string[]; today: CalendarDate }, ProductRow>(`
+  SELECT ${PRODUCT_COLUMNS}
   FROM (
     SELECT *, row_number() OVER (PARTITION BY publication_id ORDER BY edition_date, id) AS position
     FROM products
     WHERE publication_id = ANY(:publicationIds) AND edition_date > :today AND orderable
-  ) AS products, LATERAL (${EDITION_SUPPLY}) AS supply
+  ) AS products
   WHERE position = 1 OR edition_date <= :today::date + ${HORIZON_DAY_COUNT}
   ORDER BY products.edition_date, products.title, products.id`);
+
+export interface CopyValue {
+  product_id: string;
+  price: Money;
+  cost: Money | null;
+}
+
+/** The cost is the one written on the stand's latest line of the publication, or else the discount's. */
+export const selectCopyValues = prepareQuery<
+  { vendorId: string; posId: string; productIds: string[] },
+  CopyValue
+>(`
+  SELECT products.id AS product_id, coalesce(line.unit_price, price) AS price,
+    coalesce(line.unit_cost, apply_discount(price, discount_percent)) AS cost
+  FROM products JOIN vendors ON vendors.id = :vendorId LEFT JOIN LATERAL (
+    SELECT own_line.* FROM products AS edition, LATERAL (
+      SELECT unit_price, unit_cost, has_explicit_cost FROM order_lines
+      WHERE product_id = edition.id AND order_vendor_id = :vendorId AND order_pos_id = :posId
+      ORDER BY seq DESC LIMIT 1
+    ) AS own_line
+    WHERE edition.publication_id = products.publication_id ORDER BY edition_date DESC LIMIT 1
+  ) AS line ON has_explicit_cost
+  WHERE products.id = ANY(:productIds)`);
 
 /**
  * The latest released edition of each product's publication and those after it, oldest first. Tenfold

@@ -1,11 +1,10 @@
 import {
-  createPageSchema,
   type IdParams,
   idParamsSchema,
   repeatOrderSchema,
+  suggestionPageSchema,
   type SuggestionQuery,
   suggestionQuerySchema,
-  suggestionSchema,
 } from "@dawnstand/contract";
 import { Controller, Get, Param, Query } from "@nestjs/common";
 import { RespondsWith, Scope, type VendorScope } from "../http/index.ts";
@@ -20,7 +19,7 @@ export class SuggestionsController {
   ) {}
 
   @Get("suggestions")
-  @RespondsWith(createPageSchema(suggestionSchema))
+  @RespondsWith(suggestionPageSchema)
   listSuggestions(
     @Scope() scope: VendorScope,
     @Query({ schema: suggestionQuerySchema }) query: SuggestionQuery,

@@ -4,6 +4,7 @@ export const orders = {
   title: "Order",
   numbered: "Order {{number}}",
   new: "New order",
+  standing: "Standing orders",
   suggestions: "Suggestions",
   complaints: "Complaints",
   allocation: "Allocation",

@@ -23,6 +23,7 @@ export { scanner } from "./scanner";
 export { settings } from "./settings";
 export { shelfCount } from "./shelf-count";
 export { signIn } from "./sign-in";
+export { standingOrders } from "./standing-orders";
 export { stock } from "./stock";
 export { storage } from "./storage";
 export { subscriberComplaints } from "./subscriber-complaints";

@@ -5,6 +5,7 @@ export const orders: typeof english = {
   title: "Pedido",
   numbered: "Pedido {{number}}",
   new: "Nuevo pedido",
+  standing: "Pedidos fijos",
   suggestions: "Sugerencias",
   complaints: "Reclamaciones",
   allocation: "Asignación",

@@ -9,7 +9,7 @@ const TAGS_BY_RESOURCE: Record<Resource, TagType[]> = {
   movements: ["Movement"],
   news: ["News"],
   "order-complaints": ["OrderComplaint", "Order", "Tasks"],
-  orders: ["Order", "Tasks"],
+  orders: ["Order", "StandingOrder", "Tasks"],
   "points-of-sale": ["PointOfSale", "Route"],
   "product-details": ["DailyLog", "Order", "Return", "ReturnForm", "Route", "Tasks"],
   products: ["Product", "Stock"],
@@ -17,6 +17,7 @@ const TAGS_BY_RESOURCE: Record<Resource, TagType[]> = {
   returns: ["Return", "ReturnForm", "Tasks"],
   // A complaint shows its subscriber, whose changes count as the route's.
   "route-stops": ["Route", "SubscriberComplaint", "Tasks"],
+  "standing-orders": ["StandingOrder"],
   stock: ["Stock", "ReturnForm", "Tasks"],
   "subscriber-complaints": ["SubscriberComplaint"],
 };

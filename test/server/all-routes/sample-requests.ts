@@ -80,6 +80,7 @@ export const SAMPLE_REQUESTS: [route: string, buildInput: BuildInput][] = [
   ["POST /idempotency-keys/:key/settle", () => ({ path: { key: randomUUID() } })],
   ["GET /sessions", () => ({})],
   ["DELETE /sessions/:id", ({ session }) => buildPath(session)],
+  ["POST /sessions/:id/lost", ({ session }) => buildPath(session)],
   ["GET /passkeys", () => ({})],
   ["POST /passkeys/options", () => ({})],
   [
@@ -122,6 +123,25 @@ export const SAMPLE_REQUESTS: [route: string, buildInput: BuildInput][] = [
     }),
   ],
   ["GET /orders/:id/next-editions", ({ deliveredOrder }) => buildPath(deliveredOrder)],
+  ["GET /standing-orders", () => ({})],
+  [
+    "GET /standing-orders",
+    ({ pointOfSale, catalog }) => ({
+      query: { pos_id: pointOfSale.id, product_id: catalog.product.id },
+    }),
+  ],
+  [
+    "PUT /standing-orders",
+    ({ pointOfSale, catalog }) => ({
+      body: {
+        pos_id: pointOfSale.id,
+        product_id: catalog.product.id,
+        from_date: getTestDate(1),
+        quantities: { mon: 35, tue: 40, wed: 40, thu: 40, fri: 40, sat: 50, sun: 0 },
+        pause: { from: getTestDate(10), to: getTestDate(20) },
+      },
+    }),
+  ],
   ["GET /suggestions", ({ pointOfSale }) => ({ query: { pos_id: pointOfSale.id } })],
   ["GET /order-complaints", () => ({})],
   ["GET /order-complaints", ({ disputedOrder }) => ({ query: { order_id: disputedOrder.id } })],

@@ -63,6 +63,10 @@ export class OrderLineEntity {
   @Column({ type: "boolean", default: false })
   has_explicit_cost!: boolean;
 
+  /** Set by the back office's recipe, which corrects only its own lines. */
+  @Column({ type: "boolean", default: false })
+  from_standing_order!: boolean;
+
   @ManyToOne(() => OrderEntity, (order) => order.lines, { onDelete: "CASCADE" })
   @JoinColumn({ name: "order_id" })
   order!: OrderEntity;

@@ -108,3 +108,40 @@ export class VendorBalanceEntity extends VendorViewRow {
   @ViewColumn()
   overdue!: string;
 }
+
+@ViewEntity("standing_orders_to_confirm", { synchronize: false })
+export class StandingOrderToConfirmEntity extends VendorViewRow {
+  @ViewColumn()
+  request_id!: string;
+
+  @ViewColumn()
+  pos_id!: string;
+
+  @ViewColumn()
+  stand!: string;
+
+  @ViewColumn()
+  product_id!: string;
+
+  @ViewColumn()
+  title!: string;
+
+  @ViewColumn()
+  from_date!: string;
+
+  @ViewColumn()
+  quantities!: number[];
+
+  @ViewColumn()
+  pause_from!: string | null;
+
+  @ViewColumn()
+  pause_to!: string | null;
+
+  @ViewColumn()
+  requested_at!: Date;
+
+  @ViewColumn()
+  confirmed_quantities!: number[] | null;
+
+}

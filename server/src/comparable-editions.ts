@@ -1,7 +1,6 @@
 import {
   type CalendarDate,
   countDaysBetween,
-  type DemandForecast,
   getWeekdayIndex,
 } from "@dawnstand/contract";
 
@@ -10,7 +9,7 @@ export interface DatedEdition {
 }
 
 /** True when most editions follow the previous one within three days. */
-function isDaily(newestFirst: readonly DatedEdition[]): boolean {
+export function isPublishedDaily(newestFirst: readonly DatedEdition[]): boolean {
   const shortIntervals = newestFirst.filter((edition, index) => {
     const previous = newestFirst[index + 1];
     return previous && countDaysBetween(previous.edition_date, edition.edition_date) <= 3;
@@ -22,13 +21,9 @@ function isDaily(newestFirst: readonly DatedEdition[]): boolean {
 export function findComparableEditions<Edition extends DatedEdition>(
   newestFirst: readonly Edition[],
   editionDate: CalendarDate,
-): { basis: DemandForecast["basis"]; editions: readonly Edition[] } {
-  if (!isDaily(newestFirst)) return { basis: "latest_editions", editions: newestFirst };
+  isDaily: boolean,
+): readonly Edition[] {
+  if (!isDaily) return newestFirst;
   const weekdayIndex = getWeekdayIndex(editionDate);
-  return {
-    basis: "same_weekday",
-    editions: newestFirst.filter(
-      (edition) => getWeekdayIndex(edition.edition_date) === weekdayIndex,
-    ),
-  };
+  return newestFirst.filter((edition) => getWeekdayIndex(edition.edition_date) === weekdayIndex);
 }

@@ -1,5 +1,5 @@
-import type { CalendarDate } from "@dawnstand/contract";
-import { type DatedEdition, findComparableEditions } from "./comparable-editions.ts";
+import { addDays, type CalendarDate, getWeekdayIndex, LIMITS, mapWeekdays, type WeekdayQuantities } from "@dawnstand/contract";
+import { type DatedEdition, findComparableEditions } from "../comparable-editions.ts";
 
 export interface PastAllocation extends DatedEdition {
   allocated: number;
@@ -14,13 +14,25 @@ export const ALLOCATION_HISTORY_LENGTH = (COMPARED_EDITION_COUNT + 1) * 7;
  * Returns the copies that a point of sale usually receives without ordering, for a publication's
  * edition dated `editionDate`. `history` is newest first.
  */
-export function getUsualAllocation(
+function getUsualAllocation(
   history: readonly PastAllocation[],
   editionDate: CalendarDate,
+  isDaily: boolean,
 ): number {
-  const copyCounts = findComparableEditions(history, editionDate)
-    .editions.slice(0, COMPARED_EDITION_COUNT)
+  const copyCounts = findComparableEditions(history, editionDate, isDaily)
+    .slice(0, COMPARED_EDITION_COUNT)
     .map((edition) => edition.allocated)
     .sort((left, right) => left - right);
   return copyCounts[Math.floor(copyCounts.length / 2)] ?? 0;
+}
+
+export function getUsualQuantities(
+  history: readonly PastAllocation[],
+  today: CalendarDate,
+  isDaily: boolean,
+): WeekdayQuantities {
+  return mapWeekdays((_weekday, index) => {
+    const date = addDays(today, index - getWeekdayIndex(today));
+    return Math.min(getUsualAllocation(history, date, isDaily), LIMITS.copyCount);
+  });
 }

@@ -2,22 +2,25 @@ import type { CalendarDate } from "@dawnstand/contract";
 import { prepareQuery } from "../database/index.ts";
 import { ALLOCATION_HISTORY_LENGTH, type PastAllocation } from "./usual-allocation.ts";
 
-export interface SupplyParameters {
+interface SupplyParameters {
   vendorId: string;
   posId: string;
   publicationIds: string[];
   today: CalendarDate;
 }
 
-export interface EditionSupply {
+interface EditionSupplyRow {
+  product_id: string;
   /** Copies on submitted orders and allocations. */
   already_ordered: number;
   /** Copies on allocations alone: null until one is inserted, and 0 if it is cancelled. */
   allocated: number | null;
+  /** Null unless a confirmed standing order or pause covers the edition. */
+  standing_copies: number | null;
 }
 
-/** A subquery that aggregates the `EditionSupply` of the outer `products.id` at `:posId`. */
-export const EDITION_SUPPLY = `
+/** A subquery for `already_ordered` and `allocated` of the outer `products.id` at `:posId`. */
+const EDITION_SUPPLY = `
   SELECT coalesce(sum(copy_count), 0)::integer AS already_ordered,
     (sum(copy_count) FILTER (WHERE origin = 'allocation'))::integer AS allocated
   FROM (
@@ -46,3 +49,15 @@ export const selectAllocationHistories = prepareQuery<
   ) AS products, LATERAL (${EDITION_SUPPLY}) AS supply
   WHERE edition_date < :today OR allocated IS NOT NULL
   GROUP BY publication_id`);
+
+export const selectEditionSupplies = prepareQuery<
+  { vendorId: string; posId: string; productIds: string[] },
+  EditionSupplyRow
+>(`
+  WITH standing AS MATERIALIZED (
+    SELECT product_id AS id, copies FROM standing_order_copies
+    WHERE pos_id = :posId AND product_id = ANY(:productIds)
+  )
+  SELECT id AS product_id, supply.*, copies AS standing_copies
+  FROM unnest(:productIds::uuid[]) AS products (id) LEFT JOIN standing USING (id),
+    LATERAL (${EDITION_SUPPLY}) AS supply`);
