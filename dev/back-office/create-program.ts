@@ -12,6 +12,7 @@ import { createBackOfficeContext, type BackOfficeContext } from "./context.ts";
 import { publishNews } from "./news.ts";
 import { advanceOrder, allocateCopies } from "./orders.ts";
 import { checkReturn, creditReturn, publishReturnForm } from "./returns.ts";
+import { allocateStandingOrders, answerStandingOrders } from "./standing-orders.ts";
 
 /** Returns the command line of the simulator, for the dev database at `databaseUrl`. */
 export function createProgram(databaseUrl: string): Command {
@@ -47,6 +48,19 @@ export function createProgram(databaseUrl: string): Command {
     .option("--title <title>", "the publication", "Morning Courier")
     .option("--copies <count>", "the number of copies", "20")
     .action(createAction(allocateCopies));
+
+  program
+    .command("answer-standing-orders")
+    .description("confirm the vendor's waiting standing orders")
+    .option("--decline", "decline them instead")
+    .option("--note <text>", "a note for the vendor")
+    .action(createAction(answerStandingOrders));
+
+  program
+    .command("allocate-standing-orders")
+    .description("dispatch the copies of the confirmed standing orders")
+    .option("--date <date>", "the editions' date (default: tomorrow)")
+    .action(createAction(allocateStandingOrders));
 
   program
     .command("answer-complaint")

@@ -37,17 +37,29 @@ export function countAllocatedCopies({ kiosk, subscribers }: KioskTrade, edition
 }
 
 /** Returns the copies sold in the edition's first `dayCount` days. Sales peak on release. */
-function countCopiesSold(kiosk: SampleKiosk, edition: Edition, dayCount: number): number {
+function countCopiesSold(
+  kiosk: SampleKiosk,
+  edition: Edition,
+  dayCount: number,
+  counterCopies: number,
+): number {
   const demand =
     getExpectedDemand(kiosk, edition) * (0.8 + getSeededFraction(kiosk.id, edition.id) * 0.35);
   const elapsedShare = dayCount / (countDaysBetween(edition.date, edition.lastSaleDate) + 1);
-  return Math.min(Math.round(demand * elapsedShare ** 0.6), countCounterCopies(kiosk, edition));
+  return Math.min(Math.round(demand * elapsedShare ** 0.6), counterCopies);
 }
 
 export async function loadDailyLogs(trade: KioskTrade): Promise<void> {
   const { context, vendor, kiosk, subscribers } = trade;
   const { today } = context;
+  const { rows: standingRows } = await context.client.query<{ product_id: string; copies: number }>(
+    "SELECT product_id, copies FROM standing_order_copies WHERE pos_id = $1",
+    [kiosk.id],
+  );
+  const standingCopies = new Map(standingRows.map((row) => [row.product_id, row.copies]));
   const rows = trade.editions.flatMap((edition) => {
+    const allocatedCopies = standingCopies.get(edition.id) ?? countAllocatedCopies(trade, edition);
+    const counterCopies = Math.max(allocatedCopies - countSubscriptions(subscribers, edition), 0);
     const lastDate = edition.lastSaleDate < today ? edition.lastSaleDate : today;
     return listDates(edition.date, lastDate).map((date, dayIndex) => {
       const dayShare = date === today ? 0.3 : 1;
@@ -58,8 +70,8 @@ export async function loadDailyLogs(trade: KioskTrade): Promise<void> {
         product_id: edition.id,
         date,
         counter_sold:
-          countCopiesSold(kiosk, edition, dayIndex + dayShare) -
-          countCopiesSold(kiosk, edition, dayIndex),
+          countCopiesSold(kiosk, edition, dayIndex + dayShare, counterCopies) -
+          countCopiesSold(kiosk, edition, dayIndex, counterCopies),
         subscription_delivered: countSubscriptions(served, edition),
         updated_at: context.getPastInstant(date, 20),
       };

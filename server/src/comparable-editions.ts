@@ -1,8 +1,4 @@
-import {
-  type CalendarDate,
-  countDaysBetween,
-  getWeekdayIndex,
-} from "@dawnstand/contract";
+import { type CalendarDate, countDaysBetween, getWeekdayIndex } from "@dawnstand/contract";
 
 export interface DatedEdition {
   edition_date: CalendarDate;

@@ -64,7 +64,11 @@ export class RegularSupplyService {
       ]),
     );
     const productIds = [...usualCopiesById.keys()];
-    const rows = await selectEditionSupplies(manager, { vendorId: scope.vendorId, posId, productIds });
+    const rows = await selectEditionSupplies(manager, {
+      vendorId: scope.vendorId,
+      posId,
+      productIds,
+    });
 
     return new Map(
       rows.map(({ product_id, already_ordered, allocated, standing_copies }) => {

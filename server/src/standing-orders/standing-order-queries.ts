@@ -53,7 +53,10 @@ export const selectPublications = prepareQuery<
   ORDER BY search_title, products.publication_id`);
 
 /** The requests that were not replaced, newest first. */
-export const selectRequests = prepareQuery<{ posId: string; publicationIds: string[] }, RequestRow>(`
+export const selectRequests = prepareQuery<
+  { posId: string; publicationIds: string[] },
+  RequestRow
+>(`
   SELECT * FROM (
     SELECT standing_orders.*, publication_id,
       (count(*) OVER publication + count(answered_at) OVER publication)::integer AS change_count

@@ -92,7 +92,12 @@ export class StandingOrdersService {
     posId: string,
     publicationId: string,
   ): Promise<StandingOrder> {
-    const orders = await this.regularSupply.getStandingOrders(scope, posId, [publicationId], manager);
+    const orders = await this.regularSupply.getStandingOrders(
+      scope,
+      posId,
+      [publicationId],
+      manager,
+    );
     const order = orders.get(publicationId);
     if (!order) throw new NotFoundError();
     return order;

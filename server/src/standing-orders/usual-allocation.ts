@@ -1,4 +1,11 @@
-import { addDays, type CalendarDate, getWeekdayIndex, LIMITS, mapWeekdays, type WeekdayQuantities } from "@dawnstand/contract";
+import {
+  addDays,
+  type CalendarDate,
+  getWeekdayIndex,
+  LIMITS,
+  mapWeekdays,
+  type WeekdayQuantities,
+} from "@dawnstand/contract";
 import { type DatedEdition, findComparableEditions } from "../comparable-editions.ts";
 
 export interface PastAllocation extends DatedEdition {

@@ -63,7 +63,11 @@ function isOverruled(change: ProposedChange, today: CalendarDate): boolean {
 
 function proposeChange(
   trade: PublicationTrade,
-  { date, currentQty, reservedCount }: { date: CalendarDate; currentQty: number; reservedCount: number },
+  {
+    date,
+    currentQty,
+    reservedCount,
+  }: { date: CalendarDate; currentQty: number; reservedCount: number },
 ): ProposedChange | null {
   const { order, history } = trade;
   const forecast = currentQty > 0 && forecastDemand(history, date, order.is_daily);
@@ -144,13 +148,20 @@ export function adviseOneOffOrder(
   edition: EditionSupply & { date: CalendarDate; reservedCount: number },
 ): EditionAdvice {
   const { date, reservedCount, ...supply } = edition;
-  const forecast = isSupplyStopped(order, date) ? null : forecastDemand(history, date, order.is_daily);
+  const forecast = isSupplyStopped(order, date)
+    ? null
+    : forecastDemand(history, date, order.is_daily);
   // An order on top of a requested increase would double it once that is confirmed.
   if (order.state === "requested" && order.from_date <= date && !supply.is_allocated) {
     const requestedQty = isPausedOn(order.pause, date) ? 0 : order.quantities[getWeekday(date)];
     supply.expected_allocation = Math.max(supply.expected_allocation, requestedQty);
   }
-  const demand = reservedCount + (forecast ? forecast.subscriber_copies + forecast.counter_copies : 0);
+  const demand =
+    reservedCount + (forecast ? forecast.subscriber_copies + forecast.counter_copies : 0);
   const missingCount = demand - supply.already_ordered - supply.expected_allocation;
-  return { ...supply, forecast, qty: Math.min(Math.max(missingCount, 0), LIMITS.orderLineQuantity) };
+  return {
+    ...supply,
+    forecast,
+    qty: Math.min(Math.max(missingCount, 0), LIMITS.orderLineQuantity),
+  };
 }

@@ -1,5 +1,9 @@
 import { addDays, type CalendarDate, type DemandForecast } from "@dawnstand/contract";
-import { type DatedEdition, findComparableEditions, isPublishedDaily } from "../comparable-editions.ts";
+import {
+  type DatedEdition,
+  findComparableEditions,
+  isPublishedDaily,
+} from "../comparable-editions.ts";
 
 /** What one point of sale did with an edition that is no longer on sale. */
 export interface EditionOutcome extends DatedEdition {
@@ -79,8 +83,7 @@ export function forecastDemand(
   const compared = listComparedEditions(history, editionDate, isDaily);
   if (compared.length < MIN_COMPARED_EDITIONS) return null;
 
-  const trendFactor =
-    isDaily ? calculateTrendFactor(history, latest.edition_date) : 1;
+  const trendFactor = isDaily ? calculateTrendFactor(history, latest.edition_date) : 1;
   const meanDemand =
     calculateRecencyWeightedMean(compared.map(estimateCounterDemand)) * trendFactor;
   return {

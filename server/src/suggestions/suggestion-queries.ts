@@ -41,7 +41,10 @@ export const selectPublicationHistories = prepareQuery<
   GROUP BY publication_id`);
 
 /** Each publication's next edition, and any others of the coming week, soonest first. */
-export const selectUpcomingEditions = prepareQuery<{ publicationIds: string[]; today: CalendarDate }, ProductRow>(`
+export const selectUpcomingEditions = prepareQuery<
+  { publicationIds: string[]; today: CalendarDate },
+  ProductRow
+>(`
   SELECT ${PRODUCT_COLUMNS}
   FROM (
     SELECT *, row_number() OVER (PARTITION BY publication_id ORDER BY edition_date, id) AS position

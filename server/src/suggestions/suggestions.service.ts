@@ -57,12 +57,22 @@ export class SuggestionsService {
     const { manager, regularSupply } = this;
     await this.pointsOfSale.assertOwnPointOfSale(manager, scope, posId);
     const today = getToday(scope);
-    const rows = await selectPublicationHistories(manager, { vendorId: scope.vendorId, posId, today });
+    const rows = await selectPublicationHistories(manager, {
+      vendorId: scope.vendorId,
+      posId,
+      today,
+    });
     const histories = new Map(rows.map((row) => [row.publication_id, row.history]));
     const publicationIds = [...histories.keys()];
     const orders = await regularSupply.getStandingOrders(scope, posId, publicationIds);
     const editions = await selectUpcomingEditions(manager, { publicationIds, today });
-    const supplies = await regularSupply.getEditionSupplies(scope, posId, editions, manager, orders);
+    const supplies = await regularSupply.getEditionSupplies(
+      scope,
+      posId,
+      editions,
+      manager,
+      orders,
+    );
     const trades = new Map(
       [...orders].map(([id, order]) => [id, { order, history: histories.get(id) ?? [], today }]),
     );
@@ -73,7 +83,11 @@ export class SuggestionsService {
       const supply = supplies.get(edition.id);
       if (!trade || !supply) continue;
       const reservedCount = 0;
-      const advice = adviseOneOffOrder(trade, { ...supply, date: edition.edition_date, reservedCount });
+      const advice = adviseOneOffOrder(trade, {
+        ...supply,
+        date: edition.edition_date,
+        reservedCount,
+      });
       if (advice.qty === 0) continue;
       items.push({
         product: mapProductRow(edition, today),
@@ -100,7 +114,9 @@ export class SuggestionsService {
     const productIds = largestChanges.map((change) => change.standing_order.product.id);
     const values = await selectCopyValues(this.manager, { vendorId, posId, productIds });
     return largestChanges.map((change) => {
-      const value = values.find(({ product_id }) => product_id === change.standing_order.product.id);
+      const value = values.find(
+        ({ product_id }) => product_id === change.standing_order.product.id,
+      );
       return { ...change, monthly_worth: calculateMonthlyWorth(change, value) };
     });
   }

@@ -38,7 +38,10 @@ export const standingOrders: typeof english = {
     title: "Aún no recibes ejemplares fijos",
     message: "Busca un título arriba y pide ejemplares de cada número.",
   },
-  noMatch: { title: "Ningún título coincide", message: "Revisa la ortografía o usa menos palabras." },
+  noMatch: {
+    title: "Ningún título coincide",
+    message: "Revisa la ortografía o usa menos palabras.",
+  },
   suggested: {
     title: "Cambia tus pedidos fijos",
     oneOffTitle: "Pide una sola vez",

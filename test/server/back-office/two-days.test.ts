@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { getTestDate } from "../../support/back-office.ts";
+import { createQuantities } from "../../support/scenarios/regular-supply.ts";
 import { setUpThreeVendors } from "./three-vendors.ts";
 
 const { backOffice, manual, vendors, getProductId } = await setUpThreeVendors();
@@ -18,7 +19,26 @@ async function actAsEachVendor(sendRequest) {
   }
 }
 
+/** Each vendor asks for the 40 copies of Morning Courier that the allocation file also lists. */
+async function confirmStandingOrders() {
+  await actAsEachVendor(({ client, stand }) =>
+    client.put("/standing-orders", {
+      pos_id: stand.id,
+      product_id: getProductId("Morning Courier", today),
+      from_date: today,
+      quantities: createQuantities(),
+    }),
+  );
+  await manual.runFile("List standing orders");
+  const requests = await manual.readOutputFile("requests.csv");
+  await manual.runFile(
+    "Confirm or decline standing orders",
+    requests.replaceAll(",,\n", ",confirmed,\n"),
+  );
+}
+
 async function publishDay(date) {
+  await manual.runRows("Allocate standing orders", [`Harbour Press,${date}`]);
   await runForEachVendor("Allocate copies", (email) => [
     `${date},,${email},station,Morning Courier,${date},40`,
   ]);
@@ -91,6 +111,7 @@ async function settleReturns(date) {
   ]);
 }
 
+await confirmStandingOrders();
 await publishDay(yesterday);
 for (const [date, nextDate] of [
   [yesterday, today],

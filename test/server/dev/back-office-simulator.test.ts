@@ -109,3 +109,15 @@ test("the command fails for an unknown vendor and names it", async () => {
     "No vendor has the e-mail address nobody@example.com",
   );
 });
+
+test("answer-standing-orders confirms the waiting request", async () => {
+  await runVerb("answer-standing-orders");
+  const { items } = await getBody("/standing-orders");
+  expect(items.find(({ product }) => product.title === "Sports Daily").state).toBe("confirmed");
+});
+
+test("allocate-standing-orders dispatches tomorrow's confirmed copies", async () => {
+  await runVerb("allocate-standing-orders");
+  const { lines } = await getBody(`/orders/${(await getFirstItem("/orders?state=dispatched")).id}`);
+  expect(lines.map((line) => line.product.title)).toContain("Harbour Gazette");
+});

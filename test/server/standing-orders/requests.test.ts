@@ -72,7 +72,9 @@ describe("a request", () => {
   test("replaces the waiting one, whichever edition it names", async () => {
     await stand.sendRequest({ mon: 35 });
     await stand.sendRequest({ mon: 30 }, { product_id: stand.getEdition(getTestDate(2)).id });
-    expect(await listWaitingRequests()).toMatchObject([{ quantities: [30, 40, 40, 40, 40, 40, 40] }]);
+    expect(await listWaitingRequests()).toMatchObject([
+      { quantities: [30, 40, 40, 40, 40, 40, 40] },
+    ]);
   });
 
   test("stays the same request when it is sent again", async () => {
@@ -152,9 +154,10 @@ describe("a confirmed standing order survives", () => {
 
   test("a new publication_id", async () => {
     await stand.addConfirmedOrder({ mon: 35 });
-    await backOffice.query("UPDATE products SET publication_code = 'MC' WHERE distributor_id = $1", [
-      stand.vendor.distributor_id,
-    ]);
+    await backOffice.query(
+      "UPDATE products SET publication_code = 'MC' WHERE distributor_id = $1",
+      [stand.vendor.distributor_id],
+    );
     expect(await stand.listOrders("include=usual")).toMatchObject(expected);
   });
 

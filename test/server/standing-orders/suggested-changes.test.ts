@@ -12,7 +12,8 @@ const setUpOversuppliedStand = () => setUpSuppliedStand(server, { mon: 32 });
 const setUpSoldOutStand = () => setUpSuppliedStand(server, { mon: 40 });
 const listChanges = async (stand) => (await stand.getSuggestions()).supply_changes;
 const listOneOffs = async (stand) => (await stand.getSuggestions()).items;
-const setDiscount = ({ vendor }) => backOffice.update("vendors", vendor.id, { discount_percent: 25 });
+const setDiscount = ({ vendor }) =>
+  backOffice.update("vendors", vendor.id, { discount_percent: 25 });
 
 test("a supply that fits the sales gets no suggestion", async () => {
   const stand = await setUpSuppliedStand(server);
@@ -25,7 +26,13 @@ describe("a change of the regular supply", () => {
     await setDiscount(stand);
     // 5 copies on 4.35 Mondays, at 1.88
     expect(await listChanges(stand)).toMatchObject([
-      { weekday: "mon", current_qty: 40, proposed_qty: 35, monthly_copies: 22, monthly_worth: "41.36" },
+      {
+        weekday: "mon",
+        current_qty: 40,
+        proposed_qty: 35,
+        monthly_copies: 22,
+        monthly_worth: "41.36",
+      },
     ]);
   });
 
@@ -34,7 +41,13 @@ describe("a change of the regular supply", () => {
     await setDiscount(stand);
     // 0.6 × √40 buyers on 4.35 Mondays, at 2.50 − 1.88
     expect(await listChanges(stand)).toMatchObject([
-      { weekday: "mon", current_qty: 40, proposed_qty: 47, monthly_copies: 17, monthly_worth: "10.54" },
+      {
+        weekday: "mon",
+        current_qty: 40,
+        proposed_qty: 47,
+        monthly_copies: 17,
+        monthly_worth: "10.54",
+      },
     ]);
   });
 
@@ -47,14 +60,18 @@ describe("a change of the regular supply", () => {
   test("takes a cost that the back office wrote over the discount's", async () => {
     const stand = await setUpOversuppliedStand();
     await setDiscount(stand);
-    await backOffice.query("UPDATE order_lines SET unit_cost = 2 WHERE order_pos_id = $1", [stand.kiosk.id]);
+    await backOffice.query("UPDATE order_lines SET unit_cost = 2 WHERE order_pos_id = $1", [
+      stand.kiosk.id,
+    ]);
     expect(await listChanges(stand)).toMatchObject([{ monthly_worth: "44.00" }]);
   });
 
   test("has one quantity for a magazine, with the subscribers' copies in it", async () => {
     const stand = await setUpSuppliedStand(server);
     await addWeeklyHistory(backOffice, stand.vendor, stand.kiosk, 3);
-    await backOffice.query("UPDATE orders SET origin = 'allocation' WHERE pos_id = $1", [stand.kiosk.id]);
+    await backOffice.query("UPDATE orders SET origin = 'allocation' WHERE pos_id = $1", [
+      stand.kiosk.id,
+    ]);
     expect(await listChanges(stand)).toMatchObject([
       { weekday: null, current_qty: 30, proposed_qty: 23, monthly_copies: 30 },
     ]);

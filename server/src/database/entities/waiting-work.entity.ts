@@ -143,5 +143,4 @@ export class StandingOrderToConfirmEntity extends VendorViewRow {
 
   @ViewColumn()
   confirmed_quantities!: number[] | null;
-
 }
