@@ -1,3 +1,4 @@
+export * from "./alerts/index.ts";
 export * from "./auth/index.ts";
 export * from "./changes/index.ts";
 export * from "./common/index.ts";

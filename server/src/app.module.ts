@@ -1,5 +1,6 @@
 import { Module, type DynamicModule } from "@nestjs/common";
 import { ScheduleModule } from "@nestjs/schedule";
+import { AlertsModule } from "./alerts/alerts.module.ts";
 import { AuthModule } from "./auth/auth.module.ts";
 import { CleanupModule } from "./cleanup/cleanup.module.ts";
 import { ComplaintRemindersModule } from "./complaint-reminders/complaint-reminders.module.ts";
@@ -38,6 +39,7 @@ import { TasksModule } from "./tasks/tasks.module.ts";
     SessionsModule,
     PasskeysModule,
     ProfileModule,
+    AlertsModule,
     CleanupModule,
     ComplaintRemindersModule,
     DailyLogsModule,

@@ -13,6 +13,7 @@ import type { RequestFailure } from "./request-failure";
 import { getResponseSchema, type WithResultSchemas } from "./result-schemas";
 
 const TAG_TYPES = [
+  "Alert",
   "DailyLog",
   "Message",
   "Movement",

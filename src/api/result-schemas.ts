@@ -1,5 +1,6 @@
 import {
   accountOverviewSchema,
+  alertSchema,
   assortmentItemSchema,
   createPageSchema,
   dailyLogSchema,
@@ -64,6 +65,7 @@ const RESULT_SCHEMAS = {
   createPasskey: passkeySchema,
   createSignInChallenge: passkeyRequestOptionsSchema,
   getAccountOverview: accountOverviewSchema,
+  getAlerts: createPageSchema(alertSchema),
   getAssortment: createPageSchema(assortmentItemSchema),
   getCartProducts: createPageSchema(productSchema),
   getDailyLog: dailyLogSchema.extend(snapshotShape),
@@ -84,6 +86,7 @@ const RESULT_SCHEMAS = {
   getSubscriberComplaint: subscriberComplaintSchema,
   getSuggestions: suggestionPageSchema,
   getTasks: vendorTasksSchema,
+  markAlertsRead: noContentSchema,
   markCheckRead: noContentSchema,
   requestCode: noContentSchema,
   verifyCode: tokenGrantSchema,

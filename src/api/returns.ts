@@ -17,7 +17,7 @@ export const returnsApi = api.injectEndpoints({
     }),
     markCheckRead: build.mutation<null, CheckReadInput & { id: string }>({
       query: ({ id, ...body }) => ({ url: `/returns/${id}/read-check`, method: "POST", body }),
-      invalidatesTags: ["Tasks"],
+      invalidatesTags: ["Alert", "Tasks"],
     }),
   }),
 });

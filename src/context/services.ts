@@ -39,6 +39,8 @@ export interface FileSharer {
 }
 
 export interface SystemLinks {
+  /** Opens the share sheet. Dismissing the sheet is not an error. */
+  shareText(text: string): Promise<void>;
   /** `phoneNumber` holds digits and an optional leading `+`. Rejects when there is no dialer. */
   openDialer(phoneNumber: string): Promise<void>;
   openAppSettings(): Promise<void>;

@@ -11,6 +11,7 @@ import { startPruning } from "./outbox/pruning";
 import { startLogDraftListeners } from "./record-day/draft-listeners";
 import { sendRequest } from "./requests/send-request";
 import { startDeliveryListeners } from "./route/delivery-listeners";
+import { startRouteComparison } from "./route/route-edits";
 import { startWriteSettler } from "./requests/write-settler";
 import { endSessionWithoutContact } from "./session/last-contact";
 import { selectVendor, sessionEnded, vendorRefreshed } from "./session/slice";
@@ -31,6 +32,7 @@ export function startListeners(startListening: StartListening, dispatch: AppDisp
   startRefetchOnMount(startListening);
   startDrainer(startListening);
   startDeliveryListeners(startListening);
+  startRouteComparison(startListening);
   startPruning(startListening);
   startWriteSettler(startListening);
   startCartDestination(startListening);

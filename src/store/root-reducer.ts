@@ -12,6 +12,7 @@ import { storageStatusSlice } from "./persistence/storage-status";
 import { selectionPersistence, selectionSlice } from "./points-of-sale/selection";
 import { pendingWritesPersistence, pendingWritesSlice } from "./requests/pending-writes";
 import { lastContactPersistence, lastContactSlice } from "./session/last-contact";
+import { routeEditsPersistence, routeEditsSlice } from "./route/route-edits";
 import { sessionSlice } from "./session/slice";
 import { settingsPersistence, settingsSlice } from "./settings";
 
@@ -26,6 +27,7 @@ export const PERSISTED_SLICES = [
   cartPersistence,
   draftsPersistence,
   pendingWritesPersistence,
+  routeEditsPersistence,
   freshnessPersistence,
   liveComplaintsPersistence,
   lastContactPersistence,
@@ -43,6 +45,7 @@ const combinedReducer = combineSlices(
   liveComplaintsSlice,
   outboxSlice,
   pendingWritesSlice,
+  routeEditsSlice,
   selectionSlice,
   sessionSlice,
   settingsSlice,

@@ -104,3 +104,15 @@ test("a response that arrives after the session ended is discarded", async () =>
 
   expect(phone.select(selectPollCursor).since).toBeNull();
 });
+
+test.each([
+  ["distributor", 0],
+  ["subscriber", 1],
+])("a message of the %s on a new complaint makes %i arrivals", async (author, arrivalCount) => {
+  const { phone, existingComplaint } = await setUpPolledPhone();
+  await server.backOffice.addMessage(existingComplaint, { author });
+
+  await phone.dispatch(pollChanges());
+
+  expect(phone.select(selectLatestArrivals)).toHaveLength(arrivalCount);
+});

@@ -86,3 +86,33 @@ test("a form shows nothing of another vendor's return or stock", async () => {
   const { body } = await other.client.get(`/return-forms/${form.id}`);
   expect(body).toMatchObject({ return_id: null, return_lines: [], items: [{ cap: 0, unsold: 0 }] });
 });
+
+test.each([
+  ["", 3, 0],
+  ["max_unheld=2", 3, 0],
+  ["max_unheld=1", 1, 2],
+])(
+  "with 2 products that the vendor never held, ?%s lists %i",
+  async (query, itemCount, omittedCount) => {
+    const { client, product, vendor } = await signInWithReturnableDelivery(server);
+    const others = await Promise.all(
+      [2, 3].map((edition) => backOffice.addProduct(vendor, { edition })),
+    );
+    const form = await backOffice.addReturnForm(vendor, [product, ...others]);
+
+    const { body } = await client.get(`/return-forms/${form.id}?${query}`);
+
+    expect(body.items).toHaveLength(itemCount);
+    expect(body.items[0].product.id).toBe(product.id);
+    expect(body.omitted_count).toBe(omittedCount);
+  },
+);
+
+test("the list omits the product ids only on request", async () => {
+  const { client, form } = await signInWithReturnableDelivery(server);
+  const getIds = async (query) =>
+    (await client.get(`/return-forms?${query}`)).body.items[0].product_ids;
+
+  expect(await getIds("")).toEqual(form.product_ids);
+  expect(await getIds("omit=product_ids")).toBeUndefined();
+});

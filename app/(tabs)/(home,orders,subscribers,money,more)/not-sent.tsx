@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { LockedDayCard } from "@/src/components/outbox/LockedDayCard";
 import { OutboxSummary } from "@/src/components/outbox/OutboxSummary";
 import { RefusedEntryCard } from "@/src/components/outbox/RefusedEntryCard";
 import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
@@ -10,17 +11,19 @@ import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { useOutboxCounts } from "@/src/hooks/outbox/use-outbox-counts";
 import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useAppDispatch, useAppSelector } from "@/src/store/hooks";
-import { selectRefusedEntries } from "@/src/store/outbox/slice";
+import { selectLockedDays, selectSeparateRefusals } from "@/src/store/outbox/locked-days";
 import { discardEntries, resendEntry } from "@/src/store/outbox/writes";
 
 export default function NotSentScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const entries = useAppSelector(selectRefusedEntries);
+  const lockedDays = useAppSelector(selectLockedDays);
+  const entries = useAppSelector(selectSeparateRefusals);
   const { waitingCount, refusedCount } = useOutboxCounts();
   const { pointsOfSale } = useSelectedPointOfSale();
   const [idsToDiscard, setIdsToDiscard] = useState<string[]>([]);
   const resend = useCallback((id: string) => void dispatch(resendEntry(id)), [dispatch]);
+  const getPosName = (posId: string) => pointsOfSale.find(({ id }) => id === posId)?.name;
 
   function confirmDiscard() {
     void dispatch(discardEntries(idsToDiscard));
@@ -39,15 +42,23 @@ export default function NotSentScreen() {
   return (
     <ScreenFrame title={t("outbox.title")}>
       <RowList
-        items={entries}
-        renderItem={({ item: entry }) => (
-          <RefusedEntryCard
-            entry={entry}
-            pointOfSaleName={pointsOfSale.find(({ id }) => id === entry.write.posId)?.name}
-            onResend={resend}
-            onDiscard={setIdsToDiscard}
-          />
-        )}
+        items={[...lockedDays, ...entries]}
+        renderItem={({ item }) =>
+          "write" in item ? (
+            <RefusedEntryCard
+              entry={item}
+              pointOfSaleName={getPosName(item.write.posId)}
+              onResend={resend}
+              onDiscard={setIdsToDiscard}
+            />
+          ) : (
+            <LockedDayCard
+              day={item}
+              pointOfSaleName={getPosName(item.posId)}
+              onDiscard={setIdsToDiscard}
+            />
+          )
+        }
         header={<OutboxSummary onResend={resend} onDiscard={setIdsToDiscard} />}
         ListEmptyComponent={waitingCount + refusedCount === 0 ? emptyView : null}
       />

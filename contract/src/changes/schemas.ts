@@ -20,6 +20,7 @@ export const RESOURCES = [
   "stock",
   "subscriber-complaints",
   "standing-orders",
+  "alerts",
 ] as const;
 export type Resource = (typeof RESOURCES)[number];
 

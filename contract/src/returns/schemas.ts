@@ -49,10 +49,23 @@ export const returnPeriodSchema = z.object({
 });
 export type ReturnPeriod = z.infer<typeof returnPeriodSchema>;
 
+const omitProductIdsSchema = z.literal("product_ids", "invalid_value").optional();
+
+export const returnFormListQuerySchema = pageQuerySchema.extend({ omit: omitProductIdsSchema });
+export type ReturnFormListQuery = z.infer<typeof returnFormListQuerySchema>;
+
+export const returnFormQuerySchema = z.object({
+  omit: omitProductIdsSchema,
+  /** `items` omits the products that the vendor does not hold, if there are more than this. */
+  max_unheld: z.coerce.number("whole_number").int("whole_number").min(0, "whole_number").optional(),
+});
+export type ReturnFormQuery = z.infer<typeof returnFormQuerySchema>;
+
 export const returnFormSchema = returnPeriodSchema.extend({
   id: idSchema,
   distributor_id: idSchema,
-  product_ids: z.array(idSchema),
+  /** Absent with `omit=product_ids`. */
+  product_ids: z.array(idSchema).optional(),
   /** The vendor's return on this form, draft or later. */
   return_id: idSchema.nullable(),
   return_state: returnStateSchema.nullable(),
@@ -81,6 +94,8 @@ export type ReturnFormItem = z.infer<typeof returnFormItemSchema>;
 export const returnFormDetailSchema = returnFormSchema.extend({
   /** The form's products, in the distributor's order. */
   items: z.array(returnFormItemSchema),
+  /** The products that `max_unheld` kept out of `items`. */
+  omitted_count: z.int().default(0),
   return_lines: z.array(returnLineSchema),
   return_counts: z.array(returnCountSchema).default([]),
   return_version: versionSchema.nullable(),

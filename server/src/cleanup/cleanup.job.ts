@@ -1,9 +1,10 @@
-import { IDEMPOTENCY_KEY_LIFETIME_DAYS } from "@dawnstand/contract";
+import { ALERT_DAY_COUNT, IDEMPOTENCY_KEY_LIFETIME_DAYS } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { Interval } from "@nestjs/schedule";
 import { EntityManager, Raw } from "typeorm";
 import { SignInCodesService } from "../auth/sign-in-codes.service.ts";
 import { BackgroundJob } from "../background-job.ts";
+import { AlertReadEntity } from "../database/entities/alert-read.entity.ts";
 import { IdempotencyKeyEntity } from "../database/entities/idempotency-key.entity.ts";
 import { RecentSaleEntity } from "../database/entities/recent-sale.entity.ts";
 import { RequestCountEntity } from "../database/entities/request-count.entity.ts";
@@ -36,6 +37,9 @@ export class CleanupJob extends BackgroundJob {
       await this.passkeys.deleteExpiredChallenges(),
       await deleteBatch(this.manager, IdempotencyKeyEntity, {
         created_at: OlderThan(`${IDEMPOTENCY_KEY_LIFETIME_DAYS} days`),
+      }),
+      await deleteBatch(this.manager, AlertReadEntity, {
+        read_at: OlderThan(`${ALERT_DAY_COUNT + 1} days`),
       }),
       // No count can follow a sale by this long: its day is locked by then.
       await deleteBatch(this.manager, RecentSaleEntity, { tapped_at: OlderThan("3 days") }),

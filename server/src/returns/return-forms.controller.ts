@@ -3,11 +3,13 @@ import {
   type IdParams,
   idParamsSchema,
   type Page,
-  type PageQuery,
-  pageQuerySchema,
   type ReturnForm,
   type ReturnFormDetail,
   returnFormDetailSchema,
+  type ReturnFormListQuery,
+  returnFormListQuerySchema,
+  type ReturnFormQuery,
+  returnFormQuerySchema,
   returnFormSchema,
 } from "@dawnstand/contract";
 import { Controller, Get, Param, Query } from "@nestjs/common";
@@ -22,7 +24,7 @@ export class ReturnFormsController {
   @RespondsWith(createPageSchema(returnFormSchema))
   listReturnForms(
     @Scope() scope: VendorScope,
-    @Query({ schema: pageQuerySchema }) query: PageQuery,
+    @Query({ schema: returnFormListQuerySchema }) query: ReturnFormListQuery,
   ): Promise<Page<ReturnForm>> {
     return this.forms.listForms(scope, query);
   }
@@ -32,7 +34,8 @@ export class ReturnFormsController {
   getReturnForm(
     @Scope() scope: VendorScope,
     @Param({ schema: idParamsSchema }) { id }: IdParams,
+    @Query({ schema: returnFormQuerySchema }) query: ReturnFormQuery,
   ): Promise<ReturnFormDetail> {
-    return this.forms.getForm(scope, id);
+    return this.forms.getForm(scope, id, query);
   }
 }

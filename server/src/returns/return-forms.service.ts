@@ -3,10 +3,11 @@ import {
   getReturnTotals,
   type Holding,
   type Page,
-  type PageQuery,
   type ProductQuantity,
   type ReturnForm,
   type ReturnFormDetail,
+  type ReturnFormListQuery,
+  type ReturnFormQuery,
   sumUnsoldCopies,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
@@ -39,6 +40,7 @@ function mapForm(
   unsoldLines: readonly ProductQuantity[],
   holdings: readonly Holding[],
   earlierForms: readonly ReturnFormEntity[],
+  omit: ReturnFormQuery["omit"],
 ): ReturnForm {
   const [vendorReturn] = form.returns;
   const productIds = new Set(form.product_ids);
@@ -52,7 +54,7 @@ function mapForm(
     id: form.id,
     distributor_id: form.distributor_id,
     ...mapReturnPeriod(form),
-    product_ids: form.product_ids,
+    product_ids: omit ? undefined : form.product_ids,
     return_id: vendorReturn?.id ?? null,
     return_state: vendorReturn?.state ?? null,
     ...getUnsoldTotals(formLines),
@@ -72,7 +74,10 @@ export class ReturnFormsService {
   ) {}
 
   /** Lists the open forms, the nearest deadline first, and then the recently missed ones. */
-  async listForms(scope: VendorScope, pageQuery: PageQuery): Promise<Page<ReturnForm>> {
+  async listForms(
+    scope: VendorScope,
+    { omit, ...pageQuery }: ReturnFormListQuery,
+  ): Promise<Page<ReturnForm>> {
     const { now } = scope;
     const query = this.createFormQuery(scope)
       .andWhere({ deadline: MoreThan(new Date(now.getTime() - MISSED_FORM_RETENTION_MS)) })
@@ -97,33 +102,45 @@ export class ReturnFormsService {
     );
     const items = page.items.map((form) => {
       const earlierForms = openForms.slice(0, Math.max(0, openForms.indexOf(form)));
-      return mapForm(form, unsoldLines, holdings, earlierForms);
+      return mapForm(form, unsoldLines, holdings, earlierForms, omit);
     });
     return { ...page, items };
   }
 
-  async getForm(scope: VendorScope, id: string): Promise<ReturnFormDetail> {
+  async getForm(
+    scope: VendorScope,
+    id: string,
+    { omit, max_unheld = Infinity }: ReturnFormQuery,
+  ): Promise<ReturnFormDetail> {
     const form = await this.createFormQuery(scope)
       .addSelect(["vendor_return.lines", "vendor_return.counts", "vendor_return.version"])
       .andWhere({ id })
       .getOneOrFail();
-    const [holdings, products, caps] = await Promise.all([
+    const [holdings, caps] = await Promise.all([
       this.stock.listHoldings(scope, form.product_ids),
-      this.products.loadProductsById(this.manager, scope, form.product_ids),
       loadReturnCaps(this.manager, scope, form.product_ids),
     ]);
+    const [vendorReturn] = form.returns;
+
+    const allIds = [...new Set(form.product_ids)];
+    const knownIds = new Set(
+      [...holdings, ...(vendorReturn?.lines ?? [])].map((row) => row.product_id),
+    );
+    const heldIds = allIds.filter((productId) => knownIds.has(productId) || caps.get(productId));
+    const listedIds = allIds.length - heldIds.length > max_unheld ? heldIds : allIds;
+    const products = await this.products.loadProductsById(this.manager, scope, listedIds);
 
     const unsoldCopies = sumUnsoldCopies(holdings);
-    const items = [...new Set(form.product_ids)].flatMap((productId) => {
+    const items = listedIds.flatMap((productId) => {
       const product = products.get(productId);
       const { unsold = 0, stands = [] } = unsoldCopies.get(productId) ?? {};
       return product ? { product, cap: caps.get(productId) ?? 0, unsold, stands } : [];
     });
     const unsoldLines = items.map(({ product, unsold }) => ({ product, qty: unsold }));
-    const [vendorReturn] = form.returns;
     return {
-      ...mapForm(form, unsoldLines, holdings, []),
+      ...mapForm(form, unsoldLines, holdings, [], omit),
       items,
+      omitted_count: allIds.length - listedIds.length,
       return_lines: vendorReturn?.lines ?? [],
       return_counts: vendorReturn?.counts ?? [],
       return_version: vendorReturn?.version ?? null,

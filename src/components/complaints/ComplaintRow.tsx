@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { UnreadTag } from "@/src/components/alerts/UnreadTag";
 import { CoverTile } from "@/src/components/ui/CoverTile";
 import { Panel } from "@/src/components/ui/Panel";
 import { Typography } from "@/src/components/ui/Typography";
@@ -57,6 +58,7 @@ export const ComplaintRow = memo(function ComplaintRow({ complaint, now }: Props
         <Typography variant={state === "new" ? "label" : "caption"} numberOfLines={2}>
           {getPreview()}
         </Typography>
+        <UnreadTag subjectId={id} />
       </View>
     </Panel>
   );

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { UnreadTag } from "@/src/components/alerts/UnreadTag";
 import { Icon } from "@/src/components/ui/Icon";
 import { Panel } from "@/src/components/ui/Panel";
 import { Typography } from "@/src/components/ui/Typography";
@@ -39,6 +40,7 @@ export const NewsRow = memo(function NewsRow({ item, hasExcerpt }: Props) {
         <Typography variant="caption">
           {`${t(`news.topics.${item.topic}`)} · ${formatTimeAgo(item.published_at, now)}`}
         </Typography>
+        <UnreadTag subjectId={item.id} />
       </View>
       <Icon name="chevron-forward" color="softInk" />
     </Panel>

@@ -2,6 +2,7 @@ import type { OrderComplaint } from "@dawnstand/contract";
 import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
+import { UnreadTag } from "@/src/components/alerts/UnreadTag";
 import { RecordRow } from "@/src/components/ui/RecordRow";
 import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
@@ -30,6 +31,7 @@ export const OrderComplaintRow = memo(function OrderComplaintRow({ complaint }: 
       <Typography variant="caption" numberOfLines={1}>
         {complaint.text}
       </Typography>
+      <UnreadTag subjectId={complaint.id} />
     </RecordRow>
   );
 });

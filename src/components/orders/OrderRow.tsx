@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { UnreadTag } from "@/src/components/alerts/UnreadTag";
 import { RecordRow } from "@/src/components/ui/RecordRow";
 import { TagRow } from "@/src/components/ui/TagRow";
 import { ToneTag } from "@/src/components/ui/ToneTag";
@@ -47,6 +48,7 @@ export const OrderRow = memo(function OrderRow({ order, pointOfSaleName }: Props
           <ToneTag tone="grey" label={t("orders.reservationCount", { count: reservationCount })} />
         )}
       </TagRow>
+      <UnreadTag subjectId={order.id} />
     </RecordRow>
   );
 });

@@ -3,7 +3,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "@/src/components/ui/Icon";
 import { Panel } from "@/src/components/ui/Panel";
+import { ToneTag } from "@/src/components/ui/ToneTag";
 import { Typography } from "@/src/components/ui/Typography";
+import { useUnreadCounts } from "@/src/hooks/alerts/use-unread-counts";
 import { useIsLargeText } from "@/src/hooks/ui/use-font-scale";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 
@@ -17,6 +19,7 @@ export function OrderShortcuts() {
   const { t } = useTranslation();
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const unreadCount = useUnreadCounts().orderComplaints;
   return (
     <View style={styles.row}>
       {SHORTCUTS.map(({ name, icon, href, isPrimary }) => (
@@ -32,6 +35,11 @@ export function OrderShortcuts() {
           <Typography variant="label" color={isPrimary ? "onAccent" : "ink"} align="center">
             {t(`orders.${name}`)}
           </Typography>
+          {name === "complaints" && unreadCount > 0 && (
+            <View style={!isLargeText && styles.cornerTag}>
+              <ToneTag tone="blue" label={t("alerts.unreadCount", { count: unreadCount })} />
+            </View>
+          )}
         </Panel>
       ))}
     </View>
@@ -47,5 +55,6 @@ const useStyles = createThemedStyles(({ space }) => ({
     gap: space.xxs,
     paddingHorizontal: space.xs,
   },
+  cornerTag: { position: "absolute", top: -space.xs, right: 0 },
   fullWidthTile: { width: "100%", flexDirection: "row", alignItems: "center" },
 }));

@@ -6,11 +6,9 @@ import { PillButton } from "@/src/components/ui/PillButton";
 import { Typography } from "@/src/components/ui/Typography";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { useAppSelector } from "@/src/store/hooks";
-import {
-  selectRefusedEntries,
-  selectUnreadableIds,
-  selectWaitingCount,
-} from "@/src/store/outbox/slice";
+import { isLockedOut } from "@/src/store/outbox/locked-days";
+import { selectRefusedEntries, selectUnreadableIds } from "@/src/store/outbox/slice";
+import { WaitingWritesNotice } from "./WaitingWritesNotice";
 
 type Props = {
   onResend: (id: string) => void;
@@ -21,21 +19,14 @@ type Props = {
 export function OutboxSummary({ onResend, onDiscard }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const waitingCount = useAppSelector(selectWaitingCount);
   const unreadableIds = useAppSelector(selectUnreadableIds);
-  const refusedIds = useAppSelector(selectRefusedEntries).map((entry) => entry.id);
+  const refusedIds = useAppSelector(selectRefusedEntries)
+    .filter((entry) => !isLockedOut(entry))
+    .map((entry) => entry.id);
 
   return (
     <View style={styles.summary}>
-      {waitingCount > 0 && (
-        <Notice
-          tone="amber"
-          icon="time-outline"
-          text={t("outbox.waiting", { count: waitingCount })}
-          detail={t("outbox.waitingDetail")}
-          testID="not-sent-waiting"
-        />
-      )}
+      <WaitingWritesNotice testID="not-sent-waiting" />
       {unreadableIds.length > 0 && (
         <Notice
           tone="red"

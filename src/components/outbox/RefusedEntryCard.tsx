@@ -11,6 +11,7 @@ import { createThemedStyles } from "@/src/hooks/use-theme";
 import { capitalizeText } from "@/src/i18n/formatters";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
 import type { OutboxEntry } from "@/src/store/outbox/entry";
+import { isLockedOut } from "@/src/store/outbox/locked-days";
 import { WriteFigures } from "./WriteFigures";
 
 type Props = {
@@ -42,7 +43,7 @@ export const RefusedEntryCard = memo(function RefusedEntryCard(props: Props) {
         <Notice
           tone="red"
           text={translateErrorCode(t, entry.outcome.errorCode)}
-          detail={entry.outcome.errorCode === "day_locked" ? t("outbox.lockedAdvice") : undefined}
+          detail={isLockedOut(entry) ? t("outbox.lockedAdvice") : undefined}
           testID="not-sent-reason"
         />
       )}
@@ -54,12 +55,14 @@ export const RefusedEntryCard = memo(function RefusedEntryCard(props: Props) {
           onPress={() => onDiscard([entry.id])}
           testID="not-sent-discard"
         />
-        <PillButton
-          label={t("outbox.resend")}
-          isCompact
-          onPress={() => onResend(entry.id)}
-          testID="not-sent-resend"
-        />
+        {!isLockedOut(entry) && (
+          <PillButton
+            label={t("outbox.resend")}
+            isCompact
+            onPress={() => onResend(entry.id)}
+            testID="not-sent-resend"
+          />
+        )}
       </ButtonRow>
     </Panel>
   );

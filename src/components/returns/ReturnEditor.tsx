@@ -7,6 +7,7 @@ import type { CountRowBinding } from "@/src/components/count-list/CountRow";
 import { ChipRow } from "@/src/components/ui/ChipRow";
 import { RoundButton } from "@/src/components/ui/RoundButton";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { Typography } from "@/src/components/ui/Typography";
 import { useCountList } from "@/src/hooks/count-list/use-count-list";
 import { useReturnDeadline } from "@/src/hooks/returns/use-return-deadline";
 import { useReturnFields } from "@/src/hooks/returns/use-return-fields";
@@ -106,6 +107,11 @@ export function ReturnEditor({ form, query, shouldPrefill }: Props) {
           testID="return-filter"
         />
       </View>
+      {form.omitted_count > 0 && (
+        <Typography variant="caption">
+          {t("returns.form.omitted", { count: form.omitted_count })}
+        </Typography>
+      )}
     </>
   );
 

@@ -6,6 +6,7 @@ import {
 } from "@dawnstand/contract";
 import { useTranslation } from "react-i18next";
 import { useGetReturnsInfiniteQuery } from "@/src/api/returns";
+import { UnreadTag } from "@/src/components/alerts/UnreadTag";
 import { QueryList } from "@/src/components/requests/QueryList";
 import { ToneTag } from "@/src/components/ui/ToneTag";
 import { usePageItems } from "@/src/hooks/requests/use-page-items";
@@ -58,6 +59,7 @@ function ReturnRow({ summary }: { summary: ReturnSummary }) {
       {credits.length > 0 && (
         <ToneTag tone="grey" label={formatSignedAmount(sumAmounts(credits.map(getNetAmount)))} />
       )}
+      <UnreadTag subjectId={id} />
     </ReturnPeriodRow>
   );
 }

@@ -13,6 +13,7 @@ import { useAppDispatch } from "@/src/store/hooks";
 import type { LiveRoute } from "@/src/store/outbox/route-overlay";
 import { activateRound } from "@/src/store/route/round-drafts";
 import type { QueryState } from "@/src/utils/requests/query-state";
+import { RouteEditsNotice } from "./RouteEditsNotice";
 
 export type RouteViewProps = { date: CalendarDate; route: LiveRoute; query: QueryState };
 
@@ -43,6 +44,7 @@ export function CurrentRoute({ children }: Props) {
           />
         </ScreenControls>
       )}
+      {route && <RouteEditsNotice date={date} products={route.products} />}
       {route && route.stops.length > 0 ? (
         // The key resets the scroll position and the selection for another round.
         <Fragment key={date}>{children({ date, route, query })}</Fragment>

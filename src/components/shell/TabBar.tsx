@@ -5,6 +5,7 @@ import { CountBadge } from "@/src/components/ui/CountBadge";
 import { Icon } from "@/src/components/ui/Icon";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { Typography } from "@/src/components/ui/Typography";
+import { useUnreadCounts } from "@/src/hooks/alerts/use-unread-counts";
 import { useComplaintCounts } from "@/src/hooks/complaints/use-complaint-counts";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { TABS } from "./tabs";
@@ -15,6 +16,22 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { newCount } = useComplaintCounts();
+  const unread = useUnreadCounts();
+  const counts = {
+    today: 0,
+    orders: unread.orders + unread.orderComplaints,
+    subscribers: newCount + unread.subscriberComplaints,
+    account: 0,
+    more: unread.returns + unread.news,
+  };
+
+  function getAccessibleName(name: keyof typeof counts, label: string): string {
+    const count = counts[name];
+    if (count === 0) return label;
+    return name === "subscribers" && count === newCount
+      ? t("common.tabs.subscribersWithNew", { count })
+      : `${label}, ${t("alerts.unreadCount", { count })}`;
+  }
 
   function selectTab(route: TabRoute, isSelected: boolean) {
     // The selected tab's stack handles tabPress by popping to its first screen.
@@ -29,14 +46,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         const isSelected = index === state.index;
         const color = isSelected ? "accent" : "softInk";
         const label = t(`common.tabs.${name}`);
-        const count = name === "subscribers" ? newCount : 0;
         return (
           <Touchable
             key={name}
             // iOS has no trait for a tab, so VoiceOver would read it as plain text.
             role={Platform.OS === "ios" ? "button" : "tab"}
             aria-selected={isSelected}
-            aria-label={count > 0 ? t("common.tabs.subscribersWithNew", { count }) : label}
+            aria-label={getAccessibleName(name, label)}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
             haptic="selection"
@@ -48,7 +64,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <Typography variant="micro" color={color} numberOfLines={1} allowFontScaling={false}>
               {label}
             </Typography>
-            <CountBadge count={count} style={styles.badge} testID={`tab-${name}-badge`} />
+            <CountBadge count={counts[name]} style={styles.badge} testID={`tab-${name}-badge`} />
           </Touchable>
         );
       })}

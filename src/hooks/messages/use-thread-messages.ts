@@ -1,5 +1,6 @@
 import type { Message, ThreadKey } from "@dawnstand/contract";
 import { useGetMessagesInfiniteQuery } from "@/src/api/messages";
+import { useMarkAlertsOpened } from "@/src/hooks/alerts/use-mark-alerts-opened";
 
 /** The messages in a complaint's own record. They are shown until its thread has loaded. */
 export interface KnownMessages {
@@ -7,7 +8,7 @@ export interface KnownMessages {
   latestMessage?: Message | null;
 }
 
-/** Returns the loaded messages of `thread`, oldest first. */
+/** Returns the loaded messages of `thread`, oldest first, and clears their alerts. */
 export function useThreadMessages(
   thread: ThreadKey,
   { openingMessage, latestMessage }: KnownMessages,
@@ -22,5 +23,6 @@ export function useThreadMessages(
   if (openingMessage && pages.length === 0) {
     messages.unshift({ ...thread, ...openingMessage, id: thread.thread_id, author: "vendor" });
   }
+  useMarkAlertsOpened([thread.thread_id, ...messages.map(({ id }) => id)]);
   return { messages, query };
 }

@@ -5,13 +5,7 @@ import { useAssortment } from "@/src/hooks/stock/use-assortment";
 import { useAppSelector } from "@/src/store/hooks";
 import { selectDailyLog } from "@/src/store/outbox/log-overlay";
 import { logDraft } from "@/src/store/record-day/log-drafts";
-
-// Hermes creates a collator for every `localeCompare` call.
-const collator = new Intl.Collator();
-
-function compareByTitle(left: Product, right: Product): number {
-  return collator.compare(left.title, right.title) || right.edition - left.edition;
-}
+import { compareByTitle } from "@/src/utils/products/compare-products";
 
 /**
  * Returns every product that `products` has held for `key`. A row therefore stays listed when its

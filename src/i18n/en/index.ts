@@ -1,6 +1,7 @@
 export { about } from "./about";
 export { account } from "./account";
 export { adjustments } from "./adjustments";
+export { alerts } from "./alerts";
 export { bill } from "./bill";
 export { checkIn } from "./check-in";
 export { common } from "./common";

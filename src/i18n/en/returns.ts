@@ -40,6 +40,7 @@ export const returns = {
     standTitle: "Return · {{standName}}",
     anyStand: "Any stand",
     showEntered: "Show only titles with copies",
+    omitted: "{{count, number}} editions that you don’t have are not listed.",
     showAll: "Show all titles",
     source: {
       filled: "Filled",
@@ -74,7 +75,7 @@ export const returns = {
   },
   scan: {
     title: "Scan to count",
-    notOnForm: "It isn’t on this return form.",
+    notOnForm: "It isn’t among your editions on this return form.",
     edition: "Edition",
     editionHint: "Which edition are you counting?",
     undo: "Undo last scan",

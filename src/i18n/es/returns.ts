@@ -42,6 +42,7 @@ export const returns: typeof english = {
     standTitle: "Devolución · {{standName}}",
     anyStand: "Cualquier puesto",
     showEntered: "Ver solo los títulos con ejemplares",
+    omitted: "No se muestran {{count, number}} ediciones que no tienes.",
     showAll: "Ver todos los títulos",
     source: {
       filled: "Rellenado",
@@ -77,7 +78,7 @@ export const returns: typeof english = {
   },
   scan: {
     title: "Escanear para contar",
-    notOnForm: "No está en este formulario de devolución.",
+    notOnForm: "No está entre tus ediciones de este formulario de devolución.",
     edition: "Edición",
     editionHint: "¿Qué edición estás contando?",
     undo: "Deshacer el último",

@@ -1,6 +1,16 @@
 import type { OpenComplaintCounts, SubscriberComplaint } from "@dawnstand/contract";
-import { subscriberComplaintsApi } from "@/src/api/subscriber-complaints";
-import type { AppThunk } from "../types";
+import { selectComplaintList, subscriberComplaintsApi } from "@/src/api/subscriber-complaints";
+import type { AppThunk, RootState } from "../types";
+
+/** True when `complaint` has been filed, reopened or written on by its subscriber. */
+export function isArrival(state: RootState, complaint: SubscriberComplaint): boolean {
+  if (complaint.state !== "new") return false;
+  const pages = selectComplaintList(state).data?.pages ?? [];
+  const cached = pages.flatMap((page) => page.items).find(({ id }) => id === complaint.id);
+  if (cached?.state !== "new") return true;
+  const message = complaint.last_message;
+  return message?.author === "subscriber" && message.id !== cached.last_message?.id;
+}
 
 /**
  * Writes changed complaints into the cached list and details, so that they show even if the

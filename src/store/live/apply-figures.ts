@@ -6,7 +6,7 @@ import {
 } from "@dawnstand/contract";
 import { QueryStatus } from "@reduxjs/toolkit/query/react";
 import { assortmentApi } from "@/src/api/assortment";
-import { api } from "@/src/api/base-api";
+import { api, type TagType } from "@/src/api/base-api";
 import { readClock } from "../clock";
 import { dailyLogsApi } from "../outbox/log-query";
 import { snapshotsUpdated } from "../outbox/pruning";
@@ -52,18 +52,24 @@ function replaceStops(items: RouteStop[], stops: RouteStop[]): boolean {
   });
 }
 
-/** Stock follows the cached logs by itself, but only those of yesterday and today. */
-function outdateStock(rows: DailyLogRow[]): AppThunk {
-  return (dispatch, getState) => {
-    const state = getState();
-    const today = getToday(readClock(state));
-    const isStocked = ({ pos_id, product_id }: DailyLogRow) =>
-      assortmentApi.endpoints.getAssortment
-        .select({ pos_id, date: today })(state)
-        .data?.items.some((item) => item.product.id === product_id && item.stock);
-    if (rows.some((row) => row.date < today)) dispatch(tagsOutdated(["Stock", "ReturnForm"]));
-    else if (!rows.every(isStocked)) dispatch(tagsOutdated(["StockList"]));
-  };
+/**
+ * Stock follows the cached logs of yesterday and today by itself. It needs a refetch only for a
+ * change to yesterday, which tomorrow's figures would miss, and for an edition that it does not list.
+ */
+function listOutdatedTags(state: RootState, rows: DailyLogRow[]): TagType[] {
+  const today = getToday(readClock(state));
+  if (rows.some((row) => row.date < today)) return ["Stock", "ReturnForm"];
+
+  function isListed({ pos_id, product_id }: DailyLogRow) {
+    const key = { pos_id, date: today };
+    const assortment = assortmentApi.endpoints.getAssortment.select(key)(state).data;
+    const log = dailyLogsApi.endpoints.getDailyLog.select(key)(state).data;
+    return (
+      log?.items.some((item) => item.product_id === product_id) === true ||
+      assortment?.items.some((item) => item.product.id === product_id && item.stock)
+    );
+  }
+  return rows.every(isListed) ? [] : ["StockList"];
 }
 
 /**
@@ -111,7 +117,8 @@ export function applyFigures(figures: FigureChanges | undefined, startState: Roo
       }
     }
 
-    if (rows.length > 0) dispatch(outdateStock(rows));
+    const outdatedTags = listOutdatedTags(state, rows);
+    if (outdatedTags.length > 0) dispatch(tagsOutdated(outdatedTags));
     if (getState().api !== state.api) dispatch(snapshotsUpdated());
   };
 }

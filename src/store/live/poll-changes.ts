@@ -6,7 +6,7 @@ import {
 import { shallowEqual } from "react-redux";
 import { api, type TagType } from "@/src/api/base-api";
 import { readClock } from "../clock";
-import { updateCachedComplaints } from "../complaints/cached-complaints";
+import { isArrival, updateCachedComplaints } from "../complaints/cached-complaints";
 import { complaintsArrived, cursorAdvanced, selectPollCursor } from "../complaints/live-complaints";
 import { selectNextEntry } from "../outbox/slice";
 import { sendRequest } from "../requests/send-request";
@@ -29,9 +29,9 @@ function buildParams(state: RootState) {
 
 /** Returns true if a complaint has arrived. */
 function receiveComplaints({ items, counts }: SubscriberComplaintPage): AppThunk<boolean> {
-  return (dispatch) => {
+  return (dispatch, getState) => {
     if (!counts) return false;
-    const arrivals = items.filter((complaint) => complaint.state === "new");
+    const arrivals = items.filter((complaint) => isArrival(getState(), complaint));
     dispatch(updateCachedComplaints(items, counts));
     dispatch(complaintsArrived(arrivals));
     return arrivals.length > 0;

@@ -17,6 +17,7 @@ const requestSchema = z.object({
   originalArgs: z.unknown().optional(),
   /** Set when an infinite query fetches a further page. */
   direction: z.string().optional(),
+  forceRefetch: z.union([z.boolean(), z.number()]).optional(),
 });
 
 /** Returns undefined unless `action` starts, ends or skips the request of a query. */

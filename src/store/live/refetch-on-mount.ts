@@ -23,7 +23,8 @@ export function startRefetchOnMount(startListening: StartListening): void {
     predicate: (action) => isRejected(action) && action.meta.condition,
     effect: (action, { dispatch, getState }) => {
       const request = readQueryRequest(action);
-      if (!request || request.direction) return;
+      // A forced request is skipped only because another one is running.
+      if (!request || request.direction || request.forceRefetch === true) return;
       const query = getState().api.queries[request.queryCacheKey];
       if (!query || query.status === QueryStatus.pending) return;
       if (query.error || !selectIsCurrent(getState(), request.queryCacheKey)) {

@@ -3,18 +3,19 @@ import type { TagType } from "@/src/api/base-api";
 
 /** The queries that a change of each resource outdates. */
 const TAGS_BY_RESOURCE: Record<Resource, TagType[]> = {
+  alerts: ["Alert"],
   "daily-logs": ["DailyLog", "ReturnForm", "Stock", "Tasks"],
   me: [],
-  messages: ["Message"],
+  messages: ["Alert", "Message"],
   movements: ["Movement"],
-  news: ["News"],
-  "order-complaints": ["OrderComplaint", "Order", "Tasks"],
-  orders: ["Order", "StandingOrder", "Tasks"],
+  news: ["Alert", "News"],
+  "order-complaints": ["Alert", "OrderComplaint", "Order", "Tasks"],
+  orders: ["Alert", "Order", "StandingOrder", "Tasks"],
   "points-of-sale": ["PointOfSale", "Route"],
   "product-details": ["DailyLog", "Order", "Return", "ReturnForm", "Route", "Tasks"],
   products: ["Product", "Stock"],
   "return-forms": ["ReturnForm", "Return"],
-  returns: ["Return", "ReturnForm", "Tasks"],
+  returns: ["Alert", "Return", "ReturnForm", "Tasks"],
   // A complaint shows its subscriber, whose changes count as the route's.
   "route-stops": ["Route", "SubscriberComplaint", "Tasks"],
   "standing-orders": ["StandingOrder"],

@@ -1,5 +1,12 @@
 import type { CalendarDate, Product } from "@dawnstand/contract";
 
+// Hermes creates a collator for every `localeCompare` call.
+const collator = new Intl.Collator();
+
+export function compareByTitle(left: Product, right: Product): number {
+  return collator.compare(left.title, right.title) || right.edition - left.edition;
+}
+
 function compareDescending(a: string, b: string): number {
   if (a === b) return 0;
   return a > b ? -1 : 1;

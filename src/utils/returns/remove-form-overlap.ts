@@ -9,7 +9,6 @@ export function removeFormOverlap(form: ReturnForm): ReturnForm {
     ...form,
     unsold_count: form.unsold_count - unsold_count,
     unsold_value: sumAmounts([form.unsold_value, multiplyAmount(unsold_value, -1)]),
-    product_ids: form.product_ids.filter((id) => !overlapIds.has(id)),
     holdings: form.holdings.filter((holding) => !overlapIds.has(holding.product_id)),
   };
 }

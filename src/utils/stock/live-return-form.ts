@@ -14,7 +14,7 @@ import { applyOpenLogs, type OpenLog } from "./open-logs";
 /** Adds an empty holding for each point of sale that has an edition only through a move in the outbox. */
 function listHoldings(form: ReturnForm, sources: LocalSources): Holding[] {
   const holdings = [...form.holdings];
-  for (const product_id of form.product_ids) {
+  for (const product_id of new Set(form.holdings.map((holding) => holding.product_id))) {
     for (const { pos_id, moved } of sources.get(product_id) ?? []) {
       if (
         !moved ||

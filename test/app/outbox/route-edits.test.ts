@@ -1,14 +1,13 @@
 import { describe, expect, test } from "vitest";
 import { clockSlice } from "@/src/store/clock";
-import { routeStopsApi } from "@/src/store/outbox/route-query";
 import { selectRefusedCount } from "@/src/store/outbox/slice";
 import { setDelivered } from "@/src/store/outbox/writes";
 import { deliverStops, reportStop, undoDeliveries } from "@/src/store/route/deliveries";
-import { getTestDate } from "../../support/back-office.ts";
 import { forwardRequest, handleWrites, respondWithError } from "../../support/fault-proxy.ts";
 import { setUpPhoneOnRound } from "../../support/phone-on-round.ts";
 import { republishRoute } from "../../support/scenarios.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
+import { setUpLivePhone } from "../live/live-phone.ts";
 
 const server = await setUpTestServer();
 const { backOffice } = server;
@@ -76,16 +75,17 @@ test("a tap records its card, though a newer route has just been read", async ()
   expect(await readStoredCourier()).toEqual([0, 2]);
 });
 
-test("an answer that reveals an added title reloads the route", async () => {
-  const { phone, vendor, firstStop, toggleStop } = await setUpPhoneOnRound(server);
-  await phone.dispatch(routeStopsApi.endpoints.getRoute.initiate(getTestDate()));
+test("a title that was added before the mark shows as owed after the next poll", async () => {
+  const { phone, vendor, firstStop, toggleStop, poll } = await setUpLivePhone(server);
   const magazine = await backOffice.addProduct(vendor, { title: "Garden Life" });
   const product_ids = [...firstStop.product_ids, magazine.id];
   await backOffice.update("route_stops", firstStop.id, { product_ids });
 
   await toggleStop(0, true);
-  await phone.waitUntil(() => phone.getRoute().products.length === 3);
+  await phone.waitUntilDrained();
+  await poll();
 
+  expect(phone.getRoute().products).toHaveLength(3);
   expect(phone.getRoute().stops[0]).toMatchObject({ product_ids, delivered: false });
 });
 

@@ -93,10 +93,9 @@ test("an empty Not sent screen leads back to Today", async () => {
   expect(screen.getByTestId("today-sales-total")).toBeOnTheScreen();
 });
 
-describe("a toggle that arrives after the cutoff", () => {
+describe("a refused toggle", () => {
   beforeEach(async () => {
-    // The server's clock cannot be moved, so its refusal is injected.
-    network.interceptApi("/route-stops/", respondWithError(422, "day_locked"));
+    network.interceptApi("/route-stops/", respondWithError(422, "day_in_future"));
     await press("tab-subscribers");
     await press(getRows("stop-toggle")[0]);
     await network.restore();
@@ -104,7 +103,7 @@ describe("a toggle that arrives after the cutoff", () => {
   });
 
   test("is listed under Not sent with its figures and the reason", () => {
-    for (const text of ["22 Linden Street", "1 × Morning Courier", "This day is closed."]) {
+    for (const text of ["22 Linden Street", "1 × Morning Courier", "This day hasn’t started"]) {
       expect(screen.getByTestId("not-sent-entry")).toHaveTextContent(text, { exact: false });
     }
   });

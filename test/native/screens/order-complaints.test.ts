@@ -9,6 +9,7 @@ import {
   getTexts,
   network,
   press,
+  runPoll,
   typeText,
 } from "../support/harness";
 import { loseResponse } from "./steps/writes";
@@ -40,9 +41,12 @@ test("a shortage claim is filled in when the cached order predates the delivery"
   expect(getText("order-state")).toBe("Dispatched");
   await backOffice.update("order_lines", order.lines[0].id, { delivered_qty: 15 });
   await backOffice.update("orders", order.id, { state: "delivered" });
+  network.holdRequests(`/orders/${order.id}`);
+  await runPoll();
 
   await press("tab-today");
   await press("task-shortage");
+  await network.restore();
   expect(screen.getByRole("checkbox", { checked: true })).toHaveTextContent(/Morning Courier/);
   await press("order-complaint-submit");
 

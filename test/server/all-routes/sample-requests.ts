@@ -102,6 +102,8 @@ export const SAMPLE_REQUESTS: [route: string, buildInput: BuildInput][] = [
   ["GET /products", () => ({ query: { q: "courier" } })],
   ["GET /products", ({ catalog }) => ({ query: { barcode: catalog.product.barcode } })],
   ["GET /products", ({ catalog }) => ({ query: { ids: catalog.product.id } })],
+  ["GET /alerts", () => ({})],
+  ["POST /alerts/read", ({ catalog }) => ({ body: { ids: [catalog.news.id] } })],
   ["GET /news", () => ({})],
   ["GET /news/:id", ({ catalog }) => buildPath(catalog.news)],
 

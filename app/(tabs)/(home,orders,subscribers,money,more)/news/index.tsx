@@ -1,6 +1,7 @@
 import type { NewsTopic } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { MarkNewsReadButton } from "@/src/components/news/MarkNewsReadButton";
 import { NewsRow } from "@/src/components/news/NewsRow";
 import { QueryList } from "@/src/components/requests/QueryList";
 import { ScreenControls } from "@/src/components/ui/ScreenControls";
@@ -14,7 +15,7 @@ export default function NewsScreen() {
   const { items, query } = useNewsFeed(filter === "all" ? undefined : filter);
 
   return (
-    <ScreenFrame title={t("news.title")} testID="news-screen">
+    <ScreenFrame title={t("news.title")} actions={<MarkNewsReadButton />} testID="news-screen">
       <ScreenControls>
         <SegmentPills
           label={t("news.topicFilter")}

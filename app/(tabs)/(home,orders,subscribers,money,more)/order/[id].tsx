@@ -7,11 +7,13 @@ import { OrderStateTag } from "@/src/components/orders/OrderStateTag";
 import { QueryDetail } from "@/src/components/requests/QueryDetail";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { useLiveOrder } from "@/src/hooks/orders/use-live-order";
+import { useMarkAlertsOpened } from "@/src/hooks/alerts/use-mark-alerts-opened";
 
 export default function OrderScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { order, query } = useLiveOrder(id);
+  useMarkAlertsOpened(order?.state === "dispatched" ? [id] : []);
   const Actions = order?.state === "draft" ? DraftActions : OrderActions;
 
   return (

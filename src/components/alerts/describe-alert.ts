@@ -1,0 +1,21 @@
+import { getReturnReference, type Alert, type AlertKind } from "@dawnstand/contract";
+import type { TFunction } from "i18next";
+
+export const ANSWER_KINDS: AlertKind[] = ["order_complaint", "subscriber_complaint", "return"];
+
+const PATH_PREFIXES = {
+  order_complaint: "/order-complaints",
+  subscriber_complaint: "/complaint",
+  return: "/return-query",
+  checked_return: "/return",
+  dispatched_order: "/order",
+  news: "/news",
+} as const;
+
+export function getAlertPath({ kind, subject_id }: Alert) {
+  return `${PATH_PREFIXES[kind]}/${subject_id}` as const;
+}
+
+export function describeAlert(t: TFunction, { kind, subject_id, subject_name }: Alert): string {
+  return t(`alerts.kinds.${kind}`, { name: subject_name || getReturnReference(subject_id) });
+}

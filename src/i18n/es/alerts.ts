@@ -1,0 +1,36 @@
+import type { alerts as english } from "../en/alerts";
+
+export const alerts: typeof english = {
+  unread: "Sin leer",
+  unreadAnswer: "Respuesta nueva",
+  unreadCount_one: "{{count, number}} sin leer",
+  unreadCount_other: "{{count, number}} sin leer",
+  answers: "Respuestas nuevas",
+  closed: "La reclamación está cerrada.",
+  markAllRead: "Marcar todo como leído",
+  kinds: {
+    order_complaint: "La distribuidora respondió a tu reclamación del pedido {{name}}",
+    subscriber_complaint: "Mensaje de la distribuidora sobre {{name}}",
+    return: "Mensaje de la distribuidora sobre la devolución {{name}}",
+    checked_return: "La distribuidora revisó la devolución {{name}}",
+    dispatched_order: "El pedido {{name}} está en camino",
+    news: "Noticia: {{name}}",
+  },
+  route: {
+    published_one: "Tu ruta está lista: {{count, number}} parada",
+    published_other: "Tu ruta está lista: {{count, number}} paradas",
+    title: "Tu ruta ha cambiado",
+    announcement: "Tu ruta ha cambiado. {{change}}",
+    changeCount_one: "{{count, number}} cambio en tu ruta",
+    changeCount_other: "{{count, number}} cambios en tu ruta",
+    added: "Parada nueva en {{address}}: {{copies}}",
+    removed: "Sin entrega en {{address}}",
+    copies: "{{address}} recibe ahora {{copies}}",
+    address: "{{name}} está ahora en {{address}}",
+    note: "Nota para {{address}}: {{note}}",
+    noNote: "Se quitó la nota de {{address}}",
+    reordered: "Las paradas van en otro orden",
+    show: "Ver",
+    acknowledge: "Entendido",
+  },
+};

@@ -1,0 +1,81 @@
+import { getToday, type CalendarDate, type DeliveryRoute } from "@dawnstand/contract";
+import { createAction, createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { z } from "zod";
+import { api } from "@/src/api/base-api";
+import {
+  addRouteEdits,
+  hasRouteEdits,
+  NO_ROUTE_EDITS,
+  routeEditsSchema,
+  type RouteEdits,
+} from "@/src/utils/route/route-edits";
+import { readClock } from "../clock";
+import { routeStopsApi } from "../outbox/route-query";
+import { definePersistence } from "../persistence/slice-persistence";
+import type { RootState, StartListening } from "../types";
+import { selectRoundDate } from "./round-drafts";
+
+const stateSchema = z.object({ date: z.string().nullable(), edits: routeEditsSchema });
+type RouteEditsState = z.infer<typeof stateSchema>;
+
+const initialState: RouteEditsState = { date: null, edits: NO_ROUTE_EDITS };
+
+export const routeEditsPersistence = definePersistence({
+  name: "routeEdits",
+  scope: "cache",
+  version: 1,
+  schema: stateSchema,
+});
+
+/** The back office's edits of the current round, until the vendor acknowledges them. */
+export const routeEditsSlice = createSlice({
+  name: "routeEdits",
+  initialState,
+  reducers: {
+    routeEdited: (_state, action: PayloadAction<{ date: CalendarDate; edits: RouteEdits }>) =>
+      action.payload,
+    routeEditsAcknowledged: () => initialState,
+  },
+  extraReducers: (builder) => {
+    builder.addCase(routeEditsPersistence.restored, (_state, action) => action.payload);
+  },
+});
+
+export const { routeEdited, routeEditsAcknowledged } = routeEditsSlice.actions;
+/** The current round had no stops and now has `stopCount`. */
+export const routePublished = createAction<{ stopCount: number }>("routeEdits/routePublished");
+
+export function selectRouteEdits({ routeEdits }: RootState, date: CalendarDate): RouteEdits {
+  return routeEdits.date === date ? routeEdits.edits : NO_ROUTE_EDITS;
+}
+
+function hasNewProduct(previous: DeliveryRoute, current: DeliveryRoute): boolean {
+  const previousIds = new Set(previous.products.map(({ id }) => id));
+  return current.products.some(({ id }) => !previousIds.has(id));
+}
+
+export function startRouteComparison(startListening: StartListening): void {
+  const { getRoute } = routeStopsApi.endpoints;
+  startListening({
+    matcher: getRoute.matchFulfilled,
+    effect: ({ meta, payload: current }, { dispatch, getOriginalState }) => {
+      const state = getOriginalState();
+      const date = meta.arg.originalArgs;
+      const previous = getRoute.select(date)(state).data;
+      if (!previous) return;
+      // A day's assortment lists the products of its route.
+      if (hasNewProduct(previous, current)) dispatch(api.util.invalidateTags(["Stock"]));
+
+      const clock = readClock(state);
+      if (date !== selectRoundDate(state, getToday(clock), clock.now)) return;
+      if (state.routeEdits.date !== date) dispatch(routeEditsAcknowledged());
+      const previousEdits = selectRouteEdits(state, date);
+      if (previous.items.length === 0 && !hasRouteEdits(previousEdits)) {
+        if (current.items.length > 0) dispatch(routePublished({ stopCount: current.items.length }));
+        return;
+      }
+      if (!hasRouteEdits(addRouteEdits(NO_ROUTE_EDITS, previous, current))) return;
+      dispatch(routeEdited({ date, edits: addRouteEdits(previousEdits, previous, current) }));
+    },
+  });
+}
