@@ -1,4 +1,9 @@
-import type { RepeatOrder, SuggestionPage, SuggestionQuery } from "@dawnstand/contract";
+import type {
+  RepeatOrder,
+  StandingOrder,
+  SuggestionPage,
+  SuggestionQuery,
+} from "@dawnstand/contract";
 import { api } from "./base-api";
 
 const suggestionsApi = api.injectEndpoints({
@@ -12,5 +17,14 @@ const suggestionsApi = api.injectEndpoints({
     }),
   }),
 });
+
+export function cacheSuggestedStandingOrder(order: StandingOrder) {
+  return suggestionsApi.util.updateQueryData("getSuggestions", { pos_id: order.pos_id }, (page) => {
+    for (const change of page.supply_changes) {
+      const { publication_id } = change.standing_order.product;
+      if (publication_id === order.product.publication_id) change.standing_order = order;
+    }
+  });
+}
 
 export const { useGetSuggestionsQuery, useLazyGetRepeatOrderQuery } = suggestionsApi;

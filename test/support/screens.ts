@@ -71,6 +71,12 @@ export const SCREENS = {
   "/settings/phones": { testId: "session-row" },
   "/shelf-count": { testId: "shelf-row" },
   "/sign-in": { testId: "sign-in-email", isSignedOut: true },
+  "/standing-orders": { testId: "standing-orders-search" },
+  "/standing-orders/[id]": {
+    testId: "standing-order-from",
+    getPath: ({ order, pointOfSale }) =>
+      `/standing-orders/${order.lines[0].product_id}?pos_id=${pointOfSale.id}`,
+  },
   "/stock": { testId: "stock-row" },
   "/subscribers": { testId: "stop-row" },
   "/suggestions": { testId: "empty-view" },

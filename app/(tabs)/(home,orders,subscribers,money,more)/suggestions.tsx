@@ -8,9 +8,11 @@ import { CartButton } from "@/src/components/cart/CartButton";
 import { getNoPointOfSaleProps } from "@/src/components/points-of-sale/NoPointOfSale";
 import { QueryList } from "@/src/components/requests/QueryList";
 import { SuggestionRow } from "@/src/components/suggestions/SuggestionRow";
+import { SupplyChanges } from "@/src/components/suggestions/SupplyChanges";
+import type { EmptyViewProps } from "@/src/components/ui/EmptyView";
 import { PillButton } from "@/src/components/ui/PillButton";
-import { ScreenControls } from "@/src/components/ui/ScreenControls";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { SectionHeading } from "@/src/components/ui/SectionHeading";
 import { SegmentPills } from "@/src/components/ui/SegmentPills";
 import { Typography } from "@/src/components/ui/Typography";
 import { useAddToCart } from "@/src/hooks/cart/use-add-to-cart";
@@ -36,6 +38,7 @@ export default function SuggestionsScreen() {
   const ranges = RANGES.filter((range) => listSuggestions(range).length > 0);
   const range = ranges.find((candidate) => candidate === selectedRange) ?? ranges[0];
   const suggestions = range ? listSuggestions(range) : [];
+  const supplyChanges = query.currentData?.supply_changes ?? [];
 
   async function fillCart() {
     const isAdded = await addToCart({
@@ -45,6 +48,33 @@ export default function SuggestionsScreen() {
     });
     if (isAdded) router.navigate("/cart");
   }
+
+  const header = (
+    <>
+      {supplyChanges.length > 0 && <SupplyChanges changes={supplyChanges} />}
+      {range && supplyChanges.length > 0 && (
+        <SectionHeading title={t("standingOrders.suggested.oneOffTitle")} />
+      )}
+      {range && ranges.length > 1 && (
+        <SegmentPills
+          label={t("suggestions.rangeLabel")}
+          options={ranges.map((value) => ({ value, label: t(`suggestions.ranges.${value}`) }))}
+          value={range}
+          onChange={setSelectedRange}
+          testID="suggestions-range"
+        />
+      )}
+      {range && <Typography variant="caption">{t("suggestions.explanation")}</Typography>}
+    </>
+  );
+  const empty: EmptyViewProps = pointOfSale
+    ? {
+        icon: "bulb-outline",
+        title: t("suggestions.empty.title"),
+        message: t("suggestions.empty.message"),
+        action: { label: t("suggestions.empty.action"), onPress: () => router.navigate("/search") },
+      }
+    : getNoPointOfSaleProps(t);
 
   return (
     <ScreenFrame
@@ -62,17 +92,6 @@ export default function SuggestionsScreen() {
         )
       }
     >
-      {range && ranges.length > 1 && (
-        <ScreenControls>
-          <SegmentPills
-            label={t("suggestions.rangeLabel")}
-            options={ranges.map((value) => ({ value, label: t(`suggestions.ranges.${value}`) }))}
-            value={range}
-            onChange={setSelectedRange}
-            testID="suggestions-range"
-          />
-        </ScreenControls>
-      )}
       <QueryList
         query={pointOfSale ? query : pointsOfSaleQuery}
         items={suggestions}
@@ -80,20 +99,8 @@ export default function SuggestionsScreen() {
         renderItem={({ item }) =>
           pointOfSale ? <SuggestionRow suggestion={item} posId={pointOfSale.id} /> : null
         }
-        header={range && <Typography variant="caption">{t("suggestions.explanation")}</Typography>}
-        empty={
-          pointOfSale
-            ? {
-                icon: "bulb-outline",
-                title: t("suggestions.empty.title"),
-                message: t("suggestions.empty.message"),
-                action: {
-                  label: t("suggestions.empty.action"),
-                  onPress: () => router.navigate("/search"),
-                },
-              }
-            : getNoPointOfSaleProps(t)
-        }
+        header={header}
+        empty={supplyChanges.length > 0 ? null : empty}
       />
     </ScreenFrame>
   );

@@ -1,6 +1,12 @@
 import { addDays, type CalendarDate, countDaysBetween, WEEKDAYS } from "../common/calendar.ts";
 import type { Pause, StandingOrder, SupplyPlan, WeekdayQuantities } from "./schemas.ts";
 
+/** The fields of a standing order that its rules read. */
+export type StandingOrderTerms = Omit<
+  StandingOrder,
+  "pos_id" | "product_id" | "product" | "note" | "confirmed_quantities" | "version"
+>;
+
 const RECENT_DECLINE_DAY_COUNT = 28;
 
 /** Drops the part of `plan` that is before tomorrow, the first date that a request can change. */
@@ -13,14 +19,14 @@ export function getRemainingPlan(plan: SupplyPlan, today: CalendarDate): SupplyP
 }
 
 /** Returns the last confirmed plan, or else the usual allocation. */
-export function getAgreedPlan(order: StandingOrder, today: CalendarDate): SupplyPlan {
+export function getAgreedPlan(order: StandingOrderTerms, today: CalendarDate): SupplyPlan {
   const usualPeriod = { from_date: today, quantities: order.usual_quantities };
   const period = order.confirmed_periods.at(-1) ?? usualPeriod;
   return getRemainingPlan({ ...period, pause: order.confirmed_pause }, today);
 }
 
 /** Returns the plan that an edit starts from: the waiting request, or else the agreed plan. */
-export function getLatestPlan(order: StandingOrder, today: CalendarDate): SupplyPlan {
+export function getLatestPlan(order: StandingOrderTerms, today: CalendarDate): SupplyPlan {
   return order.state === "requested" ? getRemainingPlan(order, today) : getAgreedPlan(order, today);
 }
 
@@ -41,7 +47,7 @@ export function isPausedOn(pause: Pause | null, date: CalendarDate): boolean {
   return pause !== null && pause.from <= date && date <= pause.to;
 }
 
-export function isRecentlyDeclined(order: StandingOrder, today: CalendarDate): boolean {
+export function isRecentlyDeclined(order: StandingOrderTerms, today: CalendarDate): boolean {
   if (order.state !== "declined" || !order.answered_on) return false;
   return countDaysBetween(order.answered_on, today) < RECENT_DECLINE_DAY_COUNT;
 }

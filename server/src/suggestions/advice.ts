@@ -9,7 +9,7 @@ import {
   isPausedOn,
   isRecentlyDeclined,
   LIMITS,
-  type StandingOrder,
+  type StandingOrderTerms,
   type SupplyChange,
   WEEKDAYS,
 } from "@dawnstand/contract";
@@ -34,13 +34,13 @@ const DAYS_PER_MONTH = 365.25 / 12;
 
 /** One publication at one point of sale. */
 export interface PublicationTrade {
-  order: StandingOrder;
+  order: StandingOrderTerms;
   /** Newest first. */
   history: readonly EditionOutcome[];
   today: CalendarDate;
 }
 
-export type ProposedChange = Omit<SupplyChange, "monthly_worth">;
+type ProposedChange = Omit<SupplyChange, "standing_order" | "monthly_worth">;
 
 function countEditionsPerMonth({ order, history }: PublicationTrade): number {
   if (order.is_daily) return DAYS_PER_MONTH / WEEKDAYS.length;
@@ -53,8 +53,8 @@ function countEditionsPerMonth({ order, history }: PublicationTrade): number {
 }
 
 /** True if the vendor is waiting for another figure, or was lately refused a change in this direction. */
-function isOverruled(change: ProposedChange, today: CalendarDate): boolean {
-  const { standing_order: order, current_qty, proposed_qty } = change;
+function isOverruled({ order, today }: PublicationTrade, change: ProposedChange): boolean {
+  const { current_qty, proposed_qty } = change;
   const requestedQty = order.quantities[change.weekday ?? "mon"];
   if (order.state === "requested") return ![current_qty, proposed_qty].includes(requestedQty);
   const isSameDirection = (requestedQty - current_qty) * (proposed_qty - current_qty) > 0;
@@ -96,7 +96,6 @@ function proposeChange(
   const monthlyCopies = Math.round(copiesPerEdition * countEditionsPerMonth(trade));
   if (monthlyCopies === 0) return null;
   return {
-    standing_order: order,
     weekday: order.is_daily ? getWeekday(date) : null,
     current_qty: currentQty,
     proposed_qty: proposedQty,
@@ -123,12 +122,12 @@ export function proposeSupplyChanges(
     const date = addDays(startDate, dayOffset);
     const currentQty = plan.quantities[getWeekday(date)];
     const change = proposeChange(trade, { date, currentQty, reservedCount });
-    return change && !isOverruled(change, today) ? [change] : [];
+    return change && !isOverruled(trade, change) ? [change] : [];
   });
 }
 
 /** True if the vendor has asked for no copies on `date`, by a pause or a quantity of 0. */
-function isSupplyStopped(order: StandingOrder, date: CalendarDate): boolean {
+function isSupplyStopped(order: StandingOrderTerms, date: CalendarDate): boolean {
   const isWaiting = order.state === "requested";
   const periods = isWaiting ? [...order.confirmed_periods, order] : order.confirmed_periods;
   const period = periods.findLast(({ from_date }) => from_date <= date);

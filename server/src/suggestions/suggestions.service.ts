@@ -13,13 +13,15 @@ import { mapProductRow } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
 import { RegularSupplyService } from "../standing-orders/regular-supply.service.ts";
-import { adviseOneOffOrder, type ProposedChange, proposeSupplyChanges } from "./advice.ts";
+import { adviseOneOffOrder, proposeSupplyChanges } from "./advice.ts";
 import {
   type CopyValue,
   selectCopyValues,
   selectPublicationHistories,
   selectUpcomingEditions,
 } from "./suggestion-queries.ts";
+
+type ProposedChange = Omit<SupplyChange, "monthly_worth">;
 
 const MAX_SUPPLY_CHANGE_COUNT = 20;
 
@@ -98,7 +100,9 @@ export class SuggestionsService {
         forecast: advice.forecast ?? EMPTY_FORECAST,
       });
     }
-    const changes = [...trades.values()].flatMap((trade) => proposeSupplyChanges(trade, 0));
+    const changes = [...trades.values()].flatMap((trade) =>
+      proposeSupplyChanges(trade, 0).map((change) => ({ ...change, standing_order: trade.order })),
+    );
     return { items, next: null, supply_changes: await this.valueChanges(scope, posId, changes) };
   }
 

@@ -11,6 +11,7 @@ import { createThemedStyles } from "@/src/hooks/use-theme";
 
 const SHORTCUTS = [
   { name: "new", icon: "add-circle-outline", href: "/search", isPrimary: true },
+  { name: "standing", icon: "repeat-outline", href: "/standing-orders", isPrimary: false },
   { name: "suggestions", icon: "bulb-outline", href: "/suggestions", isPrimary: false },
   { name: "complaints", icon: "chatbubbles-outline", href: "/order-complaints", isPrimary: false },
 ] as const;
@@ -28,11 +29,11 @@ export function OrderShortcuts() {
           isCompact
           variant={isPrimary ? "accent" : "sheet"}
           onPress={() => router.navigate(href)}
-          style={isLargeText ? styles.fullWidthTile : styles.tile}
+          style={[styles.tile, isLargeText && styles.fullWidthTile]}
           testID={`orders-${name}`}
         >
           <Icon name={icon} color={isPrimary ? "onAccent" : "accent"} size="large" />
-          <Typography variant="label" color={isPrimary ? "onAccent" : "ink"} align="center">
+          <Typography variant="label" color={isPrimary ? "onAccent" : "ink"} style={styles.label}>
             {t(`orders.${name}`)}
           </Typography>
           {name === "complaints" && unreadCount > 0 && (
@@ -48,13 +49,8 @@ export function OrderShortcuts() {
 
 const useStyles = createThemedStyles(({ space }) => ({
   row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  tile: {
-    flexGrow: 1,
-    minWidth: "30%",
-    alignItems: "center",
-    gap: space.xxs,
-    paddingHorizontal: space.xs,
-  },
+  tile: { flexGrow: 1, flexBasis: "40%", flexDirection: "row", alignItems: "center" },
+  fullWidthTile: { flexBasis: "100%" },
+  label: { flex: 1 },
   cornerTag: { position: "absolute", top: -space.xs, right: 0 },
-  fullWidthTile: { width: "100%", flexDirection: "row", alignItems: "center" },
 }));

@@ -1,4 +1,4 @@
-import { getWeekdayIndex, WEEKDAYS, type Suggestion } from "@dawnstand/contract";
+import { getWeekday, type Suggestion } from "@dawnstand/contract";
 import type { TFunction } from "i18next";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,24 +11,15 @@ import { useFormatters } from "@/src/hooks/use-formatters";
 import { countCartCopies } from "@/src/store/cart/cart-state";
 import { selectCart } from "@/src/store/cart/slice";
 import { useAppSelector } from "@/src/store/hooks";
+import { describeDemand } from "@/src/utils/suggestions/describe-demand";
 
 type Props = { suggestion: Suggestion; posId: string };
 
 function describeReason(t: TFunction, suggestion: Suggestion): string {
-  const { product, forecast, already_ordered, expected_allocation } = suggestion;
-  const weekday = WEEKDAYS[getWeekdayIndex(product.edition_date)];
-  const period = forecast.basis === "same_weekday" && weekday ? weekday : "edition";
-  const periods = t(`suggestions.periods.${period}`);
+  const { product, already_ordered, expected_allocation } = suggestion;
   return [
-    forecast.subscriber_copies > 0 &&
-      t("suggestions.forSubscribers", { copies: forecast.subscriber_copies }),
-    t("suggestions.averageSold", {
-      average: forecast.average_sold,
-      editions: forecast.edition_count,
-      periods,
-    }),
-    forecast.sell_out_count > 0 && t("suggestions.soldOut", { count: forecast.sell_out_count }),
-    expected_allocation > 0 && t("suggestions.usuallyAllocated", { copies: expected_allocation }),
+    ...describeDemand(t, suggestion, getWeekday(product.edition_date)),
+    expected_allocation > 0 && t("suggestions.regularSupply", { copies: expected_allocation }),
     already_ordered > 0 && t("suggestions.alreadyOrdered", { copies: already_ordered }),
   ]
     .filter(Boolean)

@@ -12,6 +12,7 @@ import {
   sessionDeletionWrite,
 } from "../session/credential-writes";
 import { preferenceWrite } from "../session/preference-write";
+import { standingOrderWrite } from "../standing-orders/standing-order-write";
 import type { OnlineWrite } from "./online-write";
 
 /** The kinds whose unconfirmed writes are settled in the background. */
@@ -32,4 +33,5 @@ export const ONLINE_WRITES: OnlineWrite[] = [
   returnWrite,
   roundWrite,
   sessionDeletionWrite,
+  standingOrderWrite,
 ];

@@ -46,7 +46,7 @@ test("a suggestion names the usual allocation that it leaves out", async () => {
 
   await app.signIn(vendor, "/suggestions");
 
-  expect(screen.getByText(/You are usually sent 20 without ordering/)).toBeOnTheScreen();
+  expect(screen.getByText(/20 expected without ordering/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Add 3 of Puzzle Week to the cart")).toBeOnTheScreen();
 });
 
