@@ -6,6 +6,7 @@ import type { OrderComplaintErrorCode } from "./order-complaints/index.ts";
 import type { OrderErrorCode } from "./orders/index.ts";
 import type { PointOfSaleErrorCode } from "./points-of-sale/index.ts";
 import type { ProductErrorCode } from "./products/index.ts";
+import type { ReservationErrorCode } from "./reservations/index.ts";
 import type { ReturnErrorCode } from "./returns/index.ts";
 import type { StandingOrderErrorCode } from "./standing-orders/index.ts";
 import type { StockErrorCode } from "./stock/index.ts";
@@ -22,6 +23,7 @@ export type ErrorCode =
   | PointOfSaleErrorCode
   | ProductErrorCode
   | StandingOrderErrorCode
+  | ReservationErrorCode
   | StockErrorCode
   | SubscriberComplaintErrorCode
   | ReturnErrorCode;

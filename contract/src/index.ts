@@ -11,6 +11,7 @@ export * from "./order-complaints/index.ts";
 export * from "./orders/index.ts";
 export * from "./points-of-sale/index.ts";
 export * from "./products/index.ts";
+export * from "./reservations/index.ts";
 export * from "./returns/index.ts";
 export * from "./route-stops/index.ts";
 export * from "./sales/index.ts";

@@ -53,7 +53,7 @@ export async function allocateCopies(
 ): Promise<string> {
   const stand = await queryFirstRow<{ stand: string }>(
     client,
-    "SELECT code AS stand FROM points_of_sale WHERE vendor_id = $1 ORDER BY name",
+    "SELECT code AS stand FROM points_of_sale WHERE vendor_id = $1 AND closed_at IS NULL ORDER BY name",
     [vendorId],
     "The vendor has no point of sale",
   );

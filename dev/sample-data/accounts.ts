@@ -114,6 +114,17 @@ export const SAMPLE_VENDORS = [
   }),
 ];
 
+const CLOSED_KIOSK = {
+  id: getSeededId("kiosk", "Winter Fair"),
+  vendor_id: MAIN_VENDOR.id,
+  name: "Winter Fair",
+  phone: "+12025550119",
+  address: "Stall 12, Market Square",
+  lat: 43.4623,
+  lng: -3.8099,
+  closed_at: "2026-01-07T19:00:00Z",
+};
+
 /** Accounts are inserted under seeded ids, from which the rest of the sample data is derived. */
 export async function loadAccounts(client: SqlClient): Promise<void> {
   const hours = Object.fromEntries(
@@ -151,5 +162,6 @@ export async function loadAccounts(client: SqlClient): Promise<void> {
   });
   await insertRows(client, "vendors", vendors, { skipExisting: true });
   await insertRows(client, "points_of_sale", pointsOfSale, { skipExisting: true });
+  await insertRows(client, "points_of_sale", [CLOSED_KIOSK], { skipExisting: true });
   await runRecipe(client, "Add or update vendors", vendorTerms);
 }

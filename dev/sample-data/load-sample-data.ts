@@ -5,6 +5,7 @@ import { createLoadContext, type LoadContext } from "./load-context.ts";
 import { loadPayments } from "./movements.ts";
 import { loadNews } from "./news.ts";
 import { loadOrderComplaint, loadOrders } from "./orders.ts";
+import { loadReservations } from "./reservations.ts";
 import { loadReturnForms, loadReturns } from "./returns.ts";
 import { loadRoutes } from "./routes.ts";
 import { loadAdjustments, loadDeliveryCounts } from "./stock-changes.ts";
@@ -68,6 +69,7 @@ export async function loadSampleData({
       await loadAdjustments(trade);
       await loadOrderComplaint(trade);
       await loadSubscriberComplaints(trade);
+      await loadReservations(trade);
       await loadPayments(trade);
     }
     await client.query("ANALYZE");

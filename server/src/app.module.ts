@@ -19,6 +19,7 @@ import { PasskeysModule } from "./passkeys/passkeys.module.ts";
 import { PointsOfSaleModule } from "./points-of-sale/points-of-sale.module.ts";
 import { ProductsModule } from "./products/products.module.ts";
 import { ProfileModule } from "./profile/profile.module.ts";
+import { ReservationsModule } from "./reservations/reservations.module.ts";
 import { ReturnsModule } from "./returns/returns.module.ts";
 import { RouteStopsModule } from "./route-stops/route-stops.module.ts";
 import { SalesModule } from "./sales/sales.module.ts";
@@ -53,6 +54,7 @@ import { TasksModule } from "./tasks/tasks.module.ts";
     OrdersModule,
     PointsOfSaleModule,
     ProductsModule,
+    ReservationsModule,
     ReturnsModule,
     RouteStopsModule,
     SalesModule,

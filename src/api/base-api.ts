@@ -23,6 +23,7 @@ const TAG_TYPES = [
   "Passkey",
   "PointOfSale",
   "Product",
+  "Reservation",
   "Return",
   "ReturnForm",
   "Route",

@@ -29,6 +29,7 @@ function getLevel(logFields, { posId = "station", round, fetched = snapshot } = 
     openLogs: [createOpenLog(logFields)],
     round,
     sources: new Map(),
+    reservations: { claims: new Map() },
   });
 }
 

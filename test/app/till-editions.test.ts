@@ -71,6 +71,12 @@ test("a magazine that arrives before its cover date replaces the sold-out one", 
   expect(listTiles(items)).toEqual(["Garden 3"]);
 });
 
+test("a magazine that was checked in offline gets the tile", () => {
+  const items = [createItem("Garden", 2, { stock: IN_STOCK }), createItem("Garden", 3)];
+
+  expect(chooseTillEditions(items, TODAY, [items[1].product])).toEqual([items[1]]);
+});
+
 test("tomorrow's daily does not replace today's", () => {
   const items = [3, 1, 2].map((edition) =>
     createItem("Courier", edition, { is_daily: true, stock: IN_STOCK }),
@@ -85,7 +91,7 @@ test("a search lists the tile, other stock, released editions and then future on
 
   const sorted = sortOnStandFirst(
     matches.map((item) => item.product),
-    items,
+    { items, tiles: [items[0]] },
     TODAY,
   );
 

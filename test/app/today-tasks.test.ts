@@ -32,7 +32,7 @@ function listTaskIds(sources) {
     checkedReturns: [],
     deliveries: [],
     shortages: [],
-    reservations: [],
+    holds: [],
     routeShortfalls: [],
   };
   return listTodayTasks({ ...noSources, ...sources }, clock).map((task) => task.id);

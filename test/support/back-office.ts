@@ -112,6 +112,17 @@ export function connectBackOffice(databaseUrl, poolSize = 2) {
       ...columns,
     });
 
+  const addReservation = (pointOfSale, product, columns = {}) =>
+    insert("reservations", {
+      id: randomUUID(),
+      vendor_id: pointOfSale.vendor_id,
+      pos_id: pointOfSale.id,
+      product_id: product.id,
+      customer: "Mrs Alonso",
+      start_date: getTestDate(),
+      ...columns,
+    });
+
   const addSubscriber = (vendor, columns = {}) =>
     insert("subscribers", {
       vendor_id: vendor.id,
@@ -190,6 +201,7 @@ export function connectBackOffice(databaseUrl, poolSize = 2) {
     addProduct,
     addOrder,
     addDailyLog,
+    addReservation,
     addSubscriber,
     addRouteStop,
     addSubscriberComplaint,

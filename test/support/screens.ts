@@ -7,9 +7,9 @@ export const SCREENS = {
   "/+not-found": { testId: "not-found", getPath: () => "/no-such-screen" },
   "/account": { testId: "movement-row" },
   "/cart": {
-    testId: "cart-note",
+    testId: "cart-reserve",
     getPath: () => "/search",
-    taps: ["product-add", "cart-note-add"],
+    taps: ["product-add"],
   },
   "/check-in/[id]": { testId: "check-in-row", getPath: ({ order }) => `/check-in/${order.id}` },
   "/complaint/[id]": {
@@ -50,6 +50,8 @@ export const SCREENS = {
   },
   "/points-of-sale/new": { testId: "pos-name" },
   "/record-day": { testId: "record-row" },
+  "/reservations": { testId: "reservation-sheet", taps: ["reservation-row"] },
+  "/reservations/new": { testId: "reservation-customer", taps: ["reservation-edition"] },
   "/return-form/[id]": {
     testId: "return-item",
     getPath: ({ returnForm }) => `/return-form/${returnForm.id}`,

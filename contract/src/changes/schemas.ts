@@ -21,6 +21,7 @@ export const RESOURCES = [
   "subscriber-complaints",
   "standing-orders",
   "alerts",
+  "reservations",
 ] as const;
 export type Resource = (typeof RESOURCES)[number];
 

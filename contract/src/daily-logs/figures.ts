@@ -21,6 +21,8 @@ export interface LogChange extends Partial<LogFigures> {
   shelfCount?: ShelfCountInput;
   /** For "add": the time of the tap, by default now. */
   tappedAt?: string;
+  /** For "add": the copies were held off the shelf, so no shelf count includes their sale. */
+  isReserved?: boolean;
 }
 
 export function getSaveChanges({ pos_id, rows }: DailyLogInput): LogChange[] {

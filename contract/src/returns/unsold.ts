@@ -4,9 +4,9 @@ import type { ReturnFormItem } from "./schemas.ts";
 
 type UnsoldFigures = Pick<ReturnFormItem, "unsold" | "stands">;
 
-/** Returns the copies that a return can take from one point of sale. */
-export function countUnsoldCopies(holding: Pick<Holding, "on_hand">): number {
-  return Math.min(Math.max(0, holding.on_hand), LIMITS.copyCount);
+/** Returns the copies that a return proposes to take from one point of sale. */
+export function countUnsoldCopies(holding: Pick<Holding, "on_hand" | "reserved">): number {
+  return Math.min(Math.max(0, holding.on_hand - holding.reserved), LIMITS.copyCount);
 }
 
 /** Sums by product id. One point of sale's shortfall does not lower the copies of another. */

@@ -26,7 +26,11 @@ export function countOwedCopies(
 export function calculateStockLevel(counts: StockCounts): StockLevel {
   const { received, moved, sold, delivered, returned, lost } = counts;
   const onHand = received + moved - sold - delivered - returned - lost;
-  return { ...counts, on_hand: onHand, to_sell: onHand - counts.damaged - counts.owed };
+  return {
+    ...counts,
+    on_hand: onHand,
+    to_sell: onHand - counts.damaged - counts.owed - counts.reserved,
+  };
 }
 
 /** An edition without history has no stock figure, not a figure of 0. */

@@ -19,13 +19,15 @@ const stockCountsSchema = z.object({
   damaged: z.int().default(0),
   /** Still to deliver on today's round. */
   owed: z.int().default(0),
+  /** Held for customers, whether or not the copies have arrived. */
+  reserved: z.int().default(0),
 });
 export type StockCounts = z.infer<typeof stockCountsSchema>;
 
 const stockLevelSchema = stockCountsSchema.extend({
   /** Negative when more copies were logged than received. */
   on_hand: z.int(),
-  /** `on_hand` less `damaged` and `owed`. It can be negative. */
+  /** `on_hand` less `damaged`, `owed` and `reserved`. It can be negative. */
   to_sell: z.int().default(0),
 });
 export type StockLevel = z.infer<typeof stockLevelSchema>;
@@ -75,6 +77,7 @@ export type StockSnapshot = z.infer<typeof stockSnapshotSchema>;
 export const holdingSchema = loggedEditionSchema.extend({
   pos_id: idSchema,
   on_hand: z.int(),
+  reserved: z.int().default(0),
   sources: sourcesSchema,
 });
 export type Holding = z.infer<typeof holdingSchema>;

@@ -58,7 +58,8 @@ export function applyLogChanges(
     const previous = changedByKey.get(key) ?? storedByKey.get(key);
     const tappedAt = clampToNow(change.tappedAt, now);
     const isTap = change.operation === "add";
-    const isCounted = isTap && tappedAt.getTime() < (countTimes.get(key) ?? -Infinity);
+    const isCounted =
+      isTap && !change.isReserved && tappedAt.getTime() < (countTimes.get(key) ?? -Infinity);
 
     const figures = applyLogChange(previous, isCounted ? { ...change, counter_sold: 0 } : change);
     enforceRule(checkLogFigures(figures));

@@ -64,6 +64,9 @@ export const selectAssortment = prepareQuery<AssortmentParameters, AssortmentRow
     UNION SELECT id FROM received
       WHERE edition_rank = 1 OR delivered_at >= :dayStart::timestamptz - interval '${RECENT_DAY_COUNT} days'
     UNION SELECT id FROM logged WHERE is_recent
+    UNION SELECT product_id FROM orders JOIN order_lines ON order_lines.order_id = orders.id
+      WHERE vendor_id = :vendorId AND pos_id = :posId AND state = 'dispatched'
+        AND product_edition_date <= :date
     -- A publication's new edition is on the stand before any delivery of it is recorded.
     UNION SELECT latest.id
       FROM (SELECT DISTINCT publication_id FROM logged WHERE is_recent) AS publication,

@@ -12,6 +12,7 @@ export interface LoggedProducts {
   productIds: readonly string[];
   /** The first date of `recent_logs`. */
   firstLogDate: CalendarDate;
+  today: CalendarDate;
 }
 
 /**
@@ -37,15 +38,27 @@ const selectSources = (posIdSql: string, productIdsSql: string) => `coalesce((
   FROM list_stock_sources(:vendorId, ${posIdSql}, ${productIdsSql})
 ) -> level.product_id::text, '[]') AS sources`;
 
+const HOLDS = "WITH holds AS MATERIALIZED (SELECT * FROM list_holds(:vendorId, :today))";
+
+/** The `reserved` of the outer query's `level.product_id`, from `HOLDS`. A null `posIdSql` means all. */
+const selectReserved = (posIdSql: string) => `(
+  SELECT coalesce(sum(qty), 0)::integer FROM holds
+  WHERE holds.product_id = level.product_id AND holds.pos_id = coalesce(${posIdSql}, holds.pos_id)
+) AS reserved`;
+
 export const selectStockLevels = prepareQuery<
   LoggedProducts & StockOwner & { sourceProductIds: readonly string[] },
   Omit<StockSnapshot, "owed" | "to_sell">
 >(`
-  SELECT level.*, ${RECENT_LOGS}, ${selectSources(":posId", ":sourceProductIds")}
+  ${HOLDS}
+  SELECT level.*, ${selectReserved(":posId::uuid")},
+    ${RECENT_LOGS}, ${selectSources(":posId", ":sourceProductIds")}
   FROM get_stock_levels(:vendorId, :posId, :productIds) AS level`);
 
 export const selectHoldings = prepareQuery<LoggedProducts, Holding>(`
-  SELECT product_id, pos_id, on_hand, ${RECENT_LOGS}, ${selectSources("NULL", ":productIds")}
+  ${HOLDS}
+  SELECT product_id, pos_id, on_hand, ${selectReserved("level.pos_id")},
+    ${RECENT_LOGS}, ${selectSources("NULL", ":productIds")}
   FROM get_stock_by_pos(:vendorId, :productIds) AS level`);
 
 /** Aggregates a day's route by product. Each row has the same `pos_id`, that of the round. */

@@ -33,8 +33,9 @@ const sortKeySchema = z.tuple([dateSchema, z.string().refine(isStorableText), id
 const FIRST_SORT_KEY = ["infinity", null, null] as const;
 
 function createParameters(scope: VendorScope, productIds: readonly string[]): LoggedProducts {
+  const today = getToday(scope);
   // One day before the open logs, for a phone whose midnight comes after the server's.
-  return { vendorId: scope.vendorId, productIds, firstLogDate: addDays(getToday(scope), -2) };
+  return { vendorId: scope.vendorId, productIds, today, firstLogDate: addDays(today, -2) };
 }
 
 @Injectable()

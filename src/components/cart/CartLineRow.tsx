@@ -1,4 +1,5 @@
 import { LIMITS, type OrderErrorCode } from "@dawnstand/contract";
+import { router } from "expo-router";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -61,17 +62,15 @@ export const CartLineRow = memo(function CartLineRow({ line, errorCode }: Props)
             testID="cart-quantity"
           />
         </View>
-        {line.note === null && (
-          <PillButton
-            label={t("orders.cart.reserve")}
-            aria-label={t("orders.cart.addNote", { name })}
-            icon="bookmark-outline"
-            variant="text"
-            isCompact
-            onPress={() => changeNote("")}
-            testID="cart-note-add"
-          />
-        )}
+        <PillButton
+          label={t("orders.cart.reserve")}
+          aria-label={t("orders.cart.reserveLabel", { name })}
+          icon="bookmark-outline"
+          variant="text"
+          isCompact
+          onPress={() => router.navigate(`/reservations/new?cart_product_id=${productId}`)}
+          testID="cart-reserve"
+        />
       </View>
       {line.note !== null && (
         <TextField

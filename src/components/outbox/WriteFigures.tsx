@@ -24,6 +24,17 @@ export function WriteFigures({ write }: Props) {
       return <AdjustmentFigures write={write} />;
     case "check-in":
       return <CheckInFigures write={write} />;
+    case "reservation":
+    case "collection":
+    case "release": {
+      const { product, kind, qty, customer } = write;
+      return (
+        <ProductFigures
+          product={product}
+          figures={t(`reservations.writes.${kind}`, { qty, customer })}
+        />
+      );
+    }
     case "sale": {
       const key = write.qty < 0 ? "outbox.figures.saleUndone" : "outbox.figures.sold";
       return (

@@ -7,8 +7,8 @@ import { Panel } from "@/src/components/ui/Panel";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { Typography } from "@/src/components/ui/Typography";
 import { NextStopIdContext } from "@/src/context/NextStopIdContext";
-import { useSubscriberCall } from "@/src/hooks/complaints/use-subscriber-call";
 import type { StopHandler } from "@/src/hooks/route/use-stop-toggle";
+import { usePhoneCall } from "@/src/hooks/use-phone-call";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 import type { LiveStop } from "@/src/store/outbox/route-overlay";
 import { DeliveryToggle } from "./DeliveryToggle";
@@ -32,7 +32,7 @@ export const StopCard = memo(function StopCard({ stop, products, onToggle, onOpe
   const { t } = useTranslation();
   const { maxFixedFontScale } = useTheme();
   const styles = useStyles();
-  const { canCall, startCall } = useSubscriberCall(stop.subscriber);
+  const { canCall, startCall } = usePhoneCall(stop.subscriber.phone);
 
   return (
     <Panel isCompact style={styles.card} testID="stop-row">

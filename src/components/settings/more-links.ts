@@ -4,6 +4,7 @@ export const MORE_GROUPS = [
     key: "standGroup",
     links: [
       { key: "pointsOfSale", href: "/points-of-sale", icon: "storefront-outline" },
+      { key: "reservations", href: "/reservations", icon: "bookmark-outline" },
       { key: "stock", href: "/stock", icon: "layers-outline" },
       { key: "sales", href: "/sales", icon: "bar-chart-outline" },
       { key: "suggestions", href: "/suggestions", icon: "bulb-outline" },

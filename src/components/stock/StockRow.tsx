@@ -58,6 +58,14 @@ export const StockRow = memo(function StockRow({ product, level, onOpen }: Props
           ))}
         </TagRow>
       )}
+      {level.reserved > 0 && (
+        <Notice
+          tone="blue"
+          icon="bookmark-outline"
+          text={t("reservations.reservedCount", { count: level.reserved })}
+          testID="stock-reserved"
+        />
+      )}
       {level.owed > 0 && (
         <Notice
           tone="blue"

@@ -16,6 +16,12 @@ export function StandLinks() {
           testID="today-shelf-count"
         />
         <MenuRow
+          title={t("reservations.title")}
+          icon="bookmark-outline"
+          onPress={() => router.navigate("/reservations")}
+          testID="today-reservations"
+        />
+        <MenuRow
           title={t("stock.title")}
           icon="layers-outline"
           onPress={() => router.navigate("/stock")}

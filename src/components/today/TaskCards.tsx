@@ -3,7 +3,6 @@ import {
   type Clock,
   type DailyLogKey,
   type DeliveryShortage,
-  type ReservedDelivery,
   type RouteShortfall,
 } from "@dawnstand/contract";
 import { router } from "expo-router";
@@ -85,19 +84,6 @@ export function RouteTask({ shortfall }: { shortfall: RouteShortfall }) {
   const label = t("today.tasks.orderMissing", { count: missingCount });
   return (
     <TaskCard {...content} tag={{ tone: "red", label }} onPress={() => void orderMissingCopies()} />
-  );
-}
-
-export function ReservationTask({ delivery }: { delivery: ReservedDelivery }) {
-  const { t } = useTranslation();
-  return (
-    <TaskCard
-      icon="bookmark-outline"
-      title={t("today.tasks.reservation", { count: delivery.note_count })}
-      subtitle={t("today.tasks.reservationHint", { number: delivery.order_number })}
-      onPress={() => router.navigate(`/order/${delivery.order_id}`)}
-      testID="task-reservation"
-    />
   );
 }
 

@@ -3,11 +3,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { CheckInTask } from "@/src/components/check-in/CheckInTask";
 import { QuestionTask } from "@/src/components/figure-questions/QuestionTask";
+import { ReservationTask } from "@/src/components/reservations/ReservationTask";
 import { useTodayTasks } from "@/src/hooks/today/use-today-tasks";
 import { useClock } from "@/src/hooks/use-clock";
 import { chooseCollapsedTasks, type TodayTask } from "@/src/utils/today/list-today-tasks";
 import { CheckedReturnTask, ReturnTask } from "./ReturnTasks";
-import { NotSentTask, ReservationTask, RouteTask, ShortageTask, UnsavedLogTask } from "./TaskCards";
+import { NotSentTask, RouteTask, ShortageTask, UnsavedLogTask } from "./TaskCards";
 import { TodaySection } from "./TodaySection";
 
 function renderTask(task: TodayTask, clock: Clock) {
@@ -30,7 +31,7 @@ function renderTask(task: TodayTask, clock: Clock) {
     case "route":
       return <RouteTask key={task.id} shortfall={task.shortfall} />;
     case "reservation":
-      return <ReservationTask key={task.id} delivery={task.delivery} />;
+      return <ReservationTask key={task.id} status={task.status} holds={task.holds} />;
     case "return":
       return <ReturnTask key={task.id} form={task.form} clock={clock} />;
     case "checked-return":

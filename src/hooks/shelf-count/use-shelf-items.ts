@@ -1,12 +1,11 @@
 import type { DailyLogKey } from "@dawnstand/contract";
 import { useMemo } from "react";
 import { useDailyLog } from "@/src/hooks/record-day/use-daily-log";
-import { useAssortment } from "@/src/hooks/stock/use-assortment";
 import { useStockLookup } from "@/src/hooks/stock/use-stock-lookup";
+import { useTillEditions } from "@/src/hooks/till/use-till-editions";
 import { useAppStore } from "@/src/store/hooks";
 import { countDraft } from "@/src/store/record-day/count-drafts";
 import type { CountItem } from "@/src/utils/count-list/count-items";
-import { chooseTillEditions } from "@/src/utils/till/choose-till-editions";
 
 export interface ShelfItem extends CountItem {
   /** Unlike `expected`, negative for a shortfall. */
@@ -20,11 +19,11 @@ export interface ShelfItem extends CountItem {
 export function useShelfItems(logKey: DailyLogKey) {
   const { pos_id: posId, date } = logKey;
   const store = useAppStore();
-  const { items: assortment, query } = useAssortment(posId, date);
+  const { items: assortment, tiles, query } = useTillEditions(posId, date);
   const { log, query: logQuery } = useDailyLog(posId, date);
 
   const { products, countedIds } = useMemo(() => {
-    const latestEditions = new Set(chooseTillEditions(assortment ?? [], logKey.date));
+    const latestEditions = new Set(tiles);
     const listed = assortment?.filter((item) => !item.is_daily || latestEditions.has(item)) ?? [];
     // Read without a subscription, so that a keystroke does not rebuild the list.
     const edits = countDraft.selectEdits(store.getState(), logKey);
@@ -33,7 +32,7 @@ export function useShelfItems(logKey: DailyLogKey) {
       products: [...productsById.values()],
       countedIds: new Set(edits.map(({ product }) => product.id)),
     };
-  }, [assortment, logKey, store]);
+  }, [assortment, logKey, store, tiles]);
 
   const getLevel = useStockLookup(posId, date, [...countedIds]);
   const items = useMemo(

@@ -3,8 +3,7 @@ import { weakMapMemoize } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 import { useToday } from "@/src/hooks/use-clock";
 import { useAppSelector } from "@/src/store/hooks";
-import { selectLocalSources } from "@/src/store/stock/local-changes";
-import { selectOpenLogs } from "@/src/store/stock/local-stock";
+import { selectLocalStockState } from "@/src/store/stock/local-stock";
 import { getLiveReturnForm, getLiveReturnFormDetail } from "@/src/utils/stock/live-return-form";
 
 // Memoised, because a selector runs on every action.
@@ -21,10 +20,7 @@ function areFormsEqual(left: readonly ReturnForm[], right: readonly ReturnForm[]
 export function useLiveReturnForms(forms: readonly ReturnForm[]): ReturnForm[] {
   const today = useToday();
   return useAppSelector(
-    (state) =>
-      forms.map((form) =>
-        getMemoisedForm(form, selectOpenLogs(state, today), selectLocalSources(state)),
-      ),
+    (state) => forms.map((form) => getMemoisedForm(form, selectLocalStockState(state, today))),
     areFormsEqual,
   );
 }
@@ -35,7 +31,6 @@ export function useLiveReturnForm(
 ): ReturnFormDetail | undefined {
   const today = useToday();
   return useAppSelector(
-    (state) =>
-      form && getMemoisedDetail(form, selectOpenLogs(state, today), selectLocalSources(state)),
+    (state) => form && getMemoisedDetail(form, selectLocalStockState(state, today)),
   );
 }

@@ -2,6 +2,7 @@ import type { StockLevel, StockSnapshot } from "@dawnstand/contract";
 import { useCallback } from "react";
 import { useToday } from "@/src/hooks/use-clock";
 import { useAppSelector } from "@/src/store/hooks";
+import { reservationsApi } from "@/src/store/outbox/reservation-query";
 import { routeStopsApi } from "@/src/store/outbox/route-query";
 import { selectLocalStockState } from "@/src/store/stock/local-stock";
 import { getLiveStockLevel } from "@/src/utils/stock/live-stock";
@@ -12,8 +13,9 @@ import { getLiveStockLevel } from "@/src/utils/stock/live-stock";
  */
 export function useLiveStock(posId: string | undefined): (snapshot: StockSnapshot) => StockLevel {
   const today = useToday();
-  // The owed copies come from the route, so it is refetched together with the snapshots.
+  // The owed and reserved copies come from these, so they are refetched together with the snapshots.
   routeStopsApi.endpoints.getRoute.useQuerySubscription(today);
+  reservationsApi.endpoints.getReservations.useQuerySubscription();
   const localState = useAppSelector((state) => selectLocalStockState(state, today));
   return useCallback(
     (snapshot) => getLiveStockLevel(snapshot, posId ?? null, localState),

@@ -6,7 +6,6 @@ import {
   type Product,
 } from "@dawnstand/contract";
 import { useCallback, useState } from "react";
-import { useAssortment } from "@/src/hooks/stock/use-assortment";
 import { useIsOnline } from "@/src/hooks/use-connectivity";
 import { useAppDispatch } from "@/src/store/hooks";
 import { sendRequest } from "@/src/store/requests/send-request";
@@ -15,7 +14,7 @@ import type { AppThunk } from "@/src/store/types";
 import { createSerialQueue } from "@/src/utils/create-serial-queue";
 import { playHaptic } from "@/src/utils/play-haptic";
 import { findBarcodeMatches } from "@/src/utils/products/find-barcode-matches";
-import { chooseTillEditions } from "@/src/utils/till/choose-till-editions";
+import { useTillEditions } from "./use-till-editions";
 
 const productPageSchema = createPageSchema(productSchema);
 
@@ -28,7 +27,7 @@ export function useTill(logKey: DailyLogKey) {
   const { pos_id: posId, date } = logKey;
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const { items = [] } = useAssortment(posId, date);
+  const { items = [], tiles } = useTillEditions(posId, date);
   // Taps run in order, so an undo takes back the latest sale even before that one is displayed.
   const [enqueue] = useState(createSerialQueue);
   const [failure, setFailure] = useState<TillFailure | null>(null);
@@ -44,7 +43,6 @@ export function useTill(logKey: DailyLogKey) {
   );
 
   async function findScannedProduct(barcode: string): Promise<Product | undefined> {
-    const tiles = chooseTillEditions(items, date);
     const matches = findBarcodeMatches(items, barcode, date, getProduct);
     const match = matches.find((item) => tiles.includes(item)) ?? matches[0];
     if (match || !isOnline) return match?.product;

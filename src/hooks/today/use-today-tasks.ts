@@ -6,6 +6,7 @@ import { useGetTasksQuery } from "@/src/api/sales";
 import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useUnsavedLogs } from "@/src/hooks/record-day/use-unsaved-logs";
 import { usePageItems } from "@/src/hooks/requests/use-page-items";
+import { useHolds } from "@/src/hooks/reservations/use-holds";
 import { useLiveReturnForms } from "@/src/hooks/stock/use-live-return-forms";
 import { useToday } from "@/src/hooks/use-clock";
 import { selectDeliveryTasks } from "@/src/store/check-in/delivery-tasks";
@@ -38,6 +39,7 @@ export function useTodayTasks(clock: Clock): TodayTask[] {
     (state) => vendorTasks && selectDeliveryTasks(state, vendorTasks),
   );
   const selectedPosId = useSelectedPointOfSale().pointOfSale?.id;
+  const { holds } = useHolds();
   const routeShortfalls = useAppSelector(
     (state) =>
       listOpenShortfalls(vendorTasks?.route_shortfalls ?? [], selectRoute(state, today)?.stops),
@@ -55,7 +57,7 @@ export function useTodayTasks(clock: Clock): TodayTask[] {
       deliveries: deliveryTasks?.deliveries ?? [],
       selectedPosId,
       shortages: deliveryTasks?.shortages ?? [],
-      reservations: vendorTasks?.reservations ?? [],
+      holds,
       routeShortfalls,
     },
     clock,

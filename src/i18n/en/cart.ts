@@ -11,7 +11,7 @@ export const cart = {
   quantity: "Copies of {{name}}",
   remove: "Remove {{name}}",
   reserve: "Reserve",
-  addNote: "Reserve {{name}} for a customer",
+  reserveLabel: "Reserve {{name}} for a customer",
   note: "Reservation note",
   notePlaceholder: "Who is it for?",
   saveDraft: "Save as draft",

@@ -39,7 +39,10 @@ export const dailyLogs = {
     exact: "Exact",
     paidWith: "Paid with {{amount}}",
     change: "Change {{amount}}",
-    warnings: { owed: "Today’s round needs that copy of {{title}}." },
+    warnings: {
+      reserved: "That copy of {{title}} is reserved for a customer.",
+      owed: "Today’s round needs that copy of {{title}}.",
+    },
   },
   unsaved: {
     title: "Save your figures first",

@@ -17,6 +17,7 @@ export { orders } from "./orders";
 export { outbox } from "./outbox";
 export { pointsOfSale } from "./points-of-sale";
 export { products } from "./products";
+export { reservations } from "./reservations";
 export { returns } from "./returns";
 export { route } from "./route";
 export { sales } from "./sales";

@@ -4,6 +4,7 @@ export const settings = {
     distributorGroup: "Your distributor",
     phoneGroup: "This phone",
     pointsOfSale: { title: "Points of sale", subtitle: "Contact details, hours and map pin" },
+    reservations: { title: "Reservations", subtitle: "Copies kept for your customers" },
     stock: { title: "Stock", subtitle: "What is left of each edition" },
     sales: { title: "Sales figures", subtitle: "Takings and best sellers" },
     suggestions: { title: "Suggested orders", subtitle: "Quantities from your own sales" },

@@ -13,7 +13,7 @@ export const cart: typeof english = {
   quantity: "Ejemplares de {{name}}",
   remove: "Quitar {{name}}",
   reserve: "Reservar",
-  addNote: "Reservar {{name}} para un cliente",
+  reserveLabel: "Reservar {{name}} para un cliente",
   note: "Nota de reserva",
   notePlaceholder: "¿Para quién es?",
   saveDraft: "Guardar borrador",

@@ -40,7 +40,10 @@ export const dailyLogs: typeof english = {
     exact: "Justo",
     paidWith: "Paga con {{amount}}",
     change: "Cambio: {{amount}}",
-    warnings: { owed: "El reparto de hoy necesita ese ejemplar de {{title}}." },
+    warnings: {
+      reserved: "Ese ejemplar de {{title}} está reservado para un cliente.",
+      owed: "El reparto de hoy necesita ese ejemplar de {{title}}.",
+    },
   },
   unsaved: {
     title: "Guarda antes tus cifras",

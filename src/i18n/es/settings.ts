@@ -6,6 +6,7 @@ export const settings: typeof english = {
     distributorGroup: "Tu distribuidora",
     phoneGroup: "Este teléfono",
     pointsOfSale: { title: "Puntos de venta", subtitle: "Contacto, horario y ubicación" },
+    reservations: { title: "Reservas", subtitle: "Ejemplares guardados para tus clientes" },
     stock: { title: "Existencias", subtitle: "Lo que queda de cada edición" },
     sales: { title: "Cifras de ventas", subtitle: "Recaudación y más vendidos" },
     suggestions: { title: "Pedidos sugeridos", subtitle: "Cantidades según tus ventas" },

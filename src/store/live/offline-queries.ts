@@ -13,12 +13,13 @@ import { returnFormsApi } from "@/src/api/return-forms";
 import { salesApi } from "@/src/api/sales";
 import { stockApi } from "@/src/api/stock";
 import { dailyLogsApi } from "../outbox/log-query";
+import { reservationsApi } from "../outbox/reservation-query";
 import { routeStopsApi } from "../outbox/route-query";
 import type { RootState } from "../types";
 import { referToQuery, type QueryReference } from "./query-requests";
 
 // What the phone keeps cached without a screen asking for it, so that today and tomorrow morning
-// can be worked offline at every point of sale.
+// can be worked offline at every open point of sale.
 
 const LATEST_ORDER_COUNT = 6;
 const MAX_ORDER_COUNT = 12;
@@ -32,7 +33,8 @@ function listPosIds(state: RootState): string[] {
   return (
     getPointsOfSale
       .select()(state)
-      .data?.map(({ id }) => id) ?? []
+      .data?.filter(({ closed_at }) => !closed_at)
+      .map(({ id }) => id) ?? []
   );
 }
 
@@ -50,6 +52,7 @@ export function listLightQueries(state: RootState, today: CalendarDate): QueryRe
     ...listLogKeys(state, today, [0, -1, 1]).map((key) =>
       referToQuery(dailyLogsApi.endpoints.getDailyLog, key),
     ),
+    referToQuery(reservationsApi.endpoints.getReservations, undefined),
     referToQuery(newsApi.endpoints.getNews, { topic: "delivery" }),
     referToQuery(getOrders, {}),
     ...listDeliveryQueries(state),
@@ -81,14 +84,9 @@ function listDeliveryQueries(state: RootState): QueryReference[] {
   return deliveries.slice(-MAX_ORDER_COUNT).map(({ order_id }) => referToQuery(getOrder, order_id));
 }
 
-/** Today links to the orders that have a shortage or a reservation. */
+/** Today links to the orders that have a shortage. */
 function isNeededOffline(order: OrderSummary, index: number): boolean {
-  return (
-    index < LATEST_ORDER_COUNT ||
-    order.state === "dispatched" ||
-    order.short_count > 0 ||
-    order.note_count > 0
-  );
+  return index < LATEST_ORDER_COUNT || order.state === "dispatched" || order.short_count > 0;
 }
 
 const serializeSummary = (order: OrderSummary) => JSON.stringify(orderSummarySchema.parse(order));

@@ -10,15 +10,16 @@ const TAGS_BY_RESOURCE: Record<Resource, TagType[]> = {
   movements: ["Movement"],
   news: ["Alert", "News"],
   "order-complaints": ["Alert", "OrderComplaint", "Order", "Tasks"],
-  orders: ["Alert", "Order", "StandingOrder", "Tasks"],
+  orders: ["Alert", "Order", "Reservation", "StandingOrder", "Tasks"],
   "points-of-sale": ["PointOfSale", "Route"],
   "product-details": ["DailyLog", "Order", "Return", "ReturnForm", "Route", "Tasks"],
   products: ["Product", "Stock"],
+  reservations: ["Reservation", "ReturnForm"],
   "return-forms": ["ReturnForm", "Return"],
   returns: ["Alert", "Return", "ReturnForm", "Tasks"],
   // A complaint shows its subscriber, whose changes count as the route's.
   "route-stops": ["Route", "SubscriberComplaint", "Tasks"],
-  "standing-orders": ["StandingOrder"],
+  "standing-orders": ["Reservation", "StandingOrder"],
   stock: ["Stock", "ReturnForm", "Tasks"],
   "subscriber-complaints": ["SubscriberComplaint"],
 };

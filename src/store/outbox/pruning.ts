@@ -6,9 +6,10 @@ import type { RootState, StartListening } from "../types";
 import { selectCountQuestions } from "./count-questions";
 import type { OutboxEntry } from "./entry";
 import { deleteStoredEntries } from "./entry-storage";
-import { isStockWrite } from "./kinds";
+import { isHoldWrite, isStockWrite } from "./kinds";
 import { dailyLogsApi } from "./log-query";
 import { isNeededByQuestions, selectQuestions } from "./questions";
+import { reservationsApi } from "./reservation-query";
 import { routeStopsApi } from "./route-query";
 import { entriesRemoved, selectSentEntries } from "./slice";
 
@@ -22,6 +23,7 @@ export const snapshotsUpdated = createAction("outbox/snapshotsUpdated");
 
 const { getDailyLog } = dailyLogsApi.endpoints;
 const { getRoute } = routeStopsApi.endpoints;
+const { getReservations } = reservationsApi.endpoints;
 
 function isIncludedInReads(state: RootState, { id, write, outcome }: OutboxEntry): boolean {
   if (outcome.status !== "sent") return false;
@@ -29,6 +31,7 @@ function isIncludedInReads(state: RootState, { id, write, outcome }: OutboxEntry
   const queries = [
     ...outcome.rows.map(({ pos_id }) => getDailyLog.select({ pos_id, date })(state)),
     ...(outcome.delivery ? [getRoute.select(date)(state)] : []),
+    ...(isHoldWrite(write) ? [getReservations.select()(state)] : []),
   ];
   return queries.every((query) => query.data?.includedEntryIds.includes(id));
 }
@@ -62,7 +65,12 @@ function findRedundantIds(state: RootState): string[] {
  */
 export function startPruning(startListening: StartListening): void {
   startListening({
-    matcher: isAnyOf(getDailyLog.matchFulfilled, getRoute.matchFulfilled, snapshotsUpdated),
+    matcher: isAnyOf(
+      getDailyLog.matchFulfilled,
+      getRoute.matchFulfilled,
+      getReservations.matchFulfilled,
+      snapshotsUpdated,
+    ),
     effect: async (_action, listener) => {
       const { dispatch, extra } = listener;
       const vendor = selectVendor(listener.getState());

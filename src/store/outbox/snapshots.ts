@@ -1,17 +1,18 @@
 import {
   dailyLogSchema,
   deliveryRouteSchema,
+  reservationListSchema,
   type CalendarDate,
   type DailyLog,
   type DailyLogKey,
   type DeliveryRoute,
+  type ReservationList,
 } from "@dawnstand/contract";
-import type { z } from "zod";
-import type { ApiResult } from "@/src/api/http-client";
+import type { ApiResult, TypedRequest } from "@/src/api/http-client";
 import { sendRequest } from "../requests/send-request";
 import type { AppThunk } from "../types";
 import { waitForNextAttempt } from "./drainer";
-import { predictLogChanges, type OutboxWrite } from "./kinds";
+import { isHoldWrite, predictLogChanges, type OutboxWrite } from "./kinds";
 import { selectNextEntry, selectSentEntries } from "./slice";
 
 /**
@@ -23,21 +24,27 @@ export type Snapshot<Data> = Data & { includedEntryIds: string[] };
 type SnapshotThunk<Data> = AppThunk<Promise<ApiResult<Snapshot<Data>>>>;
 
 function readSnapshot<Data extends object>(
-  url: string,
-  params: { date: CalendarDate },
-  schema: z.ZodType<Data>,
+  request: TypedRequest<Data>,
+  affectsResult: (write: OutboxWrite) => boolean,
 ): SnapshotThunk<Data> {
   return async (dispatch, getState) => {
     const includedEntryIds = selectSentEntries(getState())
-      .filter((entry) => entry.write.date === params.date)
+      .filter((entry) => affectsResult(entry.write))
       .map((entry) => entry.id);
-    const result = await dispatch(sendRequest({ url, params, schema }));
+    const result = await dispatch(sendRequest(request));
     return result.error ? result : { data: { ...result.data, includedEntryIds } };
   };
 }
 
 export function readRoute(date: CalendarDate): SnapshotThunk<DeliveryRoute> {
-  return readSnapshot("/route-stops", { date }, deliveryRouteSchema);
+  return readSnapshot(
+    { url: "/route-stops", params: { date }, schema: deliveryRouteSchema },
+    (write) => write.date === date,
+  );
+}
+
+export function readReservations(): SnapshotThunk<ReservationList> {
+  return readSnapshot({ url: "/reservations", schema: reservationListSchema }, isHoldWrite);
 }
 
 function addsToLog(write: OutboxWrite, key: DailyLogKey): boolean {
@@ -56,7 +63,8 @@ function addsToLog(write: OutboxWrite, key: DailyLogKey): boolean {
  */
 export function readDailyLog(key: DailyLogKey): SnapshotThunk<DailyLog> {
   return async (dispatch, getState) => {
-    const result = await dispatch(readSnapshot("/daily-logs", key, dailyLogSchema));
+    const request = { url: "/daily-logs", params: key, schema: dailyLogSchema };
+    const result = await dispatch(readSnapshot(request, (write) => write.date === key.date));
     const nextEntry = selectNextEntry(getState());
     if (result.error || !nextEntry || !addsToLog(nextEntry.write, key)) return result;
     const error = await dispatch(waitForNextAttempt());

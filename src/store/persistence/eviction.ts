@@ -7,7 +7,13 @@ export const MAX_CACHE_BYTES = 5_000_000;
 const MAX_QUERY_COUNT = 150;
 
 /** The endpoints without which a round cannot be worked offline. */
-const ROUND_ENDPOINT_NAMES = ["getPointsOfSale", "getRoute", "getDailyLog", "getAssortment"];
+const ROUND_ENDPOINT_NAMES = [
+  "getPointsOfSale",
+  "getRoute",
+  "getDailyLog",
+  "getAssortment",
+  "getReservations",
+];
 
 const dateArgumentSchema = z
   .string()

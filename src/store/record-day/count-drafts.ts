@@ -1,6 +1,11 @@
 import type { DailyLogKey, LogChange, Product } from "@dawnstand/contract";
+import {
+  countReservedCopies,
+  type LiveReservations,
+} from "@/src/utils/reservations/live-reservations";
 import { readClock } from "../clock";
 import type { SaveRow } from "../outbox/kinds/save";
+import { selectReservations } from "../outbox/reservation-overlay";
 import type { AppThunk, RootState } from "../types";
 import { defineEditDraft } from "./edit-draft";
 import { selectLoggedFigure } from "./log-drafts";
@@ -73,5 +78,30 @@ export function addSaleToUnsavedCount(key: DailyLogKey, sale: LogChange): AppThu
         soldSinceCount: soldSinceCount + (isCounted ? 0 : qty),
       }),
     );
+  };
+}
+
+/** Makes the unsaved counts expect the copies that this phone put aside or freed since `previous`. */
+export function applyHoldsToUnsavedCounts(previous: LiveReservations): AppThunk {
+  return (dispatch, getState) => {
+    const current = selectReservations(getState());
+    for (const key of countDraft.selectLogKeys(getState())) {
+      for (const edit of countDraft.selectEdits(getState(), key)) {
+        const { product, shelf_count: count, countedCopies = 0 } = edit;
+        const edition = { product_id: product.id, reserved: 0 };
+        const freedCount =
+          countReservedCopies(edition, key.pos_id, previous) -
+          countReservedCopies(edition, key.pos_id, current);
+        if (!count || freedCount === 0) continue;
+        dispatch(
+          countDraft.setEdit(key, product.id, {
+            ...edit,
+            // A copy that was put aside after the count must not make it exceed the stock.
+            countedCopies: Math.max(0, countedCopies + Math.min(0, freedCount)),
+            shelf_count: { ...count, expected_to_sell: count.expected_to_sell + freedCount },
+          }),
+        );
+      }
+    }
   };
 }

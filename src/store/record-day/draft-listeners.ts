@@ -1,9 +1,10 @@
 import { LOG_FIELDS } from "@dawnstand/contract";
-import { predictLogChanges, type OutboxWrite } from "../outbox/kinds";
+import { isHoldWrite, predictLogChanges, type OutboxWrite } from "../outbox/kinds";
+import { selectReservations } from "../outbox/reservation-overlay";
 import { entriesQueued, selectEntries } from "../outbox/slice";
 import { sessionStarted } from "../session/slice";
 import type { AppThunk, StartListening } from "../types";
-import { addSaleToUnsavedCount, countDraft } from "./count-drafts";
+import { addSaleToUnsavedCount, applyHoldsToUnsavedCounts, countDraft } from "./count-drafts";
 import { addToUnsavedTotal, logDraft } from "./log-drafts";
 
 function removeQueuedEdits(write: OutboxWrite): AppThunk {
@@ -32,10 +33,13 @@ function addToUnsavedEdits(write: OutboxWrite): AppThunk {
 export function startLogDraftListeners(startListening: StartListening): void {
   startListening({
     actionCreator: entriesQueued,
-    effect: ({ payload: entries }, { dispatch }) => {
+    effect: ({ payload: entries }, { dispatch, getOriginalState }) => {
       for (const { write } of entries) {
         dispatch(removeQueuedEdits(write));
         dispatch(addToUnsavedEdits(write));
+      }
+      if (entries.some(({ write }) => isHoldWrite(write))) {
+        dispatch(applyHoldsToUnsavedCounts(selectReservations(getOriginalState())));
       }
     },
   });

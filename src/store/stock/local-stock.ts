@@ -8,6 +8,7 @@ import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import { pointsOfSaleApi } from "@/src/api/points-of-sale";
 import type { LocalStockState } from "@/src/utils/stock/live-stock";
 import { selectDailyLog, type LiveLog } from "../outbox/log-overlay";
+import { selectReservations } from "../outbox/reservation-overlay";
 import { selectRoute } from "../outbox/route-overlay";
 import type { RootState } from "../types";
 import { selectLocalSources } from "./local-changes";
@@ -44,6 +45,11 @@ const selectRoundDemand = createSelector(
 );
 
 export const selectLocalStockState = createSelector(
-  [selectOpenLogs, selectRoundDemand, selectLocalSources],
-  (openLogs, round, sources): LocalStockState => ({ openLogs, round, sources }),
+  [selectOpenLogs, selectRoundDemand, selectLocalSources, selectReservations],
+  (openLogs, round, sources, reservations): LocalStockState => ({
+    openLogs,
+    round,
+    sources,
+    reservations,
+  }),
 );

@@ -8,8 +8,10 @@ import {
   type ReturnForm,
   type ReturnFormDetail,
 } from "@dawnstand/contract";
+import { countReservedCopies } from "../reservations/live-reservations";
+import type { LocalStockState } from "./live-stock";
 import { type LocalSources, sumSourceChanges } from "./local-sources";
-import { applyOpenLogs, type OpenLog } from "./open-logs";
+import { applyOpenLogs } from "./open-logs";
 
 /** Adds an empty holding for each point of sale that has an edition only through a move in the outbox. */
 function listHoldings(form: ReturnForm, sources: LocalSources): Holding[] {
@@ -21,31 +23,36 @@ function listHoldings(form: ReturnForm, sources: LocalSources): Holding[] {
         holdings.some((held) => held.product_id === product_id && held.pos_id === pos_id)
       )
         continue;
-      holdings.push({ product_id, pos_id, on_hand: 0, recent_logs: [], sources: [] });
+      holdings.push({ product_id, pos_id, on_hand: 0, reserved: 0, recent_logs: [], sources: [] });
     }
   }
   return holdings;
 }
 
-function getLiveHolding(
-  holding: Holding,
-  openLogs: readonly OpenLog[],
-  sources: LocalSources,
-): Holding {
+function getLiveHolding(holding: Holding, localState: LocalStockState): Holding {
+  const { openLogs, sources, reservations } = localState;
   const { soldChange, deliveredChange } = applyOpenLogs(holding, holding.pos_id, openLogs);
   const { received, moved, lost } = sumSourceChanges(holding, holding.pos_id, sources);
   const change = received + moved - lost - soldChange - deliveredChange;
-  return { ...holding, on_hand: holding.on_hand + change };
+  return {
+    ...holding,
+    on_hand: holding.on_hand + change,
+    reserved: countReservedCopies(holding, holding.pos_id, reservations),
+  };
 }
 
 /** Lists by how many copies the outbox raises or lowers each of the form's unsold figures. */
-function listUnsoldChanges(form: ReturnForm, openLogs: readonly OpenLog[], sources: LocalSources) {
+function listUnsoldChanges(form: ReturnForm, localState: LocalStockState) {
+  const { openLogs, sources, reservations } = localState;
   return listHoldings(form, sources).flatMap((holding) => {
     const [row] = openLogs.flatMap((log) => log.rows.get(holding.product_id) ?? []);
-    const product = row?.product ?? sources.get(holding.product_id)?.[0]?.product;
+    const product = (
+      row ??
+      sources.get(holding.product_id)?.[0] ??
+      reservations.claims.get(holding.product_id)
+    )?.product;
     if (!product) return [];
-    const qty =
-      countUnsoldCopies(getLiveHolding(holding, openLogs, sources)) - countUnsoldCopies(holding);
+    const qty = countUnsoldCopies(getLiveHolding(holding, localState)) - countUnsoldCopies(holding);
     return qty === 0 ? [] : { product, qty };
   });
 }
@@ -53,10 +60,9 @@ function listUnsoldChanges(form: ReturnForm, openLogs: readonly OpenLog[], sourc
 /** Returns `form` with `unsold_count` and `unsold_value` as the outbox leaves them. */
 export function getLiveReturnForm<Form extends ReturnForm>(
   form: Form,
-  openLogs: readonly OpenLog[],
-  sources: LocalSources,
+  localState: LocalStockState,
 ): Form {
-  const changes = listUnsoldChanges(form, openLogs, sources);
+  const changes = listUnsoldChanges(form, localState);
   return {
     ...form,
     unsold_count: form.unsold_count + sumQuantities(changes),
@@ -67,21 +73,18 @@ export function getLiveReturnForm<Form extends ReturnForm>(
 /** As `getLiveReturnForm`, with the items too. An unchanged form or item keeps its identity. */
 export function getLiveReturnFormDetail(
   form: ReturnFormDetail,
-  openLogs: readonly OpenLog[],
-  sources: LocalSources,
+  localState: LocalStockState,
 ): ReturnFormDetail {
-  const changedIds = new Set(
-    listUnsoldChanges(form, openLogs, sources).map(({ product }) => product.id),
-  );
+  const changedIds = new Set(listUnsoldChanges(form, localState).map(({ product }) => product.id));
   if (changedIds.size === 0) return form;
   const figuresByProductId = sumUnsoldCopies(
-    listHoldings(form, sources)
+    listHoldings(form, localState.sources)
       .filter((holding) => changedIds.has(holding.product_id))
-      .map((holding) => getLiveHolding(holding, openLogs, sources)),
+      .map((holding) => getLiveHolding(holding, localState)),
   );
   const items = form.items.map((item) => {
     const figures = figuresByProductId.get(item.product.id);
     return figures ? { ...item, ...figures } : item;
   });
-  return { ...getLiveReturnForm(form, openLogs, sources), items };
+  return { ...getLiveReturnForm(form, localState), items };
 }

@@ -7,6 +7,7 @@ import {
   type StockSnapshot,
 } from "@dawnstand/contract";
 import { weakMapMemoize } from "@reduxjs/toolkit";
+import { countReservedCopies, type LiveReservations } from "../reservations/live-reservations";
 import { type LocalSources, sumSourceChanges } from "./local-sources";
 import { applyOpenLogs, type OpenLog } from "./open-logs";
 
@@ -14,6 +15,7 @@ import { applyOpenLogs, type OpenLog } from "./open-logs";
 export interface LocalStockState {
   openLogs: readonly OpenLog[];
   sources: LocalSources;
+  reservations: LiveReservations;
   /** Undefined while today's route is not cached. */
   round: RoundDemand | undefined;
 }
@@ -29,6 +31,7 @@ export function createEmptyStock(productId: string): StockSnapshot {
     lost: 0,
     damaged: 0,
     owed: 0,
+    reserved: 0,
   };
   return { ...calculateStockLevel(counts), vendor_on_hand: 0, recent_logs: [], sources: [] };
 }
@@ -72,18 +75,24 @@ const addSourceChanges = weakMapMemoize(
   }),
 );
 
+const setReserved = weakMapMemoize((counts: StockCounts, reserved: number): StockCounts => ({
+  ...counts,
+  reserved,
+}));
+
 /** `posId` is the point of sale that `snapshot` describes, or null for the whole vendor. */
 export function getLiveStockLevel(
   snapshot: StockSnapshot,
   posId: string | null,
-  { openLogs, round, sources }: LocalStockState,
+  { openLogs, round, sources, reservations }: LocalStockState,
 ): StockLevel {
   const { recentLogs, soldChange, deliveredChange } = applyOpenLogs(snapshot, posId, openLogs);
   const edition = { product_id: snapshot.product_id, recent_logs: recentLogs };
   const owed = round && countOwedCopies(edition, posId, round);
   const { received, moved, lost, damaged } = sumSourceChanges(snapshot, posId, sources);
   const counts = addSourceChanges(snapshot, received, moved, lost, damaged);
-  return addLoggedCopies(counts, soldChange, deliveredChange, owed);
+  const reserved = countReservedCopies(snapshot, posId, reservations);
+  return addLoggedCopies(setReserved(counts, reserved), soldChange, deliveredChange, owed);
 }
 
 /** Returns the copies to show as left. Only a mismatch is negative, not a round that lacks copies. */

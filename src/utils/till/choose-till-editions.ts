@@ -6,7 +6,6 @@ import {
 } from "@dawnstand/contract";
 
 const isInStock = ({ stock }: AssortmentItem) => stock !== null && stock.on_hand > 0;
-const hasArrived = (item: AssortmentItem) => isInStock(item) || (item.stock?.received ?? 0) > 0;
 
 function compareNewestFirst({ product: left }: AssortmentItem, { product: right }: AssortmentItem) {
   if (left.edition_date === right.edition_date) return right.edition - left.edition;
@@ -17,7 +16,11 @@ function compareNewestFirst({ product: left }: AssortmentItem, { product: right 
  * A daily sells the edition of `date`, even before its delivery is recorded. A magazine sells the
  * newest that has arrived, whatever its cover date, and until then an earlier one that is in stock.
  */
-function chooseEdition(editions: AssortmentItem[], date: CalendarDate): AssortmentItem | undefined {
+function chooseEdition(
+  editions: AssortmentItem[],
+  date: CalendarDate,
+  hasArrived: (item: AssortmentItem) => boolean,
+): AssortmentItem | undefined {
   const newestFirst = [...editions].sort(compareNewestFirst);
   const current =
     newestFirst.find(({ product }) => product.edition_date <= date) ?? newestFirst.at(-1);
@@ -26,29 +29,36 @@ function chooseEdition(editions: AssortmentItem[], date: CalendarDate): Assortme
   return arrived ?? newestFirst.find(isInStock) ?? current;
 }
 
-/** Returns the edition of each publication that is on the stand on `date`, best sellers first. */
+/**
+ * Returns the edition of each publication that is on the stand on `date`, best sellers first.
+ * `unsentArrivals` came with a check-in or a move that the stock of `items` may not include.
+ */
 export function chooseTillEditions(
   items: readonly AssortmentItem[],
   date: CalendarDate,
+  unsentArrivals: readonly Product[] = [],
 ): AssortmentItem[] {
+  const arrivedIds = new Set(unsentArrivals.map(({ id }) => id));
+  const hasArrived = (item: AssortmentItem) =>
+    isInStock(item) || (item.stock?.received ?? 0) > 0 || arrivedIds.has(item.product.id);
   const editionsByPublication = new Map<string, AssortmentItem[]>();
   for (const item of items) {
     const key = getPublicationKey(item.product);
     editionsByPublication.set(key, [...(editionsByPublication.get(key) ?? []), item]);
   }
   return [...editionsByPublication.values()]
-    .flatMap((editions) => chooseEdition(editions, date) ?? [])
+    .flatMap((editions) => chooseEdition(editions, date, hasArrived) ?? [])
     .sort((left, right) => right.recent_sold - left.recent_sold);
 }
 
 /** Orders search results: the stand's tiles, its other stock, released editions, then future ones. */
 export function sortOnStandFirst(
   products: readonly Product[],
-  items: readonly AssortmentItem[],
+  { items = [], tiles }: { items?: readonly AssortmentItem[]; tiles: readonly AssortmentItem[] },
   date: CalendarDate,
 ): Product[] {
   const collectIds = (list: AssortmentItem[]) => new Set(list.map(({ product }) => product.id));
-  const tileIds = collectIds(chooseTillEditions(items, date).filter((item) => item.is_carried));
+  const tileIds = collectIds(tiles.filter((item) => item.is_carried));
   const stockedIds = collectIds(items.filter(isInStock));
 
   function getRank({ id, edition_date }: Product): number {

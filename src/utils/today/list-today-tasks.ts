@@ -11,12 +11,12 @@ import {
   type Clock,
   type DailyLogKey,
   type DeliveryShortage,
-  type ReservedDelivery,
   type ReturnForm,
   type RouteShortfall,
   type RouteStop,
   type UncheckedDelivery,
 } from "@dawnstand/contract";
+import type { Hold, HoldStatus } from "../reservations/list-holds";
 
 const COLLAPSED_TASK_COUNT = 3;
 
@@ -26,7 +26,7 @@ export type TodayTask = { id: string } & (
   | { kind: "unsaved-log" | "unsaved-count"; logKey: DailyLogKey }
   | { kind: "check-in"; delivery: UncheckedDelivery }
   | { kind: "route"; shortfall: RouteShortfall }
-  | { kind: "reservation"; delivery: ReservedDelivery }
+  | { kind: "reservation"; status: Exclude<HoldStatus, "awaited">; holds: Hold[] }
   | { kind: "return"; form: ReturnForm }
   | { kind: "checked-return"; check: CheckedReturn }
   | { kind: "shortage"; shortage: DeliveryShortage }
@@ -42,7 +42,7 @@ interface TaskSources {
   deliveries: readonly UncheckedDelivery[];
   selectedPosId: string | undefined;
   shortages: readonly DeliveryShortage[];
-  reservations: readonly ReservedDelivery[];
+  holds: readonly Hold[];
   routeShortfalls: readonly RouteShortfall[];
 }
 
@@ -84,8 +84,13 @@ function createRouteTask(shortfall: RouteShortfall): TodayTask {
   return { kind: "route", id: shortfall.product.id, shortfall };
 }
 
-function createReservationTask(delivery: ReservedDelivery): TodayTask {
-  return { kind: "reservation", id: `reserved-${delivery.order_id}`, delivery };
+function listReservationTasks(allHolds: readonly Hold[]): TodayTask[] {
+  return (["ready", "uncovered", "not_arrived"] as const).flatMap((status): TodayTask[] => {
+    const holds = allHolds.filter((hold) => hold.status === status);
+    return holds.length > 0
+      ? [{ kind: "reservation", id: `reservations/${status}`, status, holds }]
+      : [];
+  });
 }
 
 function createCheckedReturnTask(check: CheckedReturn): TodayTask {
@@ -121,7 +126,7 @@ export function listTodayTasks(sources: TaskSources, clock: Clock): TodayTask[] 
     ...listCheckInTasks(sources, (date) => date === today),
     ...shortfalls.filter((shortfall) => !shortfall.covering_order_id).map(createRouteTask),
     ...listDeadlineTasks(sources, clock),
-    ...sources.reservations.map(createReservationTask),
+    ...listReservationTasks(sources.holds),
     ...sources.checkedReturns.map(createCheckedReturnTask),
     ...shortfalls.filter((shortfall) => shortfall.covering_order_id).map(createRouteTask),
     ...listCheckInTasks(sources, (date) => date < today),

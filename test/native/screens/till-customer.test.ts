@@ -127,3 +127,21 @@ test("two publications with one title show their descriptions", async () => {
   expect(getRow("till-sell", "Coast edition")).toHaveTextContent(/Morning Courier/);
   expect(getRow("till-sell", "Daily newspaper")).toHaveTextContent(/Morning Courier.*20 left/);
 });
+
+test("a daily's tile sells today's edition while it is still dispatched", async () => {
+  const columns = { title: "Sports Daily", barcode: "9770317847001" };
+  const previous = await backOffice.addProduct(stand.vendor, {
+    ...columns,
+    edition_date: getTestDate(-1),
+  });
+  const current = await backOffice.addProduct(stand.vendor, { ...columns, edition: 2 });
+  await backOffice.addOrder(stand.pos, [{ product_id: previous.id, qty: 9 }]);
+  await backOffice.addOrder(stand.pos, [{ product_id: current.id, qty: 9 }], {
+    state: "dispatched",
+  });
+  await openTill();
+
+  await sellCopy("Sports Daily");
+
+  expect(await stand.readLogRows()).toMatchObject([{ product_id: current.id }]);
+});

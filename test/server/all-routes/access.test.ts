@@ -22,6 +22,7 @@ const OPAQUE_ID_PATHS = ["path.key", "body.seen_message_ids.0"];
 /** Their routes' own tests show that another vendor's id changes nothing of theirs. */
 const UNREFUSED_IDS = [
   "POST /alerts/read body.ids.0",
+  "POST /reservations body.id",
   "POST /stock-adjustments body.id",
   "PUT /orders/:id/check-in body.lines.0.product_id",
 ];

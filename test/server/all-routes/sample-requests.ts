@@ -43,6 +43,10 @@ function buildReturn({ catalog, pointOfSale }: Account, form) {
   };
 }
 
+function buildHold({ reservation }: Account) {
+  return { ...buildPath(reservation), body: { product_id: reservation.product_id } };
+}
+
 function listMessageSamples(threadType, getThread): [string, BuildInput][] {
   const buildKey = (account) => ({ thread_type: threadType, thread_id: getThread(account).id });
   return [
@@ -205,6 +209,23 @@ export const SAMPLE_REQUESTS: [route: string, buildInput: BuildInput][] = [
     ({ pointOfSale }) => ({ query: { month: date.slice(0, 7), pos_id: pointOfSale.id } }),
   ],
   ["GET /tasks", () => ({})],
+  ["GET /reservations", () => ({})],
+  [
+    "POST /reservations",
+    ({ pointOfSale, catalog }) => ({
+      body: {
+        id: randomUUID(),
+        pos_id: pointOfSale.id,
+        product_id: catalog.product.id,
+        customer: "Ana",
+        phone: "+15550100177",
+        qty: 1,
+        every_edition: false,
+      },
+    }),
+  ],
+  ["POST /reservations/:id/collect", buildHold],
+  ["POST /reservations/:id/release", buildHold],
 
   ["GET /route-stops", () => ({ query: { date } })],
   [

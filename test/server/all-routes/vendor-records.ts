@@ -85,6 +85,7 @@ export async function addVendorRecords(server: TestServer, vendor, sharedCatalog
     otherPointOfSale: await backOffice.addPointOfSale(vendor, { name: "Tram Stop" }),
     routeStop: await backOffice.addRouteStop(subscriber, [product, catalog.nextEdition]),
     spareStand: await backOffice.addPointOfSale(vendor, { name: "Winter Fair" }),
+    reservation: await backOffice.addReservation(pointOfSale, product, { every_edition: true }),
     movement: await backOffice.addMovement(vendor, { credit: "100.00" }),
     draftReturn: await addReturn(catalog.draftForm, "draft"),
     submittedReturn: await addReturn(catalog.submittedForm, "submitted"),

@@ -26,6 +26,7 @@ export async function addFullScenario(backOffice) {
     state: "credited",
   });
   await backOffice.addMovement(vendor, { credit: "7.50", return_id: creditedReturn.id });
+  await backOffice.addReservation(pointOfSale, magazine, { every_edition: true });
   const news = await backOffice.addNews(vendor, { topic: "delivery" });
 
   return {

@@ -1,7 +1,10 @@
 import { z } from "zod";
 import { adjustmentKind, adjustmentWriteSchema } from "./adjustment";
 import { checkInKind, checkInWriteSchema } from "./check-in";
+import { collectionKind, collectionWriteSchema } from "./collection";
 import { deliveryKind, deliveryWriteSchema } from "./delivery";
+import { releaseKind, releaseWriteSchema } from "./release";
+import { reservationKind, reservationWriteSchema } from "./reservation";
 import { saleKind, saleWriteSchema } from "./sale";
 import { saveKind, saveWriteSchema } from "./save";
 import type { WriteKind } from "./write-kind";
@@ -12,6 +15,9 @@ export const outboxWriteSchema = z.discriminatedUnion("kind", [
   deliveryWriteSchema,
   checkInWriteSchema,
   adjustmentWriteSchema,
+  reservationWriteSchema,
+  collectionWriteSchema,
+  releaseWriteSchema,
 ]);
 export type OutboxWrite = z.infer<typeof outboxWriteSchema>;
 
@@ -21,6 +27,9 @@ const WRITE_KINDS: { [Write in OutboxWrite as Write["kind"]]: WriteKind<Write> }
   delivery: deliveryKind,
   "check-in": checkInKind,
   adjustment: adjustmentKind,
+  reservation: reservationKind,
+  collection: collectionKind,
+  release: releaseKind,
 };
 
 export function getWriteKind(write: OutboxWrite): WriteKind<OutboxWrite> {
@@ -33,3 +42,7 @@ export const predictLogChanges = (write: OutboxWrite) =>
 export const listProducts = (write: OutboxWrite) => getWriteKind(write).listProducts(write);
 
 export const isStockWrite = ({ kind }: OutboxWrite) => kind === "check-in" || kind === "adjustment";
+
+export type HoldWrite = Extract<OutboxWrite, { reservationId: string }>;
+
+export const isHoldWrite = (write: OutboxWrite): write is HoldWrite => "reservationId" in write;

@@ -6,6 +6,7 @@ import { adjustmentsSubject } from "./subjects/adjustments.ts";
 import { checkInSubject } from "./subjects/check-in.ts";
 import { figuresSubject } from "./subjects/figures.ts";
 import { networkSubject } from "./subjects/network.ts";
+import { reservationsSubject } from "./subjects/reservations.ts";
 import { routeSubject } from "./subjects/route.ts";
 import { stockSubject } from "./subjects/stock.ts";
 import { storageSubject } from "./subjects/storage.ts";
@@ -22,6 +23,7 @@ const SUBJECTS = [
   stockSubject,
   checkInSubject,
   adjustmentsSubject,
+  reservationsSubject,
   networkSubject,
   storageSubject,
 ];

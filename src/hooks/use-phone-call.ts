@@ -1,12 +1,11 @@
-import type { Subscriber } from "@dawnstand/contract";
 import { useLocales } from "expo-localization";
 import { isSupportedCountry } from "libphonenumber-js";
 import { useTranslation } from "react-i18next";
 import { useServices } from "@/src/context/ServicesContext";
-import { useToast } from "@/src/hooks/use-toast";
 import { getDialableNumber, hasPhoneNumber } from "@/src/utils/complaints/get-dialable-number";
+import { useToast } from "./use-toast";
 
-export function useSubscriberCall(subscriber: Subscriber) {
+export function usePhoneCall(phone: string | null) {
   const { t } = useTranslation();
   const { links, logger } = useServices();
   const showToast = useToast();
@@ -14,7 +13,7 @@ export function useSubscriberCall(subscriber: Subscriber) {
 
   function startCall() {
     const country = regionCode && isSupportedCountry(regionCode) ? regionCode : undefined;
-    const number = getDialableNumber(subscriber.phone, country);
+    const number = getDialableNumber(phone, country);
     if (number === null) return;
     links.openDialer(number).catch((error: unknown) => {
       logger.logError("Failed to open the dialer.", error);
@@ -22,5 +21,5 @@ export function useSubscriberCall(subscriber: Subscriber) {
     });
   }
 
-  return { canCall: hasPhoneNumber(subscriber.phone), startCall };
+  return { canCall: hasPhoneNumber(phone), startCall };
 }

@@ -1,0 +1,65 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { QueryList } from "@/src/components/requests/QueryList";
+import { HoldRow } from "@/src/components/reservations/HoldRow";
+import { HoldSheet } from "@/src/components/reservations/HoldSheet";
+import { PillButton } from "@/src/components/ui/PillButton";
+import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { SearchPill } from "@/src/components/ui/SearchPill";
+import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
+import { useHolds } from "@/src/hooks/reservations/use-holds";
+import { useFilterText } from "@/src/hooks/use-filter-text";
+import { searchHolds } from "@/src/utils/reservations/search-holds";
+
+export default function ReservationsScreen() {
+  const { t } = useTranslation();
+  const { holds, query } = useHolds();
+  const { pointsOfSale } = useSelectedPointOfSale();
+  const [searchText, setSearchText] = useState("");
+  const filterText = useFilterText(searchText.trim());
+  const [openHoldId, setOpenHoldId] = useState<string>();
+  const openHold = holds.find(({ id }) => id === openHoldId);
+  const emptyKey = filterText ? "noMatch" : "empty";
+
+  const getStandName = (posId: string) =>
+    pointsOfSale.length > 1 ? pointsOfSale.find(({ id }) => id === posId)?.name : undefined;
+  const addButton = (
+    <PillButton
+      label={t("reservations.add")}
+      icon="add"
+      onPress={() => router.navigate("/reservations/new")}
+      testID="reservation-add"
+    />
+  );
+
+  return (
+    <ScreenFrame title={t("reservations.title")} footer={addButton}>
+      <QueryList
+        query={query}
+        items={searchHolds(holds, filterText)}
+        header={
+          <SearchPill
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t("reservations.search")}
+            testID="reservation-search"
+          />
+        }
+        renderItem={({ item }) => (
+          <HoldRow
+            hold={item}
+            pointOfSaleName={getStandName(item.reservation.pos_id)}
+            onOpen={setOpenHoldId}
+          />
+        )}
+        empty={{
+          icon: "bookmark-outline",
+          title: t(`reservations.${emptyKey}.title`),
+          message: t(`reservations.${emptyKey}.message`),
+        }}
+      />
+      {openHold && <HoldSheet hold={openHold} onClose={() => setOpenHoldId(undefined)} />}
+    </ScreenFrame>
+  );
+}

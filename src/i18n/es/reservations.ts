@@ -1,0 +1,75 @@
+import type { reservations as english } from "../en/reservations";
+
+export const reservations: typeof english = {
+  title: "Reservas",
+  add: "Nueva reserva",
+  search: "Busca un cliente o un título",
+  everyEdition: "Todas las ediciones",
+  copiesOf: "{{qty, number}} × {{title}}",
+  reservedCount_one: "{{count, number}} reservado",
+  reservedCount_other: "{{count, number}} reservados",
+  status: {
+    ready: "Para apartar",
+    not_arrived: "No llegó",
+    uncovered: "Falta pedirlo",
+    awaited: "Aún no está",
+  },
+  advice: {
+    ready:
+      "No lo dejes a la venta. Recogido registra la venta, así que no lo marques también en la caja.",
+    not_arrived: "No ha venido. Vuelve a pedirlo si puedes, o avisa al cliente y libéralo.",
+    uncovered: "No tienes ningún ejemplar para este cliente ni hay uno en camino.",
+    awaited: "Cuando llegue, lo verás en Hoy.",
+    noEdition: "La próxima edición de {{title}} quedará reservada cuando salga.",
+  },
+  tasks: {
+    ready_one: "Aparta {{count, number}} ejemplar reservado",
+    ready_other: "Aparta {{count, number}} ejemplares reservados",
+    not_arrived_one: "No llegó {{count, number}} ejemplar reservado",
+    not_arrived_other: "No llegaron {{count, number}} ejemplares reservados",
+    uncovered_one: "Falta pedir {{count, number}} ejemplar reservado",
+    uncovered_other: "Falta pedir {{count, number}} ejemplares reservados",
+  },
+  order_one: "Pedir {{count, number}} ejemplar",
+  order_other: "Pedir {{count, number}} ejemplares",
+  collect: "Recogido · {{amount}}",
+  collected: "Venta de {{amount}} registrada",
+  call: "Llamar al {{phone}}",
+  noPhone: "Sin teléfono",
+  release: "Liberar",
+  released: "Liberado",
+  end: {
+    action: "Dejar de reservar este título",
+    question: "Se liberan todos sus ejemplares apartados y no se reservarán más.",
+    confirm: "Sí, terminar",
+    done: "Reserva terminada",
+  },
+  writes: {
+    reservation: "Reserva de {{qty, number}} para {{customer}}",
+    collection: "{{customer}} recogió {{qty, number}}",
+    release: "Reserva de {{customer}} liberada",
+  },
+  form: {
+    search: "Busca un título o una edición futura",
+    change: "Cambiar",
+    customer: "Cliente",
+    phone: "Teléfono (opcional)",
+    quantity: "Ejemplares",
+    everyEditionHint: "Esta y cada edición nueva, hasta que lo anules",
+    save: "Guardar reserva",
+    saved: "Reservado para {{customer}}",
+  },
+  empty: {
+    title: "No hay reservas",
+    message: "Guarda un título para un cliente, una vez o en cada edición.",
+  },
+  noMatch: {
+    title: "No hay ninguna reserva así",
+    message: "Revisa la ortografía o prueba con menos palabras.",
+  },
+  errors: {
+    max_80_characters: "Usa 80 caracteres como máximo",
+    max_500_reservations: "Tienes 500 reservas abiertas. Libera alguna y vuelve a enviar esta.",
+    reserve_1_to_999_copies: "Reserva de 1 a 999 ejemplares",
+  },
+};

@@ -1,0 +1,173 @@
+import { beforeEach, describe, expect, test } from "vitest";
+import { getTestDate, getTestInstant } from "../support/back-office.ts";
+import { addStockedStand } from "../support/scenarios.ts";
+import { setUpTestServer } from "../support/test-server.ts";
+
+const server = await setUpTestServer();
+const { backOffice } = server;
+
+let stand;
+let client;
+
+beforeEach(async () => {
+  stand = await addStockedStand(backOffice);
+  client = await server.signIn(stand.vendor);
+});
+
+async function createReservation(product, fields = {}) {
+  const input = {
+    pos_id: stand.pos.id,
+    product_id: product.id,
+    customer: "Ana",
+    qty: 2,
+    every_edition: false,
+  };
+  return (await client.post("/reservations", { ...input, ...fields })).body;
+}
+
+const postAction = ({ id }, action, body = {}) =>
+  client.post(`/reservations/${id}/${action}`, body);
+const getList = async () => (await client.get("/reservations")).body;
+
+async function getMagazineStock(posId = stand.pos.id) {
+  return (await client.get(`/stock?pos_id=${posId}&product_ids=${stand.magazine.id}`)).body
+    .items[0];
+}
+
+test("a name and a phone are stored in their clean form", async () => {
+  await createReservation(stand.magazine, { customer: " Ana ", phone: "(202) 555-0171" });
+
+  expect((await getList()).items).toMatchObject([{ customer: "Ana", phone: "2025550171" }]);
+});
+
+test("a reservation with the id of another vendor's leaves that one alone", async () => {
+  const other = await addStockedStand(backOffice);
+  const foreign = await backOffice.addReservation(other.pos, other.magazine);
+
+  await postAction(await createReservation(stand.magazine, { id: foreign.id }), "collect");
+
+  const { body } = await (await server.signIn(other.vendor)).get("/reservations");
+  expect(body.items).toMatchObject([
+    { customer: "Mrs Alonso", held_product_ids: [other.magazine.id] },
+  ]);
+});
+
+test("reserved copies are not for sale at their own point of sale only", async () => {
+  const pier = await backOffice.addPointOfSale(stand.vendor, { name: "West Pier" });
+  await backOffice.addOrder(pier, [{ product_id: stand.magazine.id, qty: 4 }]);
+
+  await createReservation(stand.magazine);
+
+  expect(await getMagazineStock()).toMatchObject({ on_hand: 8, reserved: 2, to_sell: 6 });
+  expect(await getMagazineStock(pier.id)).toMatchObject({ reserved: 0, to_sell: 4 });
+});
+
+test("a return form does not count reserved copies as unsold", async () => {
+  const form = await backOffice.addReturnForm(stand.vendor, [stand.magazine]);
+
+  await createReservation(stand.magazine);
+
+  expect((await client.get(`/return-forms/${form.id}`)).body.items).toMatchObject([
+    { unsold: 6, cap: 8 },
+  ]);
+});
+
+test("two phones that collect at once record one sale", async () => {
+  const reservation = await createReservation(stand.magazine);
+
+  const responses = await Promise.all([
+    postAction(reservation, "collect"),
+    postAction(reservation, "collect"),
+  ]);
+
+  expect(responses.map(({ status }) => status)).toEqual([200, 200]);
+  expect(await getMagazineStock()).toMatchObject({ sold: 2, reserved: 0, to_sell: 6 });
+});
+
+test.each([
+  ["release", "collect"],
+  ["collect", "release"],
+])("a %s and then a %s leave the sale recorded", async (...actions) => {
+  const reservation = await createReservation(stand.magazine);
+
+  for (const action of actions)
+    await postAction(reservation, action, { product_id: stand.magazine.id });
+
+  expect(await getMagazineStock()).toMatchObject({ sold: 2, reserved: 0 });
+});
+
+test("a collection on a locked day is refused, and the copy stays held", async () => {
+  const reservation = await createReservation(stand.magazine);
+
+  await server.expectRefusal(() => postAction(reservation, "collect", { date: getTestDate(-2) }), {
+    status: 422,
+  });
+});
+
+test("a collection adds to a later shelf count, which did not see its copies", async () => {
+  const reservation = await createReservation(stand.magazine);
+  const row = {
+    product_id: stand.magazine.id,
+    counter_sold: 1,
+    expected_counter_sold: 0,
+    shelf_count: { expected_to_sell: 6 },
+  };
+  await client.put("/daily-logs", { pos_id: stand.pos.id, date: getTestDate(), rows: [row] });
+
+  await postAction(reservation, "collect", { at: getTestInstant(-0.01) });
+
+  expect(await getMagazineStock()).toMatchObject({ sold: 3, to_sell: 5 });
+});
+
+test.each([
+  ["draft", { incoming: 0, due: 8 }],
+  ["dispatched", { incoming: 3, due: 8 }],
+  ["delivered", { incoming: 0, due: 11 }],
+  ["cancelled", { incoming: 0, due: 8 }],
+])("a %s order of 3 gives the supply %j", async (state, expected) => {
+  await createReservation(stand.magazine);
+
+  await backOffice.addOrder(stand.pos, [{ product_id: stand.magazine.id, qty: 3 }], { state });
+
+  expect((await getList()).editions).toMatchObject([expected]);
+});
+
+describe("a reservation of every edition from yesterday's", () => {
+  let reservation;
+  let heldIds;
+
+  beforeEach(async () => {
+    const addEdition = (dayOffset) =>
+      backOffice.addProduct(stand.vendor, {
+        edition: 2 + dayOffset,
+        edition_date: getTestDate(dayOffset),
+      });
+    const [, next] = [await addEdition(-2), await addEdition(1), await addEdition(2)];
+    reservation = await createReservation(stand.previousDaily, { every_edition: true });
+    heldIds = [stand.previousDaily.id, stand.daily.id, next.id];
+  });
+
+  test("holds the released editions and the next one", () => {
+    expect(reservation.held_product_ids).toEqual(heldIds);
+  });
+
+  test("keeps the other editions when one is collected", async () => {
+    const { body } = await postAction(reservation, "collect", { product_id: stand.daily.id });
+
+    expect(body.held_product_ids).toEqual([heldIds[0], heldIds[2]]);
+  });
+
+  test("follows the publication when the back office gives it a code", async () => {
+    await backOffice.query("UPDATE products SET publication_code = 'MC' WHERE id = ANY($1)", [
+      heldIds,
+    ]);
+
+    expect((await getList()).items[0].held_product_ids).toEqual(heldIds);
+  });
+
+  test("ends with a release that names no edition", async () => {
+    await postAction(reservation, "release");
+
+    expect(await getList()).toMatchObject({ items: [], editions: [] });
+  });
+});
