@@ -1,5 +1,5 @@
 import { getMonth, SALES_DAY_COUNTS, type SalesDayCount } from "@dawnstand/contract";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PointOfSaleFilter } from "@/src/components/points-of-sale/PointOfSaleFilter";
 import { EarningsReport } from "@/src/components/sales/EarningsReport";
@@ -19,6 +19,8 @@ export default function SalesScreen() {
   const [posId, setPosId] = useState(pointOfSale?.id);
   const [period, setPeriod] = useState<Period>(SALES_DAY_COUNTS[0]);
   const [month, setMonth] = useState(getMonth(useToday()));
+  // Paints the month's name before its figures.
+  const reportMonth = useDeferredValue(month);
 
   return (
     <ScreenFrame title={t("sales.title")}>
@@ -40,7 +42,7 @@ export default function SalesScreen() {
         {period === "month" && <MonthStepper month={month} onChange={setMonth} />}
       </ScreenControls>
       {period === "month" ? (
-        <EarningsReport posId={posId} month={month} />
+        <EarningsReport posId={posId} month={reportMonth} />
       ) : (
         <SalesReport posId={posId} dayCount={period} />
       )}

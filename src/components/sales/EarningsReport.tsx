@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { createAccountExportRequest } from "@/src/api/file-requests";
 import { DownloadButton } from "@/src/components/files/DownloadButton";
@@ -10,7 +11,7 @@ import { EarningsRanking } from "./EarningsRanking";
 
 type Props = { posId: string | undefined; month: string };
 
-export function EarningsReport({ posId, month }: Props) {
+export const EarningsReport = memo(function EarningsReport({ posId, month }: Props) {
   const { t } = useTranslation();
   const query = useEarnings(posId, month);
 
@@ -43,4 +44,4 @@ export function EarningsReport({ posId, month }: Props) {
       )}
     </QueryDetail>
   );
-}
+});

@@ -41,5 +41,11 @@ export function useMovements(range: DateRange | null, searchText: string) {
   if (!searchText) return { ...rangeList, isSearchPartial: false };
   const { currentData, isError } = searchList.query;
   if (currentData) return { ...searchList, isSearchPartial: false };
-  return { ...searchList, movements: cachedMatches, isSearchPartial: isError };
+  const cachedData = isError ? rangeList.query.currentData : undefined;
+  return {
+    ...searchList,
+    query: { ...searchList.query, currentData: cachedData },
+    movements: cachedMatches,
+    isSearchPartial: cachedData !== undefined,
+  };
 }

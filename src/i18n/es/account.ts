@@ -20,7 +20,7 @@ export const account: typeof english = {
     debitAndCredit: "Cargo y abono",
     dueDate: "Vencimiento",
     balance: {
-      owed: "Saldo a pagar {{amount}}",
+      owed: "A pagar {{amount}}",
       in_favour: "Saldo {{amount}}",
       settled: "Saldo {{amount}}",
     },

@@ -17,6 +17,10 @@ beforeEach(async () => {
   await backOffice.addDailyLog(pos, daily, { date: getTestDate(-80), counter_sold: 8 });
   await backOffice.addDailyLog(otherPos, daily, { counter_sold: 40 });
 
+  await backOffice.query("UPDATE order_lines SET unit_cost = 4.00 WHERE product_id = $1", [
+    magazine.id,
+  ]);
+
   await app.signIn(vendor);
   await press("today-chart");
 });
@@ -71,4 +75,25 @@ test("sell-through includes an unsent sale", async () => {
   await press("today-chart");
 
   expect(getText("sales-worst")).toMatch(/Garden Life.*3 of 8/);
+});
+
+test("earnings show the margin, and say how many copies have no known cost", async () => {
+  await press("sales-period-month");
+  expect(getText("earnings-result")).toBe("€3.80");
+  expect(getText("earnings-best")).toMatch(/Garden Life.*2 sold for €11\.80.*€3\.80/);
+
+  await press(screen.getByRole("radio", { name: "Wharf" }));
+
+  expect(getText("earnings-result")).toBe("Unknown");
+  expect(getText("earnings-uncosted")).toBe("The cost of 40 copies is unknown");
+});
+
+test("a month without sales still offers its CSV", async () => {
+  await press("sales-period-month");
+  await press(screen.getByRole("radio", { name: "Wharf" }));
+
+  await press("earnings-previous-month");
+
+  expect(screen.getByText("No counter sales in this month")).toBeOnTheScreen();
+  expect(screen.getByTestId("earnings-export")).toBeEnabled();
 });
