@@ -240,3 +240,12 @@ test("a full count ends a shortage that the distributor recorded", async () => {
 
   expect((await client.get("/tasks")).body.shortages).toEqual([]);
 });
+
+test("an order that was counted short no longer covers the route's shortfall", async () => {
+  const { vendor, client, anchor, checkIn } = await setUpDelivery("dispatched");
+  await backOffice.addRouteStop(await backOffice.addSubscriber(vendor), Array(6).fill(anchor));
+
+  await checkIn(4, 5);
+
+  expect((await client.get("/tasks")).body.route_shortfalls).toMatchObject([{ received: 4, covering_order_id: null }]);
+});

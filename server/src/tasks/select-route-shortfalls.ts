@@ -11,6 +11,7 @@ export const selectRouteShortfalls = prepareQuery<
     FROM order_lines AS line JOIN orders ON orders.id = line.order_id
     WHERE line.order_vendor_id = :vendorId AND line.product_id = products.id
       AND orders.state IN ('submitted', 'accepted', 'dispatched')
+      AND NOT EXISTS (SELECT FROM delivery_counts WHERE order_id = orders.id AND product_id = products.id)
     HAVING sum(qty) >= needed - received
   ) AS covering_order_id
   FROM (

@@ -191,7 +191,7 @@ test("the role reads the balance that the vendor sees", async () => {
 
 test("the role reads a stand's stock", async () => {
   expect(await manual.runFile("Read stock")).toContain(
-    `${marta.email},station,Morning Courier,${today},40,0,2,6,32\n`,
+    `${marta.email},station,Morning Courier,${today},40,0,2,6,0,0,32\n`,
   );
 });
 
