@@ -247,5 +247,7 @@ test("an order that was counted short no longer covers the route's shortfall", a
 
   await checkIn(4, 5);
 
-  expect((await client.get("/tasks")).body.route_shortfalls).toMatchObject([{ received: 4, covering_order_id: null }]);
+  expect((await client.get("/tasks")).body.route_shortfalls).toMatchObject([
+    { received: 4, covering_order_id: null },
+  ]);
 });

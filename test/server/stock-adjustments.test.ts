@@ -54,6 +54,18 @@ test("a stand carries an edition that was moved to it", async () => {
   expect(body.items).toMatchObject([{ is_carried: true, stock: { to_sell: 10 } }]);
 });
 
+test("sell-through counts moved copies at the stand that could sell them", async () => {
+  const { client, product, kiosk, stall, adjustStock } = await setUpStands();
+  await backOffice.update("products", product.id, { edition_date: getTestDate(-1) });
+
+  await adjustStock("moved", 10, { to_pos_id: stall.id });
+
+  const responses = await Promise.all(
+    [kiosk, stall].map(({ id }) => client.get(`/sales/sell-through?pos_id=${id}`)),
+  );
+  expect(responses.map(({ body }) => body.publications[0].received)).toEqual([30, 10]);
+});
+
 test("a return form offers the damaged copies and not the lost ones", async () => {
   const { client, form, adjustStock } = await setUpStands();
 

@@ -37,12 +37,15 @@ const selectSalesDays = prepareQuery<SalesPeriod, SalesDay>(`
   GROUP BY date, pos_id
   ORDER BY date, pos_id`);
 
-/** The ordered editions, newest first. Today's are excluded: they have not had a day to sell. */
+/** Editions ordered or moved in, newest first. Today's are excluded: they have not had a day to sell. */
 const selectOrderedEditions = prepareQuery<SalesPeriod, OrderedEdition>(`
   SELECT id, publication_id, title, cover_url FROM products
   WHERE id = ANY(ARRAY(
-    SELECT product_id FROM order_lines
-    WHERE order_pos_id = ANY(ARRAY(
+    SELECT product_id FROM (
+      SELECT product_id, product_edition_date, order_pos_id AS pos_id FROM order_lines
+      UNION ALL SELECT product_id, product_edition_date, to_pos_id FROM stock_adjustments
+    ) AS arrival
+    WHERE pos_id = ANY(ARRAY(
       SELECT id FROM points_of_sale WHERE vendor_id = :vendorId AND (:posId::uuid IS NULL OR id = :posId)
     )) AND product_edition_date >= :firstDate AND product_edition_date < :today))
   ORDER BY edition_date DESC, id`);

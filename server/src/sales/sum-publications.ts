@@ -19,8 +19,9 @@ export function sumPublications(
   let openEditionCount = 0;
   for (const { id, ...identity } of editions) {
     const level = levelsByProductId.get(id);
-    if (!level || level.received === 0) continue;
-    const { received, recent_logs } = level;
+    const received = level ? level.received + level.moved : 0;
+    if (!level || received <= 0) continue;
+    const { recent_logs } = level;
     const sold = level.sold + level.delivered;
 
     const publication = publications.get(identity.publication_id) ?? {

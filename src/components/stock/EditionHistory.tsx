@@ -28,14 +28,6 @@ export function EditionHistory({ item, posId }: Props) {
   return (
     <>
       <GroupTitle title={t("adjustments.history")} />
-      {isUnavailable && (
-        <Notice
-          tone="grey"
-          text={t("adjustments.partialHistory")}
-          action={isOnline ? retryAction : undefined}
-          testID="history-partial"
-        />
-      )}
       {rows.length > 0 && (
         <Panel isCompact>
           {rows
@@ -62,6 +54,14 @@ export function EditionHistory({ item, posId }: Props) {
           variant="text"
           isCompact
           onPress={() => setVisibleCount(visibleCount * 2)}
+        />
+      )}
+      {isUnavailable && (
+        <Notice
+          tone="grey"
+          text={t("adjustments.partialHistory")}
+          action={isOnline ? retryAction : undefined}
+          testID="history-partial"
         />
       )}
     </>

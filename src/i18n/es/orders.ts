@@ -97,7 +97,7 @@ export const orders: typeof english = {
     not_orderable: "No se puede pedir",
     edition_not_future: "Un pedido de edición futura solo admite ediciones posteriores a hoy",
     edition_not_past: "Un pedido de reposición solo admite ediciones anteriores a hoy",
-    order_not_arrived: "Solo se puede revisar un pedido enviado o entregado",
+    order_not_arrived: "Solo se puede revisar un pedido en reparto o entregado",
     price_changed: "Ha cambiado un precio. Revisa el nuevo total y vuelve a enviarlo.",
     order_not_draft: "Este pedido ya no es un borrador.",
     order_not_cancellable: "Este pedido ya no se puede anular.",
