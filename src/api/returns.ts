@@ -9,11 +9,11 @@ export const returnsApi = api.injectEndpoints({
         url: "/returns",
         params: { after: pageParam, omit: "lines" },
       }),
-      providesTags: ["Return"],
+      providesTags: ["Return", "Movement"],
     }),
     getReturn: build.query<VendorReturn, string>({
       query: (id) => ({ url: `/returns/${encodeURIComponent(id)}` }),
-      providesTags: ["Return"],
+      providesTags: ["Return", "Movement"],
     }),
     markCheckRead: build.mutation<null, CheckReadInput & { id: string }>({
       query: ({ id, ...body }) => ({ url: `/returns/${id}/read-check`, method: "POST", body }),

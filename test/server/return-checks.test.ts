@@ -164,3 +164,13 @@ test("a submitted return cannot be deleted", async () => {
   const { client, path } = await createCheckedReturn();
   expect((await client.delete(path)).body.code).toBe("return_locked");
 });
+
+test("a poll reports copies that are put back on the stand", async () => {
+  const { client, keepCopies } = await createCheckedReturn();
+  const { since } = (await client.get("/subscriber-complaints")).body;
+
+  await keepCopies(3);
+
+  const { body } = await client.get(`/subscriber-complaints?since=${since}`);
+  expect(body.changed).toEqual(["returns", "stock"]);
+});

@@ -4,7 +4,7 @@ import type { TagType } from "@/src/api/base-api";
 /** The queries that a change of each resource outdates. */
 const TAGS_BY_RESOURCE: Record<Resource, TagType[]> = {
   alerts: ["Alert"],
-  "daily-logs": ["DailyLog", "ReturnForm", "Stock", "Tasks"],
+  "daily-logs": ["DailyLog", "ReturnForm", "Sales", "Stock", "Tasks"],
   me: [],
   messages: ["Alert", "Message"],
   movements: ["Movement"],
@@ -20,16 +20,21 @@ const TAGS_BY_RESOURCE: Record<Resource, TagType[]> = {
   // A complaint shows its subscriber, whose changes count as the route's.
   "route-stops": ["Route", "SubscriberComplaint", "Tasks"],
   "standing-orders": ["Reservation", "StandingOrder"],
-  stock: ["Stock", "ReturnForm", "Tasks"],
+  stock: ["Stock", "ReturnForm", "Sales", "Tasks"],
   "subscriber-complaints": ["SubscriberComplaint"],
 };
 
 /** Every phone of a distributor learns of these within 3 s, and their queries are costly. */
 const DEFERRED_RESOURCES: Resource[] = ["product-details", "products", "return-forms"];
 
-const LIVE_TAGS = new Set<string>(Object.values(TAGS_BY_RESOURCE).flat());
+/** Sales reports also change with the phones' own figures, which `changed` leaves out. */
+const LIVE_TAGS = new Set<string>(
+  Object.values(TAGS_BY_RESOURCE)
+    .flat()
+    .filter((type) => type !== "Sales"),
+);
 
-/** False for a query whose changes no poll reports. It is refetched whenever a screen mounts it. */
+/** False for a query with changes that no poll reports. It is refetched whenever a screen mounts it. */
 export function hasLiveTag(tagTypes: readonly string[]): boolean {
   return tagTypes.some((type) => LIVE_TAGS.has(type));
 }

@@ -34,6 +34,7 @@ const CHANGE_QUERIES = {
   products: `${selectOwners("distributor_id", "products")}
     UNION ALL ${selectOwners("distributor_id", "product-details", "TG_OP <> 'INSERT'")}`,
   return_forms: selectOwners("distributor_id", "return-forms"),
+  return_shares: "SELECT vendor_id, unnest(ARRAY['returns', 'stock']) FROM changed_rows",
   returns: `${selectOwners("vendor_id", "returns")}
     UNION ALL ${selectOwners("vendor_id", "stock", "state <> 'draft'")}`,
   rounds: selectOwners("vendor_id", "route-stops", IS_OTHER_WRITE),
