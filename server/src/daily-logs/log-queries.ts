@@ -60,7 +60,8 @@ export const upsertFigures = prepareQuery<
       counter_sold = excluded.counter_sold,
       subscription_delivered = excluded.subscription_delivered,
       counted_at = greatest(daily_logs.counted_at, excluded.counted_at),
-      updated_at = excluded.updated_at,
+      -- A write that was retried after a lock timeout commits after later requests.
+      updated_at = greatest(daily_logs.updated_at, excluded.updated_at),
       figure_version = excluded.figure_version
     RETURNING id, pos_id, product_id
   )

@@ -1,4 +1,6 @@
 import {
+  getStartOfDay,
+  getToday,
   listLogConflicts,
   type DailyLogKey,
   type LogChange,
@@ -65,8 +67,7 @@ export class ShelfCountsService {
     );
     if (counts.length === 0) return { changes, conflicts: [] };
 
-    const productIds = counts.map((count) => count.product_id);
-    const levels = await this.stock.loadStockLevels(manager, scope, productIds, posId);
+    const toSellById = await this.loadToSellCounts(manager, scope, posId, counts);
     const sales = await selectSalesSinceCounts(manager, {
       vendorId: scope.vendorId,
       posId,
@@ -78,12 +79,36 @@ export class ShelfCountsService {
     const resolved = changes.map((change): ResolvedChange => {
       if (!change.shelfCount) return { change };
       const { counter_sold = 0, sold_since = 0 } = salesById.get(change.product_id) ?? {};
-      const to_sell = levels.get(change.product_id)?.to_sell ?? 0;
+      const to_sell = toSellById.get(change.product_id) ?? 0;
       return resolveCount(change, change.shelfCount, { counter_sold, sold_since, to_sell });
     });
     return {
       changes: resolved.map(({ change }) => change),
       conflicts: resolved.flatMap(({ conflict }) => conflict ?? []),
     };
+  }
+
+  /** A count from before midnight left out the copies owed on that day's round, not on today's. */
+  private async loadToSellCounts(
+    manager: EntityManager,
+    scope: VendorScope,
+    posId: string,
+    counts: { product_id: string; counted_at: Date }[],
+  ): Promise<Map<string, number>> {
+    const dayStart = getStartOfDay(getToday(scope), scope.timeZone);
+    const endOfYesterday = new Date(dayStart.getTime() - 1);
+    const days = [
+      { now: endOfYesterday, dayCounts: counts.filter((count) => count.counted_at < dayStart) },
+      { now: scope.now, dayCounts: counts.filter((count) => count.counted_at >= dayStart) },
+    ];
+
+    const toSellById = new Map<string, number>();
+    for (const { now, dayCounts } of days) {
+      if (dayCounts.length === 0) continue;
+      const productIds = dayCounts.map((count) => count.product_id);
+      const levels = await this.stock.loadStockLevels(manager, { ...scope, now }, productIds, posId);
+      for (const [productId, level] of levels) toSellById.set(productId, level.to_sell);
+    }
+    return toSellById;
   }
 }

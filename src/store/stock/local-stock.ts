@@ -37,7 +37,11 @@ const selectRoundDemand = createSelector(
   (route, date): RoundDemand | undefined => {
     if (!route) return undefined;
     const copyCounts = new Map<string, number>();
-    for (const productId of route.stops.flatMap((stop) => stop.product_ids)) {
+    // A removed stop owes nothing, even after its mark is undone.
+    const productIds = route.stops.flatMap((stop) =>
+      stop.is_removed ? stop.counted_product_ids : stop.product_ids,
+    );
+    for (const productId of productIds) {
       copyCounts.set(productId, (copyCounts.get(productId) ?? 0) + 1);
     }
     return { date, posId: route.posId, copyCounts };

@@ -8,6 +8,7 @@ import { setUpPhoneOnRound } from "../../support/phone-on-round.ts";
 import { republishRoute } from "../../support/scenarios.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
 import { setUpLivePhone } from "../live/live-phone.ts";
+import { fetchStock, getShownStock } from "./simulation/shown-stock.ts";
 
 const server = await setUpTestServer();
 const { backOffice } = server;
@@ -124,4 +125,18 @@ test("undoing several deliveries spares a stop that another phone has marked sin
   await phone.dispatch(undoDeliveries(deliveries, kiosk.id));
 
   expect(listTicks(phone)).toEqual([true, false]);
+});
+
+test("undoing a removed stop offline makes its copies available to sell", async () => {
+  const { phone, client, kiosk, courier, secondStop, toggleStop } = await setUpLivePhone(server);
+  await toggleStop(1, true);
+  await phone.waitUntilDrained();
+  await backOffice.query("DELETE FROM route_stops WHERE id = $1", [secondStop.id]);
+  await phone.fetchRoute();
+  const snapshot = await fetchStock({ client }, courier.id, kiosk.id);
+  phone.disconnect();
+
+  await toggleStop(1, false);
+
+  expect(getShownStock({ app: phone }, snapshot, kiosk.id)).toMatchObject({ owed: 1, to_sell: 19 });
 });
