@@ -50,7 +50,7 @@ export function startDrainer(startListening: StartListening): void {
         }
 
         const wasOnline = selectIsOnline(getState());
-        const { data: outcome, error } = await dispatch(sendEntry(entry));
+        const { data: answeredEntry, error } = await dispatch(sendEntry(vendor.id, entry));
         if (!isSessionOpen()) return;
         if (error) {
           const hasReconnected = !wasOnline && selectIsOnline(getState());
@@ -61,8 +61,8 @@ export function startDrainer(startListening: StartListening): void {
         }
 
         // If this write fails, the next launch repeats the request, which changes nothing.
-        await dispatch(storeEntry(vendor.id, { ...entry, outcome }));
-        dispatch(entryAnswered({ ...entry, outcome }));
+        await dispatch(storeEntry(vendor.id, answeredEntry));
+        dispatch(entryAnswered(answeredEntry));
         failureCount = 0;
       }
     },

@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
-import { expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 import { selectEntries, selectRefusedCount, selectUnreadableIds } from "@/src/store/outbox/slice";
 import { getTestDate } from "../../support/back-office.ts";
+import { dropResponse, forwardRequest } from "../../support/fault-proxy.ts";
 import { setUpPhoneOnRound } from "../../support/phone-on-round.ts";
+import { republishRoute } from "../../support/scenarios.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
 
 const server = await setUpTestServer();
@@ -60,4 +62,58 @@ test("a sale that the server applied before the app's update counts once", async
   expect(phone.listWrites()).toHaveLength(1);
   expect(phone.select(selectRefusedCount)).toBe(0);
   expect(await round.readStoredCourier()).toEqual([3, 0]);
+});
+
+describe("a mark whose stop was republished", () => {
+  /** The card showed 2 copies of the Morning Courier. The new stop lists 3. */
+  async function setUpRepublishedStop() {
+    const round = await setUpPhoneOnRound(server);
+    const { vendor, kiosk, courier, secondStop, neighbour } = round;
+    const stop = {
+      ...delivery.write.stop,
+      id: secondStop.id,
+      product_ids: secondStop.product_ids,
+      subscriber: { name: neighbour.name, address: neighbour.address },
+    };
+    const write = { ...delivery.write, posId: kiosk.id, date: getTestDate(), stop };
+    await server.backOffice.update("route_stops", stop.id, { product_ids: Array(3).fill(courier.id) });
+    await republishRoute(server.backOffice, vendor);
+    return { ...round, entry: { ...delivery, id: randomUUID(), write } };
+  }
+
+  test("counts the copies that its card showed", async () => {
+    const round = await setUpRepublishedStop();
+
+    await restartWithEntries(round, [round.entry]);
+    await round.phone.waitUntilDrained();
+
+    expect(await round.readStoredCourier()).toEqual([0, 2]);
+  });
+
+  test("is not refused when its response is lost and the app restarts", async () => {
+    const round = await setUpRepublishedStop();
+    const { phone } = round;
+    phone.handleRequest = (request) =>
+      (phone.listWrites().length > 1 ? dropResponse : forwardRequest)(request);
+    await restartWithEntries(round, [round.entry]);
+    await vi.waitUntil(round.readStoredCourier, { timeout: 10_000 });
+
+    await phone.restart();
+    phone.disconnect();
+    phone.reconnect();
+    await phone.waitUntilDrained();
+
+    expect(phone.listWrites().length).toBeGreaterThan(2);
+    expect(phone.select(selectRefusedCount)).toBe(0);
+  });
+
+  test("is refused when two subscribers have its name and address", async () => {
+    const round = await setUpRepublishedStop();
+    await server.backOffice.update("subscribers", round.subscriber.id, round.entry.write.stop.subscriber);
+
+    await restartWithEntries(round, [round.entry]);
+    await round.phone.waitUntilDrained();
+
+    expect(round.phone.select(selectRefusedCount)).toBe(1);
+  });
 });
