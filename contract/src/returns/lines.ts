@@ -1,7 +1,7 @@
 import { getCoverValue, sumQuantities } from "../common/line-totals.ts";
 import type { Money } from "../common/money.ts";
 import type { Product } from "../products/schemas.ts";
-import type { ReturnCount, ReturnLine } from "./schemas.ts";
+import type { CountGroup, ReturnCount, ReturnLine } from "./schemas.ts";
 
 export interface ProductQuantity {
   product: Product;
@@ -40,6 +40,17 @@ export function reconcileReturnCounts(
       .filter(([productId]) => !isConsistent(productId))
       .map(([product_id, qty]) => ({ product_id, qty, pos_id: null, source: null })),
   ];
+}
+
+export function groupReturnCounts(counts: readonly ReturnCount[]): CountGroup[] {
+  const groupsByKey = new Map<string, CountGroup>();
+  for (const { product_id, pos_id, source, qty } of counts) {
+    const key = `${pos_id}/${source}/${qty}`;
+    const group = groupsByKey.get(key) ?? { pos_id, source, qty, product_ids: [] };
+    group.product_ids.push(product_id);
+    groupsByKey.set(key, group);
+  }
+  return [...groupsByKey.values()];
 }
 
 export function joinReturnLines(

@@ -102,10 +102,18 @@ export const returnFormDetailSchema = returnFormSchema.extend({
 });
 export type ReturnFormDetail = z.infer<typeof returnFormDetailSchema>;
 
+/** Products that have the same count. It takes about a third of the bytes of their lines. */
+const countGroupSchema = returnCountSchema
+  .omit({ product_id: true })
+  .extend({ product_ids: z.array(idSchema) });
+export type CountGroup = z.infer<typeof countGroupSchema>;
+
 export const returnInputSchema = z.object({
   form_id: idSchema,
   /** A product has a line for each point of sale at which it was counted. */
   lines: z.array(returnCountSchema).max(LIMITS.rowsPerSave, "max_2000_rows"),
+  /** Further lines, for a return that exceeds the limit of `lines` or of a request's size. */
+  count_groups: z.array(countGroupSchema).optional(),
   submit: z.boolean().default(false),
 });
 export type ReturnInput = z.infer<typeof returnInputSchema>;

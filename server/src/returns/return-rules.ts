@@ -1,11 +1,24 @@
 import {
   checkReturnQuantity,
+  type CountGroup,
   type FieldErrors,
   type ReturnCount,
   type ReturnDifference,
   type ReturnLine,
   sumQuantitiesByProduct,
 } from "@dawnstand/contract";
+
+/** Returns the counts of `groups` in the order of `formProductIds`. */
+export function expandCountGroups(
+  groups: readonly CountGroup[],
+  formProductIds: readonly string[],
+): ReturnCount[] {
+  const indexesById = new Map(formProductIds.map((id, index) => [id, index]));
+  const getIndex = (count: ReturnCount) => indexesById.get(count.product_id) ?? -1;
+  return groups
+    .flatMap(({ product_ids, ...count }) => product_ids.map((product_id) => ({ product_id, ...count })))
+    .sort((left, right) => getIndex(left) - getIndex(right));
+}
 
 /** Lines that repeat a product count together. `capsByProductId` holds the form's products. */
 export function checkReturnLines(

@@ -3,6 +3,7 @@ import {
   checkReturnEditable,
   checkReturnSubmission,
   type KeptCopiesInput,
+  LIMITS,
   reconcileReturnCounts,
   type ReturnCount,
   type ReturnInput,
@@ -29,6 +30,7 @@ import { keepReturnedCopies, loadReturnCaps, selectReturnDifferences } from "./r
 import {
   checkKeptLines,
   checkReturnLines,
+  expandCountGroups,
   normalizeReturnCounts,
   normalizeReturnLines,
 } from "./return-rules.ts";
@@ -56,6 +58,17 @@ async function assertOwnPointsOfSale(
   if ((await manager.countBy(PointOfSaleEntity, where)) < posIds.length) throw new NotFoundError();
 }
 
+/** Throws a 422 when the lines have more products than a return may. */
+function listInputLines(
+  { lines, count_groups = [] }: Pick<ReturnInput, "lines" | "count_groups">,
+  form: ReturnFormEntity,
+): ReturnCount[] {
+  const allLines = [...lines, ...expandCountGroups(count_groups, form.product_ids)];
+  const productCount = new Set(allLines.map((line) => line.product_id)).size;
+  enforceRule(productCount > LIMITS.rowsPerSave ? "max_2000_rows" : null, "lines");
+  return allLines;
+}
+
 @Injectable()
 export class ReturnWritesService {
   constructor(
@@ -68,8 +81,9 @@ export class ReturnWritesService {
     return this.writes.run(scope, async (manager) => {
       await lockVendorRows(manager, scope, "returns");
       const form = await loadForm(manager, scope, input.form_id);
-      await this.products.assertProductsInCatalog(manager, scope, input.lines);
-      await assertOwnPointsOfSale(manager, scope, input.lines);
+      const lines = listInputLines(input, form);
+      await this.products.assertProductsInCatalog(manager, scope, lines);
+      await assertOwnPointsOfSale(manager, scope, lines);
       const owner = { vendor_id: scope.vendorId, form_id: form.id };
       const existing = await manager.findOne(ReturnEntity, { where: owner, select: { id: true } });
       if (existing) {
@@ -79,7 +93,7 @@ export class ReturnWritesService {
         });
       }
 
-      const columns = await this.validateReturn(manager, scope, form, input);
+      const columns = await this.validateReturn(manager, scope, form, { ...input, lines });
       const { id } = await manager.save(manager.create(ReturnEntity, { ...owner, ...columns }));
       return this.returns.loadReturn(manager, scope, id);
     });
@@ -94,8 +108,10 @@ export class ReturnWritesService {
     return this.writes.run(scope, async (manager) => {
       const stored = await lockReturn(manager, scope, id);
       const { form_id = stored.form_id, submit = false } = changes;
-      const lines = changes.lines ?? reconcileReturnCounts(stored.lines, stored.counts);
       const form = await loadForm(manager, scope, form_id);
+      const lines = changes.lines
+        ? listInputLines({ ...changes, lines: changes.lines }, form)
+        : reconcileReturnCounts(stored.lines, stored.counts);
       await this.products.assertProductsInCatalog(manager, scope, lines);
       await assertOwnPointsOfSale(manager, scope, lines);
       enforceRule(checkReturnEditable(stored.state));

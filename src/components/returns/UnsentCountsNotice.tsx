@@ -1,24 +1,38 @@
 import type { VendorReturn } from "@dawnstand/contract";
+import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useTranslation } from "react-i18next";
+import { useGetReturnFormQuery } from "@/src/api/return-forms";
 import { Notice } from "@/src/components/ui/Notice";
+import { usePointOfSaleNames } from "@/src/hooks/points-of-sale/use-point-of-sale-names";
 import { useDraft } from "@/src/hooks/use-draft";
 import { useAppDispatch } from "@/src/store/hooks";
 import { clearReturnDraft, returnDraft } from "@/src/store/returns/return-drafts";
+import { describeReturnRow } from "@/src/utils/returns/describe-return-row";
 import { listUnsentEdits } from "@/src/utils/returns/return-draft";
 
 type Props = { vendorReturn: VendorReturn };
 
 /** Reports this phone's counts that a submitted return lacks, as when another phone submitted it. */
-export function UnsentCountsNotice({ vendorReturn: { form_id, state, counts } }: Props) {
+export function UnsentCountsNotice({ vendorReturn: { form_id, state, counts, products } }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [draft] = useDraft(returnDraft, form_id);
-  const count = state === "draft" ? 0 : listUnsentEdits(draft, counts).length;
-  if (count === 0) return null;
+  const getStandName = usePointOfSaleNames();
+  const edits = state === "draft" ? [] : listUnsentEdits(draft, counts);
+  const { currentData: form } = useGetReturnFormQuery(edits.length > 0 ? form_id : skipToken);
+  if (edits.length === 0) return null;
+
+  const formProducts = form?.items.map((item) => item.product) ?? [];
+  const productsById = new Map([...products, ...formProducts].map((product) => [product.id, product]));
+  const lines = edits.map(({ productId, posId, qty, submittedQty }) => {
+    const row = describeReturnRow(t, productsById.get(productId), getStandName(posId));
+    return t("returns.detail.unsentRow", { row, qty, submittedQty });
+  });
   return (
     <Notice
       tone="amber"
-      text={t("returns.detail.unsent", { count })}
+      text={t("returns.detail.unsent", { count: edits.length })}
+      detail={lines.join("\n")}
       action={{ label: t("common.dismiss"), onPress: () => dispatch(clearReturnDraft(form_id)) }}
       testID="return-unsent"
     />

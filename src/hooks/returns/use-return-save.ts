@@ -1,4 +1,4 @@
-import { checkReturnEditable, type ReturnFormDetail, UNKNOWN_VERSION } from "@dawnstand/contract";
+import { checkReturnEditable, groupReturnCounts, type ReturnFormDetail, UNKNOWN_VERSION } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { returnFormsApi } from "@/src/api/return-forms";
@@ -6,6 +6,7 @@ import { useVersionedSave } from "@/src/hooks/requests/use-versioned-save";
 import { useAppStore } from "@/src/store/hooks";
 import { returnDraft } from "@/src/store/returns/return-drafts";
 import { rebaseReturnDraft, returnWrite } from "@/src/store/returns/return-write";
+import { describeReturnRow } from "@/src/utils/returns/describe-return-row";
 import { createCountResolver, getSavedCounts } from "@/src/utils/returns/return-counts";
 import { compareDraft, getManualQuantities, parseCountKey } from "@/src/utils/returns/return-draft";
 import type { ReturnStand } from "./use-return-stands";
@@ -32,8 +33,7 @@ export function useReturnSave(form: ReturnFormDetail, stands: readonly ReturnSta
     const { productId, posId } = parseCountKey(key);
     const product = form.items.find((item) => item.product.id === productId)?.product;
     const stand = isByStand ? stands.find((candidate) => candidate.posId === posId) : undefined;
-    const edition = product && t("common.edition", { edition: product.edition });
-    return [product?.title, edition, stand?.name].filter(Boolean).join(" · ");
+    return describeReturnRow(t, product, stand?.name);
   }
 
   const write = useVersionedSave(returnWrite, form.id, {
@@ -50,12 +50,14 @@ export function useReturnSave(form: ReturnFormDetail, stands: readonly ReturnSta
   function buildInput(action: SaveAction) {
     const { currentForm, draft, edit } = readState();
     if (checkReturnEditable(currentForm.return_state)) return null;
+    const counts = Object.values(createCountResolver(currentForm, isByStand)(draft)).flat();
     return {
       id: currentForm.return_id,
       form_id: form.id,
       // A refetch may have brought another count of an edited row. The refusal starts the merge.
       version: edit.isBaseStale ? UNKNOWN_VERSION : (currentForm.return_version ?? UNKNOWN_VERSION),
-      lines: Object.values(createCountResolver(currentForm, isByStand)(draft)).flat(),
+      lines: [],
+      count_groups: groupReturnCounts(counts),
       submit: action === "submit",
     };
   }

@@ -115,15 +115,23 @@ export function removeSavedEdits(draft: ReturnDraft, savedCounts: ReturnCount[])
   return { ...rebaseDraft(draft, saved, (key, qty) => qty === saved[key]), isPrefilled: false };
 }
 
+interface UnsentEdit {
+  productId: string;
+  posId: string | null;
+  qty: number;
+  submittedQty: number;
+}
+
 /** Lists the edits whose quantity differs from that in `submittedCounts`. */
-export function listUnsentEdits(draft: ReturnDraft, submittedCounts: ReturnCount[]): ReturnEdit[] {
+export function listUnsentEdits(draft: ReturnDraft, submittedCounts: ReturnCount[]): UnsentEdit[] {
   const submitted = new Map(
     submittedCounts.map((count) => [getCountKey(count.product_id, count.pos_id), count.qty]),
   );
   return Object.entries(draft.edits).flatMap(([productId, productEdits]) =>
-    productEdits.filter(
-      ({ posId, figure }) =>
-        figure && figure.qty !== (submitted.get(getCountKey(productId, posId)) ?? 0),
-    ),
+    productEdits.flatMap(({ posId, figure }) => {
+      const submittedQty = submitted.get(getCountKey(productId, posId)) ?? 0;
+      if (!figure || figure.qty === submittedQty) return [];
+      return { productId, posId, qty: figure.qty, submittedQty };
+    }),
   );
 }
