@@ -26,7 +26,9 @@ test("1,500 editions counted at two stands are stored in the form's order", asyn
   );
   const form = await backOffice.addReturnForm(vendor, products);
   const lines = products.map(({ id }, index) => ({ product_id: id, qty: 1 + (index % 100) }));
-  const counts = stands.flatMap(({ id }) => lines.map((line) => ({ ...line, pos_id: id, source: "typed" })));
+  const counts = stands.flatMap(({ id }) =>
+    lines.map((line) => ({ ...line, pos_id: id, source: "typed" })),
+  );
 
   const { body } = await submitCounts(client, form, counts);
 

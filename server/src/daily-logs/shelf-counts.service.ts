@@ -106,7 +106,12 @@ export class ShelfCountsService {
     for (const { now, dayCounts } of days) {
       if (dayCounts.length === 0) continue;
       const productIds = dayCounts.map((count) => count.product_id);
-      const levels = await this.stock.loadStockLevels(manager, { ...scope, now }, productIds, posId);
+      const levels = await this.stock.loadStockLevels(
+        manager,
+        { ...scope, now },
+        productIds,
+        posId,
+      );
       for (const [productId, level] of levels) toSellById.set(productId, level.to_sell);
     }
     return toSellById;

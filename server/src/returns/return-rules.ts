@@ -16,7 +16,9 @@ export function expandCountGroups(
   const indexesById = new Map(formProductIds.map((id, index) => [id, index]));
   const getIndex = (count: ReturnCount) => indexesById.get(count.product_id) ?? -1;
   return groups
-    .flatMap(({ product_ids, ...count }) => product_ids.map((product_id) => ({ product_id, ...count })))
+    .flatMap(({ product_ids, ...count }) =>
+      product_ids.map((product_id) => ({ product_id, ...count })),
+    )
     .sort((left, right) => getIndex(left) - getIndex(right));
 }
 

@@ -23,7 +23,9 @@ export function UnsentCountsNotice({ vendorReturn: { form_id, state, counts, pro
   if (edits.length === 0) return null;
 
   const formProducts = form?.items.map((item) => item.product) ?? [];
-  const productsById = new Map([...products, ...formProducts].map((product) => [product.id, product]));
+  const productsById = new Map(
+    [...products, ...formProducts].map((product) => [product.id, product]),
+  );
   const lines = edits.map(({ productId, posId, qty, submittedQty }) => {
     const row = describeReturnRow(t, productsById.get(productId), getStandName(posId));
     return t("returns.detail.unsentRow", { row, qty, submittedQty });

@@ -1,4 +1,9 @@
-import { checkReturnEditable, groupReturnCounts, type ReturnFormDetail, UNKNOWN_VERSION } from "@dawnstand/contract";
+import {
+  checkReturnEditable,
+  groupReturnCounts,
+  type ReturnFormDetail,
+  UNKNOWN_VERSION,
+} from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { returnFormsApi } from "@/src/api/return-forms";

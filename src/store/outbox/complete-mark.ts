@@ -11,7 +11,9 @@ import { entryUpdated } from "./slice";
 function findSubscriberId(route: DeliveryRoute, { stop }: DeliveryWrite): string | undefined {
   const ids = [...route.items, ...route.changes]
     .map(({ subscriber }) => subscriber)
-    .filter(({ name, address }) => name === stop.subscriber.name && address === stop.subscriber.address)
+    .filter(
+      ({ name, address }) => name === stop.subscriber.name && address === stop.subscriber.address,
+    )
     .map(({ id }) => id);
   return new Set(ids).size === 1 ? ids[0] : undefined;
 }
@@ -31,7 +33,11 @@ export function completeMark(
     if (mark.kind !== "delivery" || mark.subscriberId || !mark.delivered) return { data: null };
 
     const { data: route, error } = await dispatch(
-      sendRequest({ url: "/route-stops", params: { date: mark.date }, schema: deliveryRouteSchema }),
+      sendRequest({
+        url: "/route-stops",
+        params: { date: mark.date },
+        schema: deliveryRouteSchema,
+      }),
     );
     if (error) return { error };
     const subscriberId = findSubscriberId(route, mark);

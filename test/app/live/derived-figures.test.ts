@@ -14,7 +14,11 @@ const { getSalesDays } = salesApi.endpoints;
 test("a return shows a credit that is posted without a change of its state", async () => {
   const { phone, poll, vendor, courier: product } = await setUpLivePhone(server);
   const form = await backOffice.addReturnForm(vendor, [product]);
-  const { id } = await addCheckedReturn(backOffice, { vendor, form, product }, { submitted: 4, counted: 4 });
+  const { id } = await addCheckedReturn(
+    backOffice,
+    { vendor, form, product },
+    { submitted: 4, counted: 4 },
+  );
   await poll();
   await phone.dispatch(getReturn.initiate(id));
 

@@ -76,7 +76,9 @@ describe("a mark whose stop was republished", () => {
       subscriber: { name: neighbour.name, address: neighbour.address },
     };
     const write = { ...delivery.write, posId: kiosk.id, date: getTestDate(), stop };
-    await server.backOffice.update("route_stops", stop.id, { product_ids: Array(3).fill(courier.id) });
+    await server.backOffice.update("route_stops", stop.id, {
+      product_ids: Array(3).fill(courier.id),
+    });
     await republishRoute(server.backOffice, vendor);
     return { ...round, entry: { ...delivery, id: randomUUID(), write } };
   }
@@ -109,7 +111,11 @@ describe("a mark whose stop was republished", () => {
 
   test("is refused when two subscribers have its name and address", async () => {
     const round = await setUpRepublishedStop();
-    await server.backOffice.update("subscribers", round.subscriber.id, round.entry.write.stop.subscriber);
+    await server.backOffice.update(
+      "subscribers",
+      round.subscriber.id,
+      round.entry.write.stop.subscriber,
+    );
 
     await restartWithEntries(round, [round.entry]);
     await round.phone.waitUntilDrained();

@@ -39,6 +39,7 @@ function buildReturn({ catalog, pointOfSale }: Account, form) {
   return {
     form_id: form.id,
     lines: [{ product_id: catalog.product.id, pos_id: pointOfSale.id, qty: 1 }],
+    count_groups: [{ product_ids: [catalog.product.id], pos_id: pointOfSale.id, qty: 0 }],
     submit: true,
   };
 }
