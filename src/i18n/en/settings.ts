@@ -6,7 +6,7 @@ export const settings = {
     pointsOfSale: { title: "Points of sale", subtitle: "Contact details, hours and map pin" },
     reservations: { title: "Reservations", subtitle: "Copies kept for your customers" },
     stock: { title: "Stock", subtitle: "What is left of each edition" },
-    sales: { title: "Sales figures", subtitle: "Takings and best sellers" },
+    sales: { title: "Sales figures", subtitle: "Takings, earnings and best sellers" },
     suggestions: { title: "Suggested orders", subtitle: "Quantities from your own sales" },
     returns: { title: "Returns", subtitle: "Send unsold copies back" },
     orderComplaints: { title: "Order complaints", subtitle: "Missing, damaged or wrong copies" },

@@ -8,7 +8,7 @@ export const settings: typeof english = {
     pointsOfSale: { title: "Puntos de venta", subtitle: "Contacto, horario y ubicación" },
     reservations: { title: "Reservas", subtitle: "Ejemplares guardados para tus clientes" },
     stock: { title: "Existencias", subtitle: "Lo que queda de cada edición" },
-    sales: { title: "Cifras de ventas", subtitle: "Recaudación y más vendidos" },
+    sales: { title: "Cifras de ventas", subtitle: "Ventas, ganancias y más vendidos" },
     suggestions: { title: "Pedidos sugeridos", subtitle: "Cantidades según tus ventas" },
     returns: { title: "Devoluciones", subtitle: "Devuelve los ejemplares sin vender" },
     orderComplaints: { title: "Reclamaciones de pedidos", subtitle: "Faltantes, daños o errores" },
