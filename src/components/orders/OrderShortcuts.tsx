@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { CountBadge } from "@/src/components/ui/CountBadge";
 import { Icon } from "@/src/components/ui/Icon";
 import { Panel } from "@/src/components/ui/Panel";
-import { ToneTag } from "@/src/components/ui/ToneTag";
 import { Typography } from "@/src/components/ui/Typography";
 import { useUnreadCounts } from "@/src/hooks/alerts/use-unread-counts";
 import { useIsLargeText } from "@/src/hooks/ui/use-font-scale";
@@ -21,11 +21,13 @@ export function OrderShortcuts() {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const unreadCount = useUnreadCounts().orderComplaints;
+  const unreadLabel = `${t("orders.complaints")}, ${t("alerts.unreadCount", { count: unreadCount })}`;
   return (
     <View style={styles.row}>
       {SHORTCUTS.map(({ name, icon, href, isPrimary }) => (
         <Panel
           key={name}
+          aria-label={name === "complaints" && unreadCount > 0 ? unreadLabel : undefined}
           isCompact
           variant={isPrimary ? "accent" : "sheet"}
           onPress={() => router.navigate(href)}
@@ -36,11 +38,7 @@ export function OrderShortcuts() {
           <Typography variant="label" color={isPrimary ? "onAccent" : "ink"} style={styles.label}>
             {t(`orders.${name}`)}
           </Typography>
-          {name === "complaints" && unreadCount > 0 && (
-            <View style={!isLargeText && styles.cornerTag}>
-              <ToneTag tone="blue" label={t("alerts.unreadCount", { count: unreadCount })} />
-            </View>
-          )}
+          {name === "complaints" && <CountBadge count={unreadCount} style={styles.badge} />}
         </Panel>
       ))}
     </View>
@@ -52,5 +50,5 @@ const useStyles = createThemedStyles(({ space }) => ({
   tile: { flexGrow: 1, flexBasis: "40%", flexDirection: "row", alignItems: "center" },
   fullWidthTile: { flexBasis: "100%" },
   label: { flex: 1 },
-  cornerTag: { position: "absolute", top: -space.xs, right: 0 },
+  badge: { top: space.xs, right: space.xs },
 }));

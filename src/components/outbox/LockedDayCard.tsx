@@ -9,7 +9,6 @@ import { Typography } from "@/src/components/ui/Typography";
 import { useServices } from "@/src/context/ServicesContext";
 import { useAsyncAction } from "@/src/hooks/use-async-action";
 import { useFormatters } from "@/src/hooks/use-formatters";
-import { createThemedStyles } from "@/src/hooks/use-theme";
 import { useVendor } from "@/src/hooks/use-vendor";
 import type { LockedDay } from "@/src/store/outbox/locked-days";
 import { describeEdition } from "@/src/utils/route/describe-copies";
@@ -27,7 +26,6 @@ export function LockedDayCard({ day, pointOfSaleName, onDiscard }: Props) {
   const { links } = useServices();
   const { formatDate } = useFormatters();
   const vendor = useVendor();
-  const styles = useStyles();
   const title = capitalizeText(formatDate(day.date, "long"));
   const entryCount = t("outbox.locked.entryCount", { count: day.entryIds.length });
   const lines = [
@@ -63,7 +61,7 @@ export function LockedDayCard({ day, pointOfSaleName, onDiscard }: Props) {
       </View>
       <Notice tone="red" text={t("outbox.errors.day_locked")} detail={t("outbox.lockedAdvice")} />
       {lines.map(({ id, label, value }) => (
-        <View key={id} style={styles.line} testID="locked-day-line">
+        <View key={id} testID="locked-day-line">
           <Typography variant="strong">{label}</Typography>
           <Typography variant="label" color="accent">
             {value}
@@ -91,13 +89,3 @@ export function LockedDayCard({ day, pointOfSaleName, onDiscard }: Props) {
     </Panel>
   );
 }
-
-const useStyles = createThemedStyles(({ space }) => ({
-  line: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    justifyContent: "space-between",
-    columnGap: space.md,
-  },
-}));

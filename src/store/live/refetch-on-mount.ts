@@ -21,14 +21,15 @@ export function selectConfirmedAtMs(state: RootState, requestId: string | undefi
 export function startRefetchOnMount(startListening: StartListening): void {
   startListening({
     predicate: (action) => isRejected(action) && action.meta.condition,
-    effect: (action, { dispatch, getState }) => {
+    effect: (action, listener) => {
       const request = readQueryRequest(action);
       // A forced request is skipped only because another one is running.
       if (!request || request.direction || request.forceRefetch === true) return;
-      const query = getState().api.queries[request.queryCacheKey];
+      const state = listener.getState();
+      const query = state.api.queries[request.queryCacheKey];
       if (!query || query.status === QueryStatus.pending) return;
-      if (query.error || !selectIsCurrent(getState(), request.queryCacheKey)) {
-        dispatch(fetchQuery(request));
+      if (query.error || !selectIsCurrent(state, request.queryCacheKey)) {
+        listener.dispatch(fetchQuery(request));
       }
     },
   });

@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { assortmentApi } from "@/src/api/assortment";
 import { api } from "@/src/api/base-api";
-import { ordersApi } from "@/src/api/orders";
+import { cacheOrder, ordersApi } from "@/src/api/orders";
 import { stockApi } from "@/src/api/stock";
 import { MAX_HEAVY_DELAY_MS, MAX_SCREEN_DELAY_MS } from "@/src/store/live/live-sync";
 import { getTestDate } from "../../support/back-office.ts";
@@ -107,6 +107,21 @@ test("a screen that opens refetches only what has changed", async () => {
 
   expect(await mountQuery(phone, getOrders, {})).toBe(0);
   expect(await mountQuery(phone, getAssortment, { pos_id: kiosk.id, date: getTestDate() })).toBe(1);
+});
+
+test("a screen opens on a saved record whose earlier read is still running", async () => {
+  const { phone } = await setUpLivePhone(server);
+  const { getOrder } = ordersApi.endpoints;
+  const [{ id }] = phone.select(getOrders.select({})).data.pages[0].items;
+  const order = phone.select(getOrder.select(id)).data;
+  phone.dispatch(api.util.invalidateTags(["Order"]));
+  const read = phone.fetchQuery(getOrder, id);
+  phone.dispatch(cacheOrder(order));
+  const initiate = vi.spyOn(getOrder, "initiate");
+
+  await Promise.all([read, phone.dispatch(getOrder.initiate(id))]);
+
+  expect(initiate.mock.calls.length).toBeLessThanOrEqual(2);
 });
 
 test("a list of several pages is refetched with one request after a restart", async () => {

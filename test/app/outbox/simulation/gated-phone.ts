@@ -1,4 +1,5 @@
 import { expect } from "vitest";
+import { pollChanges } from "@/src/store/live/poll-changes";
 import { waitForNextAttempt } from "@/src/store/outbox/drainer";
 import { handleWrites } from "../../../support/fault-proxy.ts";
 import { launchPhone } from "../../../support/test-phone.ts";
@@ -22,6 +23,7 @@ export class GatedPhone {
     const app = await launchPhone(server);
     this.app = app;
     this.client = await app.signIn(round.vendor);
+    await app.dispatch(pollChanges());
     await Promise.all([app.fetchRoute(), ...pointsOfSale.map((stand) => app.fetchLog(stand))]);
     await app.flushStorage();
     app.handleRequest = handleWrites(

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { expect } from "vitest";
+import { pollChanges } from "@/src/store/live/poll-changes";
 import { selectRefusedCount, selectWaitingCount } from "@/src/store/outbox/slice";
 import { refreshVendor } from "@/src/store/session/thunks";
 import {
@@ -51,6 +52,7 @@ export const networkSubject = {
     defineCommand("loseResponse", 5, {}, loseResponse),
     defineCommand("failRequest", 2, { isDropped: fc.boolean() }, failRequest),
     defineCommand("refreshScreens", 4, {}, refreshScreens),
+    defineCommand("pollServer", 6, {}, ({ app }) => app.dispatch(pollChanges())),
     defineCommand("restartApp", 2, {}, (phone) => phone.restart()),
     defineCommand("expireSession", 1, {}, expireSession),
   ],
