@@ -1,7 +1,13 @@
 import type { Page, Product, ProductQuery } from "@dawnstand/contract";
 import { api, PAGED } from "./base-api";
 
-export type ProductFilter = Pick<ProductQuery, "q" | "barcode" | "kind">;
+export type ProductFilter = Pick<
+  ProductQuery,
+  "q" | "barcode" | "publication_id" | "kind" | "editions"
+>;
+
+/** Two to three screens. Most searches are replaced by the next keystroke before any scrolling. */
+const PAGE_SIZES = { featured: 12, all: 20 };
 
 export const productsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -9,7 +15,7 @@ export const productsApi = api.injectEndpoints({
       infiniteQueryOptions: PAGED,
       query: ({ queryArg, pageParam }) => ({
         url: "/products",
-        params: { ...queryArg, after: pageParam },
+        params: { ...queryArg, after: pageParam, limit: PAGE_SIZES[queryArg.editions ?? "all"] },
       }),
     }),
     getCartProducts: build.query<Page<Product>, string[]>({

@@ -8,6 +8,7 @@ const products = [
   { title: "Livre d'or" },
   { title: "100% Football" },
   { title: "1000 Puzzles" },
+  { title: "Spider-Man", edition: 124 },
   { title: "Home", description: "A garden in 1939-1945" },
   { title: "Old Garden", edition_date: "2026-11-01" },
   { title: "New Garden", edition_date: "2026-12-01", description: "Roses" },
@@ -18,6 +19,7 @@ const findProducts = (query) => searchProducts(products, query, TODAY, (product)
 test.each([
   ["nacion", ["La Nación"]],
   ["d’or", ["Livre d'or"]],
+  ["spiderman 124", ["Spider-Man"]],
   ["100%", ["100% Football"]],
   ["ROSES garden", ["New Garden"]],
   ["garden", ["New Garden", "Old Garden", "Home"]],

@@ -17,13 +17,22 @@ async function createCatalog(rows) {
     (await readAllPages(client, "/products", parameters)).map(({ edition }) => edition);
 }
 
-test("a code shared by 12 editions finds all, the latest released first, across pages", async () => {
+test("a code shared by 12 editions finds all, the one on sale and the next first", async () => {
   const findEditions = await createCatalog(
     Array.from({ length: 12 }, (_, index) => ({ edition_date: getTestDate(7 * (index - 9)) })),
   );
   expect(await findEditions({ barcode: "9771234567003", limit: 5 })).toEqual([
-    9, 8, 7, 6, 5, 4, 3, 2, 1, 0, 10, 11,
+    9, 10, 11, 8, 7, 6, 5, 4, 3, 2, 1, 0,
   ]);
+});
+
+test("a scan features tomorrow's edition even if it has another code", async () => {
+  const findEditions = await createCatalog([
+    { edition_date: getTestDate(-1) },
+    { edition_date: getTestDate() },
+    { edition_date: getTestDate(1), barcode: "9771234567010" },
+  ]);
+  expect(await findEditions({ barcode: "9771234567003", editions: "featured" })).toEqual([1, 2]);
 });
 
 test("editions of one date are each listed once across pages", async () => {

@@ -49,6 +49,11 @@ export const SCREENS = {
     getPath: ({ pointOfSale }) => `/points-of-sale/${pointOfSale.id}`,
   },
   "/points-of-sale/new": { testId: "pos-name" },
+  "/publication/[id]": {
+    testId: "publication-list",
+    getPath: () => "/search",
+    taps: ["publication-editions"],
+  },
   "/record-day": { testId: "record-row" },
   "/reservations": { testId: "reservation-sheet", taps: ["reservation-row"] },
   "/reservations/new": { testId: "reservation-customer", taps: ["reservation-edition"] },

@@ -35,7 +35,10 @@ export const productIdListSchema = z
 export const productQuerySchema = pageQuerySchema.extend({
   q: textSchema.max(LIMITS.searchLength, "max_100_characters").optional(),
   barcode: textSchema.max(LIMITS.searchLength, "invalid_barcode").optional(),
+  publication_id: idSchema.optional(),
   kind: productKindSchema.optional(),
+  /** `featured` keeps each publication's edition on sale, its next one and one that was named. */
+  editions: z.enum(["all", "featured"]).optional(),
   /** Selects these products in one page and overrides every other parameter. */
   ids: productIdListSchema.optional(),
 });

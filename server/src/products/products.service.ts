@@ -1,8 +1,8 @@
 import {
-  type Barcode,
   getToday,
   type Page,
   parseBarcode,
+  parseSearchQuery,
   type Product,
   type ProductQuery,
 } from "@dawnstand/contract";
@@ -11,7 +11,7 @@ import { Any, EntityManager } from "typeorm";
 import { ProductEntity } from "../database/entities/product.entity.ts";
 import { mapProductRow } from "../database/index.ts";
 import { NotFoundError, RuleError, type VendorScope } from "../http/index.ts";
-import { searchByBarcode } from "./barcode-search.ts";
+import { listBarcodeEditions, listCatalog, listPublicationEditions } from "./edition-lists.ts";
 import { searchByText } from "./text-search.ts";
 
 @Injectable()
@@ -19,26 +19,20 @@ export class ProductsService {
   constructor(private readonly manager: EntityManager) {}
 
   /**
-   * Returns a page of products as JSON text. Uses the first of `ids`, `barcode` and `q` that is
-   * set. With none, lists the whole catalog.
+   * Returns a page of products as JSON text. Uses the first of `ids`, `publication_id`, `barcode`
+   * and `q` that is set. With none, lists the whole catalog.
    */
   async getProductPageJson(scope: VendorScope, query: ProductQuery): Promise<string> {
-    if (query.ids) {
-      const productsById = await this.loadProductsById(this.manager, scope, query.ids);
-      return JSON.stringify({ items: [...productsById.values()], next: null });
-    }
+    if (query.ids) return this.serializeIdPage(scope, { items: query.ids, next: null });
 
-    if (query.barcode) {
-      const barcode = parseBarcode(query.barcode);
-      if (!barcode) throw new RuleError("invalid_input", { barcode: "invalid_barcode" });
-      const page = await this.loadBarcodePage(scope, barcode, query);
-      return JSON.stringify(page ?? { items: [], next: null });
-    }
+    const idPage = await this.findIdPage(scope, query);
+    if (idPage) return this.serializeIdPage(scope, idPage);
 
-    // Text such as "1939-1945" also parses as a barcode, so an unknown one is searched as text.
-    const barcode = parseBarcode(query.q ?? "");
-    const page = barcode && (await this.loadBarcodePage(scope, barcode, query));
-    return page ? JSON.stringify(page) : searchByText(this.manager, scope, query);
+    const search = parseSearchQuery(query.q ?? "");
+    if (search.words.length > 0 || query.editions === "featured") {
+      return searchByText(this.manager, scope, search, query);
+    }
+    return this.serializeIdPage(scope, await listCatalog(this.manager, scope, query));
   }
 
   /** Loads products in the order of `productIds`. An id outside the vendor's catalog has no entry. */
@@ -73,14 +67,27 @@ export class ProductsService {
     if (productCount < productIds.length) throw new NotFoundError();
   }
 
-  private async loadBarcodePage(
+  /** Returns null unless `query` names a publication or a barcode. */
+  private async findIdPage(scope: VendorScope, query: ProductQuery): Promise<Page<string> | null> {
+    if (query.publication_id) {
+      return listPublicationEditions(this.manager, scope, query.publication_id, query);
+    }
+    if (query.barcode) {
+      const barcode = parseBarcode(query.barcode);
+      if (!barcode) throw new RuleError("invalid_input", { barcode: "invalid_barcode" });
+      const page = await listBarcodeEditions(this.manager, scope, barcode, query);
+      return page ?? { items: [], next: null };
+    }
+    // Text such as "1939-1945" also parses as a barcode, so an unknown one is searched as text.
+    const barcode = parseBarcode(query.q ?? "");
+    return barcode && listBarcodeEditions(this.manager, scope, barcode, query);
+  }
+
+  private async serializeIdPage(
     scope: VendorScope,
-    barcode: Barcode,
-    query: ProductQuery,
-  ): Promise<Page<Product> | null> {
-    const idPage = await searchByBarcode(this.manager, scope, barcode, query);
-    if (!idPage) return null;
-    const productsById = await this.loadProductsById(this.manager, scope, idPage.items);
-    return { items: [...productsById.values()], next: idPage.next };
+    { items, next }: Page<string>,
+  ): Promise<string> {
+    const productsById = await this.loadProductsById(this.manager, scope, items);
+    return JSON.stringify({ items: [...productsById.values()], next });
   }
 }

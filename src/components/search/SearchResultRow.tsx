@@ -2,7 +2,6 @@ import type { Product, ProductKind } from "@dawnstand/contract";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { ProductLine } from "@/src/components/products/ProductLine";
-import { Panel } from "@/src/components/ui/Panel";
 import { RoundButton } from "@/src/components/ui/RoundButton";
 import { TagRow } from "@/src/components/ui/TagRow";
 import { ToneTag } from "@/src/components/ui/ToneTag";
@@ -36,35 +35,34 @@ export const SearchResultRow = memo(function SearchResultRow({
   const cartQuantity = useAppSelector((state) => selectCartQuantity(state, product.id));
 
   return (
-    <Panel isCompact testID="product-row">
-      <ProductLine
-        product={product}
-        detail={formatDate(product.edition_date)}
-        action={
-          product.orderable && (
-            <RoundButton
-              icon="add"
-              variant="accent"
-              label={t("products.add", { name: describeEdition(t, product) })}
-              onPress={() => void onAdd(product)}
-              testID="product-add"
-            />
-          )
-        }
-      >
-        <TagRow>
-          <ToneTag tone={KIND_TONES[product.kind]} label={t(`products.kinds.${product.kind}`)} />
-          {!product.orderable && <ToneTag tone="grey" label={t("errorCodes.not_orderable")} />}
-          {copiesLeft !== undefined && (
-            <Typography variant="caption">{describeCopiesLeft(t, copiesLeft)}</Typography>
-          )}
-          {cartQuantity > 0 && (
-            <Typography variant="label" color="accent">
-              {t("products.inCart", { count: cartQuantity })}
-            </Typography>
-          )}
-        </TagRow>
-      </ProductLine>
-    </Panel>
+    <ProductLine
+      product={product}
+      detail={formatDate(product.edition_date)}
+      action={
+        product.orderable && (
+          <RoundButton
+            icon="add"
+            variant="accent"
+            label={t("products.add", { name: describeEdition(t, product) })}
+            onPress={() => void onAdd(product)}
+            testID="product-add"
+          />
+        )
+      }
+      testID="product-row"
+    >
+      <TagRow>
+        <ToneTag tone={KIND_TONES[product.kind]} label={t(`products.kinds.${product.kind}`)} />
+        {!product.orderable && <ToneTag tone="grey" label={t("errorCodes.not_orderable")} />}
+        {copiesLeft !== undefined && (
+          <Typography variant="caption">{describeCopiesLeft(t, copiesLeft)}</Typography>
+        )}
+        {cartQuantity > 0 && (
+          <Typography variant="label" color="accent">
+            {t("products.inCart", { count: cartQuantity })}
+          </Typography>
+        )}
+      </TagRow>
+    </ProductLine>
   );
 });

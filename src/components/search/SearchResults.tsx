@@ -1,22 +1,14 @@
-import type { Product } from "@dawnstand/contract";
-import { useCallback, useMemo } from "react";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import type { ProductFilter } from "@/src/api/products";
 import { QueryList } from "@/src/components/requests/QueryList";
 import type { EmptyViewProps } from "@/src/components/ui/EmptyView";
-import { Notice } from "@/src/components/ui/Notice";
 import { SectionHeading } from "@/src/components/ui/SectionHeading";
-import { useAddToCart } from "@/src/hooks/cart/use-add-to-cart";
+import { useAddProduct } from "@/src/hooks/search/use-add-product";
 import { useProductSearch } from "@/src/hooks/search/use-product-search";
-import { useRecentSearches } from "@/src/hooks/search/use-recent-searches";
-import { useCopiesLeft } from "@/src/hooks/stock/use-copies-left";
-import { useOpenScreen } from "@/src/hooks/use-open-screen";
+import { groupEditions } from "@/src/utils/products/group-editions";
+import { PublicationCard } from "./PublicationCard";
 import { RecentSearches } from "./RecentSearches";
-import { SearchResultRow } from "./SearchResultRow";
-
-// The unfiltered catalog would start with the furthest future editions.
-const DEFAULT_FILTER: ProductFilter = { kind: "current" };
 
 type Props = {
   filter: ProductFilter;
@@ -26,26 +18,17 @@ type Props = {
 
 export function SearchResults({ filter, empty, onSelectRecent }: Props) {
   const { t } = useTranslation();
-  const addToCart = useAddToCart();
-  const openCart = useOpenScreen("cart");
-  const { addSearch } = useRecentSearches();
+  const addProduct = useAddProduct(filter.q);
   const isBlank = !filter.q && !filter.barcode && !filter.kind;
-  const { query, products } = useProductSearch(isBlank ? DEFAULT_FILTER : filter);
-  const copiesLeft = useCopiesLeft(useMemo(() => products.map(({ id }) => id), [products]));
-
-  const addProduct = useCallback(
-    async (product: Product) => {
-      addSearch(filter.q);
-      Keyboard.dismiss();
-      if (await addToCart({ mode: "increment", lines: [{ product, qty: 1 }] })) openCart();
-    },
-    [addSearch, addToCart, filter.q, openCart],
-  );
+  const kind = isBlank ? "current" : filter.kind;
+  const { query, products, copiesLeft } = useProductSearch({
+    ...filter,
+    kind,
+    editions: "featured",
+  });
+  const groups = useMemo(() => groupEditions(products), [products]);
 
   function renderHeader() {
-    if (filter.barcode && products.length > 1) {
-      return <Notice tone="blue" icon="barcode-outline" text={t("products.sharedBarcode")} />;
-    }
     if (!isBlank) return null;
     return (
       <>
@@ -60,11 +43,12 @@ export function SearchResults({ filter, empty, onSelectRecent }: Props) {
       // A new search starts at the top of the list.
       key={JSON.stringify(filter)}
       query={query}
-      items={products}
+      items={groups}
+      keyExtractor={([edition]) => edition.id}
       header={renderHeader()}
       empty={empty}
       renderItem={({ item }) => (
-        <SearchResultRow product={item} copiesLeft={copiesLeft.get(item.id)} onAdd={addProduct} />
+        <PublicationCard editions={item} copiesLeft={copiesLeft} onAdd={addProduct} />
       )}
       keyboardDismissMode="on-drag"
       testID="search-results"

@@ -10,7 +10,9 @@ export const products = {
   editionName: "{{title}}, No. {{edition}}",
   add: "Add to cart: {{name}}",
   inCart: "{{count, number}} in cart",
-  sharedBarcode: "These editions share the code. The latest is first.",
+  allEditions: "All editions",
+  allEditionsOf: "All editions of {{title}}",
+  noEditions: "The distributor no longer lists this publication here. Search for its title.",
   noMatch: {
     title: "Nothing found",
     message: "Try fewer or shorter words, or scan the barcode.",

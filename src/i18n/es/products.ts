@@ -12,7 +12,9 @@ export const products: typeof english = {
   editionName: "{{title}}, n.º {{edition}}",
   add: "Añadir al carrito: {{name}}",
   inCart: "{{count, number}} en el carrito",
-  sharedBarcode: "Estas ediciones comparten el código. La última va primero.",
+  allEditions: "Todas las ediciones",
+  allEditionsOf: "Todas las ediciones de {{title}}",
+  noEditions: "La distribuidora ya no tiene aquí esta publicación. Búscala por su título.",
   noMatch: {
     title: "Sin resultados",
     message: "Prueba con menos palabras o más cortas, o escanea el código.",

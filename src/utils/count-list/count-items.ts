@@ -1,6 +1,5 @@
 import {
   type CalendarDate,
-  getSearchWords,
   normalizeSearchText,
   parseBarcode,
   type Product,
@@ -16,9 +15,6 @@ export interface CountItem {
   product: Product;
   expected: number;
 }
-
-const EDITION_LABEL = /^(n\.?o?\.?|#)$/;
-const EDITION_NUMBER = /^(?:n\.?o?\.?|#)?(\d[\d.,]*)$/;
 
 const getProduct = (item: CountItem) => item.product;
 
@@ -36,24 +32,14 @@ export function sortCountItems<Item extends CountItem>(items: readonly Item[]): 
     .map(({ item }) => item);
 }
 
-/** As `searchProducts`, but keeps the order of `items`, and a word may be an edition number. */
+/** As `searchProducts`, but keeps the order of `items`. */
 export function searchCountItems<Item extends CountItem>(
   items: readonly Item[],
   query: string,
   today: CalendarDate,
 ): readonly Item[] {
-  const words = getSearchWords(query);
-  if (words.length === 0) return items;
-
-  const editionMatches = words.flatMap((word) => {
-    const digits = EDITION_NUMBER.exec(word)?.[1]?.replace(/\D/g, "");
-    if (!digits) return [];
-    const editions = items.filter(({ product }) => product.edition === Number(digits));
-    const otherWords = words.filter((other) => other !== word && !EDITION_LABEL.test(other));
-    return searchProducts(editions, otherWords.join(" "), today, getProduct);
-  });
-  const matches = new Set([...searchProducts(items, query, today, getProduct), ...editionMatches]);
-  return items.filter((item) => matches.has(item));
+  const matches = new Set(searchProducts(items, query, today, getProduct));
+  return matches.size === items.length ? items : items.filter((item) => matches.has(item));
 }
 
 /** Returns the editions that share `barcode`, the likeliest first: one that expects copies. */

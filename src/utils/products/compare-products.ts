@@ -7,14 +7,15 @@ export function compareByTitle(left: Product, right: Product): number {
   return collator.compare(left.title, right.title) || right.edition - left.edition;
 }
 
-function compareDescending(a: string, b: string): number {
+/** By code unit, as the server's "C" collation. */
+export function compareText(a: string, b: string): number {
   if (a === b) return 0;
-  return a > b ? -1 : 1;
+  return a < b ? -1 : 1;
 }
 
 /** Equal dates order by id, as in the server's keyset pagination. */
 export function compareNewestFirst(a: Product, b: Product): number {
-  return compareDescending(a.edition_date, b.edition_date) || compareDescending(a.id, b.id);
+  return compareText(b.edition_date, a.edition_date) || compareText(b.id, a.id);
 }
 
 /** Orders released editions from the latest to the oldest, then future ones from the nearest. */

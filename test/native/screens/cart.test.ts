@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { getTestDate } from "../../support/back-office";
 import { createCatalog } from "../../support/scenarios";
 import {
@@ -9,6 +9,7 @@ import {
   network,
   press,
   scrollTo,
+  settle,
   typeText,
 } from "../support/harness";
 import { typeSearchText } from "./steps/clock";
@@ -125,7 +126,7 @@ test("the second tap of a double tap on Review order submits nothing", async () 
   await openCartWith("Garden Life");
 
   await press("cart-review");
-  await press("order-submit");
+  await settle(() => fireEvent.press(screen.getByTestId("order-submit")));
 
   expect(screen.getByTestId("confirm-order-screen")).toBeOnTheScreen();
   expect(await catalog.readOrders()).toEqual([]);

@@ -4,8 +4,6 @@ import { Column, Entity, Index, PrimaryColumn } from "typeorm";
 @Entity("product_titles")
 // On (distributor_id, collapse_spaces(search_title)).
 @Index("product_titles_by_text", { synchronize: false })
-// GIN on (search_title gin_trgm_ops).
-@Index("product_titles_by_trigram", { synchronize: false })
 export class ProductTitleEntity {
   @PrimaryColumn("uuid")
   title_key!: string;

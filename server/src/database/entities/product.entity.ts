@@ -21,7 +21,7 @@ const DERIVED_COLUMN: ColumnOptions = {
 
 @Entity("products")
 @Index("products_by_title", ["distributor_id", "title", "edition_date"])
-@Index("products_by_publication", ["publication_id", "edition_date"])
+@Index("products_by_edition", ["publication_id", "edition"])
 @Index("current_products_by_date", ["distributor_id", "edition_date"], {
   where: "kind IN ('current', 'future')",
 })
@@ -29,8 +29,8 @@ const DERIVED_COLUMN: ColumnOptions = {
 @Index("products_by_date", { synchronize: false })
 // On (title_key, edition_date, id) INCLUDE (kind).
 @Index("products_by_title_key", { synchronize: false })
-// On (text_key, edition_date, id) INCLUDE (kind).
-@Index("products_by_text_key", { synchronize: false })
+// On (publication_id, edition_date, id) INCLUDE (title_key, text_key, kind).
+@Index("products_by_publication", { synchronize: false })
 // On (distributor_id, barcode_main_code) INCLUDE (barcode_add_on, edition_date, kind, id).
 @Index("products_by_barcode", { synchronize: false })
 @Check("title_is_not_blank", "btrim(title) <> ''")
