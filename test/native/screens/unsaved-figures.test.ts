@@ -1,6 +1,15 @@
 import { screen } from "@testing-library/react-native";
 import { addStockedStand } from "../../support/scenarios";
-import { app, backOffice, getRow, getTexts, network, press, typeText } from "../support/harness";
+import {
+  app,
+  backOffice,
+  getRow,
+  getTexts,
+  network,
+  press,
+  runPoll,
+  typeText,
+} from "../support/harness";
 import { advanceDate } from "./steps/clock";
 import { getRecordElement } from "./steps/queries";
 
@@ -91,8 +100,7 @@ test("signing out warns of the figures", async () => {
 
 test("a figure stored meanwhile shows beside the one that would replace it", async () => {
   await backOffice.addDailyLog(stand.pos, stand.magazine, { counter_sold: 7 });
-  await press("tab-more");
-  await press("tab-today");
+  await runPoll();
 
   expect(screen.getByRole("img", { name: "Saving replaces 7" })).toBeOnTheScreen();
   expect(getCounterInput()).toHaveDisplayValue("3");
