@@ -23,12 +23,8 @@ const OLDEST_FIRST = "ORDER BY edition_date, id DESC";
 
 const HAS_KIND = `(:kind::text IS NULL OR :kind = get_displayed_kind(kind, edition_date, :today))`;
 
-type Terms = "query" | "title";
-
 /** `terms` is the prefix of the parameters to use; see `SearchParameters`. */
-const matchTitle = (terms: Terms) => `title_words LIKE ALL (:${terms}Infixes::text[])`;
-
-function rankTitle(terms: Terms): string {
+function rankTitle(terms: "query" | "title"): string {
   return `CASE WHEN compact_title = :${terms}Compact THEN 0
     WHEN title_words LIKE ALL (:${terms}Prefixes::text[]) THEN 1 ELSE 2 END`;
 }
@@ -86,9 +82,11 @@ function selectSection({ publications, editions, isFeatured }: Section, index: n
  * time, and stop when the page is full, so the outer query must not sort them.
  */
 export function buildSearchSql({ hasTrigram, hasEdition, isFeaturedOnly }: SearchVariant): string {
-  const lookUp = (column: string) => (hasTrigram ? `${column} LIKE :trigramPattern` : "true");
+  const matchWords = (column: string) =>
+    `(${hasTrigram ? `${column} LIKE :trigramPattern AND` : ""} ${column} LIKE ALL (:otherPatterns::text[]))`;
+  const isTitleMatch = matchWords("title_words");
   const titleKeys = "array_agg(title_key) AS keys";
-  const isNumberMatch = hasEdition ? matchTitle("title") : "false";
+  const isNumberMatch = hasEdition ? "title_words LIKE ALL (:titleInfixes::text[])" : "false";
   const isInNumberSection = hasEdition ? "(has_number_match AND edition = :edition)" : "false";
   const titleEditions = selectEditions("title_key = ANY (keys)");
   const textEditions = selectEditions(`text_key = ANY (keys) AND NOT ${isInNumberSection}`);
@@ -114,17 +112,17 @@ export function buildSearchSql({ hasTrigram, hasEdition, isFeaturedOnly }: Searc
       "publication_titles",
       rankTitle("query"),
       titleKeys,
-      `${lookUp("title_words")} AND ${matchTitle("query")}`,
+      isTitleMatch,
     )}), by_number AS (${selectPublications(
       "publication_titles",
       rankTitle("title"),
       titleKeys,
-      `${isNumberMatch} AND NOT ${matchTitle("query")}`,
+      `${isNumberMatch} AND NOT ${isTitleMatch}`,
     )}), by_text AS (${selectPublications(
       "publication_texts",
       "0",
       `array_agg(text_key) AS keys, bool_or(${isNumberMatch}) AS has_number_match`,
-      `${lookUp("full_text")} AND full_text LIKE ALL (:queryInfixes) AND NOT ${matchTitle("query")}`,
+      `${matchWords("full_text")} AND NOT ${isTitleMatch}`,
     )})
     SELECT ${buildJsonPageColumns(
       ":today::date, section, rank, compact_title, item.publication_id, day_offset, item.id",

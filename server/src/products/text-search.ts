@@ -38,8 +38,8 @@ const sortKeySchema = z.tuple([
 interface SearchParameters extends ReturnType<typeof buildCursorParameters> {
   distributorId: string;
   trigramPattern: string | null;
+  otherPatterns: string[];
   /** The `query` parameters hold every word, and the `title` ones all but the edition number. */
-  queryInfixes: string[];
   queryPrefixes: string[];
   queryCompact: string;
   titleInfixes: string[];
@@ -100,7 +100,7 @@ export async function searchByText(
     ...buildCursorParameters(query.after, getToday(scope)),
     distributorId: scope.distributorId,
     trigramPattern: indexableWord ? createLikePattern(indexableWord) : null,
-    queryInfixes: words.map(createLikePattern),
+    otherPatterns: words.filter((word) => word !== indexableWord).map(createLikePattern),
     queryPrefixes: words.map(createPrefixPattern),
     queryCompact: getCompactTitle(words.join("")),
     titleInfixes: titleWords.map(createLikePattern),
