@@ -40,15 +40,12 @@ export class ReservationsService {
     return { items, next: null, editions };
   }
 
-  /** Maps each of `editions`, however far ahead, to the copies that customers still expect at `posId`. */
+  /** Maps each of `editions`, however far ahead, to the copies that `reservations` still expect. */
   async countReservedCopies(
     scope: VendorScope,
-    posId: string,
+    reservations: readonly ReservationEntity[],
     editions: readonly ReservableEdition[],
   ): Promise<Map<string, number>> {
-    const reservations = (await this.loadOpenReservations(scope)).filter(
-      ({ pos_id }) => pos_id === posId,
-    );
     const outcomes = await this.manager.findBy(HoldOutcomeEntity, {
       vendor_id: scope.vendorId,
       reservation_id: Any(reservations.map(({ id }) => id)),
@@ -66,7 +63,7 @@ export class ReservationsService {
     return new Map(editions.map((edition) => [edition.id, sumQuantities(listClaims(edition))]));
   }
 
-  private loadOpenReservations(scope: VendorScope): Promise<ReservationEntity[]> {
+  loadOpenReservations(scope: VendorScope): Promise<ReservationEntity[]> {
     return this.manager.find(ReservationEntity, {
       where: { vendor_id: scope.vendorId, ended_at: IsNull() },
       relations: { product: true },

@@ -8,7 +8,8 @@ const HORIZON_DAY_COUNT = 7;
 /**
  * The publications that a point of sale sold most of lately, one cart's worth, each with the
  * outcomes of its off-sale editions. An edition is left out if nothing at all was logged while it
- * was on sale: its sales are unknown, not zero.
+ * was on sale: its sales are unknown, not zero. Collected reservations are taken out, because the
+ * open ones are added to the forecast.
  */
 export const selectPublicationHistories = prepareQuery<
   { vendorId: string; posId: string; today: CalendarDate },
@@ -30,19 +31,28 @@ export const selectPublicationHistories = prepareQuery<
       WHERE publication_id = recent_publications.publication_id AND edition_date <= :today
       ORDER BY edition_date DESC LIMIT ${FORECAST_HISTORY_LENGTH + 1}
     ) AS edition WHERE next_date IS NOT NULL
+  ), collections AS (
+    SELECT outcome.product_id AS id, sum(qty)::integer AS collected
+    FROM hold_outcomes AS outcome
+    JOIN reservations ON (reservations.id, reservations.vendor_id) = (reservation_id, outcome.vendor_id)
+    WHERE outcome.product_id = ANY (ARRAY(SELECT id FROM past_editions))
+      AND outcome.vendor_id = :vendorId AND pos_id = :posId AND is_collected
+    GROUP BY outcome.product_id
   )
   SELECT publication_id, json_agg(json_build_object(
-    'edition_date', edition_date, 'received', received, 'sold', sold, 'delivered', delivered
+    'edition_date', edition_date, 'delivered', delivered,
+    'received', received + moved - lost - damaged - coalesce(collected, 0),
+    'sold', greatest(sold - coalesce(collected, 0), 0)
   ) ORDER BY edition_date DESC) AS history
-  FROM past_editions
+  FROM past_editions LEFT JOIN collections USING (id)
   JOIN get_stock_levels(:vendorId, :posId, ARRAY(SELECT id FROM past_editions)) ON product_id = id
   WHERE sold + delivered > 0 OR (received > 0 AND EXISTS (
     SELECT FROM daily_logs WHERE pos_id = :posId AND date >= edition_date AND date < next_date))
   GROUP BY publication_id`);
 
-/** Each publication's next edition, and any others of the coming week, soonest first. */
+/** Each publication's next edition, any others of the coming week and `reservedIds`, soonest first. */
 export const selectUpcomingEditions = prepareQuery<
-  { publicationIds: string[]; today: CalendarDate },
+  { publicationIds: string[]; reservedIds: string[]; today: CalendarDate },
   ProductRow
 >(`
   SELECT ${PRODUCT_COLUMNS}
@@ -51,7 +61,7 @@ export const selectUpcomingEditions = prepareQuery<
     FROM products
     WHERE publication_id = ANY(:publicationIds) AND edition_date > :today AND orderable
   ) AS products
-  WHERE position = 1 OR edition_date <= :today::date + ${HORIZON_DAY_COUNT}
+  WHERE position = 1 OR edition_date <= :today::date + ${HORIZON_DAY_COUNT} OR id = ANY(:reservedIds)
   ORDER BY products.edition_date, products.title, products.id`);
 
 export interface CopyValue {

@@ -3,17 +3,22 @@ import {
   getToday,
   parseCents,
   serializeCents,
+  type StandingOrder,
   type Suggestion,
   type SuggestionPage,
+  sumQuantities,
   type SupplyChange,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
+import type { ReservationEntity } from "../database/entities/reservation.entity.ts";
 import { mapProductRow } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
+import { ReservationsService } from "../reservations/reservations.service.ts";
 import { RegularSupplyService } from "../standing-orders/regular-supply.service.ts";
 import { adviseOneOffOrder, proposeSupplyChanges } from "./advice.ts";
+import type { EditionOutcome } from "./forecast.ts";
 import {
   type CopyValue,
   selectCopyValues,
@@ -22,6 +27,14 @@ import {
 } from "./suggestion-queries.ts";
 
 type ProposedChange = Omit<SupplyChange, "monthly_worth">;
+
+/** What the advice for one point of sale is based on. Both maps are by publication id. */
+interface StandTrade {
+  posId: string;
+  orders: Map<string, StandingOrder>;
+  histories: Map<string, EditionOutcome[]>;
+  reservations: ReservationEntity[];
+}
 
 const MAX_SUPPLY_CHANGE_COUNT = 20;
 
@@ -53,43 +66,56 @@ export class SuggestionsService {
     private readonly manager: EntityManager,
     private readonly pointsOfSale: PointsOfSaleService,
     private readonly regularSupply: RegularSupplyService,
+    private readonly reservations: ReservationsService,
   ) {}
 
   async listSuggestions(scope: VendorScope, posId: string): Promise<SuggestionPage> {
+    await this.pointsOfSale.assertOwnPointOfSale(this.manager, scope, posId);
+    const trade = await this.loadStandTrade(scope, posId);
+    return {
+      items: await this.listOneOffOrders(scope, trade),
+      next: null,
+      supply_changes: await this.listSupplyChanges(scope, trade),
+    };
+  }
+
+  private async loadStandTrade(scope: VendorScope, posId: string): Promise<StandTrade> {
+    const parameters = { vendorId: scope.vendorId, posId, today: getToday(scope) };
+    const rows = await selectPublicationHistories(this.manager, parameters);
+    const histories = new Map(rows.map((row) => [row.publication_id, row.history]));
+    const vendorReservations = await this.reservations.loadOpenReservations(scope);
+    const reservations = vendorReservations.filter(({ pos_id }) => pos_id === posId);
+    const orders = await this.regularSupply.getStandingOrders(scope, posId, [
+      ...histories.keys(),
+      ...reservations.map(({ product }) => product.publication_id),
+    ]);
+    return { posId, orders, histories, reservations };
+  }
+
+  private async listOneOffOrders(
+    scope: VendorScope,
+    { posId, orders, histories, reservations }: StandTrade,
+  ): Promise<Suggestion[]> {
     const { manager, regularSupply } = this;
-    await this.pointsOfSale.assertOwnPointOfSale(manager, scope, posId);
     const today = getToday(scope);
-    const rows = await selectPublicationHistories(manager, {
-      vendorId: scope.vendorId,
-      posId,
+    const editions = await selectUpcomingEditions(manager, {
+      publicationIds: [...orders.keys()],
+      reservedIds: reservations.map(({ product_id }) => product_id),
       today,
     });
-    const histories = new Map(rows.map((row) => [row.publication_id, row.history]));
-    const publicationIds = [...histories.keys()];
-    const orders = await regularSupply.getStandingOrders(scope, posId, publicationIds);
-    const editions = await selectUpcomingEditions(manager, { publicationIds, today });
-    const supplies = await regularSupply.getEditionSupplies(
-      scope,
-      posId,
-      editions,
-      manager,
-      orders,
-    );
-    const trades = new Map(
-      [...orders].map(([id, order]) => [id, { order, history: histories.get(id) ?? [], today }]),
-    );
+    const supplies = await regularSupply.getEditionSupplies(scope, posId, editions, manager, orders);
+    const reservedCounts = await this.reservations.countReservedCopies(scope, reservations, editions);
 
     const items: Suggestion[] = [];
     for (const edition of editions) {
-      const trade = trades.get(edition.publication_id);
+      const order = orders.get(edition.publication_id);
       const supply = supplies.get(edition.id);
-      if (!trade || !supply) continue;
-      const reservedCount = 0;
-      const advice = adviseOneOffOrder(trade, {
-        ...supply,
-        date: edition.edition_date,
-        reservedCount,
-      });
+      if (!order || !supply) continue;
+      const reservedCount = reservedCounts.get(edition.id) ?? 0;
+      const advice = adviseOneOffOrder(
+        { order, history: histories.get(edition.publication_id) ?? [], today },
+        { ...supply, date: edition.edition_date, reservedCount },
+      );
       if (advice.qty === 0) continue;
       items.push({
         product: mapProductRow(edition, today),
@@ -100,18 +126,23 @@ export class SuggestionsService {
         forecast: advice.forecast ?? EMPTY_FORECAST,
       });
     }
-    const changes = [...trades.values()].flatMap((trade) =>
-      proposeSupplyChanges(trade, 0).map((change) => ({ ...change, standing_order: trade.order })),
-    );
-    return { items, next: null, supply_changes: await this.valueChanges(scope, posId, changes) };
+    return items;
   }
 
-  /** Returns the largest of `changes`, each with its worth. */
-  private async valueChanges(
-    { vendorId }: VendorScope,
-    posId: string,
-    changes: ProposedChange[],
+  private async listSupplyChanges(
+    scope: VendorScope,
+    { posId, orders, histories, reservations }: StandTrade,
   ): Promise<SupplyChange[]> {
+    const { vendorId } = scope;
+    const today = getToday(scope);
+    const changes = [...orders].flatMap(([id, order]) => {
+      const regulars = reservations.filter(
+        ({ every_edition, product }) => every_edition && product.publication_id === id,
+      );
+      const trade = { order, history: histories.get(id) ?? [], today };
+      const proposals = proposeSupplyChanges(trade, sumQuantities(regulars));
+      return proposals.map((proposal) => ({ ...proposal, standing_order: order }));
+    });
     const largestChanges = changes
       .toSorted((left, right) => getCoverValue(right) - getCoverValue(left))
       .slice(0, MAX_SUPPLY_CHANGE_COUNT);

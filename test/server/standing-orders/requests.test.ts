@@ -84,6 +84,11 @@ describe("a request", () => {
     expect(await listWaitingRequests()).toEqual(expected);
   });
 
+  test("is refused for a closed stand", async () => {
+    await stand.client.post(`/points-of-sale/${stand.kiosk.id}/close`);
+    expect((await stand.sendRequest({ mon: 35 })).body.code).toBe("point_of_sale_closed");
+  });
+
   test("leaves the vendor's other stand alone", async () => {
     const otherKiosk = await backOffice.addPointOfSale(stand.vendor);
     await stand.sendRequest({ mon: 35 });

@@ -151,3 +151,53 @@ describe("a one-off order", () => {
     expect(await listOneOffs(stand)).toEqual([]);
   });
 });
+
+describe("a reservation", () => {
+  async function addReservation({ client, kiosk }, edition, fields) {
+    const input = { pos_id: kiosk.id, product_id: edition.id, customer: "Hotel Sol", ...fields };
+    return (await client.post("/reservations", input)).body;
+  }
+
+  test("of one edition is a one-off order", async () => {
+    const stand = await setUpSuppliedStand(server);
+    await addReservation(stand, stand.getEdition(NEXT_MONDAY), { qty: 8, every_edition: false });
+    expect(await stand.getSuggestions()).toMatchObject({
+      items: [{ product: { edition_date: NEXT_MONDAY }, qty: 8, reserved_copies: 8 }],
+      supply_changes: [],
+    });
+  });
+
+  test("of every edition raises the regular supply", async () => {
+    const stand = await setUpSuppliedStand(server);
+    await addReservation(stand, stand.getEdition(), { qty: 8, every_edition: true });
+    expect(await listChanges(stand)).toMatchObject(Array(7).fill({ proposed_qty: 48, reserved_copies: 8 }));
+  });
+
+  test("is not counted twice once its collections are among the sales", async () => {
+    const stand = await setUpSuppliedStand(server);
+    const { id } = await addReservation(stand, stand.getEdition(), { qty: 8, every_edition: true });
+    await backOffice.query(
+      `INSERT INTO hold_outcomes (reservation_id, vendor_id, product_id, is_collected)
+       SELECT $1, vendor_id, product_id, true FROM daily_logs WHERE pos_id = $2`,
+      [id, stand.kiosk.id],
+    );
+    expect(await stand.getSuggestions()).toMatchObject({ items: [], supply_changes: [] });
+  });
+
+  test("is suggested for a distant edition of a title that the stand never sold", async () => {
+    const stand = await setUpSuppliedStand(server);
+    const addEdition = (dayOffset) =>
+      backOffice.addProduct(stand.vendor, { title: "Garden Life", edition_date: getTestDate(dayOffset) });
+    await addEdition(10);
+    const edition = await addEdition(40);
+    await addReservation(stand, edition, { qty: 2, every_edition: false });
+    expect(await listOneOffs(stand)).toMatchObject([{ product: { id: edition.id }, qty: 2 }]);
+  });
+
+  test("at the vendor's other stand is not demand here", async () => {
+    const stand = await setUpSuppliedStand(server);
+    const kiosk = await backOffice.addPointOfSale(stand.vendor);
+    await addReservation({ ...stand, kiosk }, stand.getEdition(), { qty: 8, every_edition: true });
+    expect(await stand.getSuggestions()).toMatchObject({ items: [], supply_changes: [] });
+  });
+});
