@@ -103,8 +103,18 @@ export class SuggestionsService {
       reservedIds: reservations.map(({ product_id }) => product_id),
       today,
     });
-    const supplies = await regularSupply.getEditionSupplies(scope, posId, editions, manager, orders);
-    const reservedCounts = await this.reservations.countReservedCopies(scope, reservations, editions);
+    const supplies = await regularSupply.getEditionSupplies(
+      scope,
+      posId,
+      editions,
+      manager,
+      orders,
+    );
+    const reservedCounts = await this.reservations.countReservedCopies(
+      scope,
+      reservations,
+      editions,
+    );
 
     const items: Suggestion[] = [];
     for (const edition of editions) {

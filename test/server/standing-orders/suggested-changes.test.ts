@@ -170,7 +170,9 @@ describe("a reservation", () => {
   test("of every edition raises the regular supply", async () => {
     const stand = await setUpSuppliedStand(server);
     await addReservation(stand, stand.getEdition(), { qty: 8, every_edition: true });
-    expect(await listChanges(stand)).toMatchObject(Array(7).fill({ proposed_qty: 48, reserved_copies: 8 }));
+    expect(await listChanges(stand)).toMatchObject(
+      Array(7).fill({ proposed_qty: 48, reserved_copies: 8 }),
+    );
   });
 
   test("is not counted twice once its collections are among the sales", async () => {
@@ -187,7 +189,10 @@ describe("a reservation", () => {
   test("is suggested for a distant edition of a title that the stand never sold", async () => {
     const stand = await setUpSuppliedStand(server);
     const addEdition = (dayOffset) =>
-      backOffice.addProduct(stand.vendor, { title: "Garden Life", edition_date: getTestDate(dayOffset) });
+      backOffice.addProduct(stand.vendor, {
+        title: "Garden Life",
+        edition_date: getTestDate(dayOffset),
+      });
     await addEdition(10);
     const edition = await addEdition(40);
     await addReservation(stand, edition, { qty: 2, every_edition: false });
