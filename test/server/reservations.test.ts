@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test } from "vitest";
 import { getTestDate, getTestInstant } from "../support/back-office.ts";
 import { addStockedStand } from "../support/scenarios.ts";
+import { addDailySupply, USUAL_COPY_COUNT } from "../support/scenarios/regular-supply.ts";
 import { setUpTestServer } from "../support/test-server.ts";
 
 const server = await setUpTestServer();
@@ -130,6 +131,19 @@ test.each([
   await backOffice.addOrder(stand.pos, [{ product_id: stand.magazine.id, qty: 3 }], { state });
 
   expect((await getList()).editions).toMatchObject([expected]);
+});
+
+test("the regular supply no longer covers a reservation once its point of sale is closed", async () => {
+  const vendor = await backOffice.addVendor();
+  const kiosk = await backOffice.addPointOfSale(vendor);
+  const getEdition = await addDailySupply(backOffice, vendor, kiosk);
+  await backOffice.addReservation(kiosk, getEdition(getTestDate(1)));
+  client = await server.signIn(vendor);
+  expect((await getList()).editions).toMatchObject([{ incoming: USUAL_COPY_COUNT }]);
+
+  await client.post(`/points-of-sale/${kiosk.id}/close`);
+
+  expect((await getList()).editions).toMatchObject([{ incoming: 0 }]);
 });
 
 describe("a reservation of every edition from yesterday's", () => {

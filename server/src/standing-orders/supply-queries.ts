@@ -15,7 +15,7 @@ interface EditionSupplyRow {
   already_ordered: number;
   /** Copies on allocations alone: null until one is inserted, and 0 if it is cancelled. */
   allocated: number | null;
-  /** Null unless a confirmed standing order or pause covers the edition. */
+  /** 0 at a closed point of sale. Otherwise null unless a confirmed request covers the edition. */
   standing_copies: number | null;
 }
 
@@ -58,6 +58,8 @@ export const selectEditionSupplies = prepareQuery<
     SELECT product_id AS id, copies FROM standing_order_copies
     WHERE pos_id = :posId AND product_id = ANY(:productIds)
   )
-  SELECT id AS product_id, supply.*, copies AS standing_copies
+  SELECT id AS product_id, supply.*, CASE
+    WHEN (SELECT closed_at FROM points_of_sale WHERE id = :posId) IS NULL THEN copies ELSE 0
+  END AS standing_copies
   FROM unnest(:productIds::uuid[]) AS products (id) LEFT JOIN standing USING (id),
     LATERAL (${EDITION_SUPPLY}) AS supply`);

@@ -28,13 +28,14 @@ type Props = {
 export function AdjustmentForm({ product, reason, posId, onClose }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { pointOfSale, pointsOfSale } = useSelectedPointOfSale();
+  const { pointOfSale, pointsOfSale, openPointsOfSale } = useSelectedPointOfSale();
   const [qty, setQty] = useState(1);
   const [typedText, setTypedText] = useState<TypedText>();
   const [fromId, setFromId] = useState(posId ?? pointOfSale?.id);
   const [chosenToId, setChosenToId] = useState<string>();
 
-  const destinations = reason === "moved" ? pointsOfSale.filter(({ id }) => id !== fromId) : [];
+  const isMove = reason === "moved";
+  const destinations = isMove ? openPointsOfSale.filter(({ id }) => id !== fromId) : [];
   const toId = (destinations.find(({ id }) => id === chosenToId) ?? destinations[0])?.id;
   const level = useStockLookup(fromId, useToday(), [product.id])(product.id);
   const undamagedCount = level ? Math.max(0, level.on_hand - level.damaged) : Infinity;
@@ -86,7 +87,7 @@ export function AdjustmentForm({ product, reason, posId, onClose }: Props) {
         <PillButton label={t("common.cancel")} variant="outline" onPress={onClose} />
         <PillButton
           label={t(`adjustments.save.${reason}`, { figure: qty })}
-          disabled={Boolean(typedText?.error)}
+          disabled={Boolean(typedText?.error) || (isMove && !toId)}
           onPress={() => fromId && save.start(fromId)}
           testID="adjustment-save"
         />

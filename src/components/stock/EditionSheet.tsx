@@ -27,7 +27,8 @@ export function EditionSheet({ item, level, posId, onClose }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const getName = usePointOfSaleNames();
-  const canMove = useSelectedPointOfSale().pointsOfSale.length > 1;
+  const { pointOfSale, openPointsOfSale } = useSelectedPointOfSale();
+  const canMove = openPointsOfSale.some(({ id }) => id !== (posId ?? pointOfSale?.id));
   const [reason, setReason] = useState<AdjustmentReason>();
   const reasons = adjustmentReasonSchema.options.filter((option) => canMove || option !== "moved");
   const summary = [describeCopiesLeft(t, getCopiesLeft(level)), getName(posId ?? null)];

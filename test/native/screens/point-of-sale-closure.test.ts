@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { addStockedStand } from "../../support/scenarios";
 import {
   app,
@@ -43,6 +43,17 @@ test("a closed point of sale leaves Today and its picker", async () => {
 
   expect(getText("today-point-of-sale")).toBe("West Pier");
   expect(getTexts("pos-picker-option")).toEqual([expect.stringContaining("West Pier")]);
+});
+
+test("copies cannot be moved to a closed point of sale", async () => {
+  await backOffice.addPointOfSale(stand.vendor, { name: "Fair", closed_at: new Date() });
+  await app.signIn(stand.vendor, "/stock");
+
+  await press(getRow("stock-row", "Morning Courier"));
+  await press("edition-moved");
+
+  const destinations = within(screen.getByLabelText("Move to"));
+  expect(destinations.getByRole("radio")).toHaveTextContent(/West Pier/);
 });
 
 test("a closed point of sale is reopened from the list", async () => {

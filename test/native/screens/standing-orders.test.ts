@@ -192,6 +192,17 @@ test("a magazine from the catalog is requested for the other stand with one quan
   ]);
 });
 
+test("the list leaves a stand that is closed while it is displayed", async () => {
+  await backOffice.addPointOfSale(vendor, { name: "West Pier" });
+  await app.signIn(vendor, "/standing-orders");
+  expect(getRows("standing-order-row")).toHaveLength(1);
+
+  await backOffice.query("UPDATE points_of_sale SET closed_at = now() WHERE id = $1", [kiosk.id]);
+  await runPoll();
+
+  expect(screen.getByText("No regular copies yet")).toBeOnTheScreen();
+});
+
 describe("a suggested change", () => {
   test("gives its worth a month and its reason", async () => {
     await app.signIn(vendor, "/suggestions");

@@ -17,7 +17,8 @@ function StandingOrderList({ selected }: { selected: PointOfSale }) {
   const { t } = useTranslation();
   const { openPointsOfSale } = useSelectedPointOfSale();
   // Looking at another stand here must not move the one that sales count toward.
-  const [posId, setPosId] = useState(selected.id);
+  const [viewedId, setViewedId] = useState(selected.id);
+  const posId = openPointsOfSale.some(({ id }) => id === viewedId) ? viewedId : selected.id;
   const [searchText, setSearchText] = useState("");
   const { query, items, isSearching } = useStandingOrderList(posId, useFilterText(searchText));
   const hasSeveralStands = openPointsOfSale.length > 1;
@@ -34,7 +35,7 @@ function StandingOrderList({ selected }: { selected: PointOfSale }) {
             label={t("pointsOfSale.picker.title")}
             options={openPointsOfSale.map(({ id, name }) => ({ value: id, label: name }))}
             value={posId}
-            onChange={setPosId}
+            onChange={setViewedId}
             testID="standing-orders-stand"
           />
         )}
