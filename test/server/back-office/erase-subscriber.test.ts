@@ -103,6 +103,16 @@ test("a second erasure changes nothing", async () => {
   expect(await manual.readDatabaseState()).toEqual(expected);
 });
 
+test("a second erasure removes a reply that arrived after the first", async () => {
+  const thread = { thread_type: "subscriber_complaint", thread_id: complaint.id };
+  await createKeyedRequest("POST", "/messages", { ...thread, body: "Sorry, Jo" })();
+  expect(await dumpDatabase(server.databaseUrl)).toContain("Sorry, Jo");
+
+  await manual.runSql("SELECT erase_subscriber(id) FROM subscribers WHERE name = '—';");
+
+  expect(await dumpDatabase(server.databaseUrl)).not.toContain("Sorry, Jo");
+});
+
 test("an unknown id is refused", async () => {
   const id = randomUUID();
   await expect(manual.runSql(`SELECT erase_subscriber('${id}');`)).rejects.toThrow(
