@@ -22,7 +22,8 @@ export type ReturnFields = ReturnType<typeof useReturnFields>;
 type RowKey = Pick<ReturnCount, "product_id" | "pos_id">;
 
 function listChangedProductIds(previous: ReturnDraft["edits"], next: ReturnDraft["edits"]) {
-  return Object.keys({ ...previous, ...next }).filter((id) => previous[id] !== next[id]);
+  const removedIds = Object.keys(previous).filter((id) => !(id in next));
+  return [...Object.keys(next).filter((id) => previous[id] !== next[id]), ...removedIds];
 }
 
 /**

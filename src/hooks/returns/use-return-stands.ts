@@ -1,18 +1,28 @@
 import type { ReturnFormDetail } from "@dawnstand/contract";
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
 import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
-import { useDraftSelector } from "@/src/hooks/use-draft";
 import { useAppSelector } from "@/src/store/hooks";
 import { returnDraft } from "@/src/store/returns/return-drafts";
 import { getSavedCounts } from "@/src/utils/returns/return-counts";
+import type { ReturnDraft } from "@/src/utils/returns/return-draft";
 
 /** Where copies are counted. A null `posId` names no point of sale. */
 export interface ReturnStand {
   posId: string | null;
   name: string;
 }
+
+// Memoised, because a selector runs on every action.
+const listEditedPosIds = weakMapMemoize(({ edits }: ReturnDraft) => {
+  const posIds = new Set<string | null>();
+  for (const productEdits of Object.values(edits)) {
+    for (const { posId } of productEdits) posIds.add(posId);
+  }
+  return [...posIds].sort();
+});
 
 /**
  * A vendor with several points of sale counts at each. Counts that name none, such as the back
@@ -23,23 +33,19 @@ export function useReturnStands(form: ReturnFormDetail) {
   const { pointOfSale, pointsOfSale } = useSelectedPointOfSale();
   const savedCounts = useMemo(() => getSavedCounts(form), [form]);
   const isByStand = pointsOfSale.length > 1 || savedCounts.some((count) => count.pos_id);
-  const hasUnnamedEdit = useDraftSelector(
-    returnDraft,
-    form.id,
-    ({ edits }) =>
-      isByStand && Object.values(edits).some((list) => list.some((edit) => !edit.posId)),
+  const editedPosIds = useAppSelector(
+    (state) => listEditedPosIds(returnDraft.select(state, form.id)),
+    shallowEqual,
   );
+  const hasUnnamedEdit = editedPosIds.includes(null);
 
   // A closed point of sale is listed only while it has copies or counts on this form.
-  const listedPointsOfSale = useAppSelector((state) => {
-    const edits = Object.values(returnDraft.select(state, form.id).edits);
-    return pointsOfSale.filter(
+  const listedPointsOfSale = useMemo(() => pointsOfSale.filter(
       ({ id, closed_at }) =>
         !closed_at ||
         [...form.holdings, ...savedCounts].some(({ pos_id }) => pos_id === id) ||
-        edits.some((list) => list.some((edit) => edit.posId === id)),
-    );
-  }, shallowEqual);
+        editedPosIds.includes(id),
+    ), [editedPosIds, form.holdings, pointsOfSale, savedCounts]);
 
   const stands = useMemo<ReturnStand[]>(() => {
     const unnamedStand = { posId: null, name: t("returns.form.anyStand") };

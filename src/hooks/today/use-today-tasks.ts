@@ -1,4 +1,5 @@
 import type { Clock } from "@dawnstand/contract";
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import { useMemo } from "react";
 import { shallowEqual } from "react-redux";
 import { useGetReturnFormsInfiniteQuery } from "@/src/api/return-forms";
@@ -23,6 +24,9 @@ import {
   type TodayTask,
 } from "@/src/utils/today/list-today-tasks";
 
+// Memoised, because a selector runs on every action, such as a keystroke on another screen.
+const getMemoisedShortfalls = weakMapMemoize(listOpenShortfalls);
+
 /** Today stays mounted during a round, so this selects nothing that changes with every toggle. */
 export function useTodayTasks(clock: Clock): TodayTask[] {
   const today = useToday();
@@ -42,7 +46,7 @@ export function useTodayTasks(clock: Clock): TodayTask[] {
   const { holds } = useHolds();
   const routeShortfalls = useAppSelector(
     (state) =>
-      listOpenShortfalls(vendorTasks?.route_shortfalls ?? [], selectRoute(state, today)?.stops),
+      vendorTasks && getMemoisedShortfalls(vendorTasks.route_shortfalls, selectRoute(state, today)?.stops),
     shallowEqual,
   );
 
@@ -58,7 +62,7 @@ export function useTodayTasks(clock: Clock): TodayTask[] {
       selectedPosId,
       shortages: deliveryTasks?.shortages ?? [],
       holds,
-      routeShortfalls,
+      routeShortfalls: routeShortfalls ?? [],
     },
     clock,
   );

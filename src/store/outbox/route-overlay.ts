@@ -9,7 +9,8 @@ import {
   type RouteStop,
   type ShownStop,
 } from "@dawnstand/contract";
-import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
+import { createSelector, lruMemoize, weakMapMemoize } from "@reduxjs/toolkit";
+import { shallowEqual } from "react-redux";
 import { shareStructure } from "@/src/utils/share-structure";
 import { selectVendor } from "../session/slice";
 import type { RootState } from "../types";
@@ -17,7 +18,6 @@ import type { EntryOutcome, OutboxEntry, SyncStatus } from "./entry";
 import { predictDelivery, type DeliveryWrite } from "./kinds/delivery";
 import { routeStopsApi } from "./route-query";
 import { selectEntries } from "./slice";
-import type { Snapshot } from "./snapshots";
 
 export interface LiveStop extends RouteStop {
   /** Null for an undelivered stop with no write in the outbox. */
@@ -51,8 +51,7 @@ export function findTappedStop(
   );
 }
 
-// Both are memoised, so that a toggle on a long route builds only its own stop.
-const createSavedRoute = weakMapMemoize((route: DeliveryRoute): LiveRoute => {
+function createSavedRoute(route: DeliveryRoute): LiveRoute {
   const changes = new Map(route.changes.map(({ subscriber, kind }) => [subscriber.id, kind]));
   const shownStopsBySubscriber = new Map<string, ShownStop[]>();
   const stops = route.items.map((stop): LiveStop => {
@@ -69,8 +68,9 @@ const createSavedRoute = weakMapMemoize((route: DeliveryRoute): LiveRoute => {
     )
     .map(({ subscriber }) => subscriber);
   return { stops, products: route.products, posId: route.pos_id, droppedSubscribers };
-});
+}
 
+// Memoised, so that a toggle on a long route builds only its own stop.
 const applyWrite = weakMapMemoize(
   (stop: LiveStop, write: DeliveryWrite, outcome: EntryOutcome): LiveStop => ({
     ...stop,
@@ -112,13 +112,8 @@ const indexStops = weakMapMemoize(
 );
 
 function overlayEntries(
-  snapshot: Snapshot<DeliveryRoute>,
-  entries: OutboxEntry[],
-  date: CalendarDate,
-  vendorId: string,
+  route: LiveRoute, entries: OutboxEntry[], vendorId: string
 ): LiveRoute {
-  const route = createSavedRoute(snapshot);
-  const includedIds = new Set(snapshot.includedEntryIds);
   const indexesById = indexStops(route.stops);
   const stops = [...route.stops];
 
@@ -130,8 +125,8 @@ function overlayEntries(
     return stop ? stops.indexOf(stop) : stops.length;
   }
 
-  for (const { id, write, outcome } of entries) {
-    if (write.kind !== "delivery" || write.date !== date || includedIds.has(id)) continue;
+  for (const { write, outcome } of entries) {
+    if (write.kind !== "delivery") continue;
     const index = findIndex(write);
     const stop = stops[index] ?? createRemovedStop(write, vendorId);
     if (stop) stops[index] = applyWrite(stop, write, outcome);
@@ -142,14 +137,31 @@ function overlayEntries(
 
 const getRouteSelector = weakMapMemoize((date: CalendarDate) => {
   const selectQuery = routeStopsApi.endpoints.getRoute.select(date);
+  const selectSnapshot = (state: RootState) => selectQuery(state).data;
+  // Shared separately, or every tap after a new snapshot would compare each stop field by field.
+  const selectSavedRoute = createSelector(
+    [selectSnapshot],
+    shareStructure((snapshot) => snapshot && createSavedRoute(snapshot)),
+  );
+  // A sale leaves this list's identity as it is.
+  const selectUnreadMarks = createSelector(
+    [selectSnapshot, selectEntries],
+    (snapshot, entries) => {
+      const includedIds = new Set(snapshot?.includedEntryIds);
+      return entries.filter(
+        ({ id, write }) => write.kind === "delivery" && write.date === date && !includedIds.has(id),
+      );
+    },
+    { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
+  );
   return createSelector(
     [
-      (state: RootState) => selectQuery(state).data,
-      selectEntries,
+      selectSavedRoute,
+      selectUnreadMarks,
       (state: RootState) => selectVendor(state)?.id,
     ],
-    shareStructure((snapshot, entries, vendorId) =>
-      snapshot && vendorId ? overlayEntries(snapshot, entries, date, vendorId) : undefined,
+    shareStructure((route, entries, vendorId) =>
+      route && vendorId ? overlayEntries(route, entries, vendorId) : undefined,
     ),
   );
 });

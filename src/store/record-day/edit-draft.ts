@@ -1,4 +1,5 @@
 import { dailyLogKeySchema, type DailyLogKey } from "@dawnstand/contract";
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import { z } from "zod";
 import { defineDraft } from "../drafts";
 import { saveRowSchema, type SaveRow, type SaveWrite } from "../outbox/kinds/save";
@@ -15,6 +16,11 @@ const draftSchema = z.array(dailyLogKeySchema.extend({ edits: z.array(editSchema
 type Edit = z.infer<typeof editSchema>;
 
 const NO_EDITS: Edit[] = [];
+
+// Memoised, because every rendered row selects its edit on every action.
+const indexEdits = weakMapMemoize(
+  (edits: Edit[]) => new Map(edits.map((edit) => [edit.product.id, edit])),
+);
 
 export function isSameLog(left: DailyLogKey, right: DailyLogKey): boolean {
   return left.pos_id === right.pos_id && left.date === right.date;
@@ -102,7 +108,7 @@ export function defineEditDraft(name: string, { prepareRow, isInvalid }: EditDra
     selectLogKeys: (state: RootState): DailyLogKey[] => draft.select(state),
     selectEdits,
     selectEdit: (state: RootState, key: DailyLogKey, productId: string) =>
-      selectEdits(state, key).find((edit) => edit.product.id === productId),
+      indexEdits(selectEdits(state, key)).get(productId),
     selectInvalidProductId,
     setEdit,
     discardEdits,
