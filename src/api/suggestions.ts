@@ -6,7 +6,7 @@ import type {
 } from "@dawnstand/contract";
 import { api } from "./base-api";
 
-const suggestionsApi = api.injectEndpoints({
+export const suggestionsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getSuggestions: build.query<SuggestionPage, SuggestionQuery>({
       query: (params) => ({ url: "/suggestions", params }),

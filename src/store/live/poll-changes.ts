@@ -5,7 +5,8 @@ import {
 } from "@dawnstand/contract";
 import { shallowEqual } from "react-redux";
 import { api, type TagType } from "@/src/api/base-api";
-import { readClock } from "../clock";
+import { returnFormsApi } from "@/src/api/return-forms";
+import { readClock, selectClockOffsetMs } from "../clock";
 import { isArrival, updateCachedComplaints } from "../complaints/cached-complaints";
 import { complaintsArrived, cursorAdvanced, selectPollCursor } from "../complaints/live-complaints";
 import { selectNextEntry } from "../outbox/slice";
@@ -25,6 +26,16 @@ function buildParams(state: RootState) {
   const figures_since = figureVersion === null || selectNextEntry(state) ? "latest" : figureVersion;
   // Without a marker, the request only obtains one from the plain list.
   return since === null ? { limit: 1, figures_since } : { since, figures_since };
+}
+
+/** A deadline changes no row, yet it passes the form's copies to the next form that lists them. */
+function hasFormClosedSinceFetch(state: RootState): boolean {
+  const { data, fulfilledTimeStamp = 0 } = returnFormsApi.endpoints.getReturnForms.select()(state);
+  const fetchedAtMs = fulfilledTimeStamp + selectClockOffsetMs(state);
+  const nowMs = readClock(state).now.getTime();
+  return (data?.pages ?? [])
+    .flatMap((page) => page.items.map((form) => Date.parse(form.deadline)))
+    .some((deadlineMs) => deadlineMs > fetchedAtMs && deadlineMs <= nowMs);
 }
 
 /** Returns true if a complaint has arrived. */
@@ -63,6 +74,7 @@ export function pollChanges(signal?: AbortSignal): AppThunk<Promise<TagType[] | 
     const { urgentTags, deferredTags } = listChangedTags(changed);
     // A stop is flagged when its subscriber has complained.
     if (cursor.since !== null && dispatch(receiveComplaints(data))) urgentTags.push("Route");
+    if (hasFormClosedSinceFetch(getState())) deferredTags.push("ReturnForm");
 
     // Many responses depend on the date, such as a product's kind and what Today lists.
     if (isReset || date !== cursor.date) dispatch(cacheOutdated());

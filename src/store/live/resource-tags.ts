@@ -4,34 +4,37 @@ import type { TagType } from "@/src/api/base-api";
 /** The queries that a change of each resource outdates. */
 const TAGS_BY_RESOURCE: Record<Resource, TagType[]> = {
   alerts: ["Alert"],
-  "daily-logs": ["DailyLog", "ReturnForm", "Sales", "Stock", "Tasks"],
-  me: [],
+  "daily-logs": ["DailyLog", "ReturnForm", "Sales", "Stock", "Suggestion", "Tasks"],
+  // A suggestion is valued at the vendor's discount.
+  me: ["Suggestion"],
   messages: ["Alert", "Message"],
   movements: ["Movement"],
   news: ["Alert", "News"],
   "order-complaints": ["Alert", "OrderComplaint", "Order", "Tasks"],
-  orders: ["Alert", "Order", "Reservation", "StandingOrder", "Tasks"],
+  orders: ["Alert", "Order", "Reservation", "StandingOrder", "Suggestion", "Tasks"],
   "points-of-sale": ["PointOfSale", "Route"],
-  "product-details": ["DailyLog", "Order", "Return", "ReturnForm", "Route", "Tasks"],
-  products: ["Product", "Stock"],
-  reservations: ["Reservation", "ReturnForm"],
+  "product-details": ["DailyLog", "Order", "Return", "ReturnForm", "Route", "Sales", "SubscriberComplaint", "Tasks"],
+  products: ["Product", "StandingOrder", "Stock", "Suggestion"],
+  reservations: ["Reservation", "ReturnForm", "Suggestion"],
   "return-forms": ["ReturnForm", "Return"],
   returns: ["Alert", "Return", "ReturnForm", "Tasks"],
   // A complaint shows its subscriber, whose changes count as the route's.
   "route-stops": ["Route", "SubscriberComplaint", "Tasks"],
-  "standing-orders": ["Reservation", "StandingOrder"],
-  stock: ["Stock", "ReturnForm", "Sales", "Tasks"],
+  "standing-orders": ["Reservation", "StandingOrder", "Suggestion"],
+  stock: ["Stock", "ReturnForm", "Sales", "Suggestion", "Tasks"],
   "subscriber-complaints": ["SubscriberComplaint"],
 };
 
 /** Every phone of a distributor learns of these within 3 s, and their queries are costly. */
 const DEFERRED_RESOURCES: Resource[] = ["product-details", "products", "return-forms"];
 
-/** Sales reports also change with the phones' own figures, which `changed` leaves out. */
+/** These also change with the phones' own figures, which `changed` leaves out. */
+const FIGURE_REPORT_TAGS: TagType[] = ["Sales", "Suggestion"];
+
 const LIVE_TAGS = new Set<string>(
   Object.values(TAGS_BY_RESOURCE)
     .flat()
-    .filter((type) => type !== "Sales"),
+    .filter((type) => !FIGURE_REPORT_TAGS.includes(type)),
 );
 
 /** False for a query with changes that no poll reports. It is refetched whenever a screen mounts it. */

@@ -3,6 +3,7 @@ import { assortmentApi } from "@/src/api/assortment";
 import { api } from "@/src/api/base-api";
 import { cacheOrder, ordersApi } from "@/src/api/orders";
 import { stockApi } from "@/src/api/stock";
+import { readClock } from "@/src/store/clock";
 import { MAX_HEAVY_DELAY_MS, MAX_SCREEN_DELAY_MS } from "@/src/store/live/live-sync";
 import { getTestDate } from "../../support/back-office.ts";
 import { forwardRequest, respondWithError } from "../../support/fault-proxy.ts";
@@ -98,6 +99,19 @@ test("a catalog change is refetched after the phone's own random delay", async (
   advanceClock(MAX_HEAVY_DELAY_MS / 2);
 
   expect(new Set(await poll())).toEqual(new Set(["/assortment", "/stock"]));
+});
+
+test("the return forms are refetched once when a deadline passes", async () => {
+  const { phone, vendor, courier, poll, resume } = await setUpLivePhone(server);
+  const deadline = new Date(phone.select(readClock).now.getTime() + MAX_HEAVY_DELAY_MS);
+  await backOffice.addReturnForm(vendor, [courier], { deadline });
+  await resume();
+
+  advanceClock(2 * MAX_HEAVY_DELAY_MS);
+  expect(await poll()).toContain("/return-forms");
+
+  advanceClock(MAX_SCREEN_DELAY_MS);
+  expect(await poll()).toEqual([]);
 });
 
 test("a screen that opens refetches only what has changed", async () => {
