@@ -2,7 +2,7 @@ import { z } from "zod";
 import { dateSchema, idSchema, instantSchema, moneySchema } from "../common/fields.ts";
 import { dailyLogKeySchema } from "../daily-logs/schemas.ts";
 import { productSchema } from "../products/schemas.ts";
-import { loggedEditionSchema } from "../stock/schemas.ts";
+import { loggedEditionSchema, stockSourcesSchema } from "../stock/schemas.ts";
 import { returnPeriodSchema } from "../returns/schemas.ts";
 
 export const SALES_DAY_COUNTS = [7, 30, 90] as const;
@@ -41,7 +41,7 @@ export type SellThroughItem = z.infer<typeof sellThroughItemSchema>;
 
 const sellThroughPublicationSchema = sellThroughItemSchema.extend({
   /** The editions whose sales can still change. Their `sold` can exceed their `received`. */
-  open_editions: z.array(loggedEditionSchema.extend({ received: z.int(), sold: z.int() })),
+  open_editions: z.array(loggedEditionSchema.extend({ received: z.int(), sold: z.int(), sources: stockSourcesSchema })),
 });
 export type SellThroughPublication = z.infer<typeof sellThroughPublicationSchema>;
 

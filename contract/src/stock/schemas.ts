@@ -64,12 +64,12 @@ export const stockSourceSchema = z.object({
 });
 export type StockSource = z.infer<typeof stockSourceSchema>;
 
-const sourcesSchema = z.array(stockSourceSchema).default([]);
+export const stockSourcesSchema = z.array(stockSourceSchema).default([]);
 
 const stockSnapshotSchema = stockLevelSchema.extend({
   ...loggedEditionSchema.shape,
   vendor_on_hand: z.int(),
-  sources: sourcesSchema,
+  sources: stockSourcesSchema,
 });
 export type StockSnapshot = z.infer<typeof stockSnapshotSchema>;
 
@@ -78,7 +78,7 @@ export const holdingSchema = loggedEditionSchema.extend({
   pos_id: idSchema,
   on_hand: z.int(),
   reserved: z.int().default(0),
-  sources: sourcesSchema,
+  sources: stockSourcesSchema,
 });
 export type Holding = z.infer<typeof holdingSchema>;
 

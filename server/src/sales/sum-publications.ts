@@ -10,18 +10,31 @@ export interface OrderedEdition {
   cover_url: string | null;
 }
 
+/** Lists the first of `editions` whose figures a phone's unsent writes can still change. */
+export function listOpenEditionIds(
+  editions: readonly OrderedEdition[],
+  levelsByProductId: ReadonlyMap<string, StockSnapshot>,
+): string[] {
+  return editions
+    .flatMap(({ id }) => levelsByProductId.get(id) ?? [])
+    .filter((level) => level.on_hand > 0 || level.recent_logs.length > 0)
+    .slice(0, OPEN_EDITION_LIMIT)
+    .map((level) => level.product_id);
+}
+
 /** `editions` are newest first, so a publication takes the title and cover of its latest edition. */
 export function sumPublications(
   editions: readonly OrderedEdition[],
   levelsByProductId: ReadonlyMap<string, StockSnapshot>,
+  openLevelsByProductId: ReadonlyMap<string, StockSnapshot>,
 ): SellThroughPublication[] {
   const publications = new Map<string, SellThroughPublication>();
-  let openEditionCount = 0;
   for (const { id, ...identity } of editions) {
-    const level = levelsByProductId.get(id);
+    const openLevel = openLevelsByProductId.get(id);
+    const level = openLevel ?? levelsByProductId.get(id);
     const received = level ? level.received + level.moved : 0;
     if (!level || received <= 0) continue;
-    const { recent_logs } = level;
+    const { recent_logs, sources } = level;
     const sold = level.sold + level.delivered;
 
     const publication = publications.get(identity.publication_id) ?? {
@@ -34,10 +47,8 @@ export function sumPublications(
     publication.received += received;
     publication.sold += Math.min(sold, received);
 
-    const isOpen = level.on_hand > 0 || recent_logs.length > 0;
-    if (isOpen && openEditionCount < OPEN_EDITION_LIMIT) {
-      publication.open_editions.push({ product_id: id, received, sold, recent_logs });
-      openEditionCount += 1;
+    if (openLevel) {
+      publication.open_editions.push({ product_id: id, received, sold, recent_logs, sources });
     }
   }
   return [...publications.values()].sort((left, right) => left.title.localeCompare(right.title));

@@ -15,6 +15,8 @@ import { useReturnPrefill } from "@/src/hooks/returns/use-return-prefill";
 import { useReturnStands } from "@/src/hooks/returns/use-return-stands";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
+import { useAppSelector } from "@/src/store/hooks";
+import { selectLocalSources } from "@/src/store/stock/local-changes";
 import type { QueryState } from "@/src/utils/requests/query-state";
 import {
   createReturnRow,
@@ -22,6 +24,7 @@ import {
   type ReturnRow,
 } from "@/src/utils/returns/return-counts";
 import { parseCountKey } from "@/src/utils/returns/return-draft";
+import { sumLostCopies } from "@/src/utils/stock/live-return-form";
 import { DeleteReturnButton } from "./DeleteReturnButton";
 import { ReturnCountRow } from "./ReturnCountRow";
 import { ReturnEditorFooter } from "./ReturnEditorFooter";
@@ -47,10 +50,11 @@ export function ReturnEditor({ form, query, shouldPrefill }: Props) {
   // Fixed when the filter is switched on, so that a row does not vanish while it is edited.
   const [filterIds, setFilterIds] = useState<ReadonlySet<string> | null>(null);
 
-  const rows = useMemo(
-    () => form.items.map((item) => createReturnRow(item, posId)),
-    [form.items, posId],
-  );
+  const sources = useAppSelector(selectLocalSources);
+  const rows = useMemo(() => {
+    const lostCounts = sumLostCopies(form, posId, sources);
+    return form.items.map((item) => createReturnRow(item, posId, lostCounts.get(item.product.id)));
+  }, [form, posId, sources]);
   const list = useCountList(
     useMemo(() => rows.filter((row) => filterIds?.has(row.product_id) ?? true), [filterIds, rows]),
   );

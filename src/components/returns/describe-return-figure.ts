@@ -14,9 +14,11 @@ export function describeReturnFigure(
   const isOverCap = hasCopies && checkReturnQuantity(totalQty, row.cap) !== null;
   const hasWarning = hasCopies && !isOverCap && isOverStock(row, count, totalQty);
   const overCapKey = totalQty === count?.qty ? "overCap" : "overCapInAll";
+  const describeExcess = () =>
+    row.lostCount > 0 ? t("returns.form.overStockWithLoss", { count: row.lostCount }) : t("returns.form.overStock");
   return {
     count,
     error: isOverCap ? t(`returns.form.${overCapKey}`, { cap: row.cap }) : undefined,
-    warning: hasWarning ? t("returns.form.overStock") : undefined,
+    warning: hasWarning ? describeExcess() : undefined,
   };
 }

@@ -41,6 +41,22 @@ function getLiveHolding(holding: Holding, localState: LocalStockState): Holding 
   };
 }
 
+/** Returns the copies entered as lost at `posId`, or at every point of sale if that is null, by product id. */
+export function sumLostCopies(
+  form: ReturnForm,
+  posId: string | null,
+  sources: LocalSources,
+): Map<string, number> {
+  const lostCounts = new Map<string, number>();
+  for (const holding of listHoldings(form, sources)) {
+    if (posId !== null && holding.pos_id !== posId) continue;
+    const fetchedCount = holding.sources.reduce((total, { lost = 0 }) => total + lost, 0);
+    const count = fetchedCount + sumSourceChanges(holding, holding.pos_id, sources).lost;
+    lostCounts.set(holding.product_id, (lostCounts.get(holding.product_id) ?? 0) + count);
+  }
+  return lostCounts;
+}
+
 /** Lists by how many copies the outbox raises or lowers each of the form's unsold figures. */
 function listUnsoldChanges(form: ReturnForm, localState: LocalStockState) {
   const { openLogs, sources, reservations } = localState;
