@@ -98,7 +98,7 @@ test("a catalog change is refetched after the phone's own random delay", async (
 
   advanceClock(MAX_HEAVY_DELAY_MS / 2);
 
-  expect(new Set(await poll())).toEqual(new Set(["/assortment", "/stock"]));
+  expect(new Set(await poll())).toEqual(new Set(["/assortment", "/reservations", "/stock"]));
 });
 
 test("the return forms are refetched once when a deadline passes", async () => {
