@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from "vitest";
 import { getTestDate } from "../support/back-office.ts";
 import { setUpTestServer } from "../support/test-server.ts";
-import { addWeeklyHistory } from "../support/scenarios.ts";
+import { addWeeklyHistory, createReturnInput } from "../support/scenarios.ts";
 
 const OTHER_ISSN_BARCODE = "9772049363002";
 
@@ -50,6 +50,34 @@ describe("GET /suggestions", () => {
     await addHistory();
     await backOffice.addOrder(kiosk, [{ product_id: (await addEdition(-29)).id, qty: 30 }]);
     await addEdition(6);
+    expect(await listSuggestions()).toMatchObject([{ qty: 23, forecast: { edition_count: 3 } }]);
+  });
+
+  /** Adds an off-sale edition of 30 copies, of which `qty` were damaged or lost. */
+  async function addAdjustedEdition(reason, qty, counter_sold) {
+    const edition = await addEdition(-29);
+    await backOffice.addOrder(kiosk, [{ product_id: edition.id, qty: 30 }]);
+    await backOffice.addDailyLog(kiosk, edition, { date: getTestDate(-29), counter_sold });
+    await client.post("/stock-adjustments", { pos_id: kiosk.id, product_id: edition.id, reason, qty });
+    return edition;
+  }
+
+  test("counts an edition as sold out when only its damaged copies were returned", async () => {
+    await addHistory();
+    await addEdition(6);
+    const edition = await addAdjustedEdition("damaged", 14, 16);
+    const form = await backOffice.addReturnForm(vendor, [edition]);
+
+    const response = await client.post("/returns", createReturnInput(form, edition, 14));
+
+    expect(response.body.state).toBe("submitted");
+    expect(await listSuggestions()).toMatchObject([{ forecast: { sell_out_count: 1 } }]);
+  });
+
+  test("ignores an edition of which no copy was for sale", async () => {
+    await addHistory();
+    await addEdition(6);
+    await addAdjustedEdition("lost", 30, 0);
     expect(await listSuggestions()).toMatchObject([{ qty: 23, forecast: { edition_count: 3 } }]);
   });
 

@@ -7,6 +7,7 @@ import {
 
 /** What one point of sale did with an edition that is no longer on sale. */
 export interface EditionOutcome extends DatedEdition {
+  /** The copies that could be sold or delivered: after moves, and neither lost nor damaged. */
   received: number;
   sold: number;
   delivered: number;

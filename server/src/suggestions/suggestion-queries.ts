@@ -38,15 +38,20 @@ export const selectPublicationHistories = prepareQuery<
     WHERE outcome.product_id = ANY (ARRAY(SELECT id FROM past_editions))
       AND outcome.vendor_id = :vendorId AND pos_id = :posId AND is_collected
     GROUP BY outcome.product_id
+  ), damages AS (
+    -- A stock level omits the damaged copies that have been returned.
+    SELECT product_id AS id, sum(qty)::integer AS damaged_count FROM stock_adjustments
+    WHERE pos_id = :posId AND reason = 'damaged' AND undone_at IS NULL GROUP BY product_id
   )
   SELECT publication_id, json_agg(json_build_object(
     'edition_date', edition_date, 'delivered', delivered,
-    'received', received + moved - lost - damaged - coalesce(collected, 0),
+    'received', for_sale_count - coalesce(collected, 0),
     'sold', greatest(sold - coalesce(collected, 0), 0)
   ) ORDER BY edition_date DESC) AS history
-  FROM past_editions LEFT JOIN collections USING (id)
-  JOIN get_stock_levels(:vendorId, :posId, ARRAY(SELECT id FROM past_editions)) ON product_id = id
-  WHERE sold + delivered > 0 OR (received > 0 AND EXISTS (
+  FROM past_editions LEFT JOIN collections USING (id) LEFT JOIN damages USING (id)
+  JOIN get_stock_levels(:vendorId, :posId, ARRAY(SELECT id FROM past_editions)) ON product_id = id,
+  LATERAL (SELECT received + moved - lost - coalesce(damaged_count, 0) AS for_sale_count) AS supply
+  WHERE sold + delivered > 0 OR (for_sale_count > 0 AND EXISTS (
     SELECT FROM daily_logs WHERE pos_id = :posId AND date >= edition_date AND date < next_date))
   GROUP BY publication_id`);
 
