@@ -14,8 +14,8 @@ import type { RootState } from "../types";
 import type { OutboxEntry, SyncStatus } from "./entry";
 import { listProducts, predictLogChanges } from "./kinds";
 import { dailyLogsApi } from "./log-query";
-import { selectEntries } from "./slice";
 import type { Snapshot } from "./snapshots";
+import { createUnreadEntriesSelector } from "./unread-entries";
 
 export interface LogRow extends LogFigures, Pick<DailyLogRow, "product_id" | "product" | "price"> {
   syncStatus: SyncStatus;
@@ -82,11 +82,9 @@ function markRefusedEntry(rows: RowsByProductId, entry: OutboxEntry, posId: stri
 
 function overlayEntries(
   snapshot: Snapshot<DailyLog> | undefined,
-  allEntries: OutboxEntry[],
-  { pos_id: posId, date }: DailyLogKey,
+  entries: OutboxEntry[],
+  posId: string,
 ): RowsByProductId {
-  const includedIds = new Set(snapshot?.includedEntryIds);
-  const entries = allEntries.filter(({ id, write }) => write.date === date && !includedIds.has(id));
   const rows: RowsByProductId = {};
   setSavedRows(rows, snapshot?.items ?? [], posId);
   for (const entry of entries) {
@@ -104,8 +102,8 @@ const getLogSelector = weakMapMemoize((posId: string, date: CalendarDate) => {
   const selectQuery = dailyLogsApi.endpoints.getDailyLog.select(key);
   const selectSnapshot = (state: RootState) => selectQuery(state).data;
   const selectRows = createSelector(
-    [selectSnapshot, selectEntries],
-    shareStructure((snapshot, entries) => overlayEntries(snapshot, entries, key)),
+    [selectSnapshot, createUnreadEntriesSelector(selectSnapshot, (write) => write.date === date)],
+    shareStructure((snapshot, entries) => overlayEntries(snapshot, entries, posId)),
   );
   return createSelector(
     [selectRows, (state: RootState) => selectSnapshot(state) !== undefined],

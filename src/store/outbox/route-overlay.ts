@@ -9,15 +9,14 @@ import {
   type RouteStop,
   type ShownStop,
 } from "@dawnstand/contract";
-import { createSelector, lruMemoize, weakMapMemoize } from "@reduxjs/toolkit";
-import { shallowEqual } from "react-redux";
+import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import { shareStructure } from "@/src/utils/share-structure";
 import { selectVendor } from "../session/slice";
 import type { RootState } from "../types";
 import type { EntryOutcome, OutboxEntry, SyncStatus } from "./entry";
 import { predictDelivery, type DeliveryWrite } from "./kinds/delivery";
 import { routeStopsApi } from "./route-query";
-import { selectEntries } from "./slice";
+import { createUnreadEntriesSelector } from "./unread-entries";
 
 export interface LiveStop extends RouteStop {
   /** Null for an undelivered stop with no write in the outbox. */
@@ -143,17 +142,7 @@ const getRouteSelector = weakMapMemoize((date: CalendarDate) => {
     [selectSnapshot],
     shareStructure((snapshot) => snapshot && createSavedRoute(snapshot)),
   );
-  // A sale leaves this list's identity as it is.
-  const selectUnreadMarks = createSelector(
-    [selectSnapshot, selectEntries],
-    (snapshot, entries) => {
-      const includedIds = new Set(snapshot?.includedEntryIds);
-      return entries.filter(
-        ({ id, write }) => write.kind === "delivery" && write.date === date && !includedIds.has(id),
-      );
-    },
-    { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
-  );
+  const selectUnreadMarks = createUnreadEntriesSelector(selectSnapshot, (write) => write.kind === "delivery" && write.date === date);
   return createSelector(
     [
       selectSavedRoute,
