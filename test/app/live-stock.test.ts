@@ -109,7 +109,9 @@ test("unsent sales raise an edition's sell-through to at most what it received",
   const publication = { received: 50, sold: 25, open_editions: [snapshot] };
 
   const item = getLiveSellThrough(publication, null, {
- openLogs: [createOpenLog({ counter_sold: 99 })], sources: new Map() });
+    openLogs: [createOpenLog({ counter_sold: 99 })],
+    sources: new Map(),
+  });
 
   expect(item).toEqual({ received: 50, sold: 40 });
 });
@@ -117,28 +119,34 @@ test("unsent sales raise an edition's sell-through to at most what it received",
 test.each([
   ["count", { id: "order", received: 12, checkIn: {} }, 42],
   ["move", { id: "move", moved: -6 }, 44],
-])("an unsent %s changes the copies that sell-through is out of", (_kind, source, expectedCount) => {
-  const edition = { ...snapshot, sources: [{ id: "order", pos_id: "station", received: 20 }] };
-  const publication = { received: 50, sold: 25, open_editions: [edition] };
-  const sources = new Map([["courier", [{ ...source, pos_id: "station", isWaiting: true }]]]);
+])(
+  "an unsent %s changes the copies that sell-through is out of",
+  (_kind, source, expectedCount) => {
+    const edition = { ...snapshot, sources: [{ id: "order", pos_id: "station", received: 20 }] };
+    const publication = { received: 50, sold: 25, open_editions: [edition] };
+    const sources = new Map([["courier", [{ ...source, pos_id: "station", isWaiting: true }]]]);
 
-  const item = getLiveSellThrough(publication, "station", { openLogs: [], sources });
+    const item = getLiveSellThrough(publication, "station", { openLogs: [], sources });
 
-  expect(item).toEqual({ received: expectedCount, sold: 25 });
-});
+    expect(item).toEqual({ received: expectedCount, sold: 25 });
+  },
+);
 
 test.each([
   ["station", 6],
   ["stall", 1],
   [null, 7],
-])("a return form's lost copies at %s count each sent and unsent loss once", (posId, expectedCount) => {
-  const sentLoss = { id: "rain", pos_id: "station", lost: 6 };
-  const unsentLoss = { id: "theft", pos_id: "stall", lost: 1 };
-  const holdings = [
-    { product_id: "courier", pos_id: "station", sources: [sentLoss] },
-    { product_id: "courier", pos_id: "stall", sources: [] },
-  ];
-  const sources = new Map([["courier", [sentLoss, unsentLoss]]]);
+])(
+  "a return form's lost copies at %s count each sent and unsent loss once",
+  (posId, expectedCount) => {
+    const sentLoss = { id: "rain", pos_id: "station", lost: 6 };
+    const unsentLoss = { id: "theft", pos_id: "stall", lost: 1 };
+    const holdings = [
+      { product_id: "courier", pos_id: "station", sources: [sentLoss] },
+      { product_id: "courier", pos_id: "stall", sources: [] },
+    ];
+    const sources = new Map([["courier", [sentLoss, unsentLoss]]]);
 
-  expect(sumLostCopies({ holdings }, posId, sources).get("courier")).toBe(expectedCount);
-});
+    expect(sumLostCopies({ holdings }, posId, sources).get("courier")).toBe(expectedCount);
+  },
+);

@@ -58,7 +58,12 @@ describe("GET /suggestions", () => {
     const edition = await addEdition(-29);
     await backOffice.addOrder(kiosk, [{ product_id: edition.id, qty: 30 }]);
     await backOffice.addDailyLog(kiosk, edition, { date: getTestDate(-29), counter_sold });
-    await client.post("/stock-adjustments", { pos_id: kiosk.id, product_id: edition.id, reason, qty });
+    await client.post("/stock-adjustments", {
+      pos_id: kiosk.id,
+      product_id: edition.id,
+      reason,
+      qty,
+    });
     return edition;
   }
 

@@ -41,7 +41,9 @@ export type SellThroughItem = z.infer<typeof sellThroughItemSchema>;
 
 const sellThroughPublicationSchema = sellThroughItemSchema.extend({
   /** The editions whose sales can still change. Their `sold` can exceed their `received`. */
-  open_editions: z.array(loggedEditionSchema.extend({ received: z.int(), sold: z.int(), sources: stockSourcesSchema })),
+  open_editions: z.array(
+    loggedEditionSchema.extend({ received: z.int(), sold: z.int(), sources: stockSourcesSchema }),
+  ),
 });
 export type SellThroughPublication = z.infer<typeof sellThroughPublicationSchema>;
 

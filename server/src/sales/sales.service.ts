@@ -70,7 +70,13 @@ export class SalesService {
     const productIds = editions.map((edition) => edition.id);
     const levels = await this.stock.loadStockLevels(this.manager, scope, productIds, period.posId);
     const openIds = listOpenEditionIds(editions, levels);
-    const openLevels = await this.stock.loadStockLevels(this.manager, scope, openIds, period.posId, { withSources: true });
+    const openLevels = await this.stock.loadStockLevels(
+      this.manager,
+      scope,
+      openIds,
+      period.posId,
+      { withSources: true },
+    );
     const publications = sumPublications(editions, levels, openLevels);
     const items = publications.map(({ publication_id, title, cover_url, received, sold }) => ({
       publication_id,

@@ -15,7 +15,9 @@ export function describeReturnFigure(
   const hasWarning = hasCopies && !isOverCap && isOverStock(row, count, totalQty);
   const overCapKey = totalQty === count?.qty ? "overCap" : "overCapInAll";
   const describeExcess = () =>
-    row.lostCount > 0 ? t("returns.form.overStockWithLoss", { count: row.lostCount }) : t("returns.form.overStock");
+    row.lostCount > 0
+      ? t("returns.form.overStockWithLoss", { count: row.lostCount })
+      : t("returns.form.overStock");
   return {
     count,
     error: isOverCap ? t(`returns.form.${overCapKey}`, { cap: row.cap }) : undefined,

@@ -40,12 +40,16 @@ export function useReturnStands(form: ReturnFormDetail) {
   const hasUnnamedEdit = editedPosIds.includes(null);
 
   // A closed point of sale is listed only while it has copies or counts on this form.
-  const listedPointsOfSale = useMemo(() => pointsOfSale.filter(
-      ({ id, closed_at }) =>
-        !closed_at ||
-        [...form.holdings, ...savedCounts].some(({ pos_id }) => pos_id === id) ||
-        editedPosIds.includes(id),
-    ), [editedPosIds, form.holdings, pointsOfSale, savedCounts]);
+  const listedPointsOfSale = useMemo(
+    () =>
+      pointsOfSale.filter(
+        ({ id, closed_at }) =>
+          !closed_at ||
+          [...form.holdings, ...savedCounts].some(({ pos_id }) => pos_id === id) ||
+          editedPosIds.includes(id),
+      ),
+    [editedPosIds, form.holdings, pointsOfSale, savedCounts],
+  );
 
   const stands = useMemo<ReturnStand[]>(() => {
     const unnamedStand = { posId: null, name: t("returns.form.anyStand") };

@@ -13,9 +13,9 @@ export function useSellThroughRanking(
   const openLogs = useOpenLogs();
   const sources = useAppSelector(selectLocalSources);
   return useMemo(() => {
-    const items = sellThrough?.publications.map((publication) =>
-      getLiveSellThrough(publication, posId ?? null, { openLogs, sources }),
-    ).filter((item) => item.received > 0);
+    const items = sellThrough?.publications
+      .map((publication) => getLiveSellThrough(publication, posId ?? null, { openLogs, sources }))
+      .filter((item) => item.received > 0);
     return items && rankSellThrough(items);
   }, [sellThrough, posId, openLogs, sources]);
 }

@@ -46,7 +46,8 @@ export function useTodayTasks(clock: Clock): TodayTask[] {
   const { holds } = useHolds();
   const routeShortfalls = useAppSelector(
     (state) =>
-      vendorTasks && getMemoisedShortfalls(vendorTasks.route_shortfalls, selectRoute(state, today)?.stops),
+      vendorTasks &&
+      getMemoisedShortfalls(vendorTasks.route_shortfalls, selectRoute(state, today)?.stops),
     shallowEqual,
   );
 

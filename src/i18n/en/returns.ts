@@ -27,8 +27,10 @@ export const returns = {
     unfill: "Undo",
     overCap: "More than the copies delivered to you: you can return {{cap, number}} at most",
     overStock: "More than your records show unsold",
-    overStockWithLoss_one: "More than your records show unsold. You entered {{count, number}} copy as lost, and it can’t be returned.",
-    overStockWithLoss_other: "More than your records show unsold. You entered {{count, number}} copies as lost, and they can’t be returned.",
+    overStockWithLoss_one:
+      "More than your records show unsold. You entered {{count, number}} copy as lost, and it can’t be returned.",
+    overStockWithLoss_other:
+      "More than your records show unsold. You entered {{count, number}} copies as lost, and they can’t be returned.",
     invalidCount_one: "{{count, number}} quantity needs fixing",
     invalidCount_other: "{{count, number}} quantities need fixing",
     offline: "Returns need a connection. Your figures are kept.",

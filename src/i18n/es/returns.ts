@@ -29,8 +29,10 @@ export const returns: typeof english = {
     unfill: "Deshacer",
     overCap: "Supera lo que te entregaron: puedes devolver {{cap, number}} como máximo",
     overStock: "Es más de lo que consta sin vender",
-    overStockWithLoss_one: "Es más de lo que consta sin vender. Anotaste {{count, number}} ejemplar como perdido y no se puede devolver.",
-    overStockWithLoss_other: "Es más de lo que consta sin vender. Anotaste {{count, number}} ejemplares como perdidos y no se pueden devolver.",
+    overStockWithLoss_one:
+      "Es más de lo que consta sin vender. Anotaste {{count, number}} ejemplar como perdido y no se puede devolver.",
+    overStockWithLoss_other:
+      "Es más de lo que consta sin vender. Anotaste {{count, number}} ejemplares como perdidos y no se pueden devolver.",
     invalidCount_one: "Corrige {{count, number}} cantidad",
     invalidCount_other: "Corrige {{count, number}} cantidades",
     offline: "Hace falta conexión. Tus cifras se guardan.",

@@ -110,9 +110,7 @@ const indexStops = weakMapMemoize(
   (stops: readonly LiveStop[]) => new Map(stops.map(({ id }, index) => [id, index])),
 );
 
-function overlayEntries(
-  route: LiveRoute, entries: OutboxEntry[], vendorId: string
-): LiveRoute {
+function overlayEntries(route: LiveRoute, entries: OutboxEntry[], vendorId: string): LiveRoute {
   const indexesById = indexStops(route.stops);
   const stops = [...route.stops];
 
@@ -142,13 +140,12 @@ const getRouteSelector = weakMapMemoize((date: CalendarDate) => {
     [selectSnapshot],
     shareStructure((snapshot) => snapshot && createSavedRoute(snapshot)),
   );
-  const selectUnreadMarks = createUnreadEntriesSelector(selectSnapshot, (write) => write.kind === "delivery" && write.date === date);
+  const selectUnreadMarks = createUnreadEntriesSelector(
+    selectSnapshot,
+    (write) => write.kind === "delivery" && write.date === date,
+  );
   return createSelector(
-    [
-      selectSavedRoute,
-      selectUnreadMarks,
-      (state: RootState) => selectVendor(state)?.id,
-    ],
+    [selectSavedRoute, selectUnreadMarks, (state: RootState) => selectVendor(state)?.id],
     shareStructure((route, entries, vendorId) =>
       route && vendorId ? overlayEntries(route, entries, vendorId) : undefined,
     ),

@@ -16,7 +16,9 @@ export type CountsByProductId = Record<string, ReturnCount[]>;
 export type EnteredItem = ReturnFormItem & ProductQuantity & { counts: ReturnCount[] };
 
 /** An item at one point of sale. */
-export type ReturnRow = ReturnFormItem & CountItem & Pick<ReturnCount, "product_id" | "pos_id"> & { lostCount: number };
+export type ReturnRow = ReturnFormItem &
+  CountItem &
+  Pick<ReturnCount, "product_id" | "pos_id"> & { lostCount: number };
 
 /** A null `posId` means all points of sale together. */
 export function getUnsoldCopies(item: ReturnFormItem, posId: string | null): number {
@@ -24,7 +26,11 @@ export function getUnsoldCopies(item: ReturnFormItem, posId: string | null): num
   return item.stands.find((stand) => stand.pos_id === posId)?.unsold ?? 0;
 }
 
-export function createReturnRow(item: ReturnFormItem, posId: string | null, lostCount = 0): ReturnRow {
+export function createReturnRow(
+  item: ReturnFormItem,
+  posId: string | null,
+  lostCount = 0,
+): ReturnRow {
   const productId = item.product.id;
   return {
     ...item,

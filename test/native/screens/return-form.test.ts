@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { getTestInstant } from "../../support/back-office";
+import { getTestDate, getTestInstant } from "../../support/back-office";
 import { MAGAZINE_BARCODE } from "../../support/scenarios";
 import { app, backOffice, getTexts, network, phone, press, typeText } from "../support/harness";
 import { getButton } from "./steps/queries";
@@ -33,6 +33,19 @@ test("more than the stock but within the cap only warns", async () => {
 
   expect(screen.getByTestId("return-item-note")).toBeOnTheScreen();
   expect(screen.getByTestId("return-submit")).toBeEnabled();
+});
+
+test("a figure that includes lost copies warns that they cannot be returned", async () => {
+  await backOffice.query(
+    `INSERT INTO stock_adjustments (id, vendor_id, pos_id, product_id, date, qty, reason)
+     VALUES (gen_random_uuid(), $1, $2, $3, $4, 6, 'lost')`,
+    [delivery.vendor.id, delivery.pointOfSale.id, delivery.product.id, getTestDate()],
+  );
+  await openForm();
+
+  await typeText(getQuantityInput(), "10");
+
+  expect(screen.getByTestId("return-item-note")).toHaveTextContent(/6 copies as lost/);
 });
 
 test("a quantity that is not a whole number blocks Submit until it is corrected", async () => {
