@@ -57,16 +57,14 @@ const buildSalesInserts = ({ scale }: DetailedVendor) => `
   SELECT order_id, vendor_id, pos_id, product_id, edition_date, 1, 'lost', edition_date, edition_date
   FROM stocked WHERE age % 3 = 1 AND line_number = 2`;
 
-/** A credited return a week, with one copy of each edition from each stand, and a draft of the open form. */
+/** A credited return a week, with one copy of each edition from each stand. */
 const INSERT_RETURNS = `
   INSERT INTO returns (id, form_id, vendor_id, lines, state, submitted_lines, submitted_at, created_at)
-  SELECT return_id, md5('form' || week)::uuid, vendor_id, lines,
-    CASE week WHEN 1 THEN 'draft' ELSE 'credited' END,
-    CASE WHEN week > 1 THEN lines END, CASE WHEN week > 1 THEN date END, date
+  SELECT return_id, md5('form' || week)::uuid, vendor_id, lines, 'credited', lines, date, date
   FROM (
     SELECT return_id, vendor_id, age / 7 AS week, max(edition_date) + 7 AS date,
       jsonb_agg(jsonb_build_object('product_id', product_id, 'qty', 2)) AS lines
-    FROM stocked WHERE stand = 1 AND age >= 7 GROUP BY return_id, vendor_id, week
+    FROM stocked WHERE stand = 1 AND age >= 14 GROUP BY return_id, vendor_id, week
   ) AS weekly ORDER BY date;
 
   INSERT INTO return_lines (return_id, product_id, vendor_id, submitted_qty, counted_qty, unit_price, unit_cost)
