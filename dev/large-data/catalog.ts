@@ -8,7 +8,12 @@ import { DISTRIBUTOR_ID, THREE_YEAR_VENDOR, type DetailedVendor } from "./sizes.
 const SCHEDULES = [
   { titleCount: 100, futureCount: 7, intervalDays: 1, suffixes: ["Courier", "Post", "Gazette"] },
   { titleCount: 900, futureCount: 3, intervalDays: 7, suffixes: ["Weekly", "News", "Digest"] },
-  { titleCount: 2000, futureCount: 2, intervalDays: 30, suffixes: ["Life", "World", "Review", "Guide"] },
+  {
+    titleCount: 2000,
+    futureCount: 2,
+    intervalDays: 30,
+    suffixes: ["Life", "World", "Review", "Guide"],
+  },
 ];
 const FIRST_ISSN = 1_000_000;
 /** A vendor of scale 1 carries every tenth title. Only those titles go back three years. */
@@ -26,7 +31,9 @@ export function buildCarriedCondition(scale: DetailedVendor["scale"]): string {
 
 export function listEditions(today: CalendarDate) {
   const faker = new Faker({ locale: [en, base], seed: 1 });
-  const titles = SCHEDULES.flatMap((schedule) => Array.from({ length: schedule.titleCount }, () => schedule));
+  const titles = SCHEDULES.flatMap((schedule) =>
+    Array.from({ length: schedule.titleCount }, () => schedule),
+  );
   return titles.flatMap(({ futureCount, intervalDays, suffixes }, titleIndex) => {
     const words = [faker.word.adjective(), faker.word.noun(), faker.helpers.arrayElement(suffixes)];
     const summary = `${faker.commerce.department()}: ${faker.word.words(5)}`;
@@ -35,7 +42,8 @@ export function listEditions(today: CalendarDate) {
     const price = faker.commerce.price({ min: 1, max: 9 });
     // Ten titles share each release day, so that the carried ones are a fair sample of any day.
     const releaseOffsetDays = Math.floor(titleIndex / CARRIED_TITLE_STEP) % intervalDays;
-    const dayCount = titleIndex % CARRIED_TITLE_STEP === 0 ? THREE_YEAR_VENDOR.dayCount : OTHER_TITLE_DAY_COUNT;
+    const dayCount =
+      titleIndex % CARRIED_TITLE_STEP === 0 ? THREE_YEAR_VENDOR.dayCount : OTHER_TITLE_DAY_COUNT;
     const releasedCount = Math.ceil(dayCount / intervalDays);
 
     return Array.from({ length: releasedCount + futureCount }, (_, index) => {

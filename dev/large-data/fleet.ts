@@ -19,7 +19,8 @@ const ORDINARY_VENDORS = `(
 
 /** Splits `total` rows by a power law: the largest tenth of the vendors hold a quarter of them. */
 function buildRowSeries(total: number): string {
-  const countUpTo = (rank: string) => `(${total} * ((${rank})::float / ${ORDINARY_VENDOR_COUNT}) ^ 0.6)::integer`;
+  const countUpTo = (rank: string) =>
+    `(${total} * ((${rank})::float / ${ORDINARY_VENDOR_COUNT}) ^ 0.6)::integer`;
   return `generate_series(1, ${countUpTo("rank")} - ${countUpTo("rank - 1")}) AS seq`;
 }
 

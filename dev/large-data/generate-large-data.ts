@@ -25,7 +25,10 @@ const KEPT_TRIGGERS = {
   returns: "record_return_event",
 };
 
-async function setKeptTriggerMode(pool: SqlClient, mode: "ENABLE" | "ENABLE ALWAYS"): Promise<void> {
+async function setKeptTriggerMode(
+  pool: SqlClient,
+  mode: "ENABLE" | "ENABLE ALWAYS",
+): Promise<void> {
   for (const [table, trigger] of Object.entries(KEPT_TRIGGERS)) {
     await pool.query(`ALTER TABLE ${table} ${mode} TRIGGER ${trigger}`);
   }
@@ -41,9 +44,14 @@ async function runBulkInsert(pool: SqlClient, sql: string): Promise<void> {
 
 async function insertTrade(pool: SqlClient): Promise<void> {
   const editions = listEditions(getToday({ now: new Date(), timeZone: "UTC" }));
-  while (editions.length > 0) await insertRows(pool, "products", editions.splice(0, EDITION_BATCH_SIZE));
+  while (editions.length > 0)
+    await insertRows(pool, "products", editions.splice(0, EDITION_BATCH_SIZE));
   await pool.query("ANALYZE products");
-  const inserts = [...DETAILED_VENDORS.map(buildTradeHistory), INSERT_ORDINARY_ACTIVITY, INSERT_NEWS_AND_FORMS];
+  const inserts = [
+    ...DETAILED_VENDORS.map(buildTradeHistory),
+    INSERT_ORDINARY_ACTIVITY,
+    INSERT_NEWS_AND_FORMS,
+  ];
   await Promise.all(inserts.map((sql) => runBulkInsert(pool, sql)));
   await runBulkInsert(pool, INSERT_COMPLAINT_DETAILS);
 }

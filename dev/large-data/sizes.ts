@@ -17,15 +17,30 @@ export interface DetailedVendor {
 }
 
 export const USUAL_VENDOR: DetailedVendor = { label: "Usual", index: 0, scale: 1, dayCount: 91 };
-export const TENFOLD_VENDOR: DetailedVendor = { ...USUAL_VENDOR, label: "Tenfold", index: 1, scale: 10 };
-export const THREE_YEAR_VENDOR = { ...USUAL_VENDOR, label: "Three years", index: 2, dayCount: 1095 };
+export const TENFOLD_VENDOR: DetailedVendor = {
+  ...USUAL_VENDOR,
+  label: "Tenfold",
+  index: 1,
+  scale: 10,
+};
+export const THREE_YEAR_VENDOR = {
+  ...USUAL_VENDOR,
+  label: "Three years",
+  index: 2,
+  dayCount: 1095,
+};
 export const ONE_YEAR_VENDORS = Array.from({ length: 8 }, (_, offset) => ({
   ...USUAL_VENDOR,
   label: "One year",
   index: 3 + offset,
   dayCount: 365,
 }));
-export const DETAILED_VENDORS = [USUAL_VENDOR, TENFOLD_VENDOR, THREE_YEAR_VENDOR, ...ONE_YEAR_VENDORS];
+export const DETAILED_VENDORS = [
+  USUAL_VENDOR,
+  TENFOLD_VENDOR,
+  THREE_YEAR_VENDOR,
+  ...ONE_YEAR_VENDORS,
+];
 
 /**
  * Returns the first 8 digits of every id that a vendor owns. The rest is the hash of a key, so
