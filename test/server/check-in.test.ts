@@ -82,8 +82,11 @@ test("a dispatched order's count is in stock once, before and after its delivery
   expect(await readReceived()).toEqual([4, 5]);
 });
 
-test("a counted edition of a dispatched order is carried by its stand", async () => {
-  const { client, pos, checkIn } = await setUpDelivery("dispatched");
+test("tomorrow's edition on a dispatched order is carried once it is counted", async () => {
+  const { client, pos, order, checkIn } = await setUpDelivery("dispatched");
+  for (const { product_id } of order.lines) {
+    await backOffice.update("products", product_id, { edition_date: getTestDate(1) });
+  }
 
   await checkIn(7, 0);
 

@@ -35,13 +35,16 @@ beforeAll(async () => {
   );
 });
 
-/** Returns how many table rows and index entries `sql` reads, its triggers included. */
+/**
+ * Returns how many table rows and index entries `sql` reads, its triggers included. The index of the
+ * change counters is left out: it has an entry per resource, and holds no history.
+ */
 function countReadRows(sql, values) {
   return withTransaction(server.databaseUrl, async (connection) => {
     await connection.query(sql, values);
     const { rows } = await connection.query(
       `SELECT sum(pg_stat_get_xact_tuples_returned(oid))::integer AS row_count FROM pg_class
-       WHERE relnamespace = 'public'::regnamespace`,
+       WHERE relnamespace = 'public'::regnamespace AND relname <> 'change_counters_by_owner'`,
     );
     return rows[0].row_count;
   });
