@@ -95,7 +95,9 @@ export async function loadEditions(
   await context.insertNewRows("products", products);
   await client.query(
     `UPDATE products SET kind = aged.kind, orderable = aged.orderable, cover_url = aged.cover_url
-     FROM jsonb_populate_recordset(NULL::products, $1) aged WHERE aged.id = products.id`,
+     FROM jsonb_populate_recordset(NULL::products, $1) aged
+     WHERE aged.id = products.id AND (products.kind, products.orderable, products.cover_url)
+       IS DISTINCT FROM (aged.kind, aged.orderable, aged.cover_url)`,
     [JSON.stringify(products)],
   );
 }

@@ -80,6 +80,16 @@ test("every delivery is billed on its own day, at the vendor's discount", async 
   expect(bills).toEqual([{ is_on_delivery_day: true, is_discounted: true }]);
 });
 
+test("a debit exceeds what the vendor counted", async () => {
+  expect((await client.get("/movements/overview")).body.overbilled).not.toEqual([]);
+});
+
+test("every sale of this month has a cost", async () => {
+  const { body } = await client.get("/earnings");
+  expect(Number(body.cost)).toBeGreaterThan(0);
+  expect(body.uncosted_count).toBe(0);
+});
+
 test("each allocation was delivered on its date", async () => {
   const delays = await server.backOffice.query(
     `SELECT DISTINCT (delivered_at AT TIME ZONE $2)::date - delivery_date AS day_count
