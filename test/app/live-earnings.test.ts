@@ -84,7 +84,7 @@ test("a loss that another phone undid does not count", async () => {
   const { client, adjustment, fetchEarnings, applyOutbox, sendOutbox } = await createUnsentWrites();
   await sendOutbox();
 
-  await client.post(`/stock-adjustments/${adjustment.id}/undo`);
+  await client.post(`/stock-adjustments/${adjustment.id}/undo`, {});
 
   expect(applyOutbox(await fetchEarnings()).figures.loss).toBe("0.00");
 });

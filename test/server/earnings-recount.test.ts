@@ -48,7 +48,7 @@ const OPERATIONS = {
     };
     const { body } = await client.post("/stock-adjustments", input);
     await backOffice.update("stock_adjustments", body.id, { date });
-    if (index % 3 === 0) await client.post(`/stock-adjustments/${body.id}/undo`);
+    if (index % 3 === 0) await client.post(`/stock-adjustments/${body.id}/undo`, {});
     else if (reason === "lost") ledger.losses.push({ pos, product, qty, date });
   },
 };

@@ -98,7 +98,7 @@ test("undoing a move from two phones restores both stands once", async () => {
   const { client, stall, adjustStock, readStock } = await setUpStands();
   const { body: move } = await adjustStock("moved", 10, { to_pos_id: stall.id });
 
-  await Promise.all([1, 2].map(() => client.post(`/stock-adjustments/${move.id}/undo`)));
+  await Promise.all([1, 2].map(() => client.post(`/stock-adjustments/${move.id}/undo`, {})));
 
   expect(await readStock()).toMatchObject({ moved: 0, on_hand: 40 });
   expect(await readStock(stall)).toBeUndefined();

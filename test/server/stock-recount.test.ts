@@ -102,7 +102,7 @@ const OPERATIONS = {
   undoAdjustment: async ({ client, facts, index }) => {
     const adjustment = pickRow(facts.adjustments, index);
     if (!adjustment) return;
-    await client.post(`/stock-adjustments/${adjustment.id}/undo`);
+    await client.post(`/stock-adjustments/${adjustment.id}/undo`, {});
     adjustment.isUndone = true;
   },
   saveLog: ({ pos, product, qty, index }) =>

@@ -38,6 +38,12 @@ export const stockAdjustmentInputSchema = z
   });
 export type StockAdjustmentInput = z.infer<typeof stockAdjustmentInputSchema>;
 
+export const adjustmentUndoInputSchema = z.object({
+  /** When the vendor undid it, by default now. */
+  at: instantInputSchema.optional(),
+});
+export type AdjustmentUndoInput = z.infer<typeof adjustmentUndoInputSchema>;
+
 export const stockAdjustmentSchema = z.object({
   id: idSchema,
   pos_id: idSchema,

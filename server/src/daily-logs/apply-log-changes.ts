@@ -11,6 +11,7 @@ import type { DailyLogEntity } from "../database/entities/daily-log.entity.ts";
 import { enforceRule } from "../http/index.ts";
 
 type RowKey = Pick<LogChange, "pos_id" | "product_id">;
+type ChangedRow = RowKey & LogFigures & Pick<DailyLogEntity, "inferred_sold">;
 
 const serializeKey = ({ pos_id, product_id }: RowKey) => `${pos_id}/${product_id}`;
 
@@ -35,6 +36,17 @@ function indexCountTimes(storedRows: DailyLogEntity[]): Map<string, number> {
   return countTimes;
 }
 
+/** Returns `inferred_sold` after `change`, which has set `counter_sold` to `soldCount`. */
+function getInferredAfterTotal(
+  previous: ChangedRow | undefined,
+  change: LogChange,
+  soldCount: number,
+): number | null {
+  if (!change.shelfCount) return null;
+  const enteredCount = (previous?.counter_sold ?? 0) - Math.max(0, previous?.inferred_sold ?? 0);
+  return Math.max(0, soldCount - enteredCount);
+}
+
 /**
  * Applies `changes` in order to the logs of `date`, and returns what to store. `storedRows` includes
  * the adjacent days, because a shelf count includes the earlier sales of either open day.
@@ -48,7 +60,7 @@ export function applyLogChanges(
   const dayRows = storedRows.filter((row) => row.date === date);
   const storedByKey = new Map(dayRows.map((row) => [serializeKey(row), row]));
   const countTimes = indexCountTimes(storedRows);
-  const changedByKey = new Map<string, RowKey & LogFigures & { counted_at?: Date }>();
+  const changedByKey = new Map<string, ChangedRow & { counted_at?: Date }>();
   const sales: (RowKey & { qty: number; tapped_at: Date })[] = [];
   const conflicts: LogConflict[] = [];
 
@@ -70,7 +82,14 @@ export function applyLogChanges(
     const countedAt = shelfCount
       ? clampToNow(shelfCount.at, now)
       : changedByKey.get(key)?.counted_at;
-    changedByKey.set(key, { pos_id, product_id, ...figures, counted_at: countedAt });
+
+    let inferred_sold = previous?.inferred_sold ?? null;
+    const isSavedTotal = !isTap && change.counter_sold === figures.counter_sold;
+    if (isSavedTotal) inferred_sold = getInferredAfterTotal(previous, change, figures.counter_sold);
+    if (isCounted && inferred_sold !== null && inferred_sold >= 0) {
+      inferred_sold = Math.max(0, inferred_sold - (change.counter_sold ?? 0));
+    }
+    changedByKey.set(key, { pos_id, product_id, ...figures, inferred_sold, counted_at: countedAt });
   }
   return { rows: [...changedByKey.values()], sales, conflicts };
 }

@@ -51,15 +51,16 @@ export const upsertFigures = prepareQuery<
 >(`
   WITH saved AS (
     INSERT INTO daily_logs (vendor_id, date, updated_at, figure_version,
-      pos_id, product_id, counter_sold, subscription_delivered, counted_at)
+      pos_id, product_id, counter_sold, subscription_delivered, counted_at, inferred_sold)
     SELECT :vendorId, :date, :now, (SELECT claim_figure_version(:vendorId, false)), figures.*
     FROM json_to_recordset(:rowsJson) AS figures (
       pos_id uuid, product_id uuid, counter_sold integer, subscription_delivered integer,
-      counted_at timestamptz)
+      counted_at timestamptz, inferred_sold integer)
     ON CONFLICT (pos_id, date, product_id) DO UPDATE SET
       counter_sold = excluded.counter_sold,
       subscription_delivered = excluded.subscription_delivered,
       counted_at = greatest(daily_logs.counted_at, excluded.counted_at),
+      inferred_sold = excluded.inferred_sold,
       -- A write that was retried after a lock timeout commits after later requests.
       updated_at = greatest(daily_logs.updated_at, excluded.updated_at),
       figure_version = excluded.figure_version

@@ -1,4 +1,6 @@
 import {
+  type AdjustmentUndoInput,
+  adjustmentUndoInputSchema,
   type IdParams,
   idParamsSchema,
   type StockAdjustmentInput,
@@ -27,8 +29,12 @@ export class AdjustmentsController {
 
   @Post("stock-adjustments/:id/undo")
   @RespondsWith(stockAdjustmentSchema)
-  undoAdjustment(@Scope() scope: VendorScope, @Param({ schema: idParamsSchema }) { id }: IdParams) {
-    return this.adjustments.undoAdjustment(scope, id);
+  undoAdjustment(
+    @Scope() scope: VendorScope,
+    @Param({ schema: idParamsSchema }) { id }: IdParams,
+    @Body({ schema: adjustmentUndoInputSchema }) body: AdjustmentUndoInput,
+  ) {
+    return this.adjustments.undoAdjustment(scope, id, body);
   }
 
   @Get("stock/history")

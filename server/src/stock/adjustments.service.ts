@@ -1,17 +1,20 @@
 import { randomUUID } from "node:crypto";
 import {
   getCalendarDate,
+  type AdjustmentUndoInput,
   type StockAdjustment,
   type StockAdjustmentInput,
   type StockHistory,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
-import { EntityManager, IsNull } from "typeorm";
+import { EntityManager } from "typeorm";
+import { clampToNow } from "../daily-logs/apply-log-changes.ts";
 import { StockAdjustmentEntity } from "../database/entities/stock-adjustment.entity.ts";
-import { WriteTransactions } from "../database/index.ts";
+import { lockVendorRows, WriteTransactions } from "../database/index.ts";
 import { NotFoundError, type VendorScope } from "../http/index.ts";
 import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
 import { ProductsService } from "../products/products.service.ts";
+import { correctInferredSales } from "./correct-inferred-sales.ts";
 import { selectStockEvents } from "./select-stock-events.ts";
 
 function mapAdjustment(row: StockAdjustmentEntity): StockAdjustment {
@@ -39,9 +42,9 @@ export class AdjustmentsService {
 
   /** Like a sale, an adjustment may exceed the stock: the delivery may not be recorded yet. */
   createAdjustment(scope: VendorScope, input: StockAdjustmentInput): Promise<StockAdjustment> {
-    const { id = randomUUID(), at = scope.now, ...fields } = input;
+    const { id = randomUUID(), at, ...fields } = input;
     const key = { id, vendor_id: scope.vendorId };
-    const createdAt = new Date(Math.min(new Date(at).getTime(), scope.now.getTime()));
+    const createdAt = clampToNow(at, scope.now);
     const date = getCalendarDate(createdAt, scope.timeZone);
 
     return this.writes.run(scope, async (manager) => {
@@ -49,27 +52,38 @@ export class AdjustmentsService {
       if (input.to_pos_id)
         await this.pointsOfSale.assertOwnPointOfSale(manager, scope, input.to_pos_id);
       await this.assertProductInCatalog(manager, scope, input.product_id);
-      await manager
-        .createQueryBuilder()
-        .insert()
-        .into(StockAdjustmentEntity)
-        .values({ ...key, ...fields, date, created_at: createdAt })
-        .orIgnore()
-        .execute();
-      return mapAdjustment(await manager.findOneByOrFail(StockAdjustmentEntity, key));
+      await lockVendorRows(manager, scope, "daily_logs");
+      const stored = await manager.findOneBy(StockAdjustmentEntity, key);
+      if (stored) return mapAdjustment(stored);
+
+      await manager.insert(StockAdjustmentEntity, {
+        ...key,
+        ...fields,
+        date,
+        created_at: createdAt,
+      });
+      const created = await manager.findOneByOrFail(StockAdjustmentEntity, key);
+      await correctInferredSales(manager, scope, created, createdAt);
+      return mapAdjustment(created);
     });
   }
 
   /** A second undo, as from another phone, changes nothing. */
-  undoAdjustment(scope: VendorScope, id: string): Promise<StockAdjustment> {
+  undoAdjustment(
+    scope: VendorScope,
+    id: string,
+    { at }: AdjustmentUndoInput,
+  ): Promise<StockAdjustment> {
     const key = { id, vendor_id: scope.vendorId };
     return this.writes.run(scope, async (manager) => {
-      await manager.update(
-        StockAdjustmentEntity,
-        { ...key, undone_at: IsNull() },
-        { undone_at: scope.now },
-      );
-      return mapAdjustment(await manager.findOneByOrFail(StockAdjustmentEntity, key));
+      await lockVendorRows(manager, scope, "daily_logs");
+      const stored = await manager.findOneByOrFail(StockAdjustmentEntity, key);
+      if (stored.undone_at) return mapAdjustment(stored);
+
+      await manager.update(StockAdjustmentEntity, key, { undone_at: scope.now });
+      const reversal = { ...stored, qty: -stored.qty };
+      await correctInferredSales(manager, scope, reversal, clampToNow(at, scope.now));
+      return mapAdjustment({ ...stored, undone_at: scope.now });
     });
   }
 

@@ -200,7 +200,10 @@ export const SAMPLE_REQUESTS: [route: string, buildInput: BuildInput][] = [
       },
     }),
   ],
-  ["POST /stock-adjustments/:id/undo", ({ adjustment }) => buildPath(adjustment)],
+  [
+    "POST /stock-adjustments/:id/undo",
+    ({ adjustment }) => ({ ...buildPath(adjustment), body: { at: new Date().toISOString() } }),
+  ],
   ["GET /assortment", ({ pointOfSale }) => ({ query: { pos_id: pointOfSale.id, date } })],
   ["GET /sales", () => ({})],
   ["GET /sales", ({ pointOfSale }) => ({ query: { pos_id: pointOfSale.id } })],

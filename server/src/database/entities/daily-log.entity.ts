@@ -49,6 +49,13 @@ export class DailyLogEntity {
   @Column({ type: "timestamptz", precision: 3, nullable: true })
   counted_at!: Date | null;
 
+  /**
+   * The share of `counter_sold` that shelf counts added and no tap explains. Negative when late
+   * adjustments exceed it. Null before a count, and once a typed total has replaced the count.
+   */
+  @Column({ type: "integer", nullable: true })
+  inferred_sold!: number | null;
+
   /** Written by `stamp_edition_date`. */
   @Column({ type: "date", nullable: true })
   product_edition_date!: string | null;

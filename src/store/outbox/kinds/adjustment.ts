@@ -16,7 +16,11 @@ export const adjustmentKind: WriteKind<AdjustmentWrite> = {
   createRequest({ adjustment }) {
     const { id, pos_id, to_pos_id, product_id, qty, reason, created_at: at } = adjustment;
     if (adjustment.undone_at)
-      return { method: "POST", url: `/stock-adjustments/${id}/undo`, body: {} };
+      return {
+        method: "POST",
+        url: `/stock-adjustments/${id}/undo`,
+        body: { at: adjustment.undone_at },
+      };
     const body: StockAdjustmentInput = { id, pos_id, to_pos_id, product_id, qty, reason, at };
     return { method: "POST", url: "/stock-adjustments", body };
   },
