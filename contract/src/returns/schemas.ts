@@ -105,7 +105,7 @@ export type ReturnFormDetail = z.infer<typeof returnFormDetailSchema>;
 /** Products that have the same count. It takes about a third of the bytes of their lines. */
 const countGroupSchema = returnCountSchema
   .omit({ product_id: true })
-  .extend({ product_ids: z.array(idSchema) });
+  .extend({ product_ids: z.array(idSchema).max(LIMITS.rowsPerSave, "max_2000_rows") });
 export type CountGroup = z.infer<typeof countGroupSchema>;
 
 export const returnInputSchema = z.object({
@@ -113,7 +113,7 @@ export const returnInputSchema = z.object({
   /** A product has a line for each point of sale at which it was counted. */
   lines: z.array(returnCountSchema).max(LIMITS.rowsPerSave, "max_2000_rows"),
   /** Further lines, for a return that exceeds the limit of `lines` or of a request's size. */
-  count_groups: z.array(countGroupSchema).optional(),
+  count_groups: z.array(countGroupSchema).max(LIMITS.rowsPerSave, "max_2000_rows").optional(),
   submit: z.boolean().default(false),
 });
 export type ReturnInput = z.infer<typeof returnInputSchema>;
