@@ -6,7 +6,7 @@ import { setUpTestServer } from "../support/test-server.ts";
 
 const server = await setUpTestServer();
 const { backOffice } = server;
-const { client, addOrder } = await createOrderFixture(server);
+const { vendor, client, addOrder } = await createOrderFixture(server);
 
 function fileComplaint(order, overrides = {}) {
   return client.post("/order-complaints", {
@@ -126,7 +126,8 @@ test("an order's complaints page newest first", async () => {
 test("a complaint follows its order to another vendor", async () => {
   const order = await addOrder();
   const { body: complaint } = await fileComplaint(order);
-  const { id: pos_id, vendor_id } = await backOffice.addPointOfSale(await backOffice.addVendor());
+  const otherVendor = await backOffice.addVendor({ distributor_id: vendor.distributor_id });
+  const { id: pos_id, vendor_id } = await backOffice.addPointOfSale(otherVendor);
 
   await backOffice.update("orders", order.id, { vendor_id, pos_id });
 

@@ -37,7 +37,10 @@ test("1,500 editions counted at two stands are stored in the form's order", asyn
 
 test("more than 2,000 editions in two groups are refused", async () => {
   const { client, form } = await signInWithReturnableDelivery(server);
-  const counts = Array.from({ length: 2001 }, (_, index) => ({ product_id: randomUUID(), qty: 1 + (index % 2) }));
+  const counts = Array.from({ length: 2001 }, (_, index) => ({
+    product_id: randomUUID(),
+    qty: 1 + (index % 2),
+  }));
 
   const { body } = await submitCounts(client, form, counts);
 

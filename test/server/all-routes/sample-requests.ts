@@ -107,6 +107,10 @@ export const SAMPLE_REQUESTS: [route: string, buildInput: BuildInput][] = [
   ["GET /products", () => ({ query: { q: "courier" } })],
   ["GET /products", ({ catalog }) => ({ query: { barcode: catalog.product.barcode } })],
   ["GET /products", ({ catalog }) => ({ query: { ids: catalog.product.id } })],
+  [
+    "GET /products",
+    ({ catalog }) => ({ query: { publication_id: catalog.product.publication_id } }),
+  ],
   ["GET /alerts", () => ({})],
   ["POST /alerts/read", ({ catalog }) => ({ body: { ids: [catalog.news.id] } })],
   ["GET /news", () => ({})],
