@@ -154,11 +154,16 @@ test("an entry under Not sent", async ({ page, app, backOffice }) => {
 });
 
 test("the recovery screen", async ({ page, app, backOffice, pageMonitor }) => {
-  pageMonitor.allowError(/Invalid time value/);
-  const json = { items: [{ id: "1", created_at: "not an instant" }], next: null };
-  await page.route("**/api/sessions", (route) => route.fulfill({ json }));
+  pageMonitor.allowError(/Broken formatter/);
+  await page.addInitScript(() => {
+    Object.defineProperty(Intl.NumberFormat.prototype, "format", {
+      value() {
+        throw new Error("Broken formatter");
+      },
+    });
+  });
 
-  await app.signIn(await backOffice.addVendor(), "/settings/phones");
+  await app.signIn(await backOffice.addVendor(), "/account");
 
   await expectAccessibleWith(page, "crash-screen");
 });
