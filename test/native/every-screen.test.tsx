@@ -3,12 +3,12 @@ import { screen } from "@testing-library/react-native";
 import { getTestDate } from "../support/back-office.ts";
 import { handleWrites, respondWithError } from "../support/fault-proxy.ts";
 import { addFullScenario, addWeeklyHistory } from "../support/scenarios.ts";
+import { addToCart } from "./screens/steps/ordering";
 import { getRecordElement } from "./screens/steps/queries";
 import {
   app,
   backend,
   backOffice,
-  getRows,
   getText,
   network,
   press,
@@ -16,9 +16,9 @@ import {
 } from "./support/harness";
 import { routeModules } from "./support/route-modules";
 
-async function addToCart() {
+async function fillCart() {
   await app.navigate("/search");
-  await press(getRows("product-add")[0]);
+  await addToCart("Morning Courier");
 }
 
 async function queueRefusedWrite() {
@@ -47,6 +47,22 @@ const addPasskey = ({ vendor }) =>
   });
 const addSession = ({ vendor }) => backend.signIn(vendor, "Old Pixel");
 
+const addStandingOrder = ({ vendor, pointOfSale, newspaper }) =>
+  backOffice.insert("standing_orders", {
+    vendor_id: vendor.id,
+    pos_id: pointOfSale.id,
+    product_id: newspaper.id,
+    from_date: getTestDate(1),
+    quantities: Array(7).fill(20),
+  });
+
+const addReturnMessage = ({ creditedReturn }) =>
+  backOffice.addMessage(creditedReturn, {
+    thread_type: "return",
+    author: "distributor",
+    body: "We counted them twice.",
+  });
+
 async function addHistory({ vendor, pointOfSale }) {
   await addWeeklyHistory(backOffice, vendor, pointOfSale, 4);
   const nextEdition = { title: "Puzzle Week", kind: "future", edition_date: getTestDate(6) };
@@ -63,15 +79,25 @@ const SCREENS = [
   { route: "/till", texts: ["Morning Courier", "Garden Life", "€12.50"] },
   { route: "/shelf-count", texts: ["Morning Courier", "Garden Life"] },
   { route: "/figure-questions", prepare: saveConflictingTotal, texts: ["you typed 77"] },
-  { route: "/stock", texts: ["Morning Courier", "32 left"] },
+  { route: "/stock", texts: ["Morning Courier", "31 left", "still needs 1 copy", "1 reserved"] },
   { route: "/sales", texts: ["€12.50", "5 copies"] },
   { route: "/not-sent", prepare: queueRefusedWrite, texts: ["22 Linden Street"] },
   { route: "/suggestions", addRows: addHistory, texts: ["Station Square", "Puzzle Week"] },
   { route: "/orders", texts: ["Delivered", "30 copies", "3 short"] },
   { route: "/search", texts: ["Morning Courier", "€2.50", "Garden Life", "€5.90"] },
-  { route: "/cart", prepare: addToCart, texts: ["Station Square", "Morning Courier", "€2.50"] },
-  { route: "/confirm-order", prepare: addToCart, texts: ["Station Square", "Morning Courier"] },
+  { route: "/publication/[id]", record: "publication", texts: ["Garden Life", "€5.90"] },
+  { route: "/reservations", texts: ["Mrs Alonso", "Garden Life"] },
+  { route: "/reservations/new", texts: ["Station Square", "Garden Life"] },
+  { route: "/standing-orders", addRows: addStandingOrder, texts: ["Morning Courier", "Waiting"] },
+  {
+    route: "/standing-orders/[id]?pos_id=[pos_id]",
+    record: "newspaper",
+    texts: ["Morning Courier", "Station Square"],
+  },
+  { route: "/cart", prepare: fillCart, texts: ["Station Square", "Morning Courier", "€2.50"] },
+  { route: "/confirm-order", prepare: fillCart, texts: ["Station Square", "Morning Courier"] },
   { route: "/order/[id]", record: "order", texts: ["Morning Courier", "Garden Life"] },
+  { route: "/check-in/[id]", record: "order", texts: ["Morning Courier", "Garden Life"] },
   { route: "/order-complaints", texts: ["Wet bundle."] },
   { route: "/order-complaints/new?order_id=[id]", record: "order", texts: ["Garden Life"] },
   { route: "/order-complaints/[id]", record: "orderComplaint", texts: ["How many copies?"] },
@@ -82,9 +108,15 @@ const SCREENS = [
   { route: "/news", texts: ["Weekend supplement moves to Friday"] },
   { route: "/news/[id]", record: "news", texts: ["inside Friday's paper"] },
   { route: "/account", texts: ["Bank transfer", "€7.50"] },
-  { route: "/returns", texts: ["14 unsold · €82.60"] },
+  { route: "/returns", texts: ["13 unsold · €76.70"] },
   { route: "/return-form/[id]", record: "returnForm", texts: ["Garden Life"] },
   { route: "/return/[id]", record: "creditedReturn", texts: ["Morning Courier", "€7.50"] },
+  {
+    route: "/return-query/[id]",
+    record: "creditedReturn",
+    addRows: addReturnMessage,
+    texts: ["We counted them twice."],
+  },
   { route: "/more", texts: ["Marta Ibarra", "Harbour Press"] },
   { route: "/settings/passkeys", addRows: addPasskey, texts: ["Old Pixel"] },
   { route: "/settings/phones", addRows: addSession, texts: ["Old Pixel"] },
@@ -119,7 +151,7 @@ test("every route is listed", () => {
 test.each(SCREENS)("$route shows the server's data", async (screenCase) => {
   const { route, record, addRows, prepare, texts } = screenCase;
   const scenario = await addFullScenario(backOffice);
-  const path = route.replace("[id]", scenario[record]?.id);
+  const path = route.replace("[id]", scenario[record]?.id).replace("[pos_id]", scenario.pointOfSale.id);
   await addRows?.(scenario);
 
   await app.signIn(scenario.vendor, path);

@@ -32,6 +32,8 @@ export async function addFullScenario(backOffice) {
   return {
     vendor,
     pointOfSale,
+    newspaper,
+    publication: { id: magazine.publication_id },
     order,
     orderComplaint,
     complaint,
