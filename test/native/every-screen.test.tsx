@@ -5,15 +5,7 @@ import { handleWrites, respondWithError } from "../support/fault-proxy.ts";
 import { addFullScenario, addWeeklyHistory } from "../support/scenarios.ts";
 import { addToCart } from "./screens/steps/ordering";
 import { getRecordElement } from "./screens/steps/queries";
-import {
-  app,
-  backend,
-  backOffice,
-  getText,
-  network,
-  press,
-  typeText,
-} from "./support/harness";
+import { app, backend, backOffice, getText, network, press, typeText } from "./support/harness";
 import { routeModules } from "./support/route-modules";
 
 async function fillCart() {
@@ -151,7 +143,9 @@ test("every route is listed", () => {
 test.each(SCREENS)("$route shows the server's data", async (screenCase) => {
   const { route, record, addRows, prepare, texts } = screenCase;
   const scenario = await addFullScenario(backOffice);
-  const path = route.replace("[id]", scenario[record]?.id).replace("[pos_id]", scenario.pointOfSale.id);
+  const path = route
+    .replace("[id]", scenario[record]?.id)
+    .replace("[pos_id]", scenario.pointOfSale.id);
   await addRows?.(scenario);
 
   await app.signIn(scenario.vendor, path);

@@ -20,8 +20,10 @@ test("every row of More opens its screen in that tab, and Back returns", async (
   await app.signIn(vendor, "/more");
 
   for (const { href } of MORE_GROUPS.flatMap((group) => [...group.links])) {
+    const { taps = [], testId } = SCREENS[href];
+    const initialTestId = taps[0] ?? testId;
     await press(`more-${href.slice(1)}`);
-    expect(screen.getAllByTestId(SCREENS[href].testId)[0]).toBeOnTheScreen();
+    expect(screen.getAllByTestId(initialTestId)[0]).toBeOnTheScreen();
     expect(screen.getByTestId("tab-more")).toBeSelected();
     await press("screen-back");
     expect(getHeading("More")).toBeOnTheScreen();

@@ -38,6 +38,12 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+// The Android module has this function, and jest-expo's mock omits it.
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  performAndroidHapticsAsync: jest.fn(),
+}));
+
 // A native screen reports that it has appeared, which ends the stack's transition.
 jest.mock("react-native-screens", () => {
   const { createElement, useEffect, useEffectEvent } = require("react");
