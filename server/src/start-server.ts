@@ -14,6 +14,8 @@ import type { Settings } from "./settings.ts";
 const COMPRESSION_OPTIONS = {
   encodings: ["gzip" as const],
   threshold: 1024,
+  // For a page, setting up a stream costs more than the compression.
+  syncThreshold: 65_536,
   // On a page of search results, level 6 takes twice the CPU time to save 5% of the bytes.
   zlibOptions: { level: 1 },
   globalDecompression: false,

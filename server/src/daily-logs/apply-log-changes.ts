@@ -7,11 +7,11 @@ import {
   type LogConflict,
   type LogFigures,
 } from "@dawnstand/contract";
-import type { DailyLogEntity } from "../database/entities/daily-log.entity.ts";
 import { enforceRule } from "../http/index.ts";
+import type { StoredFigures } from "./log-queries.ts";
 
 type RowKey = Pick<LogChange, "pos_id" | "product_id">;
-type ChangedRow = RowKey & LogFigures & Pick<DailyLogEntity, "inferred_sold">;
+type ChangedRow = RowKey & LogFigures & Pick<StoredFigures, "inferred_sold">;
 
 const serializeKey = ({ pos_id, product_id }: RowKey) => `${pos_id}/${product_id}`;
 
@@ -26,7 +26,7 @@ export function clampToNow(instant: string | undefined, now: Date): Date {
 }
 
 /** Maps each row key to its latest shelf count, on whichever day that was recorded. */
-function indexCountTimes(storedRows: DailyLogEntity[]): Map<string, number> {
+function indexCountTimes(storedRows: StoredFigures[]): Map<string, number> {
   const countTimes = new Map<string, number>();
   for (const { counted_at, ...row } of storedRows) {
     if (!counted_at) continue;
@@ -52,7 +52,7 @@ function getInferredAfterTotal(
  * the adjacent days, because a shelf count includes the earlier sales of either open day.
  */
 export function applyLogChanges(
-  storedRows: DailyLogEntity[],
+  storedRows: StoredFigures[],
   date: CalendarDate,
   changes: LogChange[],
   now: Date,

@@ -46,6 +46,22 @@ export const selectChangedLogRows = prepareQuery<FigureFilter & { vendorId: stri
   WHERE changed.vendor_id = :vendorId AND changed.date >= :firstDate
     AND changed.figure_version > :sinceVersion`);
 
+export interface StoredFigures extends LogFigures {
+  pos_id: string;
+  product_id: string;
+  date: CalendarDate;
+  counted_at: Date | null;
+  inferred_sold: number | null;
+}
+
+export const selectStoredFigures = prepareQuery<
+  { vendorId: string; firstDate: CalendarDate; productIds: string[] },
+  StoredFigures
+>(`
+  SELECT pos_id, product_id, date, counter_sold, subscription_delivered, counted_at, inferred_sold
+  FROM daily_logs
+  WHERE vendor_id = :vendorId AND date >= :firstDate AND product_id = ANY(:productIds)`);
+
 export const upsertFigures = prepareQuery<
   VendorDay & { now: Date; rowsJson: string; salesJson: string }
 >(`

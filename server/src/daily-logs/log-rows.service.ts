@@ -7,14 +7,14 @@ import {
   type LogConflict,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
-import { Any, MoreThanOrEqual, type EntityManager } from "typeorm";
-import { DailyLogEntity } from "../database/entities/daily-log.entity.ts";
+import type { EntityManager } from "typeorm";
 import { mapProductRow, type FigureFilter } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 import { applyLogChanges } from "./apply-log-changes.ts";
 import {
   selectChangedLogRows,
   selectLogRows,
+  selectStoredFigures,
   upsertFigures,
   type StoredRow,
 } from "./log-queries.ts";
@@ -78,11 +78,8 @@ export class LogRowsService {
   ): Promise<LogConflict[]> {
     const { vendorId, now } = scope;
     const productIds = changes.map((change) => change.product_id);
-    const storedRows = await manager.findBy(DailyLogEntity, {
-      vendor_id: vendorId,
-      date: MoreThanOrEqual(addDays(date, -1)),
-      product_id: Any(productIds),
-    });
+    const firstDate = addDays(date, -1);
+    const storedRows = await selectStoredFigures(manager, { vendorId, firstDate, productIds });
     const { rows, sales, conflicts } = applyLogChanges(storedRows, date, changes, now);
     const [rowsJson, salesJson] = [JSON.stringify(rows), JSON.stringify(sales)];
     await upsertFigures(manager, { vendorId, date, now, rowsJson, salesJson });

@@ -9,10 +9,15 @@ import {
 import { Injectable } from "@nestjs/common";
 import { EntityManager, IsNull, Not } from "typeorm";
 import { PointOfSaleEntity } from "../database/entities/point-of-sale.entity.ts";
-import { loadPage, sortAscending, WriteTransactions } from "../database/index.ts";
+import { loadPage, prepareQuery, sortAscending, WriteTransactions } from "../database/index.ts";
 import { assertVersion, enforceRule, NotFoundError, type VendorScope } from "../http/index.ts";
 
 const BY_NAME = [sortAscending("pos.name", "text"), sortAscending("pos.id", "uuid")];
+
+// Hot path: every sale and delivery runs this.
+const selectOwnPointOfSale = prepareQuery<{ id: string; vendorId: string }>(
+  "SELECT FROM points_of_sale WHERE id = :id AND vendor_id = :vendorId",
+);
 
 function mapPointOfSale(entity: PointOfSaleEntity): PointOfSale {
   return {
@@ -58,8 +63,8 @@ export class PointsOfSaleService {
     scope: VendorScope,
     id: string,
   ): Promise<void> {
-    const isOwn = await manager.existsBy(PointOfSaleEntity, { id, vendor_id: scope.vendorId });
-    if (!isOwn) throw new NotFoundError();
+    const rows = await selectOwnPointOfSale(manager, { id, vendorId: scope.vendorId });
+    if (rows.length === 0) throw new NotFoundError();
   }
 
   /** As `assertOwnPointOfSale`, and throws a 422 if it is closed. */

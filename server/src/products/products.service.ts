@@ -7,12 +7,22 @@ import {
   type ProductQuery,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
-import { Any, EntityManager } from "typeorm";
-import { ProductEntity } from "../database/entities/product.entity.ts";
-import { mapProductRow } from "../database/index.ts";
+import { EntityManager } from "typeorm";
+import {
+  mapProductRow,
+  prepareQuery,
+  PRODUCT_COLUMNS,
+  type ProductRow,
+} from "../database/index.ts";
 import { NotFoundError, RuleError, type VendorScope } from "../http/index.ts";
 import { listBarcodeEditions, listCatalog, listPublicationEditions } from "./edition-lists.ts";
 import { searchByText } from "./text-search.ts";
+
+// Hot path: every sale and delivery runs this. The subqueries make the planner reuse one plan.
+const selectProductsById = prepareQuery<{ ids: string[]; distributorId: string }, ProductRow>(`
+  SELECT products.* FROM unnest((SELECT :ids::uuid[])) WITH ORDINALITY AS listed (id, position),
+    LATERAL (SELECT ${PRODUCT_COLUMNS} FROM products WHERE id = listed.id OFFSET 0) AS products
+  WHERE distributor_id = :distributorId ORDER BY position`);
 
 @Injectable()
 export class ProductsService {
@@ -41,16 +51,11 @@ export class ProductsService {
     scope: VendorScope,
     productIds: Iterable<string>,
   ): Promise<Map<string, Product>> {
-    const distinctIds = [...new Set(productIds)];
-    if (distinctIds.length === 0) return new Map();
-    const entities = await manager.findBy(ProductEntity, {
-      id: Any(distinctIds),
-      distributor_id: scope.distributorId,
-    });
-    const entitiesById = new Map(entities.map((entity) => [entity.id, entity]));
-    const orderedEntities = distinctIds.flatMap((id) => entitiesById.get(id) ?? []);
+    const ids = [...new Set(productIds)];
+    if (ids.length === 0) return new Map();
+    const rows = await selectProductsById(manager, { ids, distributorId: scope.distributorId });
     const today = getToday(scope);
-    return new Map(orderedEntities.map((entity) => [entity.id, mapProductRow(entity, today)]));
+    return new Map(rows.map((row) => [row.id, mapProductRow(row, today)]));
   }
 
   /** Throws a 404 unless every product that `lines` names is in the vendor's catalog. */
@@ -59,12 +64,9 @@ export class ProductsService {
     scope: VendorScope,
     lines: readonly { product_id: string }[],
   ): Promise<void> {
-    const productIds = [...new Set(lines.map((line) => line.product_id))];
-    const productCount = await manager.countBy(ProductEntity, {
-      id: Any(productIds),
-      distributor_id: scope.distributorId,
-    });
-    if (productCount < productIds.length) throw new NotFoundError();
+    const productIds = new Set(lines.map((line) => line.product_id));
+    const products = await this.loadProductsById(manager, scope, productIds);
+    if (products.size < productIds.size) throw new NotFoundError();
   }
 
   /** Returns null unless `query` names a publication or a barcode. */

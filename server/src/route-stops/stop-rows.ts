@@ -72,12 +72,14 @@ const selectSubscriberStops = prepareStopQuery<SubscriberDay, StoredStop>(
   filterBy("date = :date AND subscriber_id = :subscriberId"),
   ", mark.id AS mark_id, coalesce(tapped_stop_ids, '{}') AS tapped_stop_ids",
 );
-const selectChangedStops = prepareStopQuery<FigureFilter, RouteStop>(
+// Apart from the stop query, which PostgreSQL would otherwise plan again for each poll.
+const selectChangedDays = prepareQuery<FigureFilter & { vendorId: string }>(`
+  SELECT DISTINCT date, subscriber_id FROM delivery_marks
+  WHERE vendor_id = :vendorId AND date >= :firstDate AND figure_version > :sinceVersion`);
+const selectStopsOfDays = prepareStopQuery<{ daysJson: string }, RouteStop>(
   (table) => `
-    SELECT subscriber_rows.* FROM (
-      SELECT DISTINCT date, subscriber_id FROM delivery_marks
-      WHERE vendor_id = :vendorId AND date >= :firstDate AND figure_version > :sinceVersion
-    ) AS changed, LATERAL (
+    SELECT subscriber_rows.*
+    FROM json_to_recordset(:daysJson) AS changed (date date, subscriber_id uuid), LATERAL (
       ${filterBy("date = changed.date AND subscriber_id = changed.subscriber_id")(table)} OFFSET 0
     ) AS subscriber_rows`,
 );
@@ -123,7 +125,10 @@ export async function loadChangedStops(
   scope: VendorScope,
   filter: FigureFilter,
 ): Promise<RouteStop[]> {
-  const rows = await selectChangedStops(manager, { ...getScopeParameters(scope), ...filter });
+  const days = await selectChangedDays(manager, { ...filter, vendorId: scope.vendorId });
+  if (days.length === 0) return [];
+  const daysJson = JSON.stringify(days);
+  const rows = await selectStopsOfDays(manager, { ...getScopeParameters(scope), daysJson });
   return rows.map((row) => ({ ...row, ...formatInstants(row) }));
 }
 

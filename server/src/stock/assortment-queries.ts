@@ -33,8 +33,8 @@ export const selectAssortment = prepareQuery<AssortmentParameters, AssortmentRow
   WITH routed AS (
     SELECT DISTINCT unnest(product_ids) AS id FROM route_stops WHERE vendor_id = :vendorId AND date = :date
   ),
-  received AS (
-    SELECT products.id, ${EDITION_RANK} AS edition_rank, delivered_at
+  latest_arrivals AS (
+    SELECT product_id AS id, max(delivered_at) AS delivered_at
     FROM (
       SELECT product_id, delivered_at FROM orders
       JOIN order_lines ON order_lines.order_id = orders.id AND coalesce(delivered_qty, qty) > 0
@@ -44,20 +44,27 @@ export const selectAssortment = prepareQuery<AssortmentParameters, AssortmentRow
       UNION ALL
       SELECT product_id, created_at FROM stock_adjustments WHERE to_pos_id = :posId AND undone_at IS NULL
     ) AS arrival
-    JOIN products ON products.id = product_id
     WHERE delivered_at BETWEEN :dayStart::timestamptz - interval '${DELIVERY_DAY_COUNT} days'
       AND :dayStart::timestamptz + interval '${RECENT_DAY_COUNT} days'
+    GROUP BY product_id
+  ),
+  received AS (
+    SELECT id, ${EDITION_RANK} AS edition_rank, delivered_at
+    FROM latest_arrivals JOIN products USING (id)
   ),
   logged AS (
-    SELECT products.id, publication_id, date, counter_sold,
-      date >= :date - ${RECENT_DAY_COUNT} AS is_recent
-    FROM daily_logs JOIN products ON products.id = daily_logs.product_id
-    WHERE pos_id = :posId AND date BETWEEN :date - ${BEST_SELLER_DAY_COUNT} AND :date
-      AND counter_sold + subscription_delivered > 0
+    SELECT id, publication_id, earlier_sold, is_recent
+    FROM (
+      SELECT product_id AS id, sum(counter_sold) FILTER (WHERE date < :date) AS earlier_sold,
+        max(date) >= :date - ${RECENT_DAY_COUNT} AS is_recent
+      FROM daily_logs
+      WHERE pos_id = :posId AND date BETWEEN :date - ${BEST_SELLER_DAY_COUNT} AND :date
+        AND counter_sold + subscription_delivered > 0
+      GROUP BY product_id
+    ) AS edition_logs JOIN products USING (id)
   ),
   publication_sales AS (
-    SELECT publication_id, sum(counter_sold)::integer AS sold FROM logged
-    WHERE date < :date GROUP BY publication_id
+    SELECT publication_id, sum(earlier_sold)::integer AS sold FROM logged GROUP BY publication_id
   ),
   carried_ids AS (
     SELECT id FROM routed

@@ -55,11 +55,12 @@ export const selectStockLevels = prepareQuery<
     ${RECENT_LOGS}, ${selectSources(":posId", ":sourceProductIds")}
   FROM get_stock_levels(:vendorId, :posId, :productIds) AS level`);
 
+/** A return form lists many products that the vendor never had, so sources are read only for the rest. */
 export const selectHoldings = prepareQuery<LoggedProducts, Holding>(`
-  ${HOLDS}
+  ${HOLDS}, levels AS MATERIALIZED (SELECT * FROM get_stock_by_pos(:vendorId, :productIds))
   SELECT product_id, pos_id, on_hand, ${selectReserved("level.pos_id")},
-    ${RECENT_LOGS}, ${selectSources("NULL", ":productIds")}
-  FROM get_stock_by_pos(:vendorId, :productIds) AS level`);
+    ${RECENT_LOGS}, ${selectSources("NULL", "ARRAY(SELECT product_id FROM levels)")}
+  FROM levels AS level`);
 
 /** Aggregates a day's route by product. Each row has the same `pos_id`, that of the round. */
 export const selectRouteCopies = prepareQuery<
