@@ -7,7 +7,7 @@ import {
   type LogConflict,
   type LogFigures,
 } from "@dawnstand/contract";
-import { enforceRule } from "../http/index.ts";
+import { clampToNow, enforceRule } from "../http/index.ts";
 import type { StoredFigures } from "./log-queries.ts";
 
 type RowKey = Pick<LogChange, "pos_id" | "product_id">;
@@ -18,11 +18,6 @@ const serializeKey = ({ pos_id, product_id }: RowKey) => `${pos_id}/${product_id
 function checkLogFigures(figures: LogFigures): "max_99999_copies" | null {
   const largestFigure = Math.max(figures.counter_sold, figures.subscription_delivered);
   return largestFigure > LIMITS.copyCount ? "max_99999_copies" : null;
-}
-
-/** Returns the instant that a client reported, or `now` when it is omitted or in the future. */
-export function clampToNow(instant: string | undefined, now: Date): Date {
-  return instant === undefined || new Date(instant) > now ? now : new Date(instant);
 }
 
 /** Maps each row key to its latest shelf count, on whichever day that was recorded. */

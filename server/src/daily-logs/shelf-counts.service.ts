@@ -9,9 +9,8 @@ import {
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import type { EntityManager } from "typeorm";
-import type { VendorScope } from "../http/index.ts";
+import { clampToNow, type VendorScope } from "../http/index.ts";
 import { StockService } from "../stock/stock.service.ts";
-import { clampToNow } from "./apply-log-changes.ts";
 import { selectSalesSinceCounts } from "./log-queries.ts";
 
 interface Shelf {

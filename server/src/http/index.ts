@@ -1,3 +1,4 @@
+export { clampToNow } from "./clamp-to-now.ts";
 export {
   assertVersion,
   ConflictError,

@@ -8,10 +8,9 @@ import {
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
-import { clampToNow } from "../daily-logs/apply-log-changes.ts";
 import { StockAdjustmentEntity } from "../database/entities/stock-adjustment.entity.ts";
 import { lockVendorRows, WriteTransactions } from "../database/index.ts";
-import { NotFoundError, type VendorScope } from "../http/index.ts";
+import { clampToNow, NotFoundError, type VendorScope } from "../http/index.ts";
 import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
 import { ProductsService } from "../products/products.service.ts";
 import { correctInferredSales } from "./correct-inferred-sales.ts";
