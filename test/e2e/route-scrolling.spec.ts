@@ -10,6 +10,8 @@ import {
 // Sub-pixel rounding keeps a fully visible row just under a ratio of 1.
 const FULLY_VISIBLE = { ratio: 0.99 };
 const AUTO_SCROLL_DELAY_MS = 1500;
+/** FlashList reapplies its initial offset for 100 ms, which undoes a scroll in that time. */
+const INITIAL_SCROLL_MS = 200;
 
 test.beforeEach(({ page }) => page.clock.install());
 
@@ -45,6 +47,8 @@ test("a button leads back to a next stop that is out of view", async ({
 }) => {
   const { vendor } = await addRouteScenario(backOffice, { stopCount: 60, deliveredCount: 10 });
   await app.signIn(vendor, "/subscribers");
+  await expect(getStopRow(page, 11)).toBeInViewport(FULLY_VISIBLE);
+  await page.clock.runFor(INITIAL_SCROLL_MS);
   await getStopRow(page, 11).hover();
   await page.mouse.wheel(0, 3000);
 
