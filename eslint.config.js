@@ -47,9 +47,7 @@ export default defineConfig(
     files: ["**/*.{ts,tsx}"],
     ignores: ["test/**", "vitest.config.ts", "playwright.config.ts"],
     extends: [tseslint.configs.recommendedTypeChecked],
-    // TypeScript 7 supplies the types with less CPU. typescript-eslint may change this option in any
-    // release; `projectService: true` runs the same rules on TypeScript 6.
-    languageOptions: { parserOptions: { projectService: { EXPERIMENTAL_backend: "tsgo" } } },
+    languageOptions: { parserOptions: { projectService: true } },
   },
   {
     plugins: { "import-x": importX },
