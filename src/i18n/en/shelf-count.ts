@@ -1,7 +1,7 @@
 export const shelfCount = {
   title: "Count the shelf",
   open: "Count",
-  hint: "Count what is left to sell. Leave out the copies for the round.",
+  hint: "Leave out reserved and damaged copies, and the round’s.",
   toSell: "To sell",
   sold: "{{figure, number}} sold",
   tooMany_one: "At most {{count, number}} copy can be left. Is a delivery not recorded yet?",

@@ -3,7 +3,7 @@ import type { shelfCount as english } from "../en/shelf-count";
 export const shelfCount: typeof english = {
   title: "Hacer recuento",
   open: "Recuento",
-  hint: "Cuenta lo que queda a la venta, sin lo del reparto.",
+  hint: "No cuentes lo reservado, lo dañado ni lo del reparto.",
   toSell: "A la venta",
   sold: "{{figure, number}} vend.",
   tooMany_one: "Como mucho puede quedar {{count, number}} ejemplar. ¿Falta registrar una entrega?",
