@@ -74,6 +74,31 @@ test.each([
   expect(await readStock()).toMatchObject({ sold: 5, lost: 9 });
 });
 
+test("a late loss removes no tapped sale after a late tap beyond the count was undone", async () => {
+  const { sellCopies, adjustStock, readStock } = await setUpCountedShelf();
+  await sellCopies(5, BEFORE_COUNT);
+  await sellCopies(-1, BEFORE_COUNT);
+  await adjustStock();
+  expect(await readStock()).toMatchObject({ sold: 6, lost: 3 });
+});
+
+test("a late tap is protected although an earlier loss exceeded the inferred sales", async () => {
+  const { sellCopies, adjustStock, undoAdjustment, readStock } = await setUpCountedShelf();
+  await adjustStock({ qty: 50 });
+  await sellCopies(3, BEFORE_COUNT);
+  await undoAdjustment(BEFORE_COUNT);
+  await adjustStock({ id: randomUUID() });
+  expect(await readStock()).toMatchObject({ sold: 5, lost: 3 });
+});
+
+test("a new count settles a loss that exceeded the inferred sales", async () => {
+  const { pos, otherPos, saveRow, adjustStock, readStock } = await setUpCountedShelf();
+  await adjustStock({ qty: 9 });
+  await saveRow({ counter_sold: 2, shelf_count: { expected_to_sell: 9, at: AFTER_COUNT } });
+  await adjustStock({ id: randomUUID(), reason: "moved", pos_id: otherPos.id, to_pos_id: pos.id });
+  expect(await readStock()).toMatchObject({ sold: 5, to_sell: 9 });
+});
+
 test("a late loss never lowers a typed total", async () => {
   const { saveRow, adjustStock, readStock } = await setUpCountedShelf();
   await saveRow({ counter_sold: 7 });

@@ -39,7 +39,7 @@ function getInferredAfterTotal(
 ): number | null {
   if (!change.shelfCount) return null;
   const enteredCount = (previous?.counter_sold ?? 0) - Math.max(0, previous?.inferred_sold ?? 0);
-  return Math.max(0, soldCount - enteredCount);
+  return soldCount - enteredCount;
 }
 
 /**
@@ -81,9 +81,7 @@ export function applyLogChanges(
     let inferred_sold = previous?.inferred_sold ?? null;
     const isSavedTotal = !isTap && change.counter_sold === figures.counter_sold;
     if (isSavedTotal) inferred_sold = getInferredAfterTotal(previous, change, figures.counter_sold);
-    if (isCounted && inferred_sold !== null && inferred_sold >= 0) {
-      inferred_sold = Math.max(0, inferred_sold - (change.counter_sold ?? 0));
-    }
+    if (isCounted && inferred_sold !== null) inferred_sold -= change.counter_sold ?? 0;
     changedByKey.set(key, { pos_id, product_id, ...figures, inferred_sold, counted_at: countedAt });
   }
   return { rows: [...changedByKey.values()], sales, conflicts };

@@ -77,6 +77,7 @@ export const upsertFigures = prepareQuery<
       subscription_delivered = excluded.subscription_delivered,
       counted_at = greatest(daily_logs.counted_at, excluded.counted_at),
       inferred_sold = excluded.inferred_sold,
+      uncorrected_sold = CASE WHEN excluded.counted_at IS NULL THEN daily_logs.uncorrected_sold END,
       -- A write that was retried after a lock timeout commits after later requests.
       updated_at = greatest(daily_logs.updated_at, excluded.updated_at),
       figure_version = excluded.figure_version

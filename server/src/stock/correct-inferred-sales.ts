@@ -18,9 +18,11 @@ interface ShelfChange {
 /** Updates the first open log that was counted after `tappedAt`. */
 const updateInferredSales = prepareQuery<ShelfChange>(`
   UPDATE daily_logs SET
-    inferred_sold = inferred_sold + :addedCount,
-    counter_sold = least(${LIMITS.copyCount}, greatest(0,
-      counter_sold - greatest(0, inferred_sold) + greatest(0, inferred_sold + :addedCount))),
+    (counter_sold, inferred_sold, uncorrected_sold) = (
+      SELECT least(${LIMITS.copyCount}, greatest(0, counter_sold + applied_change)),
+        inferred_sold + applied_change, applied_change - full_change
+      FROM (SELECT :addedCount::integer - coalesce(uncorrected_sold, 0) AS full_change) AS adjustment,
+        greatest(full_change, least(0, -inferred_sold)) AS applied_change),
     updated_at = greatest(updated_at, :now),
     figure_version = claim_figure_version(:vendorId, false)
   WHERE id = (

@@ -50,11 +50,15 @@ export class DailyLogEntity {
   counted_at!: Date | null;
 
   /**
-   * The share of `counter_sold` that shelf counts added and no tap explains. Negative when late
-   * adjustments exceed it. Null before a count, and once a typed total has replaced the count.
+   * The share of `counter_sold` that shelf counts added and no tap explains. Negative when the taps
+   * exceed the count. Null before a count, and once a typed total has replaced the count.
    */
   @Column({ type: "integer", nullable: true })
   inferred_sold!: number | null;
+
+  /** The sales that late adjustments would have removed from the latest count, but that were tapped. */
+  @Column({ type: "integer", nullable: true })
+  uncorrected_sold!: number | null;
 
   /** Written by `stamp_edition_date`. */
   @Column({ type: "date", nullable: true })
