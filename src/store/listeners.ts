@@ -4,6 +4,7 @@ import { productsApi } from "@/src/api/products";
 import { startCartDestination } from "./cart/destination";
 import { cartProductsRefreshed } from "./cart/slice";
 import { startCartTextCleanup } from "./cart/typed-quantities";
+import { startCountedOrderListeners } from "./check-in/counted-orders";
 import { selectIsForeground, selectIsOnline } from "./connectivity";
 import { startRefetchOnMount } from "./live/refetch-on-mount";
 import { startDrainer } from "./outbox/drainer";
@@ -33,6 +34,7 @@ export function startListeners(startListening: StartListening, dispatch: AppDisp
   startDrainer(startListening);
   startDeliveryListeners(startListening);
   startRouteComparison(startListening);
+  startCountedOrderListeners(startListening);
   startPruning(startListening);
   startWriteSettler(startListening);
   startCartDestination(startListening);

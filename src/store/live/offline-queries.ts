@@ -12,6 +12,7 @@ import { pointsOfSaleApi } from "@/src/api/points-of-sale";
 import { returnFormsApi } from "@/src/api/return-forms";
 import { salesApi } from "@/src/api/sales";
 import { stockApi } from "@/src/api/stock";
+import { selectSentCheckIns } from "../check-in/counted-orders";
 import { dailyLogsApi } from "../outbox/log-query";
 import { reservationsApi } from "../outbox/reservation-query";
 import { routeStopsApi } from "../outbox/route-query";
@@ -56,6 +57,7 @@ export function listLightQueries(state: RootState, today: CalendarDate): QueryRe
     referToQuery(newsApi.endpoints.getNews, { topic: "delivery" }),
     referToQuery(getOrders, {}),
     ...listDeliveryQueries(state),
+    ...listCountedOrderQueries(state),
     referToQuery(getReturnForms, undefined),
   ];
 }
@@ -82,6 +84,17 @@ export function listHeavyQueries(state: RootState, today: CalendarDate): QueryRe
 function listDeliveryQueries(state: RootState): QueryReference[] {
   const deliveries = salesApi.endpoints.getTasks.select()(state).data?.deliveries ?? [];
   return deliveries.slice(-MAX_ORDER_COUNT).map(({ order_id }) => referToQuery(getOrder, order_id));
+}
+
+/** A counted order that the list does not show at its point of sale may have been moved or deleted. */
+function listCountedOrderQueries(state: RootState): QueryReference[] {
+  const summaries = getOrders.select({})(state).data?.pages[0]?.items ?? [];
+  return selectSentCheckIns(state)
+    .filter(
+      ({ orderId, checkIn }) =>
+        summaries.find(({ id }) => id === orderId)?.pos_id !== checkIn.posId,
+    )
+    .map(({ orderId }) => referToQuery(getOrder, orderId));
 }
 
 /** Today links to the orders that have a shortage. */

@@ -32,8 +32,13 @@ export const savedRecordsSchema = z.object({
   countConflicts: z
     .array(countConflictSchema.extend({ isAnswered: z.boolean().optional() }))
     .optional(),
+  /** Absent once the order is known to be deleted. */
   checkIn: z
-    .object({ countedAt: z.string().nullable(), receivedCounts: receivedCountsSchema })
+    .object({
+      posId: z.string(),
+      countedAt: z.string().nullable(),
+      receivedCounts: receivedCountsSchema,
+    })
     .optional(),
   adjustment: storedAdjustmentSchema.optional(),
 });

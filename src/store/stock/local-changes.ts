@@ -33,11 +33,13 @@ export const selectLocalAdjustments = createSelector([selectStockEntries], (entr
 function listCountSources({ write, outcome }: OutboxEntry): LocalSource[] {
   if (write.kind !== "check-in") return [];
   const saved = outcome.status === "sent" ? outcome.checkIn : undefined;
+  const delivery = outcome.status === "sent" ? saved : write;
+  if (!delivery) return [];
   return write.lines.map(({ product }) => ({
     id: write.orderId,
-    pos_id: write.posId,
+    pos_id: delivery.posId,
     product,
-    received: (saved ?? write).receivedCounts[product.id],
+    received: delivery.receivedCounts[product.id],
     changed_at: saved?.countedAt ?? undefined,
     isWaiting: outcome.status === "waiting",
     checkIn: { orderNumber: write.orderNumber, date: write.date },

@@ -32,8 +32,10 @@ export function listNewerSources(
   localSources: readonly LocalSource[] = [],
 ): { local: LocalSource; fetched: StockSource | undefined }[] {
   return localSources.flatMap((local) => {
+    // A move is a source at two points of sale. An order is one source, wherever it is now.
     const fetched = fetchedSources.find(
-      ({ id, pos_id }) => id === local.id && pos_id === local.pos_id,
+      ({ id, pos_id }) =>
+        id === local.id && (local.checkIn !== undefined || pos_id === local.pos_id),
     );
     // A count gets its `changed_at` from the server.
     const isUnsentCount = local.isWaiting && local.checkIn !== undefined;

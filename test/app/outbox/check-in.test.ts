@@ -1,6 +1,11 @@
 import { expect, test } from "vitest";
+import { stockApi } from "@/src/api/stock";
 import { finishCheckIn, setLineCount } from "@/src/store/check-in/check-in-draft";
+import { createLiveSync } from "@/src/store/live/live-sync";
+import { selectLocalStockState } from "@/src/store/stock/local-stock";
 import { listKeyedLines } from "@/src/utils/check-in/check-in-lines";
+import { getLiveStockLevel } from "@/src/utils/stock/live-stock";
+import { getTestDate } from "../../support/back-office.ts";
 import { addVanDelivery } from "../../support/scenarios.ts";
 import { launchPhone } from "../../support/test-phone.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
@@ -21,7 +26,7 @@ async function setUpCheckIn(lineCount) {
     await phone.waitUntilDrained();
     return (await readOrder()).lines.map(({ counted_qty }) => counted_qty);
   }
-  return { phone, line, finishAndReadCounts };
+  return { phone, vendor, order, line, finishAndReadCounts };
 }
 
 test("a delivery too large for one request is saved whole", async () => {
@@ -46,4 +51,37 @@ test("a typed count stays when storage is full, for the next attempt", async () 
   phone.storage.capacityBytes = Infinity;
 
   expect(await finishAndReadCounts()).toEqual([4, 7]);
+});
+
+const moveOrder = (order, pier) =>
+  server.backOffice.update("orders", order.id, { pos_id: pier.id });
+const deleteOrder = (order) =>
+  server.backOffice.query("DELETE FROM orders WHERE id = $1", [order.id]);
+
+test.each([
+  ["moved", moveOrder, [0, 4, 4]],
+  ["deleted", deleteOrder, [0, 0, 0]],
+])("counted copies leave the stand when their order is %s", async (_name, editOrder, expected) => {
+  const { phone, vendor, order, line, finishAndReadCounts } = await setUpCheckIn(1);
+  const pier = await server.backOffice.addPointOfSale(vendor, { name: "West Pier" });
+  const runStep = createLiveSync(phone.dispatch);
+  await finishAndReadCounts();
+  await (
+    await runStep()
+  ).sweep;
+
+  await editOrder(order, pier);
+  await (
+    await runStep()
+  ).sweep;
+
+  async function readShownCopies(posId) {
+    const argument = { posId, productIds: [line.product_id] };
+    const { data } = await phone.fetchQuery(stockApi.endpoints.getProductStock, argument);
+    const localState = phone.select((state) => selectLocalStockState(state, getTestDate()));
+    return getLiveStockLevel(data[0], posId ?? null, localState).received;
+  }
+  expect(await Promise.all([order.pos_id, pier.id, undefined].map(readShownCopies))).toEqual(
+    expected,
+  );
 });

@@ -39,7 +39,11 @@ export const checkInKind: WriteKind<CheckInWrite> = {
   responseSchema: checkInResultSchema.transform((order) => ({
     rows: [],
     countConflicts: order.conflicts,
-    checkIn: { countedAt: order.counted_at, receivedCounts: sumReceivedCopies(order) },
+    checkIn: {
+      posId: order.pos_id,
+      countedAt: order.counted_at,
+      receivedCounts: sumReceivedCopies(order),
+    },
   })),
   predictLogChanges: () => [],
   listProducts: (write) => write.lines.map((line) => line.product),
