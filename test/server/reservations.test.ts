@@ -1,4 +1,6 @@
+import { randomUUID } from "node:crypto";
 import { beforeEach, describe, expect, test } from "vitest";
+import { CleanupJob } from "../../server/src/cleanup/cleanup.job.ts";
 import { getTestDate, getTestInstant } from "../support/back-office.ts";
 import { addStockedStand } from "../support/scenarios.ts";
 import { addDailySupply, USUAL_COPY_COUNT } from "../support/scenarios/regular-supply.ts";
@@ -144,6 +146,44 @@ test("the regular supply no longer covers a reservation once its point of sale i
   await client.post(`/points-of-sale/${kiosk.id}/close`);
 
   expect((await getList()).editions).toMatchObject([{ incoming: 0 }]);
+});
+
+test.each([
+  ["is open", null, { customer: "Ana", phone: "2025550171" }],
+  ["ended 6 days ago", getTestInstant(-6), { customer: "Ana", phone: "2025550171" }],
+  ["ended 8 days ago", getTestInstant(-8), { customer: "—", phone: null }],
+])("a customer is erased only a week after the end: the reservation %s", async (_name, endedAt, expected) => {
+  const input = { pos_id: stand.pos.id, product_id: stand.magazine.id, customer: "Ana", phone: "2025550171" };
+  const options = { idempotencyKey: randomUUID() };
+  const sendRequest = async () => (await client.request("POST", "/reservations", input, options)).body;
+  const { id } = await sendRequest();
+  await backOffice.update("reservations", id, { ended_at: endedAt });
+
+  await server.app.get(CleanupJob).deleteExpiredRows();
+
+  const [row] = await backOffice.query("SELECT * FROM reservations WHERE id = $1", [id]);
+  expect([row, await sendRequest()]).toMatchObject([expected, expected]);
+});
+
+describe("a reserved product", () => {
+  let reservation;
+
+  beforeEach(async () => {
+    reservation = await createReservation(await backOffice.addProduct(stand.vendor, { title: "Mainsail" }));
+  });
+
+  const deleteProduct = () =>
+    backOffice.query("DELETE FROM products WHERE id = $1 RETURNING id", [reservation.product_id]);
+
+  test("cannot be deleted while the reservation is open", async () => {
+    await expect(deleteProduct()).rejects.toThrow("reservations_product_id_fkey");
+  });
+
+  test("can be deleted once the reservation has ended", async () => {
+    await postAction(reservation, "release");
+
+    expect(await deleteProduct()).toHaveLength(1);
+  });
 });
 
 describe("a reservation of every edition from yesterday's", () => {

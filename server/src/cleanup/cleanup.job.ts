@@ -11,6 +11,7 @@ import { RequestCountEntity } from "../database/entities/request-count.entity.ts
 import { deleteBatch, OlderThan } from "../database/index.ts";
 import { PasskeysService } from "../passkeys/passkeys.service.ts";
 import { SessionsService } from "../sessions/sessions.service.ts";
+import { eraseCustomers } from "./erase-customers.ts";
 
 const INTERVAL_MS = 5 * 60_000;
 
@@ -46,6 +47,7 @@ export class CleanupJob extends BackgroundJob {
       await deleteBatch(this.manager, RequestCountEntity, {
         window_ends_at: Raw((column) => `${column} <= now()`),
       }),
+      await eraseCustomers(this.manager),
     ];
     return hasMoreRowsByTable.includes(true);
   }

@@ -6,6 +6,7 @@ import { ProductEntity } from "./product.entity.ts";
 @Entity("reservations")
 @Index("reservations_by_product", ["product_id"])
 @Index("open_reservations_by_vendor", ["vendor_id"], { where: "ended_at IS NULL" })
+@Index("reservations_to_erase", ["ended_at"], { where: "customer <> '—'" })
 @Check("qty_is_positive", "qty > 0")
 export class ReservationEntity {
   @PrimaryColumn("uuid")
