@@ -7,7 +7,7 @@ import { messageSchema } from "../messages/schemas.ts";
 import { productSchema } from "../products/schemas.ts";
 import { subscriberSchema } from "../route-stops/schemas.ts";
 
-export type SubscriberComplaintErrorCode = "unseen_message";
+export type SubscriberComplaintErrorCode = "subscriber_erased" | "unseen_message";
 
 const subscriberComplaintStateSchema = z.enum(["new", "answered", "resolved"]);
 export type SubscriberComplaintState = z.infer<typeof subscriberComplaintStateSchema>;

@@ -6,7 +6,7 @@ import { OrderComplaintEntity } from "../database/entities/order-complaint.entit
 import { ReturnEntity } from "../database/entities/return.entity.ts";
 import { SubscriberComplaintEntity } from "../database/entities/subscriber-complaint.entity.ts";
 import { loadPage, sortAscending, sortDescending, WriteTransactions } from "../database/index.ts";
-import { NotFoundError, type VendorScope } from "../http/index.ts";
+import { enforceRule, NotFoundError, type VendorScope } from "../http/index.ts";
 
 const THREAD_ENTITIES = {
   order_complaint: OrderComplaintEntity,
@@ -53,6 +53,8 @@ export class MessagesService {
       // The database stamps sent_at, as it does for the back office, so one clock orders a thread.
       // A trigger moves a new subscriber complaint to answered.
       await manager.insert(MessageEntity, message);
+      // A row that `skip_erased_message` skipped has no id.
+      enforceRule(message.id ? null : "subscriber_erased");
       return this.mapMessage(message);
     });
   }

@@ -17,6 +17,7 @@ import { lockVendorRows, WriteTransactions, type FigureFilter } from "../databas
 import { enforceRule, type VendorScope } from "../http/index.ts";
 import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
 import { ProductsService } from "../products/products.service.ts";
+import { isSubscriberErased } from "./is-subscriber-erased.ts";
 import { resolveSubscriberDay } from "./resolve-subscriber-day.ts";
 import { saveMark } from "./save-mark.ts";
 import { selectRoundSummary } from "./select-round-summary.ts";
@@ -70,6 +71,9 @@ export class RouteStopsService {
 
       const effect = getDeliveryEffect(stop, input, scope.now);
       const savedStop = { ...stop, ...effect?.delivery };
+      if (savedStop.note && (await isSubscriberErased(manager, day.subscriberId))) {
+        savedStop.note = null;
+      }
       const productIds = [stop, savedStop].flatMap(listProductIds);
       if (effect) {
         await saveMark(manager, { ...savedStop, mark_id, tapped_stop_ids }, id);

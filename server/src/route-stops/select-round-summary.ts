@@ -36,4 +36,4 @@ export const selectRoundSummary = prepareQuery<
     'subscriber', json_build_object('id', id, 'name', name, 'address', address)
   ) ORDER BY address, id), '[]') AS changes
   FROM subscriptions JOIN subscribers ON subscribers.id = subscriber_id
-  WHERE current_ids IS DISTINCT FROM previous_ids`);
+  WHERE current_ids IS DISTINCT FROM previous_ids AND NOT is_erased(subscribers)`);

@@ -64,5 +64,9 @@ export const subscriberComplaints = {
     tomorrow: { label: "Tomorrow, first thing", body: "I will bring it tomorrow, first thing." },
     apology: { label: "Sorry about that", body: "Sorry about that. Thank you for telling me." },
   },
-  errors: { unseen_message: "The subscriber has just written. Read the message first." },
+  errors: {
+    subscriber_erased:
+      "The distributor erased this subscriber, so the complaint takes no more replies.",
+    unseen_message: "The subscriber has just written. Read the message first.",
+  },
 };

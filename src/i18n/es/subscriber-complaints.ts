@@ -66,5 +66,9 @@ export const subscriberComplaints: typeof english = {
     tomorrow: { label: "Mañana a primera hora", body: "Se lo llevo mañana a primera hora." },
     apology: { label: "Disculpe", body: "Disculpe las molestias. Gracias por avisarme." },
   },
-  errors: { unseen_message: "El abonado acaba de escribir. Lee antes su mensaje." },
+  errors: {
+    subscriber_erased:
+      "La distribuidora borró los datos de este abonado, así que ya no se puede responder.",
+    unseen_message: "El abonado acaba de escribir. Lee antes su mensaje.",
+  },
 };
