@@ -34,6 +34,10 @@ export function areQuantitiesEqual(first: WeekdayQuantities, second: WeekdayQuan
   return WEEKDAYS.every((weekday) => first[weekday] === second[weekday]);
 }
 
+export function variesByWeekday(quantities: WeekdayQuantities): boolean {
+  return WEEKDAYS.some((weekday) => quantities[weekday] !== quantities.mon);
+}
+
 export function arePlansEqual(first: SupplyPlan, second: SupplyPlan): boolean {
   return (
     first.from_date === second.from_date &&

@@ -4,7 +4,7 @@ import { copyCountSchema, dateSchema, idSchema } from "../common/fields.ts";
 import { expectedVersionSchema } from "../common/writes.ts";
 import { productSchema } from "../products/schemas.ts";
 
-export type StandingOrderErrorCode = "start_date_in_past";
+export type StandingOrderErrorCode = "one_quantity_for_magazine" | "start_date_in_past";
 
 const quantitiesSchema = z.object(mapWeekdays(() => copyCountSchema));
 /** An edition gets the quantity of its date's weekday. A magazine's are all equal. */

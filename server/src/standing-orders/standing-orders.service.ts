@@ -17,6 +17,7 @@ import { StandingOrderEntity } from "../database/entities/standing-order.entity.
 import { lockVendorRows, WriteTransactions } from "../database/index.ts";
 import { assertVersion, enforceRule, NotFoundError, type VendorScope } from "../http/index.ts";
 import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
+import { checkQuantities } from "./check-quantities.ts";
 import { RegularSupplyService } from "./regular-supply.service.ts";
 import { lockWaitingRequests, selectSuppliedPublications } from "./standing-order-queries.ts";
 
@@ -63,6 +64,8 @@ export class StandingOrdersService {
       const isBackdated = from_date < today && from_date !== stored.from_date;
       enforceRule(isBackdated ? "start_date_in_past" : null, "from_date");
       enforceRule(checkDateRange(input.pause ?? {}), "pause.to");
+      const request = { publicationId, stored, quantities };
+      enforceRule(await checkQuantities(manager, request, today), "quantities");
 
       const latestPlan = getLatestPlan(stored, today);
       const { pause = latestPlan.pause } = input;

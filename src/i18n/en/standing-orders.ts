@@ -50,5 +50,8 @@ export const standingOrders = {
     moreSales_one: "About {{count, number}} more sale a month · Cost not known",
     moreSales_other: "About {{count, number}} more sales a month · Cost not known",
   },
-  errors: { start_date_in_past: "Choose a start date that hasn’t passed" },
+  errors: {
+    one_quantity_for_magazine: "A magazine takes one quantity for every edition",
+    start_date_in_past: "Choose a start date that hasn’t passed",
+  },
 };

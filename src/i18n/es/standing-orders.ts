@@ -55,5 +55,8 @@ export const standingOrders: typeof english = {
     moreSales_one: "Cerca de {{count, number}} venta más al mes · Coste desconocido",
     moreSales_other: "Unas {{count, number}} ventas más al mes · Coste desconocido",
   },
-  errors: { start_date_in_past: "Elige una fecha de inicio que no haya pasado" },
+  errors: {
+    one_quantity_for_magazine: "Una revista lleva la misma cantidad en cada edición",
+    start_date_in_past: "Elige una fecha de inicio que no haya pasado",
+  },
 };

@@ -1,5 +1,6 @@
 import {
   mapWeekdays,
+  variesByWeekday,
   WEEKDAYS,
   type CalendarDate,
   type StandingOrder,
@@ -24,7 +25,7 @@ export function setQuantity(plan: SupplyPlan, key: QuantityKey, qty: number): Su
 
 /** A daily that the catalog now shows as a magazine keeps its weekdays while they differ. */
 export function listQuantityKeys({ is_daily, quantities }: StandingOrder): readonly QuantityKey[] {
-  return is_daily || new Set(Object.values(quantities)).size > 1 ? WEEKDAYS : ["edition"];
+  return is_daily || variesByWeekday(quantities) ? WEEKDAYS : ["edition"];
 }
 
 /** Returns the confirmed quantities for `date`, or undefined if the usual allocation applies. */

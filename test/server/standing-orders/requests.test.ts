@@ -89,6 +89,16 @@ describe("a request", () => {
     expect((await stand.sendRequest({ mon: 35 })).body.code).toBe("point_of_sale_closed");
   });
 
+  test.each([
+    [["close"], 0],
+    [["close", "reopen"], 1],
+  ])("after %j of its stand is listed %i times for the back office", async (actions, expected) => {
+    await stand.sendRequest({ mon: 35 });
+    for (const action of actions)
+      await stand.client.post(`/points-of-sale/${stand.kiosk.id}/${action}`);
+    expect(await listWaitingRequests()).toHaveLength(expected);
+  });
+
   test("leaves the vendor's other stand alone", async () => {
     const otherKiosk = await backOffice.addPointOfSale(stand.vendor);
     await stand.sendRequest({ mon: 35 });
@@ -111,6 +121,36 @@ describe("a request", () => {
   ])("with %j is refused", async (fields, errors) => {
     expect(await stand.sendRequest({}, fields)).toMatchObject({ status: 422, body: { errors } });
     expect(await stand.listOrders()).toEqual([]);
+  });
+});
+
+describe("quantities that differ by weekday", () => {
+  async function addEditions(dayOffsets) {
+    const products = [];
+    for (const dayOffset of dayOffsets) {
+      const columns = { title: "Harbour Post", edition_date: getTestDate(dayOffset) };
+      products.push(await backOffice.addProduct(stand.vendor, columns));
+    }
+    return { product_id: products[0].id };
+  }
+
+  test("are refused for a magazine", async () => {
+    const { body } = await stand.sendRequest({ mon: 35 }, await addEditions([0, -7, -14]));
+    expect(body.errors).toEqual({ quantities: "one_quantity_for_magazine" });
+  });
+
+  test.each([[[0]], [[0, -5]], [[0, -1, -6]]])(
+    "are accepted with only the editions %j",
+    async (dayOffsets) => {
+      const { status } = await stand.sendRequest({ mon: 35 }, await addEditions(dayOffsets));
+      expect(status).toBe(200);
+    },
+  );
+
+  test("can still be edited once the publication turns out to be a magazine", async () => {
+    await stand.addConfirmedOrder({ mon: 35 }, await addEditions([0]));
+    const { status } = await stand.sendRequest({ mon: 30 }, await addEditions([7, 14]));
+    expect(status).toBe(200);
   });
 });
 
