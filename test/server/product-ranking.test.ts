@@ -1,4 +1,5 @@
 import { describe, expect, test } from "vitest";
+import { sortPublicationEditions } from "@/src/utils/products/publication-editions";
 import { searchProducts } from "@/src/utils/products/search-products";
 import { getDisplayedKind } from "../../server/src/database/displayed-kind.ts";
 import { getTestDate } from "../support/back-office.ts";
@@ -74,14 +75,29 @@ describe("two dailies", async () => {
     expect(await listEditions({ q, editions: "featured" })).toEqual(["Bay Courier 9"]);
   });
 
-  test("list one publication's editions", async () => {
-    expect(await listEditions({ publication_id })).toEqual(
-      [10, 11, 12, 9, 8].map((edition) => `Courier ${edition}`),
+  test("are not listed for another distributor's vendor", async () => {
+    expect(await (await createCatalog([])).listEditions({ publication_id })).toEqual([]);
+  });
+});
+
+describe("a publication lists the edition on sale, the coming ones and the earlier ones", async () => {
+  const { products, listEditions } = await createCatalog([
+    ...buildEditions("Courier", [8, 9, 10, 11, 12, 13]),
+    ...buildEditions("Bay Courier", [10]),
+  ]);
+  const editions = products.slice(0, -1);
+  const expected = [10, 11, 12, 13, 9, 8];
+
+  test("on the server", async () => {
+    expect(await listEditions({ publication_id: editions[0].publication_id })).toEqual(
+      expected.map((edition) => `Courier ${edition}`),
     );
   });
 
-  test("are not listed for another distributor's vendor", async () => {
-    expect(await (await createCatalog([])).listEditions({ publication_id })).toEqual([]);
+  test("on the phone", () => {
+    expect(sortPublicationEditions(editions, getTestDate()).map(({ edition }) => edition)).toEqual(
+      expected,
+    );
   });
 });
 

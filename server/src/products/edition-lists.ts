@@ -18,6 +18,13 @@ const NEWEST_FIRST = [
   sortDescending("product.id", "uuid"),
 ];
 
+/** The coming editions from the nearest, and then the released ones from the latest. */
+const COMING_FIRST = [
+  sortAscending("product.edition_date <= :today", "boolean"),
+  sortAscending("abs(product.edition_date - :today)", "integer"),
+  sortDescending("product.id", "uuid"),
+];
+
 const FEATURED_FIRST = [
   // Carries the first page's date in the cursor, so that midnight reorders nothing.
   sortAscending("CAST(:today AS date)", "date"),
@@ -25,7 +32,6 @@ const FEATURED_FIRST = [
     "array_position(CAST(:featuredIds AS uuid[]) || product.id, product.id)",
     "integer",
   ),
-  ...NEWEST_FIRST,
 ];
 
 const sortDateSchema = z.tuple([dateSchema], z.unknown()).transform(([sortDate]) => sortDate);
@@ -74,12 +80,14 @@ async function listFeaturedEditions(editions: EditionQuery, today: CalendarDate)
 function loadFeaturedFirst(
   editions: EditionQuery,
   featured: { id: string }[],
+  otherOrder: typeof NEWEST_FIRST,
   query: ProductQuery,
 ): Promise<Page<string>> {
   const isFeatured = "product.id = ANY(:featuredIds)";
   const parameters = { featuredIds: featured.map(({ id }) => id) };
   if (query.editions === "featured") editions.where(isFeatured);
-  return loadPage(editions.setParameters(parameters), FEATURED_FIRST, query, ({ id }) => id);
+  const order = [...FEATURED_FIRST, ...otherOrder];
+  return loadPage(editions.setParameters(parameters), order, query, ({ id }) => id);
 }
 
 /** Returns a page of the ids of the whole catalog, newest first. */
@@ -103,7 +111,7 @@ export async function listPublicationEditions(
     publication_id: publicationId,
   });
   const { onSale, next } = await listFeaturedEditions(editions, today);
-  return loadFeaturedFirst(editions, [...onSale, ...next], query);
+  return loadFeaturedFirst(editions, [...onSale, ...next], COMING_FIRST, query);
 }
 
 /** Matches the main code if the catalog has it, else the ISSN if the catalog has that. */
@@ -149,5 +157,5 @@ export async function listBarcodeEditions(
     );
     featured.unshift(...(onSale.length > 0 ? onSale : next));
   }
-  return loadFeaturedFirst(editions, featured, query);
+  return loadFeaturedFirst(editions, featured, NEWEST_FIRST, query);
 }

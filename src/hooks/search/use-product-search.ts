@@ -6,9 +6,9 @@ import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useAssortment } from "@/src/hooks/stock/use-assortment";
 import { useCopiesLeft } from "@/src/hooks/stock/use-copies-left";
 import { useToday } from "@/src/hooks/use-clock";
-import { compareNewestFirst } from "@/src/utils/products/compare-products";
 import { findBarcodeMatches } from "@/src/utils/products/find-barcode-matches";
 import { keepFeaturedEditions } from "@/src/utils/products/group-editions";
+import { sortPublicationEditions } from "@/src/utils/products/publication-editions";
 import { searchProducts } from "@/src/utils/products/search-products";
 import type { PagedQueryState } from "@/src/utils/requests/query-state";
 
@@ -25,9 +25,8 @@ function useAssortmentMatches(filter: ProductFilter, isEnabled: boolean) {
       .map((item) => item.product)
       .filter((product) => !kind || product.kind === kind);
     if (publicationId) {
-      return candidates
-        .filter((product) => product.publication_id === publicationId)
-        .sort(compareNewestFirst);
+      const ownEditions = candidates.filter((product) => product.publication_id === publicationId);
+      return sortPublicationEditions(ownEditions, today);
     }
     const matches = barcode
       ? findBarcodeMatches(candidates, barcode, today, (product) => product)

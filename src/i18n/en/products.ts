@@ -12,6 +12,7 @@ export const products = {
   inCart: "{{count, number}} in cart",
   allEditions: "All editions",
   allEditionsOf: "All editions of {{title}}",
+  sections: { latest: "Latest edition", coming: "Coming", earlier: "Earlier editions" },
   noEditions: "The distributor no longer lists this publication here. Search for its title.",
   noMatch: {
     title: "Nothing found",

@@ -14,6 +14,7 @@ export const products: typeof english = {
   inCart: "{{count, number}} en el carrito",
   allEditions: "Todas las ediciones",
   allEditionsOf: "Todas las ediciones de {{title}}",
+  sections: { latest: "Última edición", coming: "Próximas", earlier: "Ediciones anteriores" },
   noEditions: "La distribuidora ya no tiene aquí esta publicación. Búscala por su título.",
   noMatch: {
     title: "Sin resultados",
