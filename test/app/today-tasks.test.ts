@@ -32,6 +32,7 @@ function listTaskIds(sources) {
     checkedReturns: [],
     deliveries: [],
     shortages: [],
+    answers: [],
     holds: [],
     routeShortfalls: [],
   };
@@ -63,6 +64,15 @@ test.each([
   expect(
     listTaskIds({ returnForms: [createForm("form", "2027-01-14T12:00:00Z", fields)] }),
   ).toEqual([]);
+});
+
+test("an unread answer is a task, after the deadlines", () => {
+  const taskIds = listTaskIds({
+    answers: [{ id: "message" }],
+    returnForms: [createForm("form", "2027-01-14T12:00:00Z")],
+  });
+
+  expect(taskIds).toEqual(["form", "answer/message"]);
 });
 
 test("a cached shortage goes when its complaint window closes", () => {

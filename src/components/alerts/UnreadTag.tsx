@@ -2,9 +2,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Typography } from "@/src/components/ui/Typography";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { selectUnreadAlerts } from "@/src/store/alerts/unread-alerts";
+import { ANSWER_KINDS, selectUnreadAlerts } from "@/src/store/alerts/unread-alerts";
 import { useAppSelector } from "@/src/store/hooks";
-import { ANSWER_KINDS } from "./describe-alert";
 
 type Props = { subjectId: string };
 

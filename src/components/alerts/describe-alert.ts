@@ -1,7 +1,5 @@
-import { getReturnReference, type Alert, type AlertKind } from "@dawnstand/contract";
+import { getReturnReference, type Alert } from "@dawnstand/contract";
 import type { TFunction } from "i18next";
-
-export const ANSWER_KINDS: AlertKind[] = ["order_complaint", "subscriber_complaint", "return"];
 
 const PATH_PREFIXES = {
   order_complaint: "/order-complaints",

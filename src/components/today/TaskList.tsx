@@ -1,6 +1,7 @@
 import type { Clock } from "@dawnstand/contract";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { AnswerTask } from "@/src/components/alerts/AnswerTask";
 import { CheckInTask } from "@/src/components/check-in/CheckInTask";
 import { QuestionTask } from "@/src/components/figure-questions/QuestionTask";
 import { ReservationTask } from "@/src/components/reservations/ReservationTask";
@@ -30,6 +31,8 @@ function renderTask(task: TodayTask, clock: Clock) {
       return <CheckInTask key={task.id} delivery={task.delivery} />;
     case "route":
       return <RouteTask key={task.id} shortfall={task.shortfall} />;
+    case "answer":
+      return <AnswerTask key={task.id} alert={task.alert} />;
     case "reservation":
       return <ReservationTask key={task.id} status={task.status} holds={task.holds} />;
     case "return":

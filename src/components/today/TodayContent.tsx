@@ -16,7 +16,6 @@ import { SalesTodayCard } from "./SalesTodayCard";
 import { StandLinks } from "./StandLinks";
 import { SubscriberTiles } from "./SubscriberTiles";
 import { TaskList } from "./TaskList";
-import { UnreadAnswers } from "./UnreadAnswers";
 
 /** A write that is answered sooner shows no notice. */
 const WAITING_NOTICE_DELAY_MS = 2000;
@@ -41,7 +40,6 @@ export function TodayContent() {
         <FirstStepsCard posId={pointOfSale?.id} />
         <SubscriberTiles />
         <TaskList />
-        <UnreadAnswers />
         <LatestNews />
         {pointOfSale && <StandLinks />}
       </ScrollBody>

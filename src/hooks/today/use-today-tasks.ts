@@ -10,6 +10,7 @@ import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useHolds } from "@/src/hooks/reservations/use-holds";
 import { useLiveReturnForms } from "@/src/hooks/stock/use-live-return-forms";
 import { useToday } from "@/src/hooks/use-clock";
+import { selectUnreadAnswers } from "@/src/store/alerts/unread-alerts";
 import { selectDeliveryTasks } from "@/src/store/check-in/delivery-tasks";
 import { useAppSelector } from "@/src/store/hooks";
 import { selectQuestionCount } from "@/src/store/outbox/questions";
@@ -43,6 +44,7 @@ export function useTodayTasks(clock: Clock): TodayTask[] {
     (state) => vendorTasks && selectDeliveryTasks(state, vendorTasks),
   );
   const selectedPosId = useSelectedPointOfSale().pointOfSale?.id;
+  const answers = useAppSelector(selectUnreadAnswers);
   const { holds } = useHolds();
   const routeShortfalls = useAppSelector(
     (state) =>
@@ -62,6 +64,7 @@ export function useTodayTasks(clock: Clock): TodayTask[] {
       deliveries: deliveryTasks?.deliveries ?? [],
       selectedPosId,
       shortages: deliveryTasks?.shortages ?? [],
+      answers,
       holds,
       routeShortfalls: routeShortfalls ?? [],
     },

@@ -3,7 +3,6 @@ export const alerts = {
   unreadAnswer: "New answer",
   unreadCount_one: "{{count, number}} unread",
   unreadCount_other: "{{count, number}} unread",
-  answers: "New answers",
   closed: "The complaint is closed.",
   markAllRead: "Mark all as read",
   kinds: {

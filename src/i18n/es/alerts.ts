@@ -5,7 +5,6 @@ export const alerts: typeof english = {
   unreadAnswer: "Respuesta nueva",
   unreadCount_one: "{{count, number}} sin leer",
   unreadCount_other: "{{count, number}} sin leer",
-  answers: "Respuestas nuevas",
   closed: "La reclamación está cerrada.",
   markAllRead: "Marcar todo como leído",
   kinds: {

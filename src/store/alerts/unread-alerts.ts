@@ -1,9 +1,11 @@
-import type { Alert } from "@dawnstand/contract";
+import type { Alert, AlertKind } from "@dawnstand/contract";
 import { createSelector } from "@reduxjs/toolkit";
 import { z } from "zod";
 import { alertsApi } from "@/src/api/alerts";
 import { defineDraft } from "../drafts";
 import type { AppThunk, RootState } from "../types";
+
+export const ANSWER_KINDS: AlertKind[] = ["order_complaint", "subscriber_complaint", "return"];
 
 const NO_ALERTS: Alert[] = [];
 
@@ -25,6 +27,10 @@ export const selectUnreadSubjects = createSelector([selectUnreadAlerts], (alerts
       alert ===
       alerts.find(({ kind, subject_id }) => kind === alert.kind && subject_id === alert.subject_id),
   ),
+);
+
+export const selectUnreadAnswers = createSelector([selectUnreadSubjects], (alerts) =>
+  alerts.filter(({ kind }) => ANSWER_KINDS.includes(kind)),
 );
 
 /** The opened alerts that the server still lists as unread. */

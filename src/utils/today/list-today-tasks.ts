@@ -7,6 +7,7 @@ import {
   getStartOfDay,
   getToday,
   listOwedCopies,
+  type Alert,
   type CheckedReturn,
   type Clock,
   type DailyLogKey,
@@ -26,6 +27,7 @@ export type TodayTask = { id: string } & (
   | { kind: "unsaved-log" | "unsaved-count"; logKey: DailyLogKey }
   | { kind: "check-in"; delivery: UncheckedDelivery }
   | { kind: "route"; shortfall: RouteShortfall }
+  | { kind: "answer"; alert: Alert }
   | { kind: "reservation"; status: Exclude<HoldStatus, "awaited">; holds: Hold[] }
   | { kind: "return"; form: ReturnForm }
   | { kind: "checked-return"; check: CheckedReturn }
@@ -42,6 +44,7 @@ interface TaskSources {
   deliveries: readonly UncheckedDelivery[];
   selectedPosId: string | undefined;
   shortages: readonly DeliveryShortage[];
+  answers: readonly Alert[];
   holds: readonly Hold[];
   routeShortfalls: readonly RouteShortfall[];
 }
@@ -82,6 +85,10 @@ function createUnsavedTask(kind: "unsaved-log" | "unsaved-count", logKey: DailyL
 
 function createRouteTask(shortfall: RouteShortfall): TodayTask {
   return { kind: "route", id: shortfall.product.id, shortfall };
+}
+
+function createAnswerTask(alert: Alert): TodayTask {
+  return { kind: "answer", id: `answer/${alert.id}`, alert };
 }
 
 function listReservationTasks(allHolds: readonly Hold[]): TodayTask[] {
@@ -126,6 +133,7 @@ export function listTodayTasks(sources: TaskSources, clock: Clock): TodayTask[] 
     ...listCheckInTasks(sources, (date) => date === today),
     ...shortfalls.filter((shortfall) => !shortfall.covering_order_id).map(createRouteTask),
     ...listDeadlineTasks(sources, clock),
+    ...sources.answers.map(createAnswerTask),
     ...listReservationTasks(sources.holds),
     ...sources.checkedReturns.map(createCheckedReturnTask),
     ...shortfalls.filter((shortfall) => shortfall.covering_order_id).map(createRouteTask),
