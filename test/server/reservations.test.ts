@@ -99,6 +99,54 @@ test.each([
   expect(await getMagazineStock()).toMatchObject({ sold: 2, reserved: 0 });
 });
 
+describe("an undo", () => {
+  const tap = { tap_id: randomUUID() };
+  let reservation;
+
+  beforeEach(async () => {
+    reservation = await createReservation(stand.magazine);
+  });
+
+  test.each(["collect", "release"])("of a %s holds the copies again", async (action) => {
+    await postAction(reservation, action, tap);
+
+    await postAction(reservation, "undo", tap);
+
+    expect(await getMagazineStock()).toMatchObject({ sold: 0, reserved: 2 });
+  });
+
+  test.each([
+    ["collect", "collect", 2],
+    ["collect", "release", 0],
+    ["release", "collect", 2],
+    ["release", "release", 0],
+  ])("of a %s keeps another phone's %s", async (action, otherAction, sold) => {
+    await postAction(reservation, action, tap);
+    await postAction(reservation, otherAction);
+
+    await postAction(reservation, "undo", tap);
+
+    expect(await getMagazineStock()).toMatchObject({ sold, reserved: 0 });
+  });
+
+  test("that is sent twice subtracts the sale once", async () => {
+    await backOffice.addDailyLog(stand.pos, stand.magazine, { counter_sold: 3 });
+    await postAction(reservation, "collect", tap);
+
+    await Promise.all([1, 2].map(() => postAction(reservation, "undo", tap)));
+
+    expect(await getMagazineStock()).toMatchObject({ sold: 3 });
+  });
+
+  test("subtracts the sale from the day that recorded it", async () => {
+    await postAction(reservation, "collect", { ...tap, date: getTestDate(-1) });
+
+    await postAction(reservation, "undo", tap);
+
+    expect(await getMagazineStock()).toMatchObject({ sold: 0 });
+  });
+});
+
 test("a collection on a locked day is refused, and the copy stays held", async () => {
   const reservation = await createReservation(stand.magazine);
 
@@ -152,24 +200,35 @@ test.each([
   ["is open", null, { customer: "Ana", phone: "2025550171" }],
   ["ended 6 days ago", getTestInstant(-6), { customer: "Ana", phone: "2025550171" }],
   ["ended 8 days ago", getTestInstant(-8), { customer: "—", phone: null }],
-])("a customer is erased only a week after the end: the reservation %s", async (_name, endedAt, expected) => {
-  const input = { pos_id: stand.pos.id, product_id: stand.magazine.id, customer: "Ana", phone: "2025550171" };
-  const options = { idempotencyKey: randomUUID() };
-  const sendRequest = async () => (await client.request("POST", "/reservations", input, options)).body;
-  const { id } = await sendRequest();
-  await backOffice.update("reservations", id, { ended_at: endedAt });
+])(
+  "a customer is erased only a week after the end: the reservation %s",
+  async (_name, endedAt, expected) => {
+    const input = {
+      pos_id: stand.pos.id,
+      product_id: stand.magazine.id,
+      customer: "Ana",
+      phone: "2025550171",
+    };
+    const options = { idempotencyKey: randomUUID() };
+    const sendRequest = async () =>
+      (await client.request("POST", "/reservations", input, options)).body;
+    const { id } = await sendRequest();
+    await backOffice.update("reservations", id, { ended_at: endedAt });
 
-  await server.app.get(CleanupJob).deleteExpiredRows();
+    await server.app.get(CleanupJob).deleteExpiredRows();
 
-  const [row] = await backOffice.query("SELECT * FROM reservations WHERE id = $1", [id]);
-  expect([row, await sendRequest()]).toMatchObject([expected, expected]);
-});
+    const [row] = await backOffice.query("SELECT * FROM reservations WHERE id = $1", [id]);
+    expect([row, await sendRequest()]).toMatchObject([expected, expected]);
+  },
+);
 
 describe("a reserved product", () => {
   let reservation;
 
   beforeEach(async () => {
-    reservation = await createReservation(await backOffice.addProduct(stand.vendor, { title: "Mainsail" }));
+    reservation = await createReservation(
+      await backOffice.addProduct(stand.vendor, { title: "Mainsail" }),
+    );
   });
 
   const deleteProduct = () =>

@@ -73,13 +73,20 @@ export const reservationListSchema = createPageSchema(reservationSchema).extend(
 });
 export type ReservationList = z.infer<typeof reservationListSchema>;
 
+/** Chosen by the client, which needs it to undo the collection or release. */
+const tapIdSchema = idSchema.optional();
+
 /** The defaults are the reservation's own `product_id`, today and now. */
 export const collectionInputSchema = z.object({
   product_id: idSchema.optional(),
   date: dateSchema.optional(),
   at: instantInputSchema.optional(),
+  tap_id: tapIdSchema,
 });
 export type CollectionInput = z.infer<typeof collectionInputSchema>;
+
+export const holdUndoInputSchema = collectionInputSchema.extend({ tap_id: idSchema });
+export type HoldUndoInput = z.infer<typeof holdUndoInputSchema>;
 
 export const collectedReservationSchema = reservationSchema.extend({
   daily_logs: z.array(dailyLogRowSchema),
@@ -87,5 +94,8 @@ export const collectedReservationSchema = reservationSchema.extend({
 export type CollectedReservation = z.infer<typeof collectedReservationSchema>;
 
 /** Without `product_id`, every edition is released and the reservation ends. */
-export const releaseInputSchema = z.object({ product_id: idSchema.optional() });
+export const releaseInputSchema = z.object({
+  product_id: idSchema.optional(),
+  tap_id: tapIdSchema,
+});
 export type ReleaseInput = z.infer<typeof releaseInputSchema>;

@@ -1,12 +1,14 @@
 import {
   collectedReservationSchema,
   collectionInputSchema,
+  holdUndoInputSchema,
   idParamsSchema,
   releaseInputSchema,
   reservationInputSchema,
   reservationListSchema,
   reservationSchema,
   type CollectionInput,
+  type HoldUndoInput,
   type IdParams,
   type ReleaseInput,
   type ReservationInput,
@@ -56,5 +58,15 @@ export class ReservationsController {
     @Body({ schema: releaseInputSchema }) body: ReleaseInput,
   ) {
     return this.writes.releaseEditions(scope, id, body);
+  }
+
+  @Post(":id/undo")
+  @RespondsWith(collectedReservationSchema)
+  undoTap(
+    @Scope() scope: VendorScope,
+    @Param({ schema: idParamsSchema }) { id }: IdParams,
+    @Body({ schema: holdUndoInputSchema }) body: HoldUndoInput,
+  ) {
+    return this.writes.undoTap(scope, id, body);
   }
 }

@@ -26,7 +26,8 @@ export function WriteFigures({ write }: Props) {
       return <CheckInFigures write={write} />;
     case "reservation":
     case "collection":
-    case "release": {
+    case "release":
+    case "hold-undo": {
       const { product, kind, qty, customer } = write;
       return (
         <ProductFigures

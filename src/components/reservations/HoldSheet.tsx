@@ -8,19 +8,21 @@ import { Notice } from "@/src/components/ui/Notice";
 import { Panel } from "@/src/components/ui/Panel";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { Typography } from "@/src/components/ui/Typography";
+import { useServices } from "@/src/context/ServicesContext";
+import { useToday } from "@/src/hooks/use-clock";
 import { usePhoneCall } from "@/src/hooks/use-phone-call";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { useToast } from "@/src/hooks/use-toast";
 import { useOrderMissingCopies } from "@/src/hooks/reservations/use-order-missing-copies";
 import { useAppDispatch } from "@/src/store/hooks";
-import { collectEdition, releaseEditions } from "@/src/store/reservations/reservation-writes";
-import type { AppThunk } from "@/src/store/types";
+import { endHold, endReservation, type HoldTap } from "@/src/store/reservations/reservation-writes";
+import { playHaptic } from "@/src/utils/play-haptic";
 import type { Hold } from "@/src/utils/reservations/list-holds";
 import { HoldStatusTag } from "./HoldStatusTag";
 
-type Props = { hold: Hold; onClose: () => void };
+type Props = { hold: Hold; onTapSaved: (tap: HoldTap) => void; onClose: () => void };
 
-export function HoldSheet({ hold, onClose }: Props) {
+export function HoldSheet({ hold, onTapSaved, onClose }: Props) {
   const { reservation, product, status } = hold;
   const { id, customer, phone, qty } = reservation;
   const { t } = useTranslation();
@@ -29,12 +31,23 @@ export function HoldSheet({ hold, onClose }: Props) {
   const showToast = useToast();
   const { canCall, startCall } = usePhoneCall(phone);
   const { copyCount, orderCopies } = useOrderMissingCopies([hold]);
+  const today = useToday();
+  // One id for the sheet, so that both taps of a double tap name the write that was queued.
+  const [tapId] = useState(useServices().createUuid);
   const [isEnding, setIsEnding] = useState(false);
   const formatTotal = ({ price }: Product) => formatAmount(multiplyAmount(price, qty));
 
-  async function saveWrite(write: AppThunk<Promise<boolean>>, message: string) {
+  async function saveTap(tapKind: HoldTap["tapKind"], product: Product) {
     onClose();
-    if (await dispatch(write)) showToast({ message });
+    const tap = { tapId, tapKind, date: today, reservation, product };
+    if (!(await dispatch(endHold(tap)))) return;
+    playHaptic("success");
+    onTapSaved(tap);
+  }
+
+  async function stopReserving() {
+    onClose();
+    if (await dispatch(endReservation(id))) showToast({ message: t("reservations.end.done") });
   }
 
   return (
@@ -72,12 +85,7 @@ export function HoldSheet({ hold, onClose }: Props) {
           label={t("reservations.collect", { amount: formatTotal(product) })}
           icon="checkmark"
           variant={status === "ready" ? "primary" : "outline"}
-          onPress={() =>
-            void saveWrite(
-              collectEdition(id, product),
-              t("reservations.collected", { amount: formatTotal(product) }),
-            )
-          }
+          onPress={() => void saveTap("collection", product)}
           testID="reservation-collect"
         />
       )}
@@ -94,7 +102,7 @@ export function HoldSheet({ hold, onClose }: Props) {
           <PillButton
             label={t("reservations.release")}
             variant="outline"
-            onPress={() => void saveWrite(releaseEditions(id, product), t("reservations.released"))}
+            onPress={() => void saveTap("release", product)}
             testID="reservation-release"
           />
         )}
@@ -105,7 +113,7 @@ export function HoldSheet({ hold, onClose }: Props) {
           text={t("reservations.end.question")}
           action={{
             label: t("reservations.end.confirm"),
-            onPress: () => void saveWrite(releaseEditions(id), t("reservations.end.done")),
+            onPress: () => void stopReserving(),
           }}
           testID="reservation-end-question"
         />

@@ -36,6 +36,7 @@ export const reservations = {
   noPhone: "No phone",
   release: "Release",
   released: "Released",
+  undo: "Undo",
   end: {
     action: "Stop reserving this title",
     question: "This releases every copy held for them, and no more will be reserved.",
@@ -46,6 +47,7 @@ export const reservations = {
     reservation: "{{qty, number}} reserved for {{customer}}",
     collection: "{{qty, number}} collected by {{customer}}",
     release: "Reservation of {{customer}} released",
+    "hold-undo": "{{qty, number}} reserved again for {{customer}}",
   },
   form: {
     search: "Find a title or a coming edition",

@@ -38,6 +38,7 @@ export const reservations: typeof english = {
   noPhone: "Sin teléfono",
   release: "Liberar",
   released: "Liberado",
+  undo: "Deshacer",
   end: {
     action: "Dejar de reservar este título",
     question: "Se liberan todos sus ejemplares apartados y no se reservarán más.",
@@ -48,6 +49,7 @@ export const reservations: typeof english = {
     reservation: "Reserva de {{qty, number}} para {{customer}}",
     collection: "{{customer}} recogió {{qty, number}}",
     release: "Reserva de {{customer}} liberada",
+    "hold-undo": "Reserva de {{qty, number}} para {{customer}} recuperada",
   },
   form: {
     search: "Busca un título o una edición futura",

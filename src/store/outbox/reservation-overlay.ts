@@ -4,6 +4,7 @@ import { shallowEqual } from "react-redux";
 import type { LiveReservations } from "@/src/utils/reservations/live-reservations";
 import type { RootState } from "../types";
 import { isHoldWrite, listProducts, type HoldWrite } from "./kinds";
+import type { HoldUndoWrite } from "./kinds/hold-undo";
 import { createReservationInput } from "./kinds/reservation";
 import { reservationsApi } from "./reservation-query";
 import { selectEntries } from "./slice";
@@ -25,8 +26,29 @@ const selectUnreadWrites = createSelector(
   { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
+function restoreHold(reservations: Reservation[], write: HoldUndoWrite): Reservation[] {
+  const { reservation: previous, product } = write;
+  const target = reservations.find(({ id }) => id === previous.id);
+  // Only "Stop reserving" ends a reservation of every edition, and an undo leaves that.
+  if (!target) return previous.every_edition ? reservations : [...reservations, previous];
+
+  const held_product_ids = [
+    ...new Set([...previous.held_product_ids, ...target.held_product_ids]),
+  ].filter((id) => id === product.id || target.held_product_ids.includes(id));
+  return reservations.map((reservation) =>
+    reservation === target ? { ...target, held_product_ids } : reservation,
+  );
+}
+
+/** Skipping an undone write keeps its reservation's position, which decides who gets a scarce copy. */
+function isUndone(write: HoldWrite, writes: HoldWrite[]): boolean {
+  if (write.kind !== "collection" && write.kind !== "release") return false;
+  return writes.some((other) => other.kind === "hold-undo" && other.tapId === write.tapId);
+}
+
 /** Idempotent, because the list can include a write whose response was lost. */
 function applyWrite(reservations: Reservation[], write: HoldWrite): Reservation[] {
+  if (write.kind === "hold-undo") return restoreHold(reservations, write);
   const target = reservations.find(({ id }) => id === write.reservationId);
   if (write.kind === "reservation") {
     if (target) return reservations;
@@ -57,7 +79,9 @@ export const selectReservations = createSelector(
   [selectSnapshot, selectUnreadWrites],
   (snapshot, writes): LiveReservations => {
     const editions = snapshot?.editions ?? [];
-    const items = writes.reduce(applyWrite, snapshot?.items ?? []);
+    const items = writes
+      .filter((write) => !isUndone(write, writes))
+      .reduce(applyWrite, snapshot?.items ?? []);
     const products = [...writes.flatMap(listProducts), ...editions.map(({ product }) => product)];
     const createClaim = (product: Product) => ({
       product,

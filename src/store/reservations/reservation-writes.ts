@@ -7,6 +7,7 @@ import {
   type ReservationInput,
 } from "@dawnstand/contract";
 import { readClock } from "../clock";
+import type { HoldUndoWrite } from "../outbox/kinds/hold-undo";
 import { selectReservations } from "../outbox/reservation-overlay";
 import { queueWrite } from "../outbox/writes";
 import type { AppThunk, RootState } from "../types";
@@ -16,6 +17,9 @@ export type ReservationDetails = Pick<
   ReservationInput,
   "customer" | "phone" | "qty" | "every_edition"
 >;
+
+/** A tap on Collected or Release. */
+export type HoldTap = Pick<HoldUndoWrite, "tapId" | "tapKind" | "date" | "reservation" | "product">;
 
 /** Resolves to true once the write is in storage. */
 type WriteThunk = AppThunk<Promise<boolean>>;
@@ -56,36 +60,45 @@ function selectReservation(state: RootState, reservationId: string) {
   return selectReservations(state).items.find(({ id }) => id === reservationId);
 }
 
-function createWriteFields(
-  state: RootState,
-  { id, pos_id, customer, qty }: Reservation,
-  product: Product,
-) {
-  return {
-    reservationId: id,
-    posId: pos_id,
-    date: getToday(readClock(state)),
-    customer,
-    qty,
-    product,
-  };
+function createWriteFields({ id, pos_id, customer, qty }: Reservation) {
+  return { reservationId: id, posId: pos_id, customer, qty };
 }
 
-/** Records the sale of `product`. A second tap queues nothing. */
-export function collectEdition(reservationId: string, product: Product): WriteThunk {
+function selectIsHeld(state: RootState, { reservation, product }: HoldTap): boolean {
+  return selectReservation(state, reservation.id)?.held_product_ids.includes(product.id) === true;
+}
+
+/** A collection also records the sale. A second tap queues nothing. */
+export function endHold(tap: HoldTap): WriteThunk {
   return queueWrite((state, tappedAt) => {
-    const reservation = selectReservation(state, reservationId);
-    if (!reservation?.held_product_ids.includes(product.id)) return null;
-    return { kind: "collection", ...createWriteFields(state, reservation, product), tappedAt };
+    if (!selectIsHeld(state, tap)) return null;
+    const { tapKind, reservation, ...tapFields } = tap;
+    const fields = { ...createWriteFields(reservation), ...tapFields };
+    return tapKind === "collection"
+      ? { kind: "collection", ...fields, tappedAt }
+      : { kind: "release", ...fields, extent: "edition" };
   });
 }
 
-/** Omit `product` to release every edition, which ends the reservation. */
-export function releaseEditions(reservationId: string, product?: Product): WriteThunk {
+/** A second tap queues nothing. */
+export function undoHoldTap(tap: HoldTap): WriteThunk {
+  return queueWrite((state, undoneAt) => {
+    if (selectIsHeld(state, tap)) return null;
+    return { kind: "hold-undo", ...createWriteFields(tap.reservation), ...tap, undoneAt };
+  });
+}
+
+/** Releases every edition. */
+export function endReservation(reservationId: string): WriteThunk {
   return queueWrite((state) => {
     const reservation = selectReservation(state, reservationId);
     if (!reservation) return null;
-    const fields = createWriteFields(state, reservation, product ?? reservation.product);
-    return { kind: "release", ...fields, extent: product ? "edition" : "reservation" };
+    return {
+      kind: "release",
+      ...createWriteFields(reservation),
+      date: getToday(readClock(state)),
+      product: reservation.product,
+      extent: "reservation",
+    };
   });
 }

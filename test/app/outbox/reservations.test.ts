@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { productSchema } from "@dawnstand/contract";
 import { expect, test } from "vitest";
 import { selectQuestions } from "@/src/store/outbox/questions";
 import { reservationsApi } from "@/src/store/outbox/reservation-query";
@@ -7,9 +6,9 @@ import { selectEntries } from "@/src/store/outbox/slice";
 import { countDraft, countShelf } from "@/src/store/record-day/count-drafts";
 import { selectHolds } from "@/src/store/reservations/holds";
 import {
-  collectEdition,
   createReservation,
-  releaseEditions,
+  endHold,
+  undoHoldTap,
 } from "@/src/store/reservations/reservation-writes";
 import { getTestDate } from "../../support/back-office.ts";
 import { addStockedStand } from "../../support/scenarios.ts";
@@ -24,18 +23,26 @@ const fetchReservations = (phone) => phone.fetchQuery(reservationsApi.endpoints.
 /** Of 8 magazines, 2 are reserved. */
 async function setUpReservation() {
   const stand = await addStockedStand(backOffice);
-  const { id } = await backOffice.addReservation(stand.pos, stand.magazine, { qty: 2 });
+  await backOffice.addReservation(stand.pos, stand.magazine, { qty: 2 });
   const phone = await launchPhone(server);
   await phone.signIn(stand.vendor);
-  await fetchReservations(phone);
-  return { stand, phone, id, posId: stand.pos.id, product: productSchema.parse(stand.magazine) };
+  const [reservation] = (await fetchReservations(phone)).data.items;
+  const { product } = reservation;
+  const createTap = (tapKind) => ({
+    tapId: randomUUID(),
+    tapKind,
+    date: getTestDate(),
+    reservation,
+    product,
+  });
+  return { stand, phone, posId: stand.pos.id, product, createTap };
 }
 
 const DETAILS = { customer: "Ana", phone: null, qty: 3, every_edition: false };
 
 test.each([
-  ["a collection", 3, ({ id, product }) => collectEdition(id, product)],
-  ["a release", 1, ({ id, product }) => releaseEditions(id, product)],
+  ["a collection", 3, ({ createTap }) => endHold(createTap("collection"))],
+  ["a release", 1, ({ createTap }) => endHold(createTap("release"))],
   [
     "a new reservation",
     1,
@@ -60,12 +67,33 @@ test.each([
 );
 
 test("a double tap on Collected queues one write", async () => {
-  const { phone, id, product } = await setUpReservation();
+  const { phone, createTap } = await setUpReservation();
 
-  await Promise.all([1, 2].map(() => phone.dispatch(collectEdition(id, product))));
+  await Promise.all([1, 2].map(() => phone.dispatch(endHold(createTap("collection")))));
 
   expect(phone.select(selectEntries)).toHaveLength(1);
 });
+
+test.each(["collection", "release"])(
+  "a sent %s is undone offline, across a restart",
+  async (tapKind) => {
+    const { stand, phone, createTap } = await setUpReservation();
+    const tap = createTap(tapKind);
+    await phone.dispatch(endHold(tap));
+    await phone.waitUntilDrained();
+    await Promise.all([fetchReservations(phone), phone.fetchLog(stand.pos)]);
+    await phone.flushStorage();
+    phone.disconnect();
+
+    await phone.dispatch(undoHoldTap(tap));
+    await phone.restart();
+
+    expect(phone.select((state) => selectHolds(state, getTestDate()))).toMatchObject([
+      { reservation: { customer: "Mrs Alonso" }, product: { id: stand.magazine.id } },
+    ]);
+    expect(phone.getLog(stand.pos).salesTotal).toBe("0.00");
+  },
+);
 
 test("the oldest reservation gets the copies when there are too few", async () => {
   const { stand, phone } = await setUpReservation();

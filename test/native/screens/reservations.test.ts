@@ -50,6 +50,16 @@ test("collecting takes 3 taps from Today, and records the sale", async () => {
   expect(getTexts("task-reservation")).toEqual([]);
 });
 
+test("Undo takes back a collection and its sale", async () => {
+  await reserveMagazine();
+  await app.signIn(stand.vendor, "/reservations");
+
+  await pressAll(["reservation-row", "reservation-collect", "reservation-saved-action"]);
+
+  expect(getText("reservation-row")).toContain("Put aside");
+  expect(await stand.readLogRows()).toMatchObject([{ counter_sold: 0 }]);
+});
+
 test("a reservation is made and collected offline, across a restart", async () => {
   await app.signIn(stand.vendor);
   await pressAll(["today-reservations", "reservation-add"]);

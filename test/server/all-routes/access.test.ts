@@ -18,7 +18,7 @@ const ANONYMOUS_ROUTES = [
 ];
 const ANY_TOKEN_ROUTES = ["GET /me", "DELETE /auth/session"];
 /** Uuids that select no record, so another vendor's is merely unknown. */
-const OPAQUE_ID_PATHS = ["path.key", "body.seen_message_ids.0"];
+const OPAQUE_ID_PATHS = ["path.key", "body.seen_message_ids.0", "body.tap_id"];
 /** Other tests show that another vendor's id here reads or changes nothing of theirs. */
 const UNREFUSED_IDS = [
   "GET /products query.publication_id",

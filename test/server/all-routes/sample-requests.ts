@@ -45,7 +45,10 @@ function buildReturn({ catalog, pointOfSale }: Account, form) {
 }
 
 function buildHold({ reservation }: Account) {
-  return { ...buildPath(reservation), body: { product_id: reservation.product_id } };
+  return {
+    ...buildPath(reservation),
+    body: { product_id: reservation.product_id, tap_id: randomUUID() },
+  };
 }
 
 function listMessageSamples(threadType, getThread): [string, BuildInput][] {
@@ -234,6 +237,7 @@ export const SAMPLE_REQUESTS: [route: string, buildInput: BuildInput][] = [
   ],
   ["POST /reservations/:id/collect", buildHold],
   ["POST /reservations/:id/release", buildHold],
+  ["POST /reservations/:id/undo", buildHold],
 
   ["GET /route-stops", () => ({ query: { date } })],
   [

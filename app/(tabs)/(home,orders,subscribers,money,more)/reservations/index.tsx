@@ -4,12 +4,15 @@ import { useTranslation } from "react-i18next";
 import { QueryList } from "@/src/components/requests/QueryList";
 import { HoldRow } from "@/src/components/reservations/HoldRow";
 import { HoldSheet } from "@/src/components/reservations/HoldSheet";
+import { UndoHoldNotice } from "@/src/components/reservations/UndoHoldNotice";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { SearchPill } from "@/src/components/ui/SearchPill";
 import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useHolds } from "@/src/hooks/reservations/use-holds";
+import { useToday } from "@/src/hooks/use-clock";
 import { useFilterText } from "@/src/hooks/use-filter-text";
+import type { HoldTap } from "@/src/store/reservations/reservation-writes";
 import { searchHolds } from "@/src/utils/reservations/search-holds";
 
 export default function ReservationsScreen() {
@@ -20,21 +23,28 @@ export default function ReservationsScreen() {
   const filterText = useFilterText(searchText.trim());
   const [openHoldId, setOpenHoldId] = useState<string>();
   const openHold = holds.find(({ id }) => id === openHoldId);
+  const [lastTap, setLastTap] = useState<HoldTap>();
+  const today = useToday();
   const emptyKey = filterText ? "noMatch" : "empty";
 
   const getStandName = (posId: string) =>
     pointsOfSale.length > 1 ? pointsOfSale.find(({ id }) => id === posId)?.name : undefined;
-  const addButton = (
-    <PillButton
-      label={t("reservations.add")}
-      icon="add"
-      onPress={() => router.navigate("/reservations/new")}
-      testID="reservation-add"
-    />
+  const footer = (
+    <>
+      {lastTap?.date === today && (
+        <UndoHoldNotice tap={lastTap} onUndone={() => setLastTap(undefined)} />
+      )}
+      <PillButton
+        label={t("reservations.add")}
+        icon="add"
+        onPress={() => router.navigate("/reservations/new")}
+        testID="reservation-add"
+      />
+    </>
   );
 
   return (
-    <ScreenFrame title={t("reservations.title")} footer={addButton}>
+    <ScreenFrame title={t("reservations.title")} footer={footer}>
       <QueryList
         query={query}
         items={searchHolds(holds, filterText)}
@@ -59,7 +69,13 @@ export default function ReservationsScreen() {
           message: t(`reservations.${emptyKey}.message`),
         }}
       />
-      {openHold && <HoldSheet hold={openHold} onClose={() => setOpenHoldId(undefined)} />}
+      {openHold && (
+        <HoldSheet
+          hold={openHold}
+          onTapSaved={setLastTap}
+          onClose={() => setOpenHoldId(undefined)}
+        />
+      )}
     </ScreenFrame>
   );
 }

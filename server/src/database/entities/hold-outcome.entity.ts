@@ -18,6 +18,17 @@ export class HoldOutcomeEntity {
   @Column("boolean")
   is_collected!: boolean;
 
+  /** The `tap_id` of each collection that was not undone. Several phones can collect one hold. */
+  @Column({ type: "uuid", array: true, default: "{}" })
+  collection_ids!: string[];
+
+  @Column({ type: "uuid", array: true, default: "{}" })
+  release_ids!: string[];
+
+  /** The date of the daily log that has the sale. */
+  @Column({ type: "date", nullable: true })
+  sale_date!: string | null;
+
   @ManyToOne(() => ReservationEntity, { onDelete: "CASCADE" })
   @JoinColumn([
     {

@@ -7,15 +7,16 @@ import type { WriteKind } from "./write-kind";
 export const collectionWriteSchema = z.object({
   kind: z.literal("collection"),
   ...reservationWriteShape,
+  tapId: z.string(),
   tappedAt: z.string(),
 });
 export type CollectionWrite = z.infer<typeof collectionWriteSchema>;
 
 export const collectionKind: WriteKind<CollectionWrite> = {
-  createRequest: ({ reservationId, product, date, tappedAt }) => ({
+  createRequest: ({ reservationId, product, date, tapId, tappedAt }) => ({
     method: "POST",
     url: `/reservations/${reservationId}/collect`,
-    body: { product_id: product.id, date, at: tappedAt } satisfies CollectionInput,
+    body: { product_id: product.id, date, at: tappedAt, tap_id: tapId } satisfies CollectionInput,
   }),
   responseSchema: z
     .object({ daily_logs: storedRowsSchema })

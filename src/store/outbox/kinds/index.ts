@@ -3,6 +3,7 @@ import { adjustmentKind, adjustmentWriteSchema } from "./adjustment";
 import { checkInKind, checkInWriteSchema } from "./check-in";
 import { collectionKind, collectionWriteSchema } from "./collection";
 import { deliveryKind, deliveryWriteSchema } from "./delivery";
+import { holdUndoKind, holdUndoWriteSchema } from "./hold-undo";
 import { releaseKind, releaseWriteSchema } from "./release";
 import { reservationKind, reservationWriteSchema } from "./reservation";
 import { saleKind, saleWriteSchema } from "./sale";
@@ -18,6 +19,7 @@ export const outboxWriteSchema = z.discriminatedUnion("kind", [
   reservationWriteSchema,
   collectionWriteSchema,
   releaseWriteSchema,
+  holdUndoWriteSchema,
 ]);
 export type OutboxWrite = z.infer<typeof outboxWriteSchema>;
 
@@ -30,6 +32,7 @@ const WRITE_KINDS: { [Write in OutboxWrite as Write["kind"]]: WriteKind<Write> }
   reservation: reservationKind,
   collection: collectionKind,
   release: releaseKind,
+  "hold-undo": holdUndoKind,
 };
 
 export function getWriteKind(write: OutboxWrite): WriteKind<OutboxWrite> {

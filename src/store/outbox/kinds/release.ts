@@ -6,16 +6,19 @@ import type { WriteKind } from "./write-kind";
 export const releaseWriteSchema = z.object({
   kind: z.literal("release"),
   ...reservationWriteShape,
+  tapId: z.string().optional(),
   /** "edition" releases `product` alone, and "reservation" ends the whole reservation. */
   extent: z.enum(["edition", "reservation"]),
 });
 export type ReleaseWrite = z.infer<typeof releaseWriteSchema>;
 
 export const releaseKind: WriteKind<ReleaseWrite> = {
-  createRequest: ({ reservationId, product, extent }) => ({
+  createRequest: ({ reservationId, product, extent, tapId }) => ({
     method: "POST",
     url: `/reservations/${reservationId}/release`,
-    body: (extent === "edition" ? { product_id: product.id } : {}) satisfies ReleaseInput,
+    body: (extent === "edition"
+      ? { product_id: product.id, tap_id: tapId }
+      : {}) satisfies ReleaseInput,
   }),
   responseSchema: reservationResponseSchema,
   predictLogChanges: () => [],

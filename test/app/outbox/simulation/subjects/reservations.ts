@@ -5,28 +5,29 @@ import { expect } from "vitest";
 import { selectReservations } from "@/src/store/outbox/reservation-overlay";
 import { reservationsApi } from "@/src/store/outbox/reservation-query";
 import {
-  collectEdition,
   createReservation,
-  releaseEditions,
+  endHold,
+  endReservation,
+  undoHoldTap,
 } from "@/src/store/reservations/reservation-writes";
 import { getTestDate } from "../../../../support/back-office.ts";
 import { defineCommand, mostlyZero, zeroOrOne } from "../define-command.ts";
 import { addCopies } from "../log-model.ts";
 
-// `state.reservations` holds `{posId, qty, heldIds, collectedIds}` by id, for the two editions in
-// `world.weeklies`. `world.endedHolds` lists the holds that each phone has collected or released.
+// `state.reservations` holds `{posId, qty, productIds, taps}` by id, for the two editions in
+// `world.weeklies`. `world.holdTaps` lists each phone's collections and releases that it has not undone.
 
 const fetchReservations = ({ app }) => app.fetchQuery(reservationsApi.endpoints.getReservations);
 
 function addModelReservation(state, { weeklies }, { id, posId, qty, isEveryEdition }) {
-  const heldIds = weeklies.slice(0, isEveryEdition ? 2 : 1).map((product) => product.id);
-  state.reservations[id] = { posId, qty, heldIds, collectedIds: [] };
+  const productIds = weeklies.slice(0, isEveryEdition ? 2 : 1).map((product) => product.id);
+  state.reservations[id] = { posId, qty, productIds, taps: [] };
 }
 
 function listShownHolds({ app }) {
   const { items } = app.select(selectReservations);
-  return items.flatMap(({ id, held_product_ids }) =>
-    held_product_ids.map((productId) => ({ id, productId })),
+  return items.flatMap((reservation) =>
+    reservation.held_product_ids.map((productId) => ({ reservation, productId })),
   );
 }
 
@@ -43,29 +44,44 @@ async function reserveCopies(phone, { posIndex, qty, isEveryEdition }) {
   });
 }
 
-function applyOutcome(state, { id, productId }, action) {
+/** A hold's copies are sold while it has a collection. */
+function changeTaps(state, { reservation: { id }, product }, getTaps) {
   const reservation = state.reservations[id];
-  reservation.heldIds = reservation.heldIds.filter(
-    (heldId) => action !== "stop" && heldId !== productId,
-  );
-  if (action !== "collect" || reservation.collectedIds.includes(productId)) return;
-  reservation.collectedIds.push(productId);
-  addCopies(state, reservation.posId, productId, "counter_sold", reservation.qty);
+  const countSoldCopies = () =>
+    reservation.taps.some((tap) => tap.tapKind === "collection" && tap.product.id === product.id)
+      ? reservation.qty
+      : 0;
+  const previousCount = countSoldCopies();
+  reservation.taps = getTaps(reservation.taps);
+  const change = countSoldCopies() - previousCount;
+  if (change !== 0) addCopies(state, reservation.posId, product.id, "counter_sold", change);
 }
 
-async function endHold(phone, { action, holdIndex }) {
+async function tapHold(phone, { action, holdIndex }) {
   const { app, index, world } = phone;
   if (!app.select(selectReservations).isLoaded) await fetchReservations(phone);
-  const hold = listShownHolds(phone).at(holdIndex);
-  if (!hold) return;
-  const product = world.weeklies.find(({ id }) => id === hold.productId);
-  const writes = {
-    collect: collectEdition(hold.id, product),
-    release: releaseEditions(hold.id, product),
-    stop: releaseEditions(hold.id),
-  };
-  await phone.queueWrite(writes[action], { apply: (state) => applyOutcome(state, hold, action) });
-  world.endedHolds[index].push(hold);
+  const { reservation, productId } = listShownHolds(phone).at(holdIndex) ?? {};
+  if (!reservation) return;
+  if (action === "stop") {
+    return phone.queueWrite(endReservation(reservation.id), {
+      apply: (state) => void (state.reservations[reservation.id].productIds = []),
+    });
+  }
+  const product = world.weeklies.find(({ id }) => id === productId);
+  const tap = { tapId: randomUUID(), tapKind: action, date: getTestDate(), reservation, product };
+  await phone.queueWrite(endHold(tap), {
+    apply: (state) => changeTaps(state, tap, (taps) => [...taps, tap]),
+  });
+  world.holdTaps[index].push(tap);
+}
+
+async function undoLastTap(phone) {
+  const tap = phone.world.holdTaps[phone.index].pop();
+  if (!tap) return;
+  await phone.queueWrite(undoHoldTap(tap), {
+    apply: (state) =>
+      changeTaps(state, tap, (taps) => taps.filter(({ tapId }) => tapId !== tap.tapId)),
+  });
 }
 
 const reserveFields = {
@@ -77,13 +93,14 @@ const reserveFields = {
 const endFields = {
   phoneIndex: zeroOrOne,
   holdIndex: fc.constantFrom(0, 0, -1),
-  action: fc.constantFrom("collect", "collect", "collect", "release", "stop"),
+  action: fc.constantFrom("collection", "collection", "collection", "release", "stop"),
 };
 
 export const reservationsSubject = {
   commands: [
     defineCommand("reserveCopies", 2, reserveFields, reserveCopies),
-    defineCommand("endHold", 5, endFields, endHold),
+    defineCommand("tapHold", 5, endFields, tapHold),
+    defineCommand("undoLastTap", 3, { phoneIndex: zeroOrOne }, undoLastTap),
     defineCommand("fetchReservations", 2, { phoneIndex: zeroOrOne }, fetchReservations),
   ],
   async setUp(world) {
@@ -98,7 +115,7 @@ export const reservationsSubject = {
       };
       world.weeklies.push(productSchema.parse(await backOffice.addProduct(round.vendor, columns)));
     }
-    world.endedHolds = [[], []];
+    world.holdTaps = [[], []];
     model.state.reservations = {};
     const { id } = await backOffice.addReservation(round.kiosk, world.weeklies[0], {
       every_edition: true,
@@ -116,14 +133,19 @@ export const reservationsSubject = {
       [round.vendor.id, getTestDate()],
     );
     const expectedKeys = Object.entries(model.state.reservations).flatMap(
-      ([id, { posId, qty, heldIds }]) =>
-        heldIds.map((productId) => [id, posId, productId, qty].join("/")),
+      ([id, { posId, qty, productIds, taps }]) =>
+        productIds
+          .filter((productId) => !taps.some(({ product }) => product.id === productId))
+          .map((productId) => [id, posId, productId, qty].join("/")),
     );
     expect(holds.map(({ key }) => key).sort()).toEqual(expectedKeys.sort());
   },
   expectScreen(phone) {
-    const shownHolds = listShownHolds(phone);
-    for (const hold of phone.world.endedHolds[phone.index])
-      expect(shownHolds).not.toContainEqual(hold);
+    const shownKeys = listShownHolds(phone).map(({ reservation, productId }) => [
+      reservation.id,
+      productId,
+    ]);
+    for (const { reservation, product } of phone.world.holdTaps[phone.index])
+      expect(shownKeys).not.toContainEqual([reservation.id, product.id]);
   },
 };
