@@ -18,8 +18,8 @@ async function setUpCountedShelf() {
   const [pos_id, product_id, date] = [pos.id, daily.id, getTestDate()];
   const saveRow = (fields) =>
     client.put("/daily-logs", { pos_id, date, rows: [{ product_id, ...fields }] });
-  const sellCopies = (qty, at) =>
-    client.post("/daily-logs/sales", { pos_id, date, product_id, qty, at });
+  const sellCopies = (qty, at, fields = {}) =>
+    client.post("/daily-logs/sales", { pos_id, date, product_id, qty, at, ...fields });
   await sellCopies(2, BEFORE_COUNT);
   await saveRow({ counter_sold: 6, shelf_count: { expected_to_sell: 18, at: COUNTED_AT } });
 
@@ -80,6 +80,13 @@ test("a late loss removes no tapped sale after a late tap beyond the count was u
   await sellCopies(-1, BEFORE_COUNT);
   await adjustStock();
   expect(await readStock()).toMatchObject({ sold: 6, lost: 3 });
+});
+
+test("a late loss never removes a sale tapped on the day before the count", async () => {
+  const { sellCopies, adjustStock, readStock } = await setUpCountedShelf();
+  await sellCopies(3, getTestInstant(-1), { date: getTestDate(-1) });
+  await adjustStock({ qty: 9 });
+  expect(await readStock()).toMatchObject({ sold: 5, lost: 9 });
 });
 
 test("a late tap is protected although an earlier loss exceeded the inferred sales", async () => {

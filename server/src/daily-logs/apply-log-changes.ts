@@ -57,6 +57,7 @@ export function applyLogChanges(
   const countTimes = indexCountTimes(storedRows);
   const changedByKey = new Map<string, ChangedRow & { counted_at?: Date }>();
   const sales: (RowKey & { qty: number; tapped_at: Date })[] = [];
+  const countedSales: typeof sales = [];
   const conflicts: LogConflict[] = [];
 
   for (const change of changes) {
@@ -74,6 +75,9 @@ export function applyLogChanges(
 
     const qty = figures.counter_sold - (previous?.counter_sold ?? 0);
     if (isTap && qty !== 0) sales.push({ pos_id, product_id, qty, tapped_at: tappedAt });
+    if (isCounted && change.counter_sold) {
+      countedSales.push({ pos_id, product_id, qty: change.counter_sold, tapped_at: tappedAt });
+    }
     const countedAt = shelfCount
       ? clampToNow(shelfCount.at, now)
       : changedByKey.get(key)?.counted_at;
@@ -81,8 +85,7 @@ export function applyLogChanges(
     let inferred_sold = previous?.inferred_sold ?? null;
     const isSavedTotal = !isTap && change.counter_sold === figures.counter_sold;
     if (isSavedTotal) inferred_sold = getInferredAfterTotal(previous, change, figures.counter_sold);
-    if (isCounted && inferred_sold !== null) inferred_sold -= change.counter_sold ?? 0;
     changedByKey.set(key, { pos_id, product_id, ...figures, inferred_sold, counted_at: countedAt });
   }
-  return { rows: [...changedByKey.values()], sales, conflicts };
+  return { rows: [...changedByKey.values()], sales, countedSales, conflicts };
 }

@@ -18,6 +18,7 @@ import {
   upsertFigures,
   type StoredRow,
 } from "./log-queries.ts";
+import { subtractCountedSale } from "./subtract-counted-sale.ts";
 
 interface LogRowFilter {
   date: CalendarDate;
@@ -80,9 +81,15 @@ export class LogRowsService {
     const productIds = changes.map((change) => change.product_id);
     const firstDate = addDays(date, -1);
     const storedRows = await selectStoredFigures(manager, { vendorId, firstDate, productIds });
-    const { rows, sales, conflicts } = applyLogChanges(storedRows, date, changes, now);
+    const { rows, sales, countedSales, conflicts } = applyLogChanges(
+      storedRows,
+      date,
+      changes,
+      now,
+    );
     const [rowsJson, salesJson] = [JSON.stringify(rows), JSON.stringify(sales)];
     await upsertFigures(manager, { vendorId, date, now, rowsJson, salesJson });
+    for (const sale of countedSales) await subtractCountedSale(manager, { vendorId, ...sale });
     return conflicts;
   }
 }
