@@ -23,14 +23,17 @@ export function countOwedCopies(
   return Math.max(0, (round.copyCounts.get(edition.product_id) ?? 0) - deliveredCount);
 }
 
+export function countCopiesToSell(
+  onHand: number,
+  { damaged, owed, reserved }: Pick<StockCounts, "damaged" | "owed" | "reserved">,
+): number {
+  return onHand - damaged - owed - reserved;
+}
+
 export function calculateStockLevel(counts: StockCounts): StockLevel {
   const { received, moved, sold, delivered, returned, lost } = counts;
   const onHand = received + moved - sold - delivered - returned - lost;
-  return {
-    ...counts,
-    on_hand: onHand,
-    to_sell: onHand - counts.damaged - counts.owed - counts.reserved,
-  };
+  return { ...counts, on_hand: onHand, to_sell: countCopiesToSell(onHand, counts) };
 }
 
 /** An edition without history has no stock figure, not a figure of 0. */

@@ -17,6 +17,9 @@ const SESSION_PARAMETERS = [
   "default_transaction_isolation=read\\ committed",
 ];
 
+const UUID_ARRAY_OID = 2951;
+const UUID_PATTERN = /[\da-f-]{36}/g;
+
 /**
  * Returns the classes that the modules of a sibling directory export. TypeORM's own glob loader
  * uses Node's `import`, which cannot load the TypeScript sources under a test runner.
@@ -35,6 +38,8 @@ function createTypeParsers(): pg.CustomTypesConfig {
   const parsers = new pg.TypeOverrides();
   // By default pg turns a `date` into midnight in the process's time zone.
   parsers.setTypeParser(pg.types.builtins.DATE, (text) => text);
+  // The generic array parser reads a character at a time, and a return form lists thousands of ids.
+  parsers.setTypeParser(UUID_ARRAY_OID, (text) => text.match(UUID_PATTERN) ?? []);
   return parsers;
 }
 

@@ -5,6 +5,11 @@ export { createLikePattern } from "./create-like-pattern.ts";
 export { loadPage, sortAscending, sortDescending } from "./load-page.ts";
 export { mapMovementRow } from "./movement-rows.ts";
 export { prepareQuery } from "./prepare-query.ts";
-export { mapProductRow, PRODUCT_COLUMNS, type ProductRow } from "./product-rows.ts";
+export {
+  mapProductRow,
+  PRODUCT_COLUMNS,
+  PRODUCT_JSON_COLUMNS,
+  type ProductRow,
+} from "./product-rows.ts";
 export { type FigureFilter, lockVendorRows } from "./vendor-lock.ts";
 export { WriteTransactions } from "./write-transactions.ts";

@@ -9,6 +9,12 @@ export const PRODUCT_COLUMNS = Object.keys(productSchema.shape)
   .map((column) => `products.${column}`)
   .join(", ");
 
+/** As `PRODUCT_COLUMNS`, for a row that becomes JSON, where a number would lose its trailing zeros. */
+export const PRODUCT_JSON_COLUMNS = PRODUCT_COLUMNS.replace(
+  "products.price",
+  "products.price::text",
+);
+
 /** Builds the wire product. Any other column of `row` is dropped. */
 export function mapProductRow(row: ProductRow, today: CalendarDate): Product {
   return {

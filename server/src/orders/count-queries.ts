@@ -12,16 +12,6 @@ export const selectCountedLines = prepareQuery<{ orderId: string }, CountedLine>
   "SELECT line_id, product_id, line_index, counted_qty FROM list_counted_lines(:orderId)",
 );
 
-/** Reads no order line while the order has no count. */
-export const selectCounts = prepareQuery<
-  { orderId: string },
-  CountedLine & { is_removed: boolean; last_counted_at: Date }
->(`
-  SELECT line_id, product_id, line_index, counted_qty, is_removed,
-    (SELECT max(counted_at) FROM delivery_counts WHERE order_id = :orderId) AS last_counted_at
-  FROM list_counted_lines(:orderId)
-  WHERE EXISTS (SELECT FROM delivery_counts WHERE order_id = :orderId)`);
-
 /** One statement for any number of counts. An unchanged count keeps its `counted_at`. */
 export const upsertCounts = prepareQuery<{ orderId: string; countsJson: string }>(`
   INSERT INTO delivery_counts AS stored

@@ -1,4 +1,5 @@
 import {
+  type CalendarDate,
   getCoverValue,
   getToday,
   OPEN_ORDER_COMPLAINT_STATES,
@@ -8,14 +9,12 @@ import {
   type OrderSummary,
   type Page,
 } from "@dawnstand/contract";
-import { type EntityManager, In } from "typeorm";
-import { AccountMovementEntity } from "../database/entities/account-movement.entity.ts";
+import type { EntityManager } from "typeorm";
 import { OrderLineEntity } from "../database/entities/order-line.entity.ts";
 import { OrderEntity } from "../database/entities/order.entity.ts";
-import { ProductEntity } from "../database/entities/product.entity.ts";
-import { loadPage, mapMovementRow, mapProductRow, sortDescending } from "../database/index.ts";
-import type { VendorScope } from "../http/index.ts";
-import { type CountedLine, selectCounts } from "./count-queries.ts";
+import { loadPage, mapProductRow, sortDescending } from "../database/index.ts";
+import { NotFoundError, type VendorScope } from "../http/index.ts";
+import { type OrderLineRow, type OrderSummaryRow, selectOrder } from "./select-order.ts";
 
 const FIRST_TITLE_COUNT = 3;
 
@@ -24,14 +23,7 @@ const NEWEST_FIRST = [
   sortDescending("order.number", "integer"),
 ];
 
-function createOrderQuery(manager: EntityManager, scope: VendorScope) {
-  return manager
-    .createQueryBuilder(OrderEntity, "order")
-    .leftJoinAndSelect("order.totals", "totals")
-    .where({ vendor_id: scope.vendorId });
-}
-
-function mapOrderSummary(order: OrderEntity, firstTitles: string[]): OrderSummary {
+function mapOrderSummary(order: OrderSummaryRow, firstTitles: string[]): OrderSummary {
   const { totals } = order;
   return {
     id: order.id,
@@ -58,7 +50,10 @@ export function loadOrderPage(
   scope: VendorScope,
   { type, state, origin, ...pageQuery }: OrderQuery,
 ): Promise<Page<OrderSummary>> {
-  const query = createOrderQuery(manager, scope);
+  const query = manager
+    .createQueryBuilder(OrderEntity, "order")
+    .leftJoinAndSelect("order.totals", "totals")
+    .where({ vendor_id: scope.vendorId });
   if (type) query.andWhere({ type });
   if (state) query.andWhere({ state });
   if (origin) query.andWhere({ origin });
@@ -78,65 +73,18 @@ export function loadOrderPage(
   );
 }
 
-async function loadRemovedLines(
-  manager: EntityManager,
-  scope: VendorScope,
-  orderId: string,
-  counts: CountedLine[],
-): Promise<OrderLine[]> {
-  if (counts.length === 0) return [];
-  const products = await manager.find(ProductEntity, {
-    where: { id: In(counts.map((count) => count.product_id)) },
-    order: { title: "ASC", id: "ASC" },
-  });
-  return products.flatMap((product) =>
-    counts
-      .filter((count) => count.product_id === product.id)
-      .map((count) => ({
-        id: count.line_id,
-        order_id: orderId,
-        product_id: product.id,
-        qty: 0,
-        delivered_qty: null,
-        counted_qty: count.counted_qty,
-        unit_price: product.price,
-        unit_cost: null,
-        note: null,
-        product: mapProductRow(product, getToday(scope)),
-      })),
-  );
-}
-
-async function loadOrderLines(
-  manager: EntityManager,
-  scope: VendorScope,
-  order: OrderEntity,
-): Promise<Pick<Order, "lines" | "removed_lines" | "counted_at">> {
-  const lines = await manager.find(OrderLineEntity, {
-    relations: { product: true },
-    where: { order_id: order.id },
-    order: { seq: "ASC" },
-  });
-  const today = getToday(scope);
-  const counts = await selectCounts(manager, { orderId: order.id });
-  const countsByLineId = new Map(counts.map((count) => [count.line_id, count.counted_qty]));
-  const orderLines = lines.map((line) => ({
+function mapOrderLine(line: OrderLineRow, orderId: string, today: CalendarDate): OrderLine {
+  return {
     id: line.id,
-    order_id: line.order_id,
-    product_id: line.product_id,
+    order_id: orderId,
+    product_id: line.product.id,
     qty: line.qty,
     delivered_qty: line.delivered_qty,
-    counted_qty: countsByLineId.get(line.id) ?? null,
+    counted_qty: line.counted_qty,
     unit_price: line.unit_price,
     unit_cost: line.unit_cost,
     note: line.note,
     product: mapProductRow(line.product, today),
-  }));
-  const removedCounts = counts.filter((count) => count.is_removed);
-  return {
-    counted_at: counts[0]?.last_counted_at.toISOString() ?? null,
-    lines: orderLines,
-    removed_lines: await loadRemovedLines(manager, scope, order.id, removedCounts),
   };
 }
 
@@ -145,28 +93,22 @@ export async function loadOrder(
   scope: VendorScope,
   id: string,
 ): Promise<Order> {
-  const order = await createOrderQuery(manager, scope)
-    .leftJoinAndSelect("order.events", "event")
-    .leftJoinAndSelect("order.complaints", "complaint", "complaint.state = ANY(:openStates)", {
-      openStates: OPEN_ORDER_COMPLAINT_STATES,
-    })
-    .andWhere({ id })
-    .orderBy("event.seq")
-    .getOneOrFail();
+  const openStates = OPEN_ORDER_COMPLAINT_STATES;
+  const [order] = await selectOrder(manager, { id, vendorId: scope.vendorId, openStates });
+  if (!order) throw new NotFoundError();
 
-  const { lines, ...counts } = await loadOrderLines(manager, scope, order);
-  const movements = await manager.find(AccountMovementEntity, {
-    where: { order_id: id },
-    order: { date: "ASC", seq: "ASC" },
-  });
+  const today = getToday(scope);
+  const mapLine = (line: OrderLineRow) => mapOrderLine(line, order.id, today);
+  const lines = order.lines.filter((line) => !line.is_removed).map(mapLine);
   const firstTitles = lines.slice(0, FIRST_TITLE_COUNT).map((line) => line.product.title);
   return {
     ...mapOrderSummary(order, firstTitles),
     lines,
-    ...counts,
-    events: order.events.map(({ state, at }) => ({ state, at: at.toISOString() })),
+    counted_at: order.counted_at?.toISOString() ?? null,
+    removed_lines: order.lines.filter((line) => line.is_removed).map(mapLine),
+    events: order.events.map(({ state, at }) => ({ state, at: new Date(at).toISOString() })),
     cover_value: getCoverValue(lines),
-    movements: movements.map(mapMovementRow),
-    open_complaint_id: order.complaints[0]?.id ?? null,
+    movements: order.movements,
+    open_complaint_id: order.open_complaint_id,
   };
 }

@@ -88,8 +88,7 @@ export class OrdersService {
   }
 
   getOrder(scope: VendorScope, id: string): Promise<Order> {
-    // One snapshot, so that the state, the lines and the events agree.
-    return this.manager.transaction("REPEATABLE READ", (manager) => loadOrder(manager, scope, id));
+    return loadOrder(this.manager, scope, id);
   }
 
   /** As `getOrder`, inside the caller's transaction. */

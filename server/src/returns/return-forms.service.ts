@@ -18,7 +18,7 @@ import type { VendorScope } from "../http/index.ts";
 import { ProductsService } from "../products/products.service.ts";
 import { StockService } from "../stock/stock.service.ts";
 import { mapReturnPeriod } from "./map-return-period.ts";
-import { loadReturnCaps } from "./return-queries.ts";
+import { listHandledProductIds, loadReturnCaps } from "./return-queries.ts";
 
 /** A form that closed without a submitted return stays listed this long, to show that it closed. */
 const MISSED_FORM_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
@@ -86,7 +86,7 @@ export class ReturnFormsService {
       });
     const page = await loadPage(query, OPEN_FORMS_FIRST, pageQuery, (form) => form);
 
-    const productIds = page.items.flatMap((form) => form.product_ids);
+    const productIds = await listHandledProductIds(this.manager, scope, page.items);
     const holdings = await this.stock.listHoldings(scope, productIds);
     const unsoldCopies = sumUnsoldCopies(holdings);
     const products = await this.products.loadProductsById(this.manager, scope, [
@@ -116,9 +116,10 @@ export class ReturnFormsService {
       .addSelect(["vendor_return.lines", "vendor_return.counts", "vendor_return.version"])
       .andWhere({ id })
       .getOneOrFail();
+    const productIds = await listHandledProductIds(this.manager, scope, [form]);
     const [holdings, caps] = await Promise.all([
-      this.stock.listHoldings(scope, form.product_ids),
-      loadReturnCaps(this.manager, scope, form.product_ids),
+      this.stock.listHoldings(scope, productIds),
+      loadReturnCaps(this.manager, scope, productIds),
     ]);
     const [vendorReturn] = form.returns;
 

@@ -3,6 +3,34 @@ import type { EntityManager } from "typeorm";
 import { prepareQuery } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 
+const selectHandledProducts = prepareQuery<
+  { vendorId: string; formIds: string[] },
+  { product_id: string }
+>(`
+  SELECT DISTINCT product_id FROM return_forms AS form, LATERAL (
+    SELECT unnest(product_ids) AS product_id
+    EXCEPT (
+      SELECT id FROM products
+      WHERE distributor_id = form.distributor_id AND edition_date BETWEEN period_start AND period_end
+      EXCEPT SELECT product_id FROM stock_entries
+      WHERE pos_id = ANY (ARRAY(SELECT id FROM points_of_sale WHERE vendor_id = :vendorId))
+        AND edition_date BETWEEN period_start AND period_end)
+  ) AS handled
+  WHERE form.id = ANY (:formIds)`);
+
+/**
+ * Lists the products of `forms`, less those dated in a form's period that have no stock entry. A form
+ * can list the whole catalog, and two scans of its period cost far less than a look-up per product.
+ */
+export async function listHandledProductIds(
+  manager: EntityManager,
+  { vendorId }: VendorScope,
+  forms: readonly { id: string }[],
+): Promise<string[]> {
+  const formIds = forms.map(({ id }) => id);
+  return (await selectHandledProducts(manager, { vendorId, formIds })).map((row) => row.product_id);
+}
+
 const selectReturnCaps = prepareQuery<
   { vendorId: string; productIds: readonly string[] },
   { product_id: string; cap: number }

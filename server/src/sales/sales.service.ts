@@ -14,7 +14,7 @@ import { prepareQuery } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
 import { StockService } from "../stock/stock.service.ts";
-import { listOpenEditionIds, type OrderedEdition, sumPublications } from "./sum-publications.ts";
+import { type OrderedEdition, sumPublications } from "./sum-publications.ts";
 
 interface SalesPeriod {
   vendorId: string;
@@ -68,16 +68,10 @@ export class SalesService {
     const period = await this.resolvePeriod(scope, query);
     const editions = await selectOrderedEditions(this.manager, period);
     const productIds = editions.map((edition) => edition.id);
-    const levels = await this.stock.loadStockLevels(this.manager, scope, productIds, period.posId);
-    const openIds = listOpenEditionIds(editions, levels);
-    const openLevels = await this.stock.loadStockLevels(
-      this.manager,
-      scope,
-      openIds,
-      period.posId,
-      { withSources: true },
-    );
-    const publications = sumPublications(editions, levels, openLevels);
+    const levels = await this.stock.loadStockLevels(this.manager, scope, productIds, period.posId, {
+      withSources: true,
+    });
+    const publications = sumPublications(editions, levels);
     const items = publications.map(({ publication_id, title, cover_url, received, sold }) => ({
       publication_id,
       title,

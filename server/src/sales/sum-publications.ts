@@ -11,7 +11,7 @@ export interface OrderedEdition {
 }
 
 /** Lists the first of `editions` whose figures a phone's unsent writes can still change. */
-export function listOpenEditionIds(
+function listOpenEditionIds(
   editions: readonly OrderedEdition[],
   levelsByProductId: ReadonlyMap<string, StockSnapshot>,
 ): string[] {
@@ -26,12 +26,11 @@ export function listOpenEditionIds(
 export function sumPublications(
   editions: readonly OrderedEdition[],
   levelsByProductId: ReadonlyMap<string, StockSnapshot>,
-  openLevelsByProductId: ReadonlyMap<string, StockSnapshot>,
 ): SellThroughPublication[] {
+  const openIds = new Set(listOpenEditionIds(editions, levelsByProductId));
   const publications = new Map<string, SellThroughPublication>();
   for (const { id, ...identity } of editions) {
-    const openLevel = openLevelsByProductId.get(id);
-    const level = openLevel ?? levelsByProductId.get(id);
+    const level = levelsByProductId.get(id);
     const received = level ? level.received + level.moved : 0;
     if (!level || received <= 0) continue;
     const { recent_logs, sources } = level;
@@ -47,7 +46,7 @@ export function sumPublications(
     publication.received += received;
     publication.sold += Math.min(sold, received);
 
-    if (openLevel) {
+    if (openIds.has(id)) {
       publication.open_editions.push({ product_id: id, received, sold, recent_logs, sources });
     }
   }

@@ -1,10 +1,12 @@
 import { getToday, getWeekday, type Product, type StandingOrder } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
+import { isPublishedDaily } from "../comparable-editions.ts";
 import type { VendorScope } from "../http/index.ts";
 import { mapStandingOrder } from "./map-standing-order.ts";
 import { selectPublications, selectRequests } from "./standing-order-queries.ts";
 import { selectAllocationHistories, selectEditionSupplies } from "./supply-queries.ts";
+import { getAllocationHistoryLength } from "./usual-allocation.ts";
 
 type Edition = Pick<Product, "id" | "edition_date"> & { publication_id: string };
 
@@ -33,7 +35,13 @@ export class RegularSupplyService {
     const parameters = { vendorId, posId, today, publicationIds: [...new Set(publicationIds)] };
     const publications = await selectPublications(manager, parameters);
     const allRequests = await selectRequests(manager, parameters);
-    const histories = await selectAllocationHistories(manager, parameters);
+    const histories = await selectAllocationHistories(manager, {
+      ...parameters,
+      publicationIds: publications.map((publication) => publication.publication_id),
+      editionCounts: publications.map(({ latest_editions }) =>
+        getAllocationHistoryLength(isPublishedDaily(latest_editions)),
+      ),
+    });
     const historiesById = new Map(histories.map((row) => [row.publication_id, row.history]));
 
     const orders = new Map<string, StandingOrder>();
@@ -54,6 +62,10 @@ export class RegularSupplyService {
     manager = this.manager,
     loadedOrders?: Map<string, StandingOrder>,
   ): Promise<Map<string, EditionSupply>> {
+    const dates = editions.map((edition) => edition.edition_date).sort();
+    const [firstDate, lastDate] = [dates[0], dates.at(-1)];
+    if (!firstDate || !lastDate) return new Map();
+
     const publicationIds = editions.map((edition) => edition.publication_id);
     const orders =
       loadedOrders ?? (await this.getStandingOrders(scope, posId, publicationIds, manager));
@@ -68,6 +80,8 @@ export class RegularSupplyService {
       vendorId: scope.vendorId,
       posId,
       productIds,
+      firstDate,
+      lastDate,
     });
 
     return new Map(

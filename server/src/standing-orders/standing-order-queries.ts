@@ -60,7 +60,8 @@ export const selectRequests = prepareQuery<
   SELECT * FROM (
     SELECT standing_orders.*, publication_id,
       (count(*) OVER publication + count(answered_at) OVER publication)::integer AS change_count
-    FROM standing_orders JOIN products ON products.id = product_id
+    -- OFFSET 0 keeps the planner from starting at every edition of the publications: 1 ms, not 8 ms.
+    FROM standing_orders, LATERAL (SELECT publication_id FROM products WHERE id = product_id OFFSET 0) AS named
     WHERE pos_id = :posId AND publication_id = ANY(:publicationIds)
     WINDOW publication AS (PARTITION BY publication_id)
   ) AS requests

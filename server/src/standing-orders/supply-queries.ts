@@ -1,12 +1,21 @@
 import type { CalendarDate } from "@dawnstand/contract";
 import { prepareQuery } from "../database/index.ts";
-import { ALLOCATION_HISTORY_LENGTH, type PastAllocation } from "./usual-allocation.ts";
+import type { PastAllocation } from "./usual-allocation.ts";
 
 interface SupplyParameters {
   vendorId: string;
   posId: string;
   publicationIds: string[];
+  /** How many editions to read of each of `publicationIds`. */
+  editionCounts: number[];
   today: CalendarDate;
+}
+
+interface EditionParameters extends Pick<SupplyParameters, "vendorId" | "posId"> {
+  productIds: string[];
+  /** The range of the products' edition dates. */
+  firstDate: CalendarDate;
+  lastDate: CalendarDate;
 }
 
 interface EditionSupplyRow {
@@ -42,21 +51,19 @@ export const selectAllocationHistories = prepareQuery<
   SELECT publication_id, json_agg(json_build_object(
     'edition_date', edition_date, 'allocated', coalesce(allocated, 0)
   ) ORDER BY edition_date DESC) AS history
-  FROM unnest(:publicationIds::uuid[]) AS listed (publication_id), LATERAL (
+  FROM unnest(:publicationIds::uuid[], :editionCounts::integer[]) AS listed (publication_id, edition_count),
+  LATERAL (
     SELECT id, edition_date FROM products
     WHERE publication_id = listed.publication_id AND edition_date <= :today
-    ORDER BY edition_date DESC LIMIT ${ALLOCATION_HISTORY_LENGTH}
+    ORDER BY edition_date DESC LIMIT edition_count
   ) AS products, LATERAL (${EDITION_SUPPLY}) AS supply
   WHERE edition_date < :today OR allocated IS NOT NULL
   GROUP BY publication_id`);
 
-export const selectEditionSupplies = prepareQuery<
-  { vendorId: string; posId: string; productIds: string[] },
-  EditionSupplyRow
->(`
+export const selectEditionSupplies = prepareQuery<EditionParameters, EditionSupplyRow>(`
   WITH standing AS MATERIALIZED (
     SELECT product_id AS id, copies FROM standing_order_copies
-    WHERE pos_id = :posId AND product_id = ANY(:productIds)
+    WHERE pos_id = :posId AND edition_date BETWEEN :firstDate AND :lastDate
   )
   SELECT id AS product_id, supply.*, CASE
     WHEN (SELECT closed_at FROM points_of_sale WHERE id = :posId) IS NULL THEN copies ELSE 0

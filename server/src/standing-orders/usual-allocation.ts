@@ -5,6 +5,7 @@ import {
   LIMITS,
   mapWeekdays,
   type WeekdayQuantities,
+  WEEKDAYS,
 } from "@dawnstand/contract";
 import { type DatedEdition, findComparableEditions } from "../comparable-editions.ts";
 
@@ -14,8 +15,11 @@ export interface PastAllocation extends DatedEdition {
 
 /** The median of three ignores a one-off, and follows a lasting change from its second edition. */
 const COMPARED_EDITION_COUNT = 3;
-/** Enough for each weekday of a daily, with a spare week for days on which it did not appear. */
-export const ALLOCATION_HISTORY_LENGTH = (COMPARED_EDITION_COUNT + 1) * 7;
+
+/** Includes a spare edition, or a daily's spare week: today's may be left out, or a day skipped. */
+export function getAllocationHistoryLength(isDaily: boolean): number {
+  return (COMPARED_EDITION_COUNT + 1) * (isDaily ? WEEKDAYS.length : 1);
+}
 
 /**
  * Returns the copies that a point of sale usually receives without ordering, for a publication's

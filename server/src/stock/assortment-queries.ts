@@ -13,9 +13,14 @@ const OTHER_LIMIT = 200;
 /** Bounds the catalog scan when the back office never retires a current edition. */
 const CATALOG_SCAN_LIMIT = 2000;
 
-const IS_CURRENT = "(kind = 'current' OR (kind = 'future' AND edition_date <= :date))";
-const EDITION_RANK = `row_number() OVER (
-  PARTITION BY publication_id ORDER BY edition_date > :date, abs(edition_date - :date), edition DESC)`;
+const IS_RELEASED = "kind = 'future' AND edition_date <= :date";
+const NEAREST_FIRST = "edition_date > :date, abs(edition_date - :date), edition DESC";
+const EDITION_RANK = `row_number() OVER (PARTITION BY publication_id ORDER BY ${NEAREST_FIRST})`;
+
+const selectNewestEditions = (kindCondition: string) => `(
+  SELECT id, publication_id, title, edition, edition_date FROM products
+  WHERE distributor_id = :distributorId AND ${kindCondition}
+  ORDER BY edition_date DESC, id DESC LIMIT ${CATALOG_SCAN_LIMIT})`;
 
 interface AssortmentParameters {
   vendorId: string;
@@ -33,57 +38,56 @@ export const selectAssortment = prepareQuery<AssortmentParameters, AssortmentRow
   WITH routed AS (
     SELECT DISTINCT unnest(product_ids) AS id FROM route_stops WHERE vendor_id = :vendorId AND date = :date
   ),
-  latest_arrivals AS (
-    SELECT product_id AS id, max(delivered_at) AS delivered_at
-    FROM (
-      SELECT product_id, delivered_at FROM orders
-      JOIN order_lines ON order_lines.order_id = orders.id AND coalesce(delivered_qty, qty) > 0
-      WHERE vendor_id = :vendorId AND pos_id = :posId AND state = 'delivered'
-      UNION ALL
-      SELECT product_id, counted_at FROM delivery_counts WHERE pos_id = :posId AND counted_qty > 0
-      UNION ALL
-      SELECT product_id, created_at FROM stock_adjustments WHERE to_pos_id = :posId AND undone_at IS NULL
-    ) AS arrival
-    WHERE delivered_at BETWEEN :dayStart::timestamptz - interval '${DELIVERY_DAY_COUNT} days'
-      AND :dayStart::timestamptz + interval '${RECENT_DAY_COUNT} days'
-    GROUP BY product_id
+  arrivals AS (
+    SELECT product_id, delivered_at FROM orders
+    JOIN order_lines ON order_lines.order_id = orders.id AND coalesce(delivered_qty, qty) > 0
+    WHERE vendor_id = :vendorId AND pos_id = :posId AND state = 'delivered'
+    UNION ALL
+    SELECT product_id, counted_at FROM delivery_counts WHERE pos_id = :posId AND counted_qty > 0
+    UNION ALL
+    SELECT product_id, created_at FROM stock_adjustments WHERE to_pos_id = :posId AND undone_at IS NULL
   ),
-  received AS (
-    SELECT id, ${EDITION_RANK} AS edition_rank, delivered_at
-    FROM latest_arrivals JOIN products USING (id)
-  ),
-  logged AS (
-    SELECT id, publication_id, earlier_sold, is_recent
+  activity AS (
+    SELECT product_id AS id, max(delivered_at) AS delivered_at,
+      max(date) >= :date - ${RECENT_DAY_COUNT} AS is_logged,
+      sum(counter_sold) FILTER (WHERE date < :date)::integer AS earlier_sold
     FROM (
-      SELECT product_id AS id, sum(counter_sold) FILTER (WHERE date < :date) AS earlier_sold,
-        max(date) >= :date - ${RECENT_DAY_COUNT} AS is_recent
-      FROM daily_logs
+      SELECT product_id, delivered_at, NULL::date AS date, NULL::integer AS counter_sold FROM arrivals
+      WHERE delivered_at BETWEEN :dayStart::timestamptz - interval '${DELIVERY_DAY_COUNT} days'
+        AND :dayStart::timestamptz + interval '${RECENT_DAY_COUNT} days'
+      UNION ALL
+      SELECT product_id, NULL, date, counter_sold FROM daily_logs
       WHERE pos_id = :posId AND date BETWEEN :date - ${BEST_SELLER_DAY_COUNT} AND :date
         AND counter_sold + subscription_delivered > 0
-      GROUP BY product_id
-    ) AS edition_logs JOIN products USING (id)
+    ) AS entry
+    GROUP BY product_id
   ),
-  publication_sales AS (
-    SELECT publication_id, sum(earlier_sold)::integer AS sold FROM logged GROUP BY publication_id
+  publications AS (
+    SELECT publication_id, sum(earlier_sold)::integer AS sold, bool_or(is_logged) AS is_logged,
+      (array_agg(id) FILTER (WHERE delivered_at IS NOT NULL))[1] AS received_id
+    FROM (
+      SELECT activity.*, publication_id FROM activity JOIN products USING (id)
+      ORDER BY publication_id, ${NEAREST_FIRST}
+    ) AS nearest_first
+    GROUP BY publication_id
   ),
   carried_ids AS (
     SELECT id FROM routed
-    UNION SELECT id FROM received
-      WHERE edition_rank = 1 OR delivered_at >= :dayStart::timestamptz - interval '${RECENT_DAY_COUNT} days'
-    UNION SELECT id FROM logged WHERE is_recent
+    UNION SELECT received_id FROM publications WHERE received_id IS NOT NULL
+    UNION SELECT id FROM activity
+      WHERE is_logged OR delivered_at >= (SELECT :dayStart::timestamptz - interval '${RECENT_DAY_COUNT} days')
     UNION SELECT product_id FROM orders JOIN order_lines ON order_lines.order_id = orders.id
       WHERE vendor_id = :vendorId AND pos_id = :posId AND state = 'dispatched'
         AND product_edition_date <= :date
     -- A publication's new edition is on the stand before any delivery of it is recorded.
     UNION SELECT latest.id
-      FROM (SELECT DISTINCT publication_id FROM logged WHERE is_recent) AS publication,
       -- Tenfold vendor: the query takes 255 ms with this lateral join, 457 ms with DISTINCT ON.
-      LATERAL (
+      FROM publications, LATERAL (
         SELECT id, kind, edition_date FROM products
-        WHERE publication_id = publication.publication_id AND edition_date <= :date
+        WHERE publication_id = publications.publication_id AND edition_date <= :date
         ORDER BY edition_date DESC LIMIT 1
       ) AS latest
-      WHERE ${IS_CURRENT}
+      WHERE is_logged AND (kind = 'current' OR ${IS_RELEASED})
   ),
   carried AS (
     SELECT id, row_number() OVER (
@@ -93,21 +97,23 @@ export const selectAssortment = prepareQuery<AssortmentParameters, AssortmentRow
       SELECT id, publication_id, title, ${EDITION_RANK} AS edition_rank
       FROM carried_ids JOIN products USING (id)
     ) AS ranked
-    LEFT JOIN publication_sales USING (publication_id)
+    LEFT JOIN publications USING (publication_id)
     ORDER BY position LIMIT ${CARRIED_LIMIT}
   ),
   current_editions AS (
-    SELECT id, publication_id, title, edition, edition_date FROM products
-    WHERE distributor_id = :distributorId AND ${IS_CURRENT}
-    ORDER BY edition_date DESC LIMIT ${CATALOG_SCAN_LIMIT}
+    ${selectNewestEditions("kind = 'current'")}
+    UNION ALL ${selectNewestEditions(IS_RELEASED)}
+    ORDER BY edition_date DESC, id DESC LIMIT ${CATALOG_SCAN_LIMIT}
   ),
   others AS (
     SELECT id, row_number() OVER (ORDER BY edition_rank, title, id) AS position
-    FROM (SELECT id, title, ${EDITION_RANK} AS edition_rank FROM current_editions) AS ranked
-    WHERE id NOT IN (SELECT id FROM carried_ids)
-    ORDER BY position LIMIT ${OTHER_LIMIT}
+    FROM (
+      SELECT * FROM (SELECT id, title, ${EDITION_RANK} AS edition_rank FROM current_editions) AS ranked
+      WHERE id NOT IN (SELECT id FROM carried_ids)
+      ORDER BY edition_rank, title, id LIMIT ${OTHER_LIMIT}
+    ) AS first_others
   )
-  SELECT ${PRODUCT_COLUMNS}, is_carried, coalesce(publication_sales.sold, 0) AS recent_sold,
+  SELECT ${PRODUCT_COLUMNS}, is_carried, coalesce(publications.sold, 0) AS recent_sold,
     EXISTS (
       SELECT FROM products AS neighbor
       WHERE neighbor.publication_id = products.publication_id
@@ -120,5 +126,5 @@ export const selectAssortment = prepareQuery<AssortmentParameters, AssortmentRow
     UNION ALL SELECT id, position, false FROM others
   ) AS listed
   JOIN products USING (id)
-  LEFT JOIN publication_sales USING (publication_id)
+  LEFT JOIN publications USING (publication_id)
   ORDER BY is_carried DESC, position`);

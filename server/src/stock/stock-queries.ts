@@ -1,4 +1,4 @@
-import type { CalendarDate, Holding, StockSnapshot } from "@dawnstand/contract";
+import type { CalendarDate, Holding, StockSnapshot, StockSource } from "@dawnstand/contract";
 import { prepareQuery, PRODUCT_COLUMNS, type ProductRow } from "../database/index.ts";
 
 interface StockOwner {
@@ -16,27 +16,19 @@ export interface LoggedProducts {
 }
 
 /**
- * The `recent_logs` of the outer query's `level.product_id`. They are in the levels' statement so
- * that both come from one snapshot. The subquery is not correlated, and so runs once.
+ * The `recent_logs` of `:productIds`, by `keyColumns`. They are in the levels' statement so that both
+ * come from one snapshot. `IS TRUE` makes this one scan by date instead of a look-up per product.
  */
-const RECENT_LOGS = `coalesce((
-  SELECT jsonb_object_agg(product_id, logs) FROM (
-    SELECT product_id, jsonb_agg(jsonb_build_object(
-      'pos_id', pos_id, 'date', date, 'counter_sold', counter_sold,
-      'subscription_delivered', subscription_delivered,
-      'updated_at', to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
-    ) ORDER BY date, pos_id) AS logs
-    FROM daily_logs
-    WHERE vendor_id = :vendorId AND date >= :firstLogDate AND product_id = ANY(:productIds)
-    GROUP BY product_id
-  ) AS logged
-) -> level.product_id::text, '[]') AS recent_logs`;
-
-/** As `RECENT_LOGS`, for the `sources` of the products in `productIdsSql`. */
-const selectSources = (posIdSql: string, productIdsSql: string) => `coalesce((
-  SELECT jsonb_object_agg(product_id, sources)
-  FROM list_stock_sources(:vendorId, ${posIdSql}, ${productIdsSql})
-) -> level.product_id::text, '[]') AS sources`;
+const selectRecentLogs = (keyColumns: string) => `
+  SELECT ${keyColumns}, json_agg(json_build_object(
+    'pos_id', pos_id, 'date', date, 'counter_sold', counter_sold,
+    'subscription_delivered', subscription_delivered,
+    'updated_at', to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+  ) ORDER BY date, pos_id) AS recent_logs
+  FROM daily_logs
+  WHERE vendor_id = :vendorId AND date >= :firstLogDate
+    AND (product_id IN (SELECT unnest(:productIds::uuid[]))) IS TRUE
+  GROUP BY ${keyColumns}`;
 
 const HOLDS = "WITH holds AS MATERIALIZED (SELECT * FROM list_holds(:vendorId, :today))";
 
@@ -46,21 +38,28 @@ const selectReserved = (posIdSql: string) => `(
   WHERE holds.product_id = level.product_id AND holds.pos_id = coalesce(${posIdSql}, holds.pos_id)
 ) AS reserved`;
 
+export type StockLevelRow = Omit<StockSnapshot, "owed" | "to_sell" | "sources"> & {
+  sources_by_pos: StockSource[][] | null;
+};
+
 export const selectStockLevels = prepareQuery<
-  LoggedProducts & StockOwner & { sourceProductIds: readonly string[] },
-  Omit<StockSnapshot, "owed" | "to_sell">
+  LoggedProducts & StockOwner & { withSources: boolean },
+  StockLevelRow
 >(`
   ${HOLDS}
-  SELECT level.*, ${selectReserved(":posId::uuid")},
-    ${RECENT_LOGS}, ${selectSources(":posId", ":sourceProductIds")}
-  FROM get_stock_levels(:vendorId, :posId, :productIds) AS level`);
+  SELECT level.*, ${selectReserved(":posId::uuid")}, coalesce(recent_logs, '[]') AS recent_logs
+  FROM get_stock_levels(:vendorId, :posId, :productIds, :withSources) AS level
+  FULL JOIN (${selectRecentLogs("product_id")}) AS logged USING (product_id)`);
 
-/** A return form lists many products that the vendor never had, so sources are read only for the rest. */
 export const selectHoldings = prepareQuery<LoggedProducts, Holding>(`
-  ${HOLDS}, levels AS MATERIALIZED (SELECT * FROM get_stock_by_pos(:vendorId, :productIds))
+  ${HOLDS}
   SELECT product_id, pos_id, on_hand, ${selectReserved("level.pos_id")},
-    ${RECENT_LOGS}, ${selectSources("NULL", "ARRAY(SELECT product_id FROM levels)")}
-  FROM levels AS level`);
+    coalesce(recent_logs, '[]') AS recent_logs, coalesce(sources, '[]') AS sources
+  FROM get_stock_by_pos(
+    :vendorId, :productIds, ARRAY(SELECT id FROM points_of_sale WHERE vendor_id = :vendorId)
+  ) AS level
+  FULL JOIN (${selectRecentLogs("product_id, pos_id")}) AS logged USING (product_id, pos_id)
+  ORDER BY product_id, pos_id`);
 
 /** Aggregates a day's route by product. Each row has the same `pos_id`, that of the round. */
 export const selectRouteCopies = prepareQuery<
@@ -99,7 +98,6 @@ export const selectStockPage = prepareStockPage(
 
 /** Includes an edition whose only source was undone, which another phone's outbox may still hold. */
 export const selectStockPageOfProducts = prepareStockPage<{ productIds: string[] }>(`
-  SELECT product_id FROM get_stock_levels(:vendorId, :posId, :productIds)
+  SELECT product_id FROM get_stock_levels(:vendorId, :posId, :productIds, true)
   WHERE received + abs(moved) + sold + delivered + returned + lost + damaged > 0
-  UNION SELECT product_id FROM list_stock_sources(:vendorId, :posId, :productIds)
-  WHERE sources @? '$[*].changed_at'`);
+    OR sources_by_pos::jsonb @? '$[*][*].changed_at'`);

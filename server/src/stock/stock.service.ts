@@ -1,7 +1,7 @@
 import assert from "node:assert";
 import {
   addDays,
-  calculateStockLevel,
+  countCopiesToSell,
   countOwedCopies,
   dateSchema,
   getToday,
@@ -13,6 +13,7 @@ import {
   type StockItem,
   type StockQuery,
   type StockSnapshot,
+  type StockSource,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
@@ -27,6 +28,7 @@ import {
   selectStockLevels,
   selectStockPage,
   selectStockPageOfProducts,
+  type StockLevelRow,
 } from "./stock-queries.ts";
 
 const sortKeySchema = z.tuple([dateSchema, z.string().refine(isStorableText), idSchema]);
@@ -36,6 +38,37 @@ function createParameters(scope: VendorScope, productIds: readonly string[]): Lo
   const today = getToday(scope);
   // One day before the open logs, for a phone whose midnight comes after the server's.
   return { vendorId: scope.vendorId, productIds, today, firstLogDate: addDays(today, -2) };
+}
+
+function compareSources(left: StockSource, right: StockSource): number {
+  return left.id + left.pos_id < right.id + right.pos_id ? -1 : 1;
+}
+
+/** Hot path: spreading `row` instead took a third of the server's CPU time for an assortment. */
+function mapStockLevel(
+  row: StockLevelRow,
+  posId: string | null,
+  round: RoundDemand,
+): StockSnapshot {
+  const { on_hand, damaged, reserved } = row;
+  const owed = countOwedCopies(row, posId, round);
+  return {
+    product_id: row.product_id,
+    received: row.received,
+    sold: row.sold,
+    delivered: row.delivered,
+    returned: row.returned,
+    moved: row.moved,
+    lost: row.lost,
+    damaged,
+    reserved,
+    owed,
+    on_hand,
+    vendor_on_hand: row.vendor_on_hand,
+    to_sell: countCopiesToSell(on_hand, { damaged, owed, reserved }),
+    recent_logs: row.recent_logs,
+    sources: row.sources_by_pos?.flat().sort(compareSources) ?? [],
+  };
 }
 
 @Injectable()
@@ -74,7 +107,7 @@ export class StockService {
       (row) => {
         const level = levels.get(row.id);
         assert(level, `loadStockLevels returned no level for product ${row.id}.`);
-        return { ...level, product: mapProductRow(row, today) };
+        return { product: mapProductRow(row, today), ...level };
       },
     );
   }
@@ -94,29 +127,19 @@ export class StockService {
     const rows = await selectStockLevels(manager, {
       ...createParameters(scope, productIds),
       posId,
-      sourceProductIds: withSources ? productIds : [],
+      withSources,
     });
-    return new Map(
-      rows.map((row) => {
-        const level = calculateStockLevel({ ...row, owed: countOwedCopies(row, posId, round) });
-        return [row.product_id, { ...row, ...level }];
-      }),
-    );
+    return new Map(rows.map((row) => [row.product_id, mapStockLevel(row, posId, round)]));
   }
 
   /** Lists where the vendor has copies of `productIds`, or may have after a correction. */
   async listHoldings(scope: VendorScope, productIds: readonly string[]): Promise<Holding[]> {
     const holdings = await selectHoldings(this.manager, createParameters(scope, productIds));
-    return holdings
-      .map((holding) => ({
-        ...holding,
-        recent_logs: holding.recent_logs.filter((log) => log.pos_id === holding.pos_id),
-        sources: holding.sources.filter((source) => source.pos_id === holding.pos_id),
-      }))
-      .filter(
-        ({ on_hand, recent_logs, sources }) =>
-          on_hand > 0 || recent_logs.length > 0 || sources.some(({ moved, lost }) => moved ?? lost),
-      );
+    for (const { sources } of holdings) sources.sort(compareSources);
+    return holdings.filter(
+      ({ on_hand, recent_logs, sources }) =>
+        on_hand > 0 || recent_logs.length > 0 || sources.some(({ moved, lost }) => moved ?? lost),
+    );
   }
 
   private async loadRoundDemand(manager: EntityManager, scope: VendorScope): Promise<RoundDemand> {

@@ -32,19 +32,25 @@ const MIN_CHANGE_DEVIATIONS = 0.7;
 const MAX_START_DELAY_DAYS = 7;
 const DAYS_PER_MONTH = 365.25 / 12;
 
-/** One publication at one point of sale. */
-export interface PublicationTrade {
-  order: StandingOrderTerms;
-  /** Newest first. */
+/** Both lists are newest first. */
+export interface PublicationHistory {
+  /** At least the outcomes that a forecast uses. */
   history: readonly EditionOutcome[];
+  /** The dates of those editions, and of the earlier ones whose sales are known. */
+  dates: readonly CalendarDate[];
+}
+
+/** One publication at one point of sale. */
+export interface PublicationTrade extends PublicationHistory {
+  order: StandingOrderTerms;
   today: CalendarDate;
 }
 
 type ProposedChange = Omit<SupplyChange, "standing_order" | "monthly_worth">;
 
-function countEditionsPerMonth({ order, history }: PublicationTrade): number {
-  if (order.is_daily) return DAYS_PER_MONTH / WEEKDAYS.length;
-  const dates = [...new Set(history.map((outcome) => outcome.edition_date))];
+function countEditionsPerMonth(trade: PublicationTrade): number {
+  if (trade.order.is_daily) return DAYS_PER_MONTH / WEEKDAYS.length;
+  const dates = [...new Set(trade.dates)];
   const intervals = dates
     .slice(1)
     .map((date, index) => countDaysBetween(date, dates[index] ?? date))

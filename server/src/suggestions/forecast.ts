@@ -14,7 +14,7 @@ export interface EditionOutcome extends DatedEdition {
 }
 
 const MIN_COMPARED_EDITIONS = 3;
-const MAX_COMPARED_EDITIONS = 8;
+export const MAX_COMPARED_EDITIONS = 8;
 /** The past editions that a forecast can use: eight of each weekday for a daily. */
 export const FORECAST_HISTORY_LENGTH = MAX_COMPARED_EDITIONS * 7;
 

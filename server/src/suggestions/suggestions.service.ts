@@ -17,10 +17,10 @@ import type { VendorScope } from "../http/index.ts";
 import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
 import { ReservationsService } from "../reservations/reservations.service.ts";
 import { RegularSupplyService } from "../standing-orders/regular-supply.service.ts";
-import { adviseOneOffOrder, proposeSupplyChanges } from "./advice.ts";
-import type { EditionOutcome } from "./forecast.ts";
+import { adviseOneOffOrder, proposeSupplyChanges, type PublicationHistory } from "./advice.ts";
 import {
   type CopyValue,
+  selectBestSellers,
   selectCopyValues,
   selectPublicationHistories,
   selectUpcomingEditions,
@@ -32,12 +32,13 @@ type ProposedChange = Omit<SupplyChange, "monthly_worth">;
 interface StandTrade {
   posId: string;
   orders: Map<string, StandingOrder>;
-  histories: Map<string, EditionOutcome[]>;
+  histories: Map<string, PublicationHistory>;
   reservations: ReservationEntity[];
 }
 
 const MAX_SUPPLY_CHANGE_COUNT = 20;
 
+const EMPTY_HISTORY: PublicationHistory = { history: [], dates: [] };
 const EMPTY_FORECAST: DemandForecast = {
   subscriber_copies: 0,
   counter_copies: 0,
@@ -81,14 +82,20 @@ export class SuggestionsService {
 
   private async loadStandTrade(scope: VendorScope, posId: string): Promise<StandTrade> {
     const parameters = { vendorId: scope.vendorId, posId, today: getToday(scope) };
-    const rows = await selectPublicationHistories(this.manager, parameters);
-    const histories = new Map(rows.map((row) => [row.publication_id, row.history]));
+    const bestSellers = await selectBestSellers(this.manager, parameters);
+    const publicationIds = bestSellers.map((row) => row.publication_id);
     const vendorReservations = await this.reservations.loadOpenReservations(scope);
     const reservations = vendorReservations.filter(({ pos_id }) => pos_id === posId);
     const orders = await this.regularSupply.getStandingOrders(scope, posId, [
-      ...histories.keys(),
+      ...publicationIds,
       ...reservations.map(({ product }) => product.publication_id),
     ]);
+    const rows = await selectPublicationHistories(this.manager, {
+      ...parameters,
+      publicationIds,
+      dailyIds: publicationIds.filter((id) => orders.get(id)?.is_daily),
+    });
+    const histories = new Map(rows.map((row) => [row.publication_id, row]));
     return { posId, orders, histories, reservations };
   }
 
@@ -123,7 +130,7 @@ export class SuggestionsService {
       if (!order || !supply) continue;
       const reservedCount = reservedCounts.get(edition.id) ?? 0;
       const advice = adviseOneOffOrder(
-        { order, history: histories.get(edition.publication_id) ?? [], today },
+        { ...(histories.get(edition.publication_id) ?? EMPTY_HISTORY), order, today },
         { ...supply, date: edition.edition_date, reservedCount },
       );
       if (advice.qty === 0) continue;
@@ -149,7 +156,7 @@ export class SuggestionsService {
       const regulars = reservations.filter(
         ({ every_edition, product }) => every_edition && product.publication_id === id,
       );
-      const trade = { order, history: histories.get(id) ?? [], today };
+      const trade = { ...(histories.get(id) ?? EMPTY_HISTORY), order, today };
       const proposals = proposeSupplyChanges(trade, sumQuantities(regulars));
       return proposals.map((proposal) => ({ ...proposal, standing_order: order }));
     });

@@ -10,7 +10,7 @@ import {
   type VendorTasks,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
-import { EntityManager, MoreThanOrEqual, Not } from "typeorm";
+import { EntityManager, IsNull, MoreThanOrEqual, Not } from "typeorm";
 import { DailyLogEntity } from "../database/entities/daily-log.entity.ts";
 import { OrderEntity } from "../database/entities/order.entity.ts";
 import { mapProductRow } from "../database/index.ts";
@@ -43,7 +43,8 @@ export class TasksService {
       route_shortfalls: await this.listRouteShortfalls(scope),
       checked_returns: await selectCheckedReturns(this.manager, scope),
       has_order: await this.manager.existsBy(OrderEntity, { ...owner, state: Not("draft") }),
-      has_daily_log: await this.manager.existsBy(DailyLogEntity, owner),
+      // The condition on the date admits the partial index.
+      has_daily_log: await this.manager.existsBy(DailyLogEntity, { ...owner, date: Not(IsNull()) }),
     };
   }
 

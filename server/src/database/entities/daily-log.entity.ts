@@ -13,7 +13,7 @@ import { ProductEntity } from "./product.entity.ts";
 
 @Entity("daily_logs")
 @Unique("one_log_per_pos_date_and_product", ["pos_id", "date", "product_id"])
-@Index("daily_logs_by_date", ["vendor_id", "date"])
+@Index("daily_logs_by_date", ["vendor_id", "date"], { where: "date IS NOT NULL" })
 @Index("daily_logs_by_product", ["product_id", "vendor_id"])
 @Index("daily_logs_by_edition_date", ["pos_id", "product_edition_date"], {
   where: "product_edition_date IS NOT NULL",

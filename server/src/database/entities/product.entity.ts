@@ -22,9 +22,10 @@ const DERIVED_COLUMN: ColumnOptions = {
 @Entity("products")
 @Index("products_by_title", ["distributor_id", "title", "edition_date"])
 @Index("products_by_edition", ["publication_id", "edition"])
-@Index("current_products_by_date", ["distributor_id", "edition_date"], {
-  where: "kind IN ('current', 'future')",
-})
+// On (id) INCLUDE (publication_id, edition_date, edition).
+@Index("products_by_id", { synchronize: false })
+// On (distributor_id, kind, edition_date, id) INCLUDE (publication_id, title, edition).
+@Index("current_products_by_date", { synchronize: false })
 // On (distributor_id, edition_date, id) INCLUDE (kind, search_title).
 @Index("products_by_date", { synchronize: false })
 // On (title_key, edition_date, id) INCLUDE (kind).
