@@ -122,7 +122,7 @@ function withLargerAsyncStorage(config: ExpoConfig): ExpoConfig {
     AndroidConfig.BuildProperties.updateAndroidBuildProperty(
       gradleConfig.modResults,
       "AsyncStorage_db_size_in_MB",
-      "20",
+      "50",
     );
     return gradleConfig;
   });

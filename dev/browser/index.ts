@@ -1,5 +1,4 @@
 import "@expo/metro-runtime";
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { version } from "@/package.json";
 import { logger } from "@/src/device/logger";
 import { createUuid } from "@/src/device/uuid";
@@ -11,6 +10,7 @@ import { links } from "./links";
 import { GridPinMap } from "./maps/GridPinMap";
 import { GridRouteMap } from "./maps/GridRouteMap";
 import { passkeys } from "./passkeys";
+import { storage } from "./storage";
 import { tokenVault } from "./token-vault";
 import { WebcamBarcodeCamera } from "./WebcamBarcodeCamera";
 
@@ -25,7 +25,7 @@ launchApp({
   createUuid,
   logger,
   tokenVault,
-  storage: AsyncStorage,
+  storage,
   files,
   links,
   passkeys,

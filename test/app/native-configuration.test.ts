@@ -43,11 +43,11 @@ describe("the Android manifest", () => {
   });
 });
 
-test("Android's AsyncStorage holds 20 MB", () => {
+test("Android's AsyncStorage holds 50 MB", () => {
   expect(android.gradleProperties).toContainEqual({
     type: "property",
     key: "AsyncStorage_db_size_in_MB",
-    value: "20",
+    value: "50",
   });
 });
 

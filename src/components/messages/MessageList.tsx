@@ -71,7 +71,8 @@ export function MessageList({ thread, ...knownMessages }: Props) {
         }
         ListEmptyComponent={renderEmptyThread()}
         ListFooterComponent={
-          query.isError && isOnline ? (
+          // Offline, the screen's pill already dates a loaded thread.
+          query.isError && (isOnline || !isLoaded) ? (
             <Notice
               tone="amber"
               text={t("messages.loadFailed")}

@@ -6,12 +6,15 @@ import {
   type OrderSummary,
 } from "@dawnstand/contract";
 import { assortmentApi } from "@/src/api/assortment";
+import { messagesApi } from "@/src/api/messages";
 import { newsApi } from "@/src/api/news";
 import { ordersApi } from "@/src/api/orders";
 import { pointsOfSaleApi } from "@/src/api/points-of-sale";
 import { returnFormsApi } from "@/src/api/return-forms";
+import { returnsApi } from "@/src/api/returns";
 import { salesApi } from "@/src/api/sales";
 import { stockApi } from "@/src/api/stock";
+import { selectUnreadSubjects } from "../alerts/unread-alerts";
 import { selectSentCheckIns } from "../check-in/counted-orders";
 import { dailyLogsApi } from "../outbox/log-query";
 import { reservationsApi } from "../outbox/reservation-query";
@@ -25,6 +28,7 @@ import { referToQuery, type QueryReference } from "./query-requests";
 const LATEST_ORDER_COUNT = 6;
 const MAX_ORDER_COUNT = 12;
 const MAX_FORM_COUNT = 3;
+const MAX_RETURN_COUNT = 3;
 
 const { getOrder, getOrders } = ordersApi.endpoints;
 const { getPointsOfSale } = pointsOfSaleApi.endpoints;
@@ -77,7 +81,19 @@ export function listHeavyQueries(state: RootState, today: CalendarDate): QueryRe
       .filter((form) => form.unsold_count > 0 && checkReturnEditable(form.return_state) === null)
       .slice(0, MAX_FORM_COUNT)
       .map((form) => referToQuery(getReturnForm, form.id)),
+    ...listUnreadReturnQueries(state),
   ];
+}
+
+/** Today links to a return whose check or answer is unread. */
+function listUnreadReturnQueries(state: RootState): QueryReference[] {
+  return selectUnreadSubjects(state)
+    .filter(({ kind }) => kind === "checked_return" || kind === "return")
+    .slice(0, MAX_RETURN_COUNT)
+    .flatMap(({ subject_id: id }) => [
+      referToQuery(returnsApi.endpoints.getReturn, id),
+      referToQuery(messagesApi.endpoints.getMessages, { thread_type: "return", thread_id: id }),
+    ]);
 }
 
 /** The orders to check in. One that was placed weeks ago is not on the list's first page. */
@@ -102,17 +118,27 @@ function isNeededOffline(order: OrderSummary, index: number): boolean {
   return index < LATEST_ORDER_COUNT || order.state === "dispatched" || order.short_count > 0;
 }
 
+function listOfflineOrders(state: RootState): OrderSummary[] {
+  const summaries = getOrders.select({})(state).data?.pages[0]?.items ?? [];
+  return summaries.filter(isNeededOffline).slice(0, MAX_ORDER_COUNT);
+}
+
 const serializeSummary = (order: OrderSummary) => JSON.stringify(orderSummarySchema.parse(order));
 
 /** A poll does not say which order changed, so this compares each with its row in the list. */
 export function listChangedOrderQueries(state: RootState): QueryReference[] {
-  const summaries = getOrders.select({})(state).data?.pages[0]?.items ?? [];
-  return summaries
-    .filter(isNeededOffline)
-    .slice(0, MAX_ORDER_COUNT)
+  return listOfflineOrders(state)
     .filter((summary) => {
       const order = getOrder.select(summary.id)(state).data;
       return !order || serializeSummary(order) !== serializeSummary(summary);
     })
     .map(({ id }) => referToQuery(getOrder, id));
+}
+
+export function listOfflineQueries(state: RootState, today: CalendarDate): QueryReference[] {
+  return [
+    ...listLightQueries(state, today),
+    ...listHeavyQueries(state, today),
+    ...listOfflineOrders(state).map(({ id }) => referToQuery(getOrder, id)),
+  ];
 }

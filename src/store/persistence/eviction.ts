@@ -3,7 +3,9 @@ import { z } from "zod";
 import type { CachedQuery } from "./cached-query";
 
 /** Leaves room for the outbox and the drafts in the AsyncStorage size that app.config.ts sets. */
-export const MAX_CACHE_BYTES = 5_000_000;
+export const MAX_CACHE_BYTES = 25_000_000;
+/** Every launch parses the cache, so the results of past visits and days get only this much of it. */
+export const MAX_HISTORY_BYTES = 5_000_000;
 const MAX_QUERY_COUNT = 150;
 
 /** The endpoints without which a round cannot be worked offline. */
@@ -20,16 +22,24 @@ const dateArgumentSchema = z
   .or(z.object({ date: z.string() }).transform(({ date }) => date));
 
 interface EvictionCandidate {
-  query: Pick<CachedQuery, "endpointName" | "originalArgs" | "fulfilledTimeStamp">;
+  query: Pick<CachedQuery, "cacheKey" | "endpointName" | "originalArgs" | "fulfilledTimeStamp">;
   byteCount: number;
 }
 
-/** Returns 2 for a query of today's round, 1 for one of tomorrow's and 0 for any other. */
-function getPriority({ query }: EvictionCandidate, today: CalendarDate): number {
-  if (!ROUND_ENDPOINT_NAMES.includes(query.endpointName)) return 0;
-  const date = dateArgumentSchema.safeParse(query.originalArgs).data ?? today;
-  if (date === today) return 2;
-  return date > today ? 1 : 0;
+export interface CacheNeeds {
+  today: CalendarDate;
+  /** The queries that the phone keeps for working offline. */
+  offlineKeys: ReadonlySet<string>;
+}
+
+const PRIORITIES = { history: 0, offline: 1, nextRound: 2, round: 3 };
+
+function getPriority({ query }: EvictionCandidate, { today, offlineKeys }: CacheNeeds): number {
+  if (ROUND_ENDPOINT_NAMES.includes(query.endpointName)) {
+    const date = dateArgumentSchema.safeParse(query.originalArgs).data ?? today;
+    if (date >= today) return date === today ? PRIORITIES.round : PRIORITIES.nextRound;
+  }
+  return offlineKeys.has(query.cacheKey) ? PRIORITIES.offline : PRIORITIES.history;
 }
 
 /**
@@ -39,7 +49,7 @@ function getPriority({ query }: EvictionCandidate, today: CalendarDate): number 
  */
 export function chooseRetained<Candidate extends EvictionCandidate>(
   candidates: readonly Candidate[],
-  today: CalendarDate,
+  needs: CacheNeeds,
 ): Set<Candidate> {
   const countsByEndpoint = new Map<string, number>();
   const ranked = [...candidates]
@@ -47,7 +57,7 @@ export function chooseRetained<Candidate extends EvictionCandidate>(
     .map((candidate) => {
       const rank = countsByEndpoint.get(candidate.query.endpointName) ?? 0;
       countsByEndpoint.set(candidate.query.endpointName, rank + 1);
-      return { candidate, priority: getPriority(candidate, today), rank };
+      return { candidate, priority: getPriority(candidate, needs), rank };
     })
     .sort(
       (a, b) =>
@@ -56,9 +66,13 @@ export function chooseRetained<Candidate extends EvictionCandidate>(
 
   const retained = new Set<Candidate>();
   let freeBytes = MAX_CACHE_BYTES;
-  for (const { candidate } of ranked) {
-    if (candidate.byteCount > freeBytes || retained.size === MAX_QUERY_COUNT) continue;
+  let freeHistoryBytes = MAX_HISTORY_BYTES;
+  for (const { candidate, priority } of ranked) {
+    if (retained.size === MAX_QUERY_COUNT) break;
+    const historyBytes = priority === PRIORITIES.history ? candidate.byteCount : 0;
+    if (candidate.byteCount > freeBytes || historyBytes > freeHistoryBytes) continue;
     freeBytes -= candidate.byteCount;
+    freeHistoryBytes -= historyBytes;
     retained.add(candidate);
   }
   return retained;

@@ -1,10 +1,12 @@
 import { getToday } from "@dawnstand/contract";
 import { api } from "@/src/api/base-api";
 import { readClock } from "../clock";
+import { listOfflineQueries } from "../live/offline-queries";
 import { PERSISTED_SLICES } from "../root-reducer";
 import { selectVendor } from "../session/slice";
 import type { RootState, StoreAccess, StoreServices } from "../types";
 import { listCachedQueries, restoreQueries } from "./cached-query";
+import type { CacheNeeds } from "./eviction";
 import { QueryCache } from "./query-cache";
 import { readItem } from "./read-item";
 import { getKeyPrefix } from "./storage-keys";
@@ -17,6 +19,12 @@ const DEVICE_SLICES = PERSISTED_SLICES.filter(({ scope }) => scope === "device")
 const VENDOR_SLICES = PERSISTED_SLICES.filter(({ scope }) => scope !== "device");
 const SLICES_BEFORE_QUERIES = VENDOR_SLICES.filter((slice) => !slice.describesQueries);
 const SLICES_AFTER_QUERIES = VENDOR_SLICES.filter((slice) => slice.describesQueries);
+
+function readCacheNeeds(state: RootState): CacheNeeds {
+  const today = getToday(readClock(state));
+  const queries = listOfflineQueries(state, today);
+  return { today, offlineKeys: new Set(queries.map((query) => query.queryCacheKey)) };
+}
 
 /** Mirrors the persisted slices and the query cache to storage. */
 export class Persistor {
@@ -40,8 +48,7 @@ export class Persistor {
       // Drops whatever a late response of the previous session has put into the state.
       dispatch(api.util.resetApiState());
       await this.loadSlices(VENDOR_SLICES, vendorId);
-      const readToday = () => getToday(readClock(getState()));
-      this.queryCache = new QueryCache(this.services, vendorId, readToday);
+      this.queryCache = new QueryCache(this.services, vendorId, () => readCacheNeeds(getState()));
       const queries = await this.queryCache.load();
       dispatch(restoreQueries(getState().api, queries));
     });

@@ -1,8 +1,7 @@
-import type { CalendarDate } from "@dawnstand/contract";
 import { z } from "zod";
 import { CACHED_QUERY_FORMAT, parseCachedQuery, type CachedQuery } from "./cached-query";
 import { ChunkedStorage } from "./chunked-storage";
-import { chooseRetained } from "./eviction";
+import { chooseRetained, type CacheNeeds } from "./eviction";
 import { readOptionalItem } from "./read-item";
 import { getKeyPrefix, type StorageServices } from "./storage-keys";
 import { deserializeValue, serializeValue } from "./versioned-value";
@@ -28,7 +27,7 @@ export class QueryCache {
   constructor(
     private readonly services: StorageServices,
     readonly vendorId: string,
-    private readonly readToday: () => CalendarDate,
+    private readonly readNeeds: () => CacheNeeds,
   ) {
     const prefix = getKeyPrefix("cache", vendorId);
     this.chunks = new ChunkedStorage(services, `${prefix}queries/`);
@@ -95,7 +94,7 @@ export class QueryCache {
   /** In descending priority. */
   private listRetained(): Set<CacheRecord> {
     const records = [...this.records.values()].filter((record) => !record.isEvicted);
-    return chooseRetained(records, this.readToday());
+    return chooseRetained(records, this.readNeeds());
   }
 
   private async evict(record: CacheRecord): Promise<void> {

@@ -102,6 +102,19 @@ test("a debit and its order say by how much it exceeds the count", async () => {
   expect(getText("order-bill")).toMatch(/7 of 10 copies.*€17\.50.*€18\.80.*€13\.16.*€5\.64 more/s);
 });
 
+test("an order's bill opens after an offline restart without an earlier visit", async () => {
+  await backOffice.update("vendors", vendor.id, { discount_percent: 25 });
+  const { order } = await addReturnableDelivery(backOffice, vendor);
+  await backOffice.addMovement(vendor, { concept: "Delivery", debit: "20.00", order_id: order.id });
+  await app.signIn(vendor);
+
+  await network.enableAirplaneMode();
+  await app.restart(`/order/${order.id}`);
+
+  expect(getText("bill-cost")).toContain("€18.80");
+  expect(getText("movement-row")).toMatch(/Delivery.*€20\.00/s);
+});
+
 test("chosen dates filter the movements", async () => {
   await openAccount();
   await press(screen.getByRole("radio", { name: "Dates" }));

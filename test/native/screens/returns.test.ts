@@ -164,3 +164,62 @@ describe("opened from Today's card for a checked return", () => {
     ]);
   });
 });
+
+describe("a checked return without a connection", () => {
+  let checkedReturn;
+
+  beforeEach(async () => {
+    checkedReturn = await addCheckedReturn(backOffice, delivery, { submitted: 10, counted: 7 });
+  });
+
+  async function restartOffline(path) {
+    await network.enableAirplaneMode();
+    await app.restart(path);
+  }
+
+  test("opens from Today's card without an earlier visit, and cannot be changed", async () => {
+    await app.signIn(delivery.vendor);
+    await restartOffline("/");
+
+    await press("task-checked-return");
+
+    expect(screen.getByTestId("return-check")).toHaveTextContent(/You sent 10, they counted 7/);
+    expect(screen.getByTestId("return-keep")).toBeDisabled();
+  });
+
+  test("shows an unread answer without an earlier visit", async () => {
+    const answer = { thread_type: "return", author: "distributor", body: "We counted twice." };
+    await backOffice.addMessage(checkedReturn, answer);
+    await app.signIn(delivery.vendor);
+    await restartOffline("/");
+
+    await press(getButton(/We counted twice/));
+
+    expect(screen.getByTestId("message-bubble")).toHaveTextContent(/We counted twice/);
+  });
+
+  test("does not show a thread that was never loaded as empty", async () => {
+    const otherPhone = await backend.signIn(delivery.vendor);
+    await otherPhone.post(`/returns/${checkedReturn.id}/read-check`, {});
+    await app.signIn(delivery.vendor, `/return/${checkedReturn.id}`);
+    await network.enableAirplaneMode();
+
+    await press(getButton("Query this"));
+
+    expect(screen.getByText("Some messages may be missing")).toBeOnTheScreen();
+  });
+
+  test("keeps a typed query over a restart, and sends it once connected", async () => {
+    const path = `/return-query/${checkedReturn.id}`;
+    await app.signIn(delivery.vendor);
+    await restartOffline(path);
+    await typeText("message-input", "I packed all ten.");
+    await app.restart(path);
+    expect(getButton("Send reply")).toBeDisabled();
+
+    await restoreApi();
+    await press(getButton("Send reply"));
+
+    expect(screen.getByTestId("message-bubble")).toHaveTextContent(/I packed all ten/);
+  });
+});
