@@ -5,7 +5,7 @@ import {
   useRoute,
   type NavigationAction,
 } from "expo-router/react-navigation";
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 
 export interface LeavePrompt {
   isOpen: boolean;
@@ -30,6 +30,11 @@ export function useLeaveGuard(isDirty: boolean, onDiscard?: () => void) {
     setBlockedAction(data.action);
   });
 
+  // A covered screen lags behind the store, so it can block for edits that have just been saved.
+  useEffect(() => {
+    if (blockedAction && !isDirty) navigation.dispatch(blockedAction);
+  }, [blockedAction, isDirty, navigation]);
+
   const allowLeave = useCallback(() => {
     isLeaveAllowed.current = true;
   }, []);
@@ -41,7 +46,7 @@ export function useLeaveGuard(isDirty: boolean, onDiscard?: () => void) {
   }
 
   const leavePrompt: LeavePrompt = {
-    isOpen: blockedAction !== null,
+    isOpen: isDirty && blockedAction !== null,
     onConfirm: discardChanges,
     onCancel: () => setBlockedAction(null),
   };

@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import { CartQuestionProvider } from "@/src/components/cart/CartQuestionProvider";
+import { ScreenStoreProvider } from "@/src/components/shell/ScreenStoreProvider";
 import { useStackOptions } from "@/src/hooks/shell/use-stack-options";
 
 // A tab's anchor lies under any screen that a link opens, so Back always has a destination.
@@ -14,7 +15,10 @@ export const unstable_settings = {
 export default function TabStackLayout() {
   return (
     <CartQuestionProvider>
-      <Stack screenOptions={useStackOptions()} />
+      <Stack
+        screenOptions={useStackOptions()}
+        screenLayout={(props) => <ScreenStoreProvider {...props} />}
+      />
     </CartQuestionProvider>
   );
 }

@@ -1,19 +1,21 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Typography } from "@/src/components/ui/Typography";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 
-type Props = {
-  label: string;
+export type FigureChange = {
   /** The stored figure that a typed total differs from, or 0 for none. */
   replacedCount: number;
   /** The sum of the unsaved taps. */
   addedCount: number;
 };
 
+type Props = FigureChange & { label: string };
+
 /** Shows what a save will do to the stored figure: replace it or add to it. */
-export function FigureLabel({ label, replacedCount, addedCount }: Props) {
+export const FigureLabel = memo(function FigureLabel({ label, replacedCount, addedCount }: Props) {
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
   const styles = useStyles();
@@ -40,7 +42,7 @@ export function FigureLabel({ label, replacedCount, addedCount }: Props) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ space }) => ({
   row: { flexDirection: "row", gap: space.sm },

@@ -49,6 +49,7 @@ export function RoundView({ date, route, query }: RouteViewProps) {
         <StopList
           // Each filter starts at its own scroll position.
           key={`${secondTrip !== null}/${filterText}`}
+          date={date}
           route={route}
           stops={visibleStops}
           query={query}

@@ -9,21 +9,26 @@ import type { StopHandler } from "@/src/hooks/route/use-stop-toggle";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { LiveStop } from "@/src/store/outbox/route-overlay";
 import { listPendingStops } from "@/src/utils/route/route-progress";
-import { getStopStatus } from "@/src/utils/route/stop-status";
+import { getStopKey, getStopStatus } from "@/src/utils/route/stop-status";
+import { shareStructure } from "@/src/utils/share-structure";
 import type { RouteViewProps } from "./CurrentRoute";
 import { NextStopButton } from "./NextStopButton";
 import { StopRows } from "./StopRows";
 
-type Props = Pick<RouteViewProps, "route" | "query"> & {
+type Props = RouteViewProps & {
   /** The stops of `route` that the filter and the search leave. */
   stops: readonly LiveStop[];
   onToggle: StopHandler;
   onOpen: StopHandler;
 };
 
-export function StopList({ route, stops, query, onToggle, onOpen }: Props) {
+export function StopList({ date, route, stops, query, onToggle, onOpen }: Props) {
   const styles = useStyles();
-  const listRef = useRef<FlashListRef<LiveStop>>(null);
+  const listRef = useRef<FlashListRef<string>>(null);
+  const [listStopKeys] = useState(() =>
+    shareStructure((listed: readonly LiveStop[]) => listed.map((stop) => getStopKey(stop))),
+  );
+  const stopKeys = useMemo(() => listStopKeys(stops), [listStopKeys, stops]);
   const anchorRows = useScrollAnchor(listRef);
   const nextIndex = useMemo(() => {
     const [pendingStop] = listPendingStops(route.stops);
@@ -56,8 +61,10 @@ export function StopList({ route, stops, query, onToggle, onOpen }: Props) {
       <NextStopIdContext value={nextStop?.id}>
         <StopRows
           ref={listRef}
-          route={route}
-          stops={stops}
+          date={date}
+          stopKeys={stopKeys}
+          products={route.products}
+          droppedSubscribers={stops === route.stops ? route.droppedSubscribers : undefined}
           initialIndex={initialIndex}
           onToggle={handleToggle}
           onOpen={onOpen}

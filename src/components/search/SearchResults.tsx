@@ -1,4 +1,5 @@
-import { useMemo } from "react";
+import { parseBarcode, type ProductKind } from "@dawnstand/contract";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import type { ProductFilter } from "@/src/api/products";
 import { QueryList } from "@/src/components/requests/QueryList";
@@ -11,22 +12,54 @@ import { PublicationCard } from "./PublicationCard";
 import { RecentSearches } from "./RecentSearches";
 
 type Props = {
-  filter: ProductFilter;
-  empty: EmptyViewProps;
+  search: { text: string; isScanned: boolean };
+  kind: ProductKind | undefined;
   onSelectRecent: (text: string) => void;
+  onScan: () => void;
+  onShowAllKinds: () => void;
 };
 
-export function SearchResults({ filter, empty, onSelectRecent }: Props) {
+/** Memoised, so that a keystroke renders no result until `search` follows it. */
+export const SearchResults = memo(function SearchResults(props: Props) {
+  const { search, kind, onSelectRecent, onScan, onShowAllKinds } = props;
   const { t } = useTranslation();
+  const filter: ProductFilter = {
+    ...(search.isScanned ? { barcode: search.text } : { q: search.text.trim() || undefined }),
+    kind,
+  };
   const addProduct = useAddProduct(filter.q);
-  const isBlank = !filter.q && !filter.barcode && !filter.kind;
-  const kind = isBlank ? "current" : filter.kind;
+  const isBlank = !filter.q && !filter.barcode && !kind;
   const { query, products, copiesLeft } = useProductSearch({
     ...filter,
-    kind,
+    kind: isBlank ? "current" : kind,
     editions: "featured",
   });
   const groups = useMemo(() => groupEditions(products), [products]);
+
+  function getEmptyView(): EmptyViewProps {
+    if (kind) {
+      return {
+        icon: "funnel-outline",
+        title: t("products.noMatch.title"),
+        message: t("products.noMatch.kindMessage"),
+        action: { label: t("products.noMatch.showAllKinds"), onPress: onShowAllKinds },
+      };
+    }
+    if (parseBarcode(search.text)) {
+      return {
+        icon: "barcode-outline",
+        title: t("products.unknownBarcode.title"),
+        message: t("products.unknownBarcode.message", { barcode: search.text }),
+        action: { label: t("products.unknownBarcode.action"), onPress: onScan },
+      };
+    }
+    return {
+      icon: "search-outline",
+      title: t("products.noMatch.title"),
+      message: t("products.noMatch.message"),
+      action: { label: t("products.scan"), onPress: onScan },
+    };
+  }
 
   function renderHeader() {
     if (!isBlank) return null;
@@ -46,7 +79,7 @@ export function SearchResults({ filter, empty, onSelectRecent }: Props) {
       items={groups}
       keyExtractor={([edition]) => edition.id}
       header={renderHeader()}
-      empty={empty}
+      empty={getEmptyView()}
       renderItem={({ item }) => (
         <PublicationCard editions={item} copiesLeft={copiesLeft} onAdd={addProduct} />
       )}
@@ -54,4 +87,4 @@ export function SearchResults({ filter, empty, onSelectRecent }: Props) {
       testID="search-results"
     />
   );
-}
+});

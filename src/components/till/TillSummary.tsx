@@ -27,7 +27,6 @@ export function TillSummary({ till, logKey }: Props) {
   const { formatAmount } = useFormatters();
   const styles = useStyles();
   const session = useTillSession(logKey);
-  const dayTotal = useAppSelector((state) => selectDailyLog(state, logKey).salesTotal);
   const { itemCount, payment } = session;
   const total = getCustomerTotal(session);
 
@@ -57,12 +56,7 @@ export function TillSummary({ till, logKey }: Props) {
         >
           {changeText ?? totalText}
         </Typography>
-        <View accessible style={styles.day}>
-          <Typography variant="caption">{t("today.salesToday")}</Typography>
-          <Typography variant="label" color="softInk" testID="till-total">
-            {formatAmount(dayTotal)}
-          </Typography>
-        </View>
+        <DayTotal logKey={logKey} />
       </View>
       <TenderButtons
         total={total}
@@ -70,6 +64,21 @@ export function TillSummary({ till, logKey }: Props) {
         onTender={(amount) => void till.takePayment(amount)}
       />
     </>
+  );
+}
+
+function DayTotal({ logKey }: Pick<Props, "logKey">) {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormatters();
+  const styles = useStyles();
+  const dayTotal = useAppSelector((state) => selectDailyLog(state, logKey).salesTotal);
+  return (
+    <View accessible style={styles.day}>
+      <Typography variant="caption">{t("today.salesToday")}</Typography>
+      <Typography variant="label" color="softInk" testID="till-total">
+        {formatAmount(dayTotal)}
+      </Typography>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 import { getCoverFillIndex, getTitleInitials } from "@/src/utils/ui/cover-fallback";
@@ -7,7 +7,7 @@ import { Typography } from "./Typography";
 
 type Props = { title: string; coverUrl: string | null; testID?: string };
 
-export function CoverTile({ title, coverUrl, testID }: Props) {
+export const CoverTile = memo(function CoverTile({ title, coverUrl, testID }: Props) {
   const { coverFills } = useTheme();
   const styles = useStyles();
   // Holds the URL, not a flag, because a recycled row receives another cover.
@@ -36,7 +36,7 @@ export function CoverTile({ title, coverUrl, testID }: Props) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ corner, coverInk, opacity, size, space }) => ({
   tile: {

@@ -1,5 +1,6 @@
 // The package's index would bundle the fonts of every icon set.
 import Ionicons from "@expo/vector-icons/Ionicons";
+import { memo } from "react";
 import { useTheme } from "@/src/hooks/use-theme";
 import { getForegroundColor, type ForegroundColor } from "@/src/theme";
 
@@ -21,7 +22,7 @@ type Props = {
 };
 
 /** Always decorative: the control or the text beside it carries the accessible name. */
-export function Icon({ name, color = "ink", size = "medium", testID }: Props) {
+export const Icon = memo(function Icon({ name, color = "ink", size = "medium", testID }: Props) {
   const theme = useTheme();
   return (
     <Ionicons
@@ -32,4 +33,4 @@ export function Icon({ name, color = "ink", size = "medium", testID }: Props) {
       testID={testID}
     />
   );
-}
+});

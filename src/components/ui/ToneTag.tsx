@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { createThemedStyles, useTheme } from "@/src/hooks/use-theme";
 import type { Tone } from "@/src/theme";
@@ -5,7 +6,7 @@ import { Typography } from "./Typography";
 
 type Props = { tone: Tone; label: string; testID?: string };
 
-export function ToneTag({ tone, label, testID }: Props) {
+export const ToneTag = memo(function ToneTag({ tone, label, testID }: Props) {
   const theme = useTheme();
   const styles = useStyles();
   return (
@@ -17,7 +18,7 @@ export function ToneTag({ tone, label, testID }: Props) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ corner, space }) => ({
   // Keeps the tag at its content's width in a column, without overriding a row's alignment.

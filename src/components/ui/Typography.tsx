@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text, type TextProps, type TextStyle } from "react-native";
 import { useMaxFontScale } from "@/src/hooks/ui/use-font-scale";
 import { useTheme } from "@/src/hooks/use-theme";
@@ -9,7 +10,13 @@ type Props = TextProps & {
   align?: TextStyle["textAlign"];
 };
 
-export function Typography({ variant = "body", color, align, style, ...textProps }: Props) {
+export const Typography = memo(function Typography({
+  variant = "body",
+  color,
+  align,
+  style,
+  ...textProps
+}: Props) {
   const theme = useTheme();
   const maxFontScale = useMaxFontScale(variant);
   const defaultColor = variant === "caption" || variant === "overline" ? "softInk" : "ink";
@@ -21,4 +28,4 @@ export function Typography({ variant = "body", color, align, style, ...textProps
       style={[theme.text[variant], { color: colorValue, textAlign: align }, style]}
     />
   );
-}
+});

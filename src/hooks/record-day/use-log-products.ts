@@ -13,9 +13,8 @@ import { compareByTitle } from "@/src/utils/products/compare-products";
  */
 function useRetainedProducts(key: DailyLogKey, products: Product[], isFrozen: boolean): Product[] {
   const [retained, setRetained] = useState({ key, products });
-  const newProducts = products.filter(
-    ({ id }) => !retained.products.some((other) => other.id === id),
-  );
+  const retainedIds = new Set(retained.products.map(({ id }) => id));
+  const newProducts = products.filter(({ id }) => !retainedIds.has(id));
 
   if (retained.key !== key) {
     setRetained({ key, products });
@@ -34,12 +33,24 @@ export function useLogProducts(key: DailyLogKey, isReadOnly: boolean, hasSearchT
   const itemsById = useMemo(() => new Map(items?.map((item) => [item.product.id, item])), [items]);
   const isAssortmentPending = !isReadOnly && !items && !query.error;
 
-  const unlistedProducts = useAppSelector((state) => {
+  const loggedRows = useAppSelector((state) => selectDailyLog(state, key).rows);
+  const unlistedEditedProducts = useAppSelector(
+    (state) =>
+      logDraft
+        .selectEdits(state, key)
+        .map(({ product }) => product)
+        .filter(({ id }) => !itemsById.has(id) && !loggedRows.has(id))
+        .sort(compareByTitle),
+    shallowEqual,
+  );
+  const unlistedProducts = useMemo(() => {
     if (isAssortmentPending) return [];
-    const rows = [...logDraft.selectEdits(state, key), ...selectDailyLog(state, key).rows.values()];
-    const productsById = new Map(rows.map(({ product }) => [product.id, product]));
-    return [...productsById.values()].filter(({ id }) => !itemsById.has(id)).sort(compareByTitle);
-  }, shallowEqual);
+    const loggedProducts = [...loggedRows.values()].map(({ product }) => product);
+    return [
+      ...unlistedEditedProducts,
+      ...loggedProducts.filter(({ id }) => !itemsById.has(id)),
+    ].sort(compareByTitle);
+  }, [isAssortmentPending, itemsById, loggedRows, unlistedEditedProducts]);
   const addedProducts = useRetainedProducts(key, unlistedProducts, hasSearchText);
 
   const products = useMemo(

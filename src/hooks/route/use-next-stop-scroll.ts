@@ -1,5 +1,13 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { useCallback, useEffect, useEffectEvent, useState, type RefObject } from "react";
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type RefObject,
+} from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 /** Long enough to undo a tap, or to mark an adjacent stop, before the list scrolls. */
@@ -30,10 +38,16 @@ export function useNextStopScroll<Item>(
     return { top, bottom: top + layout.height, viewportHeight };
   }, [bottomInset, listRef, nextIndex]);
 
+  // Through a ref, so that a change of `nextIndex` gives the list no new handler.
+  const latestMeasure = useRef(measureNextStop);
   const updateVisibility = useCallback(() => {
-    const row = measureNextStop();
+    const row = latestMeasure.current();
     setIsNextStopOffScreen(row !== null && (row.bottom <= 0 || row.top >= row.viewportHeight));
-  }, [measureNextStop]);
+  }, []);
+  useLayoutEffect(() => {
+    latestMeasure.current = measureNextStop;
+    updateVisibility();
+  }, [measureNextStop, updateVisibility]);
 
   function scrollToNextStop() {
     // A third of the way down leaves the stop just delivered in view above it.

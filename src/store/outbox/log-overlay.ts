@@ -1,6 +1,8 @@
 import {
   applyLogChange,
   calculateSalesTotal,
+  subtractAmounts,
+  sumAmounts,
   type CalendarDate,
   type DailyLog,
   type DailyLogKey,
@@ -33,7 +35,7 @@ export interface LiveLog {
 
 type RowsByProductId = Record<string, LogRow>;
 
-// Both are memoised, because each tap lays the whole backlog over the whole log again.
+// Both are memoised, because each tap lays the whole backlog over the log again.
 const createSavedRow = weakMapMemoize((row: DailyLogRow): LogRow => ({
   product_id: row.product_id,
   product: row.product,
@@ -60,59 +62,71 @@ const listChanges = weakMapMemoize(({ write }: OutboxEntry, posId: string) => {
   });
 });
 
-function setSavedRows(rows: RowsByProductId, savedRows: DailyLogRow[], posId: string): void {
-  for (const row of savedRows) {
-    if (row.pos_id === posId) rows[row.product_id] = createSavedRow(row);
-  }
+function indexSavedRows(savedRows: DailyLogRow[], posId: string): RowsByProductId {
+  const ownRows = savedRows.filter((row) => row.pos_id === posId);
+  return Object.fromEntries(ownRows.map((row) => [row.product_id, createSavedRow(row)]));
 }
 
-function applyWaitingEntry(rows: RowsByProductId, entry: OutboxEntry, posId: string): void {
-  for (const { change, emptyRow } of listChanges(entry, posId)) {
-    const row = rows[change.product_id] ?? emptyRow;
-    rows[change.product_id] = { ...row, ...applyLogChange(row, change), syncStatus: "waiting" };
-  }
-}
-
-/** A refused write changes no figure. It marks its rows until it is sent again or discarded. */
-function markRefusedEntry(rows: RowsByProductId, entry: OutboxEntry, posId: string): void {
-  for (const { change, emptyRow } of listChanges(entry, posId)) {
-    rows[change.product_id] = { ...(rows[change.product_id] ?? emptyRow), syncStatus: "not_sent" };
-  }
-}
-
-function overlayEntries(
-  snapshot: Snapshot<DailyLog> | undefined,
-  entries: OutboxEntry[],
-  posId: string,
-): RowsByProductId {
+/** Returns only the rows that `entries` change, so that a tap on a long log builds few rows. */
+function getChangedRows(savedLog: LiveLog, entries: OutboxEntry[], posId: string): RowsByProductId {
   const rows: RowsByProductId = {};
-  setSavedRows(rows, snapshot?.items ?? [], posId);
+  const getRow = (productId: string) => rows[productId] ?? savedLog.rows.get(productId);
+
   for (const entry of entries) {
-    if (entry.outcome.status === "sent") setSavedRows(rows, entry.outcome.rows, posId);
-    if (entry.outcome.status === "waiting") applyWaitingEntry(rows, entry, posId);
+    const { outcome } = entry;
+    if (outcome.status === "sent") Object.assign(rows, indexSavedRows(outcome.rows, posId));
+    if (outcome.status !== "waiting") continue;
+    for (const { change, emptyRow } of listChanges(entry, posId)) {
+      const row = getRow(change.product_id) ?? emptyRow;
+      rows[change.product_id] = { ...row, ...applyLogChange(row, change), syncStatus: "waiting" };
+    }
   }
+  // A refused write changes no figure. It marks its rows until it is sent again or discarded.
   for (const entry of entries) {
-    if (entry.outcome.status === "not_sent") markRefusedEntry(rows, entry, posId);
+    if (entry.outcome.status !== "not_sent") continue;
+    for (const { change, emptyRow } of listChanges(entry, posId)) {
+      const row = getRow(change.product_id) ?? emptyRow;
+      rows[change.product_id] = { ...row, syncStatus: "not_sent" };
+    }
   }
   return rows;
+}
+
+/** Returns the sales total of `log` once `changedRows` replace its rows of the same products. */
+export function getChangedSalesTotal(
+  log: LiveLog,
+  changedRows: readonly Pick<LogRow, "product_id" | "counter_sold" | "price">[],
+): Money {
+  const replacedRows = changedRows.flatMap((row) => log.rows.get(row.product_id) ?? []);
+  const keptTotal = subtractAmounts(log.salesTotal, calculateSalesTotal(replacedRows));
+  return sumAmounts([keptTotal, calculateSalesTotal(changedRows)]);
+}
+
+function replaceRows(log: LiveLog, changedRowsById: RowsByProductId): LiveLog {
+  const changedRows = Object.values(changedRowsById);
+  const rows = new Map(log.rows);
+  for (const row of changedRows) rows.set(row.product_id, row);
+  return { ...log, rows, salesTotal: getChangedSalesTotal(log, changedRows) };
 }
 
 const getLogSelector = weakMapMemoize((posId: string, date: CalendarDate) => {
   const key = { pos_id: posId, date };
   const selectQuery = dailyLogsApi.endpoints.getDailyLog.select(key);
   const selectSnapshot = (state: RootState) => selectQuery(state).data;
-  const selectRows = createSelector(
-    [selectSnapshot, createUnreadEntriesSelector(selectSnapshot, (write) => write.date === date)],
-    shareStructure((snapshot, entries) => overlayEntries(snapshot, entries, posId)),
+  const selectSavedRows = createSelector(
+    [(state: RootState) => selectSnapshot(state)?.items],
+    shareStructure((items) => items && indexSavedRows(items, posId)),
   );
-  return createSelector(
-    [selectRows, (state: RootState) => selectSnapshot(state) !== undefined],
-    (rows, isLoaded): LiveLog => ({
-      rows: new Map(Object.entries(rows)),
-      salesTotal: calculateSalesTotal(Object.values(rows)),
-      isLoaded,
-    }),
+  const selectSavedLog = createSelector([selectSavedRows], (rowsById): LiveLog => {
+    const rows = new Map(Object.entries(rowsById ?? {}));
+    const salesTotal = calculateSalesTotal([...rows.values()]);
+    return { rows, salesTotal, isLoaded: rowsById !== undefined };
+  });
+  const selectChangedRows = createSelector(
+    [selectSavedLog, createUnreadEntriesSelector(selectSnapshot, (write) => write.date === date)],
+    shareStructure((savedLog, entries) => getChangedRows(savedLog, entries, posId)),
   );
+  return createSelector([selectSavedLog, selectChangedRows], replaceRows);
 });
 
 /** Returns a day's log with the outbox laid over it. An unchanged row keeps its identity. */

@@ -10,6 +10,7 @@ import {
   type ShownStop,
 } from "@dawnstand/contract";
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
+import { getStopKey } from "@/src/utils/route/stop-status";
 import { shareStructure } from "@/src/utils/share-structure";
 import { selectVendor } from "../session/slice";
 import type { RootState } from "../types";
@@ -155,4 +156,12 @@ const getRouteSelector = weakMapMemoize((date: CalendarDate) => {
 /** Returns a day's route with the outbox laid over it. An unchanged stop keeps its identity. */
 export function selectRoute(state: RootState, date: CalendarDate): LiveRoute | undefined {
   return getRouteSelector(date)(state);
+}
+
+const indexStopsByKey = weakMapMemoize(
+  (stops: readonly LiveStop[] = []) => new Map(stops.map((stop) => [getStopKey(stop), stop])),
+);
+
+export function selectStop(state: RootState, date: CalendarDate, stopKey: string) {
+  return indexStopsByKey(selectRoute(state, date)?.stops).get(stopKey);
 }

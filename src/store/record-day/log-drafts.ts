@@ -1,5 +1,4 @@
 import {
-  calculateSalesTotal,
   LIMITS,
   LOG_FIELDS,
   type DailyLogKey,
@@ -10,7 +9,7 @@ import {
 } from "@dawnstand/contract";
 import { readClock } from "../clock";
 import type { SaveRow } from "../outbox/kinds/save";
-import { selectDailyLog } from "../outbox/log-overlay";
+import { getChangedSalesTotal, selectDailyLog } from "../outbox/log-overlay";
 import { selectTypedText } from "../typed-text";
 import type { AppThunk, RootState } from "../types";
 import { defineEditDraft } from "./edit-draft";
@@ -61,14 +60,17 @@ export function getEditedFigure(
 
 /** Returns the sales total that the log will have once its edits are saved. */
 export function selectEditedSalesTotal(state: RootState, key: DailyLogKey): Money {
-  const loggedRows = selectDailyLog(state, key).rows;
-  const rows = new Map<string, { counter_sold: number; price: Money }>(loggedRows);
-  for (const edit of logDraft.selectEdits(state, key)) {
-    const logged = loggedRows.get(edit.product.id);
+  const log = selectDailyLog(state, key);
+  const editedRows = logDraft.selectEdits(state, key).map((edit) => {
+    const logged = log.rows.get(edit.product.id);
     const counter_sold = getEditedFigure(logged, edit, "counter_sold");
-    rows.set(edit.product.id, { counter_sold, price: logged?.price ?? edit.product.price });
-  }
-  return calculateSalesTotal([...rows.values()]);
+    return {
+      product_id: edit.product.id,
+      counter_sold,
+      price: logged?.price ?? edit.product.price,
+    };
+  });
+  return getChangedSalesTotal(log, editedRows);
 }
 
 /** A row with invalid text keeps its edit even if empty, so that it stays listed and unsaved. */

@@ -23,11 +23,15 @@ const createOpenLog = weakMapMemoize(
 );
 const createLogList = weakMapMemoize((...logs: OpenLog[]) => logs);
 
+// Memoised, because a selector runs on every action.
+const listOpenDates = weakMapMemoize((today: CalendarDate) => [addDays(today, -1), today]);
+
 /** Returns yesterday's and today's log of every point of sale. `sweepCache` keeps them cached. */
 export function selectOpenLogs(state: RootState, today: CalendarDate): OpenLog[] {
-  const dates = [addDays(today, -1), today];
   const logs = (selectPointsOfSale(state).data ?? []).flatMap(({ id }) =>
-    dates.map((date) => createOpenLog(selectDailyLog(state, { pos_id: id, date }), id, date)),
+    listOpenDates(today).map((date) =>
+      createOpenLog(selectDailyLog(state, { pos_id: id, date }), id, date),
+    ),
   );
   return createLogList(...logs);
 }

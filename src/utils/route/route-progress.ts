@@ -1,4 +1,5 @@
 import { listOwedCopies, type RouteStop } from "@dawnstand/contract";
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import { getStopStatus } from "./stop-status";
 
 interface RouteProgress {
@@ -7,13 +8,18 @@ interface RouteProgress {
   remainingCopyCount: number;
 }
 
+// Memoised, because a toggle changes one stop of a long route.
+const countOwedCopies = weakMapMemoize((stop: RouteStop) => listOwedCopies(stop).length);
+
 export function getRouteProgress(stops: readonly RouteStop[]): RouteProgress {
-  const statuses = stops.map(getStopStatus);
-  return {
-    stopCount: statuses.filter((status) => status !== "withdrawn").length,
-    deliveredCount: statuses.filter((status) => status === "delivered").length,
-    remainingCopyCount: stops.flatMap(listOwedCopies).length,
-  };
+  const progress = { stopCount: 0, deliveredCount: 0, remainingCopyCount: 0 };
+  for (const stop of stops) {
+    const status = getStopStatus(stop);
+    if (status !== "withdrawn") progress.stopCount += 1;
+    if (status === "delivered") progress.deliveredCount += 1;
+    progress.remainingCopyCount += countOwedCopies(stop);
+  }
+  return progress;
 }
 
 function findLatestVisitIndex(stops: readonly RouteStop[]): number {

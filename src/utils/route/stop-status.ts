@@ -1,4 +1,5 @@
 import { mergeCopies, type RouteStop } from "@dawnstand/contract";
+import { weakMapMemoize } from "@reduxjs/toolkit";
 
 /** A `withdrawn` stop was removed from the route and has no delivered copies. */
 export type StopStatus = "pending" | "missed" | "partial" | "delivered" | "withdrawn";
@@ -28,6 +29,6 @@ export function getLatestTapMs({ marked_at, reason_at }: RouteStop): number {
 }
 
 /** The id alone is not unique: the back office can give a tapped stop to another subscriber. */
-export function getStopKey({ id, subscriber_id }: RouteStop): string {
-  return `${id}/${subscriber_id}`;
-}
+export const getStopKey = weakMapMemoize(
+  ({ id, subscriber_id }: RouteStop) => `${id}/${subscriber_id}`,
+);

@@ -1,6 +1,8 @@
 import { screen } from "@testing-library/react-native";
+import { TRANSITION_TIMEOUT_MS } from "@/src/components/ui/AfterTransition";
 import { addStockedStand } from "../../support/scenarios";
 import {
+  advanceTime,
   app,
   backOffice,
   getRow,
@@ -37,6 +39,16 @@ test("discarding on leaving clears the figures", async () => {
   await press("today-record-day");
 
   expect(getCounterInput()).toHaveDisplayValue("0");
+});
+
+test("leaving asks nothing once the till has saved the figures of the covered screen", async () => {
+  await press("record-till");
+  await advanceTime(TRANSITION_TIMEOUT_MS);
+  await press("confirm-accept");
+
+  await press("tab-today");
+
+  expect(screen.getByTestId("today-sales-total")).toBeOnTheScreen();
 });
 
 test("another day leads back to the unsaved figures", async () => {
