@@ -14,6 +14,7 @@ import { getResponseSchema, type WithResultSchemas } from "./result-schemas";
 
 const TAG_TYPES = [
   "Alert",
+  "Assortment",
   "DailyLog",
   "Message",
   "Movement",

@@ -1,7 +1,7 @@
 import {
   accountOverviewSchema,
   alertSchema,
-  assortmentItemSchema,
+  assortmentSchema,
   createPageSchema,
   dailyLogSchema,
   deliveryRouteSchema,
@@ -67,7 +67,7 @@ const RESULT_SCHEMAS = {
   createSignInChallenge: passkeyRequestOptionsSchema,
   getAccountOverview: accountOverviewSchema,
   getAlerts: createPageSchema(alertSchema),
-  getAssortment: createPageSchema(assortmentItemSchema),
+  getAssortment: assortmentSchema,
   getCartProducts: createPageSchema(productSchema),
   getDailyLog: dailyLogSchema.extend(snapshotShape),
   getEarnings: earningsSchema,

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { dailyLogRowSchema } from "../daily-logs/schemas.ts";
+import { productSchema } from "../products/schemas.ts";
 import { routeStopSchema } from "../route-stops/schemas.ts";
 
 /** What a poll can name as changed. A marker lists its counts in this order, so only append. */
@@ -22,6 +23,9 @@ export const RESOURCES = [
   "standing-orders",
   "alerts",
   "reservations",
+  "assortment",
+  "editions",
+  "subscribers",
 ] as const;
 export type Resource = (typeof RESOURCES)[number];
 
@@ -37,6 +41,14 @@ export const changeQuerySchema = z.object({
   figures_since: z
     .string()
     .regex(/^(\d{1,9}|latest)$/, "invalid_cursor")
+    .optional(),
+  /**
+   * The last `figure_version` of the client's own writes, if they took every version after
+   * `figures_since`. When nothing else has changed, the answer omits `figures`.
+   */
+  figures_known: z
+    .string()
+    .regex(/^\d{1,9}$/, "invalid_cursor")
     .optional(),
 });
 export type ChangeQuery = z.infer<typeof changeQuerySchema>;
@@ -56,5 +68,7 @@ export const changeReportSchema = z.object({
   /** The marker cannot be compared, as after a restore, so `changed` names every resource. */
   is_reset: z.boolean().optional(),
   figures: figureChangesSchema.optional(),
+  /** Absent when `changed` names `product-details`, after which any product may differ. */
+  edited_products: z.array(productSchema).optional(),
 });
 export type ChangeReport = z.infer<typeof changeReportSchema>;

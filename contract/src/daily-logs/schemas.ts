@@ -91,6 +91,12 @@ export const dailyLogSchema = createPageSchema(dailyLogRowSchema).extend({
 });
 export type DailyLog = z.infer<typeof dailyLogSchema>;
 
+/** For a poll's `figures_known`. Absent if the write changed nothing, or more than it returns. */
+export const figureVersionSchema = z.int().optional();
+
+export const savedSaleSchema = dailyLogSchema.extend({ figure_version: figureVersionSchema });
+export type SavedSale = z.infer<typeof savedSaleSchema>;
+
 /** A total or count that was not saved. `stored` is the figure that stays. */
 export const logConflictSchema = z.object({
   product_id: idSchema,

@@ -8,7 +8,7 @@ import {
 } from "../common/fields.ts";
 import { LIMITS } from "../common/limits.ts";
 import { createPageSchema } from "../common/pagination.ts";
-import { dailyLogRowSchema } from "../daily-logs/schemas.ts";
+import { dailyLogRowSchema, figureVersionSchema } from "../daily-logs/schemas.ts";
 import { productSchema } from "../products/schemas.ts";
 
 export const subscriberSchema = z.object({
@@ -119,5 +119,6 @@ export type DeliveryInput = z.infer<typeof deliveryInputSchema>;
 export const savedDeliverySchema = routeStopSchema.extend({
   /** The daily-log rows of the stop's products at every point of sale, after the write. */
   daily_logs: z.array(dailyLogRowSchema),
+  figure_version: figureVersionSchema,
 });
 export type SavedDelivery = z.infer<typeof savedDeliverySchema>;

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { idSchema, instantSchema } from "../common/fields.ts";
-import { pageQuerySchema } from "../common/pagination.ts";
+import { createPageSchema, pageQuerySchema } from "../common/pagination.ts";
 import { dailyLogKeySchema } from "../daily-logs/schemas.ts";
 import { productIdListSchema, productSchema } from "../products/schemas.ts";
 
@@ -103,3 +103,19 @@ export const assortmentItemSchema = z.object({
   stock: stockSnapshotSchema.nullable(),
 });
 export type AssortmentItem = z.infer<typeof assortmentItemSchema>;
+
+export const assortmentQuerySchema = dailyLogKeySchema.extend({
+  include: z.literal("next_day", "invalid_value").optional(),
+});
+export type AssortmentQuery = z.infer<typeof assortmentQuerySchema>;
+
+/** The item at `index` in `items`, with the fields that depend on the date. */
+const itemReferenceSchema = assortmentItemSchema
+  .pick({ is_carried: true, recent_sold: true })
+  .extend({ index: z.int() });
+
+export const assortmentSchema = createPageSchema(assortmentItemSchema).extend({
+  /** With `include=next_day`, the following date's list. */
+  next_day: z.array(z.union([itemReferenceSchema, assortmentItemSchema])).optional(),
+});
+export type Assortment = z.infer<typeof assortmentSchema>;

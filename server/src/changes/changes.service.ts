@@ -19,8 +19,11 @@ import {
   getCount,
   isMarkerCurrent,
   listChangedCounters,
+  setCount,
+  type CounterName,
   type Marker,
 } from "./marker.ts";
+import { loadEditedProducts, loadEditHorizon } from "./product-edits.ts";
 
 /** Concurrent writers add rows to a counter. Beyond this many, a poll merges them. */
 const MAX_ROWS_PER_COUNTER = 3;
@@ -41,15 +44,12 @@ const mergeCounters = prepareQuery<Owners>(`
   INSERT INTO change_counters
   SELECT owner_id, resource, sum(change_count) FROM merged GROUP BY owner_id, resource`);
 
-function compareMarkers(previous: Marker, current: Marker, query: ChangeQuery): ChangeReport {
-  const names = listChangedCounters(previous, current);
-  if (!names) return { changed: [...RESOURCES], is_reset: true };
-  if (query.figures_since === undefined) {
-    if (names.has("figures")) names.add("daily-logs").add("stock");
-    if (names.has("marks")) names.add("route-stops");
-  }
-  const changed = RESOURCES.filter((resource) => names.has(resource));
-  return changed.length > 0 ? { changed } : {};
+/** Returns what `marker` has become if the client's own writes are the only changes after it. */
+function addKnownFigures(marker: Marker, query: ChangeQuery): Marker {
+  // An earlier `figures_since` means that the client has skipped figures, which it now needs.
+  return query.figures_known && Number(query.figures_since) === getCount(marker, "figures")
+    ? setCount(marker, "figures", Number(query.figures_known))
+    : marker;
 }
 
 @Injectable()
@@ -63,33 +63,65 @@ export class ChangesService {
   /**
    * Returns what changed after `query.since`, with the next marker. Read any other rows of the
    * response afterwards: a poll can then repeat a change, but not miss one.
-   * It runs no query when nothing changed.
+   * It runs no query when nothing changed but the figures that the client knows.
    */
   async reportChanges(scope: VendorScope, query: ChangeQuery) {
     const previous = query.since === undefined ? undefined : decodeMarker(query.since);
-    const isIdle = previous !== undefined && isMarkerCurrent(previous, scope.changes);
-    const current = isIdle ? previous : await this.loadMarker(scope);
+    const expected = previous && addKnownFigures(previous, query);
+    const isIdle = expected !== undefined && isMarkerCurrent(expected, scope.changes);
+    const current = isIdle ? expected : await this.loadMarker(scope, previous);
     const report: ChangeReport & { since: string } = {
-      since: (isIdle && query.since) || encodeMarker(current),
-      ...(previous && !isIdle && compareMarkers(previous, current, query)),
+      since: (current === previous && query.since) || encodeMarker(current),
+      ...(previous && !isIdle && (await this.compareMarkers(scope, previous, current, query))),
     };
 
     const version = getCount(current, "figures");
+    const knownVersion = isIdle && current !== previous ? version : Number(query.figures_since);
     if (query.figures_since === "latest" || (query.figures_since && report.is_reset)) {
       report.figures = { version, daily_logs: [], route_stops: [] };
-    } else if (query.figures_since && Number(query.figures_since) !== version) {
-      report.figures = await this.loadFigures(scope, Number(query.figures_since), version);
+    } else if (query.figures_since && knownVersion !== version) {
+      report.figures = await this.loadFigures(scope, knownVersion, version);
     }
     return { report, previousComplaintVersion: previous?.complaintVersion };
   }
 
-  private async loadMarker(scope: VendorScope): Promise<Marker> {
+  private async loadMarker(scope: VendorScope, previous: Marker | undefined): Promise<Marker> {
     const rows = await selectCounts(this.manager, scope);
     if (rows.some((row) => row.row_count > MAX_ROWS_PER_COUNTER)) {
       await mergeCounters(this.manager, scope);
     }
     const totals = new Map(rows.map((row) => [row.resource, Number(row.total)]));
-    return { ...scope.changes, counts: COUNTER_NAMES.map((name) => totals.get(name) ?? 0) };
+    const getTotal = (name: CounterName) => totals.get(name) ?? 0;
+    const hasSameCatalog =
+      previous?.epoch === scope.changes.epoch &&
+      getCount(previous, "products") === getTotal("products");
+    const editHorizon = hasSameCatalog
+      ? previous.editHorizon
+      : await loadEditHorizon(this.manager, scope);
+    return { ...scope.changes, editHorizon, counts: COUNTER_NAMES.map(getTotal) };
+  }
+
+  private async compareMarkers(
+    scope: VendorScope,
+    previous: Marker,
+    current: Marker,
+    query: ChangeQuery,
+  ): Promise<ChangeReport> {
+    const names = listChangedCounters(previous, current);
+    if (!names) return { changed: [...RESOURCES], is_reset: true };
+    if (query.figures_since === undefined) {
+      if (names.has("figures")) names.add("daily-logs").add("stock");
+      if (names.has("marks")) names.add("route-stops");
+    }
+
+    const report: ChangeReport = {};
+    if (names.has("products") && !names.has("product-details")) {
+      const products = await loadEditedProducts(this.manager, scope, previous.editHorizon);
+      if (!products) names.add("product-details");
+      else if (products.length > 0) report.edited_products = products;
+    }
+    const changed = RESOURCES.filter((resource) => names.has(resource));
+    return changed.length > 0 ? { ...report, changed } : report;
   }
 
   private async loadFigures(

@@ -4,6 +4,7 @@ import {
   dailyLogSchema,
   saleInputSchema,
   savedDailyLogSchema,
+  savedSaleSchema,
   type DailyLogInput,
   type DailyLogKey,
   type SaleInput,
@@ -32,7 +33,7 @@ export class DailyLogsController {
   }
 
   @Post("sales")
-  @RespondsWith(dailyLogSchema)
+  @RespondsWith(savedSaleSchema)
   recordSale(@Scope() scope: VendorScope, @Body({ schema: saleInputSchema }) body: SaleInput) {
     return this.dailyLogs.recordSale(scope, body);
   }

@@ -9,6 +9,7 @@ import {
   type DailyLogKey,
   type SaleInput,
   type SavedDailyLog,
+  type SavedSale,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { Any, EntityManager } from "typeorm";
@@ -73,7 +74,12 @@ export class DailyLogsService {
       const rows = input.rows.filter((row) => !deletedIds.has(row.product_id));
       const requestedChanges = getSaveChanges({ ...input, rows });
       const counts = await this.shelfCounts.resolveCounts(manager, scope, input, requestedChanges);
-      const conflicts = await this.logRows.saveChanges(manager, scope, input.date, counts.changes);
+      const { conflicts } = await this.logRows.saveChanges(
+        manager,
+        scope,
+        input.date,
+        counts.changes,
+      );
       return {
         ...(await this.loadSavedRows(manager, scope, input, rows)),
         conflicts: [...counts.conflicts, ...conflicts],
@@ -82,12 +88,14 @@ export class DailyLogsService {
     });
   }
 
-  recordSale(scope: VendorScope, input: SaleInput): Promise<DailyLog> {
+  recordSale(scope: VendorScope, input: SaleInput): Promise<SavedSale> {
     return this.writes.run(scope, async (manager) => {
       await this.products.assertProductsInCatalog(manager, scope, [input]);
       await this.lockDailyLog(manager, scope, input);
-      await this.logRows.saveChanges(manager, scope, input.date, getSaleChanges(input));
-      return this.loadSavedRows(manager, scope, input, [input]);
+      const changes = getSaleChanges(input);
+      const { figureVersion } = await this.logRows.saveChanges(manager, scope, input.date, changes);
+      const log = await this.loadSavedRows(manager, scope, input, [input]);
+      return { ...log, figure_version: figureVersion };
     });
   }
 

@@ -63,7 +63,8 @@ export const selectStoredFigures = prepareQuery<
   WHERE vendor_id = :vendorId AND date >= :firstDate AND product_id = ANY(:productIds)`);
 
 export const upsertFigures = prepareQuery<
-  VendorDay & { now: Date; rowsJson: string; salesJson: string }
+  VendorDay & { now: Date; rowsJson: string; salesJson: string },
+  { figure_version: number }
 >(`
   WITH saved AS (
     INSERT INTO daily_logs (vendor_id, date, updated_at, figure_version,
@@ -81,12 +82,15 @@ export const upsertFigures = prepareQuery<
       -- A write that was retried after a lock timeout commits after later requests.
       updated_at = greatest(daily_logs.updated_at, excluded.updated_at),
       figure_version = excluded.figure_version
-    RETURNING id, pos_id, product_id
+    RETURNING id, pos_id, product_id, figure_version
+  ),
+  saved_sales AS (
+    INSERT INTO recent_sales (log_id, qty, tapped_at)
+    SELECT saved.id, qty, tapped_at FROM json_to_recordset(:salesJson)
+      AS sale (pos_id uuid, product_id uuid, qty integer, tapped_at timestamptz)
+    JOIN saved USING (pos_id, product_id)
   )
-  INSERT INTO recent_sales (log_id, qty, tapped_at)
-  SELECT saved.id, qty, tapped_at FROM json_to_recordset(:salesJson)
-    AS sale (pos_id uuid, product_id uuid, qty integer, tapped_at timestamptz)
-  JOIN saved USING (pos_id, product_id)`);
+  SELECT figure_version FROM saved LIMIT 1`);
 
 /** Aggregates the sales tapped after each count. A product without a log row yields no row. */
 export const selectSalesSinceCounts = prepareQuery<

@@ -76,7 +76,7 @@ export class LogRowsService {
     scope: VendorScope,
     date: CalendarDate,
     changes: LogChange[],
-  ): Promise<LogConflict[]> {
+  ): Promise<{ conflicts: LogConflict[]; figureVersion?: number }> {
     const { vendorId, now } = scope;
     const productIds = changes.map((change) => change.product_id);
     const firstDate = addDays(date, -1);
@@ -88,8 +88,12 @@ export class LogRowsService {
       now,
     );
     const [rowsJson, salesJson] = [JSON.stringify(rows), JSON.stringify(sales)];
-    await upsertFigures(manager, { vendorId, date, now, rowsJson, salesJson });
+    const [saved] = await upsertFigures(manager, { vendorId, date, now, rowsJson, salesJson });
     for (const sale of countedSales) await subtractCountedSale(manager, { vendorId, ...sale });
-    return conflicts;
+    // A counted sale can change another date's row, which the client must then get from a poll.
+    return {
+      conflicts,
+      figureVersion: countedSales.length > 0 ? undefined : saved?.figure_version,
+    };
   }
 }

@@ -11,7 +11,7 @@ export interface ChangeSummary {
   epoch: number;
   /** The `published_at` of the latest news that is due. */
   newsTimeMs: number;
-  /** The sum of the vendor's and the distributor's `change_counters`. */
+  /** The sum of the vendor's and the distributor's `change_counters`, without `marks`. */
   changeCount: number;
 }
 

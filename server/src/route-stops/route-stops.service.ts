@@ -75,8 +75,9 @@ export class RouteStopsService {
         savedStop.note = null;
       }
       const productIds = [stop, savedStop].flatMap(listProductIds);
+      let figureVersion: number | undefined;
       if (effect) {
-        await saveMark(manager, { ...savedStop, mark_id, tapped_stop_ids }, id);
+        figureVersion = await saveMark(manager, { ...savedStop, mark_id, tapped_stop_ids }, id);
         // An array has no foreign key, so the back office can delete a product that a stop lists.
         const products = await this.products.loadProductsById(manager, scope, productIds);
         const changes = effect.logChanges.filter((change) => products.has(change.product_id));
@@ -84,7 +85,7 @@ export class RouteStopsService {
       }
 
       const dailyLogs = await this.logRows.loadRows(manager, scope, { date, productIds });
-      return { ...mapStop(savedStop), daily_logs: dailyLogs };
+      return { ...mapStop(savedStop), daily_logs: dailyLogs, figure_version: figureVersion };
     });
   }
 

@@ -13,12 +13,15 @@ const UPDATED_COLUMNS = [
 ];
 
 /** One statement, so that the trigger on `route_stops` sees all of it. */
-const upsertMark = prepareQuery<{
-  vendorId: string;
-  markJson: string;
-  delivered: boolean;
-  deliveredAt: string | null;
-}>(`
+const upsertMark = prepareQuery<
+  {
+    vendorId: string;
+    markJson: string;
+    delivered: boolean;
+    deliveredAt: string | null;
+  },
+  { figure_version: number }
+>(`
   WITH mark AS (
     SELECT * FROM jsonb_populate_record(NULL::delivery_marks,
       :markJson::jsonb || jsonb_build_object('figure_version', claim_figure_version(:vendorId, true)))
@@ -43,16 +46,22 @@ const upsertMark = prepareQuery<{
     INSERT INTO rounds (vendor_id, pos_id)
     SELECT vendor_id, counted_pos_id FROM mark WHERE counted_pos_id IS NOT NULL
     ON CONFLICT DO NOTHING
+  ),
+  saved_stop AS (
+    UPDATE route_stops SET delivered = :delivered, delivered_at = :deliveredAt
+    WHERE id = (SELECT stop_id FROM mark)
   )
-  UPDATE route_stops SET delivered = :delivered, delivered_at = :deliveredAt
-  WHERE id = (SELECT stop_id FROM mark)`);
+  SELECT figure_version FROM mark`);
 
-/** Stores the mark of `stop`, which the client knew as `tappedId`. Call `lockTappedStop` first. */
+/**
+ * Stores the mark of `stop`, which the client knew as `tappedId`, and returns its `figure_version`.
+ * Call `lockTappedStop` first.
+ */
 export async function saveMark(
   manager: EntityManager,
   stop: StoredStop,
   tappedId: string,
-): Promise<void> {
+): Promise<number | undefined> {
   const markJson = JSON.stringify({
     ...stop,
     id: stop.mark_id ?? randomUUID(),
@@ -60,10 +69,11 @@ export async function saveMark(
     tapped_stop_ids: [...new Set([stop.id, tappedId, ...stop.tapped_stop_ids])],
     listed_product_ids: mergeCopies(stop.product_ids, stop.counted_product_ids),
   });
-  await upsertMark(manager, {
+  const [mark] = await upsertMark(manager, {
     vendorId: stop.vendor_id,
     markJson,
     delivered: stop.delivered,
     deliveredAt: stop.delivered_at,
   });
+  return mark?.figure_version;
 }

@@ -39,7 +39,7 @@ const selectIdentities = prepareQuery<{ tokenHashes: readonly string[]; now: Dat
     (SELECT round(date_part('epoch', max(published_at)) * 1000) FROM news
       WHERE distributor_id = v.distributor_id AND published_at BETWEEN 'epoch' AND :now) AS news_time_ms,
     (SELECT sum(change_count) FROM change_counters
-      WHERE owner_id IN (v.id, v.distributor_id)) AS change_count
+      WHERE owner_id IN (v.id, v.distributor_id) AND resource <> 'marks') AS change_count
   FROM sessions s
   LEFT JOIN vendors v
     ON normalize_email(v.auth_subject) = s.email AND (s.vendor_id IS NULL OR s.vendor_id = v.id)

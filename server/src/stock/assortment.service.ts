@@ -1,10 +1,12 @@
 import {
+  addDays,
+  type Assortment,
   type AssortmentItem,
-  type DailyLogKey,
+  type AssortmentQuery,
+  type CalendarDate,
   getStartOfDay,
   getToday,
   hasStockHistory,
-  type Page,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
@@ -26,22 +28,18 @@ export class AssortmentService {
    * Lists what the point of sale carries (the latest edition of each publication, best sellers
    * first, then its earlier editions), followed by the catalog's other current editions.
    */
-  async listAssortment(scope: VendorScope, key: DailyLogKey): Promise<Page<AssortmentItem>> {
-    await this.pointsOfSale.assertOwnPointOfSale(this.manager, scope, key.pos_id);
-    const rows = await selectAssortment(this.manager, {
-      vendorId: scope.vendorId,
-      posId: key.pos_id,
-      distributorId: scope.distributorId,
-      date: key.date,
-      dayStart: getStartOfDay(key.date, scope.timeZone),
-    });
-    const productIds = rows.map((row) => row.id);
-    const levels = await this.stock.loadStockLevels(this.manager, scope, productIds, key.pos_id, {
+  async listAssortment(scope: VendorScope, query: AssortmentQuery): Promise<Assortment> {
+    const { pos_id: posId, date } = query;
+    await this.pointsOfSale.assertOwnPointOfSale(this.manager, scope, posId);
+    const rows = await this.rankEditions(scope, posId, date);
+    const nextDayRows = query.include && (await this.rankEditions(scope, posId, addDays(date, 1)));
+    const productIds = [...new Set([...rows, ...(nextDayRows ?? [])].map((row) => row.id))];
+    const levels = await this.stock.loadStockLevels(this.manager, scope, productIds, posId, {
       withSources: true,
     });
 
     const today = getToday(scope);
-    const items = rows.map((row) => {
+    function mapItem(row: (typeof rows)[number]): AssortmentItem {
       const level = levels.get(row.id);
       // The app needs a source that was undone or recounted to 0, to replace the one in its outbox.
       const hasChangedSource = level?.sources.some((source) => source.changed_at);
@@ -52,7 +50,20 @@ export class AssortmentService {
         recent_sold: row.recent_sold,
         stock: level && (hasStockHistory(level) || hasChangedSource) ? level : null,
       };
+    }
+
+    const indexesById = new Map(rows.map((row, index) => [row.id, index]));
+    const nextDayItems = nextDayRows?.map((row) => {
+      const { id, is_carried, recent_sold } = row;
+      const index = indexesById.get(id);
+      return index === undefined ? mapItem(row) : { index, is_carried, recent_sold };
     });
-    return { items, next: null };
+    return { items: rows.map(mapItem), next: null, next_day: nextDayItems };
+  }
+
+  private rankEditions(scope: VendorScope, posId: string, date: CalendarDate) {
+    const { vendorId, distributorId } = scope;
+    const dayStart = getStartOfDay(date, scope.timeZone);
+    return selectAssortment(this.manager, { vendorId, posId, distributorId, date, dayStart });
   }
 }

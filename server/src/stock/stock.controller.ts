@@ -1,8 +1,8 @@
 import {
-  assortmentItemSchema,
+  type AssortmentQuery,
+  assortmentQuerySchema,
+  assortmentSchema,
   createPageSchema,
-  type DailyLogKey,
-  dailyLogKeySchema,
   stockItemSchema,
   type StockQuery,
   stockQuerySchema,
@@ -26,11 +26,11 @@ export class StockController {
   }
 
   @Get("assortment")
-  @RespondsWith(createPageSchema(assortmentItemSchema))
+  @RespondsWith(assortmentSchema)
   listAssortment(
     @Scope() scope: VendorScope,
-    @Query({ schema: dailyLogKeySchema }) key: DailyLogKey,
+    @Query({ schema: assortmentQuerySchema }) query: AssortmentQuery,
   ) {
-    return this.assortment.listAssortment(scope, key);
+    return this.assortment.listAssortment(scope, query);
   }
 }

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useGetReturnFormsInfiniteQuery } from "@/src/api/return-forms";
 import { QueryList } from "@/src/components/requests/QueryList";
 import { ToneTag } from "@/src/components/ui/ToneTag";
+import { useImmediateRefetch } from "@/src/hooks/requests/use-immediate-refetch";
 import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useReturnDeadline } from "@/src/hooks/returns/use-return-deadline";
 import { useLiveReturnForms } from "@/src/hooks/stock/use-live-return-forms";
@@ -17,6 +18,7 @@ const renderForm = ({ item }: { item: ReturnForm }) => <ReturnFormRow form={item
 export function ReturnFormList({ onShowReturns }: Props) {
   const { t } = useTranslation();
   const query = useGetReturnFormsInfiniteQuery();
+  useImmediateRefetch(query);
   const forms = useLiveReturnForms(usePageItems(query.currentData));
   return (
     <QueryList

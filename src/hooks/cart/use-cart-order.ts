@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next";
 import { useGetCartProductsQuery } from "@/src/api/products";
 import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useInvalidFieldIds } from "@/src/hooks/quantities/use-typed-text";
+import { useImmediateRefetch } from "@/src/hooks/requests/use-immediate-refetch";
 import { useToday } from "@/src/hooks/use-clock";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
 import { selectCart } from "@/src/store/cart/slice";
@@ -26,7 +27,9 @@ export function useCartOrder() {
 
   const products = cart.lines.map((line) => line.product);
   const productIds = products.slice(0, LIMITS.pageSize).map(({ id }) => id);
-  useGetCartProductsQuery(productIds.length > 0 ? productIds.sort() : skipToken);
+  useImmediateRefetch(
+    useGetCartProductsQuery(productIds.length > 0 ? productIds.sort() : skipToken),
+  );
 
   const suggestedType = suggestOrderType(products, today);
   const type = cart.type ?? suggestedType;

@@ -1,6 +1,7 @@
 import { hasStockHistory, type StockItem } from "@dawnstand/contract";
 import { useMemo } from "react";
 import { useGetStockInfiniteQuery } from "@/src/api/stock";
+import { useImmediateRefetch } from "@/src/hooks/requests/use-immediate-refetch";
 import { usePageItems } from "@/src/hooks/requests/use-page-items";
 import { useCatalogMatches } from "@/src/hooks/search/use-catalog-matches";
 import { useToday } from "@/src/hooks/use-clock";
@@ -11,6 +12,7 @@ import { useUnsentArrivals } from "./use-unsent-arrivals";
 /** Returns the stock screen's rows. A search also finds the editions beyond the loaded pages. */
 export function useStockItems(posId: string | undefined, searchText: string) {
   const query = useGetStockInfiniteQuery({ posId });
+  useImmediateRefetch(query);
   const fetchedItems = usePageItems(query.currentData);
   const arrivals = useUnsentArrivals(posId);
   const loadedItems = useMemo(

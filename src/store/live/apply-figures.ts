@@ -5,7 +5,7 @@ import {
   type RouteStop,
 } from "@dawnstand/contract";
 import { QueryStatus } from "@reduxjs/toolkit/query/react";
-import { assortmentApi } from "@/src/api/assortment";
+import { selectAssortment } from "@/src/api/assortment";
 import { api, type TagType } from "@/src/api/base-api";
 import { readClock } from "../clock";
 import { dailyLogsApi } from "../outbox/log-query";
@@ -62,7 +62,7 @@ function listOutdatedTags(state: RootState, rows: DailyLogRow[]): TagType[] {
 
   function isListed({ pos_id, product_id }: DailyLogRow) {
     const key = { pos_id, date: today };
-    const assortment = assortmentApi.endpoints.getAssortment.select(key)(state).data;
+    const assortment = selectAssortment(state, pos_id, today);
     const log = dailyLogsApi.endpoints.getDailyLog.select(key)(state).data;
     return (
       log?.items.some((item) => item.product_id === product_id) === true ||

@@ -18,7 +18,7 @@ import { readQueryRequest } from "./query-requests";
  */
 const storedSchema = z.object({
   revision: z.int(),
-  /** By tag type, the revision of its latest invalidation. */
+  /** By tag type or by cache key, the revision of its latest invalidation. */
   tagRevisions: z.record(z.string(), z.int()),
   /** By cache key, the revision at which its latest answered request began. */
   queryRevisions: z.record(z.string(), z.int()),
@@ -58,6 +58,8 @@ export const freshnessSlice = createSlice({
   reducers: {
     /** Unlike `invalidateTags`, it leaves the refetch to the next sweep or subscriber. */
     tagsOutdated: (state, action: PayloadAction<TagType[]>) => outdateTags(state, action.payload),
+    /** As `tagsOutdated`, for the queries with these cache keys. */
+    queriesOutdated: (state, action: PayloadAction<string[]>) => outdateTags(state, action.payload),
     cacheOutdated: () => initialState,
     cacheConfirmed(state, action: PayloadAction<number>) {
       state.confirmedAtMs = action.payload;
@@ -91,7 +93,8 @@ export const freshnessSlice = createSlice({
   },
 });
 
-export const { cacheConfirmed, cacheOutdated, tagsOutdated } = freshnessSlice.actions;
+export const { cacheConfirmed, cacheOutdated, queriesOutdated, tagsOutdated } =
+  freshnessSlice.actions;
 
 export function selectTagTypes(state: RootState, cacheKey: string): string[] {
   const tagsByCacheKey: Record<string, { type: string }[]> = state.api.provided.keys;
@@ -103,6 +106,8 @@ export function selectIsOutdated(state: RootState, cacheKey: string): boolean {
   const revision = queryRevisions[cacheKey];
   return (
     revision === undefined ||
-    selectTagTypes(state, cacheKey).some((type) => (tagRevisions[type] ?? 0) > revision)
+    [cacheKey, ...selectTagTypes(state, cacheKey)].some(
+      (key) => (tagRevisions[key] ?? 0) > revision,
+    )
   );
 }

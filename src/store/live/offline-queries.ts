@@ -71,7 +71,8 @@ export function listHeavyQueries(state: RootState, today: CalendarDate): QueryRe
   const posIds = listPosIds(state);
   const forms = getReturnForms.select()(state).data?.pages[0]?.items ?? [];
   return [
-    ...listLogKeys(state, today, [0, 1]).map((key) =>
+    // Each includes tomorrow's list.
+    ...listLogKeys(state, today, [0]).map((key) =>
       referToQuery(assortmentApi.endpoints.getAssortment, key),
     ),
     ...(posIds.length > 1 ? [...posIds, undefined] : posIds).map((posId) =>

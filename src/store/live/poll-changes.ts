@@ -1,8 +1,4 @@
-import {
-  getToday,
-  subscriberComplaintPageSchema,
-  type SubscriberComplaintPage,
-} from "@dawnstand/contract";
+import { getToday, type SubscriberComplaintPage } from "@dawnstand/contract";
 import { shallowEqual } from "react-redux";
 import { api, type TagType } from "@/src/api/base-api";
 import { returnFormsApi } from "@/src/api/return-forms";
@@ -15,17 +11,20 @@ import { selectToken } from "../session/slice";
 import { refreshVendor } from "../session/thunks";
 import type { AppThunk, RootState } from "../types";
 import { applyFigures, canApplyFigures } from "./apply-figures";
+import { applyProductEdits } from "./apply-product-edits";
+import { FIRST_MARKER_REQUEST } from "./first-marker";
 import { cacheConfirmed, cacheOutdated, tagsOutdated } from "./freshness";
+import { selectOwnFigures } from "./own-figures";
 import { listChangedTags } from "./resource-tags";
 
 const MINUTE_MS = 60_000;
 
-function buildParams(state: RootState) {
+function buildRequest(state: RootState, figures_known: number | undefined) {
   const { since, figureVersion } = selectPollCursor(state);
+  if (since === null) return FIRST_MARKER_REQUEST;
   // Figures cannot be applied while an entry waits, so none are requested.
   const figures_since = figureVersion === null || selectNextEntry(state) ? "latest" : figureVersion;
-  // Without a marker, the request only obtains one from the plain list.
-  return since === null ? { limit: 1, figures_since } : { since, figures_since };
+  return { ...FIRST_MARKER_REQUEST, params: { since, figures_since, figures_known } };
 }
 
 /** A deadline changes no row, yet it passes the form's copies to the next form that lists them. */
@@ -58,18 +57,15 @@ export function pollChanges(signal?: AbortSignal): AppThunk<Promise<TagType[] | 
     const startState = getState();
     const cursor = selectPollCursor(startState);
     const date = getToday(readClock(startState));
+    const ownFigures = selectOwnFigures(startState);
     const { data } = await dispatch(
-      sendRequest({
-        url: "/subscriber-complaints",
-        params: buildParams(startState),
-        schema: subscriberComplaintPageSchema,
-        signal,
-      }),
+      sendRequest({ ...buildRequest(startState, ownFigures?.version), signal }),
     );
     if (!data || signal?.aborted || selectToken(startState) !== selectToken(getState())) return;
 
     const isReset = data.is_reset === true || cursor.figureVersion === null;
     const hasOrderedFigures = !isReset && canApplyFigures(startState, getState());
+    const figures = data.figures ?? ownFigures;
     const changed = isReset ? [] : (data.changed ?? []);
     const { urgentTags, deferredTags } = listChangedTags(changed);
     // A stop is flagged when its subscriber has complained.
@@ -80,11 +76,12 @@ export function pollChanges(signal?: AbortSignal): AppThunk<Promise<TagType[] | 
     if (isReset || date !== cursor.date) dispatch(cacheOutdated());
     if (deferredTags.length > 0) dispatch(tagsOutdated(deferredTags));
     if (urgentTags.length > 0) dispatch(api.util.invalidateTags(urgentTags));
-    if (hasOrderedFigures) dispatch(applyFigures(data.figures, startState));
-    if (changed.includes("me")) void dispatch(refreshVendor());
+    if (hasOrderedFigures) dispatch(applyFigures(figures, startState));
+    if (data.edited_products) dispatch(applyProductEdits(data.edited_products));
+    if (data.changed?.includes("me")) void dispatch(refreshVendor());
 
     // Figures that were not applied are requested again by the next poll.
-    const receivedVersion = isReset || hasOrderedFigures ? data.figures?.version : undefined;
+    const receivedVersion = isReset || hasOrderedFigures ? figures?.version : undefined;
     const figureVersion = receivedVersion ?? cursor.figureVersion;
     const nextCursor = { since: data.since, figureVersion, date };
     if (!shallowEqual(cursor, nextCursor)) dispatch(cursorAdvanced(nextCursor));

@@ -10,10 +10,19 @@ function selectIsCurrent(state: RootState, cacheKey: string): boolean {
   return hasLiveTag(selectTagTypes(state, cacheKey)) && !selectIsOutdated(state, cacheKey);
 }
 
+function findCacheKey(state: RootState, requestId: string | undefined): string | undefined {
+  const { queries } = state.api;
+  return Object.keys(queries).find((key) => queries[key]?.requestId === requestId);
+}
+
+export function selectIsResultOutdated(state: RootState, requestId: string | undefined): boolean {
+  const cacheKey = findCacheKey(state, requestId);
+  return cacheKey !== undefined && selectIsOutdated(state, cacheKey);
+}
+
 /** Returns the phone's time at which a poll last showed the result of `requestId` to be current. */
 export function selectConfirmedAtMs(state: RootState, requestId: string | undefined): number {
-  const { queries } = state.api;
-  const cacheKey = Object.keys(queries).find((key) => queries[key]?.requestId === requestId);
+  const cacheKey = findCacheKey(state, requestId);
   return cacheKey && selectIsCurrent(state, cacheKey) ? state.freshness.confirmedAtMs : 0;
 }
 

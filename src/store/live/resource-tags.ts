@@ -4,7 +4,9 @@ import type { TagType } from "@/src/api/base-api";
 /** The queries that a change of each resource outdates. */
 const TAGS_BY_RESOURCE: Record<Resource, TagType[]> = {
   alerts: ["Alert"],
+  assortment: ["Assortment"],
   "daily-logs": ["DailyLog", "ReturnForm", "Sales", "Stock", "Suggestion", "Tasks"],
+  editions: ["Assortment", "Reservation"],
   // A suggestion is valued at the vendor's discount.
   me: ["Suggestion"],
   messages: ["Alert", "Message"],
@@ -20,22 +22,23 @@ const TAGS_BY_RESOURCE: Record<Resource, TagType[]> = {
     "ReturnForm",
     "Route",
     "Sales",
+    "Stock",
     "SubscriberComplaint",
     "Tasks",
   ],
-  products: ["Product", "StandingOrder", "Stock", "Suggestion"],
+  products: ["Product", "StandingOrder", "Suggestion"],
   reservations: ["Reservation", "ReturnForm", "Suggestion"],
   "return-forms": ["ReturnForm", "Return"],
   returns: ["Alert", "Return", "ReturnForm", "Tasks"],
-  // A complaint shows its subscriber, whose changes count as the route's.
-  "route-stops": ["Route", "SubscriberComplaint", "Tasks"],
+  "route-stops": ["Route", "Tasks"],
   "standing-orders": ["Reservation", "StandingOrder", "Suggestion"],
   stock: ["Stock", "ReturnForm", "Sales", "Suggestion", "Tasks"],
   "subscriber-complaints": ["SubscriberComplaint"],
+  subscribers: ["SubscriberComplaint"],
 };
 
 /** Every phone of a distributor learns of these within 3 s, and their queries are costly. */
-const DEFERRED_RESOURCES: Resource[] = ["product-details", "products", "return-forms"];
+const DEFERRED_RESOURCES: Resource[] = ["editions", "product-details", "products", "return-forms"];
 
 /** These also change with the phones' own figures, which `changed` leaves out. */
 const FIGURE_REPORT_TAGS: TagType[] = ["Sales", "Suggestion"];

@@ -1,6 +1,7 @@
 import {
   countConflictSchema,
   dailyLogRowSchema,
+  figureVersionSchema,
   logConflictSchema,
   productSchema,
   stockAdjustmentSchema,
@@ -26,6 +27,8 @@ export const receivedCountsSchema = z.record(z.string(), z.number());
 export const savedRecordsSchema = z.object({
   rows: storedRowsSchema,
   delivery: storedDeliverySchema.nullish(),
+  /** Present if `rows` and `delivery` are all that this `figure_version` changed. */
+  figureVersion: figureVersionSchema,
   /** Each of these, and of `deletedProductIds`, is a question until the vendor answers it. */
   conflicts: z.array(logConflictSchema).optional(),
   deletedProductIds: z.array(z.string()).optional(),

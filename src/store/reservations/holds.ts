@@ -1,6 +1,6 @@
 import type { AssortmentItem, CalendarDate } from "@dawnstand/contract";
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
-import { assortmentApi } from "@/src/api/assortment";
+import { selectAssortment } from "@/src/api/assortment";
 import { listHolds, type HoldSupply } from "@/src/utils/reservations/list-holds";
 import { shareStructure } from "@/src/utils/share-structure";
 import {
@@ -17,9 +17,6 @@ type Assortment = { posId: string; items: AssortmentItem[] };
 const NO_ITEMS: AssortmentItem[] = [];
 
 // These are memoised, because the selector's inputs are read on every action.
-const getAssortmentSelector = weakMapMemoize((posId: string, date: CalendarDate) =>
-  assortmentApi.endpoints.getAssortment.select({ pos_id: posId, date }),
-);
 const createAssortment = weakMapMemoize((posId: string, items: AssortmentItem[]): Assortment => ({
   posId,
   items,
@@ -27,7 +24,7 @@ const createAssortment = weakMapMemoize((posId: string, items: AssortmentItem[])
 const createAssortmentList = weakMapMemoize((...assortments: Assortment[]) => assortments);
 
 export function selectAssortmentItems(state: RootState, posId: string, date: CalendarDate) {
-  return getAssortmentSelector(posId, date)(state).data?.items ?? NO_ITEMS;
+  return selectAssortment(state, posId, date)?.items ?? NO_ITEMS;
 }
 
 const selectReservedPosIds = createSelector([selectReservations], ({ items }) => [

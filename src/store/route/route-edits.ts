@@ -1,7 +1,9 @@
 import { getToday, type CalendarDate, type DeliveryRoute } from "@dawnstand/contract";
 import { createAction, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
+import { selectAssortment } from "@/src/api/assortment";
 import { api } from "@/src/api/base-api";
+import { pointsOfSaleApi } from "@/src/api/points-of-sale";
 import {
   addRouteEdits,
   hasRouteEdits,
@@ -49,9 +51,21 @@ export function selectRouteEdits({ routeEdits }: RootState, date: CalendarDate):
   return routeEdits.date === date ? routeEdits.edits : NO_ROUTE_EDITS;
 }
 
-function hasNewProduct(previous: DeliveryRoute, current: DeliveryRoute): boolean {
+function listNewProductIds(previous: DeliveryRoute, current: DeliveryRoute): string[] {
   const previousIds = new Set(previous.products.map(({ id }) => id));
-  return current.products.some(({ id }) => !previousIds.has(id));
+  return current.products.map(({ id }) => id).filter((id) => !previousIds.has(id));
+}
+
+/** A day's assortment carries the products of its route, at every point of sale. */
+function isMissingFromAssortment(state: RootState, date: CalendarDate, productId: string): boolean {
+  const pointsOfSale = pointsOfSaleApi.endpoints.getPointsOfSale.select()(state).data ?? [];
+  return pointsOfSale.some(
+    ({ id, closed_at }) =>
+      !closed_at &&
+      !selectAssortment(state, id, date)?.items.some(
+        ({ product, is_carried }) => is_carried && product.id === productId,
+      ),
+  );
 }
 
 export function startRouteComparison(startListening: StartListening): void {
@@ -63,8 +77,10 @@ export function startRouteComparison(startListening: StartListening): void {
       const date = meta.arg.originalArgs;
       const previous = getRoute.select(date)(state).data;
       if (!previous) return;
-      // A day's assortment lists the products of its route.
-      if (hasNewProduct(previous, current)) dispatch(api.util.invalidateTags(["Stock"]));
+      const newProductIds = listNewProductIds(previous, current);
+      if (newProductIds.some((id) => isMissingFromAssortment(state, date, id))) {
+        dispatch(api.util.invalidateTags(["Assortment"]));
+      }
 
       const clock = readClock(state);
       if (date !== selectRoundDate(state, getToday(clock), clock.now)) return;

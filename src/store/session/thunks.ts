@@ -1,7 +1,12 @@
-import { vendorProfileSchema, type VendorProfile } from "@dawnstand/contract";
+import {
+  vendorProfileSchema,
+  type SubscriberComplaintPage,
+  type VendorProfile,
+} from "@dawnstand/contract";
 import { noContentSchema, type ApiResult } from "@/src/api/http-client";
 import { createClientFailure, type RequestFailure } from "@/src/api/request-failure";
 import { synchronizeClock } from "../clock";
+import { adoptFirstMarker, FIRST_MARKER_REQUEST } from "../live/first-marker";
 import { loadOutbox } from "../outbox/entry-storage";
 import { UnreadableItemError } from "../persistence/read-item";
 import { storageFailed } from "../persistence/storage-status";
@@ -30,11 +35,16 @@ function revokeToken(token: string): AppThunk<Promise<unknown>> {
     httpClient({ url: "/auth/session", method: "DELETE", schema: noContentSchema }, token);
 }
 
-function startSession(token: string, vendor: VendorProfile): AppThunk<Promise<void>> {
+function startSession(
+  token: string,
+  vendor: VendorProfile,
+  marker?: SubscriberComplaintPage,
+): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { persistor }) => {
     await persistor.loadVendorData(vendor.id);
     if (dispatch(endSessionWithoutContact())) return;
     await dispatch(loadOutbox(vendor.id));
+    if (marker) dispatch(adoptFirstMarker(marker, vendor));
     dispatch(sessionStarted({ token, vendor }));
   };
 }
@@ -87,7 +97,10 @@ export function discardUnreadableItem(key: string): AppThunk<Promise<void>> {
 export function signIn(token: string): AppThunk<Promise<RequestFailure | null>> {
   return async (dispatch, _getState, { httpClient, services, sessionStore }) => {
     const requestedAtMs = Date.now();
-    const result = await httpClient(PROFILE_REQUEST, token);
+    const [result, { data: marker }] = await Promise.all([
+      httpClient(PROFILE_REQUEST, token),
+      httpClient(FIRST_MARKER_REQUEST, token),
+    ]);
     if (isUnregistered(result)) {
       void dispatch(revokeToken(token));
       dispatch(sessionEnded("not_a_vendor"));
@@ -98,7 +111,7 @@ export function signIn(token: string): AppThunk<Promise<RequestFailure | null>> 
     dispatch(synchronizeClock(result.data.now, requestedAtMs));
     try {
       await sessionStore.saveSession(token, result.data);
-      await dispatch(startSession(token, result.data));
+      await dispatch(startSession(token, result.data, marker));
       return null;
     } catch (error) {
       const unreadableKey = error instanceof UnreadableItemError ? error.key : null;

@@ -20,6 +20,30 @@ test("a phone's own sale and mark leave the outbox without any read", async () =
   expect(phone.getRoute().stops[0].delivered).toBe(true);
 });
 
+test("a poll names the versions of the phone's own sale and mark", async () => {
+  const { phone, poll, sellCourier, toggleStop } = await setUpLivePhone(server);
+  await sellCourier(1);
+  await toggleStop(0, true);
+  await phone.waitUntilDrained();
+
+  await poll();
+
+  expect(phone.requests.at(-1).path).toContain("figures_since=0&figures_known=2");
+});
+
+test("the back office's later correction replaces this phone's response", async () => {
+  const { phone, poll, kiosk, ...round } = await setUpLivePhone(server);
+  await round.sellCourier(1);
+  await phone.waitUntilDrained();
+  await server.backOffice.query("UPDATE daily_logs SET counter_sold = 7 WHERE pos_id = $1", [
+    kiosk.id,
+  ]);
+
+  await poll();
+
+  expect(round.getCourierRow().counter_sold).toBe(7);
+});
+
 test("the other phone's sale and mark appear without any read", async () => {
   const { phone, resume, client, kiosk, secondStop, ...round } = await setUpLivePhone(server);
   await round.sellCourierElsewhere(3);

@@ -7,8 +7,8 @@ export async function waitUntilPrefetched(page: Page, pointOfSale) {
   const expectedKeys = [getTestDate(), getTestDate(1)].flatMap((date) => [
     expect.stringMatching(`getRoute.*${date}`),
     expect.stringMatching(`getDailyLog.*${date}.*${pointOfSale.id}`),
-    expect.stringMatching(`getAssortment.*${date}.*${pointOfSale.id}`),
   ]);
+  expectedKeys.push(expect.stringMatching(`getAssortment.*${getTestDate()}.*${pointOfSale.id}`));
   await expect
     .poll(() => page.evaluate(() => Object.keys(localStorage)))
     .toEqual(expect.arrayContaining(expectedKeys));

@@ -15,6 +15,7 @@ import {
 } from "../support/harness";
 import { getButton } from "./steps/queries";
 
+const drawRandom = Math.random;
 let vendor, kiosk, stall, courier, subscriber;
 
 beforeEach(async () => {
@@ -108,6 +109,27 @@ test.each([
     expect(screen.getByTestId("tab-subscribers")).toHaveAccessibleName(tabName);
   },
 );
+
+test("a corrected price shows on the till with the next poll", async () => {
+  await addOrder(kiosk);
+  await app.signIn(vendor, "/till");
+  await backOffice.update("products", courier.id, { price: "9.15" });
+
+  await runPoll();
+
+  expect(getRow("till-sell", "Morning Courier")).toHaveTextContent(/9\.15/);
+});
+
+test("a new return form shows in the open list with the next poll", async () => {
+  // No sweep of the screens is then due for 29 s.
+  jest.spyOn(Math, "random").mockImplementation(() => 0.97 + drawRandom() * 0.03);
+  await app.signIn(vendor, "/returns");
+  await backOffice.addReturnForm(vendor, [courier]);
+
+  await runPoll();
+
+  expect(screen.getByTestId("return-form-row")).toBeOnTheScreen();
+});
 
 test("a stand that was never opened works offline the next morning", async () => {
   await addOrder(stall);

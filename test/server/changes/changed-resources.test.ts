@@ -28,6 +28,8 @@ async function setUpPolling() {
     poll,
     sell: ({ id }) =>
       client.post("/daily-logs/sales", { pos_id, date: getTestDate(), product_id: id, qty: 1 }),
+    checkIn: ({ id, lines: [line] }, counted_qty) =>
+      client.put(`/orders/${id}/check-in`, { lines: [{ line_id: line.id, counted_qty }] }),
     markStop: ({ id }) => client.put(`/route-stops/${id}/delivery`, { delivered: true, pos_id }),
   };
 }
@@ -53,7 +55,7 @@ describe("changed", () => {
     ],
     [
       "a new address",
-      ["route-stops"],
+      ["route-stops", "subscribers"],
       ({ subscriber }) => backOffice.update("subscribers", subscriber.id, { address: "1 Quay" }),
     ],
     [
@@ -61,6 +63,18 @@ describe("changed", () => {
       ["orders"],
       ({ kiosk, lines }) => backOffice.addOrder(kiosk, lines, { state: "accepted" }),
     ],
+    [
+      "a dispatched order",
+      ["orders", "assortment"],
+      ({ kiosk, lines }) => backOffice.addOrder(kiosk, lines, { state: "dispatched" }),
+    ],
+    [
+      "a delivery that moves to another stand",
+      ["orders", "stock"],
+      ({ order, stall }) => backOffice.update("orders", order.id, { pos_id: stall.id }),
+    ],
+    ["a count that equals the delivery", ["orders"], ({ checkIn, order }) => checkIn(order, 5)],
+    ["a count that differs", ["orders", "stock"], ({ checkIn, order }) => checkIn(order, 4)],
     [
       "a corrected delivery",
       ["orders", "stock"],
@@ -74,11 +88,20 @@ describe("changed", () => {
       ["return-forms"],
       ({ vendor, courier }) => backOffice.addReturnForm(vendor, [courier]),
     ],
-    ["an edition", ["products"], ({ vendor }) => backOffice.addProduct(vendor, { edition: 2 })],
+    [
+      "an edition",
+      ["products", "editions"],
+      ({ vendor }) => backOffice.addProduct(vendor, { edition: 2 }),
+    ],
     [
       "a price",
-      ["product-details", "products"],
+      ["products"],
       ({ sports }) => backOffice.update("products", sports.id, { price: "2.00" }),
+    ],
+    [
+      "a title",
+      ["product-details", "products"],
+      ({ sports }) => backOffice.update("products", sports.id, { title: "Athletics" }),
     ],
     [
       "a vendor's name",
@@ -92,6 +115,16 @@ describe("changed", () => {
 
     expect((await round.poll()).changed).toEqual(expectedResources);
     expect((await round.poll()).changed).toBeUndefined();
+  });
+
+  test("names stock for a count that equals a dispatched order's line", async () => {
+    const { checkIn, kiosk, lines, poll } = await setUpPolling();
+    const order = await backOffice.addOrder(kiosk, lines, { state: "dispatched" });
+    await poll();
+
+    await checkIn(order, 5);
+
+    expect((await poll()).changed).toEqual(["orders", "stock"]);
   });
 
   test("names the subject of a message", async () => {
@@ -156,6 +189,46 @@ describe("changed", () => {
   });
 });
 
+describe("edited_products", () => {
+  const SET_PRICE = "UPDATE products SET price = 9 WHERE id = $1";
+
+  test("lists an edited product once", async () => {
+    const { poll, sports } = await setUpPolling();
+
+    await backOffice.query(SET_PRICE, [sports.id]);
+
+    expect((await poll()).edited_products).toMatchObject([{ id: sports.id, price: "9.00" }]);
+    expect((await poll()).edited_products).toBeUndefined();
+  });
+
+  test("lists an edit that commits after a later one was reported", async () => {
+    const { courier, poll, sports } = await setUpPolling();
+    const transaction = await beginTransaction();
+    await transaction.query(SET_PRICE, [courier.id]);
+    await backOffice.query(SET_PRICE, [sports.id]);
+    await poll();
+
+    await transaction.query("COMMIT");
+
+    expect((await poll()).edited_products.map(({ id }) => id)).toContain(courier.id);
+  });
+
+  test("is replaced by product-details beyond 20 products", async () => {
+    const { poll, vendor } = await setUpPolling();
+    for (let edition = 1; edition <= 19; edition++)
+      await backOffice.addProduct(vendor, { edition });
+    await poll();
+
+    await backOffice.query("UPDATE products SET price = 9 WHERE distributor_id = $1", [
+      vendor.distributor_id,
+    ]);
+
+    const { changed, edited_products } = await poll();
+    expect(changed).toEqual(["product-details", "products"]);
+    expect(edited_products).toBeUndefined();
+  });
+});
+
 describe("an open back-office transaction", () => {
   const EDIT_SUBSCRIBER = "UPDATE subscribers SET note = 'Dog' WHERE id = $1";
 
@@ -170,9 +243,21 @@ describe("an open back-office transaction", () => {
 
       await transaction.query("COMMIT");
 
-      expect((await poll()).changed).toEqual(["route-stops"]);
+      expect((await poll()).changed).toEqual(["route-stops", "subscribers"]);
     },
   );
+
+  test("that edits a line makes its equal count a change of stock", async () => {
+    const { checkIn, order, poll } = await setUpPolling();
+    const transaction = await beginTransaction();
+    await transaction.query("UPDATE order_lines SET delivered_qty = 4 WHERE order_id = $1", [
+      order.id,
+    ]);
+
+    await checkIn(order, 5);
+
+    expect((await poll()).changed).toEqual(["orders", "stock"]);
+  });
 
   test("leaves rows that a poll merges without changing the marker", async () => {
     const { subscriber, vendor, poll } = await setUpPolling();
@@ -218,5 +303,43 @@ describe("a phone's figures", () => {
       daily_logs: [{ product_id: courier.id, subscription_delivered: 2 }],
       route_stops: [{ id: secondStop.id, delivered: true }],
     });
+  });
+});
+
+describe("figures_known", () => {
+  async function setUpOwnWrites() {
+    const round = await setUpPolling();
+    await round.sell(round.sports);
+    const { body } = await round.markStop(round.secondStop);
+    return { ...round, query: `figures_since=0&figures_known=${body.figure_version}` };
+  }
+
+  test("makes the poll after the client's own writes an idle one", async () => {
+    const { poll, query } = await setUpOwnWrites();
+    const querySpy = vi.spyOn(pg.Client.prototype, "query");
+    onTestFinished(() => querySpy.mockRestore());
+
+    const answers = [await poll(query), await poll("figures_since=2")];
+
+    expect(answers.map(({ figures }) => figures)).toEqual([undefined, undefined]);
+    const statements = querySpy.mock.calls.map(([statement]) => statement.text ?? statement);
+    expect(statements.filter((text) => /change_counters|daily_logs/.test(text))).toHaveLength(2);
+  });
+
+  test("is ignored when anything else has changed", async () => {
+    const { poll, query, vendor } = await setUpOwnWrites();
+    await backOffice.addMovement(vendor, { credit: 5 });
+
+    const { changed, figures } = await poll(query);
+
+    expect(changed).toEqual(["movements"]);
+    expect(figures.daily_logs).toHaveLength(2);
+  });
+
+  test("is ignored after a poll that skipped the figures", async () => {
+    const { poll, query } = await setUpOwnWrites();
+    await poll("figures_since=latest");
+
+    expect((await poll(query)).figures.daily_logs).toHaveLength(2);
   });
 });

@@ -7,12 +7,14 @@ import { QueryFallback } from "@/src/components/requests/QueryFallback";
 import { ReturnEditor } from "@/src/components/returns/ReturnEditor";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { ScrollBody } from "@/src/components/ui/ScrollBody";
+import { useImmediateRefetch } from "@/src/hooks/requests/use-immediate-refetch";
 import { useLiveReturnForm } from "@/src/hooks/stock/use-live-return-forms";
 
 export default function ReturnFormScreen() {
   const { t } = useTranslation();
   const { id, prefill } = useLocalSearchParams<{ id: string; prefill?: string }>();
   const query = useGetReturnFormQuery(id);
+  useImmediateRefetch(query);
   const form = useLiveReturnForm(query.currentData);
 
   if (!form || isNotFound(query.error)) {

@@ -6,12 +6,14 @@ import { ReturnAction } from "@/src/components/returns/ReturnAction";
 import { ReturnContents } from "@/src/components/returns/ReturnContents";
 import { ReturnStateTag } from "@/src/components/returns/ReturnStateTag";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
+import { useImmediateRefetch } from "@/src/hooks/requests/use-immediate-refetch";
 import { useMarkCheckRead } from "@/src/hooks/returns/use-mark-check-read";
 
 export default function ReturnScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useGetReturnQuery(id);
+  useImmediateRefetch(query);
   const vendorReturn = query.currentData;
   useMarkCheckRead(vendorReturn);
 

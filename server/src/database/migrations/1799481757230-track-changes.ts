@@ -10,7 +10,7 @@ const ORDER_RESOURCES = `unnest(CASE WHEN state IN ('dispatched', 'delivered')
   THEN ARRAY['orders', 'stock'] ELSE ARRAY['orders'] END)`;
 
 // OFFSET 0 keeps each join an index look-up, whatever the table's size when it was planned.
-const CHANGE_QUERIES = {
+export const CHANGE_QUERIES = {
   account_movements: selectOwners("vendor_id", "movements"),
   daily_logs: selectOwners("vendor_id", "daily-logs", IS_OTHER_WRITE),
   delivery_counts: "SELECT vendor_id, unnest(ARRAY['orders', 'stock']) FROM changed_rows",

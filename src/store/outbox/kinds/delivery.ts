@@ -1,4 +1,5 @@
 import {
+  figureVersionSchema,
   getDeliveryEffect,
   missReasonSchema,
   type DeliveryEffect,
@@ -59,8 +60,12 @@ export const deliveryKind: WriteKind<DeliveryWrite> = {
     body: createInput(write),
   }),
   responseSchema: storedDeliverySchema
-    .extend({ daily_logs: storedRowsSchema })
-    .transform(({ daily_logs, ...delivery }) => ({ rows: daily_logs, delivery })),
+    .extend({ daily_logs: storedRowsSchema, figure_version: figureVersionSchema })
+    .transform(({ daily_logs, figure_version, ...delivery }) => ({
+      rows: daily_logs,
+      delivery,
+      figureVersion: figure_version,
+    })),
   predictLogChanges: (write) => predictDelivery(write)?.logChanges ?? [],
   listProducts: (write) => write.products,
 };

@@ -1,4 +1,4 @@
-import { getSaleChanges, type SaleInput } from "@dawnstand/contract";
+import { figureVersionSchema, getSaleChanges, type SaleInput } from "@dawnstand/contract";
 import { z } from "zod";
 import { storedProductSchema, storedRowsSchema } from "../saved-records";
 import { writeTargetShape, type WriteKind } from "./write-kind";
@@ -23,7 +23,9 @@ export const saleKind: WriteKind<SaleWrite> = {
     url: "/daily-logs/sales",
     body: createInput(write),
   }),
-  responseSchema: z.object({ items: storedRowsSchema }).transform(({ items }) => ({ rows: items })),
+  responseSchema: z
+    .object({ items: storedRowsSchema, figure_version: figureVersionSchema })
+    .transform(({ items, figure_version }) => ({ rows: items, figureVersion: figure_version })),
   predictLogChanges: (write) => getSaleChanges(createInput(write)),
   listProducts: (write) => [write.product],
 };
