@@ -5,6 +5,7 @@ import {
   getMonth,
   getMonthRange,
   getStartOfDay,
+  getToday,
 } from "@dawnstand/contract";
 import fc from "fast-check";
 import { expect, test } from "vitest";
@@ -46,4 +47,10 @@ test("the month before 31 March is the whole of February", () => {
     from: "2028-02-01",
     to: "2028-02-29",
   });
+});
+
+test("today changes at the zone's midnight, also between two calls a millisecond apart", () => {
+  const getTodayAt = (instant) => getToday({ now: new Date(instant), timeZone: "Asia/Kathmandu" });
+  expect(getTodayAt("2027-01-09T18:14:59.999Z")).toBe("2027-01-09");
+  expect(getTodayAt("2027-01-09T18:15:00.000Z")).toBe("2027-01-10");
 });

@@ -13,9 +13,11 @@ export interface Clock {
 }
 
 const DATE_FORMAT = "YYYY-MM-DD";
-const DAY_MS = 24 * 60 * 60 * 1000;
+const MINUTE_MS = 60 * 1000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+const todayByTimeZone = new Map<string, { epochMinute: number; date: CalendarDate }>();
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   let formatter = formattersByTimeZone.get(timeZone);
@@ -53,8 +55,15 @@ export function getCalendarDate(instant: Date | string, timeZone: string): Calen
   return getWallClock(instant, timeZone).format(DATE_FORMAT);
 }
 
-export function getToday(clock: Clock): CalendarDate {
-  return getCalendarDate(clock.now, clock.timeZone);
+/** Memoized by minute, because most requests and selectors call it and `Intl` is slow. */
+export function getToday({ now, timeZone }: Clock): CalendarDate {
+  const epochMinute = Math.floor(now.getTime() / MINUTE_MS);
+  let today = todayByTimeZone.get(timeZone);
+  if (today?.epochMinute !== epochMinute) {
+    today = { epochMinute, date: getCalendarDate(now, timeZone) };
+    todayByTimeZone.set(timeZone, today);
+  }
+  return today.date;
 }
 
 /** Returns the first instant of `date` in `timeZone`, also on the day of a clock change. */
