@@ -104,6 +104,22 @@ test("search follows a title that the back office changes", async () => {
   expect(await searchTitles("balcony")).toEqual(["Balcony Life"]);
 });
 
+test("search follows a description that the back office changes", async () => {
+  const { products, searchTitles } = await createCatalog([
+    { title: "Blooms", description: "Roses" },
+  ]);
+  await backOffice.update("products", products[0].id, { description: "Tulips" });
+  expect(await searchTitles("tulip")).toEqual(["Blooms"]);
+  expect(await searchTitles("rose")).toEqual([]);
+});
+
+test("an edition is listed once when two words of its description match", async () => {
+  const { searchTitles } = await createCatalog([
+    { title: "Blooms", description: "Rose, primrose" },
+  ]);
+  expect(await searchTitles("rose")).toEqual(["Blooms"]);
+});
+
 test("another distributor's edition of the same title is not found", async () => {
   await createCatalog([{ title: "Garden Life" }]);
   const { searchTitles } = await createCatalog([{ title: "Garden Life" }]);

@@ -1,9 +1,10 @@
 import { buildJsonPageColumns } from "../http/index.ts";
+import { buildPublicationMatches, type MatchVariant } from "./publication-matches.ts";
 
 /** Each combination is a statement of its own, whose plan holds only what the search needs. */
-export interface SearchVariant {
-  hasTrigram: boolean;
-  hasEdition: boolean;
+export interface SearchVariant extends MatchVariant {
+  hasKind: boolean;
+  hasCursor: boolean;
   isFeaturedOnly: boolean;
 }
 
@@ -19,31 +20,16 @@ const ITEM_COLUMNS = `
   id, distributor_id, publication_id, barcode, title, description, edition, edition_date,
   price::text, cover_url, get_displayed_kind(kind, edition_date, :today) AS kind, orderable`;
 
+// The subquery hides `:limit` from the planner, which would otherwise plan each search anew.
+// Planning takes longer than the search.
+const PAGE_LIMIT = "LIMIT (SELECT :limit + 1)";
+
 const OLDEST_FIRST = "ORDER BY edition_date, id DESC";
 
-const HAS_KIND = `(:kind::text IS NULL OR :kind = get_displayed_kind(kind, edition_date, :today))`;
-
-/** `terms` is the prefix of the parameters to use; see `SearchParameters`. */
-function rankTitle(terms: "query" | "title"): string {
-  return `CASE WHEN compact_title = :${terms}Compact THEN 0
-    WHEN title_words LIKE ALL (:${terms}Prefixes::text[]) THEN 1 ELSE 2 END`;
-}
-
-function selectPublications(
-  table: string,
-  rank: string,
-  columns: string,
-  condition: string,
-): string {
-  return `
-    SELECT ${rank} AS rank, compact_title, publication_id, ${columns}
-    FROM ${table} WHERE distributor_id = :distributorId AND ${condition}
-    GROUP BY 1, 2, 3 ORDER BY 1, 2, 3`;
-}
-
-function selectEditions(condition: string): string {
+function selectEditions(condition: string, hasKind: boolean): string {
   return `SELECT id, edition_date FROM products
-    WHERE publication_id = publication.publication_id AND ${condition} AND ${HAS_KIND}`;
+    WHERE publication_id = publication.publication_id AND ${condition}
+      ${hasKind ? "AND get_displayed_kind(kind, edition_date, :today) = :kind" : ""}`;
 }
 
 /** Returns the section of the editions on sale and next, and the section of the rest. */
@@ -62,18 +48,21 @@ function splitSections(publications: string, editions: string, hasEdition: boole
   ];
 }
 
-/** Ids descend, so they change sides in the comparison with the cursor. */
-function selectSection({ publications, editions, isFeatured }: Section, index: number): string {
+function selectSection(section: Section, index: number, hasCursor: boolean): string {
   const publicationKey = `${index}, rank, compact_title, publication.publication_id`;
   const afterPublicationKey = ":afterSection, :afterRank, :afterTitle, :afterPublicationId";
-  const dayOffset = isFeatured ? "edition_date - :today" : ":today - edition_date";
-  return `
+  const dayOffset = section.isFeatured ? "edition_date - :today" : ":today - edition_date";
+  const joinEditions = (editions: string) => `
     SELECT ${publicationKey}, ${dayOffset}, id
-    FROM ${publications} AS publication, LATERAL (
-      SELECT * FROM (${editions}) AS editions
-      WHERE (${publicationKey}, ${dayOffset}, :afterId) > (${afterPublicationKey}, :afterDayOffset, id)
-      LIMIT :limit + 1
-    ) AS edition
+    FROM ${section.publications} AS publication, LATERAL (${editions}) AS edition`;
+  const editions = `SELECT * FROM (${section.editions}) AS editions`;
+  if (!hasCursor) return joinEditions(`${editions} ${PAGE_LIMIT}`);
+
+  // Ids descend, so they change sides in the comparison with the cursor.
+  const laterEditions = `${editions}
+    WHERE (${publicationKey}, ${dayOffset}, :afterId) > (${afterPublicationKey}, :afterDayOffset, id)
+    ${PAGE_LIMIT}`;
+  return `${joinEditions(laterEditions)}
     WHERE ${index} >= :afterSection AND (${publicationKey}) >= (${afterPublicationKey})`;
 }
 
@@ -81,15 +70,14 @@ function selectSection({ publications, editions, isFeatured }: Section, index: n
  * Builds the statement for one page of a text search. Its sections run in order, a publication at a
  * time, and stop when the page is full, so the outer query must not sort them.
  */
-export function buildSearchSql({ hasTrigram, hasEdition, isFeaturedOnly }: SearchVariant): string {
-  const matchWords = (column: string) =>
-    `(${hasTrigram ? `${column} LIKE :trigramPattern AND` : ""} ${column} LIKE ALL (:otherPatterns::text[]))`;
-  const isTitleMatch = matchWords("title_words");
-  const titleKeys = "array_agg(title_key) AS keys";
-  const isNumberMatch = hasEdition ? "title_words LIKE ALL (:titleInfixes::text[])" : "false";
+export function buildSearchSql(variant: SearchVariant): string {
+  const { hasEdition, hasKind, hasCursor, isFeaturedOnly } = variant;
   const isInNumberSection = hasEdition ? "(has_number_match AND edition = :edition)" : "false";
-  const titleEditions = selectEditions("title_key = ANY (keys)");
-  const textEditions = selectEditions(`text_key = ANY (keys) AND NOT ${isInNumberSection}`);
+  const titleEditions = selectEditions("title_key = ANY (keys)", hasKind);
+  const textEditions = selectEditions(
+    `text_key = ANY (keys) AND NOT ${isInNumberSection}`,
+    hasKind,
+  );
 
   const sections = [
     ...splitSections("by_title", titleEditions, hasEdition),
@@ -104,32 +92,17 @@ export function buildSearchSql({ hasTrigram, hasEdition, isFeaturedOnly }: Searc
     const isSkipped =
       (isFeaturedOnly && !section.isFeatured) ||
       (!hasEdition && section.publications === "by_number");
-    return isSkipped ? [] : selectSection(section, index);
+    return isSkipped ? [] : selectSection(section, index, hasCursor);
   });
 
   return `
-    WITH by_title AS (${selectPublications(
-      "publication_titles",
-      rankTitle("query"),
-      titleKeys,
-      isTitleMatch,
-    )}), by_number AS (${selectPublications(
-      "publication_titles",
-      rankTitle("title"),
-      titleKeys,
-      `${isNumberMatch} AND NOT ${isTitleMatch}`,
-    )}), by_text AS (${selectPublications(
-      "publication_texts",
-      "0",
-      `array_agg(text_key) AS keys, bool_or(${isNumberMatch}) AS has_number_match`,
-      `${matchWords("full_text")} AND NOT ${isTitleMatch}`,
-    )})
+    WITH ${buildPublicationMatches(variant)}
     SELECT ${buildJsonPageColumns(
       ":today::date, section, rank, compact_title, item.publication_id, day_offset, item.id",
     )}
     FROM (
       SELECT *, row_number() OVER () AS position
-      FROM (${sectionQueries.join(" UNION ALL ")} LIMIT :limit + 1)
+      FROM (${sectionQueries.join(" UNION ALL ")} ${PAGE_LIMIT})
         AS page (section, rank, compact_title, group_id, day_offset, product_id)
     ) AS matches, LATERAL (SELECT ${ITEM_COLUMNS} FROM products WHERE id = product_id LIMIT 1) AS item`;
 }

@@ -37,7 +37,8 @@ const sortKeySchema = z.tuple([
 
 interface SearchParameters extends ReturnType<typeof buildCursorParameters> {
   distributorId: string;
-  trigramPattern: string | null;
+  firstPattern: string;
+  secondPattern: string;
   otherPatterns: string[];
   /** The `query` parameters hold every word, and the `title` ones all but the edition number. */
   queryPrefixes: string[];
@@ -75,9 +76,13 @@ function buildCursorParameters(cursor: string | undefined, currentDate: Calendar
   };
 }
 
-/** Returns the longest word that a trigram index can look up, as the likeliest to be rare. */
-function findIndexableWord(words: string[]): string | undefined {
-  return words.filter((word) => TRIGRAM.test(word)).sort((a, b) => b.length - a.length)[0];
+const hasTrigram = (word: string) => TRIGRAM.test(word);
+
+/** Puts first the words that an index can look up, and of those the longest, as likelier to be rare. */
+function sortForLookup(words: string[]): string[] {
+  return words.toSorted(
+    (a, b) => Number(hasTrigram(b)) - Number(hasTrigram(a)) || b.length - a.length,
+  );
 }
 
 const createPrefixPattern = (word: string) => createLikePattern(` ${word}`);
@@ -89,18 +94,22 @@ export async function searchByText(
   { words, edition }: SearchQuery,
   query: ProductQuery,
 ): Promise<string> {
-  const indexableWord = findIndexableWord(words);
+  const [firstPattern = "%", secondPattern = "%", ...otherPatterns] =
+    sortForLookup(words).map(createLikePattern);
   const titleWords = edition?.titleWords ?? [];
   const selectPage = getStatement({
-    hasTrigram: indexableWord !== undefined,
+    wordCount: Math.min(words.length, 2),
+    indexableCount: Math.min(words.filter(hasTrigram).length, 2),
     hasEdition: edition !== null,
+    hasKind: query.kind !== undefined,
+    hasCursor: query.after !== undefined,
     isFeaturedOnly: query.editions === "featured",
   });
   const rows = await selectPage(manager, {
-    ...buildCursorParameters(query.after, getToday(scope)),
     distributorId: scope.distributorId,
-    trigramPattern: indexableWord ? createLikePattern(indexableWord) : null,
-    otherPatterns: words.filter((word) => word !== indexableWord).map(createLikePattern),
+    firstPattern,
+    secondPattern,
+    otherPatterns,
     queryPrefixes: words.map(createPrefixPattern),
     queryCompact: getCompactTitle(words.join("")),
     titleInfixes: titleWords.map(createLikePattern),
@@ -109,6 +118,7 @@ export async function searchByText(
     edition: edition?.number ?? null,
     kind: query.kind ?? null,
     limit: query.limit,
+    ...buildCursorParameters(query.after, getToday(scope)),
   });
   return serializeJsonPage(rows);
 }
