@@ -14,7 +14,12 @@ import {
 import { Injectable } from "@nestjs/common";
 import { Any, EntityManager } from "typeorm";
 import { ProductEntity } from "../database/entities/product.entity.ts";
-import { lockVendorRows, prepareQuery, WriteTransactions } from "../database/index.ts";
+import {
+  awaitPipeline,
+  lockVendorRows,
+  prepareQuery,
+  WriteTransactions,
+} from "../database/index.ts";
 import { enforceRule, NotFoundError, type VendorScope } from "../http/index.ts";
 import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
 import { ProductsService } from "../products/products.service.ts";
@@ -90,8 +95,10 @@ export class DailyLogsService {
 
   recordSale(scope: VendorScope, input: SaleInput): Promise<SavedSale> {
     return this.writes.run(scope, async (manager) => {
-      await this.products.assertProductsInCatalog(manager, scope, [input]);
-      await this.lockDailyLog(manager, scope, input);
+      await awaitPipeline([
+        this.products.assertProductsInCatalog(manager, scope, [input]),
+        this.lockDailyLog(manager, scope, input),
+      ]);
       const changes = getSaleChanges(input);
       const { figureVersion } = await this.logRows.saveChanges(manager, scope, input.date, changes);
       const log = await this.loadSavedRows(manager, scope, input, [input]);
@@ -101,9 +108,11 @@ export class DailyLogsService {
 
   /** Throws unless the log is the vendor's and still editable. */
   private async lockDailyLog(manager: EntityManager, scope: VendorScope, key: DailyLogKey) {
-    await this.pointsOfSale.assertOwnPointOfSale(manager, scope, key.pos_id);
+    await awaitPipeline([
+      this.pointsOfSale.assertOwnPointOfSale(manager, scope, key.pos_id),
+      lockVendorRows(manager, scope, "daily_logs"),
+    ]);
     enforceRule(checkLogDate(key.date, scope), "date");
-    await lockVendorRows(manager, scope, "daily_logs");
   }
 
   private async loadSavedRows(
@@ -113,12 +122,10 @@ export class DailyLogsService {
     rows: { product_id: string }[],
   ): Promise<DailyLog> {
     const productIds = rows.map((row) => row.product_id);
-    const items = await this.logRows.loadRows(manager, scope, { date, posId: pos_id, productIds });
-    const sales = await selectSalesByPrice(manager, {
-      vendorId: scope.vendorId,
-      posId: pos_id,
-      date,
-    });
+    const [items, sales] = await awaitPipeline([
+      this.logRows.loadRows(manager, scope, { date, posId: pos_id, productIds }),
+      selectSalesByPrice(manager, { vendorId: scope.vendorId, posId: pos_id, date }),
+    ]);
     return { pos_id, date, items, next: null, sales_total: calculateSalesTotal(sales) };
   }
 }

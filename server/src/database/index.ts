@@ -1,4 +1,5 @@
 export { NewerThan, OlderThan, type SqlInterval } from "./age-operators.ts";
+export { awaitPipeline } from "./await-pipeline.ts";
 export { isUniqueViolation } from "./database-errors.ts";
 export { deleteBatch } from "./delete-batch.ts";
 export { createLikePattern } from "./create-like-pattern.ts";

@@ -5,6 +5,7 @@ import pRetry from "p-retry";
 import { EntityManager } from "typeorm";
 import { FairQueue } from "../fair-queue.ts";
 import { Settings } from "../settings.ts";
+import { awaitPipeline } from "./await-pipeline.ts";
 import { isLockTimeout } from "./database-errors.ts";
 import { prepareQuery } from "./prepare-query.ts";
 
@@ -47,8 +48,8 @@ export class WriteScheduler {
     const runAttempt = () =>
       this.attemptQueue.runTask(vendorId, () =>
         this.manager.transaction(async (manager) => {
-          await setLockTimeout(manager, {});
-          return write(manager);
+          const [, result] = await awaitPipeline([setLockTimeout(manager, {}), write(manager)]);
+          return result;
         }),
       );
 

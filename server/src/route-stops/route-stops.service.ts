@@ -13,7 +13,12 @@ import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { LogRowsService } from "../daily-logs/log-rows.service.ts";
 import { RoundEntity } from "../database/entities/round.entity.ts";
-import { lockVendorRows, WriteTransactions, type FigureFilter } from "../database/index.ts";
+import {
+  awaitPipeline,
+  lockVendorRows,
+  WriteTransactions,
+  type FigureFilter,
+} from "../database/index.ts";
 import { enforceRule, type VendorScope } from "../http/index.ts";
 import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
 import { ProductsService } from "../products/products.service.ts";
@@ -59,8 +64,10 @@ export class RouteStopsService {
 
   setDelivery(scope: VendorScope, id: string, input: DeliveryInput): Promise<SavedDelivery> {
     return this.writes.run(scope, async (manager) => {
-      await this.pointsOfSale.assertOwnPointOfSale(manager, scope, input.pos_id);
-      const day = await resolveSubscriberDay(manager, scope, id, input);
+      const [, day] = await awaitPipeline([
+        this.pointsOfSale.assertOwnPointOfSale(manager, scope, input.pos_id),
+        resolveSubscriberDay(manager, scope, id, input),
+      ]);
       const { date } = day;
       enforceRule(checkLogDate(date, scope));
 
@@ -77,9 +84,12 @@ export class RouteStopsService {
       const productIds = [stop, savedStop].flatMap(listProductIds);
       let figureVersion: number | undefined;
       if (effect) {
-        figureVersion = await saveMark(manager, { ...savedStop, mark_id, tapped_stop_ids }, id);
+        const [version, products] = await awaitPipeline([
+          saveMark(manager, { ...savedStop, mark_id, tapped_stop_ids }, id),
+          this.products.loadProductsById(manager, scope, productIds),
+        ]);
+        figureVersion = version;
         // An array has no foreign key, so the back office can delete a product that a stop lists.
-        const products = await this.products.loadProductsById(manager, scope, productIds);
         const changes = effect.logChanges.filter((change) => products.has(change.product_id));
         await this.logRows.saveChanges(manager, scope, date, changes);
       }

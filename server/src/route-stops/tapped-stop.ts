@@ -7,7 +7,7 @@ import {
 } from "@dawnstand/contract";
 import type { EntityManager } from "typeorm";
 import { DeliveryMarkEntity } from "../database/entities/delivery-mark.entity.ts";
-import { prepareQuery } from "../database/index.ts";
+import { awaitPipeline, prepareQuery } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 import { loadSubscriberStops, type StoredStop, type SubscriberDay } from "./stop-rows.ts";
 
@@ -68,8 +68,11 @@ export async function lockTappedStop(
   day: SubscriberDay,
   tap: Tap,
 ): Promise<StoredStop> {
-  const lockedRows = await lockStops(manager, day);
-  const stop = findTappedStop(await loadSubscriberStops(manager, scope, day), tap);
+  const [lockedRows, stops] = await awaitPipeline([
+    lockStops(manager, day),
+    loadSubscriberStops(manager, scope, day),
+  ]);
+  const stop = findTappedStop(stops, tap);
   if (stop && lockedRows.some(({ id }) => id === stop.id)) return stop;
 
   // An uncommitted insert has no row to lock, but its foreign key holds a lock on the subscriber.
