@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { getTestInstant } from "../support/back-office.ts";
+import { getTestDate, getTestInstant } from "../support/back-office.ts";
 import { createReturnInput, signInWithReturnableDelivery } from "../support/scenarios.ts";
 import { setUpTestServer } from "../support/test-server.ts";
 
@@ -35,6 +35,18 @@ test("a listed form values the vendor's unsold copies at cover price", async () 
 
   const { body } = await client.get("/return-forms");
   expect(body.items).toMatchObject([{ unsold_count: 3, unsold_value: "7.50", return_id: null }]);
+});
+
+test.each([
+  ["before", -20],
+  ["in", -3],
+  ["after", 0],
+])("a form has the copies of an edition dated %s its period", async (_position, dayOffset) => {
+  const { client, form, product } = await signInWithReturnableDelivery(server);
+  await backOffice.update("products", product.id, { edition_date: getTestDate(dayOffset) });
+
+  const { body } = await client.get(`/return-forms/${form.id}`);
+  expect(body.items).toMatchObject([{ cap: 10, unsold: 10 }]);
 });
 
 test("sales lower a product's unsold copies but not its cap", async () => {

@@ -53,6 +53,18 @@ describe("GET /suggestions", () => {
     expect(await listSuggestions()).toMatchObject([{ qty: 23, forecast: { edition_count: 3 } }]);
   });
 
+  test("compares a weekly's latest eight editions with known sales", async () => {
+    await addHistory(12);
+    await backOffice.query("DELETE FROM daily_logs WHERE pos_id = $1 AND date = ANY ($2)", [
+      kiosk.id,
+      [getTestDate(-15), getTestDate(-22)],
+    ]);
+    await addEdition(6);
+    expect(await listSuggestions()).toMatchObject([
+      { forecast: { edition_count: 8, average_sold: 16 } },
+    ]);
+  });
+
   /** Adds an off-sale edition of 30 copies, of which `qty` were damaged or lost. */
   async function addAdjustedEdition(reason, qty, counter_sold) {
     const edition = await addEdition(-29);

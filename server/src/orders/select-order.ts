@@ -46,7 +46,7 @@ export const selectOrder = prepareQuery<
       SELECT line_id AS id, qty, delivered_qty, counted_qty, note, is_removed,
         coalesce(unit_price::text, price) AS unit_price, unit_cost::text, product
       FROM list_counted_lines(:id), LATERAL (
-        SELECT ${PRODUCT_JSON_COLUMNS} FROM products WHERE id = product_id OFFSET 0
+        SELECT ${PRODUCT_JSON_COLUMNS} FROM products WHERE id = product_id
       ) AS product
       ORDER BY seq, title, product_id, line_index`)} AS lines
   FROM orders WHERE id = :id AND vendor_id = :vendorId`);

@@ -9,7 +9,7 @@ export const selectRoundSummary = prepareQuery<
   { vendorId: string; date: CalendarDate },
   Pick<DeliveryRoute, "pos_id" | "changes">
 >(`
-  WITH route_dates AS (
+  WITH route_dates AS MATERIALIZED (
     SELECT ARRAY(
       SELECT :date::date - 7 * week FROM generate_series(0, ${COMPARED_WEEK_COUNT}) AS week
       WHERE EXISTS (

@@ -17,6 +17,7 @@ const IS_RELEASED = "kind = 'future' AND edition_date <= :date";
 const NEAREST_FIRST = "edition_date > :date, abs(edition_date - :date), edition DESC";
 const EDITION_RANK = `row_number() OVER (PARTITION BY publication_id ORDER BY ${NEAREST_FIRST})`;
 
+/** One index range for each kind: with OR, the scan first passes every announced edition. */
 const selectNewestEditions = (kindCondition: string) => `(
   SELECT id, publication_id, title, edition, edition_date FROM products
   WHERE distributor_id = :distributorId AND ${kindCondition}
@@ -31,10 +32,10 @@ interface AssortmentParameters {
   dayStart: Date;
 }
 
-type AssortmentRow = ProductRow & Omit<AssortmentItem, "product" | "stock">;
+export type RankedEdition = { id: string } & Pick<AssortmentItem, "is_carried" | "recent_sold">;
 
 /** Aggregates the route, the deliveries and the logs into one ranking of editions. */
-export const selectAssortment = prepareQuery<AssortmentParameters, AssortmentRow>(`
+export const selectRankedEditions = prepareQuery<AssortmentParameters, RankedEdition>(`
   WITH routed AS (
     SELECT DISTINCT unnest(product_ids) AS id FROM route_stops WHERE vendor_id = :vendorId AND date = :date
   ),
@@ -90,7 +91,7 @@ export const selectAssortment = prepareQuery<AssortmentParameters, AssortmentRow
       WHERE is_logged AND (kind = 'current' OR ${IS_RELEASED})
   ),
   carried AS (
-    SELECT id, row_number() OVER (
+    SELECT id, sold, row_number() OVER (
       ORDER BY edition_rank > 1 AND id NOT IN (SELECT id FROM routed),
         coalesce(sold, 0) DESC, title, publication_id, edition_rank) AS position
     FROM (
@@ -106,25 +107,29 @@ export const selectAssortment = prepareQuery<AssortmentParameters, AssortmentRow
     ORDER BY edition_date DESC, id DESC LIMIT ${CATALOG_SCAN_LIMIT}
   ),
   others AS (
-    SELECT id, row_number() OVER (ORDER BY edition_rank, title, id) AS position
+    SELECT id, sold, row_number() OVER (ORDER BY edition_rank, title, id) AS position
     FROM (
-      SELECT * FROM (SELECT id, title, ${EDITION_RANK} AS edition_rank FROM current_editions) AS ranked
+      SELECT * FROM (
+        SELECT id, publication_id, title, ${EDITION_RANK} AS edition_rank FROM current_editions
+      ) AS ranked
       WHERE id NOT IN (SELECT id FROM carried_ids)
       ORDER BY edition_rank, title, id LIMIT ${OTHER_LIMIT}
     ) AS first_others
+    LEFT JOIN publications USING (publication_id)
   )
-  SELECT ${PRODUCT_COLUMNS}, is_carried, coalesce(publications.sold, 0) AS recent_sold,
-    EXISTS (
-      SELECT FROM products AS neighbor
-      WHERE neighbor.publication_id = products.publication_id
-        AND neighbor.edition_date <> products.edition_date
-        AND neighbor.edition_date BETWEEN products.edition_date - ${DAILY_GAP_DAY_COUNT}
-          AND products.edition_date + ${DAILY_GAP_DAY_COUNT}
-    ) AS is_daily
-  FROM (
-    SELECT id, position, true AS is_carried FROM carried
-    UNION ALL SELECT id, position, false FROM others
-  ) AS listed
-  JOIN products USING (id)
-  LEFT JOIN publications USING (publication_id)
+  SELECT id, is_carried, coalesce(sold, 0) AS recent_sold
+  FROM (SELECT *, true AS is_carried FROM carried UNION ALL SELECT *, false FROM others) AS listed
   ORDER BY is_carried DESC, position`);
+
+export const selectEditions = prepareQuery<
+  { productIds: string[] },
+  ProductRow & Pick<AssortmentItem, "is_daily">
+>(`
+  SELECT ${PRODUCT_COLUMNS}, EXISTS (
+    SELECT FROM products AS neighbor
+    WHERE neighbor.publication_id = products.publication_id
+      AND neighbor.edition_date <> products.edition_date
+      AND neighbor.edition_date BETWEEN products.edition_date - ${DAILY_GAP_DAY_COUNT}
+        AND products.edition_date + ${DAILY_GAP_DAY_COUNT}
+  ) AS is_daily
+  FROM products WHERE id = ANY (:productIds)`);

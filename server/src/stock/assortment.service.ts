@@ -13,8 +13,10 @@ import { EntityManager } from "typeorm";
 import { mapProductRow } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
-import { selectAssortment } from "./assortment-queries.ts";
+import { type RankedEdition, selectEditions, selectRankedEditions } from "./assortment-queries.ts";
 import { StockService } from "./stock.service.ts";
+
+type NextDayItem = NonNullable<Assortment["next_day"]>[number];
 
 @Injectable()
 export class AssortmentService {
@@ -31,39 +33,51 @@ export class AssortmentService {
   async listAssortment(scope: VendorScope, query: AssortmentQuery): Promise<Assortment> {
     const { pos_id: posId, date } = query;
     await this.pointsOfSale.assertOwnPointOfSale(this.manager, scope, posId);
-    const rows = await this.rankEditions(scope, posId, date);
-    const nextDayRows = query.include && (await this.rankEditions(scope, posId, addDays(date, 1)));
-    const productIds = [...new Set([...rows, ...(nextDayRows ?? [])].map((row) => row.id))];
+    const ranking = await this.rankEditions(scope, posId, date);
+    const nextDayRanking =
+      query.include && (await this.rankEditions(scope, posId, addDays(date, 1)));
+    const productIds = new Set([...ranking, ...(nextDayRanking ?? [])].map(({ id }) => id));
+    const editions = await this.loadEditions(scope, posId, [...productIds]);
+
+    /** Drops an edition that the back office has deleted since it was ranked. */
+    function mapItem({ id, is_carried, recent_sold }: RankedEdition): AssortmentItem | [] {
+      const edition = editions.get(id);
+      if (!edition) return [];
+      const { product, is_daily, stock } = edition;
+      return { product, is_carried, is_daily, recent_sold, stock };
+    }
+
+    const items = ranking.flatMap(mapItem);
+    const indexesById = new Map(items.map(({ product }, index) => [product.id, index]));
+    const nextDayItems = nextDayRanking?.flatMap<NextDayItem>((edition) => {
+      const { id, is_carried, recent_sold } = edition;
+      const index = indexesById.get(id);
+      return index === undefined ? mapItem(edition) : { index, is_carried, recent_sold };
+    });
+    return { items, next: null, next_day: nextDayItems };
+  }
+
+  /** Loads the fields of an item that do not depend on the date, by product id. */
+  private async loadEditions(scope: VendorScope, posId: string, productIds: string[]) {
+    const rows = await selectEditions(this.manager, { productIds });
     const levels = await this.stock.loadStockLevels(this.manager, scope, productIds, posId, {
       withSources: true,
     });
-
     const today = getToday(scope);
-    function mapItem(row: (typeof rows)[number]): AssortmentItem {
-      const level = levels.get(row.id);
-      // The app needs a source that was undone or recounted to 0, to replace the one in its outbox.
-      const hasChangedSource = level?.sources.some((source) => source.changed_at);
-      return {
-        product: mapProductRow(row, today),
-        is_carried: row.is_carried,
-        is_daily: row.is_daily,
-        recent_sold: row.recent_sold,
-        stock: level && (hasStockHistory(level) || hasChangedSource) ? level : null,
-      };
-    }
-
-    const indexesById = new Map(rows.map((row, index) => [row.id, index]));
-    const nextDayItems = nextDayRows?.map((row) => {
-      const { id, is_carried, recent_sold } = row;
-      const index = indexesById.get(id);
-      return index === undefined ? mapItem(row) : { index, is_carried, recent_sold };
-    });
-    return { items: rows.map(mapItem), next: null, next_day: nextDayItems };
+    return new Map(
+      rows.map((row) => {
+        const level = levels.get(row.id);
+        // The app needs a source that was undone or recounted to 0, to replace the one in its outbox.
+        const hasChangedSource = level?.sources.some((source) => source.changed_at);
+        const stock = level && (hasStockHistory(level) || hasChangedSource) ? level : null;
+        return [row.id, { product: mapProductRow(row, today), is_daily: row.is_daily, stock }];
+      }),
+    );
   }
 
   private rankEditions(scope: VendorScope, posId: string, date: CalendarDate) {
     const { vendorId, distributorId } = scope;
     const dayStart = getStartOfDay(date, scope.timeZone);
-    return selectAssortment(this.manager, { vendorId, posId, distributorId, date, dayStart });
+    return selectRankedEditions(this.manager, { vendorId, posId, distributorId, date, dayStart });
   }
 }

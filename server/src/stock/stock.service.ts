@@ -44,7 +44,7 @@ function compareSources(left: StockSource, right: StockSource): number {
   return left.id + left.pos_id < right.id + right.pos_id ? -1 : 1;
 }
 
-/** Hot path: spreading `row` instead took a third of the server's CPU time for an assortment. */
+/** Hot path: spreading `row` instead took a quarter of the server's CPU time for an assortment. */
 function mapStockLevel(
   row: StockLevelRow,
   posId: string | null,

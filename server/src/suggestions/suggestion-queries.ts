@@ -40,7 +40,7 @@ export const selectPublicationHistories = prepareQuery<
     SELECT publication_id, edition.*, EXISTS (
       SELECT FROM daily_logs
       WHERE product_id = edition.id AND vendor_id = :vendorId
-        -- IS TRUE keeps the planner off the indexes of the point of sale's whole history.
+        -- Without IS TRUE, the planner hashes every log that the point of sale has ever had.
         AND (pos_id = :posId AND counter_sold + subscription_delivered > 0) IS TRUE
     ) AS has_sales
     FROM unnest(:publicationIds::uuid[]) AS listed (publication_id), LATERAL (
@@ -49,6 +49,7 @@ export const selectPublicationHistories = prepareQuery<
       ORDER BY edition_date DESC LIMIT ${FORECAST_HISTORY_LENGTH + 1}
     ) AS edition WHERE next_date IS NOT NULL
   ), measured_ids AS (
+    -- The editions that a forecast compares, and those without sales, whose stock decides if they count.
     SELECT id FROM (
       SELECT *, count(*) FILTER (WHERE has_sales) OVER (
         PARTITION BY publication_id ORDER BY edition_date DESC ROWS UNBOUNDED PRECEDING) AS position
