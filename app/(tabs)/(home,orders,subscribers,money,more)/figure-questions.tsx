@@ -7,18 +7,15 @@ import { EmptyView } from "@/src/components/ui/EmptyView";
 import { RowList } from "@/src/components/ui/RowList";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
 import { Typography } from "@/src/components/ui/Typography";
-import { useDebouncedValue } from "@/src/hooks/use-debounced-value";
+import { useHasJustChanged } from "@/src/hooks/use-has-just-changed";
 import { useAppSelector } from "@/src/store/hooks";
 import { selectAllQuestions } from "@/src/store/outbox/questions";
-
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 export default function FigureQuestionsScreen() {
   const { t } = useTranslation();
   const questions = useAppSelector(selectAllQuestions);
   // The next card moves under the finger, where a double tap would answer it unread.
-  const hasJustMoved =
-    useDebouncedValue(questions.length, DOUBLE_TAP_INTERVAL_MS) !== questions.length;
+  const hasJustMoved = useHasJustChanged(questions.length);
 
   return (
     <ScreenFrame title={t("figureQuestions.title")}>

@@ -6,9 +6,9 @@ import { useFormatters } from "@/src/hooks/use-formatters";
 import { useAppDispatch } from "@/src/store/hooks";
 import { undoHoldTap, type HoldTap } from "@/src/store/reservations/reservation-writes";
 
-type Props = { tap: HoldTap; onUndone: () => void };
+type Props = { tap: HoldTap; canUndo: boolean; onUndone: () => void };
 
-export function UndoHoldNotice({ tap, onUndone }: Props) {
+export function UndoHoldNotice({ tap, canUndo, onUndone }: Props) {
   const { tapKind, product, reservation } = tap;
   const { customer, qty } = reservation;
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function UndoHoldNotice({ tap, onUndone }: Props) {
   useAnnouncement(`${text}, ${detail}`);
 
   async function undoTap() {
-    if (await dispatch(undoHoldTap(tap))) onUndone();
+    if (canUndo && (await dispatch(undoHoldTap(tap)))) onUndone();
   }
 
   return (

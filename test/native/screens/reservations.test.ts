@@ -1,7 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/src/hooks/use-has-just-changed";
 import { addStockedStand } from "../../support/scenarios";
 import {
+  advanceTime,
   app,
   backend,
   backOffice,
@@ -50,11 +52,14 @@ test("collecting takes 3 taps from Today, and records the sale", async () => {
   expect(getTexts("task-reservation")).toEqual([]);
 });
 
-test("Undo takes back a collection and its sale", async () => {
+test("Undo takes back a collection and its sale, but not on a double tap", async () => {
   await reserveMagazine();
   await app.signIn(stand.vendor, "/reservations");
 
   await pressAll(["reservation-row", "reservation-collect", "reservation-saved-action"]);
+  expect(getTexts("reservation-row")).toEqual([]);
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  await press("reservation-saved-action");
 
   expect(getText("reservation-row")).toContain("Put aside");
   expect(await stand.readLogRows()).toMatchObject([{ counter_sold: 0 }]);

@@ -12,6 +12,7 @@ import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-
 import { useHolds } from "@/src/hooks/reservations/use-holds";
 import { useToday } from "@/src/hooks/use-clock";
 import { useFilterText } from "@/src/hooks/use-filter-text";
+import { useHasJustChanged } from "@/src/hooks/use-has-just-changed";
 import type { HoldTap } from "@/src/store/reservations/reservation-writes";
 import { searchHolds } from "@/src/utils/reservations/search-holds";
 
@@ -24,6 +25,8 @@ export default function ReservationsScreen() {
   const [openHoldId, setOpenHoldId] = useState<string>();
   const openHold = holds.find(({ id }) => id === openHoldId);
   const [lastTap, setLastTap] = useState<HoldTap>();
+  // Undo appears where Collected was, so a double tap would take the sale back.
+  const canUndo = !useHasJustChanged(lastTap);
   const today = useToday();
   const emptyKey = filterText ? "noMatch" : "empty";
 
@@ -32,7 +35,7 @@ export default function ReservationsScreen() {
   const footer = (
     <>
       {lastTap?.date === today && (
-        <UndoHoldNotice tap={lastTap} onUndone={() => setLastTap(undefined)} />
+        <UndoHoldNotice tap={lastTap} canUndo={canUndo} onUndone={() => setLastTap(undefined)} />
       )}
       <PillButton
         label={t("reservations.add")}
