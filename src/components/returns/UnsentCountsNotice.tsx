@@ -2,7 +2,9 @@ import type { VendorReturn } from "@dawnstand/contract";
 import { skipToken } from "@reduxjs/toolkit/query/react";
 import { useTranslation } from "react-i18next";
 import { useGetReturnFormQuery } from "@/src/api/return-forms";
+import { MenuRow } from "@/src/components/ui/MenuRow";
 import { Notice } from "@/src/components/ui/Notice";
+import { RowGroup } from "@/src/components/ui/RowGroup";
 import { usePointOfSaleNames } from "@/src/hooks/points-of-sale/use-point-of-sale-names";
 import { useDraft } from "@/src/hooks/use-draft";
 import { useAppDispatch } from "@/src/store/hooks";
@@ -26,17 +28,24 @@ export function UnsentCountsNotice({ vendorReturn: { form_id, state, counts, pro
   const productsById = new Map(
     [...products, ...formProducts].map((product) => [product.id, product]),
   );
-  const lines = edits.map(({ productId, posId, qty, submittedQty }) => {
-    const row = describeReturnRow(t, productsById.get(productId), getStandName(posId));
-    return t("returns.detail.unsentRow", { row, qty, submittedQty });
-  });
   return (
-    <Notice
-      tone="amber"
-      text={t("returns.detail.unsent", { count: edits.length })}
-      detail={lines.join("\n")}
-      action={{ label: t("common.dismiss"), onPress: () => dispatch(clearReturnDraft(form_id)) }}
-      testID="return-unsent"
-    />
+    <>
+      <Notice
+        tone="amber"
+        text={t("returns.detail.unsent", { count: edits.length })}
+        action={{ label: t("common.dismiss"), onPress: () => dispatch(clearReturnDraft(form_id)) }}
+        testID="return-unsent"
+      />
+      <RowGroup>
+        {edits.map(({ productId, posId, qty, submittedQty }) => (
+          <MenuRow
+            key={`${productId}/${posId}`}
+            title={describeReturnRow(t, productsById.get(productId), getStandName(posId))}
+            subtitle={t("returns.detail.unsentFigures", { qty, submittedQty })}
+            testID="return-unsent-row"
+          />
+        ))}
+      </RowGroup>
+    </>
   );
 }

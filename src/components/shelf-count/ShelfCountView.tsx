@@ -14,6 +14,7 @@ import { useLogDate } from "@/src/hooks/record-day/use-log-date";
 import { useShelfItems, type ShelfItem } from "@/src/hooks/shelf-count/use-shelf-items";
 import { useClock, useToday } from "@/src/hooks/use-clock";
 import { useFormatters } from "@/src/hooks/use-formatters";
+import { createThemedStyles } from "@/src/hooks/use-theme";
 import { countDraft } from "@/src/store/record-day/count-drafts";
 import { ShelfCountFooter } from "./ShelfCountFooter";
 import { ShelfCountRow } from "./ShelfCountRow";
@@ -22,6 +23,7 @@ type Props = { pointOfSale: PointOfSale };
 
 export function ShelfCountView({ pointOfSale }: Props) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatDate } = useFormatters();
   const today = useToday();
   const { date, setDate, unsavedDates } = useLogDate(countDraft, pointOfSale.id);
@@ -72,7 +74,11 @@ export function ShelfCountView({ pointOfSale }: Props) {
               unsavedDates={unsavedDates}
               onDateChange={setDate}
             />
-            {items.length > 0 && <Typography variant="caption">{t("shelfCount.hint")}</Typography>}
+            {items.length > 0 && (
+              <Typography variant="caption" style={styles.hint}>
+                {t("shelfCount.hint")}
+              </Typography>
+            )}
           </>
         }
         expectedHeading={t("shelfCount.toSell")}
@@ -88,3 +94,5 @@ export function ShelfCountView({ pointOfSale }: Props) {
     </ScreenFrame>
   );
 }
+
+const useStyles = createThemedStyles(({ space }) => ({ hint: { marginBottom: space.sm } }));

@@ -105,7 +105,7 @@ export const returns = {
     unsent_one: "This return was submitted without {{count, number}} figure entered on this phone.",
     unsent_other:
       "This return was submitted without {{count, number}} figures entered on this phone.",
-    unsentRow: "{{row}}: {{qty, number}} entered, {{submittedQty, number}} submitted",
+    unsentFigures: "{{qty, number}} entered, {{submittedQty, number}} submitted",
     unlistedEdition: "Unlisted edition",
     title: "Return",
     reference: "Ref. {{reference}}",

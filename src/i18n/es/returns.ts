@@ -108,8 +108,7 @@ export const returns: typeof english = {
     unsent_one: "Esta devolución se envió sin {{count, number}} cifra anotada en este teléfono.",
     unsent_other:
       "Esta devolución se envió sin {{count, number}} cifras anotadas en este teléfono.",
-    unsentRow:
-      "{{row}}: {{qty, number}} en este teléfono, {{submittedQty, number}} en la devolución",
+    unsentFigures: "{{qty, number}} en este teléfono, {{submittedQty, number}} en la devolución",
     unlistedEdition: "Edición fuera de la lista",
     title: "Devolución",
     reference: "Ref. {{reference}}",

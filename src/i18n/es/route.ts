@@ -52,7 +52,7 @@ export const route: typeof english = {
   filters: {
     label: "Paradas que se muestran",
     all: "Todas",
-    owed: "Pendientes · {{count, number}}",
+    owed: "Con faltas · {{count, number}}",
     empty: {
       title: "No queda nada pendiente",
       message: "Una parada aparece aquí cuando no le dejas todos sus ejemplares.",
@@ -71,7 +71,7 @@ export const route: typeof english = {
   late: {
     title: "¿Qué título llega tarde?",
     explanation:
-      "Cada toque en una parada entregará sus otros títulos. Lleva el que falta en un segundo viaje, desde Pendientes.",
+      "Cada toque en una parada entregará sus otros títulos. Lleva el que falta en un segundo viaje, desde «Con faltas».",
     isLate: "Este título llega tarde",
     pill: "Llega tarde: {{titles}}",
   },
