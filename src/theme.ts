@@ -75,7 +75,16 @@ const metrics = {
 };
 
 type ColorRole =
-  "paper" | "sheet" | "well" | "ink" | "softInk" | "accent" | "onAccent" | "scrim" | "transparent";
+  | "paper"
+  | "sheet"
+  | "well"
+  | "outline"
+  | "ink"
+  | "softInk"
+  | "accent"
+  | "onAccent"
+  | "scrim"
+  | "transparent";
 
 export type Theme = typeof metrics & {
   scheme: "light" | "dark";
@@ -91,6 +100,7 @@ export const dayTheme: Theme = {
     paper: "#FAE8D0",
     sheet: "#FFF8EF",
     well: "#F4DCBF",
+    outline: "#A07C62",
     ink: "#46271D",
     softInk: "#77503C",
     accent: "#A3432A",
@@ -118,6 +128,7 @@ export const nightTheme: Theme = {
     paper: "#1F1512",
     sheet: "#2E201B",
     well: "#3D2B24",
+    outline: "#876B5B",
     ink: "#F9EAD9",
     softInk: "#CDB09A",
     accent: "#F29A72",

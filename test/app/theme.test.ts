@@ -2,6 +2,7 @@ import { describe, expect, test } from "vitest";
 import { dayTheme, nightTheme } from "@/src/theme";
 
 const WCAG_AA_CONTRAST = 4.5;
+const WCAG_NON_TEXT_CONTRAST = 3;
 
 function getLuminance(hexColor: string) {
   const [red, green, blue] = hexColor
@@ -11,10 +12,10 @@ function getLuminance(hexColor: string) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-function expectReadable(text: string, background: string) {
+function expectReadable(text: string, background: string, minContrast = WCAG_AA_CONTRAST) {
   const luminances = [getLuminance(text), getLuminance(background)];
   const contrast = (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
-  expect(contrast, `${text} on ${background}`).toBeGreaterThanOrEqual(WCAG_AA_CONTRAST);
+  expect(contrast, `${text} on ${background}`).toBeGreaterThanOrEqual(minContrast);
 }
 
 describe.each([dayTheme, nightTheme])(
@@ -25,6 +26,10 @@ describe.each([dayTheme, nightTheme])(
       for (const text of [color.ink, color.softInk, color.accent, ...toneTexts]) {
         expectReadable(text, color[surface]);
       }
+    });
+
+    test.each(["paper", "sheet"])("a field's outline is visible on %s", (surface) => {
+      expectReadable(color.outline, color[surface], WCAG_NON_TEXT_CONTRAST);
     });
 
     test("each tone's text is readable on its fill", () => {

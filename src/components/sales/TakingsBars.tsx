@@ -29,14 +29,10 @@ export function TakingsBars({ series, selectedDate, height }: Props) {
   );
 }
 
-const useStyles = createThemedStyles(({ color, opacity, scheme, space }) => ({
+const useStyles = createThemedStyles(({ color, opacity, space }) => ({
   chart: { flexDirection: "row", pointerEvents: "none" },
   column: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
   bar: { width: "72%", minHeight: space.xs, borderRadius: space.xs },
   selected: { backgroundColor: color.accent },
-  // At night the well colour is too close to the card's.
-  unselected:
-    scheme === "dark"
-      ? { backgroundColor: color.softInk, opacity: opacity.disabled }
-      : { backgroundColor: color.well },
+  unselected: { backgroundColor: color.softInk, opacity: opacity.disabled },
 }));

@@ -66,7 +66,7 @@ const useStyles = createThemedStyles(({ color, corner, size, space, tone }) => (
     justifyContent: "center",
     borderRadius: corner.md,
     borderWidth: size.thickBorder,
-    borderColor: color.well,
+    borderColor: color.outline,
     backgroundColor: color.sheet,
   },
   active: { borderColor: color.accent },

@@ -53,7 +53,7 @@ const useStyles = createThemedStyles(({ color, corner, size, space, tone }) => (
     paddingHorizontal: space.md,
     borderRadius: corner.md,
     borderWidth: size.thickBorder,
-    borderColor: color.well,
+    borderColor: color.outline,
     backgroundColor: color.sheet,
   },
   multiline: { minHeight: size.textArea, paddingVertical: space.md, textAlignVertical: "top" },
