@@ -24,23 +24,23 @@ function listOrderCheckIns(state: RootState, orderId: string) {
 export function startCountedOrderListeners(startListening: StartListening): void {
   startListening({
     matcher: getOrder.matchFulfilled,
-    effect: async ({ payload: order }, { dispatch, getState }) => {
-      for (const { entryId, checkIn } of listOrderCheckIns(getState(), order.id)) {
+    effect: async ({ payload: order }, listener) => {
+      for (const { entryId, checkIn } of listOrderCheckIns(listener.getState(), order.id)) {
         const isEarlierRead = (order.counted_at ?? "") < (checkIn.countedAt ?? "");
         if (isEarlierRead || checkIn.posId === order.pos_id) continue;
         const changes = { checkIn: { ...checkIn, posId: order.pos_id } };
-        await dispatch(updateSavedRecords(entryId, () => changes));
+        await listener.dispatch(updateSavedRecords(entryId, () => changes));
       }
     },
   });
 
   startListening({
     matcher: getOrder.matchRejected,
-    effect: async ({ meta, payload }, { dispatch, getState }) => {
+    effect: async ({ meta, payload }, listener) => {
       if (!isNotFound(payload)) return;
       const changes = { checkIn: undefined, countConflicts: undefined };
-      for (const { entryId } of listOrderCheckIns(getState(), meta.arg.originalArgs)) {
-        await dispatch(updateSavedRecords(entryId, () => changes));
+      for (const { entryId } of listOrderCheckIns(listener.getState(), meta.arg.originalArgs)) {
+        await listener.dispatch(updateSavedRecords(entryId, () => changes));
       }
     },
   });
