@@ -2,23 +2,21 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PointOfSaleFilter } from "@/src/components/points-of-sale/PointOfSaleFilter";
 import { StockList } from "@/src/components/stock/StockList";
+import { FilterPill } from "@/src/components/ui/FilterPill";
 import { ScreenControls } from "@/src/components/ui/ScreenControls";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
-import { SearchPill } from "@/src/components/ui/SearchPill";
 import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
-import { useFilterText } from "@/src/hooks/use-filter-text";
 
 export default function StockScreen() {
   const { t } = useTranslation();
   const { pointOfSale } = useSelectedPointOfSale();
   const [posId, setPosId] = useState(pointOfSale?.id);
   const [searchText, setSearchText] = useState("");
-  const filterText = useFilterText(searchText);
 
   return (
     <ScreenFrame title={t("stock.title")}>
       <ScreenControls>
-        <SearchPill
+        <FilterPill
           value={searchText}
           onChangeText={setSearchText}
           placeholder={t("stock.search")}
@@ -26,7 +24,7 @@ export default function StockScreen() {
         />
         <PointOfSaleFilter posId={posId} onChange={setPosId} />
       </ScreenControls>
-      <StockList key={posId} posId={posId} searchText={filterText} />
+      <StockList key={posId} posId={posId} searchText={searchText} />
     </ScreenFrame>
   );
 }

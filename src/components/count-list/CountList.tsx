@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { QueryList } from "@/src/components/requests/QueryList";
 import type { EmptyViewProps } from "@/src/components/ui/EmptyView";
+import { FilterPill } from "@/src/components/ui/FilterPill";
 import { RoundButton } from "@/src/components/ui/RoundButton";
 import { ScreenControls } from "@/src/components/ui/ScreenControls";
-import { SearchPill } from "@/src/components/ui/SearchPill";
 import type { CountListState } from "@/src/hooks/count-list/use-count-list";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import type { CountItem } from "@/src/utils/count-list/count-items";
@@ -56,7 +56,7 @@ export function CountList<Item extends CountItem>(props: Props<Item>) {
       <ScreenControls>
         <View style={styles.controls}>
           <View style={styles.search}>
-            <SearchPill
+            <FilterPill
               value={searchText}
               onChangeText={list.changeSearchText}
               placeholder={t("countList.search")}

@@ -2,6 +2,7 @@ import type { CalendarDate, DailyLogErrorCode, DailyLogKey } from "@dawnstand/co
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { Notice } from "@/src/components/ui/Notice";
+import { useUnsavedLogs } from "@/src/hooks/record-day/use-unsaved-logs";
 import { useToday } from "@/src/hooks/use-clock";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
@@ -14,16 +15,18 @@ type Props = {
   logKey: DailyLogKey;
   /** Why the log is read-only. */
   dateError: DailyLogErrorCode | null;
-  unsavedDates: CalendarDate[];
   onDateChange: (date: CalendarDate) => void;
 };
 
-export function LogNotices({ draft, logKey, dateError, unsavedDates, onDateChange }: Props) {
+export function LogNotices({ draft, logKey, dateError, onDateChange }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const dispatch = useAppDispatch();
   const today = useToday();
   const questionCount = useAppSelector(selectQuestionCount);
+  const unsavedDates = useUnsavedLogs(draft)
+    .filter((key) => key.pos_id === logKey.pos_id)
+    .map((key) => key.date);
   const otherUnsavedDate = unsavedDates.find((date) => date !== logKey.date);
 
   return (

@@ -4,14 +4,13 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ScannerModal } from "@/src/components/scanner/ScannerModal";
+import { FilterPill } from "@/src/components/ui/FilterPill";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { RoundButton } from "@/src/components/ui/RoundButton";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
-import { SearchPill } from "@/src/components/ui/SearchPill";
 import { useLogDate } from "@/src/hooks/record-day/use-log-date";
 import type { RevealRequest } from "@/src/hooks/ui/use-row-reveal";
 import { useClock } from "@/src/hooks/use-clock";
-import { useFilterText } from "@/src/hooks/use-filter-text";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { logDraft } from "@/src/store/record-day/log-drafts";
 import { LogDatePills } from "./LogDatePills";
@@ -24,11 +23,10 @@ type Props = { pointOfSale: PointOfSale };
 export function RecordDayView({ pointOfSale }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { date, setDate, unsavedDates } = useLogDate(logDraft, pointOfSale.id);
+  const { date, setDate } = useLogDate(logDraft, pointOfSale.id);
   const logKey = useMemo(() => ({ pos_id: pointOfSale.id, date }), [pointOfSale.id, date]);
   const dateError = checkLogDate(date, useClock());
   const [searchText, setSearchText] = useState("");
-  const filterText = useFilterText(searchText);
   const [isScanning, setIsScanning] = useState(false);
   const [revealRequest, setRevealRequest] = useState<RevealRequest>();
 
@@ -62,13 +60,13 @@ export function RecordDayView({ pointOfSale }: Props) {
       <LogList
         logKey={logKey}
         isReadOnly={dateError !== null}
-        searchText={filterText}
+        searchText={searchText}
         revealRequest={revealRequest}
       >
         <LogDatePills date={date} onChange={setDate} />
         <View style={styles.controls}>
           <View style={styles.search}>
-            <SearchPill
+            <FilterPill
               value={searchText}
               onChangeText={setSearchText}
               placeholder={t("stock.search")}
@@ -91,7 +89,7 @@ export function RecordDayView({ pointOfSale }: Props) {
           draft={logDraft}
           logKey={logKey}
           dateError={dateError}
-          unsavedDates={unsavedDates}
+
           onDateChange={setDate}
         />
       </LogList>

@@ -4,13 +4,12 @@ import { useTranslation } from "react-i18next";
 import { ProductLine } from "@/src/components/products/ProductLine";
 import { QueryList } from "@/src/components/requests/QueryList";
 import { describeEmptyAssortment } from "@/src/components/stock/describe-empty-assortment";
+import { FilterPill } from "@/src/components/ui/FilterPill";
 import { Icon } from "@/src/components/ui/Icon";
 import { Panel } from "@/src/components/ui/Panel";
-import { SearchPill } from "@/src/components/ui/SearchPill";
 import { Typography } from "@/src/components/ui/Typography";
 import { useTillProducts } from "@/src/hooks/till/use-till-products";
 import { useToday } from "@/src/hooks/use-clock";
-import { useFilterText } from "@/src/hooks/use-filter-text";
 import { useFormatters } from "@/src/hooks/use-formatters";
 
 type Props = { posId: string; onPick: (product: Product) => void };
@@ -19,7 +18,7 @@ export function EditionPicker({ posId, onPick }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [searchText, setSearchText] = useState("");
-  const filterText = useFilterText(searchText.trim());
+  const filterText = searchText.trim();
   const { products, qualifiers, isSearching, query } = useTillProducts(
     posId,
     useToday(),
@@ -31,7 +30,7 @@ export function EditionPicker({ posId, onPick }: Props) {
       query={query}
       items={products}
       header={
-        <SearchPill
+        <FilterPill
           value={searchText}
           onChangeText={setSearchText}
           placeholder={t("reservations.form.search")}

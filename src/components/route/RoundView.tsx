@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { EmptyView } from "@/src/components/ui/EmptyView";
 import { ScrollBody } from "@/src/components/ui/ScrollBody";
 import { useStopToggle, type SecondTrip } from "@/src/hooks/route/use-stop-toggle";
-import { useFilterText } from "@/src/hooks/use-filter-text";
 import type { LiveStop } from "@/src/store/outbox/route-overlay";
 import { searchStops } from "@/src/utils/route/search-stops";
 import { getStopKey, isStillOwed } from "@/src/utils/route/stop-status";
@@ -20,7 +19,7 @@ export function RoundView({ date, route, query }: RouteViewProps) {
   const [secondTrip, setSecondTrip] = useState<SecondTrip | null>(null);
   const [openedStop, setOpenedStop] = useState<LiveStop | null>(null);
   const toggleStop = useStopToggle(date, setOpenedStop, secondTrip);
-  const filterText = useFilterText(searchText ?? "").trim();
+  const filterText = searchText?.trim() ?? "";
 
   const visibleStops = useMemo(() => {
     // A stop stays in the second trip once delivered, so that no row moves under the thumb.

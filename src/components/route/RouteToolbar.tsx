@@ -1,9 +1,10 @@
 import type { RouteStop } from "@dawnstand/contract";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { FilterPill } from "@/src/components/ui/FilterPill";
 import { FixedRegion } from "@/src/components/ui/FixedRegion";
 import { RoundButton } from "@/src/components/ui/RoundButton";
-import { SearchPill } from "@/src/components/ui/SearchPill";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { RouteProgressSummary } from "./RouteProgressSummary";
 
@@ -13,6 +14,20 @@ type Props = {
   searchText: string | null;
   onSearchTextChange: (text: string | null) => void;
 };
+
+type ButtonProps = Pick<Props, "onSearchTextChange"> & { isSearching: boolean };
+
+const SearchButton = memo(function SearchButton({ isSearching, onSearchTextChange }: ButtonProps) {
+  const { t } = useTranslation();
+  return (
+    <RoundButton
+      icon={isSearching ? "close" : "search"}
+      label={t(isSearching ? "route.search.close" : "route.search.open")}
+      onPress={() => onSearchTextChange(isSearching ? null : "")}
+      testID="route-search"
+    />
+  );
+});
 
 /** The search takes the place of the progress, so that it takes no more height from the stops. */
 export function RouteToolbar({ stops, searchText, onSearchTextChange }: Props) {
@@ -25,7 +40,7 @@ export function RouteToolbar({ stops, searchText, onSearchTextChange }: Props) {
       <View style={styles.row}>
         <View style={styles.content}>
           {isSearching ? (
-            <SearchPill
+            <FilterPill
               value={searchText}
               onChangeText={onSearchTextChange}
               placeholder={t("route.search.placeholder")}
@@ -36,12 +51,7 @@ export function RouteToolbar({ stops, searchText, onSearchTextChange }: Props) {
             <RouteProgressSummary stops={stops} />
           )}
         </View>
-        <RoundButton
-          icon={isSearching ? "close" : "search"}
-          label={t(isSearching ? "route.search.close" : "route.search.open")}
-          onPress={() => onSearchTextChange(isSearching ? null : "")}
-          testID="route-search"
-        />
+        <SearchButton isSearching={isSearching} onSearchTextChange={onSearchTextChange} />
       </View>
     </FixedRegion>
   );

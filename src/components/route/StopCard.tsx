@@ -28,11 +28,26 @@ function NextStopOutline({ stopId }: { stopId: string }) {
   ) : null;
 }
 
-export const StopCard = memo(function StopCard({ stop, products, onToggle, onOpen }: Props) {
+const CallButton = memo(function CallButton({ subscriber }: Pick<LiveStop, "subscriber">) {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const { canCall, startCall } = usePhoneCall(subscriber.phone);
+  return (
+    <Touchable
+      aria-label={t("subscriberComplaints.callSubscriber", { name: subscriber.name })}
+      disabled={!canCall}
+      onPress={startCall}
+      style={[styles.call, !canCall && styles.disabled]}
+      testID="stop-call"
+    >
+      <Icon name="call-outline" color="softInk" />
+    </Touchable>
+  );
+});
+
+export const StopCard = memo(function StopCard({ stop, products, onToggle, onOpen }: Props) {
   const { maxFixedFontScale } = useTheme();
   const styles = useStyles();
-  const { canCall, startCall } = usePhoneCall(stop.subscriber.phone);
 
   return (
     <Panel isCompact style={styles.card} testID="stop-row">
@@ -49,15 +64,7 @@ export const StopCard = memo(function StopCard({ stop, products, onToggle, onOpe
             {stop.seq}
           </Typography>
         </View>
-        <Touchable
-          aria-label={t("subscriberComplaints.callSubscriber", { name: stop.subscriber.name })}
-          disabled={!canCall}
-          onPress={startCall}
-          style={[styles.call, !canCall && styles.disabled]}
-          testID="stop-call"
-        >
-          <Icon name="call-outline" color="softInk" />
-        </Touchable>
+        <CallButton subscriber={stop.subscriber} />
       </View>
       <StopDetails stop={stop} products={products} onOpen={onOpen} />
       <DeliveryToggle stop={stop} onToggle={onToggle} />

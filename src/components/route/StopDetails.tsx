@@ -60,7 +60,11 @@ export function StopDetails({ stop, products, onOpen }: Props) {
           </Typography>
         </View>
       ) : null}
-      <StopTags stop={stop} />
+      <StopTags
+        date={stop.date}
+        change={stop.is_removed ? "dropped" : stop.change}
+        complaintDate={stop.recent_complaint_date}
+      />
     </Touchable>
   );
 }

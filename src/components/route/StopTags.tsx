@@ -1,4 +1,5 @@
 import { countDaysBetween, type CalendarDate } from "@dawnstand/contract";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CardEdge } from "@/src/components/ui/CardEdge";
@@ -9,18 +10,16 @@ import type { LiveStop } from "@/src/store/outbox/route-overlay";
 
 const DAYS_PER_WEEK = 7;
 
-type Props = { stop: LiveStop };
+type Props = Pick<LiveStop, "date" | "change"> & { complaintDate: CalendarDate | null };
 
-export function StopTags({ stop }: Props) {
+export const StopTags = memo(function StopTags({ date: stopDate, change, complaintDate }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const styles = useStyles();
-  const complaintDate = stop.recent_complaint_date;
-  const change = stop.is_removed ? "dropped" : stop.change;
   if (!change && !complaintDate) return null;
 
   function describeComplaintDay(date: CalendarDate): string {
-    const ageInDays = countDaysBetween(date, stop.date);
+    const ageInDays = countDaysBetween(date, stopDate);
     if (ageInDays === 0) return t("route.tags.missedToday");
     // A weekday alone identifies a date only within the past week.
     const style = ageInDays > 0 && ageInDays < DAYS_PER_WEEK ? "weekday" : "short";
@@ -43,7 +42,7 @@ export function StopTags({ stop }: Props) {
       </View>
     </CardEdge>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ space }) => ({
   row: { flexDirection: "row", gap: space.xs },

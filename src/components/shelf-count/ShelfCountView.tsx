@@ -26,7 +26,7 @@ export function ShelfCountView({ pointOfSale }: Props) {
   const styles = useStyles();
   const { formatDate } = useFormatters();
   const today = useToday();
-  const { date, setDate, unsavedDates } = useLogDate(countDraft, pointOfSale.id);
+  const { date, setDate } = useLogDate(countDraft, pointOfSale.id);
   const logKey = useMemo(() => ({ pos_id: pointOfSale.id, date }), [pointOfSale.id, date]);
   const dateError = checkLogDate(date, useClock());
   const isReadOnly = dateError !== null;
@@ -71,7 +71,7 @@ export function ShelfCountView({ pointOfSale }: Props) {
               draft={countDraft}
               logKey={logKey}
               dateError={dateError}
-              unsavedDates={unsavedDates}
+
               onDateChange={setDate}
             />
             {items.length > 0 && (

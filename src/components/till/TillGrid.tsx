@@ -4,14 +4,13 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { QueryList } from "@/src/components/requests/QueryList";
 import { describeEmptyAssortment } from "@/src/components/stock/describe-empty-assortment";
-import { SearchPill } from "@/src/components/ui/SearchPill";
+import { FilterPill } from "@/src/components/ui/FilterPill";
 import type { Till } from "@/src/hooks/till/use-till";
 import { useTillProducts } from "@/src/hooks/till/use-till-products";
 import { useIsLargeText } from "@/src/hooks/ui/use-font-scale";
-import { useFilterText } from "@/src/hooks/use-filter-text";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
-import { useGetDailyLogQuery } from "@/src/store/outbox/log-query";
+import { dailyLogsApi } from "@/src/store/outbox/log-query";
 import { LiveTillTile, TillFiguresProvider } from "./TillFigures";
 
 type Props = { posId: string; date: CalendarDate; onSell: Till["sellProduct"] };
@@ -23,13 +22,13 @@ export const TillGrid = memo(function TillGrid({ posId, date, onSell }: Props) {
   const styles = useStyles();
   const columnCount = useIsLargeText() ? 1 : 2;
   const [searchText, setSearchText] = useState("");
-  const filterText = useFilterText(searchText.trim());
+  const filterText = searchText.trim();
   const { items, products, qualifiers, isSearching, query } = useTillProducts(
     posId,
     date,
     filterText,
   );
-  const logQuery = useGetDailyLogQuery({ pos_id: posId, date });
+  const logQuery = dailyLogsApi.endpoints.getDailyLog.useQuerySubscription({ pos_id: posId, date });
 
   const sellAndClearSearch = useCallback(
     (product: Product) => {
@@ -70,7 +69,7 @@ export const TillGrid = memo(function TillGrid({ posId, date, onSell }: Props) {
         renderItem={renderTile}
         onRefresh={() => Promise.all([query.refetch(), logQuery.refetch()])}
         header={
-          <SearchPill
+          <FilterPill
             value={searchText}
             onChangeText={setSearchText}
             placeholder={t("stock.search")}

@@ -2,7 +2,6 @@ import { useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { Keyboard, type TextInput } from "react-native";
 import { type RevealRequest, useRowReveal } from "@/src/hooks/ui/use-row-reveal";
 import { useToday } from "@/src/hooks/use-clock";
-import { useFilterText } from "@/src/hooks/use-filter-text";
 import {
   type CountItem,
   searchCountItems,
@@ -23,16 +22,14 @@ export function useCountList<Item extends CountItem>(items: readonly Item[]) {
   const today = useToday();
   const [searchText, setSearchText] = useState("");
   const [revealRequest, setRevealRequest] = useState<RevealRequest>();
-  const filterText = useFilterText(searchText);
 
   const sortedItems = useMemo(() => sortCountItems(items), [items]);
   const visibleItems = useMemo(
-    () => searchCountItems(sortedItems, filterText, today),
-    [filterText, sortedItems, today],
+    () => searchCountItems(sortedItems, searchText, today),
+    [searchText, sortedItems, today],
   );
   const rowIds = useMemo(() => visibleItems.map(({ id }) => id), [visibleItems]);
-  // The row's index is final only once the search has cleared.
-  const listRef = useRowReveal<Item>(rowIds, filterText === "" ? revealRequest : undefined);
+  const listRef = useRowReveal<Item>(rowIds, revealRequest);
 
   const inputsByRowId = useRef(new Map<string, TextInput | null>());
   const latestRowIds = useRef(rowIds);

@@ -8,6 +8,7 @@ import { QueryStatus } from "@reduxjs/toolkit/query/react";
 import { selectAssortment } from "@/src/api/assortment";
 import { api, type TagType } from "@/src/api/base-api";
 import { readClock } from "../clock";
+import type { OutboxEntry } from "../outbox/entry";
 import { dailyLogsApi } from "../outbox/log-query";
 import { snapshotsUpdated } from "../outbox/pruning";
 import { routeStopsApi } from "../outbox/route-query";
@@ -83,8 +84,12 @@ export function applyFigures(figures: FigureChanges | undefined, startState: Roo
     const state = getState();
 
     /** Returns undefined unless `snapshot` now includes more entries than it lists. */
-    function listIncludedIds(cacheKey: string, date: string, snapshot: Snapshot<unknown>) {
-      const ids = sentEntries.filter(({ write }) => write.date === date).map(({ id }) => id);
+    function listIncludedIds(
+      cacheKey: string,
+      snapshot: Snapshot<unknown>,
+      changesSnapshot: (entry: OutboxEntry) => boolean,
+    ) {
+      const ids = sentEntries.filter(changesSnapshot).map(({ id }) => id);
       const hasNewId = ids.some((id) => !snapshot.includedEntryIds.includes(id));
       return hasNewId && !selectIsOutdated(state, cacheKey) ? ids : undefined;
     }
@@ -93,7 +98,14 @@ export function applyFigures(figures: FigureChanges | undefined, startState: Roo
       if (!data) continue;
       const { pos_id, date } = data;
       const ownRows = rows.filter((row) => row.pos_id === pos_id && row.date === date);
-      const includedIds = listIncludedIds(queryCacheKey, date, data);
+      const includedIds = listIncludedIds(
+        queryCacheKey,
+        data,
+        ({ write, outcome }) =>
+          write.date === date &&
+          outcome.status === "sent" &&
+          outcome.rows.some((row) => row.pos_id === pos_id),
+      );
       if (ownRows.length === 0 && !includedIds) continue;
       dispatch(
         dailyLogsApi.util.updateQueryData("getDailyLog", { pos_id, date }, (log) => {
@@ -106,7 +118,11 @@ export function applyFigures(figures: FigureChanges | undefined, startState: Roo
     for (const { queryCacheKey, data, originalArgs: date } of selectRouteQueries(state)) {
       if (!data || !date) continue;
       const ownStops = stops.filter((stop) => stop.date === date);
-      const includedIds = listIncludedIds(queryCacheKey, date, data);
+      const includedIds = listIncludedIds(
+        queryCacheKey,
+        data,
+        ({ write }) => write.date === date && write.kind === "delivery",
+      );
       if (ownStops.length === 0 && !includedIds) continue;
       const items = [...data.items];
       const route = { ...data, items, includedEntryIds: includedIds ?? data.includedEntryIds };

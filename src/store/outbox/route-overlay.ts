@@ -51,21 +51,31 @@ export function findTappedStop(
   );
 }
 
+// Memoised, because a poll replaces a few stops of a long route.
+const createSavedStop = weakMapMemoize(
+  (stop: RouteStop, change: LiveStop["change"], ...subscriberStops: RouteStop[]): LiveStop => ({
+    ...stop,
+    syncStatus: stop.delivered ? "sent" : null,
+    change,
+    shownStops: subscriberStops.map(createShownStop),
+  }),
+);
+
 function createSavedRoute(route: DeliveryRoute): LiveRoute {
   const changes = new Map(route.changes.map(({ subscriber, kind }) => [subscriber.id, kind]));
-  const shownStopsBySubscriber = new Map<string, ShownStop[]>();
-  const stops = route.items.map((stop): LiveStop => {
-    const earlierStops = shownStopsBySubscriber.get(stop.subscriber_id) ?? [];
-    const shownStops = earlierStops.length < LIMITS.shownStopCount ? earlierStops : [];
-    shownStops.push(createShownStop(stop));
-    shownStopsBySubscriber.set(stop.subscriber_id, shownStops);
-    const change = changes.get(stop.subscriber_id) ?? null;
-    return { ...stop, syncStatus: stop.delivered ? "sent" : null, change, shownStops };
+  const groupsBySubscriber = new Map<string, RouteStop[]>();
+  const groupedStops = route.items.map((stop) => {
+    const earlierStops = groupsBySubscriber.get(stop.subscriber_id) ?? [];
+    const group = earlierStops.length < LIMITS.shownStopCount ? earlierStops : [];
+    group.push(stop);
+    groupsBySubscriber.set(stop.subscriber_id, group);
+    return { stop, group };
   });
+  const stops = groupedStops.map(({ stop, group }) =>
+    createSavedStop(stop, changes.get(stop.subscriber_id) ?? null, ...group),
+  );
   const droppedSubscribers = route.changes
-    .filter(
-      ({ kind, subscriber }) => kind === "dropped" && !shownStopsBySubscriber.has(subscriber.id),
-    )
+    .filter(({ kind, subscriber }) => kind === "dropped" && !groupsBySubscriber.has(subscriber.id))
     .map(({ subscriber }) => subscriber);
   return { stops, products: route.products, posId: route.pos_id, droppedSubscribers };
 }

@@ -16,7 +16,8 @@ interface CacheRecord {
   isEvicted?: boolean;
 }
 
-const countBytes = (text: string) => new TextEncoder().encode(text).length;
+/** Results are nearly all ASCII, and encoding one would cost more than serializing it. */
+const estimateBytes = (text: string) => text.length;
 
 /** One vendor's query results on disk. A query is rewritten only when its data changes. */
 export class QueryCache {
@@ -47,7 +48,7 @@ export class QueryCache {
         continue;
       }
       query.fulfilledTimeStamp = Math.max(query.fulfilledTimeStamp, fetchTimes?.[cacheKey] ?? 0);
-      this.records.set(cacheKey, { query, byteCount: countBytes(text) });
+      this.records.set(cacheKey, { query, byteCount: estimateBytes(text) });
     }
     return [...this.records.values()].map(({ query }) => query);
   }
@@ -111,6 +112,6 @@ export class QueryCache {
       if (!(previous.isEvicted && wasRefetched)) return { ...previous, query };
     }
     const text = serializeValue(CACHED_QUERY_FORMAT, query);
-    return { query, byteCount: countBytes(text), unwrittenText: text };
+    return { query, byteCount: estimateBytes(text), unwrittenText: text };
   }
 }

@@ -29,7 +29,8 @@ export function activateRound(date: CalendarDate): AppThunk {
 /** Returns today, or yesterday while the vendor is still working on its round. */
 export function selectRoundDate(state: RootState, today: CalendarDate, now: Date): CalendarDate {
   const round = activeRoundDraft.select(state);
-  if (!round || now.getTime() - round.usedAtMs >= ROUND_IDLE_TIMEOUT_MS) return today;
+  if (!round || round.date === today) return today;
+  if (now.getTime() - round.usedAtMs >= ROUND_IDLE_TIMEOUT_MS) return today;
   return round.date === addDays(today, -1) ? round.date : today;
 }
 

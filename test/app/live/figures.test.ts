@@ -20,6 +20,19 @@ test("a phone's own sale and mark leave the outbox without any read", async () =
   expect(phone.getRoute().stops[0].delivered).toBe(true);
 });
 
+test("the poll after a sale stores only that sale's log again", async () => {
+  const { phone, poll, kiosk, sellCourier } = await setUpLivePhone(server);
+  await sellCourier(1);
+  await phone.waitUntilDrained();
+  const setItem = vi.spyOn(phone.storage, "setItem");
+
+  await poll();
+  await phone.flushStorage();
+
+  const keys = setItem.mock.calls.map(([key]) => key).filter((key) => key.includes("/queries/"));
+  expect(keys).toEqual([expect.stringMatching(`getDailyLog.*${kiosk.id}`)]);
+});
+
 test("a poll names the versions of the phone's own sale and mark", async () => {
   const { phone, poll, sellCourier, toggleStop } = await setUpLivePhone(server);
   await sellCourier(1);

@@ -5,13 +5,12 @@ import { QueryList } from "@/src/components/requests/QueryList";
 import { HoldRow } from "@/src/components/reservations/HoldRow";
 import { HoldSheet } from "@/src/components/reservations/HoldSheet";
 import { UndoHoldNotice } from "@/src/components/reservations/UndoHoldNotice";
+import { FilterPill } from "@/src/components/ui/FilterPill";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
-import { SearchPill } from "@/src/components/ui/SearchPill";
 import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useHolds } from "@/src/hooks/reservations/use-holds";
 import { useToday } from "@/src/hooks/use-clock";
-import { useFilterText } from "@/src/hooks/use-filter-text";
 import { useHasJustChanged } from "@/src/hooks/use-has-just-changed";
 import type { HoldTap } from "@/src/store/reservations/reservation-writes";
 import { searchHolds } from "@/src/utils/reservations/search-holds";
@@ -21,7 +20,7 @@ export default function ReservationsScreen() {
   const { holds, query } = useHolds();
   const { pointsOfSale } = useSelectedPointOfSale();
   const [searchText, setSearchText] = useState("");
-  const filterText = useFilterText(searchText.trim());
+  const filterText = searchText.trim();
   const [openHoldId, setOpenHoldId] = useState<string>();
   const openHold = holds.find(({ id }) => id === openHoldId);
   const [lastTap, setLastTap] = useState<HoldTap>();
@@ -52,7 +51,7 @@ export default function ReservationsScreen() {
         query={query}
         items={searchHolds(holds, filterText)}
         header={
-          <SearchPill
+          <FilterPill
             value={searchText}
             onChangeText={setSearchText}
             placeholder={t("reservations.search")}

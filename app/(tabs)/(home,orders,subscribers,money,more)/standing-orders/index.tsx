@@ -5,13 +5,12 @@ import { PointOfSaleGate } from "@/src/components/points-of-sale/PointOfSaleGate
 import { QueryList } from "@/src/components/requests/QueryList";
 import { StandingOrderRow } from "@/src/components/standing-orders/StandingOrderRow";
 import { ChipRow } from "@/src/components/ui/ChipRow";
+import { FilterPill } from "@/src/components/ui/FilterPill";
 import { ScreenControls } from "@/src/components/ui/ScreenControls";
 import { ScreenFrame } from "@/src/components/ui/ScreenFrame";
-import { SearchPill } from "@/src/components/ui/SearchPill";
 import { Typography } from "@/src/components/ui/Typography";
 import { useSelectedPointOfSale } from "@/src/hooks/points-of-sale/use-selected-point-of-sale";
 import { useStandingOrderList } from "@/src/hooks/standing-orders/use-standing-order-list";
-import { useFilterText } from "@/src/hooks/use-filter-text";
 
 function StandingOrderList({ selected }: { selected: PointOfSale }) {
   const { t } = useTranslation();
@@ -20,7 +19,7 @@ function StandingOrderList({ selected }: { selected: PointOfSale }) {
   const [viewedId, setViewedId] = useState(selected.id);
   const posId = openPointsOfSale.some(({ id }) => id === viewedId) ? viewedId : selected.id;
   const [searchText, setSearchText] = useState("");
-  const { query, items, isSearching } = useStandingOrderList(posId, useFilterText(searchText));
+  const { query, items, isSearching } = useStandingOrderList(posId, searchText);
   const hasSeveralStands = openPointsOfSale.length > 1;
   const emptyKey = searchText.trim() ? "noMatch" : "empty";
 
@@ -39,7 +38,7 @@ function StandingOrderList({ selected }: { selected: PointOfSale }) {
             testID="standing-orders-stand"
           />
         )}
-        <SearchPill
+        <FilterPill
           value={searchText}
           placeholder={t("standingOrders.search")}
           onChangeText={setSearchText}
