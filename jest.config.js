@@ -15,16 +15,39 @@ const TRANSFORMED_PACKAGES = [
   "uuid",
 ];
 
+/** The parts of those packages that run as they are. */
+const COMMONJS_PATHS = [
+  "@react-native/babel-preset/",
+  "expo-router/build/",
+  "expo/virtual/streams",
+  "react-native-reanimated/plugin/",
+  "react-native/Libraries/Renderer/implementations/",
+];
+
 function createProject(platform, directory) {
   return {
     preset: `jest-expo/${platform}`,
     clearMocks: true,
     roots: [`<rootDir>/${directory}`],
-    setupFiles: ["<rootDir>/test/native/support/restrict-to-hermes.ts"],
+    // screens-*.test.ts run these.
+    testPathIgnorePatterns: ["<rootDir>/test/native/screens/"],
+    setupFiles: [
+      "<rootDir>/test/native/support/restrict-to-hermes.ts",
+      "<rootDir>/test/native/support/reduce-render-overhead.ts",
+    ],
     setupFilesAfterEnv: ["<rootDir>/test/native/support/mock-native-modules.ts"],
+    // Reading a global is slow in Jest's sandbox, so each module receives these as arguments.
+    sandboxInjectedGlobals: ["Array", "JSON", "Math", "Number", "Object", "String", "Symbol"],
+    // With `engine`, Babel leaves classes and async functions as they are, as in the release.
+    transform: {
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", platform, engine: "hermes" } },
+      ],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
-      "/node_modules/(expo-router/build|react-native-reanimated/plugin|@react-native/babel-preset)/",
+      `/node_modules/(${COMMONJS_PATHS.join("|")})`,
     ],
   };
 }

@@ -1,7 +1,7 @@
 import notifee, { EventType } from "@notifee/react-native";
 import { screen } from "@testing-library/react-native";
-import { addFullScenario } from "../support/scenarios.ts";
-import { app, backOffice, settle } from "./support/harness";
+import { addFullScenario } from "../../support/scenarios.ts";
+import { app, backOffice, settle } from "../support/harness";
 
 test("with the phone's dev entry, a tap on a notification opens its complaint", async () => {
   const { vendor, complaint } = await addFullScenario(backOffice);

@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { screen } from "@testing-library/react-native";
-import { getTestDate } from "../support/back-office.ts";
-import { handleWrites, respondWithError } from "../support/fault-proxy.ts";
-import { addFullScenario, addWeeklyHistory } from "../support/scenarios.ts";
-import { addToCart } from "./screens/steps/ordering";
-import { getRecordElement } from "./screens/steps/queries";
-import { app, backend, backOffice, getText, network, press, typeText } from "./support/harness";
-import { routeModules } from "./support/route-modules";
+import { getTestDate } from "../../support/back-office.ts";
+import { handleWrites, respondWithError } from "../../support/fault-proxy.ts";
+import { addFullScenario, addWeeklyHistory } from "../../support/scenarios.ts";
+import { addToCart } from "./steps/ordering";
+import { getRecordElement } from "./steps/queries";
+import { app, backend, backOffice, getText, network, press, typeText } from "../support/harness";
+import { routeModules } from "../support/route-modules";
 
 async function fillCart() {
   await app.navigate("/search");
