@@ -8,7 +8,8 @@ import {
   addWeeklyHistory,
   DAILY_BARCODE,
 } from "../support/scenarios.ts";
-import { expect, expectAccessible, test } from "./support/fixtures.ts";
+import { expect, expectAccessible, test as isolatedTest } from "./support/fixtures.ts";
+import { test } from "./support/shared-page.ts";
 import { getVisible } from "./support/ordering.ts";
 import { getRecordRow } from "./support/stand.ts";
 
@@ -154,7 +155,7 @@ test("an entry under Not sent", async ({ page, app, backOffice }) => {
   await expectAccessibleWith(page, "not-sent-entry");
 });
 
-test("the recovery screen", async ({ page, app, backOffice, pageMonitor }) => {
+isolatedTest("the recovery screen", async ({ page, app, backOffice, pageMonitor }) => {
   pageMonitor.allowError(/Broken formatter/);
   await page.addInitScript(() => {
     Object.defineProperty(Intl.NumberFormat.prototype, "format", {

@@ -1,5 +1,6 @@
 import { addReturnableDelivery, addSecondStand } from "../support/scenarios.ts";
-import { expect, test } from "./support/fixtures.ts";
+import { expect } from "./support/fixtures.ts";
+import { test } from "./support/shared-page.ts";
 
 const ROW_COUNT = 30;
 

@@ -1,7 +1,8 @@
 import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import { PROJECT_ROOT } from "../../dev/child-processes.ts";
-import { expect, expectAccessible, test } from "./support/fixtures.ts";
+import { expect, expectAccessible } from "./support/fixtures.ts";
+import { test } from "./support/shared-page.ts";
 import { addFullScenario } from "../support/scenarios.ts";
 import { SCREENS } from "../support/screens.ts";
 import { getVisible } from "./support/ordering.ts";

@@ -1,5 +1,6 @@
 import { addStand } from "../support/scenarios.ts";
-import { expect, test } from "./support/fixtures.ts";
+import { expect } from "./support/fixtures.ts";
+import { test } from "./support/shared-page.ts";
 import { getVisible } from "./support/ordering.ts";
 
 test("Today shows the whole of a long stand name", async ({ page, app, backOffice }) => {

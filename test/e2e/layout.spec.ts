@@ -1,7 +1,8 @@
 // What depends on real layout, which Jest's renderer does not compute.
 import { addRouteScenario, addStockedStand } from "../support/scenarios.ts";
 import { getTestDate } from "../support/back-office.ts";
-import { expect, test } from "./support/fixtures.ts";
+import { expect, test as isolatedTest } from "./support/fixtures.ts";
+import { test } from "./support/shared-page.ts";
 import { fillContactFields } from "./support/point-of-sale-form.ts";
 import { runComplaintPoll } from "./support/route-scenario.ts";
 import { getRecordRow } from "./support/stand.ts";
@@ -54,10 +55,10 @@ test("touching a bar shows that day's takings", async ({ page, app, backOffice }
   await expect(page.getByTestId("sales-selected-day")).toContainText("€15.00");
 });
 
-test.describe("a thread of 52 messages", () => {
+isolatedTest.describe("a thread of 52 messages", () => {
   let complaint;
 
-  test.beforeEach(async ({ page, app, backOffice }) => {
+  isolatedTest.beforeEach(async ({ page, app, backOffice }) => {
     const { vendor, product, subscribers } = await addRouteScenario(backOffice, { stopCount: 1 });
     complaint = await backOffice.addSubscriberComplaint(subscribers[0], product);
     for (let number = 1; number <= 52; number++) {
@@ -67,7 +68,7 @@ test.describe("a thread of 52 messages", () => {
     await app.signIn(vendor, `/complaint/${complaint.id}`);
   });
 
-  test("keeps its newest message in view", async ({ page, backOffice }) => {
+  isolatedTest("keeps its newest message in view", async ({ page, backOffice }) => {
     await expect(page.getByText("Message 51.")).toBeInViewport();
     await expect(page.getByText("Message 52.")).toBeInViewport();
 
@@ -77,15 +78,18 @@ test.describe("a thread of 52 messages", () => {
     await expect(page.getByText("Are you there?")).toBeInViewport();
   });
 
-  test("scrolls to its first message once the earlier ones are loaded", async ({ page }) => {
-    await page.getByRole("button", { name: "Show earlier messages" }).click();
+  isolatedTest(
+    "scrolls to its first message once the earlier ones are loaded",
+    async ({ page }) => {
+      await page.getByRole("button", { name: "Show earlier messages" }).click();
 
-    await expect(page.getByTestId("message-earlier")).toBeHidden();
-    await page.getByTestId("message-list").hover();
-    // The thread's opening scroll to its end can still be running.
-    await expect(async () => {
-      await page.mouse.wheel(0, -10_000);
-      await expect(page.getByText("Message 1.")).toBeInViewport({ timeout: 1000 });
-    }).toPass();
-  });
+      await expect(page.getByTestId("message-earlier")).toBeHidden();
+      await page.getByTestId("message-list").hover();
+      // The thread's opening scroll to its end can still be running.
+      await expect(async () => {
+        await page.mouse.wheel(0, -10_000);
+        await expect(page.getByText("Message 1.")).toBeInViewport({ timeout: 1000 });
+      }).toPass();
+    },
+  );
 });

@@ -1,5 +1,6 @@
 import { addReturnableDelivery } from "../support/scenarios.ts";
-import { expect, test } from "./support/fixtures.ts";
+import { expect } from "./support/fixtures.ts";
+import { test } from "./support/shared-page.ts";
 
 test("three taps lead from Today to a submitted return of the unsold copies", async ({
   page,

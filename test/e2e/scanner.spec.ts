@@ -1,4 +1,5 @@
-import { expect, expectAccessible, test } from "./support/fixtures.ts";
+import { expect, expectAccessible } from "./support/fixtures.ts";
+import { test } from "./support/shared-page.ts";
 
 const SYMBOLS = [
   { symbology: "an EAN-13", printedCode: "9771234567003", catalogCode: "9771234567003" },

@@ -20,7 +20,10 @@ const AXE_OPTIONS = {
 };
 
 async function findAxeViolations(page: Page) {
-  const { violations } = await page.evaluate((options) => window.axe.run(options), AXE_OPTIONS);
+  const violations = await page.evaluate(
+    async (options) => (await window.axe.run(options)).violations,
+    AXE_OPTIONS,
+  );
   return violations
     .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary}\n${node.html}`));

@@ -74,6 +74,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     async ({ context, backend }, use) => {
       const monitor = monitorPages(context, backend.appUrl);
       await use(monitor);
+      monitor.stop();
       expect(monitor.getUnexpectedErrors(), "console errors").toEqual([]);
       expect(monitor.externalUrls, "requests to another origin").toEqual([]);
     },

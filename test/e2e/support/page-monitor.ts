@@ -16,14 +16,17 @@ export function monitorPages(context: BrowserContext, appUrl: string) {
   const externalUrls: string[] = [];
   const allowedPatterns: RegExp[] = [];
 
-  context.on("weberror", (event) => errors.push(event.error().stack || event.error().message));
-  context.on("console", (message) => {
-    if (message.type() === "error" && !isExpectedNetworkLog(message)) errors.push(message.text());
+  const listeners = Object.entries({
+    weberror: (event) => errors.push(event.error().stack || event.error().message),
+    console(message) {
+      if (message.type() === "error" && !isExpectedNetworkLog(message)) errors.push(message.text());
+    },
+    request(request) {
+      const { protocol, origin } = new URL(request.url());
+      if (protocol.startsWith("http") && origin !== appUrl) externalUrls.push(request.url());
+    },
   });
-  context.on("request", (request) => {
-    const { protocol, origin } = new URL(request.url());
-    if (protocol.startsWith("http") && origin !== appUrl) externalUrls.push(request.url());
-  });
+  for (const [eventName, listener] of listeners) context.on(eventName, listener);
 
   return {
     externalUrls,
@@ -31,6 +34,9 @@ export function monitorPages(context: BrowserContext, appUrl: string) {
     allowError: (pattern: RegExp) => allowedPatterns.push(pattern),
     getUnexpectedErrors: () =>
       errors.filter((error) => !allowedPatterns.some((pattern) => pattern.test(error))),
+    stop() {
+      for (const [eventName, listener] of listeners) context.off(eventName, listener);
+    },
   };
 }
 
