@@ -41,14 +41,9 @@ const MISPLACED_CONTEXT = {
 export default defineConfig(
   globalIgnores(["**/dist/", "**/.expo/", "**/.cache/", "**/android/", "**/ios/", "test-results/"]),
   js.configs.recommended,
+  // .oxlintrc.json has the rules that need types.
   tseslint.configs.recommended,
   { files: ["**/*.{js,cjs,mjs}"], languageOptions: { globals: globals.node } },
-  {
-    files: ["**/*.{ts,tsx}"],
-    ignores: ["test/**", "vitest.config.ts", "playwright.config.ts"],
-    extends: [tseslint.configs.recommendedTypeChecked],
-    languageOptions: { parserOptions: { projectService: true } },
-  },
   {
     plugins: { "import-x": importX },
     settings: {

@@ -29,7 +29,8 @@ function defineProject(options) {
 export default defineConfig({
   test: {
     globalSetup: "test/support/global-setup.ts",
-    maxWorkers: Math.min(Math.ceil(availableParallelism() / 2), MAX_WORKER_COUNT),
+    // The added worker spends most of the run waiting for the release export.
+    maxWorkers: Math.min(Math.ceil(availableParallelism() / 2) + 1, MAX_WORKER_COUNT),
     silent: "passed-only",
     // Projects start in the order of their names, so the long release export does not come last.
     projects: [

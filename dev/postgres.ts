@@ -20,7 +20,6 @@ export function createPool(connectionString: string, max = 1): pg.Pool {
     connectionString,
     max,
     types,
-    idleTimeoutMillis: 1000,
     connectionTimeoutMillis: 30_000,
   });
 }

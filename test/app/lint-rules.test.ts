@@ -1,14 +1,9 @@
 import { ESLint } from "eslint";
-import tseslint from "typescript-eslint";
 import { expect, test } from "vitest";
 
 const RULE_IDS = ["import-x/no-cycle", "import-x/no-restricted-paths", "no-restricted-syntax"];
 
-// These rules need no type information, which takes most of a lint run to load.
-const eslint = new ESLint({
-  overrideConfig: tseslint.configs.disableTypeChecked,
-  ruleFilter: ({ ruleId }) => RULE_IDS.includes(ruleId),
-});
+const eslint = new ESLint({ ruleFilter: ({ ruleId }) => RULE_IDS.includes(ruleId) });
 
 async function listViolatedRules(filePath, code) {
   const [{ messages }] = await eslint.lintText(code, { filePath });
