@@ -30,6 +30,7 @@ const MAX_ORDER_COUNT = 12;
 const MAX_FORM_COUNT = 3;
 const MAX_RETURN_COUNT = 3;
 
+const { getAssortment } = assortmentApi.endpoints;
 const { getOrder, getOrders } = ordersApi.endpoints;
 const { getPointsOfSale } = pointsOfSaleApi.endpoints;
 const { getReturnForm, getReturnForms } = returnFormsApi.endpoints;
@@ -72,9 +73,7 @@ export function listHeavyQueries(state: RootState, today: CalendarDate): QueryRe
   const forms = getReturnForms.select()(state).data?.pages[0]?.items ?? [];
   return [
     // Each includes tomorrow's list.
-    ...listLogKeys(state, today, [0]).map((key) =>
-      referToQuery(assortmentApi.endpoints.getAssortment, key),
-    ),
+    ...listLogKeys(state, today, [0]).map((key) => referToQuery(getAssortment, key)),
     ...(posIds.length > 1 ? [...posIds, undefined] : posIds).map((posId) =>
       referToQuery(stockApi.endpoints.getStock, { posId }),
     ),
@@ -136,10 +135,18 @@ export function listChangedOrderQueries(state: RootState): QueryReference[] {
     .map(({ id }) => referToQuery(getOrder, id));
 }
 
+/** Yesterday's assortment holds today's list until that is fetched. */
+function listPreviousAssortmentQueries(state: RootState, today: CalendarDate): QueryReference[] {
+  return listLogKeys(state, today, [-1])
+    .filter(({ pos_id }) => !getAssortment.select({ pos_id, date: today })(state).data)
+    .map((key) => referToQuery(getAssortment, key));
+}
+
 export function listOfflineQueries(state: RootState, today: CalendarDate): QueryReference[] {
   return [
     ...listLightQueries(state, today),
     ...listHeavyQueries(state, today),
+    ...listPreviousAssortmentQueries(state, today),
     ...listOfflineOrders(state).map(({ id }) => referToQuery(getOrder, id)),
   ];
 }

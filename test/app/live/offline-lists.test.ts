@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 import { assortmentApi, selectAssortment } from "@/src/api/assortment";
 import { stockApi } from "@/src/api/stock";
+import { listOfflineQueries } from "@/src/store/live/offline-queries";
 import { getTestDate } from "../../support/back-office.ts";
 import { forwardRequest } from "../../support/fault-proxy.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
@@ -34,6 +35,17 @@ test("tomorrow's stored list equals the server's list of that date", async () =>
 
   expect(body.items[0]).toMatchObject({ product: { id: nextEdition.id }, recent_sold: 4 });
   expect(listItems(phone, kiosk, 1)).toEqual(body.items);
+});
+
+test("the next morning, the assortment that holds the day's list is still kept offline", async () => {
+  const { phone, stall } = await setUpLivePhone(server);
+
+  const queries = phone.select((state) => listOfflineQueries(state, getTestDate(1)));
+
+  const originalArgs = { pos_id: stall.id, date: getTestDate() };
+  expect(queries).toContainEqual(
+    expect.objectContaining({ endpointName: "getAssortment", originalArgs }),
+  );
 });
 
 test("a route of products that every stand carries refetches no assortment", async () => {

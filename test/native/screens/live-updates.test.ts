@@ -22,6 +22,8 @@ beforeEach(async () => {
   ({ vendor, kiosk, stall, courier, subscriber } = await addRound(backOffice));
 });
 
+afterEach(() => void jest.spyOn(Math, "random").mockRestore());
+
 const addOrder = (pointOfSale, columns?) =>
   backOffice.addOrder(pointOfSale, [{ product_id: courier.id, qty: 20 }], columns);
 
