@@ -7,6 +7,7 @@ import { liveComplaintsPersistence, liveComplaintsSlice } from "./complaints/liv
 import { connectivitySlice } from "./connectivity";
 import { draftsPersistence, draftsSlice } from "./drafts";
 import { freshnessPersistence, freshnessSlice } from "./live/freshness";
+import { answeredEntriesSlice } from "./live/own-figures";
 import { outboxSlice } from "./outbox/slice";
 import { storageStatusSlice } from "./persistence/storage-status";
 import { selectionPersistence, selectionSlice } from "./points-of-sale/selection";
@@ -35,6 +36,7 @@ export const PERSISTED_SLICES = [
 
 const combinedReducer = combineSlices(
   api,
+  answeredEntriesSlice,
   appUpdateSlice,
   cartSlice,
   clockSlice,

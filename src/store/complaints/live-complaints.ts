@@ -1,8 +1,6 @@
 import type { SubscriberComplaint } from "@dawnstand/contract";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
-import type { OutboxEntry } from "../outbox/entry";
-import { entryAnswered } from "../outbox/slice";
 import { definePersistence } from "../persistence/slice-persistence";
 
 /** Where the next poll continues. Each field is null until the session's first response. */
@@ -17,8 +15,6 @@ type PollCursor = z.infer<typeof pollCursorSchema>;
 interface LiveComplaintsState extends PollCursor {
   /** The complaints that a subscriber filed or reopened, among the latest changes. */
   latestArrivals: SubscriberComplaint[];
-  /** The outbox entries that were answered after the cursor last advanced. */
-  answeredEntries: OutboxEntry[];
 }
 
 const initialState: LiveComplaintsState = {
@@ -26,7 +22,6 @@ const initialState: LiveComplaintsState = {
   figureVersion: null,
   date: null,
   latestArrivals: [],
-  answeredEntries: [],
 };
 
 // Only the cursor is restored, so that a restart does not announce an arrival again.
@@ -42,24 +37,16 @@ export const liveComplaintsSlice = createSlice({
   name: "liveComplaints",
   initialState,
   reducers: {
-    cursorAdvanced: (state, action: PayloadAction<PollCursor>) => ({
-      ...state,
-      ...action.payload,
-      answeredEntries: [],
-    }),
+    cursorAdvanced: (state, action: PayloadAction<PollCursor>) => ({ ...state, ...action.payload }),
     complaintsArrived(state, action: PayloadAction<SubscriberComplaint[]>) {
       state.latestArrivals = action.payload;
     },
   },
   extraReducers: (builder) => {
-    builder
-      .addCase(liveComplaintsPersistence.restored, (state, action) => ({
-        ...state,
-        ...action.payload,
-      }))
-      .addCase(entryAnswered, (state, action) => {
-        state.answeredEntries.push(action.payload);
-      });
+    builder.addCase(liveComplaintsPersistence.restored, (state, action) => ({
+      ...state,
+      ...action.payload,
+    }));
   },
   selectors: {
     selectPollCursor: ({ since, figureVersion, date }): PollCursor => ({

@@ -1,13 +1,32 @@
 import type { FigureChanges } from "@dawnstand/contract";
+import { createSlice } from "@reduxjs/toolkit";
+import { cursorAdvanced, selectPollCursor } from "../complaints/live-complaints";
+import type { OutboxEntry } from "../outbox/entry";
 import { routeStopsApi } from "../outbox/route-query";
+import { entryAnswered } from "../outbox/slice";
 import type { RootState } from "../types";
+
+const initialState: OutboxEntry[] = [];
+
+/** The outbox entries that were answered after the poll's cursor last advanced. It is not stored. */
+export const answeredEntriesSlice = createSlice({
+  name: "answeredEntries",
+  initialState,
+  reducers: {},
+  extraReducers: (builder) => {
+    builder
+      .addCase(entryAnswered, (entries, action) => void entries.push(action.payload))
+      .addCase(cursorAdvanced, () => initialState);
+  },
+});
 
 /**
  * Returns the figures of this phone's answered sales and marks, as a poll would report them.
  * Returns undefined unless they took every `figure_version` after the cursor's.
  */
 export function selectOwnFigures(state: RootState): FigureChanges | undefined {
-  const { figureVersion, answeredEntries } = state.liveComplaints;
+  const { answeredEntries } = state;
+  const { figureVersion } = selectPollCursor(state);
   if (figureVersion === null || answeredEntries.length === 0) return undefined;
 
   const figures: FigureChanges = { version: figureVersion, daily_logs: [], route_stops: [] };
