@@ -60,7 +60,10 @@ export function ReturnEditorFooter({
   /** Text can outlive its row, since the back office can remove a product from the form. */
   function hasRow(rowId: string): boolean {
     const key = parseCountKey(rowId);
-    return key.productId in counts && stands.some((stand) => stand.posId === key.posId);
+    return (
+      form.items.some((item) => item.product.id === key.productId) &&
+      stands.some((stand) => stand.posId === key.posId)
+    );
   }
 
   const enteredItems = getEnteredItems(form.items, counts);
@@ -114,7 +117,7 @@ export function ReturnEditorFooter({
               ? refusal
               : `${t("common.copyCount", { count: totals.copyCount })} · ${formatAmount(totals.coverValue)}`}
           </Typography>
-          <CountProgress {...getCountProgress(form.items, counts, posId)} />
+          <CountProgress {...getCountProgress(form.items, enteredItems, posId)} />
         </View>
       )}
       <ButtonRow>

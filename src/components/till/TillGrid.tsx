@@ -1,22 +1,24 @@
-import type { CalendarDate, Product } from "@dawnstand/contract";
+import type { DailyLogKey, Product } from "@dawnstand/contract";
 import { memo, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { QueryList } from "@/src/components/requests/QueryList";
 import { describeEmptyAssortment } from "@/src/components/stock/describe-empty-assortment";
 import { FilterPill } from "@/src/components/ui/FilterPill";
+import { useEditionSnapshots } from "@/src/hooks/stock/use-edition-snapshots";
 import type { Till } from "@/src/hooks/till/use-till";
 import { useTillProducts } from "@/src/hooks/till/use-till-products";
 import { useIsLargeText } from "@/src/hooks/ui/use-font-scale";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { dailyLogsApi } from "@/src/store/outbox/log-query";
-import { LiveTillTile, TillFiguresProvider } from "./TillFigures";
+import { TillTile } from "./TillTile";
 
-type Props = { posId: string; date: CalendarDate; onSell: Till["sellProduct"] };
+type Props = { logKey: DailyLogKey; onSell: Till["sellProduct"] };
 
 /** Shows one edition of each publication. A search covers every edition. */
-export const TillGrid = memo(function TillGrid({ posId, date, onSell }: Props) {
+export const TillGrid = memo(function TillGrid({ logKey, onSell }: Props) {
+  const { pos_id: posId, date } = logKey;
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const styles = useStyles();
@@ -28,7 +30,9 @@ export const TillGrid = memo(function TillGrid({ posId, date, onSell }: Props) {
     date,
     filterText,
   );
-  const logQuery = dailyLogsApi.endpoints.getDailyLog.useQuerySubscription({ pos_id: posId, date });
+  const logQuery = dailyLogsApi.endpoints.getDailyLog.useQuerySubscription(logKey);
+  const productIds = products.map((product) => product.id);
+  const snapshotsById = useEditionSnapshots(posId, date, productIds);
 
   const sellAndClearSearch = useCallback(
     (product: Product) => {
@@ -49,8 +53,10 @@ export const TillGrid = memo(function TillGrid({ posId, date, onSell }: Props) {
     const gutter = index % columnCount === 0 ? styles.leftCell : styles.rightCell;
     return (
       <View style={[styles.cell, columnCount > 1 && gutter]}>
-        <LiveTillTile
+        <TillTile
+          logKey={logKey}
           product={product}
+          snapshot={snapshotsById.get(product.id)}
           edition={describeEdition(product)}
           qualifier={qualifiers.get(product.id)}
           onSell={sellAndClearSearch}
@@ -60,25 +66,23 @@ export const TillGrid = memo(function TillGrid({ posId, date, onSell }: Props) {
   }
 
   return (
-    <TillFiguresProvider posId={posId} date={date} products={products}>
-      <QueryList
-        query={query}
-        items={products}
-        numColumns={columnCount}
-        ItemSeparatorComponent={null}
-        renderItem={renderTile}
-        onRefresh={() => Promise.all([query.refetch(), logQuery.refetch()])}
-        header={
-          <FilterPill
-            value={searchText}
-            onChangeText={setSearchText}
-            placeholder={t("stock.search")}
-            testID="till-search"
-          />
-        }
-        empty={describeEmptyAssortment(t, filterText, isSearching)}
-      />
-    </TillFiguresProvider>
+    <QueryList
+      query={query}
+      items={products}
+      numColumns={columnCount}
+      ItemSeparatorComponent={null}
+      renderItem={renderTile}
+      onRefresh={() => Promise.all([query.refetch(), logQuery.refetch()])}
+      header={
+        <FilterPill
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t("stock.search")}
+          testID="till-search"
+        />
+      }
+      empty={describeEmptyAssortment(t, filterText, isSearching)}
+    />
   );
 });
 

@@ -1,17 +1,19 @@
-import type { Product } from "@dawnstand/contract";
+import type { DailyLogKey, Product, StockSnapshot } from "@dawnstand/contract";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CoverTile } from "@/src/components/ui/CoverTile";
 import { Panel } from "@/src/components/ui/Panel";
 import { Typography } from "@/src/components/ui/Typography";
-import type { TileFigures } from "@/src/context/TileFiguresContext";
+import { useTileFigures } from "@/src/hooks/till/use-tile-figures";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { describeCopiesLeft } from "@/src/utils/stock/describe-copies-left";
 
-type Props = TileFigures & {
+type Props = {
+  logKey: DailyLogKey;
   product: Product;
+  snapshot: StockSnapshot | undefined;
   edition: string;
   /** Tells the publication from another with the same title. */
   qualifier: string | undefined;
@@ -19,7 +21,8 @@ type Props = TileFigures & {
 };
 
 export const TillTile = memo(function TillTile(props: Props) {
-  const { product, edition, qualifier, soldCount, copiesLeft, onSell } = props;
+  const { logKey, product, snapshot, edition, qualifier, onSell } = props;
+  const { soldCount, copiesLeft } = useTileFigures(logKey, product.id, snapshot);
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const styles = useStyles();

@@ -33,7 +33,7 @@ export function TillView({ pointOfSale, date }: Props) {
       }
       footer={!isScanning && summary}
     >
-      <TillGrid posId={pointOfSale.id} date={date} onSell={till.sellProduct} />
+      <TillGrid logKey={logKey} onSell={till.sellProduct} />
       <ScannerModal
         visible={isScanning}
         continuous

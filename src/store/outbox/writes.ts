@@ -38,7 +38,11 @@ function changeOutbox(change: (vendorId: string) => OutboxThunk): OutboxThunk {
 type EntryFields = Pick<OutboxEntry, "id" | "createdAt" | "write" | "request">;
 
 /** Stores entries up to the first storage failure, then shows them with one action. */
-function appendEntries(vendorId: string, fieldsList: EntryFields[]): OutboxThunk {
+function appendEntries(
+  vendorId: string,
+  fieldsList: EntryFields[],
+  onQueued?: () => void,
+): OutboxThunk {
   return async (dispatch, getState) => {
     const firstSequence = (selectEntries(getState()).at(-1)?.sequence ?? 0) + 1;
     const entries: OutboxEntry[] = [];
@@ -54,13 +58,18 @@ function appendEntries(vendorId: string, fieldsList: EntryFields[]): OutboxThunk
       entries.push(entry);
     }
     const isSameVendor = vendorId === selectVendor(getState())?.id;
-    if (entries.length > 0 && isSameVendor) dispatch(entriesQueued(entries));
+    if (entries.length > 0 && isSameVendor) {
+      dispatch(entriesQueued(entries));
+      onQueued?.();
+    }
     return entries.length === fieldsList.length;
   };
 }
 
+/** What `onQueued` dispatches is rendered together with the new entries. */
 export function queueWrites(
   createWrites: (state: RootState, createdAt: string) => OutboxWrite[],
+  onQueued?: () => void,
 ): OutboxThunk {
   return changeOutbox((vendorId) => (dispatch, getState, { services }) => {
     const createdAt = readClock(getState()).now.toISOString();
@@ -68,7 +77,7 @@ export function queueWrites(
       const request = getWriteKind(write).createRequest(write);
       return { id: services.createUuid(), createdAt, write, request };
     });
-    return dispatch(appendEntries(vendorId, fieldsList));
+    return dispatch(appendEntries(vendorId, fieldsList, onQueued));
   });
 }
 
@@ -82,8 +91,8 @@ export function queueWrite(
   });
 }
 
-export function recordSale(request: SaleRequest): OutboxThunk {
-  return queueWrite((_state, tappedAt) => ({ kind: "sale", ...request, tappedAt }));
+export function recordSale(request: SaleRequest, onQueued?: () => void): OutboxThunk {
+  return queueWrites((_state, tappedAt) => [{ kind: "sale", ...request, tappedAt }], onQueued);
 }
 
 export function setDelivered(...requests: DeliveryRequest[]): OutboxThunk {

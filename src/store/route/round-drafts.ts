@@ -6,6 +6,8 @@ import type { AppThunk, RootState } from "../types";
 
 /** Yesterday's round stays open for this long after its last tap. */
 const ROUND_IDLE_TIMEOUT_MS = 2 * 60 * 60 * 1000;
+/** Spares most taps an action and a storage write. */
+const USE_TIME_PRECISION_MS = 60_000;
 const NO_PRODUCT_IDS: string[] = [];
 
 const activeRoundDraft = defineDraft(
@@ -22,7 +24,10 @@ const lateProductsDraft = defineDraft(
 
 export function activateRound(date: CalendarDate): AppThunk {
   return (dispatch, getState) => {
-    dispatch(activeRoundDraft.set({ date, usedAtMs: readClock(getState()).now.getTime() }));
+    const usedAtMs = readClock(getState()).now.getTime();
+    const round = activeRoundDraft.select(getState());
+    if (round?.date === date && Math.abs(usedAtMs - round.usedAtMs) < USE_TIME_PRECISION_MS) return;
+    dispatch(activeRoundDraft.set({ date, usedAtMs }));
   };
 }
 

@@ -74,17 +74,12 @@ export function clearCustomer(key: DailyLogKey): AppThunk {
 
 /** Resolves to false if the sale could not be stored. */
 export function sellCopy(key: DailyLogKey, product: Product): AppThunk<Promise<boolean>> {
-  return async (dispatch) => {
-    if (!(await dispatch(recordSale({ posId: key.pos_id, date: key.date, product, qty: 1 }))))
-      return false;
-    dispatch(
-      recordTap(key, ({ soldProducts, itemCount }) => ({
-        soldProducts: [...soldProducts.slice(-(itemCount + UNDO_DEPTH)), product],
-        itemCount: itemCount + 1,
-      })),
-    );
-    return true;
-  };
+  const addItem = recordTap(key, ({ soldProducts, itemCount }) => ({
+    soldProducts: [...soldProducts.slice(-(itemCount + UNDO_DEPTH)), product],
+    itemCount: itemCount + 1,
+  }));
+  const sale = { posId: key.pos_id, date: key.date, product, qty: 1 };
+  return (dispatch) => dispatch(recordSale(sale, () => dispatch(addItem)));
 }
 
 /** Resolves to false if the correction could not be stored. */
@@ -92,15 +87,12 @@ export function undoLastSale(key: DailyLogKey): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     const product = selectTillSession(getState(), key).soldProducts.at(-1);
     if (!product) return true;
-    if (!(await dispatch(recordSale({ posId: key.pos_id, date: key.date, product, qty: -1 }))))
-      return false;
-    dispatch(
-      recordTap(key, ({ soldProducts, itemCount }) => ({
-        soldProducts: soldProducts.slice(0, -1),
-        itemCount: Math.max(0, itemCount - 1),
-      })),
-    );
-    return true;
+    const removeItem = recordTap(key, ({ soldProducts, itemCount }) => ({
+      soldProducts: soldProducts.slice(0, -1),
+      itemCount: Math.max(0, itemCount - 1),
+    }));
+    const correction = { posId: key.pos_id, date: key.date, product, qty: -1 };
+    return dispatch(recordSale(correction, () => dispatch(removeItem)));
   };
 }
 

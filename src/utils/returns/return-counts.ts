@@ -7,9 +7,11 @@ import {
   type ReturnFormItem,
   sumQuantities,
 } from "@dawnstand/contract";
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import type { CountItem } from "../count-list/count-items";
 import { getCountKey, isManual, type ReturnDraft } from "./return-draft";
 
+/** A product without counts can be absent. */
 export type CountsByProductId = Record<string, ReturnCount[]>;
 
 /** An item with its figures at every point of sale. `qty` is their sum. */
@@ -89,12 +91,17 @@ export function createCountResolver(form: ReturnFormDetail, isByStand: boolean) 
     return draft.isPrefilled ? addFilledCounts(item, counts.filter(isManual), isByStand) : counts;
   }
 
-  return (draft: ReturnDraft, productIds?: readonly string[]): CountsByProductId =>
-    Object.fromEntries(
-      form.items
-        .filter((item) => productIds?.includes(item.product.id) ?? true)
-        .map((item) => [item.product.id, resolveItem(item, draft)]),
-    );
+  const itemsById = new Map(form.items.map((item) => [item.product.id, item]));
+  return (draft: ReturnDraft, productIds: Iterable<string> = itemsById.keys()) => {
+    const countsByProductId: CountsByProductId = {};
+    for (const productId of productIds) {
+      const item = itemsById.get(productId);
+      const counts = item ? resolveItem(item, draft) : [];
+      // react-hook-form copies every value on each change.
+      if (counts.length > 0) countsByProductId[productId] = counts;
+    }
+    return countsByProductId;
+  };
 }
 
 export function getEnteredItems(
@@ -138,17 +145,25 @@ export function listKeptCounts(enteredItems: readonly EnteredItem[]): ReturnCoun
     );
 }
 
+const collectUnsoldIds = weakMapMemoize(
+  (items: readonly ReturnFormItem[], posId: string | null) => {
+    const unsoldItems = items.filter((item) => getUnsoldCopies(item, posId) > 0);
+    return new Set(unsoldItems.map((item) => item.product.id));
+  },
+);
+
 /** At one point of sale, the rows to check are those with unsold copies or a figure. */
 export function getCountProgress(
   items: readonly ReturnFormItem[],
-  countsByProductId: CountsByProductId,
+  enteredItems: readonly EnteredItem[],
   posId: string | null,
 ) {
-  const progress = { checkedCount: 0, totalCount: 0 };
-  for (const item of items) {
-    const count = countsByProductId[item.product.id]?.find(({ pos_id }) => pos_id === posId);
+  const unsoldIds = collectUnsoldIds(items, posId);
+  const progress = { checkedCount: 0, totalCount: unsoldIds.size };
+  for (const { product, counts } of enteredItems) {
+    const count = counts.find(({ pos_id }) => pos_id === posId);
     if (count && isManual(count)) progress.checkedCount += 1;
-    if (count || getUnsoldCopies(item, posId) > 0) progress.totalCount += 1;
+    if (count && !unsoldIds.has(product.id)) progress.totalCount += 1;
   }
   return progress;
 }
