@@ -46,7 +46,7 @@ export const common: typeof english = {
   },
   offline: {
     title: "Sin conexión",
-    lastUpdated: "Sin conexión – datos:  {{time}}",
+    lastUpdated: "Sin conexión – datos: {{time}}",
     toSend: "{{count, number}} por enviar",
   },
   stepper: {
