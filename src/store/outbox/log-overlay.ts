@@ -4,7 +4,6 @@ import {
   subtractAmounts,
   sumAmounts,
   type CalendarDate,
-  type DailyLog,
   type DailyLogKey,
   type DailyLogRow,
   type LogFigures,
@@ -16,7 +15,6 @@ import type { RootState } from "../types";
 import type { OutboxEntry, SyncStatus } from "./entry";
 import { listProducts, predictLogChanges } from "./kinds";
 import { dailyLogsApi } from "./log-query";
-import type { Snapshot } from "./snapshots";
 import { createUnreadEntriesSelector } from "./unread-entries";
 
 export interface LogRow extends LogFigures, Pick<DailyLogRow, "product_id" | "product" | "price"> {
