@@ -1,12 +1,25 @@
 import { availableParallelism } from "node:os";
 import { defineConfig } from "vitest/config";
+import { BaseSequencer } from "vitest/node";
 
 const BUILD_TESTS = [
   "test/app/release-bundles.test.ts",
   "test/server/production/{built-server,process-faults}.test.ts",
 ];
+const SLOW_TEST_PATTERN = /all-routes|native-configuration|prebuild|property|release-bundles/;
 // A worker holds about ten PostgreSQL connections. The stages of `npm test` share 100 by default.
 const MAX_WORKER_COUNT = 4;
+
+/** With no timings of an earlier run, Vitest would start short files last, however slow they are. */
+class SlowFirstSequencer extends BaseSequencer {
+  async sort(files) {
+    const getRank = ({ moduleId }) => (SLOW_TEST_PATTERN.test(moduleId) ? 0 : 1);
+    return (await super.sort(files)).sort(
+      (first, second) =>
+        first.project.name.localeCompare(second.project.name) || getRank(first) - getRank(second),
+    );
+  }
+}
 
 function defineProject(options) {
   return {
@@ -31,6 +44,7 @@ export default defineConfig({
     globalSetup: "test/support/global-setup.ts",
     // The added worker spends most of the run waiting for the release export.
     maxWorkers: Math.min(Math.ceil(availableParallelism() / 2) + 1, MAX_WORKER_COUNT),
+    sequence: { sequencer: SlowFirstSequencer },
     silent: "passed-only",
     // Projects start in the order of their names, so the long release export does not come last.
     projects: [

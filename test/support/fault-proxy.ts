@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { createServer, type IncomingMessage } from "node:http";
-import { buffer } from "node:stream/consumers";
+import { sendHttpRequest } from "./send-http-request.ts";
 
 interface ProxyResponse {
   status: number;
@@ -39,17 +39,12 @@ const FORWARDED_HEADERS = ["authorization", "content-type", "idempotency-key"];
 export async function startFaultProxy(serverUrl: string, handleRequest: RequestHandler) {
   async function readRequest(incoming: IncomingMessage): Promise<ProxiedRequest> {
     const { method, url: path, headers } = incoming;
-    const body = await buffer(incoming);
-    async function forward() {
-      const response = await fetch(serverUrl + path, {
-        method,
-        headers: FORWARDED_HEADERS.flatMap((name) =>
-          headers[name] ? [[name, headers[name]]] : [],
-        ),
-        body: body.length > 0 ? body : undefined,
-      });
-      return { status: response.status, body: Buffer.from(await response.arrayBuffer()) };
-    }
+    const body = Buffer.concat(await incoming.toArray());
+    const forwardedHeaders = Object.fromEntries(
+      Object.entries(headers).filter(([name]) => FORWARDED_HEADERS.includes(name)),
+    );
+    const forward = () =>
+      sendHttpRequest(serverUrl + path, { method, headers: forwardedHeaders, body });
     return { method, path, headers, forward };
   }
 

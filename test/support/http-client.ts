@@ -1,3 +1,5 @@
+import { sendHttpRequest } from "./send-http-request.ts";
+
 interface RequestOptions {
   idempotencyKey?: string;
   headers?: Record<string, string>;
@@ -5,10 +7,9 @@ interface RequestOptions {
   rawBody?: string;
 }
 
-async function readBody(response: Response) {
-  const bytes = Buffer.from(await response.arrayBuffer());
+function parseBody({ headers, body: bytes }) {
   if (bytes.length === 0) return undefined;
-  const isJson = response.headers.get("content-type")?.startsWith("application/json");
+  const isJson = headers["content-type"]?.startsWith("application/json");
   return isJson ? JSON.parse(bytes.toString()) : bytes;
 }
 
@@ -16,7 +17,7 @@ async function readBody(response: Response) {
 export function createHttpClient(baseUrl: string, token?: string) {
   async function request(method: string, path: string, body?, options: RequestOptions = {}) {
     const payload = options.rawBody ?? JSON.stringify(body);
-    const response = await fetch(baseUrl + path, {
+    const response = await sendHttpRequest(baseUrl + path, {
       method,
       body: payload,
       headers: {
@@ -26,7 +27,7 @@ export function createHttpClient(baseUrl: string, token?: string) {
         ...options.headers,
       },
     });
-    return { status: response.status, headers: response.headers, body: await readBody(response) };
+    return { ...response, headers: new Headers(response.headers), body: parseBody(response) };
   }
 
   return {

@@ -3,6 +3,7 @@
 import { randomInt } from "node:crypto";
 import axios, { AxiosError, CanceledError } from "axios";
 import { forwardRequest } from "../../support/fault-proxy.ts";
+import { sendHttpRequest } from "../../support/send-http-request.ts";
 import { backend } from "./backend";
 
 export const API_URL = "https://api.dawnstand.example";
@@ -17,17 +18,12 @@ export const requests = [];
 const pendingCalls = new Set();
 let clientAddress;
 
-async function sendToServer({ method, path, headers, body }) {
-  const response = await fetch(backend.url + path, {
+function sendToServer({ method, path, headers, body }) {
+  return sendHttpRequest(backend.url + path, {
     method,
     headers: { ...headers, "x-forwarded-for": clientAddress },
     body: JSON.stringify(body),
   });
-  return {
-    status: response.status,
-    headers: Object.fromEntries(response.headers),
-    body: Buffer.from(await response.arrayBuffer()),
-  };
 }
 
 function enqueueRequest(request, config) {
