@@ -9,7 +9,7 @@ const GARDEN = { id: "garden", barcode: "036000291452", edition_date: "2027-01-0
 test("two undos before the next render take back the last two copies", () => {
   const counts = { courier: [{ qty: 4, source: "typed" }] };
   const fields = {
-    getCounts: () => counts,
+    getProductCounts: (productId) => counts[productId] ?? [],
     replaceFigure: ([row], figure) => (counts[row.id] = figure ? [figure] : []),
   };
   const rows = [COURIER, GARDEN].map((product) => ({

@@ -1,8 +1,7 @@
 import { memo } from "react";
-import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { CountRow, type CountRowBinding } from "@/src/components/count-list/CountRow";
-import type { ReturnFields } from "@/src/hooks/returns/use-return-fields";
+import { useProductCounts, type ReturnFields } from "@/src/hooks/returns/use-return-fields";
 import type { ReturnRow } from "@/src/utils/returns/return-counts";
 import { isManual } from "@/src/utils/returns/return-draft";
 import { describeReturnFigure } from "./describe-return-figure";
@@ -12,7 +11,7 @@ type Props = CountRowBinding<ReturnRow> & { fields: ReturnFields; readOnly: bool
 export const ReturnCountRow = memo(function ReturnCountRow({ fields, ...rowProps }: Props) {
   const { t } = useTranslation();
   const { item } = rowProps;
-  const counts = useWatch({ control: fields.control, name: `counts.${item.product_id}` });
+  const counts = useProductCounts(fields, item.product_id);
   const { count, error, warning } = describeReturnFigure(t, item, counts);
 
   function changeCount(qty: number | null, source: "typed" | "ticked") {

@@ -18,11 +18,7 @@ import { createThemedStyles } from "@/src/hooks/use-theme";
 import { useAppSelector } from "@/src/store/hooks";
 import { selectLocalSources } from "@/src/store/stock/local-changes";
 import type { QueryState } from "@/src/utils/requests/query-state";
-import {
-  createReturnRow,
-  getEnteredItems,
-  type ReturnRow,
-} from "@/src/utils/returns/return-counts";
+import { createReturnRow, type ReturnRow } from "@/src/utils/returns/return-counts";
 import { parseCountKey } from "@/src/utils/returns/return-draft";
 import { sumLostCopies } from "@/src/utils/stock/live-return-form";
 import { DeleteReturnButton } from "./DeleteReturnButton";
@@ -66,7 +62,7 @@ export function ReturnEditor({ form, query, shouldPrefill }: Props) {
   );
 
   function toggleFilter() {
-    const items = getEnteredItems(form.items, fields.getCounts()).filter(({ qty }) => qty > 0);
+    const items = fields.listEnteredItems().filter(({ qty }) => qty > 0);
     setFilterIds(filterIds ? null : new Set(items.map((item) => item.product.id)));
   }
 
@@ -96,7 +92,6 @@ export function ReturnEditor({ form, query, shouldPrefill }: Props) {
         <View style={styles.prefill}>
           {!isClosed && (
             <ReturnPrefillControl
-              items={form.items}
               fields={fields}
               isPrefilled={isPrefilled}
               onChange={setIsPrefilled}

@@ -1,6 +1,5 @@
 import { checkReturnSubmission, getReturnTotals, type ReturnFormDetail } from "@dawnstand/contract";
 import { useState } from "react";
-import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -12,18 +11,14 @@ import { Notice } from "@/src/components/ui/Notice";
 import { PillButton } from "@/src/components/ui/PillButton";
 import { Typography } from "@/src/components/ui/Typography";
 import { useInvalidFieldIds } from "@/src/hooks/quantities/use-typed-text";
-import type { ReturnFields } from "@/src/hooks/returns/use-return-fields";
+import { useEnteredItems, type ReturnFields } from "@/src/hooks/returns/use-return-fields";
 import { useReturnSave } from "@/src/hooks/returns/use-return-save";
 import type { ReturnStand } from "@/src/hooks/returns/use-return-stands";
 import { useClock } from "@/src/hooks/use-clock";
 import { useFormatters } from "@/src/hooks/use-formatters";
 import { createThemedStyles } from "@/src/hooks/use-theme";
 import { translateErrorCode } from "@/src/i18n/translate-error-code";
-import {
-  getCountProgress,
-  getEnteredItems,
-  listOverCapRowIds,
-} from "@/src/utils/returns/return-counts";
+import { getCountProgress, listOverCapRowIds } from "@/src/utils/returns/return-counts";
 import { parseCountKey } from "@/src/utils/returns/return-draft";
 import { ReturnConfirmSheet } from "./ReturnConfirmSheet";
 
@@ -36,19 +31,12 @@ type Props = {
   onRevealRow: (rowId: string) => void;
 };
 
-export function ReturnEditorFooter({
-  form,
-  fields: { control },
-  stands,
-  posId,
-  onRevealRow,
-}: Props) {
+export function ReturnEditorFooter({ form, fields, stands, posId, onRevealRow }: Props) {
   const { t } = useTranslation();
   const { formatAmount } = useFormatters();
   const styles = useStyles();
   const clock = useClock();
   const invalidTextIds = useInvalidFieldIds(form.id);
-  const counts = useWatch({ control, name: "counts" });
   const { saveReturn, lastAction, isSaving, isOffline, failure, conflictPrompt } = useReturnSave(
     form,
     stands,
@@ -66,7 +54,7 @@ export function ReturnEditorFooter({
     );
   }
 
-  const enteredItems = getEnteredItems(form.items, counts);
+  const enteredItems = useEnteredItems(fields);
   const totals = getReturnTotals(enteredItems);
   const invalidIds = [
     ...new Set([...invalidTextIds.filter(hasRow), ...listOverCapRowIds(enteredItems, posId)]),

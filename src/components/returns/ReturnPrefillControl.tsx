@@ -1,15 +1,12 @@
-import type { ReturnFormItem } from "@dawnstand/contract";
 import { useState } from "react";
-import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ConfirmSheet } from "@/src/components/ui/ConfirmSheet";
 import { Notice } from "@/src/components/ui/Notice";
 import { PillButton } from "@/src/components/ui/PillButton";
-import type { ReturnFields } from "@/src/hooks/returns/use-return-fields";
-import { getEnteredItems, listKeptCounts } from "@/src/utils/returns/return-counts";
+import { useEnteredItems, type ReturnFields } from "@/src/hooks/returns/use-return-fields";
+import { listKeptCounts } from "@/src/utils/returns/return-counts";
 
 type Props = {
-  items: readonly ReturnFormItem[];
   fields: ReturnFields;
   isPrefilled: boolean;
   onChange: (isPrefilled: boolean) => void;
@@ -30,11 +27,10 @@ export function ReturnPrefillControl(props: Props) {
   );
 }
 
-function PrefillResult({ items, fields, onChange }: Props) {
+function PrefillResult({ fields, onChange }: Props) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const counts = useWatch({ control: fields.control, name: "counts" });
-  const keptCounts = listKeptCounts(getEnteredItems(items, counts));
+  const keptCounts = listKeptCounts(useEnteredItems(fields));
   const count = keptCounts.length;
 
   function replaceKeptCounts() {

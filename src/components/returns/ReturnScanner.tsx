@@ -1,4 +1,3 @@
-import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ProductLine } from "@/src/components/products/ProductLine";
 import { ScannerModal } from "@/src/components/scanner/ScannerModal";
@@ -8,7 +7,7 @@ import { Notice } from "@/src/components/ui/Notice";
 import { Panel } from "@/src/components/ui/Panel";
 import { RoundButton } from "@/src/components/ui/RoundButton";
 import { Typography } from "@/src/components/ui/Typography";
-import type { ReturnFields } from "@/src/hooks/returns/use-return-fields";
+import { useProductCounts, type ReturnFields } from "@/src/hooks/returns/use-return-fields";
 import { useReturnScan } from "@/src/hooks/returns/use-return-scan";
 import { useAnnouncement } from "@/src/hooks/ui/use-announcement";
 import { useFormatters } from "@/src/hooks/use-formatters";
@@ -73,7 +72,7 @@ type ScannedRowProps = { row: ReturnRow; fields: ReturnFields; onUndo: () => voi
 function ScannedRowPanel({ row, fields, onUndo }: ScannedRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const counts = useWatch({ control: fields.control, name: `counts.${row.product_id}` });
+  const counts = useProductCounts(fields, row.product_id);
   const { count, error, warning } = describeReturnFigure(t, row, counts);
   const quantity = count?.qty ?? 0;
   useAnnouncement(t("common.labelWithCount", { label: row.product.title, count: quantity }));

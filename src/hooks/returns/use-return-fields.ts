@@ -1,12 +1,14 @@
 import type { ReturnCount, ReturnFormDetail } from "@dawnstand/contract";
 import { useEffect, useLayoutEffect, useMemo } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { useAppStore } from "@/src/store/hooks";
 import { returnDraft } from "@/src/store/returns/return-drafts";
 import { clearTypedText } from "@/src/store/typed-text";
 import {
   type CountsByProductId,
   createCountResolver,
+  getEnteredItems,
+  joinCounts,
   getSavedCounts,
 } from "@/src/utils/returns/return-counts";
 import {
@@ -33,9 +35,14 @@ function listChangedProductIds(previous: ReturnDraft["edits"], next: ReturnDraft
 export function useReturnFields(form: ReturnFormDetail, isPrefilled: boolean, isByStand: boolean) {
   const store = useAppStore();
   const resolveCounts = useMemo(() => createCountResolver(form, isByStand), [form, isByStand]);
+  // react-hook-form copies every value on each change, so it holds only the edited products.
+  const base = useMemo(() => {
+    const counts = resolveCounts({ isPrefilled, edits: {} });
+    return { counts, items: form.items.map((item) => joinCounts(item, counts[item.product.id])) };
+  }, [form.items, isPrefilled, resolveCounts]);
   const values = useMemo(() => {
     const { edits } = returnDraft.select(store.getState(), form.id);
-    return { counts: resolveCounts({ isPrefilled, edits }) };
+    return { counts: resolveCounts({ isPrefilled, edits }, Object.keys(edits)) };
   }, [form.id, isPrefilled, resolveCounts, store]);
   const { control, getValues, setValue, reset } = useForm<{ counts: CountsByProductId }>({
     defaultValues: values,
@@ -51,7 +58,8 @@ export function useReturnFields(form: ReturnFormDetail, isPrefilled: boolean, is
       const [productId, ...otherIds] = listChangedProductIds(edits, nextEdits);
       edits = nextEdits;
       const draft = { isPrefilled, edits };
-      if (productId === undefined || otherIds.length > 0) reset({ counts: resolveCounts(draft) });
+      if (productId === undefined || otherIds.length > 0)
+        reset({ counts: resolveCounts(draft, Object.keys(edits)) });
       else setValue(`counts.${productId}`, resolveCounts(draft, [productId])[productId] ?? []);
     });
   }, [form.id, isPrefilled, reset, resolveCounts, setValue, store]);
@@ -66,7 +74,10 @@ export function useReturnFields(form: ReturnFormDetail, isPrefilled: boolean, is
     return {
       formId: form.id,
       control,
-      getCounts: () => getValues("counts"),
+      base,
+      getProductCounts: (productId: string) =>
+        getValues("counts")[productId] ?? base.counts[productId] ?? [],
+      listEnteredItems: () => getEnteredItems(base.items, getValues("counts")),
       setFigure,
       /** As `setFigure`, for a figure from outside the rows: it also replaces their typed text. */
       replaceFigure(rows: readonly RowKey[], figure: ReturnFigure | null) {
@@ -75,5 +86,18 @@ export function useReturnFields(form: ReturnFormDetail, isPrefilled: boolean, is
         setFigure(rows, figure);
       },
     };
-  }, [control, form, getValues, store]);
+  }, [base, control, form, getValues, store]);
+}
+
+/** Returns a product's counts at every point of sale. */
+export function useProductCounts({ control, base }: ReturnFields, productId: string) {
+  const editedCounts: ReturnCount[] | undefined = useWatch({
+    control,
+    name: `counts.${productId}`,
+  });
+  return editedCounts ?? base.counts[productId];
+}
+
+export function useEnteredItems({ control, base }: ReturnFields) {
+  return getEnteredItems(base.items, useWatch({ control, name: "counts" }));
 }

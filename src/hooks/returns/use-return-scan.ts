@@ -28,7 +28,7 @@ export function useReturnScan(rows: readonly ReturnRow[], fields: ReturnFields) 
     setCopies(nextCopies);
   }
 
-  const getRowCounts = (row: ReturnRow) => fields.getCounts()[row.product_id] ?? [];
+  const getRowCounts = (row: ReturnRow) => fields.getProductCounts(row.product_id);
 
   function addCopy(row: ReturnRow, editions: ReturnRow[]) {
     const count = getRowCounts(row).find(({ pos_id }) => pos_id === row.pos_id);

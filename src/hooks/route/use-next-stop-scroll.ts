@@ -1,13 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type RefObject,
-} from "react";
+import { useCallback, useEffect, useLayoutEffect, useRef, useState, type RefObject } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 /** Long enough to undo a tap, or to mark an adjacent stop, before the list scrolls. */
@@ -24,9 +16,9 @@ export function useNextStopScroll<Item>(
   bottomInset: number,
 ) {
   const isMotionReduced = useReducedMotion();
-  const [isNextStopOffScreen, setIsNextStopOffScreen] = useState(false);
-  // Each delivery increments the count, which restarts the delay. At 0 no scroll is scheduled.
-  const [requestCount, setRequestCount] = useState(0);
+  const [needsShortcut, setNeedsShortcut] = useState(false);
+  // Not state, which would render the list's frame once more for each tap.
+  const autoScrollTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   /** Returns the row's edges relative to the top of the viewport, or null without a next stop. */
   const measureNextStop = useCallback(() => {
@@ -38,44 +30,51 @@ export function useNextStopScroll<Item>(
     return { top, bottom: top + layout.height, viewportHeight };
   }, [bottomInset, listRef, nextIndex]);
 
-  // Through a ref, so that a change of `nextIndex` gives the list no new handler.
-  const latestMeasure = useRef(measureNextStop);
-  const updateVisibility = useCallback(() => {
-    const row = latestMeasure.current();
-    setIsNextStopOffScreen(row !== null && (row.bottom <= 0 || row.top >= row.viewportHeight));
-  }, []);
-  useLayoutEffect(() => {
-    latestMeasure.current = measureNextStop;
-    updateVisibility();
-  }, [measureNextStop, updateVisibility]);
-
-  function scrollToNextStop() {
+  const scrollToNextStop = useCallback(() => {
     // A third of the way down leaves the stop just delivered in view above it.
     void listRef.current?.scrollToIndex({
       index: nextIndex,
       viewPosition: 1 / 3,
       animated: !isMotionReduced,
     });
-  }
+  }, [isMotionReduced, listRef, nextIndex]);
 
-  const revealNextStop = useEffectEvent(() => {
-    setRequestCount(0);
-    const row = measureNextStop();
-    if (row && (row.top < 0 || row.bottom > row.viewportHeight)) scrollToNextStop();
-  });
+  // Through a ref, so that a change of `nextIndex` gives the list no new handler.
+  const latest = useRef({ measureNextStop, scrollToNextStop });
+  const updateVisibility = useCallback(() => {
+    const row = latest.current.measureNextStop();
+    const isOffScreen = row !== null && (row.bottom <= 0 || row.top >= row.viewportHeight);
+    setNeedsShortcut(isOffScreen && autoScrollTimer.current === undefined);
+  }, []);
+  useLayoutEffect(() => {
+    latest.current = { measureNextStop, scrollToNextStop };
+    updateVisibility();
+  }, [measureNextStop, scrollToNextStop, updateVisibility]);
 
-  useEffect(() => {
-    if (requestCount === 0) return;
-    const timer = setTimeout(() => revealNextStop(), AUTO_SCROLL_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [requestCount]);
+  const cancelAutoScroll = useCallback(() => {
+    clearTimeout(autoScrollTimer.current);
+    autoScrollTimer.current = undefined;
+    updateVisibility();
+  }, [updateVisibility]);
+
+  const scheduleAutoScroll = useCallback(() => {
+    clearTimeout(autoScrollTimer.current);
+    autoScrollTimer.current = setTimeout(() => {
+      cancelAutoScroll();
+      const row = latest.current.measureNextStop();
+      if (row && (row.top < 0 || row.bottom > row.viewportHeight))
+        latest.current.scrollToNextStop();
+    }, AUTO_SCROLL_DELAY_MS);
+    updateVisibility();
+  }, [cancelAutoScroll, updateVisibility]);
+  useEffect(() => () => clearTimeout(autoScrollTimer.current), []);
 
   return {
     /** True when the next stop is out of view and no scroll to it is scheduled. */
-    needsShortcut: isNextStopOffScreen && requestCount === 0,
+    needsShortcut,
     updateVisibility,
     scrollToNextStop,
-    scheduleAutoScroll: useCallback(() => setRequestCount((count) => count + 1), []),
-    cancelAutoScroll: useCallback(() => setRequestCount(0), []),
+    scheduleAutoScroll,
+    cancelAutoScroll,
   };
 }

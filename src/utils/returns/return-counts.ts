@@ -11,7 +11,6 @@ import { weakMapMemoize } from "@reduxjs/toolkit";
 import type { CountItem } from "../count-list/count-items";
 import { getCountKey, isManual, type ReturnDraft } from "./return-draft";
 
-/** A product without counts can be absent. */
 export type CountsByProductId = Record<string, ReturnCount[]>;
 
 /** An item with its figures at every point of sale. `qty` is their sum. */
@@ -96,26 +95,27 @@ export function createCountResolver(form: ReturnFormDetail, isByStand: boolean) 
     const countsByProductId: CountsByProductId = {};
     for (const productId of productIds) {
       const item = itemsById.get(productId);
-      const counts = item ? resolveItem(item, draft) : [];
-      // react-hook-form copies every value on each change.
-      if (counts.length > 0) countsByProductId[productId] = counts;
+      if (item) countsByProductId[productId] = resolveItem(item, draft);
     }
     return countsByProductId;
   };
 }
 
+export function joinCounts(item: ReturnFormItem, counts: ReturnCount[] = []): EnteredItem {
+  return { ...item, counts, qty: sumQuantities(counts) };
+}
+
+/** Returns those of `baseItems` that have a count once `editedCounts` replace their own. */
 export function getEnteredItems(
-  items: readonly ReturnFormItem[],
-  countsByProductId: CountsByProductId,
+  baseItems: readonly EnteredItem[],
+  editedCounts: CountsByProductId,
 ): EnteredItem[] {
-  const enteredItems: EnteredItem[] = [];
-  // This runs on every keystroke, so it avoids flatMap and object spreads.
-  for (const { product, cap, unsold, stands } of items) {
-    const counts = countsByProductId[product.id];
-    if (counts?.length)
-      enteredItems.push({ product, cap, unsold, stands, counts, qty: sumQuantities(counts) });
-  }
-  return enteredItems;
+  return baseItems
+    .map((item) => {
+      const counts = editedCounts[item.product.id];
+      return counts ? joinCounts(item, counts) : item;
+    })
+    .filter((item) => item.counts.length > 0);
 }
 
 /** Lists one row for each item above its cap: that of `preferredPosId`, if it has copies. */
