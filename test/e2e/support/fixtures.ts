@@ -1,4 +1,4 @@
-import { test as base, expect } from "@playwright/test";
+import { test as base, expect, type Page } from "@playwright/test";
 import { findChromium } from "../../../dev/chromium/find-chromium.ts";
 import { createAppDriver, type AppDriver } from "./app-driver.ts";
 import { startBackend, type Backend } from "./backend.ts";
@@ -24,6 +24,8 @@ interface TestFixtures {
 interface WorkerFixtures {
   backend: Backend;
   cameraFeed: CameraFeed;
+  /** For shared-page.ts. Declared there, it would make Playwright restart each worker. */
+  sharedPage: Page;
 }
 
 // Playwright requires a destructuring pattern as each fixture's first parameter.
@@ -42,6 +44,16 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       const cameraFeed = await createCameraFeed();
       await use(cameraFeed);
       await cameraFeed.remove();
+    },
+    { scope: "worker" },
+  ],
+
+  sharedPage: [
+    async ({ browser, backend }, use, { project }) => {
+      const { hasTouch, locale } = project.use;
+      const page = await browser.newPage({ baseURL: backend.appUrl, hasTouch, locale });
+      await use(page);
+      await page.close();
     },
     { scope: "worker" },
   ],

@@ -1,21 +1,10 @@
-import type { Page } from "@playwright/test";
 import { test as base } from "./fixtures.ts";
 
 /**
  * Runs a worker's tests in one page, where Chromium keeps the compiled app. Use the `test` of
  * fixtures.ts for what cannot be undone here: `page.clock`, init scripts and DevTools sessions.
  */
-export const test = base.extend<object, { sharedPage: Page }>({
-  sharedPage: [
-    async ({ browser, backend }, use, { project }) => {
-      const { hasTouch, locale } = project.use;
-      const page = await browser.newPage({ baseURL: backend.appUrl, hasTouch, locale });
-      await use(page);
-      await page.close();
-    },
-    { scope: "worker" },
-  ],
-
+export const test = base.extend({
   async context({ sharedPage }, use) {
     const context = sharedPage.context();
     await use(context);
@@ -27,8 +16,8 @@ export const test = base.extend<object, { sharedPage: Page }>({
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme: "light" });
     await use(page);
-    // Another document of the same origin ends the app, which could still write to storage.
     await page.unrouteAll({ behavior: "ignoreErrors" });
+    // Another document of the same origin ends the app, which could still write to storage.
     await page.goto("/api/health");
     await page.evaluate(() => localStorage.clear());
   },
