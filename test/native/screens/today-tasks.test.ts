@@ -1,11 +1,17 @@
 import { screen, within } from "@testing-library/react-native";
 import { getTestInstant } from "../../support/back-office";
 import { addStockedStand } from "../../support/scenarios";
-import { app, backOffice, getRow, getTexts, press } from "../support/harness";
+import { app, backOffice, getRow, getTexts, network, press } from "../support/harness";
 import { submitReturn } from "./steps/returns";
 
-/** Also finds the card while another screen covers Today. */
-const queryTaskCard = (testId) => screen.queryByTestId(testId, { includeHiddenElements: true });
+/** Asserts that the card is gone on the return to Today, without a further response. */
+async function expectTaskDone(testId) {
+  network.holdRequests();
+  await app.navigate("/");
+
+  expect(screen.getByTestId("today-point-of-sale")).toBeOnTheScreen();
+  expect(screen.queryByTestId(testId)).not.toBeOnTheScreen();
+}
 
 let vendor, pos, daily, magazine;
 
@@ -25,7 +31,7 @@ test("a prefilled return is submitted in 3 taps from Today", async () => {
   await submitReturn();
 
   expect(getTexts("return-state")).toEqual(["Submitted"]);
-  expect(queryTaskCard("task-return")).not.toBeOnTheScreen();
+  await expectTaskDone("task-return");
   expect((await client.get("/returns")).body.items).toMatchObject([
     { state: "submitted", lines: [{ product_id: magazine.id, qty: 3 }] },
   ]);
@@ -42,7 +48,7 @@ test("a shortage is claimed in 2 taps from Today", async () => {
   await press("task-shortage");
   await press("order-complaint-submit");
 
-  expect(queryTaskCard("task-shortage")).not.toBeOnTheScreen();
+  await expectTaskDone("task-shortage");
   expect((await client.get("/order-complaints")).body.items).toMatchObject([
     { order_id: order.id, reason: "missing", line_ids: [order.lines[0].id] },
   ]);
