@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import type { Language } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import DataLoader from "dataloader";
@@ -26,7 +25,6 @@ interface IdentityRow {
 }
 
 const MAX_BATCH_SIZE = 256;
-const MIN_BATCH_INTERVAL_MS = 2;
 
 // Raw SQL: the guard runs this for every request, and it is an idle poll's only query.
 // The subquery hides the array's length from the planner, which then reuses one generic plan.
@@ -78,19 +76,14 @@ function mapIdentity(row: IdentityRow): Identity {
 }
 
 /**
- * Resolves the tokens of concurrent requests with one statement, at most every `MIN_BATCH_INTERVAL_MS`.
+ * Resolves the tokens of all requests that arrive in one turn of the event loop with one statement.
  * Nothing is cached, so a sign-out or deactivation applies to the next request.
  */
 @Injectable()
 export class IdentityLoader {
-  private batchInterval = Promise.resolve();
   private readonly loader = new DataLoader(
     (tokenHashes: readonly string[]) => this.loadBatch(tokenHashes),
-    {
-      cache: false,
-      maxBatchSize: MAX_BATCH_SIZE,
-      batchScheduleFn: (dispatch) => void this.batchInterval.then(() => setImmediate(dispatch)),
-    },
+    { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: setImmediate },
   );
 
   constructor(private readonly manager: EntityManager) {}
@@ -100,7 +93,6 @@ export class IdentityLoader {
   }
 
   private async loadBatch(tokenHashes: readonly string[]): Promise<(Identity | undefined)[]> {
-    this.batchInterval = sleep(MIN_BATCH_INTERVAL_MS);
     const rows = await selectIdentities(this.manager, { tokenHashes, now: new Date() });
     const idsToRenew = rows.filter((row) => row.needs_renewal).map((row) => row.session_id);
     if (idsToRenew.length > 0) await renewSessions(this.manager, { ids: idsToRenew });
