@@ -7,6 +7,7 @@ import { HttpError, UnauthorizedError } from "../http/errors.ts";
 import { readIdempotency } from "../http/idempotency.ts";
 import type { Identity } from "../http/identity.ts";
 import { resolveLanguage } from "../http/language.ts";
+import { PolledRoute } from "../http/polled-route.ts";
 import type { VendorScope } from "../http/vendor-scope.ts";
 import { IdentityLoader } from "../sessions/identity-loader.service.ts";
 import { RequestLimiter } from "./request-limiter.ts";
@@ -52,7 +53,8 @@ export class AuthGuard implements CanActivate {
 
     const request = context.getArgByIndex<FastifyRequest>(0);
     const token = BEARER_PATTERN.exec(request.headers.authorization ?? "")?.[1];
-    const identity = token ? await this.identityLoader.loadIdentity(token) : undefined;
+    const isPoll = this.reflector.get(PolledRoute, context.getHandler()) !== undefined;
+    const identity = token ? await this.identityLoader.loadIdentity(token, isPoll) : undefined;
     if (!identity) throw new UnauthorizedError();
 
     await this.requestLimiter.countRequest(identity.sessionId);

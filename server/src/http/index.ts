@@ -17,5 +17,6 @@ export {
   RespondsWithPdf,
 } from "./openapi.ts";
 export { createPage, decodeCursor } from "./pagination.ts";
+export { PolledRoute } from "./polled-route.ts";
 export { createCsvResponse, createPdfResponse } from "./file-response.ts";
 export { Scope, type VendorScope } from "./vendor-scope.ts";

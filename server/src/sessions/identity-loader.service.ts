@@ -4,6 +4,7 @@ import DataLoader from "dataloader";
 import { EntityManager } from "typeorm";
 import { prepareQuery } from "../database/index.ts";
 import type { Identity } from "../http/identity.ts";
+import { BatchPacer } from "./batch-pacer.ts";
 import { hashToken, TOKEN_IDLE_TIMEOUT } from "./tokens.ts";
 
 interface IdentityRow {
@@ -76,19 +77,25 @@ function mapIdentity(row: IdentityRow): Identity {
 }
 
 /**
- * Resolves the tokens of all requests that arrive in one turn of the event loop with one statement.
+ * Resolves the tokens of concurrent requests with one statement.
  * Nothing is cached, so a sign-out or deactivation applies to the next request.
  */
 @Injectable()
 export class IdentityLoader {
+  private readonly pacer = new BatchPacer();
   private readonly loader = new DataLoader(
     (tokenHashes: readonly string[]) => this.loadBatch(tokenHashes),
-    { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: setImmediate },
+    {
+      cache: false,
+      maxBatchSize: MAX_BATCH_SIZE,
+      batchScheduleFn: (dispatch) => this.pacer.scheduleBatch(dispatch),
+    },
   );
 
   constructor(private readonly manager: EntityManager) {}
 
-  loadIdentity(token: string): Promise<Identity | undefined> {
+  loadIdentity(token: string, isDeferrable = false): Promise<Identity | undefined> {
+    this.pacer.countKey(isDeferrable);
     return this.loader.load(hashToken(token));
   }
 

@@ -12,7 +12,7 @@ import {
 } from "@dawnstand/contract";
 import { Body, Controller, Get, Param, Post, Query } from "@nestjs/common";
 import { ApiBody } from "@nestjs/swagger";
-import { RespondsWith, Scope, type VendorScope } from "../http/index.ts";
+import { PolledRoute, RespondsWith, Scope, type VendorScope } from "../http/index.ts";
 import { SubscriberComplaintsService } from "./subscriber-complaints.service.ts";
 
 @Controller("subscriber-complaints")
@@ -20,6 +20,7 @@ export class SubscriberComplaintsController {
   constructor(private readonly complaints: SubscriberComplaintsService) {}
 
   @Get()
+  @PolledRoute()
   @RespondsWith(subscriberComplaintPageSchema)
   listComplaints(
     @Scope() scope: VendorScope,
