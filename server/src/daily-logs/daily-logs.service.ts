@@ -95,13 +95,16 @@ export class DailyLogsService {
 
   recordSale(scope: VendorScope, input: SaleInput): Promise<SavedSale> {
     return this.writes.run(scope, async (manager) => {
-      await awaitPipeline([
+      const changes = getSaleChanges(input);
+      const [, , storedRows] = await awaitPipeline([
         this.products.assertProductsInCatalog(manager, scope, [input]),
         this.lockDailyLog(manager, scope, input),
+        this.logRows.loadStoredFigures(manager, scope, input.date, changes),
       ]);
-      const changes = getSaleChanges(input);
-      const { figureVersion } = await this.logRows.saveChanges(manager, scope, input.date, changes);
-      const log = await this.loadSavedRows(manager, scope, input, [input]);
+      const [{ figureVersion }, log] = await awaitPipeline([
+        this.logRows.writeChanges(manager, scope, input.date, changes, storedRows),
+        this.loadSavedRows(manager, scope, input, [input]),
+      ]);
       return { ...log, figure_version: figureVersion };
     });
   }

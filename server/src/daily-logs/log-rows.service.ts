@@ -8,7 +8,7 @@ import {
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import type { EntityManager } from "typeorm";
-import { mapProductRow, type FigureFilter } from "../database/index.ts";
+import { awaitPipeline, mapProductRow, type FigureFilter } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 import { applyLogChanges } from "./apply-log-changes.ts";
 import {
@@ -16,6 +16,7 @@ import {
   selectLogRows,
   selectStoredFigures,
   upsertFigures,
+  type StoredFigures,
   type StoredRow,
 } from "./log-queries.ts";
 import { subtractCountedSale } from "./subtract-counted-sale.ts";
@@ -76,11 +77,30 @@ export class LogRowsService {
     scope: VendorScope,
     date: CalendarDate,
     changes: LogChange[],
-  ): Promise<{ conflicts: LogConflict[]; figureVersion?: number }> {
-    const { vendorId, now } = scope;
+  ) {
+    const storedRows = await this.loadStoredFigures(manager, scope, date, changes);
+    return this.writeChanges(manager, scope, date, changes, storedRows);
+  }
+
+  /** The first round trip of `saveChanges`, for a caller that adds it to a pipeline. */
+  loadStoredFigures(
+    manager: EntityManager,
+    { vendorId }: VendorScope,
+    date: CalendarDate,
+    changes: LogChange[],
+  ): Promise<StoredFigures[]> {
     const productIds = changes.map((change) => change.product_id);
-    const firstDate = addDays(date, -1);
-    const storedRows = await selectStoredFigures(manager, { vendorId, firstDate, productIds });
+    return selectStoredFigures(manager, { vendorId, firstDate: addDays(date, -1), productIds });
+  }
+
+  /** The second round trip of `saveChanges`. */
+  async writeChanges(
+    manager: EntityManager,
+    { vendorId, now }: VendorScope,
+    date: CalendarDate,
+    changes: LogChange[],
+    storedRows: StoredFigures[],
+  ): Promise<{ conflicts: LogConflict[]; figureVersion?: number }> {
     const { rows, sales, countedSales, conflicts } = applyLogChanges(
       storedRows,
       date,
@@ -88,8 +108,10 @@ export class LogRowsService {
       now,
     );
     const [rowsJson, salesJson] = [JSON.stringify(rows), JSON.stringify(sales)];
-    const [saved] = await upsertFigures(manager, { vendorId, date, now, rowsJson, salesJson });
-    for (const sale of countedSales) await subtractCountedSale(manager, { vendorId, ...sale });
+    const [[saved]] = await awaitPipeline([
+      upsertFigures(manager, { vendorId, date, now, rowsJson, salesJson }),
+      ...countedSales.map((sale) => subtractCountedSale(manager, { vendorId, ...sale })),
+    ]);
     // A counted sale can change another date's row, which the client must then get from a poll.
     return {
       conflicts,

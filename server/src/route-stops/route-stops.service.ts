@@ -71,30 +71,34 @@ export class RouteStopsService {
       const { date } = day;
       enforceRule(checkLogDate(date, scope));
 
-      // In this order, a tap that waits for the back office does not delay the vendor's sales.
+      // Before the vendor's lock, so that a tap that waits for the back office delays no sale.
       const tap = { ...input, id };
       const { mark_id, tapped_stop_ids, ...stop } = await lockTappedStop(manager, scope, day, tap);
-      await lockVendorRows(manager, scope, "daily_logs");
-
       const effect = getDeliveryEffect(stop, input, scope.now);
       const savedStop = { ...stop, ...effect?.delivery };
       if (savedStop.note && (await isSubscriberErased(manager, day.subscriberId))) {
         savedStop.note = null;
       }
       const productIds = [stop, savedStop].flatMap(listProductIds);
-      let figureVersion: number | undefined;
-      if (effect) {
-        const [version, products] = await awaitPipeline([
-          saveMark(manager, { ...savedStop, mark_id, tapped_stop_ids }, id),
-          this.products.loadProductsById(manager, scope, productIds),
-        ]);
-        figureVersion = version;
-        // An array has no foreign key, so the back office can delete a product that a stop lists.
-        const changes = effect.logChanges.filter((change) => products.has(change.product_id));
-        await this.logRows.saveChanges(manager, scope, date, changes);
+      const lockLogs = () => lockVendorRows(manager, scope, "daily_logs");
+      const loadLogs = () => this.logRows.loadRows(manager, scope, { date, productIds });
+      if (!effect) {
+        await lockLogs();
+        return { ...mapStop(savedStop), daily_logs: await loadLogs() };
       }
 
-      const dailyLogs = await this.logRows.loadRows(manager, scope, { date, productIds });
+      const [, figureVersion, products, storedRows] = await awaitPipeline([
+        lockLogs(),
+        saveMark(manager, { ...savedStop, mark_id, tapped_stop_ids }, id),
+        this.products.loadProductsById(manager, scope, productIds),
+        this.logRows.loadStoredFigures(manager, scope, date, effect.logChanges),
+      ]);
+      // An array has no foreign key, so the back office can delete a product that a stop lists.
+      const changes = effect.logChanges.filter((change) => products.has(change.product_id));
+      const [, dailyLogs] = await awaitPipeline([
+        this.logRows.writeChanges(manager, scope, date, changes, storedRows),
+        loadLogs(),
+      ]);
       return { ...mapStop(savedStop), daily_logs: dailyLogs, figure_version: figureVersion };
     });
   }
