@@ -13,6 +13,13 @@ const AUTO_SCROLL_DELAY_MS = 1500;
 /** FlashList reapplies its initial offset for 100 ms, which undoes a scroll in that time. */
 const INITIAL_SCROLL_MS = 200;
 
+/** Until the list has scrolled to stop `seq`, its rows are at estimated positions. */
+async function waitForInitialScroll(page, seq) {
+  await expect(getStopRow(page, seq)).toBeInViewport(FULLY_VISIBLE);
+  await page.clock.runFor(INITIAL_SCROLL_MS);
+  await getStopRow(page, seq).hover();
+}
+
 test.beforeEach(({ page }) => page.clock.install());
 
 test("a route of 1,500 stops opens at the next stop", async ({ page, app, backOffice }) => {
@@ -47,9 +54,7 @@ test("a button leads back to a next stop that is out of view", async ({
 }) => {
   const { vendor } = await addRouteScenario(backOffice, { stopCount: 60, deliveredCount: 10 });
   await app.signIn(vendor, "/subscribers");
-  await expect(getStopRow(page, 11)).toBeInViewport(FULLY_VISIBLE);
-  await page.clock.runFor(INITIAL_SCROLL_MS);
-  await getStopRow(page, 11).hover();
+  await waitForInitialScroll(page, 11);
   await page.mouse.wheel(0, 3000);
 
   await page.getByRole("button", { name: "Next stop · 11" }).tap();
@@ -82,6 +87,7 @@ test("a new complaint flags its stop and moves no toggle", async ({ page, app, b
   const { vendor, product, subscribers } = await addRouteScenario(backOffice, { stopCount: 20 });
   await app.signIn(vendor, "/subscribers");
   await waitForComplaintPoll(page);
+  await waitForInitialScroll(page, 1);
   const boxBefore = await getStopToggle(page, 3).boundingBox();
 
   await backOffice.addSubscriberComplaint(subscribers[0], product);
@@ -100,6 +106,7 @@ test("a banner that arrives mid-round moves no toggle", async ({
   const { vendor } = await addRouteScenario(backOffice, { stopCount: 40, deliveredCount: 10 });
   await app.signIn(vendor, "/subscribers");
   await waitForComplaintPoll(page);
+  await waitForInitialScroll(page, 11);
   const boxBefore = await getStopToggle(page, 12).boundingBox();
   await network.enableAirplaneMode();
   await expect(page.getByTestId("offline-pill")).toBeVisible();
