@@ -7,7 +7,7 @@ import { ErrorFilter } from "./http/error.filter.ts";
 import { createFastifyAdapter } from "./http/fastify-adapter.ts";
 import { createNestLogger } from "./http/logging.ts";
 import { publishOpenApiDocument } from "./http/openapi.ts";
-import { createValidationPipe } from "./http/validation.ts";
+import { SchemaValidationPipe } from "./http/validation.ts";
 import type { Settings } from "./settings.ts";
 
 /** Both phone platforms accept gzip. An answer under the threshold fits one packet as it is. */
@@ -29,7 +29,7 @@ export async function startServer(settings: Settings): Promise<NestFastifyApplic
     { logger: createNestLogger(adapter.getInstance().log), bodyParser: false, abortOnError: false },
   );
   await app.register(compress, COMPRESSION_OPTIONS);
-  app.useGlobalPipes(createValidationPipe());
+  app.useGlobalPipes(new SchemaValidationPipe());
   app.useGlobalFilters(new ErrorFilter());
   publishOpenApiDocument(app);
   await app.listen(settings.port, settings.host);

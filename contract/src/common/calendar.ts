@@ -12,7 +12,6 @@ export interface Clock {
   readonly timeZone: string;
 }
 
-const DATE_FORMAT = "YYYY-MM-DD";
 const MINUTE_MS = 60 * 1000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
@@ -51,8 +50,16 @@ export function getWallClock(instant: Date | string, timeZone: string): dayjs.Da
   );
 }
 
+/** Sales and marks call this several times, and dayjs's `format` is ten times slower. */
+function formatUtcDate(epochMs: number): CalendarDate {
+  const instant = new Date(epochMs);
+  const padNumber = (value: number, length = 2) => String(value).padStart(length, "0");
+  const year = padNumber(instant.getUTCFullYear(), 4);
+  return `${year}-${padNumber(instant.getUTCMonth() + 1)}-${padNumber(instant.getUTCDate())}`;
+}
+
 export function getCalendarDate(instant: Date | string, timeZone: string): CalendarDate {
-  return getWallClock(instant, timeZone).format(DATE_FORMAT);
+  return formatUtcDate(getWallClock(instant, timeZone).valueOf());
 }
 
 /** Memoized by minute, because most requests and selectors call it and `Intl` is slow. */
@@ -77,7 +84,7 @@ export function getStartOfDay(date: CalendarDate, timeZone: string): Date {
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return dayjs.utc(date).add(dayCount, "day").format(DATE_FORMAT);
+  return formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }
 
 export function countDaysBetween(from: CalendarDate, to: CalendarDate): number {
@@ -106,7 +113,7 @@ export function mapWeekdays<Value>(getValue: (weekday: Weekday, index: number) =
 /** Returns the first and last date of a `YYYY-MM` month. */
 export function getMonthRange(month: string): { from: CalendarDate; to: CalendarDate } {
   const from = `${month}-01`;
-  return { from, to: dayjs.utc(from).endOf("month").format(DATE_FORMAT) };
+  return { from, to: formatUtcDate(dayjs.utc(from).endOf("month").valueOf()) };
 }
 
 /** Returns the `YYYY-MM` month that is `monthOffset` months from the month of `date`. */

@@ -14,6 +14,8 @@ import type { VendorScope } from "../http/index.ts";
 import { RouteStopsService } from "../route-stops/route-stops.service.ts";
 import {
   COUNTER_NAMES,
+  decodeComplaintVersion,
+  decodeFigureVersion,
   decodeMarker,
   encodeMarker,
   getCount,
@@ -28,6 +30,7 @@ import { loadEditedProducts, loadEditHorizon } from "./product-edits.ts";
 /** Concurrent writers add rows to a counter. Beyond this many, a poll merges them. */
 const MAX_ROWS_PER_COUNTER = 3;
 
+type MarkedReport = ChangeReport & { since: string };
 type Owners = Pick<VendorScope, "vendorId" | "distributorId">;
 
 const selectCounts = prepareQuery<Owners, { resource: string; total: string; row_count: number }>(`
@@ -44,12 +47,12 @@ const mergeCounters = prepareQuery<Owners>(`
   INSERT INTO change_counters
   SELECT owner_id, resource, sum(change_count) FROM merged GROUP BY owner_id, resource`);
 
-/** Returns what `marker` has become if the client's own writes are the only changes after it. */
-function addKnownFigures(marker: Marker, query: ChangeQuery): Marker {
+/** Returns what `since` has become if the client's own writes are the only changes after it. */
+function addKnownFigures({ since, figures_since, figures_known }: ChangeQuery): string | undefined {
   // An earlier `figures_since` means that the client has skipped figures, which it now needs.
-  return query.figures_known && Number(query.figures_since) === getCount(marker, "figures")
-    ? setCount(marker, "figures", Number(query.figures_known))
-    : marker;
+  return since && figures_known && Number(figures_since) === decodeFigureVersion(since)
+    ? encodeMarker(setCount(decodeMarker(since), "figures", Number(figures_known)))
+    : since;
 }
 
 @Injectable()
@@ -66,23 +69,26 @@ export class ChangesService {
    * It runs no query when nothing changed but the figures that the client knows.
    */
   async reportChanges(scope: VendorScope, query: ChangeQuery) {
-    const previous = query.since === undefined ? undefined : decodeMarker(query.since);
-    const expected = previous && addKnownFigures(previous, query);
+    const expected = addKnownFigures(query);
     const isIdle = expected !== undefined && isMarkerCurrent(expected, scope.changes);
-    const current = isIdle ? expected : await this.loadMarker(scope, previous);
-    const report: ChangeReport & { since: string } = {
-      since: (current === previous && query.since) || encodeMarker(current),
-      ...(previous && !isIdle && (await this.compareMarkers(scope, previous, current, query))),
-    };
+    const report: MarkedReport = isIdle ? { since: expected } : await this.loadReport(scope, query);
 
-    const version = getCount(current, "figures");
-    const knownVersion = isIdle && current !== previous ? version : Number(query.figures_since);
+    const version = decodeFigureVersion(report.since);
+    const knownVersion = isIdle && expected !== query.since ? version : Number(query.figures_since);
     if (query.figures_since === "latest" || (query.figures_since && report.is_reset)) {
       report.figures = { version, daily_logs: [], route_stops: [] };
     } else if (query.figures_since && knownVersion !== version) {
       report.figures = await this.loadFigures(scope, knownVersion, version);
     }
-    return { report, previousComplaintVersion: previous?.complaintVersion };
+    const previousComplaintVersion = query.since ? decodeComplaintVersion(query.since) : undefined;
+    return { report, previousComplaintVersion };
+  }
+
+  private async loadReport(scope: VendorScope, query: ChangeQuery): Promise<MarkedReport> {
+    const previous = query.since === undefined ? undefined : decodeMarker(query.since);
+    const current = await this.loadMarker(scope, previous);
+    const changes = previous && (await this.compareMarkers(scope, previous, current, query));
+    return { since: encodeMarker(current), ...changes };
   }
 
   private async loadMarker(scope: VendorScope, previous: Marker | undefined): Promise<Marker> {

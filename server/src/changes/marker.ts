@@ -6,6 +6,8 @@ export const COUNTER_NAMES = ["figures", "marks", ...RESOURCES] as const;
 export type CounterName = (typeof COUNTER_NAMES)[number];
 
 const RADIX = 36;
+/** The counts follow the summary's four fields and `editHorizon`. */
+const FIGURES_FIELD_INDEX = 5;
 
 export interface Marker extends Omit<ChangeSummary, "changeCount"> {
   /** From `loadEditHorizon`. */
@@ -14,18 +16,37 @@ export interface Marker extends Omit<ChangeSummary, "changeCount"> {
   counts: number[];
 }
 
+const encodeNumbers = (values: number[]) => values.map((value) => value.toString(RADIX)).join(".");
+
+/** A marker's text starts with its summary, so that an idle poll does not decode the counts. */
+function encodeSummary(summary: ChangeSummary): string {
+  const { complaintVersion, epoch, newsTimeMs, changeCount } = summary;
+  return `${complaintVersion}.${encodeNumbers([epoch, newsTimeMs, changeCount])}.`;
+}
+
 export function encodeMarker(marker: Marker): string {
-  const { complaintVersion, epoch, newsTimeMs, editHorizon, counts } = marker;
-  const fields = [epoch, newsTimeMs, editHorizon, ...counts].map((value) => value.toString(RADIX));
-  return [complaintVersion, ...fields].join(".");
+  const { editHorizon, counts } = marker;
+  // The sum omits `marks`, each of which `figures` counts too.
+  const changeCount = counts.reduce((total, count) => total + count, 0) - getCount(marker, "marks");
+  return encodeSummary({ ...marker, changeCount }) + encodeNumbers([editHorizon, ...counts]);
 }
 
 /** A marker of version 1.0.0 is a complaint version alone. It gets an epoch that no database has. */
 export function decodeMarker(text: string): Marker {
   const [complaintVersion, ...fields] = text.split(".");
   const values = fields.map((field) => parseInt(field, RADIX));
-  const [epoch = -1, newsTimeMs = 0, editHorizon = 0, ...counts] = values;
+  const [epoch = -1, newsTimeMs = 0, , editHorizon = 0, ...counts] = values;
   return { complaintVersion: Number(complaintVersion), epoch, newsTimeMs, editHorizon, counts };
+}
+
+/** Decodes only the `complaintVersion`. */
+export function decodeComplaintVersion(text: string): number {
+  return parseInt(text, 10);
+}
+
+/** Decodes only the count of `figures`. */
+export function decodeFigureVersion(text: string): number {
+  return parseInt(text.split(".", FIGURES_FIELD_INDEX + 1)[FIGURES_FIELD_INDEX] ?? "0", RADIX);
 }
 
 export function getCount({ counts }: Marker, name: CounterName): number {
@@ -37,18 +58,9 @@ export function setCount(marker: Marker, name: CounterName, count: number): Mark
   return { ...marker, counts };
 }
 
-/**
- * Within an epoch no count falls, so an equal sum means that every count is equal. The sum omits
- * `marks`, each of which `figures` counts too.
- */
-export function isMarkerCurrent(marker: Marker, summary: ChangeSummary): boolean {
-  const sum = marker.counts.reduce((total, count) => total + count, 0);
-  return (
-    marker.complaintVersion === summary.complaintVersion &&
-    marker.epoch === summary.epoch &&
-    marker.newsTimeMs === summary.newsTimeMs &&
-    sum - getCount(marker, "marks") === summary.changeCount
-  );
+/** Within an epoch no count falls, so an equal sum means that every count is equal. */
+export function isMarkerCurrent(text: string, summary: ChangeSummary): boolean {
+  return text.startsWith(encodeSummary(summary));
 }
 
 /** Returns null when `previous` does not come from the history that led to `current`. */

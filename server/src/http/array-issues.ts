@@ -1,7 +1,7 @@
 import { LIMITS } from "@dawnstand/contract";
 import { z } from "zod";
 
-interface Issue {
+export interface Issue {
   path: PropertyKey[];
   message: string;
 }
@@ -28,6 +28,20 @@ function unwrapNode({ schema, value }: InputNode): InputNode {
   return unwrapNode({ schema: schema.in, value });
 }
 
+const nestedFieldsBySchema = new Map<z.ZodObject, [key: string, schema: unknown][]>();
+
+/** Lists the fields that are objects or arrays. Memoized, because zod's `instanceof` is slow. */
+function listNestedFields(objectSchema: z.ZodObject) {
+  const fields =
+    nestedFieldsBySchema.get(objectSchema) ??
+    Object.entries<unknown>(objectSchema.shape).filter(([, fieldSchema]) => {
+      const { schema } = unwrapNode({ schema: fieldSchema, value: "" });
+      return schema instanceof z.ZodObject || schema instanceof z.ZodArray;
+    });
+  nestedFieldsBySchema.set(objectSchema, fields);
+  return fields;
+}
+
 /** Returns the error code for more `items` than `schema` allows. Parses no item. */
 function checkMaxLength(schema: z.ZodArray, items: unknown[]): string | undefined {
   const maxCheck = schema.def.checks?.find((check) => check instanceof z.core.$ZodCheckMaxLength);
@@ -47,7 +61,7 @@ export function findCostlyArrayIssues(inputSchema: unknown, input: unknown): Iss
     if (node.value === undefined) return false;
     const { schema, value } = unwrapNode(node);
     if (schema instanceof z.ZodObject && typeof value === "object" && value !== null) {
-      return Object.entries<unknown>(schema.shape).some(([key, fieldSchema]) =>
+      return listNestedFields(schema).some(([key, fieldSchema]) =>
         exceedsBounds({ schema: fieldSchema, value: Reflect.get(value, key) }, [...path, key]),
       );
     }

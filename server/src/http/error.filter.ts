@@ -36,7 +36,7 @@ function mapError(error: unknown): HttpError {
 }
 
 export function sendError(reply: FastifyReply, error: HttpError): void {
-  if (error.cause) reply.log.error({ err: error.cause }, error.message);
+  if (error.cause) reply.log.error({ reqId: reply.request.id, err: error.cause }, error.message);
   reply.status(error.status).headers(error.headers).type("application/json").send(error.body);
 }
 

@@ -1,7 +1,7 @@
 import { parse as parseQueryString } from "node:querystring";
 import { LIMITS } from "@dawnstand/contract";
 import { FastifyAdapter } from "@nestjs/platform-fastify";
-import { LogController, type FastifyInstance, type FastifyReply } from "fastify";
+import { LogController, type FastifyBaseLogger, type FastifyInstance, type FastifyReply } from "fastify";
 import type { Settings } from "../settings.ts";
 import { registerAppVersionCheck } from "./app-version.ts";
 import { sendError } from "./error.filter.ts";
@@ -35,8 +35,11 @@ function registerBodyParser(fastify: FastifyInstance): void {
 
 /** Treats an empty parameter, as in `?type=&state=`, as an omitted one. */
 function parseQuery(queryString: string): Record<string, unknown> {
-  const parameters = Object.entries(parseQueryString(queryString));
-  return Object.fromEntries(parameters.filter(([, value]) => value !== ""));
+  const parameters = parseQueryString(queryString);
+  for (const name of Object.keys(parameters)) {
+    if (parameters[name] === "") Reflect.deleteProperty(parameters, name);
+  }
+  return parameters;
 }
 
 /** Trusts only the directly connected proxy: a client can forge the earlier forwarded addresses. */
@@ -53,6 +56,8 @@ export function createFastifyAdapter(settings: Settings): FastifyAdapter {
     routerOptions: { querystringParser: parseQuery },
     trustProxy: settings.trustProxy === true ? isNearestHop : settings.trustProxy,
     logger: createLoggerOptions(settings.logLevel),
+    // Most requests log nothing, so they get no logger of their own. Each entry names its `reqId`.
+    childLoggerFactory: (logger: FastifyBaseLogger) => logger,
     logController: new LogController({ disableRequestLogging: true }),
     // The router reports here a path that is malformed or too long.
     frameworkErrors: (_error: Error, _request: unknown, reply: FastifyReply) =>

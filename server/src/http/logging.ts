@@ -22,8 +22,10 @@ export function logResponse(request: FastifyRequest, reply: FastifyReply): void 
   const isRead = request.method === "GET" || request.method === "HEAD";
   // Every open app polls every 3 seconds, so successful reads would flood the info level.
   const level = isRead && reply.statusCode < 400 ? "debug" : "info";
+  if (level === "debug" && request.log.level !== "debug") return;
   request.log[level](
     {
+      reqId: request.id,
       method: request.method,
       route: request.routeOptions.url,
       status: reply.statusCode,
