@@ -1,7 +1,9 @@
-import type { Product } from "@dawnstand/contract";
+import { getToday, type Product } from "@dawnstand/contract";
 import { QueryStatus } from "@reduxjs/toolkit/query/react";
 import { assortmentApi } from "@/src/api/assortment";
 import { stockApi } from "@/src/api/stock";
+import { readClock } from "../clock";
+import { dailyLogsApi } from "../outbox/log-query";
 import { routeStopsApi } from "../outbox/route-query";
 import type { AppThunk, RootState } from "../types";
 import { queriesOutdated, tagsOutdated } from "./freshness";
@@ -44,6 +46,23 @@ function patchProducts(products: Product[]): AppThunk {
   };
 }
 
+/** A new price applies from today. This shows it in the takings until the logs are refetched. */
+function patchLogPrices(products: Product[]): AppThunk {
+  const pricesById = new Map(products.map(({ id, price }) => [id, price]));
+  return (dispatch, getState) => {
+    const state = getState();
+    const today = getToday(readClock(state));
+    const keys = dailyLogsApi.util.selectCachedArgsForQuery(state, "getDailyLog");
+    for (const key of keys.filter(({ date }) => date >= today)) {
+      dispatch(
+        dailyLogsApi.util.updateQueryData("getDailyLog", key, ({ items }) => {
+          for (const row of items) row.price = pricesById.get(row.product_id) ?? row.price;
+        }),
+      );
+    }
+  };
+}
+
 /** A running request may have read the products before their edit. */
 function listAffectedCacheKeys(state: RootState, products: Product[]): string[] {
   return Object.entries(state.api.queries).flatMap(([cacheKey, query]) => {
@@ -59,6 +78,7 @@ function listAffectedCacheKeys(state: RootState, products: Product[]): string[] 
 export function applyProductEdits(products: Product[]): AppThunk {
   return (dispatch, getState) => {
     dispatch(patchProducts(products));
+    dispatch(patchLogPrices(products));
     const cacheKeys = listAffectedCacheKeys(getState(), products);
     if (cacheKeys.length === 0) return;
     dispatch(queriesOutdated(cacheKeys));

@@ -88,6 +88,18 @@ test("a corrected price of tomorrow's edition is stored without any read", async
   expect(findItem(listItems(phone, kiosk, 1), nextEdition).product.price).toBe("9.00");
 });
 
+test("a corrected price is in today's takings after one poll, and not in yesterday's", async () => {
+  const { phone, poll, resume, kiosk, courier } = await setUpNextEdition();
+  await backOffice.addDailyLog(kiosk, courier, { counter_sold: 1, date: getTestDate(-1) });
+  await resume();
+  await backOffice.update("products", courier.id, { price: 9 });
+
+  await poll();
+
+  expect(phone.getLog(kiosk).salesTotal).toBe("36.00");
+  expect(phone.getLog(kiosk, getTestDate(-1)).salesTotal).toBe(courier.price);
+});
+
 test("a corrected price refetches only the log that names the product", async () => {
   const { phone, resume, kiosk, courier } = await setUpNextEdition();
   await backOffice.update("products", courier.id, { price: 9 });
