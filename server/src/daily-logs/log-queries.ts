@@ -54,13 +54,15 @@ export interface StoredFigures extends LogFigures {
   inferred_sold: number | null;
 }
 
+// The subqueries make the planner reuse one plan. Planning took seven times as long as the query.
 export const selectStoredFigures = prepareQuery<
   { vendorId: string; firstDate: CalendarDate; productIds: string[] },
   StoredFigures
 >(`
   SELECT pos_id, product_id, date, counter_sold, subscription_delivered, counted_at, inferred_sold
   FROM daily_logs
-  WHERE vendor_id = :vendorId AND date >= :firstDate AND product_id = ANY(:productIds)`);
+  WHERE vendor_id = :vendorId AND date >= (SELECT :firstDate::date)
+    AND product_id = ANY ((SELECT :productIds::uuid[])::uuid[])`);
 
 export const upsertFigures = prepareQuery<
   VendorDay & { now: Date; rowsJson: string; salesJson: string },

@@ -2,20 +2,16 @@ import { LIMITS } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import PQueue from "p-queue";
 import pRetry from "p-retry";
-import { EntityManager } from "typeorm";
+import { DataSource } from "typeorm";
 import { FairQueue } from "../fair-queue.ts";
 import { Settings } from "../settings.ts";
-import { awaitPipeline } from "./await-pipeline.ts";
 import { isLockTimeout } from "./database-errors.ts";
-import { prepareQuery } from "./prepare-query.ts";
+import { runWriteTransaction, type TransactionSteps } from "./run-write-transaction.ts";
 
-const LOCK_TIMEOUT_MS = 10;
 const BACKOFF = { minTimeout: 25, maxTimeout: 1000, randomize: true };
 /** The rest of the pool stays free for reads. */
 const POOL_SHARE_OF_WRITES = 0.7;
 const POOL_SHARE_OF_RETRIES = 0.2;
-
-const setLockTimeout = prepareQuery(`SET LOCAL lock_timeout = ${LOCK_TIMEOUT_MS}`);
 
 /**
  * Keeps a blocked write from delaying any other request. A transaction that meets a lock rolls
@@ -27,7 +23,7 @@ export class WriteScheduler {
   private readonly retryQueue: PQueue;
 
   constructor(
-    private readonly manager: EntityManager,
+    private readonly dataSource: DataSource,
     private readonly settings: Settings,
   ) {
     const countConnections = (share: number) =>
@@ -41,17 +37,9 @@ export class WriteScheduler {
     this.retryQueue = new PQueue({ concurrency: countConnections(POOL_SHARE_OF_RETRIES) });
   }
 
-  runTransaction<Result>(
-    vendorId: string,
-    write: (manager: EntityManager) => Promise<Result>,
-  ): Promise<Result> {
+  runTransaction<Result>(vendorId: string, steps: TransactionSteps<Result>): Promise<Result> {
     const runAttempt = () =>
-      this.attemptQueue.runTask(vendorId, () =>
-        this.manager.transaction(async (manager) => {
-          const [, result] = await awaitPipeline([setLockTimeout(manager, {}), write(manager)]);
-          return result;
-        }),
-      );
+      this.attemptQueue.runTask(vendorId, () => runWriteTransaction(this.dataSource, steps));
 
     return pRetry(
       // The priority lets a write that met a brief lock overtake those that stay blocked.

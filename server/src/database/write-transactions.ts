@@ -3,6 +3,7 @@ import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { ConflictError, RuleError } from "../http/errors.ts";
 import type { VendorScope } from "../http/vendor-scope.ts";
+import { isUniqueViolation } from "./database-errors.ts";
 import { IdempotencyKeyEntity } from "./entities/idempotency-key.entity.ts";
 import { prepareQuery } from "./prepare-query.ts";
 import { WriteScheduler } from "./write-scheduler.ts";
@@ -14,10 +15,12 @@ interface KeyClaim {
 }
 
 // On a conflict with an uncommitted row, this waits for that transaction's commit or rollback.
-const claimKey = prepareQuery<KeyClaim>(`
-  INSERT INTO idempotency_keys (vendor_id, key, request_hash) VALUES (:vendorId, :key, :requestHash)
-  ON CONFLICT DO NOTHING
-  RETURNING key`);
+const INSERT_KEY =
+  "INSERT INTO idempotency_keys (vendor_id, key, request_hash) VALUES (:vendorId, :key, :requestHash)";
+
+/** Its unique violation aborts the transaction, so that none of a repeat's statements runs. */
+const claimKey = prepareQuery<KeyClaim>(INSERT_KEY);
+const claimUnusedKey = prepareQuery<KeyClaim>(`${INSERT_KEY} ON CONFLICT DO NOTHING`);
 
 const storeResponse = prepareQuery<{ vendorId: string; key: string; responseJson: string }>(
   "UPDATE idempotency_keys SET response = :responseJson WHERE vendor_id = :vendorId AND key = :key",
@@ -50,7 +53,7 @@ export class WriteTransactions {
 
   /**
    * Runs `write` in one transaction with the request's idempotency key; call it once per request.
-   * `write` returns the response body, which a repeat of the request receives without running it.
+   * `write` returns the response body, which a repeat of the request receives with no other effect.
    * When `write` throws, the key is rolled back with everything else. `write` runs again after
    * a lock timeout, so it must have no effect outside the transaction.
    */
@@ -59,18 +62,21 @@ export class WriteTransactions {
     write: (manager: EntityManager) => Promise<Response>,
   ): Promise<Response> {
     const { vendorId, idempotency } = scope;
-    if (!idempotency) return this.scheduler.runTransaction(vendorId, write);
+    if (!idempotency) return this.scheduler.runTransaction(vendorId, { write });
 
     const { key } = idempotency;
     const claim = { vendorId, key, requestHash: idempotency.computeRequestHash() };
-    return this.scheduler.runTransaction(vendorId, async (manager) => {
-      const claimedRows = await claimKey(manager, claim);
-      if (claimedRows.length === 0) return replayResponse<Response>(manager, claim);
-
-      const response = await write(manager);
-      await storeResponse(manager, { vendorId, key, responseJson: JSON.stringify(response) });
-      return response;
-    });
+    try {
+      return await this.scheduler.runTransaction(vendorId, {
+        beforeWrite: (manager) => claimKey(manager, claim),
+        write,
+        beforeCommit: (manager, response) =>
+          storeResponse(manager, { vendorId, key, responseJson: JSON.stringify(response) }),
+      });
+    } catch (error) {
+      if (!isUniqueViolation(error, "idempotency_keys_pkey")) throw error;
+      return replayResponse<Response>(this.manager, claim);
+    }
   }
 
   /**
@@ -78,7 +84,7 @@ export class WriteTransactions {
    * key is retired, so that a request that is blocked or in transit cannot falsify the answer.
    */
   async settleKey({ vendorId }: VendorScope, key: string): Promise<Settlement> {
-    await claimKey(this.manager, { vendorId, key, requestHash: RETIRED_HASH });
+    await claimUnusedKey(this.manager, { vendorId, key, requestHash: RETIRED_HASH });
     const stored = await this.manager.findOneByOrFail(IdempotencyKeyEntity, {
       vendor_id: vendorId,
       key,

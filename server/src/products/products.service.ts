@@ -18,11 +18,16 @@ import { NotFoundError, RuleError, type VendorScope } from "../http/index.ts";
 import { listBarcodeEditions, listCatalog, listPublicationEditions } from "./edition-lists.ts";
 import { searchByText } from "./text-search.ts";
 
-// Hot path: every sale and delivery runs this. The subqueries make the planner reuse one plan.
+// The subqueries of these two make the planner reuse one plan.
 const selectProductsById = prepareQuery<{ ids: string[]; distributorId: string }, ProductRow>(`
   SELECT products.* FROM unnest((SELECT :ids::uuid[])) WITH ORDINALITY AS listed (id, position),
     LATERAL (SELECT ${PRODUCT_COLUMNS} FROM products WHERE id = listed.id OFFSET 0) AS products
   WHERE distributor_id = :distributorId ORDER BY position`);
+
+// Hot path: every sale and delivery runs this.
+const selectCatalogIds = prepareQuery<{ ids: string[]; distributorId: string }, { id: string }>(`
+  SELECT id FROM unnest((SELECT :ids::uuid[])) AS listed (id)
+  WHERE :distributorId = (SELECT distributor_id FROM products WHERE id = listed.id)`);
 
 @Injectable()
 export class ProductsService {
@@ -58,15 +63,24 @@ export class ProductsService {
     return new Map(rows.map((row) => [row.id, mapProductRow(row, today)]));
   }
 
+  /** Returns the products that `lines` names and that are in the vendor's catalog. */
+  async findCatalogIds(
+    manager: EntityManager,
+    { distributorId }: VendorScope,
+    lines: readonly { product_id: string }[],
+  ): Promise<Set<string>> {
+    const ids = lines.map((line) => line.product_id);
+    return new Set((await selectCatalogIds(manager, { ids, distributorId })).map(({ id }) => id));
+  }
+
   /** Throws a 404 unless every product that `lines` names is in the vendor's catalog. */
   async assertProductsInCatalog(
     manager: EntityManager,
     scope: VendorScope,
     lines: readonly { product_id: string }[],
   ): Promise<void> {
-    const productIds = new Set(lines.map((line) => line.product_id));
-    const products = await this.loadProductsById(manager, scope, productIds);
-    if (products.size < productIds.size) throw new NotFoundError();
+    const catalogIds = await this.findCatalogIds(manager, scope, lines);
+    if (!lines.every((line) => catalogIds.has(line.product_id))) throw new NotFoundError();
   }
 
   /** Returns null unless `query` names a publication or a barcode. */

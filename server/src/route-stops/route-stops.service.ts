@@ -87,14 +87,14 @@ export class RouteStopsService {
         return { ...mapStop(savedStop), daily_logs: await loadLogs() };
       }
 
-      const [, figureVersion, products, storedRows] = await awaitPipeline([
+      const [, figureVersion, catalogIds, storedRows] = await awaitPipeline([
         lockLogs(),
         saveMark(manager, { ...savedStop, mark_id, tapped_stop_ids }, id),
-        this.products.loadProductsById(manager, scope, productIds),
+        this.products.findCatalogIds(manager, scope, effect.logChanges),
         this.logRows.loadStoredFigures(manager, scope, date, effect.logChanges),
       ]);
       // An array has no foreign key, so the back office can delete a product that a stop lists.
-      const changes = effect.logChanges.filter((change) => products.has(change.product_id));
+      const changes = effect.logChanges.filter((change) => catalogIds.has(change.product_id));
       const [, dailyLogs] = await awaitPipeline([
         this.logRows.writeChanges(manager, scope, date, changes, storedRows),
         loadLogs(),

@@ -89,6 +89,27 @@ test("a refused write leaves its key free", async () => {
   expect(retry.body.state).toBe("submitted");
 });
 
+test("a repeat is answered while the back office has locked its rows", async () => {
+  const { client, order, idempotencyKey } = await createVendor();
+  const { id } = (await client.post("/orders", order)).body;
+  const cancelOrder = () => client.post(`/orders/${id}/cancel`, undefined, { idempotencyKey });
+  const first = await cancelOrder();
+  await openTransaction(backOffice, "SELECT FROM orders FOR UPDATE");
+
+  expect((await cancelOrder()).body).toEqual(first.body);
+});
+
+test("a write whose response cannot be stored fails and saves nothing", async () => {
+  const { client, order, getOrderIds, idempotencyKey } = await createVendor();
+  await backOffice.query(
+    `ALTER TABLE idempotency_keys ADD CHECK (key <> '${idempotencyKey}' OR response IS NULL)`,
+  );
+
+  const response = await client.post("/orders", order, { idempotencyKey });
+
+  expect([response.status, await getOrderIds()]).toEqual([500, []]);
+});
+
 test("a repeated deletion succeeds", async () => {
   const { client, order, idempotencyKey } = await createVendor();
   const draft = await client.post("/orders", { ...order, submit: false });
