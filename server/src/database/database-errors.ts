@@ -14,6 +14,7 @@ const UNAVAILABLE_SQLSTATE_PREFIXES = [
   "08", // connection exception
   "25006", // read-only transaction, as on a standby during a failover
   "25P03", // idle-in-transaction timeout
+  "26000", // unknown prepared statement, because the query ahead in its pipeline timed out
   "28", // authorization refused
   "3D", // database does not exist
   "40", // deadlock or serialization failure

@@ -1,7 +1,9 @@
 import assert from "node:assert";
 import { hash } from "node:crypto";
-import type { PoolClient, QueryResultRow } from "pg";
+import type { Pool, PoolClient, QueryResultRow } from "pg";
 import type { EntityManager } from "typeorm";
+import type { PostgresDriver } from "typeorm/driver/postgres/PostgresDriver.js";
+import { StatementPipelines } from "./statement-pipelines.ts";
 
 export type PreparedQuery<Parameters, Row> = (
   manager: EntityManager,
@@ -11,10 +13,14 @@ export type PreparedQuery<Parameters, Row> = (
 /** Matches `:name`, but not a cast (`::date`). */
 const PARAMETER_PATTERN = /(?<![:\w]):([a-z]\w*)/g;
 
+function getPool({ dataSource }: EntityManager): Pool {
+  return (dataSource.driver as PostgresDriver).master as Pool;
+}
+
 /**
  * Declares SQL with `:name` parameters that PostgreSQL parses once per connection. TypeORM's
- * `query` cannot name a statement, so this one runs on the pg client of `manager`, inside its
- * transaction if it has one.
+ * `query` cannot name a statement, so this one runs on the pg client of the transaction of
+ * `manager`, or else on its pool. TypeORM types both as `any`.
  */
 export function prepareQuery<Parameters extends object, Row extends QueryResultRow = object>(
   sql: string,
@@ -24,20 +30,22 @@ export function prepareQuery<Parameters extends object, Row extends QueryResultR
     if (!parameterNames.includes(parameterName)) parameterNames.push(parameterName);
     return `$${parameterNames.indexOf(parameterName) + 1}`;
   });
-  const name = hash("sha256", text, "base64url");
+  const statement = { name: hash("sha256", text, "base64url"), text };
+  const pipelinesByPool = new WeakMap<Pool, StatementPipelines>();
 
   return async (manager, parameters) => {
     const values = parameterNames.map((parameterName) => {
       assert(parameterName in parameters, `The SQL parameter :${parameterName} has no value.`);
       return parameters[parameterName as keyof Parameters];
     });
-    const queryRunner = manager.queryRunner ?? manager.dataSource.createQueryRunner();
-    try {
-      // TypeORM types the driver's connection as `any`.
-      const client = (await queryRunner.connect()) as PoolClient;
-      return (await client.query<Row>({ name, text, values })).rows;
-    } finally {
-      if (!manager.queryRunner) await queryRunner.release();
-    }
+    // V8 keeps pg's result until a full garbage collection, so the rows are moved out of it.
+    const sendQuery = async (client: PoolClient) =>
+      (await client.query<Row>(statement, values)).rows.splice(0);
+    if (manager.queryRunner) return sendQuery((await manager.queryRunner.connect()) as PoolClient);
+
+    const pool = getPool(manager);
+    const pipelines = pipelinesByPool.get(pool) ?? new StatementPipelines(pool);
+    pipelinesByPool.set(pool, pipelines);
+    return pipelines.runQuery(sendQuery);
   };
 }
