@@ -1,7 +1,12 @@
 import { parse as parseQueryString } from "node:querystring";
 import { LIMITS } from "@dawnstand/contract";
 import { FastifyAdapter } from "@nestjs/platform-fastify";
-import { LogController, type FastifyBaseLogger, type FastifyInstance, type FastifyReply } from "fastify";
+import {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+  type FastifyReply,
+} from "fastify";
 import type { Settings } from "../settings.ts";
 import { registerAppVersionCheck } from "./app-version.ts";
 import { sendError } from "./error.filter.ts";

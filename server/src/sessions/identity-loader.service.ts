@@ -22,10 +22,14 @@ interface IdentityRow {
   complaint_version: string | null;
   epoch: number;
   news_time_ms: number | null;
-  change_count: string | null;
+  change_count: string;
 }
 
 const MAX_BATCH_SIZE = 256;
+
+const sumChangeCounters = (ownerIdSql: string) => `(
+  SELECT coalesce(sum(change_count), 0) FROM change_counters
+  WHERE owner_id = ${ownerIdSql} AND resource <> 'marks')`;
 
 // Raw SQL: the guard runs this for every request, and it is an idle poll's only query.
 // The subquery hides the array's length from the planner, which then reuses one generic plan.
@@ -37,14 +41,17 @@ const selectIdentities = prepareQuery<{ tokenHashes: readonly string[]; now: Dat
     (SELECT version FROM complaint_counters WHERE vendor_id = v.id) AS complaint_version,
     (SELECT hashtext(pg_relation_filepath('change_counters')
       || extract(epoch FROM pg_postmaster_start_time())) & 2147483647) AS epoch,
-    (SELECT round(date_part('epoch', max(published_at)) * 1000) FROM news
-      WHERE distributor_id = v.distributor_id AND published_at BETWEEN 'epoch' AND :now) AS news_time_ms,
-    (SELECT sum(change_count) FROM change_counters
-      WHERE owner_id IN (v.id, v.distributor_id) AND resource <> 'marks') AS change_count
+    d.news_time_ms, d.change_count + ${sumChangeCounters("v.id")} AS change_count
   FROM sessions s
   LEFT JOIN vendors v
     ON normalize_email(v.auth_subject) = s.email AND (s.vendor_id IS NULL OR s.vendor_id = v.id)
-  LEFT JOIN distributors d ON d.id = v.distributor_id
+  -- OFFSET 0 lets PostgreSQL compute this once for each distributor of a batch.
+  LEFT JOIN LATERAL (
+    SELECT time_zone, currency, ${sumChangeCounters("distributors.id")} AS change_count,
+      (SELECT round(date_part('epoch', max(published_at)) * 1000) FROM news
+        WHERE distributor_id = distributors.id AND published_at BETWEEN 'epoch' AND :now) AS news_time_ms
+    FROM distributors WHERE id = v.distributor_id OFFSET 0
+  ) d ON true
   WHERE s.token_hash = ANY ((SELECT :tokenHashes::text[])::text[])
     AND s.last_used_at > now() - interval '${TOKEN_IDLE_TIMEOUT}'`);
 
@@ -69,7 +76,7 @@ function mapIdentity(row: IdentityRow): Identity {
             complaintVersion: Number(row.complaint_version ?? 0),
             epoch: row.epoch,
             newsTimeMs: row.news_time_ms ?? 0,
-            changeCount: Number(row.change_count ?? 0),
+            changeCount: Number(row.change_count),
           },
         }
       : null,
@@ -84,7 +91,7 @@ function mapIdentity(row: IdentityRow): Identity {
 export class IdentityLoader {
   private readonly pacer = new BatchPacer();
   private readonly loader = new DataLoader(
-    (tokenHashes: readonly string[]) => this.loadBatch(tokenHashes),
+    (tokenHashes: readonly string[]) => this.pacer.trackBatch(this.loadBatch(tokenHashes)),
     {
       cache: false,
       maxBatchSize: MAX_BATCH_SIZE,

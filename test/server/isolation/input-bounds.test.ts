@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect, test, vi } from "vitest";
 import { z } from "zod";
-import { createValidationPipe } from "../../../server/src/http/validation.ts";
+import { SchemaValidationPipe } from "../../../server/src/http/validation.ts";
 import { createOrderFixture } from "../../support/scenarios.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
 import { listInputFields } from "../all-routes/input-fields.ts";
@@ -80,9 +80,10 @@ test.each([
     const parseItem = vi.fn(() => true);
     const schema = z.object({ list: createSchema(z.custom(parseItem)) });
 
-    const result = createValidationPipe().transform({ list }, { type: "body", schema });
+    const validateBody = async () =>
+      new SchemaValidationPipe().transform({ list }, { type: "body", schema });
 
-    await expect(result).rejects.toMatchObject({ body: { errors } });
+    await expect(validateBody).rejects.toMatchObject({ body: { errors } });
     expect(parseItem).not.toHaveBeenCalled();
   },
 );
