@@ -14,10 +14,12 @@ export interface TransactionSteps<Result> {
   beforeCommit?: (manager: EntityManager, result: Result) => Promise<unknown>;
 }
 
-/** Runs `steps` in a transaction that fails when it has waited `LOCK_TIMEOUT_MS` for a lock. */
+const skipStep = () => Promise.resolve();
+
+/** Runs the steps in a transaction that fails when it has waited `LOCK_TIMEOUT_MS` for a lock. */
 export async function runWriteTransaction<Result>(
   dataSource: DataSource,
-  { beforeWrite, write, beforeCommit }: TransactionSteps<Result>,
+  { beforeWrite = skipStep, write, beforeCommit = skipStep }: TransactionSteps<Result>,
 ): Promise<Result> {
   const queryRunner = dataSource.createQueryRunner();
   const { manager } = queryRunner;
@@ -25,11 +27,11 @@ export async function runWriteTransaction<Result>(
     await queryRunner.startTransaction();
     const [, , result] = await awaitPipeline([
       setLockTimeout(manager, {}),
-      beforeWrite?.(manager),
+      beforeWrite(manager),
       write(manager),
     ]);
     // PostgreSQL turns the commit into a rollback if the statement before it fails.
-    await awaitPipeline([beforeCommit?.(manager, result), queryRunner.commitTransaction()]);
+    await awaitPipeline([beforeCommit(manager, result), queryRunner.commitTransaction()]);
     return result;
   } catch (error) {
     // The rollback fails on a lost connection, which must not replace `error`.

@@ -1,6 +1,6 @@
 import type { Pool, PoolClient } from "pg";
 
-const POOL_SHARE_OF_ONE_STATEMENT = 0.3;
+const POOL_SHARE_OF_ONE_STATEMENT = 0.2;
 
 interface Pipeline {
   readonly client: Promise<PoolClient>;

@@ -54,7 +54,7 @@ interface SearchParameters extends ReturnType<typeof buildCursorParameters> {
 const statementsByVariant = new Map<string, PreparedQuery<SearchParameters, JsonPageRow>>();
 
 function getStatement(variant: SearchVariant): PreparedQuery<SearchParameters, JsonPageRow> {
-  const key = JSON.stringify(variant);
+  const key = Object.values(variant).join();
   const statement =
     statementsByVariant.get(key) ??
     prepareQuery<SearchParameters, JsonPageRow>(buildSearchSql(variant));
