@@ -17,6 +17,7 @@ const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 const todayByTimeZone = new Map<string, { epochMinute: number; date: CalendarDate }>();
+const dayStartsByTimeZone = new Map<string, { date: CalendarDate; epochMs: number }>();
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   let formatter = formattersByTimeZone.get(timeZone);
@@ -73,14 +74,26 @@ export function getToday({ now, timeZone }: Clock): CalendarDate {
   return today.date;
 }
 
-/** Returns the first instant of `date` in `timeZone`, also on the day of a clock change. */
-export function getStartOfDay(date: CalendarDate, timeZone: string): Date {
+function calculateDayStartMs(date: CalendarDate, timeZone: string): number {
   const utcMidnightMs = dayjs.utc(date).valueOf();
   const candidatesMs = [utcMidnightMs - DAY_MS, utcMidnightMs + DAY_MS]
     .map((sampleMs) => getWallClock(new Date(sampleMs), timeZone).valueOf() - sampleMs)
     .map((offsetMs) => utcMidnightMs - offsetMs)
     .filter((candidateMs) => getCalendarDate(new Date(candidateMs), timeZone) >= date);
-  return new Date(Math.min(...candidatesMs));
+  return Math.min(...candidatesMs);
+}
+
+/**
+ * Returns the first instant of `date` in `timeZone`, also on the day of a clock change. The latest
+ * result is memoized, because every mark asks for the same date.
+ */
+export function getStartOfDay(date: CalendarDate, timeZone: string): Date {
+  let dayStart = dayStartsByTimeZone.get(timeZone);
+  if (dayStart?.date !== date) {
+    dayStart = { date, epochMs: calculateDayStartMs(date, timeZone) };
+    dayStartsByTimeZone.set(timeZone, dayStart);
+  }
+  return new Date(dayStart.epochMs);
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
