@@ -92,6 +92,8 @@ export const deliveryRouteSchema = createPageSchema(routeStopSchema).extend({
   /** The point of sale that the round leaves from. */
   pos_id: idSchema.nullable().default(null),
   changes: z.array(routeChangeSchema).default([]),
+  /** All of the vendor's, so that a client can delete what it has kept of earlier routes. */
+  erased_subscriber_ids: z.array(idSchema).default([]),
 });
 export type DeliveryRoute = z.infer<typeof deliveryRouteSchema>;
 

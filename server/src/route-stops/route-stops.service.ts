@@ -55,6 +55,7 @@ export class RouteStopsService {
       products: [...products.values()],
       pos_id: summary?.pos_id ?? null,
       changes: summary?.changes ?? [],
+      erased_subscriber_ids: summary?.erased_subscriber_ids ?? [],
     };
   }
 

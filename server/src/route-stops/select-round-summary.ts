@@ -4,10 +4,10 @@ import { prepareQuery } from "../database/index.ts";
 /** How far back the last route of the same weekday may be, as after a public holiday. */
 const COMPARED_WEEK_COUNT = 4;
 
-/** Selects the round's point of sale, and compares each subscriber's publications on two routes. */
+/** Selects the fields of a route beside its stops. `changes` compares the publications on two routes. */
 export const selectRoundSummary = prepareQuery<
   { vendorId: string; date: CalendarDate },
-  Pick<DeliveryRoute, "pos_id" | "changes">
+  Pick<DeliveryRoute, "pos_id" | "changes" | "erased_subscriber_ids">
 >(`
   WITH route_dates AS MATERIALIZED (
     SELECT ARRAY(
@@ -34,6 +34,8 @@ export const selectRoundSummary = prepareQuery<
     'kind', CASE WHEN previous_ids IS NULL THEN 'new'
       WHEN current_ids IS NULL THEN 'dropped' ELSE 'changed' END,
     'subscriber', json_build_object('id', id, 'name', name, 'address', address)
-  ) ORDER BY address, id), '[]') AS changes
+  ) ORDER BY address, id), '[]') AS changes,
+  ARRAY(SELECT id FROM subscribers WHERE vendor_id = :vendorId AND is_erased(subscribers) ORDER BY id)
+    AS erased_subscriber_ids
   FROM subscriptions JOIN subscribers ON subscribers.id = subscriber_id
   WHERE current_ids IS DISTINCT FROM previous_ids AND NOT is_erased(subscribers)`);

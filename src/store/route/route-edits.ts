@@ -39,7 +39,11 @@ export const routeEditsSlice = createSlice({
     routeEditsAcknowledged: () => initialState,
   },
   extraReducers: (builder) => {
-    builder.addCase(routeEditsPersistence.restored, (_state, action) => action.payload);
+    builder
+      .addCase(routeEditsPersistence.restored, (_state, action) => action.payload)
+      .addMatcher(routeStopsApi.endpoints.getRoute.matchFulfilled, ({ edits }, { payload }) => {
+        for (const id of payload.erased_subscriber_ids) Reflect.deleteProperty(edits.visits, id);
+      });
   },
 });
 

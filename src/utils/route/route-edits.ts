@@ -62,7 +62,7 @@ export function addRouteEdits(
       hasSameCopies(before, after) &&
       before?.address === after?.address &&
       before?.note === after?.note;
-    if (!isSame) visits[id] = { before, after };
+    if (!isSame && !current.erased_subscriber_ids.includes(id)) visits[id] = { before, after };
   }
   const previousOrder = [...previousVisits.keys()].filter((id) => currentVisits.has(id));
   const currentOrder = [...currentVisits.keys()].filter((id) => previousVisits.has(id));

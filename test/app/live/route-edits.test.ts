@@ -53,6 +53,21 @@ test("a stop that is deleted and later published again leaves no edit", async ()
   expect(await readEdits(phone)).toEqual([]);
 });
 
+test.each([
+  ["is on the route", async () => {}],
+  ["was removed", ({ secondStop }) => deleteStop(secondStop)],
+])("an erased subscriber whose stop %s leaves no trace in the edits", async (_title, editRoute) => {
+  const round = await setUpPhoneOnRound(server);
+  const { phone, neighbour } = round;
+  await editRoute(round);
+  await readEdits(phone);
+
+  await backOffice.query("SELECT erase_subscriber($1)", [neighbour.id]);
+
+  expect(await readEdits(phone)).toEqual([]);
+  expect(JSON.stringify(phone.store.getState().routeEdits)).not.toMatch(/Núñez|Harbour/);
+});
+
 test("an edit that was not acknowledged survives a restart", async () => {
   const { phone, secondStop } = await setUpPhoneOnRound(server);
   await deleteStop(secondStop);
