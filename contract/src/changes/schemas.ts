@@ -29,6 +29,14 @@ export const RESOURCES = [
 ] as const;
 export type Resource = (typeof RESOURCES)[number];
 
+/** Every phone of a distributor learns of these within 3 s, and their queries are costly. */
+export const DEFERRED_RESOURCES: readonly Resource[] = [
+  "editions",
+  "product-details",
+  "products",
+  "return-forms",
+];
+
 export const changeQuerySchema = z.object({
   since: z
     .string()
@@ -67,6 +75,8 @@ export const changeReportSchema = z.object({
   changed: z.array(z.string()).optional(),
   /** The marker cannot be compared, as after a restore, so `changed` names every resource. */
   is_reset: z.boolean().optional(),
+  /** The server has the capacity for this client to refetch the `DEFERRED_RESOURCES` at once. */
+  may_refetch_now: z.boolean().optional(),
   figures: figureChangesSchema.optional(),
   /** Absent when `changed` names `product-details`, after which any product may differ. */
   edited_products: z.array(productSchema).optional(),

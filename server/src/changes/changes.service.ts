@@ -1,5 +1,6 @@
 import {
   addDays,
+  DEFERRED_RESOURCES,
   getToday,
   RESOURCES,
   type ChangeQuery,
@@ -26,6 +27,7 @@ import {
   type Marker,
 } from "./marker.ts";
 import { loadEditedProducts, loadEditHorizon } from "./product-edits.ts";
+import { RefetchBudget } from "./refetch-budget.ts";
 
 /** Concurrent writers add rows to a counter. Beyond this many, a poll merges them. */
 const MAX_ROWS_PER_COUNTER = 3;
@@ -57,6 +59,8 @@ function addKnownFigures({ since, figures_since, figures_known }: ChangeQuery): 
 
 @Injectable()
 export class ChangesService {
+  private readonly refetchBudget = new RefetchBudget();
+
   constructor(
     private readonly manager: EntityManager,
     private readonly logRows: LogRowsService,
@@ -126,6 +130,8 @@ export class ChangesService {
       if (!products) names.add("product-details");
       else if (products.length > 0) report.edited_products = products;
     }
+    const hasDeferredChange = DEFERRED_RESOURCES.some((resource) => names.has(resource));
+    if (hasDeferredChange && this.refetchBudget.claimRefetch()) report.may_refetch_now = true;
     const changed = RESOURCES.filter((resource) => names.has(resource));
     return changed.length > 0 ? { ...report, changed } : report;
   }

@@ -25,15 +25,17 @@ function createRandomSchedule(maxDelayMs: number): () => boolean {
  */
 export function createLiveSync(dispatch: AppDispatch) {
   const claimScreenSweep = createRandomSchedule(MAX_SCREEN_DELAY_MS);
+  // A catalog that is loaded row by row would otherwise cause a refetch after every poll.
+  const claimEarlySweep = createRandomSchedule(MAX_SCREEN_DELAY_MS);
   const claimHeavySweep = createRandomSchedule(MAX_HEAVY_DELAY_MS);
 
   /** Resolves after the poll. `sweep` runs on, so that a slow download delays no later poll. */
   return async function runStep(signal?: AbortSignal): Promise<{ sweep?: Promise<void> }> {
-    const urgentTags = await dispatch(pollChanges(signal));
-    if (!urgentTags) return {};
+    const poll = await dispatch(pollChanges(signal));
+    if (!poll) return {};
     const scope = {
-      urgentTags,
-      includesScreens: claimScreenSweep(),
+      urgentTags: poll.urgentTags,
+      includesScreens: claimScreenSweep() || (poll.mayRefetchNow && claimEarlySweep()),
       includesHeavy: claimHeavySweep(),
     };
     return { sweep: dispatch(sweepCache(scope)) };

@@ -19,6 +19,12 @@ import { listChangedTags } from "./resource-tags";
 
 const MINUTE_MS = 60_000;
 
+interface PollResult {
+  urgentTags: TagType[];
+  /** The server lets this phone skip the random delay of the other changes. */
+  mayRefetchNow: boolean;
+}
+
 function buildRequest(state: RootState, figures_known: number | undefined) {
   const { since, figureVersion } = selectPollCursor(state);
   if (since === null) return FIRST_MARKER_REQUEST;
@@ -49,10 +55,10 @@ function receiveComplaints({ items, counts }: SubscriberComplaintPage): AppThunk
 }
 
 /**
- * Applies the changes since the last poll, and resolves to the tags that it invalidated, or to
+ * Applies the changes since the last poll, and resolves to what must be refetched at once, or to
  * undefined if it failed. It bypasses RTK Query, so that most idle polls dispatch no action.
  */
-export function pollChanges(signal?: AbortSignal): AppThunk<Promise<TagType[] | undefined>> {
+export function pollChanges(signal?: AbortSignal): AppThunk<Promise<PollResult | undefined>> {
   return async (dispatch, getState) => {
     const startState = getState();
     const cursor = selectPollCursor(startState);
@@ -88,6 +94,6 @@ export function pollChanges(signal?: AbortSignal): AppThunk<Promise<TagType[] | 
 
     const minuteMs = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
     if (minuteMs !== getState().freshness.confirmedAtMs) dispatch(cacheConfirmed(minuteMs));
-    return urgentTags;
+    return { urgentTags, mayRefetchNow: data.may_refetch_now === true };
   };
 }

@@ -1,4 +1,4 @@
-import { RESOURCES, type Resource } from "@dawnstand/contract";
+import { DEFERRED_RESOURCES, RESOURCES, type Resource } from "@dawnstand/contract";
 import type { TagType } from "@/src/api/base-api";
 
 /** The queries that a change of each resource outdates. */
@@ -36,9 +36,6 @@ const TAGS_BY_RESOURCE: Record<Resource, TagType[]> = {
   "subscriber-complaints": ["SubscriberComplaint"],
   subscribers: ["SubscriberComplaint"],
 };
-
-/** Every phone of a distributor learns of these within 3 s, and their queries are costly. */
-const DEFERRED_RESOURCES: Resource[] = ["editions", "product-details", "products", "return-forms"];
 
 /** These also change with the phones' own figures, which `changed` leaves out. */
 const FIGURE_REPORT_TAGS: TagType[] = ["Sales", "Suggestion"];

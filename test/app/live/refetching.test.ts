@@ -5,6 +5,7 @@ import { cacheOrder, ordersApi } from "@/src/api/orders";
 import { stockApi } from "@/src/api/stock";
 import { readClock } from "@/src/store/clock";
 import { MAX_HEAVY_DELAY_MS, MAX_SCREEN_DELAY_MS } from "@/src/store/live/live-sync";
+import { RefetchBudget } from "../../../server/src/changes/refetch-budget.ts";
 import { getTestDate } from "../../support/back-office.ts";
 import { forwardRequest, respondWithError } from "../../support/fault-proxy.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
@@ -99,8 +100,36 @@ test("a change whose refetch failed survives a restart", async () => {
   expect(phone.getRoute().stops).toHaveLength(3);
 });
 
-test("a catalog change is refetched after the phone's own random delay", async () => {
+test("a new edition reaches a mounted assortment with the next poll", async () => {
+  const { phone, vendor, kiosk, poll } = await setUpLivePhone(server);
+  await mountQuery(phone, getAssortment, { pos_id: kiosk.id, date: getTestDate() });
+  const edition = await backOffice.addProduct(vendor, { edition: 2 });
+
+  await poll();
+
+  const { items } = phone.select((state) => selectAssortment(state, kiosk.id, getTestDate()));
+  expect(items.map(({ product }) => product.id)).toContain(edition.id);
+});
+
+test("a new return form is fetched with the next poll", async () => {
+  const { vendor, courier, poll } = await setUpLivePhone(server);
+  await backOffice.addReturnForm(vendor, [courier]);
+
+  expect(await poll()).toContain("/return-forms");
+});
+
+test("a catalog that is loaded row by row is not refetched after each poll", async () => {
   const { vendor, poll } = await setUpLivePhone(server);
+  await backOffice.addProduct(vendor, { edition: 2 });
+  await poll();
+  await backOffice.addProduct(vendor, { edition: 3 });
+
+  expect(await poll()).toEqual([]);
+});
+
+test("on a busy server, a catalog change is refetched after the phone's own random delay", async () => {
+  const { vendor, poll } = await setUpLivePhone(server);
+  vi.spyOn(RefetchBudget.prototype, "claimRefetch").mockReturnValue(false);
   await backOffice.addProduct(vendor, { edition: 2 });
   expect(await poll()).toEqual([]);
 
