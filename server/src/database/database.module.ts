@@ -2,6 +2,7 @@ import { Global, Module, type OnModuleInit } from "@nestjs/common";
 import { TypeOrmModule, type TypeOrmModuleOptions } from "@nestjs/typeorm";
 import { DataSource, MigrationExecutor } from "typeorm";
 import { Settings } from "../settings.ts";
+import { CoalescingSocket } from "./coalescing-socket.ts";
 import { createDataSourceOptions } from "./data-source-options.ts";
 import { WriteScheduler } from "./write-scheduler.ts";
 import { WriteTransactions } from "./write-transactions.ts";
@@ -21,6 +22,7 @@ async function createModuleOptions(settings: Settings): Promise<TypeOrmModuleOpt
     // connection, instead of returning it to the pool with the query outstanding.
     query_timeout: settings.databaseTimeoutMs + NETWORK_MARGIN_MS,
     pipeline: true,
+    stream: () => new CoalescingSocket(),
   });
   return { ...options, toRetry: () => false };
 }
