@@ -14,10 +14,11 @@ export interface Clock {
 
 const MINUTE_MS = 60 * 1000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
+const MAX_MEMOIZED_DAY_COUNT = 1000;
 
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 const todayByTimeZone = new Map<string, { epochMinute: number; date: CalendarDate }>();
-const dayStartsByTimeZone = new Map<string, { date: CalendarDate; epochMs: number }>();
+const dayStartsMsByKey = new Map<string, number>();
 
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   let formatter = formattersByTimeZone.get(timeZone);
@@ -84,16 +85,15 @@ function calculateDayStartMs(date: CalendarDate, timeZone: string): number {
 }
 
 /**
- * Returns the first instant of `date` in `timeZone`, also on the day of a clock change. The latest
- * result is memoized, because every mark asks for the same date.
+ * Returns the first instant of `date` in `timeZone`, also on the day of a clock change. Memoized,
+ * because most requests ask for the same few dates and `Intl` is slow.
  */
 export function getStartOfDay(date: CalendarDate, timeZone: string): Date {
-  let dayStart = dayStartsByTimeZone.get(timeZone);
-  if (dayStart?.date !== date) {
-    dayStart = { date, epochMs: calculateDayStartMs(date, timeZone) };
-    dayStartsByTimeZone.set(timeZone, dayStart);
-  }
-  return new Date(dayStart.epochMs);
+  const key = `${date} ${timeZone}`;
+  const epochMs = dayStartsMsByKey.get(key) ?? calculateDayStartMs(date, timeZone);
+  if (dayStartsMsByKey.size >= MAX_MEMOIZED_DAY_COUNT) dayStartsMsByKey.clear();
+  dayStartsMsByKey.set(key, epochMs);
+  return new Date(epochMs);
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {

@@ -2,8 +2,9 @@ import { getToday, type Product } from "@dawnstand/contract";
 import type { EntityManager } from "typeorm";
 import {
   mapProductRow,
+  prepareJsonQuery,
   prepareQuery,
-  PRODUCT_COLUMNS,
+  PRODUCT_JSON_COLUMNS,
   type ProductRow,
 } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
@@ -18,8 +19,11 @@ const selectEditHorizon = prepareQuery<{ distributorId: string }, { horizon: str
     AND transaction_id < (SELECT pg_snapshot_xmin(pg_current_snapshot())::text::bigint)`);
 
 // A restored database can hold ids that its new cluster has not reached.
-const selectEditedProducts = prepareQuery<{ distributorId: string; horizon: number }, ProductRow>(`
-  SELECT ${PRODUCT_COLUMNS} FROM product_edits AS edit JOIN products ON products.id = product_id
+const selectEditedProducts = prepareJsonQuery<
+  { distributorId: string; horizon: number },
+  ProductRow
+>(`
+  SELECT ${PRODUCT_JSON_COLUMNS} FROM product_edits AS edit JOIN products ON products.id = product_id
   WHERE edit.distributor_id = :distributorId AND transaction_id > :horizon
     AND transaction_id < (SELECT pg_snapshot_xmax(pg_current_snapshot())::text::bigint)
   LIMIT ${MAX_EDITED_PRODUCT_COUNT + 1}`);

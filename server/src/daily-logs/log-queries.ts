@@ -1,9 +1,10 @@
-import type { CalendarDate, LogFigures } from "@dawnstand/contract";
+import type { CalendarDate, DailyLogRow, LogFigures } from "@dawnstand/contract";
 import {
+  formatInstant,
+  prepareJsonQuery,
   prepareQuery,
-  PRODUCT_COLUMNS,
+  PRODUCT_RECORD,
   type FigureFilter,
-  type ProductRow,
 } from "../database/index.ts";
 
 // Hot path: every sale and delivery runs these. Tenfold vendor: reading a day takes 23 ms and saving
@@ -14,21 +15,13 @@ interface VendorDay {
   date: CalendarDate;
 }
 
-export interface StoredRow extends ProductRow, LogFigures {
-  log_id: string;
-  vendor_id: string;
-  pos_id: string;
-  date: CalendarDate;
-  day_price: string;
-  updated_at: Date;
-}
+const ROW_COLUMNS = `log.id, log.vendor_id, log.pos_id, log.date, log.product_id, log.counter_sold,
+  log.subscription_delivered, log.price::text, ${formatInstant("log.updated_at")} AS updated_at,
+  ${PRODUCT_RECORD} AS product`;
 
-const ROW_COLUMNS = `log.id AS log_id, log.vendor_id, log.pos_id, log.date, log.counter_sold,
-  log.subscription_delivered, log.price AS day_price, log.updated_at, ${PRODUCT_COLUMNS}`;
-
-export const selectLogRows = prepareQuery<
+export const selectLogRows = prepareJsonQuery<
   VendorDay & { posId: string | null; productIds: string[] | null },
-  StoredRow
+  DailyLogRow
 >(`
   SELECT ${ROW_COLUMNS}
   FROM priced_daily_logs AS log
@@ -38,13 +31,17 @@ export const selectLogRows = prepareQuery<
     AND (:productIds::uuid[] IS NULL OR log.product_id = ANY(:productIds))
   ORDER BY products.title, products.edition_date DESC, log.id`);
 
-export const selectChangedLogRows = prepareQuery<FigureFilter & { vendorId: string }, StoredRow>(`
+// The subqueries make the planner reuse one plan. Planning took four times as long as the query.
+export const selectChangedLogRows = prepareJsonQuery<
+  FigureFilter & { vendorId: string },
+  DailyLogRow
+>(`
   SELECT ${ROW_COLUMNS}
   FROM daily_logs AS changed,
     LATERAL (SELECT * FROM priced_daily_logs WHERE id = changed.id OFFSET 0) AS log,
     LATERAL (SELECT * FROM products WHERE id = changed.product_id OFFSET 0) AS products
-  WHERE changed.vendor_id = :vendorId AND changed.date >= :firstDate
-    AND changed.figure_version > :sinceVersion`);
+  WHERE changed.vendor_id = (SELECT :vendorId::uuid) AND changed.date >= (SELECT :firstDate::date)
+    AND changed.figure_version > (SELECT :sinceVersion::integer)`);
 
 export interface StoredFigures extends LogFigures {
   pos_id: string;

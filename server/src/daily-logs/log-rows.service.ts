@@ -17,7 +17,6 @@ import {
   selectStoredFigures,
   upsertFigures,
   type StoredFigures,
-  type StoredRow,
 } from "./log-queries.ts";
 import { subtractCountedSale } from "./subtract-counted-sale.ts";
 
@@ -29,19 +28,8 @@ interface LogRowFilter {
   productIds?: string[];
 }
 
-function mapLogRows(rows: StoredRow[], today: CalendarDate): DailyLogRow[] {
-  return rows.map((row) => ({
-    id: row.log_id,
-    vendor_id: row.vendor_id,
-    pos_id: row.pos_id,
-    date: row.date,
-    product_id: row.id,
-    counter_sold: row.counter_sold,
-    subscription_delivered: row.subscription_delivered,
-    price: row.day_price,
-    updated_at: row.updated_at.toISOString(),
-    product: mapProductRow(row, today),
-  }));
+function mapLogRows(rows: DailyLogRow[], today: CalendarDate): DailyLogRow[] {
+  return rows.map((row) => ({ ...row, product: mapProductRow(row.product, today) }));
 }
 
 /** Reads and changes log rows inside the caller's transaction. */

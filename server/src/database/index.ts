@@ -3,6 +3,7 @@ export { awaitPipeline } from "./await-pipeline.ts";
 export { isUniqueViolation } from "./database-errors.ts";
 export { deleteBatch } from "./delete-batch.ts";
 export { createLikePattern } from "./create-like-pattern.ts";
+export { formatInstant, prepareJsonQuery, selectJsonArray } from "./json-sql.ts";
 export { loadPage, sortAscending, sortDescending } from "./load-page.ts";
 export { mapMovementRow } from "./movement-rows.ts";
 export { prepareQuery } from "./prepare-query.ts";
@@ -10,6 +11,7 @@ export {
   mapProductRow,
   PRODUCT_COLUMNS,
   PRODUCT_JSON_COLUMNS,
+  PRODUCT_RECORD,
   type ProductRow,
 } from "./product-rows.ts";
 export { type FigureFilter, lockVendorRows } from "./vendor-lock.ts";

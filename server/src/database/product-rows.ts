@@ -15,8 +15,11 @@ export const PRODUCT_JSON_COLUMNS = PRODUCT_COLUMNS.replace(
   "products.price::text",
 );
 
+/** A `ProductRow` as one value, which becomes a nested JSON object. */
+export const PRODUCT_RECORD = `(SELECT product FROM (SELECT ${PRODUCT_JSON_COLUMNS}) AS product)`;
+
 /** Builds the wire product. Any other column of `row` is dropped. */
-export function mapProductRow(row: ProductRow, today: CalendarDate): Product {
+export function mapProductRow(row: Product, today: CalendarDate): Product {
   return {
     id: row.id,
     distributor_id: row.distributor_id,

@@ -1,6 +1,11 @@
 import type { Order, OrderComplaintState, OrderLine } from "@dawnstand/contract";
 import type { OrderEntity } from "../database/entities/order.entity.ts";
-import { prepareQuery, PRODUCT_JSON_COLUMNS, type ProductRow } from "../database/index.ts";
+import {
+  prepareQuery,
+  PRODUCT_JSON_COLUMNS,
+  type ProductRow,
+  selectJsonArray,
+} from "../database/index.ts";
 
 export type OrderSummaryRow = Pick<
   OrderEntity,
@@ -18,10 +23,6 @@ interface OrderRow
   counted_at: Date | null;
   lines: OrderLineRow[];
 }
-
-/** `rowsSql` must cast money to text, because a JSON number loses its trailing zeros. */
-const selectJsonArray = (rowsSql: string) =>
-  `(SELECT coalesce(json_agg(item), '[]') FROM (${rowsSql}) AS item)`;
 
 /**
  * Hot path: a cold start reads up to 12 orders. It is one statement, so that the state, the lines and

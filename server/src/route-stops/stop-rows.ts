@@ -6,7 +6,12 @@ import {
   type RouteStop,
 } from "@dawnstand/contract";
 import type { EntityManager } from "typeorm";
-import { prepareQuery, type FigureFilter } from "../database/index.ts";
+import {
+  formatInstant,
+  prepareJsonQuery,
+  prepareQuery,
+  type FigureFilter,
+} from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 
 const RECENT_COMPLAINT_DAY_COUNT = 7;
@@ -22,9 +27,6 @@ export interface StoredStop extends RouteStop {
   tapped_stop_ids: string[];
 }
 
-type InstantField = "delivered_at" | "counted_at" | "marked_at" | "reason_at";
-type StopRow<Stop> = Omit<Stop, InstantField> & Record<InstantField, Date | null>;
-
 /** A removed stop keeps its id, unless the back office gave that row to another subscriber or date. */
 const REMOVED_STOP_ID = `CASE
   WHEN EXISTS (SELECT FROM route_stops WHERE id = mark.tapped_stop_ids[1] OFFSET 0) OR EXISTS (
@@ -37,7 +39,7 @@ const filterBy = (condition: string) => (table: string) =>
 
 /** Hot path, and a full join, which TypeORM cannot express. */
 function prepareStopQuery<Filter, Stop>(selectRows: (table: string) => string, extraColumns = "") {
-  return prepareQuery<Filter & { vendorId: string; complaintsSince: Date }, StopRow<Stop>>(`
+  return prepareJsonQuery<Filter & { vendorId: string; complaintsSince: Date }, Stop>(`
     WITH recent_complaints AS (
       SELECT subscriber_id, max(issue_date) AS issue_date FROM subscriber_complaints
       WHERE vendor_id = :vendorId AND created_at >= :complaintsSince
@@ -47,10 +49,13 @@ function prepareStopQuery<Filter, Stop>(selectRows: (table: string) => string, e
       coalesce(stop.date, mark.date) AS date, coalesce(stop.seq, mark.seq) AS seq,
       subscriber.id AS subscriber_id,
       coalesce(product_ids, listed_product_ids) AS product_ids,
-      delivered IS TRUE AS delivered, delivered_at, stop.id IS NULL AS is_removed,
-      counted_pos_id, coalesce(counted_product_ids, '{}') AS counted_product_ids, counted_at,
-      coalesce(earlier_times, '{}') AS earlier_times, marked_at,
-      reason, mark.note, reason_at, coalesce(reason_product_ids, '{}') AS reason_product_ids,
+      delivered IS TRUE AS delivered, ${formatInstant("delivered_at")} AS delivered_at,
+      stop.id IS NULL AS is_removed,
+      counted_pos_id, coalesce(counted_product_ids, '{}') AS counted_product_ids,
+      ${formatInstant("counted_at")} AS counted_at, coalesce(earlier_times, '{}') AS earlier_times,
+      ${formatInstant("marked_at")} AS marked_at,
+      reason, mark.note, ${formatInstant("reason_at")} AS reason_at,
+      coalesce(reason_product_ids, '{}') AS reason_product_ids,
       json_build_object(
         'id', subscriber.id, 'name', subscriber.name, 'phone', subscriber.phone,
         'address', subscriber.address, 'lat', subscriber.lat, 'lng', subscriber.lng,
@@ -75,7 +80,8 @@ const selectSubscriberStops = prepareStopQuery<SubscriberDay, StoredStop>(
 // Apart from the stop query, which PostgreSQL would otherwise plan again for each poll.
 const selectChangedDays = prepareQuery<FigureFilter & { vendorId: string }>(`
   SELECT DISTINCT date, subscriber_id FROM delivery_marks
-  WHERE vendor_id = :vendorId AND date >= :firstDate AND figure_version > :sinceVersion`);
+  WHERE vendor_id = :vendorId AND date >= (SELECT :firstDate::date)
+    AND figure_version > (SELECT :sinceVersion::integer)`);
 const selectStopsOfDays = prepareStopQuery<{ daysJson: string }, RouteStop>(
   (table) => `
     SELECT subscriber_rows.*
@@ -92,31 +98,20 @@ function getScopeParameters(scope: VendorScope) {
   };
 }
 
-function formatInstants(row: StopRow<RouteStop>): Pick<RouteStop, InstantField> {
-  return {
-    delivered_at: row.delivered_at?.toISOString() ?? null,
-    counted_at: row.counted_at?.toISOString() ?? null,
-    marked_at: row.marked_at?.toISOString() ?? null,
-    reason_at: row.reason_at?.toISOString() ?? null,
-  };
-}
-
-export async function loadRouteStops(
+export function loadRouteStops(
   manager: EntityManager,
   scope: VendorScope,
   date: CalendarDate,
 ): Promise<RouteStop[]> {
-  const rows = await selectRouteStops(manager, { ...getScopeParameters(scope), date });
-  return rows.map((row) => ({ ...row, ...formatInstants(row) }));
+  return selectRouteStops(manager, { ...getScopeParameters(scope), date });
 }
 
-export async function loadSubscriberStops(
+export function loadSubscriberStops(
   manager: EntityManager,
   scope: VendorScope,
   day: SubscriberDay,
 ): Promise<StoredStop[]> {
-  const rows = await selectSubscriberStops(manager, { ...getScopeParameters(scope), ...day });
-  return rows.map((row) => ({ ...row, ...formatInstants(row) }));
+  return selectSubscriberStops(manager, { ...getScopeParameters(scope), ...day });
 }
 
 /** Loads every stop of each subscriber and date that has a changed mark. */
@@ -128,8 +123,7 @@ export async function loadChangedStops(
   const days = await selectChangedDays(manager, { ...filter, vendorId: scope.vendorId });
   if (days.length === 0) return [];
   const daysJson = JSON.stringify(days);
-  const rows = await selectStopsOfDays(manager, { ...getScopeParameters(scope), daysJson });
-  return rows.map((row) => ({ ...row, ...formatInstants(row) }));
+  return selectStopsOfDays(manager, { ...getScopeParameters(scope), daysJson });
 }
 
 /** A removed stop owes nothing, so its delivered copies are all of its products. */

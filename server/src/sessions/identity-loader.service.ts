@@ -2,7 +2,7 @@ import type { Language } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import DataLoader from "dataloader";
 import { EntityManager } from "typeorm";
-import { prepareQuery } from "../database/index.ts";
+import { prepareJsonQuery, prepareQuery } from "../database/index.ts";
 import type { Identity } from "../http/identity.ts";
 import { BatchPacer } from "./batch-pacer.ts";
 import { hashToken, TOKEN_IDLE_TIMEOUT } from "./tokens.ts";
@@ -19,10 +19,10 @@ interface IdentityRow {
   time_zone: string;
   currency: string;
   language: Language | null;
-  complaint_version: string | null;
+  complaint_version: number | null;
   epoch: number;
   news_time_ms: number | null;
-  change_count: string;
+  change_count: number;
 }
 
 const MAX_BATCH_SIZE = 256;
@@ -33,7 +33,10 @@ const sumChangeCounters = (ownerIdSql: string) => `(
 
 // Raw SQL: the guard runs this for every request, and it is an idle poll's only query.
 // The subquery hides the array's length from the planner, which then reuses one generic plan.
-const selectIdentities = prepareQuery<{ tokenHashes: readonly string[]; now: Date }, IdentityRow>(`
+const selectIdentities = prepareJsonQuery<
+  { tokenHashes: readonly string[]; now: Date },
+  IdentityRow
+>(`
   SELECT s.token_hash, s.id AS session_id, s.email,
     s.last_used_at < now() - interval '5 minutes' AS needs_renewal,
     v.id AS vendor_id, v.active, v.distributor_id, d.time_zone, d.currency,
@@ -58,7 +61,8 @@ const selectIdentities = prepareQuery<{ tokenHashes: readonly string[]; now: Dat
 // A locked session is being renewed or deleted already, and waiting for it could deadlock.
 const renewSessions = prepareQuery<{ ids: string[] }>(`
   UPDATE sessions SET last_used_at = now()
-  WHERE id IN (SELECT id FROM sessions WHERE id = ANY (:ids::uuid[]) FOR UPDATE SKIP LOCKED)`);
+  WHERE id = ANY (ARRAY(
+    SELECT id FROM sessions WHERE id = ANY ((SELECT :ids::uuid[])::uuid[]) FOR UPDATE SKIP LOCKED))`);
 
 function mapIdentity(row: IdentityRow): Identity {
   return {
@@ -73,10 +77,10 @@ function mapIdentity(row: IdentityRow): Identity {
           currency: row.currency,
           language: row.language,
           changes: {
-            complaintVersion: Number(row.complaint_version ?? 0),
+            complaintVersion: row.complaint_version ?? 0,
             epoch: row.epoch,
             newsTimeMs: row.news_time_ms ?? 0,
-            changeCount: Number(row.change_count),
+            changeCount: row.change_count,
           },
         }
       : null,

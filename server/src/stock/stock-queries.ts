@@ -1,5 +1,10 @@
 import type { CalendarDate, Holding, StockSnapshot, StockSource } from "@dawnstand/contract";
-import { prepareQuery, PRODUCT_COLUMNS, type ProductRow } from "../database/index.ts";
+import {
+  formatInstant,
+  prepareQuery,
+  PRODUCT_COLUMNS,
+  type ProductRow,
+} from "../database/index.ts";
 
 interface StockOwner {
   vendorId: string;
@@ -24,7 +29,7 @@ const selectRecentLogs = (keyColumns: string) => `
   SELECT ${keyColumns}, json_agg(json_build_object(
     'pos_id', pos_id, 'date', date, 'counter_sold', counter_sold,
     'subscription_delivered', subscription_delivered,
-    'updated_at', to_char(updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+    'updated_at', ${formatInstant("updated_at")}
   ) ORDER BY date, pos_id) AS recent_logs
   FROM daily_logs
   WHERE vendor_id = :vendorId AND date >= :firstLogDate
