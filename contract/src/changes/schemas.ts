@@ -29,13 +29,19 @@ export const RESOURCES = [
 ] as const;
 export type Resource = (typeof RESOURCES)[number];
 
-/** Every phone of a distributor learns of these within 3 s, and their queries are costly. */
-export const DEFERRED_RESOURCES: readonly Resource[] = [
+/** Every phone of a distributor learns of these within 3 s, so the server paces their refetches. */
+const DEFERRED_RESOURCES = [
   "editions",
+  "news",
   "product-details",
   "products",
   "return-forms",
-];
+] as const satisfies Resource[];
+export type DeferredResource = (typeof DEFERRED_RESOURCES)[number];
+
+export function listDeferredResources(names: readonly string[]): DeferredResource[] {
+  return DEFERRED_RESOURCES.filter((resource) => names.includes(resource));
+}
 
 export const changeQuerySchema = z.object({
   since: z
@@ -58,6 +64,11 @@ export const changeQuerySchema = z.object({
     .string()
     .regex(/^\d{1,9}$/, "invalid_cursor")
     .optional(),
+  /** The comma-separated resources for which the client still awaits `may_refetch_now`. */
+  deferred: z
+    .string()
+    .regex(/^[a-z,-]{1,200}$/, "invalid_value")
+    .optional(),
 });
 export type ChangeQuery = z.infer<typeof changeQuerySchema>;
 
@@ -75,7 +86,7 @@ export const changeReportSchema = z.object({
   changed: z.array(z.string()).optional(),
   /** The marker cannot be compared, as after a restore, so `changed` names every resource. */
   is_reset: z.boolean().optional(),
-  /** The server has the capacity for this client to refetch the `DEFERRED_RESOURCES` at once. */
+  /** The server has the capacity for this client to refetch its deferred resources. */
   may_refetch_now: z.boolean().optional(),
   figures: figureChangesSchema.optional(),
   /** Absent when `changed` names `product-details`, after which any product may differ. */

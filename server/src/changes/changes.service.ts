@@ -1,7 +1,7 @@
 import {
   addDays,
-  DEFERRED_RESOURCES,
   getToday,
+  listDeferredResources,
   RESOURCES,
   type ChangeQuery,
   type ChangeReport,
@@ -10,7 +10,7 @@ import {
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { LogRowsService } from "../daily-logs/log-rows.service.ts";
-import { prepareQuery } from "../database/index.ts";
+import { prepareJsonQuery, prepareQuery } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 import { RouteStopsService } from "../route-stops/route-stops.service.ts";
 import {
@@ -35,8 +35,11 @@ const MAX_ROWS_PER_COUNTER = 3;
 type MarkedReport = ChangeReport & { since: string };
 type Owners = Pick<VendorScope, "vendorId" | "distributorId">;
 
-const selectCounts = prepareQuery<Owners, { resource: string; total: string; row_count: number }>(`
-  SELECT resource, sum(change_count) AS total, count(*)::integer AS row_count FROM change_counters
+const selectCounts = prepareJsonQuery<
+  Owners,
+  { resource: string; total: number; row_count: number }
+>(`
+  SELECT resource, sum(change_count) AS total, count(*) AS row_count FROM change_counters
   WHERE owner_id IN (:vendorId, :distributorId) GROUP BY resource`);
 
 const mergeCounters = prepareQuery<Owners>(`
@@ -84,8 +87,14 @@ export class ChangesService {
     } else if (query.figures_since && knownVersion !== version) {
       report.figures = await this.loadFigures(scope, knownVersion, version);
     }
+    if (this.claimRefetch(query, report)) report.may_refetch_now = true;
     const previousComplaintVersion = query.since ? decodeComplaintVersion(query.since) : undefined;
     return { report, previousComplaintVersion };
+  }
+
+  private claimRefetch({ deferred }: ChangeQuery, { changed = [] }: ChangeReport): boolean {
+    const resources = listDeferredResources(changed.concat(deferred?.split(",") ?? []));
+    return resources.length > 0 && this.refetchBudget.claimRefetch(resources);
   }
 
   private async loadReport(scope: VendorScope, query: ChangeQuery): Promise<MarkedReport> {
@@ -100,7 +109,7 @@ export class ChangesService {
     if (rows.some((row) => row.row_count > MAX_ROWS_PER_COUNTER)) {
       await mergeCounters(this.manager, scope);
     }
-    const totals = new Map(rows.map((row) => [row.resource, Number(row.total)]));
+    const totals = new Map(rows.map((row) => [row.resource, row.total]));
     const getTotal = (name: CounterName) => totals.get(name) ?? 0;
     const hasSameCatalog =
       previous?.epoch === scope.changes.epoch &&
@@ -130,8 +139,6 @@ export class ChangesService {
       if (!products) names.add("product-details");
       else if (products.length > 0) report.edited_products = products;
     }
-    const hasDeferredChange = DEFERRED_RESOURCES.some((resource) => names.has(resource));
-    if (hasDeferredChange && this.refetchBudget.claimRefetch()) report.may_refetch_now = true;
     const changed = RESOURCES.filter((resource) => names.has(resource));
     return changed.length > 0 ? { ...report, changed } : report;
   }

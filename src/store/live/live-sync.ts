@@ -1,3 +1,4 @@
+import type { DeferredResource } from "@dawnstand/contract";
 import type { AppDispatch } from "../types";
 import { pollChanges } from "./poll-changes";
 import { sweepCache } from "./sweep-cache";
@@ -20,23 +21,31 @@ function createRandomSchedule(maxDelayMs: number): () => boolean {
 
 /**
  * Returns the step that an open app repeats every 3 s: one poll, and then a sweep of the cache.
- * Each phone sweeps on its own random schedule, which spreads the refetches of a change that all of
- * them learn of at once. The first step refetches everything that is outdated.
+ * After a change for the whole distributor, sweeps wait until the server grants the refetch. The
+ * first step refetches everything that is outdated, without waiting.
  */
 export function createLiveSync(dispatch: AppDispatch) {
   const claimScreenSweep = createRandomSchedule(MAX_SCREEN_DELAY_MS);
   // A catalog that is loaded row by row would otherwise cause a refetch after every poll.
-  const claimEarlySweep = createRandomSchedule(MAX_SCREEN_DELAY_MS);
+  const claimCatalogSweep = createRandomSchedule(MAX_SCREEN_DELAY_MS);
   const claimHeavySweep = createRandomSchedule(MAX_HEAVY_DELAY_MS);
+  let isFirstStep = true;
+  let deferredResources: DeferredResource[] = [];
 
   /** Resolves after the poll. `sweep` runs on, so that a slow download delays no later poll. */
   return async function runStep(signal?: AbortSignal): Promise<{ sweep?: Promise<void> }> {
-    const poll = await dispatch(pollChanges(signal));
+    const poll = await dispatch(pollChanges(signal, deferredResources));
     if (!poll) return {};
+    deferredResources = poll.mayRefetchNow || isFirstStep ? [] : poll.deferredResources;
+    isFirstStep = false;
+
+    const claimGrantedSweep = () =>
+      poll.mayRefetchNow && (poll.deferredResources.includes("news") || claimCatalogSweep());
     const scope = {
       urgentTags: poll.urgentTags,
-      includesScreens: claimScreenSweep() || (poll.mayRefetchNow && claimEarlySweep()),
+      includesScreens: claimScreenSweep() || claimGrantedSweep(),
       includesHeavy: claimHeavySweep(),
+      isRetryOnly: deferredResources.length > 0,
     };
     return { sweep: dispatch(sweepCache(scope)) };
   };

@@ -1,4 +1,9 @@
-import { getToday, type SubscriberComplaintPage } from "@dawnstand/contract";
+import {
+  getToday,
+  listDeferredResources,
+  type DeferredResource,
+  type SubscriberComplaintPage,
+} from "@dawnstand/contract";
 import { shallowEqual } from "react-redux";
 import { api, type TagType } from "@/src/api/base-api";
 import { returnFormsApi } from "@/src/api/return-forms";
@@ -21,16 +26,23 @@ const MINUTE_MS = 60_000;
 
 interface PollResult {
   urgentTags: TagType[];
-  /** The server lets this phone skip the random delay of the other changes. */
+  /** The changes for the whole distributor that this phone has not refetched. */
+  deferredResources: DeferredResource[];
+  /** The server has the capacity for the refetch of `deferredResources`. */
   mayRefetchNow: boolean;
 }
 
-function buildRequest(state: RootState, figures_known: number | undefined) {
+function buildRequest(
+  state: RootState,
+  figures_known: number | undefined,
+  deferredResources: DeferredResource[],
+) {
   const { since, figureVersion } = selectPollCursor(state);
   if (since === null) return FIRST_MARKER_REQUEST;
   // Figures cannot be applied while an entry waits, so none are requested.
   const figures_since = figureVersion === null || selectNextEntry(state) ? "latest" : figureVersion;
-  return { ...FIRST_MARKER_REQUEST, params: { since, figures_since, figures_known } };
+  const deferred = deferredResources.join(",") || undefined;
+  return { ...FIRST_MARKER_REQUEST, params: { since, figures_since, figures_known, deferred } };
 }
 
 /** A deadline changes no row, yet it passes the form's copies to the next form that lists them. */
@@ -58,14 +70,17 @@ function receiveComplaints({ items, counts }: SubscriberComplaintPage): AppThunk
  * Applies the changes since the last poll, and resolves to what must be refetched at once, or to
  * undefined if it failed. It bypasses RTK Query, so that most idle polls dispatch no action.
  */
-export function pollChanges(signal?: AbortSignal): AppThunk<Promise<PollResult | undefined>> {
+export function pollChanges(
+  signal?: AbortSignal,
+  deferredResources: DeferredResource[] = [],
+): AppThunk<Promise<PollResult | undefined>> {
   return async (dispatch, getState) => {
     const startState = getState();
     const cursor = selectPollCursor(startState);
     const date = getToday(readClock(startState));
     const ownFigures = selectOwnFigures(startState);
     const { data } = await dispatch(
-      sendRequest({ ...buildRequest(startState, ownFigures?.version), signal }),
+      sendRequest({ ...buildRequest(startState, ownFigures?.version, deferredResources), signal }),
     );
     if (!data || signal?.aborted || selectToken(startState) !== selectToken(getState())) return;
 
@@ -94,6 +109,10 @@ export function pollChanges(signal?: AbortSignal): AppThunk<Promise<PollResult |
 
     const minuteMs = Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
     if (minuteMs !== getState().freshness.confirmedAtMs) dispatch(cacheConfirmed(minuteMs));
-    return { urgentTags, mayRefetchNow: data.may_refetch_now === true };
+    return {
+      urgentTags,
+      deferredResources: listDeferredResources([...deferredResources, ...(data.changed ?? [])]),
+      mayRefetchNow: data.may_refetch_now === true,
+    };
   };
 }

@@ -1,4 +1,4 @@
-import { DEFERRED_RESOURCES, RESOURCES, type Resource } from "@dawnstand/contract";
+import { listDeferredResources, RESOURCES, type Resource } from "@dawnstand/contract";
 import type { TagType } from "@/src/api/base-api";
 
 /** The queries that a change of each resource outdates. */
@@ -52,10 +52,10 @@ export function hasLiveTag(tagTypes: readonly string[]): boolean {
 }
 
 export function listChangedTags(changed: readonly string[]) {
+  const deferred: Resource[] = listDeferredResources(changed);
   const listTags = (isDeferred: boolean) =>
     RESOURCES.filter(
-      (resource) =>
-        changed.includes(resource) && DEFERRED_RESOURCES.includes(resource) === isDeferred,
+      (resource) => changed.includes(resource) && deferred.includes(resource) === isDeferred,
     ).flatMap((resource) => TAGS_BY_RESOURCE[resource]);
   return { urgentTags: listTags(false), deferredTags: listTags(true) };
 }

@@ -17,23 +17,26 @@ export interface SweepScope {
   /** Every light query, and every query that a mounted screen uses. */
   includesScreens: boolean;
   includesHeavy: boolean;
+  /** Limits `includesScreens` and `includesHeavy` to the queries whose last request failed. */
+  isRetryOnly: boolean;
 }
 
-function needsFetch(state: RootState, cacheKey: string, isDue: boolean): boolean {
+type DuePredicate = (query: { cacheKey: string; hasFailed: boolean }) => boolean;
+
+function needsFetch(state: RootState, cacheKey: string, isDue: DuePredicate): boolean {
   const query = state.api.queries[cacheKey];
   if (!query) return true;
-  if (!isDue || query.status === QueryStatus.pending) return false;
+  if (query.status === QueryStatus.pending) return false;
   const hasFailed = query.error !== undefined && isTransientFailure(parseFailure(query.error));
-  return hasFailed || selectIsOutdated(state, cacheKey);
+  return isDue({ cacheKey, hasFailed }) && (hasFailed || selectIsOutdated(state, cacheKey));
 }
 
-function fetchNeeded(queries: QueryReference[], isDue: (cacheKey: string) => boolean): AppThunk {
+function fetchNeeded(queries: QueryReference[], isDue: DuePredicate): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
     if (!selectVendor(state) || !selectIsOnline(state) || !selectIsForeground(state)) return;
     for (const query of queries) {
-      const cacheKey = query.queryCacheKey;
-      if (needsFetch(getState(), cacheKey, isDue(cacheKey))) dispatch(fetchQuery(query));
+      if (needsFetch(getState(), query.queryCacheKey, isDue)) dispatch(fetchQuery(query));
     }
   };
 }
@@ -52,15 +55,17 @@ function listSubscribedQueries(): AppThunk<QueryReference[]> {
 /** Fetches the queries in `scope` that are outdated or have failed. It sends nothing otherwise. */
 export function sweepCache(scope: SweepScope): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { urgentTags, includesScreens, includesHeavy } = scope;
+    const { urgentTags, includesScreens, includesHeavy, isRetryOnly } = scope;
     const today = getToday(readClock(getState()));
     const waitForQueries = () => Promise.all(dispatch(api.util.getRunningQueriesThunk()));
-    const isLightQueryDue = (cacheKey: string) =>
-      includesScreens ||
-      selectTagTypes(getState(), cacheKey).some((type) => urgentTags.includes(type));
+    const isAllowed: DuePredicate = ({ hasFailed }) => hasFailed || !isRetryOnly;
+    const isLightQueryDue: DuePredicate = (query) =>
+      (includesScreens && isAllowed(query)) ||
+      selectTagTypes(getState(), query.cacheKey).some((type) => urgentTags.includes(type));
+    const isHeavyQueryDue: DuePredicate = (query) => includesHeavy && isAllowed(query);
 
     function fetchScreenQueries() {
-      if (includesScreens) dispatch(fetchNeeded(dispatch(listSubscribedQueries()), () => true));
+      if (includesScreens) dispatch(fetchNeeded(dispatch(listSubscribedQueries()), isAllowed));
       dispatch(fetchNeeded(listLightQueries(getState(), today), isLightQueryDue));
     }
 
@@ -68,7 +73,7 @@ export function sweepCache(scope: SweepScope): AppThunk<Promise<void>> {
     await waitForQueries();
     // Again, for the logs of a new point of sale and for a request that began before the poll.
     fetchScreenQueries();
-    dispatch(fetchNeeded(listHeavyQueries(getState(), today), () => includesHeavy));
+    dispatch(fetchNeeded(listHeavyQueries(getState(), today), isHeavyQueryDue));
     dispatch(fetchNeeded(listChangedOrderQueries(getState()), isLightQueryDue));
     await waitForQueries();
   };

@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 import { assortmentApi, selectAssortment } from "@/src/api/assortment";
 import { api } from "@/src/api/base-api";
 import { cacheOrder, ordersApi } from "@/src/api/orders";
@@ -127,15 +127,68 @@ test("a catalog that is loaded row by row is not refetched after each poll", asy
   expect(await poll()).toEqual([]);
 });
 
-test("on a busy server, a catalog change is refetched after the phone's own random delay", async () => {
+test("a second news item is fetched with the next poll", async () => {
   const { vendor, poll } = await setUpLivePhone(server);
-  vi.spyOn(RefetchBudget.prototype, "claimRefetch").mockReturnValue(false);
-  await backOffice.addProduct(vendor, { edition: 2 });
-  expect(await poll()).toEqual([]);
+  await backOffice.addNews(vendor);
+  await poll();
+  await backOffice.addNews(vendor);
 
-  advanceClock(MAX_HEAVY_DELAY_MS / 2);
+  expect(await poll()).toContain("/news");
+});
 
-  expect(new Set(await poll())).toEqual(new Set(["/assortment", "/reservations"]));
+describe("while the server withholds the refetch of a new edition", () => {
+  async function setUpWaitingPhone() {
+    const round = await setUpLivePhone(server);
+    const claimRefetch = vi.spyOn(RefetchBudget.prototype, "claimRefetch").mockReturnValue(false);
+    await backOffice.addProduct(round.vendor, { edition: 2 });
+    await round.poll();
+    return { ...round, claimRefetch };
+  }
+
+  test("the phone sends only polls, however much time passes", async () => {
+    const { poll } = await setUpWaitingPhone();
+
+    advanceClock(MAX_HEAVY_DELAY_MS);
+
+    expect(await poll()).toEqual([]);
+  });
+
+  test("the phone refetches with the first poll that grants it", async () => {
+    const { poll, claimRefetch } = await setUpWaitingPhone();
+    advanceClock(MAX_HEAVY_DELAY_MS);
+
+    claimRefetch.mockReturnValue(true);
+
+    expect(new Set(await poll())).toEqual(new Set(["/assortment", "/reservations"]));
+  });
+
+  test("a new stop is still fetched with the next poll", async () => {
+    const round = await setUpWaitingPhone();
+    await addStop(round);
+
+    await round.poll();
+
+    expect(round.phone.getRoute().stops).toHaveLength(3);
+  });
+
+  test("a failed refetch of the route is still repeated", async () => {
+    const { phone, poll, ...round } = await setUpWaitingPhone();
+    await addStop(round);
+    phone.handleRequest = failRouteReads;
+    await poll();
+    phone.handleRequest = forwardRequest;
+
+    advanceClock(MAX_SCREEN_DELAY_MS);
+
+    expect(await poll()).toEqual(["/route-stops", "/route-stops"]);
+  });
+
+  test("a return to the foreground refetches at once", async () => {
+    const { vendor, resume } = await setUpWaitingPhone();
+    await backOffice.addProduct(vendor, { edition: 3 });
+
+    expect(await resume()).toContain("/assortment");
+  });
 });
 
 test("the return forms are refetched once when a deadline passes", async () => {
