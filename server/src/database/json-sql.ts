@@ -2,7 +2,12 @@ import { prepareQuery, type PreparedQuery } from "./prepare-query.ts";
 
 /** `rowsSql` must cast money to text, because a JSON number loses its trailing zeros. */
 export function selectJsonArray(rowsSql: string): string {
-  return `(SELECT coalesce(json_agg(item), '[]') FROM (${rowsSql}) AS item)`;
+  return `(SELECT coalesce(json_agg(item.*), '[]') FROM (${rowsSql}) AS item)`;
+}
+
+/** Returns SQL for the row of `rowSql` as one value, which becomes a nested JSON object. */
+export function selectRecord(rowSql: string): string {
+  return `(SELECT record FROM (${rowSql}) AS record)`;
 }
 
 /** Returns SQL for the text that `Date.prototype.toISOString` would give. */

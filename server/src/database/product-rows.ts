@@ -1,6 +1,7 @@
 import { type CalendarDate, type Product, productSchema } from "@dawnstand/contract";
 import { getDisplayedKind } from "./displayed-kind.ts";
 import type { ProductEntity } from "./entities/product.entity.ts";
+import { selectRecord } from "./json-sql.ts";
 
 export type ProductRow = Pick<ProductEntity, keyof Product>;
 
@@ -15,8 +16,7 @@ export const PRODUCT_JSON_COLUMNS = PRODUCT_COLUMNS.replace(
   "products.price::text",
 );
 
-/** A `ProductRow` as one value, which becomes a nested JSON object. */
-export const PRODUCT_RECORD = `(SELECT product FROM (SELECT ${PRODUCT_JSON_COLUMNS}) AS product)`;
+export const PRODUCT_RECORD = selectRecord(`SELECT ${PRODUCT_JSON_COLUMNS}`);
 
 /** Builds the wire product. Any other column of `row` is dropped. */
 export function mapProductRow(row: Product, today: CalendarDate): Product {

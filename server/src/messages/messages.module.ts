@@ -5,6 +5,5 @@ import { MessagesService } from "./messages.service.ts";
 @Module({
   controllers: [MessagesController],
   providers: [MessagesService],
-  exports: [MessagesService],
 })
 export class MessagesModule {}

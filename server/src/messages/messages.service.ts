@@ -23,6 +23,17 @@ async function assertOwnThread(manager: EntityManager, scope: VendorScope, threa
   if (!isOwn) throw new NotFoundError();
 }
 
+function mapMessage(message: MessageEntity): Message {
+  return {
+    id: message.id,
+    thread_type: message.thread_type,
+    thread_id: message.thread_id,
+    author: message.author,
+    body: message.body,
+    sent_at: message.sent_at.toISOString(),
+  };
+}
+
 @Injectable()
 export class MessagesService {
   constructor(
@@ -37,7 +48,7 @@ export class MessagesService {
       .where({ thread_type: query.thread_type, thread_id: query.thread_id });
     const sortBy = query.sort === "oldest_first" ? sortAscending : sortDescending;
     const order = [sortBy("message.sent_at", "timestamptz"), sortBy("message.seq", "bigint")];
-    return loadPage(messages, order, query, (message) => this.mapMessage(message));
+    return loadPage(messages, order, query, mapMessage);
   }
 
   createMessage(scope: VendorScope, input: MessageInput): Promise<Message> {
@@ -55,18 +66,7 @@ export class MessagesService {
       await manager.insert(MessageEntity, message);
       // A row that `skip_erased_message` skipped has no id.
       enforceRule(message.id ? null : "subscriber_erased");
-      return this.mapMessage(message);
+      return mapMessage(message);
     });
-  }
-
-  mapMessage(message: MessageEntity): Message {
-    return {
-      id: message.id,
-      thread_type: message.thread_type,
-      thread_id: message.thread_id,
-      author: message.author,
-      body: message.body,
-      sent_at: message.sent_at.toISOString(),
-    };
   }
 }

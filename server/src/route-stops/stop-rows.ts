@@ -10,6 +10,7 @@ import {
   formatInstant,
   prepareJsonQuery,
   prepareQuery,
+  SUBSCRIBER_JSON,
   type FigureFilter,
 } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
@@ -56,10 +57,7 @@ function prepareStopQuery<Filter, Stop>(selectRows: (table: string) => string, e
       ${formatInstant("marked_at")} AS marked_at,
       reason, mark.note, ${formatInstant("reason_at")} AS reason_at,
       coalesce(reason_product_ids, '{}') AS reason_product_ids,
-      json_build_object(
-        'id', subscriber.id, 'name', subscriber.name, 'phone', subscriber.phone,
-        'address', subscriber.address, 'lat', subscriber.lat, 'lng', subscriber.lng,
-        'note', subscriber.note) AS subscriber,
+      ${SUBSCRIBER_JSON} AS subscriber,
       recent_complaints.issue_date AS recent_complaint_date ${extraColumns}
     FROM (${selectRows("route_stops")}) AS stop
     FULL JOIN (${selectRows("delivery_marks")}) AS mark

@@ -1,39 +1,77 @@
-import type { OpenComplaintCounts } from "@dawnstand/contract";
-import type { EntityManager, SelectQueryBuilder } from "typeorm";
-import { MessageEntity } from "../database/entities/message.entity.ts";
-import { SubscriberComplaintEntity } from "../database/entities/subscriber-complaint.entity.ts";
-import { prepareQuery, sortDescending } from "../database/index.ts";
+import {
+  idSchema,
+  instantInputSchema,
+  type OpenComplaintCounts,
+  type SubscriberComplaint,
+} from "@dawnstand/contract";
+import type { EntityManager } from "typeorm";
+import { z } from "zod";
+import {
+  formatInstant,
+  prepareJsonQuery,
+  prepareQuery,
+  PRODUCT_RECORD,
+  selectRecord,
+  SUBSCRIBER_JSON,
+} from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 
-export type LoadedComplaint = SubscriberComplaintEntity & { last_message?: MessageEntity | null };
+export interface ComplaintRow {
+  item: SubscriberComplaint;
+  priority: number;
+}
 
 /** 2 for new, 1 for answered and 0 for resolved. The list's index is on this expression. */
 const PRIORITY = "get_complaint_priority(complaint.state)";
+const IS_OPEN = `${PRIORITY} > 0`;
+const LIST_ORDER = `ORDER BY ${PRIORITY} DESC, complaint.created_at DESC, complaint.id DESC`;
 
-export const IS_OPEN = `${PRIORITY} > 0`;
+export const sortKeySchema = z.tuple([
+  z.int32(),
+  instantInputSchema.transform((instant) => new Date(instant)),
+  idSchema,
+]);
+/** Its priority is above that of every complaint. */
+export const FIRST_SORT_KEY = [3, null, null] as const;
 
-export const LIST_ORDER = [
-  sortDescending(PRIORITY, "integer"),
-  sortDescending("complaint.created_at", "timestamptz"),
-  sortDescending("complaint.id", "uuid"),
-];
+const LAST_MESSAGE_RECORD = selectRecord(`
+  SELECT id, thread_type, thread_id, author, body, ${formatInstant("sent_at")} AS sent_at
+  FROM messages WHERE thread_id = complaint.id AND thread_type = 'subscriber_complaint'
+  ORDER BY messages.sent_at DESC, seq DESC LIMIT 1`);
 
-const IS_LAST_MESSAGE = `message.id = (
-  SELECT id FROM messages WHERE thread_id = complaint.id AND thread_type = 'subscriber_complaint'
-  ORDER BY sent_at DESC, seq DESC LIMIT 1)`;
+const COMPLAINT_RECORD = selectRecord(`
+  SELECT id, subscriber_id, complaint.vendor_id, product_id, issue_date, state,
+    ${formatInstant("created_at")} AS created_at,
+    (SELECT ${SUBSCRIBER_JSON} FROM subscribers AS subscriber WHERE id = subscriber_id) AS subscriber,
+    (SELECT ${PRODUCT_RECORD} FROM products WHERE id = product_id) AS product,
+    ${LAST_MESSAGE_RECORD} AS last_message`);
 
-/** Selects the vendor's complaints, each with its subscriber, product and last message. */
-export function createComplaintQuery(
-  manager: EntityManager,
-  scope: VendorScope,
-): SelectQueryBuilder<LoadedComplaint> {
-  return manager
-    .createQueryBuilder<LoadedComplaint>(SubscriberComplaintEntity, "complaint")
-    .innerJoinAndSelect("complaint.subscriber", "subscriber")
-    .innerJoinAndSelect("complaint.product", "product")
-    .leftJoinAndMapOne("complaint.last_message", MessageEntity, "message", IS_LAST_MESSAGE)
-    .where({ vendor_id: scope.vendorId });
+/** Hot path: the poll runs one of these for each changed complaint, and the app then reads the list. */
+function prepareComplaintQuery<Filter = object>(filterSql: string, joinSql = "") {
+  return prepareJsonQuery<Filter & { vendorId: string }, ComplaintRow>(`
+    SELECT ${PRIORITY} AS priority, ${COMPLAINT_RECORD} AS item
+    FROM subscriber_complaints AS complaint ${joinSql}
+    WHERE complaint.vendor_id = (SELECT :vendorId::uuid) AND ${filterSql}`);
 }
+
+export const selectComplaint = prepareComplaintQuery<{ id: string }>("id = :id");
+
+export const selectOpenComplaints = prepareComplaintQuery(`${IS_OPEN} ${LIST_ORDER}`);
+
+export const selectComplaintPage = prepareComplaintQuery<{
+  priority: number;
+  createdAt: Date | null;
+  id: string | null;
+  limit: number;
+}>(`(${PRIORITY}, created_at, id) < (:priority, :createdAt, :id) ${LIST_ORDER} LIMIT :limit + 1`);
+
+export const selectChangedComplaints = prepareComplaintQuery<{
+  sinceVersion: number;
+  lastVersion: number;
+}>(
+  "version > :sinceVersion AND version <= :lastVersion ORDER BY version DESC, complaint.created_at DESC",
+  "JOIN complaint_versions AS change ON complaint_id = id AND change.vendor_id = complaint.vendor_id",
+);
 
 const selectOpenCounts = prepareQuery<
   { vendorId: string },

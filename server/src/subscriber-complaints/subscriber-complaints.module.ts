@@ -1,11 +1,10 @@
 import { Module } from "@nestjs/common";
 import { ChangesModule } from "../changes/changes.module.ts";
-import { MessagesModule } from "../messages/messages.module.ts";
 import { SubscriberComplaintsController } from "./subscriber-complaints.controller.ts";
 import { SubscriberComplaintsService } from "./subscriber-complaints.service.ts";
 
 @Module({
-  imports: [ChangesModule, MessagesModule],
+  imports: [ChangesModule],
   controllers: [SubscriberComplaintsController],
   providers: [SubscriberComplaintsService],
 })

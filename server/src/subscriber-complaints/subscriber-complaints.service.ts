@@ -1,6 +1,6 @@
 import {
-  type CalendarDate,
   getToday,
+  type PageQuery,
   type SubscriberComplaint,
   type SubscriberComplaintPage,
   type SubscriberComplaintQuery,
@@ -8,19 +8,30 @@ import {
 import { Injectable } from "@nestjs/common";
 import { EntityManager, Not } from "typeorm";
 import { ChangesService } from "../changes/changes.service.ts";
-import { ComplaintVersionEntity } from "../database/entities/complaint-version.entity.ts";
 import { MessageEntity } from "../database/entities/message.entity.ts";
 import { SubscriberComplaintEntity } from "../database/entities/subscriber-complaint.entity.ts";
-import { loadPage, mapProductRow, WriteTransactions } from "../database/index.ts";
-import { RuleError, type VendorScope } from "../http/index.ts";
-import { MessagesService } from "../messages/messages.service.ts";
+import { mapProductRow, WriteTransactions } from "../database/index.ts";
 import {
+  createPage,
+  decodeCursor,
+  NotFoundError,
+  RuleError,
+  type VendorScope,
+} from "../http/index.ts";
+import {
+  type ComplaintRow,
   countOpenComplaints,
-  createComplaintQuery,
-  IS_OPEN,
-  LIST_ORDER,
-  type LoadedComplaint,
+  FIRST_SORT_KEY,
+  selectChangedComplaints,
+  selectComplaint,
+  selectComplaintPage,
+  selectOpenComplaints,
+  sortKeySchema,
 } from "./complaint-queries.ts";
+
+function mapComplaint({ item }: ComplaintRow, scope: VendorScope): SubscriberComplaint {
+  return { ...item, product: mapProductRow(item.product, getToday(scope)) };
+}
 
 async function assertMessagesSeen(manager: EntityManager, complaintId: string, seenIds: string[]) {
   // By insertion order, since the back office can backdate `sent_at`.
@@ -36,7 +47,6 @@ export class SubscriberComplaintsService {
   constructor(
     private readonly manager: EntityManager,
     private readonly writes: WriteTransactions,
-    private readonly messages: MessagesService,
     private readonly changes: ChangesService,
   ) {}
 
@@ -52,15 +62,10 @@ export class SubscriberComplaintsService {
     if (previousComplaintVersion === scope.changes.complaintVersion) {
       return { items: [], next: null, ...report };
     }
-    const today = getToday(scope);
-    const mapItem = (complaint: LoadedComplaint) => this.mapComplaint(complaint, today);
     const page =
       previousComplaintVersion === undefined
-        ? await loadPage(createComplaintQuery(this.manager, scope), LIST_ORDER, query, mapItem)
-        : {
-            items: (await this.loadChanged(scope, previousComplaintVersion)).map(mapItem),
-            next: null,
-          };
+        ? await this.loadListPage(scope, query)
+        : await this.loadChangedPage(scope, previousComplaintVersion);
     return { ...page, ...report, counts: await countOpenComplaints(this.manager, scope) };
   }
 
@@ -86,43 +91,31 @@ export class SubscriberComplaintsService {
   }
 
   private async loadComplaint(manager: EntityManager, scope: VendorScope, id: string) {
-    const complaint = await createComplaintQuery(manager, scope).andWhere({ id }).getOneOrFail();
-    return this.mapComplaint(complaint, getToday(scope));
+    const [row] = await selectComplaint(manager, { vendorId: scope.vendorId, id });
+    if (!row) throw new NotFoundError();
+    return mapComplaint(row, scope);
   }
 
-  private loadChanged(scope: VendorScope, sinceVersion: number): Promise<LoadedComplaint[]> {
-    const { complaintVersion } = scope.changes;
-    const query = createComplaintQuery(this.manager, scope);
-    if (sinceVersion > complaintVersion) {
-      // The marker predates a restore from an older backup, so any open complaint may be unseen.
-      for (const { expression, direction } of LIST_ORDER) query.addOrderBy(expression, direction);
-      return query.andWhere(IS_OPEN).getMany();
-    }
+  private async loadListPage(scope: VendorScope, { after, limit }: PageQuery) {
+    const { vendorId } = scope;
+    const [priority, createdAt, id] = decodeCursor(after, sortKeySchema) ?? FIRST_SORT_KEY;
+    return createPage(
+      await selectComplaintPage(this.manager, { vendorId, priority, createdAt, id, limit }),
+      limit,
+      ({ priority, item }) => [priority, item.created_at, item.id],
+      (row) => mapComplaint(row, scope),
+    );
+  }
+
+  private async loadChangedPage(scope: VendorScope, sinceVersion: number) {
+    const { vendorId, changes } = scope;
     // A complaint with a later version than the new marker's is left to the next poll.
-    return query
-      .innerJoin(ComplaintVersionEntity, "change", "change.complaint_id = complaint.id")
-      .andWhere("change.vendor_id = complaint.vendor_id")
-      .andWhere("change.version > :sinceVersion", { sinceVersion })
-      .andWhere("change.version <= :complaintVersion", { complaintVersion })
-      .orderBy({ "change.version": "DESC", "complaint.created_at": "DESC" })
-      .getMany();
-  }
-
-  private mapComplaint(complaint: LoadedComplaint, today: CalendarDate): SubscriberComplaint {
-    const { id, name, phone, address, lat, lng, note } = complaint.subscriber;
-    return {
-      id: complaint.id,
-      subscriber_id: complaint.subscriber_id,
-      vendor_id: complaint.vendor_id,
-      product_id: complaint.product_id,
-      issue_date: complaint.issue_date,
-      state: complaint.state,
-      created_at: complaint.created_at.toISOString(),
-      subscriber: { id, name, phone, address, lat, lng, note },
-      product: mapProductRow(complaint.product, today),
-      last_message: complaint.last_message
-        ? this.messages.mapMessage(complaint.last_message)
-        : null,
-    };
+    const lastVersion = changes.complaintVersion;
+    // A higher version predates a restore from an older backup, so any open complaint may be unseen.
+    const rows =
+      sinceVersion > lastVersion
+        ? await selectOpenComplaints(this.manager, { vendorId })
+        : await selectChangedComplaints(this.manager, { vendorId, sinceVersion, lastVersion });
+    return { items: rows.map((row) => mapComplaint(row, scope)), next: null };
   }
 }
