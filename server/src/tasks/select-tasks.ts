@@ -13,14 +13,14 @@ interface TaskParameters {
 
 /**
  * A union, so that each state is read through its own index. The subqueries make the planner reuse
- * one plan; planning took two fifths of these queries' time.
+ * one plan, and each OFFSET 0 keeps it from scanning every vendor's rows.
  */
 const selectRecentDeliveries = (sinceSql: string) => `(
   SELECT * FROM orders WHERE vendor_id = (SELECT :vendorId::uuid) AND state = 'dispatched'
   UNION ALL
   SELECT * FROM orders WHERE vendor_id = (SELECT :vendorId::uuid) AND state = 'delivered'
     AND delivered_at >= (SELECT ${sinceSql}::timestamptz)
-) AS orders JOIN order_totals ON order_totals.order_id = orders.id`;
+) AS orders, LATERAL (SELECT * FROM order_totals WHERE order_id = orders.id OFFSET 0) AS totals`;
 
 const UNCHECKED_DELIVERIES = `
   SELECT id AS order_id, number AS order_number, pos_id, date, line_count
@@ -48,7 +48,7 @@ const SHORTAGES = `
   -- A "missing" complaint has claimed the shortage; any open complaint forbids a second one.
   WHERE missing_count > 0 AND NOT EXISTS (
     SELECT FROM order_complaints AS complaint WHERE complaint.order_id = orders.id
-      AND (reason = 'missing' OR complaint.state = ANY(:openStates)))
+      AND (reason = 'missing' OR complaint.state = ANY(:openStates)) OFFSET 0)
   ORDER BY coalesce(orders.delivered_at, counted_at), number`;
 
 const DELIVERIES_WITH_NOTES = `
