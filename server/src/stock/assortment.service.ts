@@ -7,30 +7,56 @@ import {
   getStartOfDay,
   getToday,
   hasStockHistory,
+  LIMITS,
 } from "@dawnstand/contract";
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { mapProductRow } from "../database/index.ts";
+import { FairQueue } from "../fair-queue.ts";
 import type { VendorScope } from "../http/index.ts";
 import { PointsOfSaleService } from "../points-of-sale/points-of-sale.service.ts";
+import { Settings } from "../settings.ts";
 import { type RankedEdition, selectEditions, selectRankedEditions } from "./assortment-queries.ts";
 import { StockService } from "./stock.service.ts";
 
 type NextDayItem = NonNullable<Assortment["next_day"]>[number];
 
+/** An assortment keeps a core of PostgreSQL busy, so a burst of them would delay every poll. */
+const POOL_SHARE_OF_ASSORTMENTS = 0.1;
+const MIN_CONCURRENCY = 2;
+/** The app times out after 15 s. */
+const MAX_WAIT_MS = 10_000;
+
 @Injectable()
 export class AssortmentService {
+  private readonly queue: FairQueue;
+
   constructor(
     private readonly manager: EntityManager,
     private readonly pointsOfSale: PointsOfSaleService,
     private readonly stock: StockService,
-  ) {}
+    { databasePoolSize }: Settings,
+  ) {
+    this.queue = new FairQueue({
+      taskName: "assortments",
+      concurrency: Math.max(
+        MIN_CONCURRENCY,
+        Math.round(databasePoolSize * POOL_SHARE_OF_ASSORTMENTS),
+      ),
+      maxTasksPerCaller: LIMITS.requestsPerMinute,
+      maxWaitMs: MAX_WAIT_MS,
+    });
+  }
 
   /**
    * Lists what the point of sale carries (the latest edition of each publication, best sellers
    * first, then its earlier editions), followed by the catalog's other current editions.
    */
-  async listAssortment(scope: VendorScope, query: AssortmentQuery): Promise<Assortment> {
+  listAssortment(scope: VendorScope, query: AssortmentQuery): Promise<Assortment> {
+    return this.queue.runTask(scope.vendorId, () => this.loadAssortment(scope, query));
+  }
+
+  private async loadAssortment(scope: VendorScope, query: AssortmentQuery): Promise<Assortment> {
     const { pos_id: posId, date } = query;
     await this.pointsOfSale.assertOwnPointOfSale(this.manager, scope, posId);
     const ranking = await this.rankEditions(scope, posId, date);
