@@ -14,6 +14,11 @@ import { RequestLimiter } from "./request-limiter.ts";
 
 const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 
+interface RouteMetadata {
+  accessLevel: Parameters<typeof AccessLevel>[0];
+  isPoll: boolean;
+}
+
 function createScope(
   { sessionId, email, vendor }: Identity,
   request: FastifyRequest,
@@ -41,6 +46,8 @@ function createScope(
 /** Guards every route, and denies by default. */
 @Injectable()
 export class AuthGuard implements CanActivate {
+  private readonly metadataByHandler = new Map<unknown, RouteMetadata>();
+
   constructor(
     private readonly reflector: Reflector,
     private readonly identityLoader: IdentityLoader,
@@ -48,12 +55,11 @@ export class AuthGuard implements CanActivate {
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
-    const accessLevel = this.reflector.get(AccessLevel, context.getHandler());
+    const { accessLevel, isPoll } = this.getRouteMetadata(context);
     if (accessLevel === "anonymous") return true;
 
     const request = context.getArgByIndex<FastifyRequest>(0);
     const token = BEARER_PATTERN.exec(request.headers.authorization ?? "")?.[1];
-    const isPoll = this.reflector.get(PolledRoute, context.getHandler()) !== undefined;
     const identity = token ? await this.identityLoader.loadIdentity(token, isPoll) : undefined;
     if (!identity) throw new UnauthorizedError();
 
@@ -61,5 +67,16 @@ export class AuthGuard implements CanActivate {
     if (accessLevel === "any-token") request.identity = identity;
     else request.scope = createScope(identity, request, context.getArgByIndex<FastifyReply>(1));
     return true;
+  }
+
+  /** Memoized, because every poll needs it and reflection is slow. */
+  private getRouteMetadata(context: ExecutionContext): RouteMetadata {
+    const handler = context.getHandler();
+    const metadata = this.metadataByHandler.get(handler) ?? {
+      accessLevel: this.reflector.get(AccessLevel, handler),
+      isPoll: this.reflector.get(PolledRoute, handler) !== undefined,
+    };
+    this.metadataByHandler.set(handler, metadata);
+    return metadata;
   }
 }

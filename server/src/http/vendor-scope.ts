@@ -30,7 +30,7 @@ declare module "fastify" {
 
 /** Injects the request's `VendorScope` into a controller method. */
 export const Scope = createParamDecorator((_data: unknown, context: ExecutionContext) => {
-  const { scope } = context.switchToHttp().getRequest<FastifyRequest>();
+  const { scope } = context.getArgByIndex<FastifyRequest>(0);
   if (!scope) throw new UnauthorizedError();
   return scope;
 });
