@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { dailyLogRowSchema } from "../daily-logs/schemas.ts";
+import { newsItemSchema } from "../news/schemas.ts";
 import { productSchema } from "../products/schemas.ts";
 import { routeStopSchema } from "../route-stops/schemas.ts";
 
@@ -91,5 +92,7 @@ export const changeReportSchema = z.object({
   figures: figureChangesSchema.optional(),
   /** Absent when `changed` names `product-details`, after which any product may differ. */
   edited_products: z.array(productSchema).optional(),
+  /** Without `may_refetch_now`: up to three items that fell due after the marker, newest first. */
+  latest_news: z.array(newsItemSchema).optional(),
 });
 export type ChangeReport = z.infer<typeof changeReportSchema>;

@@ -10,11 +10,10 @@ import {
 import { Injectable } from "@nestjs/common";
 import { EntityManager } from "typeorm";
 import { LogRowsService } from "../daily-logs/log-rows.service.ts";
-import { prepareJsonQuery, prepareQuery } from "../database/index.ts";
 import type { VendorScope } from "../http/index.ts";
 import { RouteStopsService } from "../route-stops/route-stops.service.ts";
+import { CounterLoader } from "./counter-loader.service.ts";
 import {
-  COUNTER_NAMES,
   decodeComplaintVersion,
   decodeFigureVersion,
   decodeMarker,
@@ -23,34 +22,12 @@ import {
   isMarkerCurrent,
   listChangedCounters,
   setCount,
-  type CounterName,
   type Marker,
 } from "./marker.ts";
-import { loadEditedProducts, loadEditHorizon } from "./product-edits.ts";
+import { SharedChangesService } from "./shared-changes.service.ts";
 import { RefetchBudget } from "./refetch-budget.ts";
 
-/** Concurrent writers add rows to a counter. Beyond this many, a poll merges them. */
-const MAX_ROWS_PER_COUNTER = 3;
-
 type MarkedReport = ChangeReport & { since: string };
-type Owners = Pick<VendorScope, "vendorId" | "distributorId">;
-
-const selectCounts = prepareJsonQuery<
-  Owners,
-  { resource: string; total: number; row_count: number }
->(`
-  SELECT resource, sum(change_count) AS total, count(*) AS row_count FROM change_counters
-  WHERE owner_id IN (:vendorId, :distributorId) GROUP BY resource`);
-
-const mergeCounters = prepareQuery<Owners>(`
-  WITH merged AS (
-    DELETE FROM change_counters WHERE ctid = ANY (ARRAY(
-      SELECT ctid FROM change_counters WHERE owner_id IN (:vendorId, :distributorId)
-      FOR UPDATE SKIP LOCKED))
-    RETURNING *
-  )
-  INSERT INTO change_counters
-  SELECT owner_id, resource, sum(change_count) FROM merged GROUP BY owner_id, resource`);
 
 /** Returns what `since` has become if the client's own writes are the only changes after it. */
 function addKnownFigures({ since, figures_since, figures_known }: ChangeQuery): string | undefined {
@@ -66,6 +43,8 @@ export class ChangesService {
 
   constructor(
     private readonly manager: EntityManager,
+    private readonly counters: CounterLoader,
+    private readonly sharedChanges: SharedChangesService,
     private readonly logRows: LogRowsService,
     private readonly routeStops: RouteStopsService,
   ) {}
@@ -87,14 +66,24 @@ export class ChangesService {
     } else if (query.figures_since && knownVersion !== version) {
       report.figures = await this.loadFigures(scope, knownVersion, version);
     }
-    if (this.claimRefetch(query, report)) report.may_refetch_now = true;
+    if (query.deferred || report.changed)
+      Object.assign(report, await this.paceRefetch(scope, query, report));
     const previousComplaintVersion = query.since ? decodeComplaintVersion(query.since) : undefined;
     return { report, previousComplaintVersion };
   }
 
-  private claimRefetch({ deferred }: ChangeQuery, { changed = [] }: ChangeReport): boolean {
-    const resources = listDeferredResources(changed.concat(deferred?.split(",") ?? []));
-    return resources.length > 0 && this.refetchBudget.claimRefetch(resources);
+  /** Grants the refetch of the deferred resources, or else sends the news that cannot wait for it. */
+  private async paceRefetch(
+    scope: VendorScope,
+    { since, deferred = "" }: ChangeQuery,
+    { changed = [], is_reset }: ChangeReport,
+  ): Promise<ChangeReport> {
+    const resources = listDeferredResources([...changed, ...deferred.split(",")]);
+    if (resources.length === 0) return {};
+    if (this.refetchBudget.claimRefetch(resources)) return { may_refetch_now: true };
+    if (!since || is_reset || !changed.includes("news")) return {};
+    const { newsTimeMs } = decodeMarker(since);
+    return { latest_news: await this.sharedChanges.loadLatestNews(scope, newsTimeMs) };
   }
 
   private async loadReport(scope: VendorScope, query: ChangeQuery): Promise<MarkedReport> {
@@ -105,19 +94,11 @@ export class ChangesService {
   }
 
   private async loadMarker(scope: VendorScope, previous: Marker | undefined): Promise<Marker> {
-    const rows = await selectCounts(this.manager, scope);
-    if (rows.some((row) => row.row_count > MAX_ROWS_PER_COUNTER)) {
-      await mergeCounters(this.manager, scope);
-    }
-    const totals = new Map(rows.map((row) => [row.resource, row.total]));
-    const getTotal = (name: CounterName) => totals.get(name) ?? 0;
+    const current = { ...scope.changes, ...(await this.counters.loadCounters(scope)) };
     const hasSameCatalog =
-      previous?.epoch === scope.changes.epoch &&
-      getCount(previous, "products") === getTotal("products");
-    const editHorizon = hasSameCatalog
-      ? previous.editHorizon
-      : await loadEditHorizon(this.manager, scope);
-    return { ...scope.changes, editHorizon, counts: COUNTER_NAMES.map(getTotal) };
+      previous?.epoch === current.epoch &&
+      getCount(previous, "products") === getCount(current, "products");
+    return hasSameCatalog ? { ...current, editHorizon: previous.editHorizon } : current;
   }
 
   private async compareMarkers(
@@ -135,7 +116,7 @@ export class ChangesService {
 
     const report: ChangeReport = {};
     if (names.has("products") && !names.has("product-details")) {
-      const products = await loadEditedProducts(this.manager, scope, previous.editHorizon);
+      const products = await this.sharedChanges.loadEditedProducts(scope, previous.editHorizon);
       if (!products) names.add("product-details");
       else if (products.length > 0) report.edited_products = products;
     }

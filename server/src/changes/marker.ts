@@ -10,7 +10,7 @@ const RADIX = 36;
 const FIGURES_FIELD_INDEX = 5;
 
 export interface Marker extends Omit<ChangeSummary, "changeCount"> {
-  /** From `loadEditHorizon`. */
+  /** A transaction id that is lower than that of every product edit yet to commit. */
   editHorizon: number;
   /** In the order of `COUNTER_NAMES`. */
   counts: number[];

@@ -16,6 +16,7 @@ import { selectToken } from "../session/slice";
 import { refreshVendor } from "../session/thunks";
 import type { AppThunk, RootState } from "../types";
 import { applyFigures, canApplyFigures } from "./apply-figures";
+import { applyLatestNews } from "./apply-latest-news";
 import { applyProductEdits } from "./apply-product-edits";
 import { FIRST_MARKER_REQUEST } from "./first-marker";
 import { cacheConfirmed, cacheOutdated, tagsOutdated } from "./freshness";
@@ -99,6 +100,7 @@ export function pollChanges(
     if (urgentTags.length > 0) dispatch(api.util.invalidateTags(urgentTags));
     if (hasOrderedFigures) dispatch(applyFigures(figures, startState));
     if (data.edited_products) dispatch(applyProductEdits(data.edited_products));
+    if (data.latest_news) dispatch(applyLatestNews(data));
     if (data.changed?.includes("me")) void dispatch(refreshVendor());
 
     // Figures that were not applied are requested again by the next poll.

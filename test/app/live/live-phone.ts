@@ -1,5 +1,23 @@
+import { vi } from "vitest";
+import { api } from "@/src/api/base-api";
 import { createLiveSync } from "@/src/store/live/live-sync";
+import { forwardRequest, respondWithError } from "../../support/fault-proxy.ts";
 import { setUpPhoneOnRound } from "../../support/phone-on-round.ts";
+
+export const advanceClock = (durationMs) => vi.setSystemTime(Date.now() + durationMs);
+
+export const failReadsOf = (path) => (request) =>
+  (request.path.startsWith(path) ? respondWithError(500, "internal_error") : forwardRequest)(
+    request,
+  );
+
+/** Subscribes as a screen does, and returns the number of requests that this sent. */
+export async function mountQuery(phone, endpoint, argument) {
+  const requestCount = phone.requests.length;
+  await phone.dispatch(endpoint.initiate(argument));
+  await Promise.all(phone.dispatch(api.util.getRunningQueriesThunk()));
+  return phone.requests.length - requestCount;
+}
 
 /** Returns a phone on a round that has polled once and fetched what it keeps offline. */
 export async function setUpLivePhone(server) {
@@ -28,5 +46,6 @@ export async function setUpLivePhone(server) {
 
   await resume();
   await phone.flushStorage();
-  return { ...round, poll, resume };
+  const addStop = () => server.backOffice.addRouteStop(round.subscriber, [sports], { seq: 3 });
+  return { ...round, addStop, poll, resume };
 }

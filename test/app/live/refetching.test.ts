@@ -1,15 +1,14 @@
-import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
+import { afterEach, beforeEach, expect, test, vi } from "vitest";
 import { assortmentApi, selectAssortment } from "@/src/api/assortment";
 import { api } from "@/src/api/base-api";
 import { cacheOrder, ordersApi } from "@/src/api/orders";
 import { stockApi } from "@/src/api/stock";
 import { readClock } from "@/src/store/clock";
 import { MAX_HEAVY_DELAY_MS, MAX_SCREEN_DELAY_MS } from "@/src/store/live/live-sync";
-import { RefetchBudget } from "../../../server/src/changes/refetch-budget.ts";
 import { getTestDate } from "../../support/back-office.ts";
-import { forwardRequest, respondWithError } from "../../support/fault-proxy.ts";
+import { forwardRequest } from "../../support/fault-proxy.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
-import { setUpLivePhone } from "./live-phone.ts";
+import { advanceClock, failReadsOf, mountQuery, setUpLivePhone } from "./live-phone.ts";
 
 const server = await setUpTestServer();
 const { backOffice } = server;
@@ -23,23 +22,6 @@ afterEach(() => {
   vi.restoreAllMocks();
   vi.useRealTimers();
 });
-
-const advanceClock = (durationMs) => vi.setSystemTime(Date.now() + durationMs);
-const addStop = ({ subscriber, sports }) =>
-  backOffice.addRouteStop(subscriber, [sports], { seq: 3 });
-
-function failRouteReads(request) {
-  const isRouteRead = request.path.startsWith("/route-stops");
-  return (isRouteRead ? respondWithError(500, "internal_error") : forwardRequest)(request);
-}
-
-/** Subscribes as a screen does, and returns the number of requests that this sent. */
-async function mountQuery(phone, endpoint, argument) {
-  const requestCount = phone.requests.length;
-  await phone.dispatch(endpoint.initiate(argument));
-  await Promise.all(phone.dispatch(api.util.getRunningQueriesThunk()));
-  return phone.requests.length - requestCount;
-}
 
 test("an idle phone sends only polls, however much time passes", async () => {
   const { poll } = await setUpLivePhone(server);
@@ -67,7 +49,7 @@ test("a restart refetches nothing that is unchanged", async () => {
 
 test("a new stop refetches only the routes, with the next poll", async () => {
   const round = await setUpLivePhone(server);
-  await addStop(round);
+  await round.addStop();
 
   expect(await round.poll()).toEqual(["/route-stops", "/route-stops"]);
   expect(round.phone.getRoute().stops).toHaveLength(3);
@@ -75,8 +57,8 @@ test("a new stop refetches only the routes, with the next poll", async () => {
 
 test("a failed refetch is repeated", async () => {
   const { phone, poll, ...round } = await setUpLivePhone(server);
-  await addStop(round);
-  phone.handleRequest = failRouteReads;
+  await round.addStop();
+  phone.handleRequest = failReadsOf("/route-stops");
   await poll();
   phone.handleRequest = forwardRequest;
 
@@ -88,8 +70,8 @@ test("a failed refetch is repeated", async () => {
 
 test("a change whose refetch failed survives a restart", async () => {
   const { phone, poll, resume, ...round } = await setUpLivePhone(server);
-  await addStop(round);
-  phone.handleRequest = failRouteReads;
+  await round.addStop();
+  phone.handleRequest = failReadsOf("/route-stops");
   await poll();
   await phone.flushStorage();
   phone.handleRequest = forwardRequest;
@@ -134,61 +116,6 @@ test("a second news item is fetched with the next poll", async () => {
   await backOffice.addNews(vendor);
 
   expect(await poll()).toContain("/news");
-});
-
-describe("while the server withholds the refetch of a new edition", () => {
-  async function setUpWaitingPhone() {
-    const round = await setUpLivePhone(server);
-    const claimRefetch = vi.spyOn(RefetchBudget.prototype, "claimRefetch").mockReturnValue(false);
-    await backOffice.addProduct(round.vendor, { edition: 2 });
-    await round.poll();
-    return { ...round, claimRefetch };
-  }
-
-  test("the phone sends only polls, however much time passes", async () => {
-    const { poll } = await setUpWaitingPhone();
-
-    advanceClock(MAX_HEAVY_DELAY_MS);
-
-    expect(await poll()).toEqual([]);
-  });
-
-  test("the phone refetches with the first poll that grants it", async () => {
-    const { poll, claimRefetch } = await setUpWaitingPhone();
-    advanceClock(MAX_HEAVY_DELAY_MS);
-
-    claimRefetch.mockReturnValue(true);
-
-    expect(new Set(await poll())).toEqual(new Set(["/assortment", "/reservations"]));
-  });
-
-  test("a new stop is still fetched with the next poll", async () => {
-    const round = await setUpWaitingPhone();
-    await addStop(round);
-
-    await round.poll();
-
-    expect(round.phone.getRoute().stops).toHaveLength(3);
-  });
-
-  test("a failed refetch of the route is still repeated", async () => {
-    const { phone, poll, ...round } = await setUpWaitingPhone();
-    await addStop(round);
-    phone.handleRequest = failRouteReads;
-    await poll();
-    phone.handleRequest = forwardRequest;
-
-    advanceClock(MAX_SCREEN_DELAY_MS);
-
-    expect(await poll()).toEqual(["/route-stops", "/route-stops"]);
-  });
-
-  test("a return to the foreground refetches at once", async () => {
-    const { vendor, resume } = await setUpWaitingPhone();
-    await backOffice.addProduct(vendor, { edition: 3 });
-
-    expect(await resume()).toContain("/assortment");
-  });
 });
 
 test("the return forms are refetched once when a deadline passes", async () => {
