@@ -62,7 +62,6 @@ const deliverySchema = z.object({
 
 /** A delivery of yesterday or today with lines that are reserved for customers. */
 const reservedDeliverySchema = deliverySchema.extend({ note_count: z.int() });
-export type ReservedDelivery = z.infer<typeof reservedDeliverySchema>;
 
 /** A dispatched order, or a delivery of yesterday or today, with lines that are not counted. */
 const uncheckedDeliverySchema = deliverySchema.omit({ delivered_at: true }).extend({

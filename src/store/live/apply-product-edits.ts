@@ -6,7 +6,7 @@ import { readClock } from "../clock";
 import { dailyLogsApi } from "../outbox/log-query";
 import { routeStopsApi } from "../outbox/route-query";
 import type { AppThunk, RootState } from "../types";
-import { queriesOutdated, tagsOutdated } from "./freshness";
+import { refetchDeferred } from "./freshness";
 
 /** These are large, and derive nothing from the fields that `edited_products` can change. */
 const PATCHED_ENDPOINT_NAMES = ["getAssortment", "getRoute", "getStock"];
@@ -81,8 +81,7 @@ export function applyProductEdits(products: Product[]): AppThunk {
     dispatch(patchLogPrices(products));
     const cacheKeys = listAffectedCacheKeys(getState(), products);
     if (cacheKeys.length === 0) return;
-    dispatch(queriesOutdated(cacheKeys));
     // A report sums the logs without naming their products.
-    dispatch(tagsOutdated(["Sales"]));
+    dispatch(refetchDeferred([...cacheKeys, "Sales"]));
   };
 }

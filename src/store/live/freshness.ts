@@ -18,7 +18,7 @@ import { readQueryRequest } from "./query-requests";
  */
 const storedSchema = z.object({
   revision: z.int(),
-  /** By tag type or by cache key, the revision of its latest invalidation. */
+  /** By tag type, cache key or `getDeferredKey` of either, the revision of its latest invalidation. */
   tagRevisions: z.record(z.string(), z.int()),
   /** By cache key, the revision at which its latest answered request began. */
   queryRevisions: z.record(z.string(), z.int()),
@@ -47,6 +47,8 @@ export const freshnessPersistence = definePersistence({
   describesQueries: true,
 });
 
+const getDeferredKey = (key: string) => `deferred/${key}`;
+
 function outdateTags(state: FreshnessState, tagTypes: readonly string[]): void {
   state.revision += 1;
   for (const type of tagTypes) state.tagRevisions[type] = state.revision;
@@ -58,8 +60,9 @@ export const freshnessSlice = createSlice({
   reducers: {
     /** Unlike `invalidateTags`, it leaves the refetch to the next sweep or subscriber. */
     tagsOutdated: (state, action: PayloadAction<TagType[]>) => outdateTags(state, action.payload),
-    /** As `tagsOutdated`, for the queries with these cache keys. */
-    queriesOutdated: (state, action: PayloadAction<string[]>) => outdateTags(state, action.payload),
+    /** As `tagsOutdated`, for a change whose refetch the server paces. Takes tag types or cache keys. */
+    refetchDeferred: (state, action: PayloadAction<string[]>) =>
+      outdateTags(state, action.payload.map(getDeferredKey)),
     cacheOutdated: () => initialState,
     cacheConfirmed(state, action: PayloadAction<number>) {
       state.confirmedAtMs = action.payload;
@@ -93,7 +96,7 @@ export const freshnessSlice = createSlice({
   },
 });
 
-export const { cacheConfirmed, cacheOutdated, queriesOutdated, tagsOutdated } =
+export const { cacheConfirmed, cacheOutdated, refetchDeferred, tagsOutdated } =
   freshnessSlice.actions;
 
 export function selectTagTypes(state: RootState, cacheKey: string): string[] {
@@ -101,13 +104,15 @@ export function selectTagTypes(state: RootState, cacheKey: string): string[] {
   return tagsByCacheKey[cacheKey]?.map((tag) => tag.type) ?? [];
 }
 
-export function selectIsOutdated(state: RootState, cacheKey: string): boolean {
+export function selectIsOutdated(
+  state: RootState,
+  cacheKey: string,
+  { includesDeferred = true } = {},
+): boolean {
   const { queryRevisions, tagRevisions } = state.freshness;
   const revision = queryRevisions[cacheKey];
-  return (
-    revision === undefined ||
-    [cacheKey, ...selectTagTypes(state, cacheKey)].some(
-      (key) => (tagRevisions[key] ?? 0) > revision,
-    )
-  );
+  if (revision === undefined) return true;
+  const keys = [cacheKey, ...selectTagTypes(state, cacheKey)];
+  const deferredKeys = includesDeferred ? keys.map(getDeferredKey) : [];
+  return [...keys, ...deferredKeys].some((key) => (tagRevisions[key] ?? 0) > revision);
 }

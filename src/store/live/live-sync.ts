@@ -21,7 +21,7 @@ function createRandomSchedule(maxDelayMs: number): () => boolean {
 
 /**
  * Returns the step that an open app repeats every 3 s: one poll, and then a sweep of the cache.
- * After a change for the whole distributor, sweeps wait until the server grants the refetch. The
+ * Sweeps leave out a change for the whole distributor until the server grants its refetch. The
  * first step refetches everything that is outdated, without waiting.
  */
 export function createLiveSync(dispatch: AppDispatch) {
@@ -45,7 +45,7 @@ export function createLiveSync(dispatch: AppDispatch) {
       urgentTags: poll.urgentTags,
       includesScreens: claimScreenSweep() || claimGrantedSweep(),
       includesHeavy: claimHeavySweep(),
-      isRetryOnly: deferredResources.length > 0,
+      includesDeferred: deferredResources.length === 0,
     };
     return { sweep: dispatch(sweepCache(scope)) };
   };

@@ -19,7 +19,7 @@ import { applyFigures, canApplyFigures } from "./apply-figures";
 import { applyLatestNews } from "./apply-latest-news";
 import { applyProductEdits } from "./apply-product-edits";
 import { FIRST_MARKER_REQUEST } from "./first-marker";
-import { cacheConfirmed, cacheOutdated, tagsOutdated } from "./freshness";
+import { cacheConfirmed, cacheOutdated, refetchDeferred, tagsOutdated } from "./freshness";
 import { selectOwnFigures } from "./own-figures";
 import { listChangedTags } from "./resource-tags";
 
@@ -92,11 +92,11 @@ export function pollChanges(
     const { urgentTags, deferredTags } = listChangedTags(changed);
     // A stop is flagged when its subscriber has complained.
     if (cursor.since !== null && dispatch(receiveComplaints(data))) urgentTags.push("Route");
-    if (hasFormClosedSinceFetch(getState())) deferredTags.push("ReturnForm");
+    if (hasFormClosedSinceFetch(getState())) dispatch(tagsOutdated(["ReturnForm"]));
 
     // Many responses depend on the date, such as a product's kind and what Today lists.
     if (isReset || date !== cursor.date) dispatch(cacheOutdated());
-    if (deferredTags.length > 0) dispatch(tagsOutdated(deferredTags));
+    if (deferredTags.length > 0) dispatch(refetchDeferred(deferredTags));
     if (urgentTags.length > 0) dispatch(api.util.invalidateTags(urgentTags));
     if (hasOrderedFigures) dispatch(applyFigures(figures, startState));
     if (data.edited_products) dispatch(applyProductEdits(data.edited_products));

@@ -17,26 +17,34 @@ export interface SweepScope {
   /** Every light query, and every query that a mounted screen uses. */
   includesScreens: boolean;
   includesHeavy: boolean;
-  /** Limits `includesScreens` and `includesHeavy` to the queries whose last request failed. */
-  isRetryOnly: boolean;
+  /** False leaves out the queries that only a change for the whole distributor has outdated. */
+  includesDeferred: boolean;
 }
 
-type DuePredicate = (query: { cacheKey: string; hasFailed: boolean }) => boolean;
-
-function needsFetch(state: RootState, cacheKey: string, isDue: DuePredicate): boolean {
+function needsFetch(
+  state: RootState,
+  cacheKey: string,
+  isDue: boolean,
+  scope: SweepScope,
+): boolean {
   const query = state.api.queries[cacheKey];
   if (!query) return true;
-  if (query.status === QueryStatus.pending) return false;
+  if (!isDue || query.status === QueryStatus.pending) return false;
   const hasFailed = query.error !== undefined && isTransientFailure(parseFailure(query.error));
-  return isDue({ cacheKey, hasFailed }) && (hasFailed || selectIsOutdated(state, cacheKey));
+  return hasFailed || selectIsOutdated(state, cacheKey, scope);
 }
 
-function fetchNeeded(queries: QueryReference[], isDue: DuePredicate): AppThunk {
+function fetchNeeded(
+  scope: SweepScope,
+  queries: QueryReference[],
+  isDue: (cacheKey: string) => boolean,
+): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
     if (!selectVendor(state) || !selectIsOnline(state) || !selectIsForeground(state)) return;
     for (const query of queries) {
-      if (needsFetch(getState(), query.queryCacheKey, isDue)) dispatch(fetchQuery(query));
+      const cacheKey = query.queryCacheKey;
+      if (needsFetch(getState(), cacheKey, isDue(cacheKey), scope)) dispatch(fetchQuery(query));
     }
   };
 }
@@ -55,26 +63,25 @@ function listSubscribedQueries(): AppThunk<QueryReference[]> {
 /** Fetches the queries in `scope` that are outdated or have failed. It sends nothing otherwise. */
 export function sweepCache(scope: SweepScope): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { urgentTags, includesScreens, includesHeavy, isRetryOnly } = scope;
+    const { urgentTags, includesScreens, includesHeavy } = scope;
     const today = getToday(readClock(getState()));
     const waitForQueries = () => Promise.all(dispatch(api.util.getRunningQueriesThunk()));
-    const isAllowed: DuePredicate = ({ hasFailed }) => hasFailed || !isRetryOnly;
-    const isLightQueryDue: DuePredicate = (query) =>
-      (includesScreens && isAllowed(query)) ||
-      selectTagTypes(getState(), query.cacheKey).some((type) => urgentTags.includes(type));
-    const isHeavyQueryDue: DuePredicate = (query) => includesHeavy && isAllowed(query);
+    const isLightQueryDue = (cacheKey: string) =>
+      includesScreens ||
+      selectTagTypes(getState(), cacheKey).some((type) => urgentTags.includes(type));
 
     function fetchScreenQueries() {
-      if (includesScreens) dispatch(fetchNeeded(dispatch(listSubscribedQueries()), isAllowed));
-      dispatch(fetchNeeded(listLightQueries(getState(), today), isLightQueryDue));
+      if (includesScreens)
+        dispatch(fetchNeeded(scope, dispatch(listSubscribedQueries()), () => true));
+      dispatch(fetchNeeded(scope, listLightQueries(getState(), today), isLightQueryDue));
     }
 
     fetchScreenQueries();
     await waitForQueries();
     // Again, for the logs of a new point of sale and for a request that began before the poll.
     fetchScreenQueries();
-    dispatch(fetchNeeded(listHeavyQueries(getState(), today), isHeavyQueryDue));
-    dispatch(fetchNeeded(listChangedOrderQueries(getState()), isLightQueryDue));
+    dispatch(fetchNeeded(scope, listHeavyQueries(getState(), today), () => includesHeavy));
+    dispatch(fetchNeeded(scope, listChangedOrderQueries(getState()), isLightQueryDue));
     await waitForQueries();
   };
 }

@@ -1,9 +1,12 @@
 import { afterEach, describe, expect, test, vi } from "vitest";
 import { alertsApi } from "@/src/api/alerts";
+import { assortmentApi } from "@/src/api/assortment";
 import { newsApi } from "@/src/api/news";
+import { stockApi } from "@/src/api/stock";
 import { selectUnreadAlerts } from "@/src/store/alerts/unread-alerts";
 import { MAX_HEAVY_DELAY_MS, MAX_SCREEN_DELAY_MS } from "@/src/store/live/live-sync";
 import { RefetchBudget } from "../../../server/src/changes/refetch-budget.ts";
+import { getTestDate } from "../../support/back-office.ts";
 import { forwardRequest } from "../../support/fault-proxy.ts";
 import { setUpTestServer } from "../../support/test-server.ts";
 import { advanceClock, failReadsOf, mountQuery, setUpLivePhone } from "./live-phone.ts";
@@ -43,6 +46,13 @@ describe("while the server withholds the refetch of a new edition", () => {
     expect(new Set(await poll())).toEqual(new Set(["/assortment", "/reservations"]));
   });
 
+  test("a screen that opens is still refetched", async () => {
+    const { phone, kiosk } = await setUpWaitingPhone();
+    const key = { pos_id: kiosk.id, date: getTestDate() };
+
+    expect(await mountQuery(phone, assortmentApi.endpoints.getAssortment, key)).toBe(1);
+  });
+
   test("a new stop is still fetched with the next poll", async () => {
     const round = await setUpWaitingPhone();
     await round.addStop();
@@ -62,6 +72,28 @@ describe("while the server withholds the refetch of a new edition", () => {
     advanceClock(MAX_SCREEN_DELAY_MS);
 
     expect(await poll()).toEqual(["/route-stops", "/route-stops"]);
+  });
+
+  test("a delivery at the other stand still reaches its offline stock", async () => {
+    const { phone, stall, courier, poll } = await setUpWaitingPhone();
+    await backOffice.addOrder(stall, [{ product_id: courier.id, qty: 9 }]);
+    advanceClock(MAX_HEAVY_DELAY_MS);
+
+    await poll();
+
+    const { data } = phone.select(stockApi.endpoints.getStock.select({ posId: stall.id }));
+    expect(data.pages[0].items).toMatchObject([{ product_id: courier.id, received: 9 }]);
+  });
+
+  test("a stop that no poll could report after a restore is still fetched", async () => {
+    const { phone, poll, addStop } = await setUpWaitingPhone();
+    await addStop();
+    await backOffice.query("TRUNCATE change_counters");
+    advanceClock(MAX_SCREEN_DELAY_MS);
+
+    await poll();
+
+    expect(phone.getRoute().stops).toHaveLength(3);
   });
 
   test("a return to the foreground refetches at once", async () => {
