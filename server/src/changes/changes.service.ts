@@ -79,9 +79,10 @@ export class ChangesService {
     { changed = [], is_reset }: ChangeReport,
   ): Promise<ChangeReport> {
     const resources = listDeferredResources([...changed, ...deferred.split(",")]);
-    if (resources.length === 0) return {};
+    // A reset names every resource, and the client reloads without a grant.
+    if (resources.length === 0 || is_reset) return {};
     if (this.refetchBudget.claimRefetch(resources)) return { may_refetch_now: true };
-    if (!since || is_reset || !changed.includes("news")) return {};
+    if (!since || !changed.includes("news")) return {};
     const { newsTimeMs } = decodeMarker(since);
     return { latest_news: await this.sharedChanges.loadLatestNews(scope, newsTimeMs) };
   }

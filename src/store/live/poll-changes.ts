@@ -113,7 +113,7 @@ export function pollChanges(
     if (minuteMs !== getState().freshness.confirmedAtMs) dispatch(cacheConfirmed(minuteMs));
     return {
       urgentTags,
-      deferredResources: listDeferredResources([...deferredResources, ...(data.changed ?? [])]),
+      deferredResources: listDeferredResources([...deferredResources, ...changed]),
       mayRefetchNow: data.may_refetch_now === true,
     };
   };
